@@ -1,0 +1,21 @@
+import { DEFAULT_FABRIC, FABRICS } from '@embroidery/engine/model/fabric';
+import { parseTypedNumber } from '@embroidery/engine/model/typed-number';
+import { InvalidArgumentError, Option } from 'commander';
+
+export function numberBetween(least: number, most: number): (text: string) => number {
+  return (text) => {
+    const value = parseTypedNumber(text);
+    if (value === undefined || value < least || value > most) {
+      throw new InvalidArgumentError(`Give a number from ${least} to ${most}.`);
+    }
+    return value;
+  };
+}
+
+export function fabricOption(): Option {
+  return new Option('--fabric <fabric>', 'the cloth it will be sewn on').choices(FABRICS).default(DEFAULT_FABRIC);
+}
+
+export function outputOption(): Option {
+  return new Option('-o, --output <file>', 'the file to write; its extension picks the format').makeOptionMandatory();
+}

@@ -1,0 +1,31 @@
+import type { Progress, Task } from './task';
+
+// Every host has timers, but the engine is compiled without any host's types.
+declare const setTimeout: (callback: () => void, delayMs: number) => unknown;
+
+const SLICE_MS = 16;
+
+export class CancelledError extends Error {
+  override name = 'CancelledError';
+}
+
+export interface RunOptions {
+  onProgress?: (progress: Progress) => void;
+  signal?: { readonly aborted: boolean };
+}
+
+/** Runs a task in slices of about one frame, so that the screen stays alive. Rejects with CancelledError on abort. */
+export async function runTask<Result>(task: Task<Result>, { onProgress, signal }: RunOptions = {}): Promise<Result> {
+  for (;;) {
+    await new Promise<void>((resume) => setTimeout(resume, 0));
+    if (signal?.aborted) throw new CancelledError('Cancelled');
+    const deadline = Date.now() + SLICE_MS;
+    let latest: Progress | undefined;
+    do {
+      const next = task.next();
+      if (next.done) return next.value;
+      if (next.value) latest = next.value;
+    } while (Date.now() < deadline);
+    if (latest) onProgress?.(latest);
+  }
+}
