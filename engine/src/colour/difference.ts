@@ -1,0 +1,24 @@
+import { differenceCiede2000, modeLab65, useMode as registerMode } from 'culori/fn';
+import type { Lab } from './lab';
+
+registerMode(modeLab65);
+const ciede2000 = differenceCiede2000();
+
+/** CIEDE2000: about 2 is just visible and 10 is plainly another shade. Too slow for a pixel loop. */
+export function colourDifference(one: Lab, other: Lab): number {
+  return ciede2000(
+    { mode: 'lab65', l: one[0], a: one[1], b: one[2] },
+    { mode: 'lab65', l: other[0], a: other[1], b: other[2] },
+  );
+}
+
+export function chroma([, a, b]: Lab): number {
+  return Math.sqrt(a * a + b * b);
+}
+
+/** From 0 to 180. It means little when either colour is nearly neutral. */
+export function hueGapDeg(one: Lab, other: Lab): number {
+  const cross = one[1] * other[2] - one[2] * other[1];
+  const dot = one[1] * other[1] + one[2] * other[2];
+  return (Math.abs(Math.atan2(cross, dot)) * 180) / Math.PI;
+}
