@@ -1,0 +1,53 @@
+import type { Fabric } from '@embroidery/engine/model/fabric';
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkRuntimeEffect,
+  type SkShader,
+} from '@shopify/react-native-skia';
+import { CLOTH_SHADER, CLOTH_TILE_MM, weaveShader } from './cloth-shaders';
+import type { Light } from './light';
+import { compiledShader, drawOffscreen } from './offscreen';
+import { shaderColour } from './stitch-mesh';
+
+const TILE_PX = 768;
+
+export interface Cloth {
+  effect: SkRuntimeEffect;
+  tile: SkShader;
+  colour: number[];
+}
+
+/** Covers everything that the canvas shows. */
+export function fillWithShader(canvas: SkCanvas, shader: SkShader): void {
+  'worklet';
+  const paint = Skia.Paint();
+  paint.setShader(shader);
+  canvas.drawPaint(paint);
+  paint.dispose();
+  shader.dispose();
+}
+
+const tiles = new Map<Fabric, SkShader>();
+
+function weaveTile(fabric: Fabric): SkShader {
+  const weave = compiledShader(weaveShader(fabric)).makeShader([TILE_PX]);
+  const image = drawOffscreen(TILE_PX, TILE_PX, (canvas) => fillWithShader(canvas, weave));
+  return image.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.Linear);
+}
+
+export function makeCloth(fabric: Fabric, rgb: string): Cloth {
+  const tile = tiles.get(fabric) ?? weaveTile(fabric);
+  tiles.set(fabric, tile);
+  return { effect: compiledShader(CLOTH_SHADER), tile, colour: shaderColour(rgb) };
+}
+
+/** Covers a canvas whose units are millimetres. */
+export function drawCloth(canvas: SkCanvas, { effect, tile, colour }: Cloth, light: Light): void {
+  'worklet';
+  const uniforms = [colour[0], colour[1], colour[2], light.x, light.y, TILE_PX / CLOTH_TILE_MM];
+  fillWithShader(canvas, effect.makeShaderWithChildren(uniforms, [tile]));
+}

@@ -1,0 +1,18 @@
+import type { Fabric } from '@embroidery/engine/model/fabric';
+import type { Pattern } from '@embroidery/engine/model/pattern';
+import { runTask } from '@embroidery/engine/tasks/run-task';
+import { makeCloth } from './cloth';
+import { defaultClothColour } from './cloth-colours';
+import { drawSample } from './draw-sample';
+import { drawOffscreen } from './offscreen';
+import { makeStitchArt } from './stitch-art';
+
+const THUMBNAIL_PX = 256;
+
+/** A square PNG of a centred pattern in thread on cloth. */
+export async function renderThumbnail(pattern: Pattern, fabric: Fabric, clothRgb?: string): Promise<Uint8Array> {
+  const art = await runTask(makeStitchArt(pattern, 'thread'));
+  const cloth = makeCloth(fabric, clothRgb ?? defaultClothColour(pattern, fabric));
+  const frame = { width: THUMBNAIL_PX, height: THUMBNAIL_PX, density: 1 };
+  return drawOffscreen(THUMBNAIL_PX, THUMBNAIL_PX, (canvas) => drawSample(canvas, art, cloth, frame)).encodeToBytes();
+}

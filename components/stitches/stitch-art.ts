@@ -1,0 +1,74 @@
+import type { SizeMm } from '@embroidery/engine/model/design-box';
+import { patternBounds, UNITS_PER_MM, type Pattern } from '@embroidery/engine/model/pattern';
+import type { Task } from '@embroidery/engine/tasks/task';
+import { BlendMode, Skia, TileMode, VertexMode, type SkCanvas, type SkVertices } from '@shopify/react-native-skia';
+import { drawLiveStitches, drawSnapshot, type Snapshot, type StitchArt } from './draw-stitches';
+import { RESTING_LIGHT } from './light';
+import { compiledShader, drawOffscreen, OFFSCREEN_SIDE_PX } from './offscreen';
+import { buildStitchMesh, type StitchBatch } from './stitch-mesh';
+import type { Quads } from './stitch-quads';
+import { PLAN_SHADER, THREAD_SHADER } from './stitch-shaders';
+
+export type StitchLook = 'plan' | 'thread';
+
+const FINEST_PX_PER_MM = 24;
+const SHADOW_PX_PER_MM = 5;
+const SHADOW_BLUR_MM = 0.4;
+const SHADOW_COLOUR = 'rgba(20, 14, 8, 0.5)';
+const BORDER_MM = 2;
+
+const meshes = new WeakMap<Pattern, StitchBatch<SkVertices>[]>();
+
+function upload({ positions, textures, indices }: Quads): SkVertices {
+  return Skia.MakeVertices(VertexMode.Triangles, positions, textures, undefined, indices);
+}
+
+/** The box about the origin that holds the stitches and their shadow. */
+export function drawnSizeMm(pattern: Pattern): SizeMm {
+  const { minX, minY, maxX, maxY } = patternBounds(pattern);
+  const side = (min: number, max: number): number => 2 * (Math.max(0, -min, max) / UNITS_PER_MM + BORDER_MM);
+  return { widthMm: side(minX, maxX), heightMm: side(minY, maxY) };
+}
+
+function takeSnapshot(
+  size: SizeMm,
+  finestPxPerMm: number,
+  draw: (canvas: SkCanvas, pxPerMm: number) => void,
+): Snapshot {
+  const pxPerMm = Math.min(finestPxPerMm, OFFSCREEN_SIDE_PX / Math.max(size.widthMm, size.heightMm));
+  const widthPx = Math.round(size.widthMm * pxPerMm);
+  const heightPx = Math.round(size.heightMm * pxPerMm);
+  const image = drawOffscreen(widthPx, heightPx, (canvas) => {
+    canvas.translate(widthPx / 2, heightPx / 2);
+    canvas.scale(pxPerMm, pxPerMm);
+    draw(canvas, pxPerMm);
+  });
+  return { image, pxPerMm, widthPx, heightPx };
+}
+
+function drawShadowOf(canvas: SkCanvas, snapshot: Snapshot): void {
+  const paint = Skia.Paint();
+  paint.setImageFilter(Skia.ImageFilter.MakeBlur(SHADOW_BLUR_MM, SHADOW_BLUR_MM, TileMode.Decal, null));
+  canvas.saveLayer(paint);
+  drawSnapshot(canvas, snapshot);
+  canvas.drawColor(Skia.Color(SHADOW_COLOUR), BlendMode.SrcIn);
+  canvas.restore();
+  paint.dispose();
+}
+
+/** Does all the per-stitch work of drawing a pattern, once. */
+export function* makeStitchArt(pattern: Pattern, look: StitchLook): Task<StitchArt> {
+  const batches = meshes.get(pattern) ?? (yield* buildStitchMesh(pattern, upload));
+  meshes.set(pattern, batches);
+  const live = { batches, effect: compiledShader(look === 'plan' ? PLAN_SHADER : THREAD_SHADER) };
+  const holeCount = pattern.x.length;
+  const size = drawnSizeMm(pattern);
+  yield;
+  const snapshot = takeSnapshot(size, FINEST_PX_PER_MM, (canvas, pxPerMm) =>
+    drawLiveStitches(canvas, live, { pxPerMm, light: RESTING_LIGHT, holesSewn: holeCount }),
+  );
+  if (look === 'plan') return { ...live, holeCount, snapshot };
+  yield;
+  const shadow = takeSnapshot(size, SHADOW_PX_PER_MM, (canvas) => drawShadowOf(canvas, snapshot));
+  return { ...live, holeCount, snapshot, shadow };
+}
