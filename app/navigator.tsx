@@ -1,0 +1,25 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import type { StackRoutes } from '@/constants/routes';
+import { usePalette, useScheme } from '@/hooks/use-palette';
+import { MachineScreen } from './screens/machine';
+import { StartScreen } from './screens/start';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Navigator(): ReactElement {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: usePalette().page } };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      {/* A swipe back from anywhere would fight the drags on the canvas and the sliders. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Start" component={StartScreen} />
+        <Stack.Screen name="Machine" component={MachineScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,23 @@
+import '@/global.css';
+import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from '@/components/ui/toast';
+import { Navigator } from './navigator';
+import { ThemeRoot } from './theme-root';
+
+export function Root(): ReactElement {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <ThemeRoot>
+          <OverlayProvider>
+            <Navigator />
+          </OverlayProvider>
+          <ToastHost />
+        </ThemeRoot>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,22 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/screen';
+import { Button } from '@/components/ui/button';
+import { ProjectList } from '@/features/projects/components/project-list';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+export function HomeScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Screen isTab hasOwnScrolling title="Projects">
+      <Button
+        variant="soft"
+        icon={Plus}
+        label="New design"
+        onPress={() => navigation.navigate('Start')}
+        className="mx-5 mb-4"
+      />
+      <ProjectList />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ProgressCard } from '@/components/ui/progress-card';
+import type { JobState } from '@/hooks/use-job';
+import { usePalette } from '@/hooks/use-palette';
+import { errorMessage } from '@/utils/error-message';
+import { Screen } from './screen';
+
+/** Stands in for a screen while its project loads, or says why it did not. */
+export function WaitingScreen({ title, job }: { title: string; job: JobState<unknown> }): ReactElement {
+  const palette = usePalette();
+  return (
+    <Screen title={title}>
+      {job.status === 'failed' ? (
+        <EmptyState icon={FileX} title="This could not be opened" message={errorMessage(job.error)}>
+          <Button variant="soft" label="Try again" onPress={job.restart} />
+        </EmptyState>
+      ) : job.progress ? (
+        <ProgressCard progress={job.progress} />
+      ) : (
+        <ActivityIndicator aria-label="Opening" color={palette.muted} className="py-20" />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
+import type { Artwork, StitchSettings } from '@embroidery/engine/model/artwork';
+import type { Position } from '@embroidery/engine/model/hoop';
+import type { Pattern } from '@embroidery/engine/model/pattern';
+import type { Thread } from '@embroidery/engine/model/thread';
+import type { SourceType } from '@/constants/routes';
+import type { MachineChoice } from '@/features/machines/types';
+
+export type ProjectStatus = 'draft' | 'digitized' | 'exported';
+
+export type Placement = MachineChoice & Position & StitchSettings;
+
+export interface Design {
+  id: string;
+  /** What was paid for. An opened file has none, and is never charged. */
+  contentHash?: string;
+  /** The Artwork's threads after the user's swaps. They stand in for the saved Artwork's and Pattern's own. */
+  threads: Thread[];
+  /** What the saved Pattern was made for; the placement may have moved on since. */
+  stitchedWith: StitchSettings;
+}
+
+export interface ExportRecord {
+  id: string;
+  designId: string;
+  format: MachineFormat;
+  fileName: string;
+  exportedAt: string;
+}
+
+/** The large parts of a project, each a file in its folder. */
+export interface Attachments {
+  /** The picture as a PNG, the font, or the opened machine file. */
+  source: Uint8Array;
+  artwork: Artwork;
+  pattern: Pattern;
+  /** A PNG. */
+  thumbnail: Uint8Array;
+}
+
+export interface Project {
+  id: string;
+  name: string;
+  sourceType: SourceType;
+  createdAt: string;
+  updatedAt: string;
+  /** A project without a design is a draft. */
+  design?: Design;
+  placement: Placement;
+  exports: ExportRecord[];
+  files: Partial<Record<keyof Attachments, string>>;
+}
+
+/** What Home needs of a project. */
+export interface ProjectSummary {
+  id: string;
+  name: string;
+  updatedAt: string;
+  status: ProjectStatus | 'damaged';
+  format?: MachineFormat;
+  thumbnailPath?: string;
+}

@@ -1,0 +1,47 @@
+import { labOfHex } from '@embroidery/engine/colour/lab';
+import type { Thread } from '@embroidery/engine/model/thread';
+import { THREAD_CHARTS, type ChartId } from '@embroidery/engine/threads/charts';
+import { useMemo, type ReactElement } from 'react';
+import { PickerSheet } from '@/components/ui/picker-sheet';
+import { ChoiceRow } from '@/components/ui/row';
+import { Swatch } from '@/components/ui/swatch';
+import { spoolNumber } from '../spool-words';
+
+interface Props {
+  chartId: ChartId;
+  current: Thread;
+  onPick: (thread: Thread) => void;
+  onClose: () => void;
+}
+
+function nearestFirst(threads: Thread[], rgb: string): Thread[] {
+  const wanted = labOfHex(rgb);
+  return threads
+    .map((thread) => ({ thread, distance: Math.hypot(...labOfHex(thread.rgb).map((value, i) => value - wanted[i])) }))
+    .sort((a, b) => a.distance - b.distance)
+    .map(({ thread }) => thread);
+}
+
+export function SpoolPicker({ chartId, current, onPick, onClose }: Props): ReactElement {
+  const spools = useMemo(() => nearestFirst(THREAD_CHARTS[chartId].threads, current.rgb), [chartId, current.rgb]);
+  return (
+    <PickerSheet
+      title="Choose a spool"
+      items={spools}
+      searchText={({ name, code }) => `${name} ${code}`}
+      onClose={onClose}
+      renderItem={(spool) => (
+        <ChoiceRow
+          leading={<Swatch rgb={spool.rgb} />}
+          label={spool.name}
+          detail={spoolNumber(spool)}
+          isChosen={spool.code === current.code && spool.brand === current.brand}
+          onPress={() => {
+            onClose();
+            onPick(spool);
+          }}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import type { Thread } from '@embroidery/engine/model/thread';
+
+/** What is printed on the spool, or as much of it as is known. */
+export function spoolNumber({ brand, code, rgb, isStandIn }: Thread): string {
+  if (isStandIn) return 'Stand-in colour';
+  return `${brand} ${code}`.trim() || rgb.toUpperCase();
+}
+
+export function threadName({ name, rgb }: Thread): string {
+  return name || `Colour ${rgb.toUpperCase()}`;
+}

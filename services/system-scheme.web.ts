@@ -1,0 +1,3 @@
+export function applySystemScheme(choice: 'light' | 'dark' | 'system'): void {
+  document.documentElement.style.colorScheme = choice === 'system' ? 'light dark' : choice;
+}
