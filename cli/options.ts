@@ -2,6 +2,8 @@ import { DEFAULT_FABRIC, FABRICS } from '@embroidery/engine/model/fabric';
 import { parseTypedNumber } from '@embroidery/engine/model/typed-number';
 import { InvalidArgumentError, Option } from 'commander';
 
+import { outputFormat } from './write-design';
+
 export function numberBetween(least: number, most: number): (text: string) => number {
   return (text) => {
     const value = parseTypedNumber(text);
@@ -17,5 +19,10 @@ export function fabricOption(): Option {
 }
 
 export function outputOption(): Option {
-  return new Option('-o, --output <file>', 'the file to write; its extension picks the format').makeOptionMandatory();
+  return new Option('-o, --output <file>', 'the file to write; its extension picks the format')
+    .makeOptionMandatory()
+    .argParser((path) => {
+      outputFormat(path);
+      return path;
+    });
 }

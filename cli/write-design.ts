@@ -1,0 +1,36 @@
+import { rename, rm, writeFile } from 'node:fs/promises';
+import { parse } from 'node:path';
+
+import { encodePattern } from '@embroidery/engine/formats/encode';
+import { formatOfFileName, MACHINE_FORMATS, type MachineFormat } from '@embroidery/engine/formats/machine-format';
+import { InputError } from '@embroidery/engine/model/input-error';
+import type { Pattern } from '@embroidery/engine/model/pattern';
+
+import { runWithProgress } from './progress';
+
+export function outputFormat(outputPath: string): MachineFormat {
+  const format = formatOfFileName(outputPath);
+  if (!format) throw new InputError(`The output's extension must be one of ${MACHINE_FORMATS.join(', ')}.`);
+  return format;
+}
+
+/** Writes the design centred, with any companion files beside it. A failure leaves none of them behind. */
+export async function writeDesign(pattern: Pattern, outputPath: string): Promise<void> {
+  const { name, ext } = parse(outputPath);
+  const { files } = await runWithProgress(encodePattern(pattern, { format: outputFormat(outputPath), name }));
+  const paths = files.map(({ extension }, index) =>
+    index === 0 ? outputPath : `${outputPath.slice(0, -ext.length)}.${extension}`,
+  );
+  // Drafts first, so that a full disk cannot cost the user a file of the same name.
+  const written = paths.map((path) => `${path}.${process.pid}.part`);
+  try {
+    for (const [index, { bytes }] of files.entries()) await writeFile(written[index], bytes);
+    for (let index = paths.length - 1; index >= 0; index--) {
+      await rename(written[index], paths[index]);
+      written[index] = paths[index];
+    }
+  } catch (error) {
+    await Promise.allSettled(written.map((path) => rm(path)));
+    throw new InputError(`Could not write ${outputPath} (${(error as NodeJS.ErrnoException).code}).`);
+  }
+}

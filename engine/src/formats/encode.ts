@@ -1,0 +1,60 @@
+import type { HoopField } from '../model/hoop';
+import { InputError } from '../model/input-error';
+import { colourBlocks, patternBounds, type Pattern } from '../model/pattern';
+import type { Task } from '../tasks/task';
+import { centrePattern } from './centre-pattern';
+import { dstWriter } from './dst/write-dst';
+import { expWriter } from './exp/write-exp';
+import { printableAscii } from './file-name';
+import { fileOffset, type FileOffset } from './file-offset';
+import { jefWriter } from './jef/write-jef';
+import { exceededLimits } from './limits';
+import type { MachineFormat } from './machine-format';
+import { pesWriter } from './pes/write-pes';
+import { vp3Writer } from './vp3/write-vp3';
+import type { EncodedFile, FormatWriter } from './writing/format-writer';
+import { splitLongStitches } from './writing/split-long-stitches';
+import { xxxWriter } from './xxx/write-xxx';
+import { zhsWriter } from './zhs/write-zhs';
+
+const WRITERS: Record<MachineFormat, FormatWriter> = {
+  PES: pesWriter,
+  JEF: jefWriter,
+  EXP: expWriter,
+  VP3: vp3Writer,
+  XXX: xxxWriter,
+  ZHS: zhsWriter,
+  DST: dstWriter,
+};
+
+export interface EncodeOptions {
+  format: MachineFormat;
+  /** Any text; headers get what they can hold of it. */
+  name: string;
+  /** The hoop whose centre is the pattern's origin. Without one the design is written centred. */
+  hoop?: HoopField;
+}
+
+export interface EncodedDesign extends FileOffset {
+  /** The design's own file, then any companions that must share its base name and folder. */
+  files: EncodedFile[];
+}
+
+/** Throws InputError where the format cannot hold the design; `exceededLimits` tells that beforehand. */
+export function* encodePattern(placed: Pattern, { format, name, hoop }: EncodeOptions): Task<EncodedDesign> {
+  const refusal = exceededLimits(placed, format).find(({ preventsExport }) => preventsExport);
+  if (refusal) throw new InputError(refusal.message);
+  yield { step: 'Writing the file', fraction: 0 };
+  const writer = WRITERS[format];
+  const offset = fileOffset(placed, format, hoop);
+  const pattern = yield* splitLongStitches(offset.keepsOffset ? placed : centrePattern(placed), writer.longestStitch);
+  const files = yield* writer.write({
+    pattern,
+    blocks: colourBlocks(pattern),
+    bounds: patternBounds(pattern),
+    name: printableAscii(name),
+    hoop: offset.keepsOffset ? hoop : undefined,
+  });
+  // A copy, so that a caller can hand on `bytes.buffer` without the writer's spare room.
+  return { ...offset, files: files.map(({ extension, bytes }) => ({ extension, bytes: bytes.slice() })) };
+}

@@ -1,0 +1,31 @@
+import type { Bounds } from '../../geometry/bounds';
+import type { HoopField } from '../../model/hoop';
+import type { ColourBlock, Pattern } from '../../model/pattern';
+import type { Task } from '../../tasks/task';
+
+/** A design that is ready to write: in its final position, with no stitch longer than the format allows. */
+export interface PreparedDesign {
+  pattern: Pattern;
+  blocks: ColourBlock[];
+  bounds: Bounds;
+  /** Printable ASCII, of any length. */
+  name: string;
+  /** Present only where the positions are measured from this hoop's centre and lie inside it. */
+  hoop?: HoopField;
+}
+
+export interface EncodedFile {
+  /** Lower case, without the dot. */
+  extension: string;
+  bytes: Uint8Array;
+}
+
+export interface FormatWriter {
+  /** Per axis, in tenths of a millimetre. */
+  longestStitch: number;
+  /** The design's own file comes first, then any companions. */
+  write(design: PreparedDesign): Task<EncodedFile[]>;
+}
+
+/** Many machines cannot sew further than one DST record, whatever their own format can express. */
+export const LONGEST_STITCH = 121;

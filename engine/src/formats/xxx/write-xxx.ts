@@ -1,0 +1,56 @@
+import { rgbOfHex } from '../../colour/lab';
+import type { ColourBlock } from '../../model/pattern';
+import { ByteWriter } from '../bytes/byte-writer';
+import type { FormatWriter, PreparedDesign } from '../writing/format-writer';
+import { writeRecords, type RecordWriter } from '../writing/records';
+import { Code, HEADER_BYTES, Lead, USUAL_COLOUR_SLOTS } from './xxx-layout';
+
+const LONGEST_MOVE = 120;
+
+function xxxRecords(out: ByteWriter): RecordWriter {
+  return {
+    longestJump: LONGEST_MOVE,
+    stitch: (dx, dy) => out.pair(dx, -dy),
+    jump: (dx, dy) => out.bytes([Lead.Control, Code.Jump, dx, -dy]),
+    trim: () => out.bytes([Lead.Control, Code.Trim, 0, 0]),
+    colourChange: () => out.bytes([Lead.Control, Code.NextSlot, 0, 0]),
+  };
+}
+
+function header({ pattern, blocks, bounds }: PreparedDesign, recordBytes: number): ByteWriter {
+  const { x, y } = pattern;
+  // Each hole is a record of two bytes, and every other record has four.
+  const recordCount = x.length + (recordBytes - 2 * x.length) / 4;
+  return new ByteWriter()
+    .zerosTo(0x17)
+    .int32(recordCount)
+    .zerosTo(0x27)
+    .int32(blocks.length)
+    .zerosTo(0x2d)
+    .int16(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY)
+    .int16(x[x.length - 1], -y[y.length - 1], -bounds.minX, bounds.maxY)
+    .zerosTo(0xf2)
+    .byte(0x20)
+    .zerosTo(0xfc)
+    .int32(HEADER_BYTES + recordBytes);
+}
+
+function colourTable(blocks: ColourBlock[]): Uint8Array {
+  const table = new ByteWriter().int16(0);
+  for (const { thread } of blocks) table.byte(0).bytes(rgbOfHex(thread.rgb));
+  table.zerosTo(2 + 4 * Math.max(USUAL_COLOUR_SLOTS, blocks.length));
+  return table.bytes([0, 0xff, 0xff, 0xff, 0, 0x01]).written();
+}
+
+export const xxxWriter: FormatWriter = {
+  longestStitch: LONGEST_MOVE,
+  *write(design) {
+    const records = new ByteWriter();
+    yield* writeRecords(design.pattern, xxxRecords(records));
+    const file = header(design, records.length)
+      .bytes(records.written())
+      .bytes([Lead.Control, Code.End, 0x02, 0x14])
+      .bytes(colourTable(design.blocks));
+    return [{ extension: 'xxx', bytes: file.written() }];
+  },
+};

@@ -1,0 +1,15 @@
+export const HEADER_BYTES = 256;
+export const USUAL_COLOUR_SLOTS = 21;
+
+/** First bytes that are not a move. */
+export const Lead = { LongStitch: 0x7d, LongJump: 0x7e, Control: 0x7f } as const;
+/** The second byte of a control record. The codes from FirstSlot to LastSlot change to a numbered colour. */
+export const Code = {
+  Jump: 0x01,
+  Trim: 0x03,
+  NextSlot: 0x08,
+  FirstSlot: 0x09,
+  LastSlot: 0x17,
+  EndOfStitches: 0x18,
+  End: 0x7f,
+} as const;
