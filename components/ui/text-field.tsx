@@ -13,7 +13,15 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
 }
 
-const INPUT_STYLE = { flex: 1, minWidth: 0, minHeight: 46, paddingVertical: 10, fontSize: 16, outlineWidth: 0 };
+const INPUT_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 46,
+  paddingVertical: 10,
+  fontSize: 16,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+} as const;
 
 /** A labelled input. Inside a sheet it also lifts the sheet clear of the keyboard. */
 export function TextField({
