@@ -12,8 +12,8 @@ export function colourDifference(one: Lab, other: Lab): number {
   );
 }
 
-export function chroma([, a, b]: Lab): number {
-  return Math.sqrt(a * a + b * b);
+export function chroma(lab: Lab): number {
+  return Math.sqrt(lab[1] * lab[1] + lab[2] * lab[2]);
 }
 
 /** From 0 to 180. It means little when either colour is nearly neutral. */
@@ -21,4 +21,21 @@ export function hueGapDeg(one: Lab, other: Lab): number {
   const cross = one[1] * other[2] - one[2] * other[1];
   const dot = one[1] * other[1] + one[2] * other[2];
   return (Math.abs(Math.atan2(cross, dot)) * 180) / Math.PI;
+}
+
+/** The square of a difference much like CIEDE2000 (it is CIE94, made symmetric), at a fraction of the cost. */
+export function quickDifferenceSquared(one: Lab, other: Lab): number {
+  const oneChroma = Math.sqrt(one[1] * one[1] + one[2] * one[2]);
+  const otherChroma = Math.sqrt(other[1] * other[1] + other[2] * other[2]);
+  const lightness = one[0] - other[0];
+  const a = one[1] - other[1];
+  const b = one[2] - other[2];
+  const chromaSquared = (oneChroma - otherChroma) * (oneChroma - otherChroma);
+  const chromaScale = 1 + 0.0225 * (oneChroma + otherChroma);
+  const hueScale = 1 + 0.0075 * (oneChroma + otherChroma);
+  return (
+    0.7 * lightness * lightness +
+    chromaSquared / (chromaScale * chromaScale) +
+    (a * a + b * b - chromaSquared) / (hueScale * hueScale)
+  );
 }

@@ -1,0 +1,60 @@
+import { quickDifferenceSquared } from '../colour/difference';
+import type { Lab } from '../colour/lab';
+import { inChunks, type Task } from '../tasks/task';
+import type { ColourBin } from './colour-histogram';
+
+export interface PictureColour extends ColourBin {
+  /** The part of `share` that is exactly this colour, give or take noise. */
+  exactShare: number;
+  /** One flat colour, as against a band of a gradient or texture. */
+  isFlat: boolean;
+}
+
+const MOST_SHADES = 48;
+const SHADE_RADIUS = 4;
+const EXACT_RADIUS = 1.5;
+const FLAT_PART = 0.6;
+/** A band between two gradient steps holds few exact samples too, so a flat colour must be mostly even. */
+const FLAT_EVEN_PART = 0.3;
+
+/** Gathers bins around the commonest ones into a few dozen narrow shades. */
+export function* groupShades(bins: ColourBin[]): Task<PictureColour[]> {
+  const shades: PictureColour[] = [];
+  yield* inChunks(bins.length, 200, (start, end) => bins.slice(start, end).forEach((bin) => addBin(shades, bin)));
+  return shades.map(withFlatness);
+}
+
+function addBin(shades: PictureColour[], bin: ColourBin): void {
+  let nearest = shades[0];
+  let least = Infinity;
+  for (let i = 0; i < shades.length; i++) {
+    const gap = quickDifferenceSquared(shades[i].lab, bin.lab);
+    if (gap >= least) continue;
+    least = gap;
+    nearest = shades[i];
+  }
+  // The radius grows as the list fills, which leaves room for small colours that are far from all others.
+  const radius = SHADE_RADIUS * (1 + 4 * (shades.length / MOST_SHADES) ** 3);
+  if (least > radius ** 2 && shades.length < MOST_SHADES) {
+    shades.push({ ...bin, exactShare: bin.share, isFlat: false });
+    return;
+  }
+  nearest.share += bin.share;
+  nearest.evenShare += bin.evenShare;
+  if (least < EXACT_RADIUS ** 2) nearest.exactShare += bin.share;
+}
+
+function withFlatness(colour: PictureColour): PictureColour {
+  const { share, exactShare, evenShare } = colour;
+  return { ...colour, isFlat: exactShare > FLAT_PART * share && evenShare > FLAT_EVEN_PART * share };
+}
+
+/** A flat colour that outweighs the other stays as it is; otherwise the two meet at their mean. */
+export function joinColours(one: PictureColour, other: PictureColour): PictureColour {
+  const [major, minor] = one.share >= other.share ? [one, other] : [other, one];
+  const share = major.share + minor.share;
+  const joined = withFlatness({ ...major, share, evenShare: major.evenShare + minor.evenShare });
+  if (joined.isFlat) return joined;
+  const lab = major.lab.map((value, axis) => value + ((minor.lab[axis] - value) * minor.share) / share) as Lab;
+  return { ...joined, lab };
+}
