@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM } from './e2e/support/chromium';
+import { creditsServer } from './e2e/support/credits-server';
 
 const webPort = Number(process.env.E2E_PORT ?? 8191);
+const apiPort = webPort + 100;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -18,6 +20,18 @@ export default defineConfig({
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
     launchOptions: CHROMIUM,
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: `http://localhost:${webPort}`,
+          localStorage: [{ name: 'api-address', value: `http://localhost:${apiPort}` }],
+        },
+      ],
+    },
   },
-  webServer: [{ command: `npx expo serve --port ${webPort}`, port: webPort, env: { EXPO_OFFLINE: '1' } }],
+  webServer: [
+    { command: `npx expo serve --port ${webPort}`, port: webPort, env: { EXPO_OFFLINE: '1' } },
+    creditsServer(apiPort),
+  ],
 });

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import type { StackRoutes } from '@/constants/routes';
 import { usePalette, useScheme } from '@/hooks/use-palette';
 import { MachineScreen } from './screens/machine';
+import { ShopScreen } from './screens/shop';
+import { SignInScreen } from './screens/sign-in';
 import { StartScreen } from './screens/start';
 import { Tabs } from './tabs';
 
@@ -18,6 +20,8 @@ export function Navigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Start" component={StartScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Shop" component={ShopScreen} />
         <Stack.Screen name="Machine" component={MachineScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/ui/toast';
+import { AccountRoot } from '@/features/account/components/account-root';
 import { Navigator } from './navigator';
 import { ThemeRoot } from './theme-root';
 
@@ -13,7 +14,9 @@ export function Root(): ReactElement {
       <SafeAreaProvider>
         <ThemeRoot>
           <OverlayProvider>
-            <Navigator />
+            <AccountRoot>
+              <Navigator />
+            </AccountRoot>
           </OverlayProvider>
           <ToastHost />
         </ThemeRoot>

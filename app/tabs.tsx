@@ -5,6 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { BottomTabs } from '@/components/layout/bottom-tabs';
 import type { TabRoutes } from '@/constants/routes';
+import { AccountScreen } from './screens/account';
 import { HomeScreen } from './screens/home';
 import { SettingsScreen } from './screens/settings';
 
@@ -15,6 +16,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabs {...props} icons={ICONS} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -2,13 +2,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
+import { CreditBalance } from '@/features/account/components/credit-balance';
 import { ProjectList } from '@/features/projects/components/project-list';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <Screen isTab hasOwnScrolling title="Projects">
+    <Screen
+      isTab
+      hasOwnScrolling
+      title="Projects"
+      headerActions={<CreditBalance onPress={() => navigation.navigate('Shop')} />}
+    >
       <Button
         variant="soft"
         icon={Plus}

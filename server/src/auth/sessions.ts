@@ -12,7 +12,9 @@ export type Session = typeof sessions.$inferSelect;
 export async function startSession(db: Database, accountId: string, now: Date): Promise<string> {
   const token = randomToken();
   await db.delete(sessions).where(and(eq(sessions.accountId, accountId), lte(sessions.expiresAt, now)));
-  await db.insert(sessions).values({ tokenHash: hashSecret(token), accountId, expiresAt: addDays(now, SESSION_IDLE_DAYS) });
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashSecret(token), accountId, expiresAt: addDays(now, SESSION_IDLE_DAYS) });
   await db
     .update(accounts)
     .set({ signInCount: sql`${accounts.signInCount} + 1` })

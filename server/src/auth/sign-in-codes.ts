@@ -31,7 +31,10 @@ export async function confirmSignInCode({ db, accountId }: Books, typed: string)
 
 /** Returns the code's account. Typing a code proves that it was saved. */
 export async function signInWithCode(db: Database, typed: string, now: Date): Promise<string> {
-  const [code] = await db.select().from(signInCodes).where(eq(signInCodes.codeHash, hashCode(typed)));
+  const [code] = await db
+    .select()
+    .from(signInCodes)
+    .where(eq(signInCodes.codeHash, hashCode(typed)));
   if (!code) throw new Refusal('invalid-code');
   await withBooks(db, { accountId: code.accountId, now }, (books) => confirmSignInCode(books, typed));
   return code.accountId;

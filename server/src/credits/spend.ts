@@ -6,7 +6,11 @@ export function isPaidFor(books: Books, contentHash: string): boolean {
   return books.entries.some((entry) => entry.reason === 'spend' && entry.contentHash === contentHash);
 }
 
-export function chargeGrant(books: Books, grant: Grant, design: { contentHash: string; createdAt: Date }): Promise<void> {
+export function chargeGrant(
+  books: Books,
+  grant: Grant,
+  design: { contentHash: string; createdAt: Date },
+): Promise<void> {
   return appendEntries(books, { delta: -1, reason: 'spend', bucket: grant.bucket, grantId: grant.id, ...design });
 }
 

@@ -24,7 +24,11 @@ function answerError(error: FastifyError, request: FastifyRequest, reply: Fastif
   return reply.status(status).send({ reason, message });
 }
 
-export async function buildApp(db: Database, settings: Settings, clock = (): Date => new Date()): Promise<FastifyInstance> {
+export async function buildApp(
+  db: Database,
+  settings: Settings,
+  clock = (): Date => new Date(),
+): Promise<FastifyInstance> {
   const app = Fastify({
     // Requests are logged at "info", so no caller's address reaches the log.
     logger: { level: 'warn' },

@@ -72,19 +72,25 @@ export function serveSignInPage(context: Context): void {
     return passkeyOptions({ db, now, publicUrl: settings.publicUrl, challenge: attempt.passkeyChallenge });
   });
 
-  app.post('/sign-in/new', { schema: { body: signUpSchema }, config: { rateLimit: limitSignUps(context) } }, ({ body }) =>
-    finishAttempt(context, body.attemptId, async (ceremony) =>
-      body.passkey
-        ? { method: 'passkey', accountId: await signUpWithPasskey(ceremony, body.passkey) }
-        : { method: 'code', accountId: await createAccount(ceremony.db, ceremony.now) },
-    ),
+  app.post(
+    '/sign-in/new',
+    { schema: { body: signUpSchema }, config: { rateLimit: limitSignUps(context) } },
+    ({ body }) =>
+      finishAttempt(context, body.attemptId, async (ceremony) =>
+        body.passkey
+          ? { method: 'passkey', accountId: await signUpWithPasskey(ceremony, body.passkey) }
+          : { method: 'code', accountId: await createAccount(ceremony.db, ceremony.now) },
+      ),
   );
 
-  app.post('/sign-in/existing', { schema: { body: signInSchema }, config: { rateLimit: limitTries(context) } }, ({ body }) =>
-    finishAttempt(context, body.attemptId, async (ceremony) =>
-      'passkey' in body
-        ? { method: 'passkey', accountId: await signInWithPasskey(ceremony, body.passkey) }
-        : { method: 'code', accountId: await signInWithCode(ceremony.db, body.code, ceremony.now) },
-    ),
+  app.post(
+    '/sign-in/existing',
+    { schema: { body: signInSchema }, config: { rateLimit: limitTries(context) } },
+    ({ body }) =>
+      finishAttempt(context, body.attemptId, async (ceremony) =>
+        'passkey' in body
+          ? { method: 'passkey', accountId: await signInWithPasskey(ceremony, body.passkey) }
+          : { method: 'code', accountId: await signInWithCode(ceremony.db, body.code, ceremony.now) },
+      ),
   );
 }

@@ -36,7 +36,9 @@ export function serveAccountCall<Name extends CallName>(
     async answer(body, request) {
       const now = context.clock();
       const session = await findSession(context.db, request.headers.authorization?.replace(/^Bearer /, '') ?? '', now);
-      return withBooks(context.db, { accountId: session.accountId, now }, (books) => call.answer(body, { books, session }));
+      return withBooks(context.db, { accountId: session.accountId, now }, (books) =>
+        call.answer(body, { books, session }),
+      );
     },
   });
 }

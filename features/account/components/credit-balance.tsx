@@ -1,0 +1,11 @@
+import Coins from 'lucide-react-native/icons/coins';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/ui/button';
+import { formatCount } from '@/utils/format';
+import { useBalance } from '../hooks/use-account';
+
+export function CreditBalance({ onPress }: { onPress: () => void }): ReactElement | null {
+  const balance = useBalance();
+  if (balance === null) return null;
+  return <Button variant="soft" icon={Coins} label={formatCount(balance, 'credit')} onPress={onPress} />;
+}

@@ -1,0 +1,76 @@
+import { refusalMessage } from '@embroidery/server/contract';
+import { isRefusal } from '@/services/api/errors';
+import { deviceTimeZone } from '@/services/time-zone';
+import { createTurns } from '@/utils/in-turn';
+import { callAs } from './call-as';
+import { sendQueuedSpends, spendVoucher } from './offline-spends';
+import { currentSession } from './stores/sessions';
+import { hasPaid, keepSummary, wallets } from './stores/wallets';
+import { syncInBackground } from './sync-account';
+import type { Session } from './types';
+
+const REFUSALS = {
+  'signed-out': { message: 'Sign in to make a new design', remedy: 'sign-in' },
+  'no-credits': { message: refusalMessage('no-credits'), remedy: 'shop' },
+  'daily-limit': { message: refusalMessage('daily-limit'), remedy: 'shop' },
+  offline: { message: 'Go online to make a new design', remedy: null },
+  'disk-full': { message: 'This device is out of space. Free some and try again', remedy: null },
+} as const;
+
+export interface PaymentRefusal {
+  paid: false;
+  reason: keyof typeof REFUSALS;
+  message: string;
+  remedy: 'shop' | 'sign-in' | null;
+}
+
+export type Payment = { paid: true } | PaymentRefusal;
+
+const PAID: Payment = { paid: true };
+const inTurn = createTurns();
+
+function refuse(reason: PaymentRefusal['reason']): Payment {
+  return { paid: false, reason, ...REFUSALS[reason] };
+}
+
+export function isPaid(contentHash: string): boolean {
+  return hasPaid(wallets.use.getState(), currentSession()?.accountId, contentHash);
+}
+
+async function spendOnline(session: Session, contentHash: string): Promise<void> {
+  // Earlier offline designs have first call on the credits.
+  await sendQueuedSpends(session);
+  const { account, openVoucherIds } = await callAs(session, 'spend', { contentHash, timeZone: deviceTimeZone() });
+  await keepSummary(session.accountId, account, ({ vouchers, paidHashes }) => ({
+    vouchers: vouchers.filter(({ id }) => openVoucherIds.includes(id)),
+    paidHashes: [...paidHashes, contentHash],
+  }));
+}
+
+async function spendOffline({ accountId }: Session, contentHash: string): Promise<Payment> {
+  try {
+    return (await spendVoucher(accountId, contentHash)) ? PAID : refuse('offline');
+  } catch {
+    return refuse('disk-full');
+  }
+}
+
+async function pay(contentHash: string): Promise<Payment> {
+  if (isPaid(contentHash)) return PAID;
+  const session = currentSession();
+  if (!session) return refuse('signed-out');
+  try {
+    await spendOnline(session, contentHash);
+    return PAID;
+  } catch (error) {
+    if (isRefusal(error, 'signed-out', 'no-credits', 'daily-limit')) return refuse(error.reason);
+    return await spendOffline(session, contentHash);
+  } finally {
+    syncInBackground();
+  }
+}
+
+/** Resolves as paid once the server has granted the spend or it is queued on disk. Repeats are free. */
+export function payForDesign(contentHash: string): Promise<Payment> {
+  return inTurn(() => pay(contentHash));
+}

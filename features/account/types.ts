@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { accountSummarySchema, offlineSpendSchema, voucherSchema } from '@embroidery/server/contract';
+
+const sessionSchema = z.object({ accountId: z.string(), token: z.string() });
+
+export const sessionsSchema = z.object({
+  current: sessionSchema.nullable(),
+  /** Signed out on this device, but the server has not heard yet. */
+  ending: z.array(sessionSchema),
+});
+
+/** What this device knows of one account. It outlives sign-out. */
+const walletSchema = z.object({
+  // The server can send it again, so a change of its shape must not cost the queue.
+  summary: accountSummarySchema.nullable().catch(null),
+  vouchers: z.array(voucherSchema),
+  voucherKey: z.string().nullable(),
+  queue: z.array(offlineSpendSchema),
+  paidHashes: z.array(z.string()),
+});
+
+export const walletsSchema = z.record(z.string(), walletSchema);
+
+export type Session = z.infer<typeof sessionSchema>;
+export type Sessions = z.infer<typeof sessionsSchema>;
+export type Wallet = z.infer<typeof walletSchema>;
+export type Wallets = z.infer<typeof walletsSchema>;

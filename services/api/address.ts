@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+import { DEFAULT_API_PORT } from '@embroidery/server/contract';
+
+/** In development the server runs beside Metro. A release build without the setting has no server. */
+export function apiAddress(): string | undefined {
+  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
+  if (!__DEV__) return undefined;
+  const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT}`;
+}
