@@ -1,8 +1,13 @@
 import { Command } from 'commander';
 
+import { convertCommand } from './convert-command';
+import { dumpCommand } from './dump-command';
+
 const program = new Command('stitch')
   .description('Turns pictures and text into embroidery files, and converts existing ones.')
-  .showSuggestionAfterError(false);
+  .showSuggestionAfterError(false)
+  .addCommand(convertCommand)
+  .addCommand(dumpCommand);
 
 program.parseAsync().catch((error: Error) => {
   console.error(`error: ${error.message.split('\n')[0]}`);

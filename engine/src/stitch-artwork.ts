@@ -1,6 +1,7 @@
 import type { Artwork, StitchSettings } from './model/artwork';
 import { InputError } from './model/input-error';
 import type { Pattern } from './model/pattern';
+import { resizeImport } from './resize/resize-import';
 import { stitchShapes } from './stitch/stitch-shapes';
 import type { Task } from './tasks/task';
 
@@ -10,6 +11,8 @@ export function* stitchArtwork(artwork: Artwork, settings: StitchSettings): Task
     throw new InputError('Keep at least one thread.');
   }
   switch (artwork.kind) {
+    case 'imported':
+      return yield* resizeImport(artwork, settings);
     case 'shapes':
       return yield* stitchShapes(artwork, settings);
     default:

@@ -1,8 +1,10 @@
 export const HEADER_BYTES = 512;
 export const LONGEST_MOVE = 121;
 
-/** The two top bits of a record's third byte. */
-export const Kind = { Stitch: 0x00, Sequin: 0x40, Jump: 0x80, ColourChange: 0xc0 } as const;
+/** The two top bits of a record's third byte. The fourth value is for sequins, and is read as a jump. */
+export const Kind = { Stitch: 0x00, Jump: 0x80, ColourChange: 0xc0 } as const;
+/** The two low bits of a record's third byte. */
+export const ALWAYS_SET = 0x03;
 export const END = 0xf3;
 
 /** For the weights 1, 3, 9, 27 and 81: the bit that adds it and the bit that subtracts it, in a little-endian record. */

@@ -1,7 +1,7 @@
 import { ByteWriter } from '../bytes/byte-writer';
 import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
 import { writeRecords, type RecordWriter } from '../writing/records';
-import { END, HEADER_BYTES, Kind, LONGEST_MOVE, X_BITS, Y_UP_BITS, type AxisBits } from './dst-layout';
+import { ALWAYS_SET, END, HEADER_BYTES, Kind, LONGEST_MOVE, X_BITS, Y_UP_BITS, type AxisBits } from './dst-layout';
 
 const NAME_BYTES = 16;
 const END_OF_FILE = 0x1a;
@@ -20,7 +20,7 @@ function dstRecords(out: ByteWriter): RecordWriter {
   const recordOf = (kind: number) => (dx: number, dy: number) => {
     const bits = X_MOVES[LONGEST_MOVE + dx] | Y_UP_MOVES[LONGEST_MOVE - dy];
     out.pair(bits, bits >> 8);
-    out.byte((bits >> 16) | kind | 0x03);
+    out.byte((bits >> 16) | kind | ALWAYS_SET);
   };
   const jump = recordOf(Kind.Jump);
   return {

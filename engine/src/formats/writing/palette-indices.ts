@@ -1,33 +1,14 @@
-import { labOfHex, type Lab } from '../../colour/lab';
 import type { ColourBlock } from '../../model/pattern';
 import type { Thread } from '../../model/thread';
+import { rankEntries } from '../palette-match';
 
-/** How much further off in CIELAB a thread's entry may be for the sake of having that entry to itself. */
-const WORTH_OF_OWN_ENTRY = 12;
-
-interface Match {
-  /** Counted from 1, as both palette formats do. */
-  index: number;
-  distance: number;
-}
-
-function rankEntries(thread: Thread, palette: Thread[], paletteLabs: Lab[]): Match[] {
-  const [lightness, a, b] = labOfHex(thread.rgb);
-  const isSameSpool = ({ brand, code }: Thread): boolean =>
-    code !== '' && brand === thread.brand && code === thread.code;
-  return paletteLabs
-    .map((lab, at) => ({
-      index: at + 1,
-      distance: isSameSpool(palette[at]) ? -1 : Math.hypot(lab[0] - lightness, lab[1] - a, lab[2] - b),
-    }))
-    .sort((first, second) => first.distance - second.distance || first.index - second.index);
-}
+/** How much further off in CIEDE2000 a thread's entry may be for the sake of having that entry to itself. */
+const WORTH_OF_OWN_ENTRY = 6;
 
 /** Each thread's entries, best first. Where two threads want one entry, the closer keeps it. */
 function entriesByThread(blocks: ColourBlock[], palette: Thread[]): Map<number, number[]> {
-  const paletteLabs = palette.map(({ rgb }) => labOfHex(rgb));
   const rankings = [...new Map(blocks.map(({ threadIndex, thread }) => [threadIndex, thread]))]
-    .map(([threadIndex, thread]) => ({ threadIndex, matches: rankEntries(thread, palette, paletteLabs) }))
+    .map(([threadIndex, thread]) => ({ threadIndex, matches: rankEntries(thread, palette) }))
     .sort(
       (first, second) =>
         first.matches[0].distance - second.matches[0].distance || first.threadIndex - second.threadIndex,

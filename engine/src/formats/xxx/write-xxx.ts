@@ -3,7 +3,7 @@ import type { ColourBlock } from '../../model/pattern';
 import { ByteWriter } from '../bytes/byte-writer';
 import type { FormatWriter, PreparedDesign } from '../writing/format-writer';
 import { writeRecords, type RecordWriter } from '../writing/records';
-import { Code, HEADER_BYTES, Lead, USUAL_COLOUR_SLOTS } from './xxx-layout';
+import { Code, countRecords, HEADER_BYTES, Lead, RECORD_COUNT_AT, USUAL_COLOUR_SLOTS } from './xxx-layout';
 
 const LONGEST_MOVE = 120;
 
@@ -19,11 +19,9 @@ function xxxRecords(out: ByteWriter): RecordWriter {
 
 function header({ pattern, blocks, bounds }: PreparedDesign, recordBytes: number): ByteWriter {
   const { x, y } = pattern;
-  // Each hole is a record of two bytes, and every other record has four.
-  const recordCount = x.length + (recordBytes - 2 * x.length) / 4;
   return new ByteWriter()
-    .zerosTo(0x17)
-    .int32(recordCount)
+    .zerosTo(RECORD_COUNT_AT)
+    .int32(countRecords(recordBytes, x.length))
     .zerosTo(0x27)
     .int32(blocks.length)
     .zerosTo(0x2d)

@@ -1,4 +1,5 @@
 export const HEADER_BYTES = 256;
+export const RECORD_COUNT_AT = 0x17;
 export const USUAL_COLOUR_SLOTS = 21;
 
 /** First bytes that are not a move. */
@@ -13,3 +14,8 @@ export const Code = {
   EndOfStitches: 0x18,
   End: 0x7f,
 } as const;
+
+/** A stitch takes two bytes and any other short record four. */
+export function countRecords(recordBytes: number, stitchCount: number): number {
+  return stitchCount + (recordBytes - 2 * stitchCount) / 4;
+}

@@ -1,4 +1,10 @@
-export const Offset = { RecordsPointer: 0x0f, PalettePointer: 0x13, BlockCount: 0x65, BlockTable: 0x67 } as const;
+export const Offset = {
+  StitchCount: 0x0b,
+  RecordsPointer: 0x0f,
+  PalettePointer: 0x13,
+  BlockCount: 0x65,
+  BlockTable: 0x67,
+} as const;
 export const BLOCK_ROW_BYTES = 20;
 
 /** A record's first byte. */

@@ -1,0 +1,52 @@
+import type { Thread } from '../../model/thread';
+import type { Task } from '../../tasks/task';
+import type { MachineFormat } from '../machine-format';
+import type { StitchCollector } from './stitch-collector';
+
+export interface SourceFile {
+  bytes: Uint8Array;
+  /** What the file's extension claims. It only settles what the bytes leave open. */
+  namedFormat?: MachineFormat;
+  inf?: Uint8Array;
+}
+
+/** A colour as a file gives it: often with no name. */
+export type FileColour = Pick<Thread, 'rgb'> & Partial<Thread>;
+/** By colour slot, with a gap wherever the file gives none. */
+export type FileColours = (FileColour | undefined)[];
+
+export interface FormatReader {
+  /** The shortest run of jumps that counts as a trim, in a format whose files rely on that. */
+  cuttingJumps?: number;
+  recognises(file: SourceFile): boolean;
+  read(file: SourceFile, out: StitchCollector): Task<FileColours>;
+}
+
+/** What a record reader returns on meeting the end marker. */
+export const ENDED = -1;
+const BYTES_PER_CHUNK = 16_384;
+
+/**
+ * Calls `readChunk` on consecutive stretches of records. It reads those that begin before `limit` and returns where
+ * the next begins, or ENDED. The result tells whether the end marker was met.
+ */
+export function* readRecords(
+  start: number,
+  end: number,
+  readChunk: (at: number, limit: number) => number,
+): Task<boolean> {
+  for (let at = start; at < end; yield) {
+    at = readChunk(at, Math.min(end, at + BYTES_PER_CHUNK));
+    if (at === ENDED) return true;
+  }
+  return false;
+}
+
+/** Headers are often a few records out, so only a larger gap shows that a file without an end marker was cut short. */
+export function fallsShortOf(promisedRecords: number, foundRecords: number): boolean {
+  return promisedRecords - foundRecords > 12;
+}
+
+export function signedView({ buffer, byteOffset, length }: Uint8Array): Int8Array {
+  return new Int8Array(buffer, byteOffset, length);
+}

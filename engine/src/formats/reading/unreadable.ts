@@ -1,0 +1,9 @@
+import { InputError } from '../../model/input-error';
+
+export function unreadable(cause: string): InputError {
+  return new InputError(`This file could not be read: ${cause}.`);
+}
+
+export const cutShort = (): InputError => unreadable('it is cut short, so copy or download it again');
+export const damaged = (): InputError => unreadable('it is damaged');
+export const unknownFormat = (): InputError => unreadable('it is not a PES, JEF, EXP, VP3, XXX, ZHS or DST design');

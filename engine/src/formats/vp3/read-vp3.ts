@@ -1,0 +1,97 @@
+import type { Task } from '../../tasks/task';
+import { ByteReader, startsWithText } from '../bytes/byte-reader';
+import {
+  readRecords,
+  signedView,
+  type FileColour,
+  type FileColours,
+  type FormatReader,
+} from '../reading/format-reader';
+import { MAX_BLOCKS, type StitchCollector } from '../reading/stitch-collector';
+import { damaged } from '../reading/unreadable';
+import { LONGEST_BYTE_MOVE, SIGNED_ESCAPE } from '../signed-bytes';
+import { Code, HEADER_UNITS, SIGNATURE, STITCHES_PREFIX, Tag } from './vp3-layout';
+
+const string = (reader: ByteReader): string => reader.text(reader.uint16());
+
+/** Checks the tag and returns the section's length. */
+function openSection(reader: ByteReader, tag: number): number {
+  if (reader.uint8() !== 0 || reader.uint8() !== tag) throw damaged();
+  return reader.skip(1).uint32();
+}
+
+/** Each long move ends with the needle down, but one that a short record could not hold is travel. */
+function readLongMoves(moves: Int8Array, from: number, out: StitchCollector): number {
+  let at = from;
+  for (
+    ;
+    at + 4 <= moves.length && !(at > from && moves[at] === SIGNED_ESCAPE && moves[at + 1] === Code.LongMoveEnd);
+    at += 4
+  ) {
+    const dx = (moves[at] << 8) | (moves[at + 1] & 0xff);
+    const dy = (moves[at + 2] << 8) | (moves[at + 3] & 0xff);
+    if (Math.max(Math.abs(dx), Math.abs(dy)) > LONGEST_BYTE_MOVE) {
+      out.jump(dx, dy);
+      out.stitch(0, 0);
+    } else out.stitch(dx, dy);
+  }
+  return at + 2;
+}
+
+function readChunk(moves: Int8Array, from: number, limit: number, out: StitchCollector): number {
+  let at = from;
+  while (at < limit) {
+    const first = moves[at++];
+    const second = moves[at++];
+    if (first !== SIGNED_ESCAPE) out.stitch(first, second);
+    else if (second === Code.LongMove) at = readLongMoves(moves, at, out);
+    else if (second === Code.Trim) out.trim();
+  }
+  return at;
+}
+
+function readThread(reader: ByteReader): FileColour {
+  const colourCount = reader.uint8();
+  if (colourCount === 0) throw damaged();
+  const rgb = reader.skip(1).rgb();
+  reader.skip(6 * colourCount - 3 + 2);
+  return { rgb, code: string(reader), name: string(reader), brand: string(reader) };
+}
+
+function* readDesign(reader: ByteReader, colours: FileColours, out: StitchCollector): Task<void> {
+  openSection(reader, Tag.Design);
+  const centreX = reader.int32();
+  const centreY = reader.int32();
+  // The extents and notes; then a transform that never varies, and the producer.
+  string(reader.skip(27));
+  string(reader.skip(24));
+  for (let blocksLeft = reader.uint16(); blocksLeft > 0; blocksLeft--) {
+    if (colours.length === MAX_BLOCKS) throw damaged();
+    // Some writers get this section's length wrong, so the stitch list's own length leads to the next block.
+    openSection(reader, Tag.ColourBlock);
+    out.colourChange(colours.length);
+    out.moveTo(
+      Math.round((centreX + reader.int32()) / HEADER_UNITS),
+      Math.round(-(centreY + reader.int32()) / HEADER_UNITS),
+    );
+    colours.push(readThread(reader));
+    const moves = signedView(reader.bytes(openSection(reader.skip(8), Tag.Stitches)));
+    yield* readRecords(STITCHES_PREFIX.length, moves.length - 1, (at, limit) => readChunk(moves, at, limit, out));
+    reader.skip(Math.min(1, reader.remaining));
+  }
+}
+
+export const vp3Reader: FormatReader = {
+  recognises: ({ bytes }) => startsWithText(bytes, SIGNATURE),
+  *read({ bytes }, out) {
+    const reader = new ByteReader(bytes, 'big-endian').seek(SIGNATURE.length);
+    string(reader);
+    openSection(reader, Tag.File);
+    string(reader);
+    // The extents and the counts, which the stitches give more truly.
+    const designCount = reader.skip(23).uint16();
+    const colours: FileColours = [];
+    for (let design = 0; design < designCount; design++) yield* readDesign(reader, colours, out);
+    return colours;
+  },
+};
