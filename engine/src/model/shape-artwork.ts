@@ -13,6 +13,8 @@ export interface ShapeArtwork {
   kind: 'shapes';
   /** Decides how thin parts are sewn: letters widen to satin, pen lines stay runs. */
   source: 'logo' | 'drawing' | 'lettering';
+  /** For lettering, the height of a capital. */
+  capHeightMm?: number;
   threads: Thread[];
   /** Back to front for pictures, reading order for lettering. */
   shapes: Shape[];

@@ -1,0 +1,42 @@
+import { booleanOpWithPolyTree, ClipType, FillRule, PolyTree64, type Path64, type PolyPath64 } from 'clipper2-ts';
+import type { Ring } from './rings';
+
+const UNITS_PER_MM = 1000;
+
+function toPath(ring: Ring): Path64 {
+  const path: Path64 = [];
+  for (let i = 0; i < ring.length; i += 2) {
+    path.push({ x: Math.round(ring[i] * UNITS_PER_MM), y: Math.round(ring[i + 1] * UNITS_PER_MM) });
+  }
+  return path;
+}
+
+function toRing({ polygon }: PolyPath64): Ring {
+  const ring = new Float32Array(polygon!.length * 2);
+  polygon!.forEach(({ x, y }, i) => {
+    ring[2 * i] = x / UNITS_PER_MM;
+    ring[2 * i + 1] = y / UNITS_PER_MM;
+  });
+  return ring;
+}
+
+function childrenOf(node: PolyPath64): PolyPath64[] {
+  return Array.from({ length: node.count }, (_, i) => node.child(i));
+}
+
+function piecesWithin(node: PolyPath64): Ring[][] {
+  return childrenOf(node).flatMap((outer) => {
+    const holes = childrenOf(outer);
+    return [[outer, ...holes].map(toRing), ...holes.flatMap(piecesWithin)];
+  });
+}
+
+/**
+ * The connected pieces that rings cover by the non-zero rule, each as its outer ring and then its holes.
+ * Outer rings come back with a positive area and holes with a negative one, so pieces can be merged again.
+ */
+export function mergeRings(ringsMm: Ring[]): Ring[][] {
+  const tree = new PolyTree64();
+  booleanOpWithPolyTree(ClipType.Union, ringsMm.map(toPath), null, tree, FillRule.NonZero);
+  return piecesWithin(tree);
+}

@@ -1,0 +1,76 @@
+import type { Path } from 'fontkit';
+import { joinBounds, type Bounds } from '../geometry/bounds';
+import { InputError } from '../model/input-error';
+import { checkText } from './check-text';
+import { MAX_CAP_HEIGHT_MM, MIN_CAP_HEIGHT_MM } from './letter-size';
+import { readingFont, type Font } from './open-font';
+import { textRuns } from './text-runs';
+
+const LINE_PITCH_CAPS = 1.55;
+/** Tall scripts push lines further apart, so that tails and accents never meet. */
+const LEAST_LINE_GAP_CAPS = 0.15;
+
+export interface PlacedGlyph {
+  /** In millimetres with y down. */
+  path: Path;
+  bounds: Bounds;
+}
+
+export interface TextLayout {
+  /** Top to bottom, each from left to right. Lines are centred on x = 0. */
+  lines: PlacedGlyph[][];
+  bounds: Bounds;
+}
+
+/** A glyph on its line, in font units with y up. */
+interface ShapedGlyph {
+  path: Path;
+  x: number;
+  y: number;
+}
+
+function shapeLine(line: string, { face }: Font): ShapedGlyph[] {
+  const shaped: ShapedGlyph[] = [];
+  let pen = 0;
+  for (const { text, direction } of textRuns(line.trim())) {
+    const spaced = text.replace(/\s/g, (space) => (face.hasGlyphForCodePoint(space.charCodeAt(0)) ? space : ' '));
+    const { glyphs, positions } = face.layout(spaced, [], null, null, direction);
+    glyphs.forEach(({ id, path }, i) => {
+      const { xOffset, yOffset, xAdvance } = positions[i];
+      if (id !== 0 && path.commands.length > 1) shaped.push({ path, x: pen + xOffset, y: yOffset });
+      pen += xAdvance;
+    });
+  }
+  return shaped;
+}
+
+function inkBounds({ path: { bbox }, x, y }: ShapedGlyph): Bounds {
+  return { minX: bbox.minX + x, minY: bbox.minY + y, maxX: bbox.maxX + x, maxY: bbox.maxY + y };
+}
+
+function placeLines(lines: ShapedGlyph[][], capHeight: number, mmPerUnit: number): PlacedGlyph[][] {
+  let baseline = 0;
+  let inkBottom = -Infinity;
+  return lines.map((glyphs) => {
+    const ink = joinBounds(glyphs.map(inkBounds));
+    baseline = Math.max(baseline + LINE_PITCH_CAPS * capHeight, inkBottom + LEAST_LINE_GAP_CAPS * capHeight + ink.maxY);
+    inkBottom = baseline - ink.minY;
+    return glyphs.map((glyph) => {
+      const xMm = (glyph.x - (ink.minX + ink.maxX) / 2) * mmPerUnit;
+      const path = glyph.path.transform(mmPerUnit, 0, 0, -mmPerUnit, xMm, (baseline - glyph.y) * mmPerUnit);
+      return { path, bounds: path.bbox };
+    });
+  });
+}
+
+export function layOutText(text: string, font: Font, capHeightMm: number): TextLayout {
+  if (!(capHeightMm >= MIN_CAP_HEIGHT_MM && capHeightMm <= MAX_CAP_HEIGHT_MM)) {
+    throw new InputError(`Letters can be from ${MIN_CAP_HEIGHT_MM} to ${MAX_CAP_HEIGHT_MM} mm tall.`);
+  }
+  const textLines = checkText(text, font).split('\n');
+  const shaped = readingFont(() => textLines.map((line) => shapeLine(line, font)));
+  const lines = placeLines(shaped, font.capHeight, capHeightMm / font.capHeight);
+  const bounds = joinBounds(lines.flat().map((glyph) => glyph.bounds));
+  if (!(bounds.maxX > bounds.minX)) throw new InputError(`${font.family} draws nothing for this text.`);
+  return { lines, bounds };
+}
