@@ -1,0 +1,22 @@
+import type { Subject } from './subject';
+
+/** Past this, one pixel of the source is wider than a few threads and shows as blur. */
+const COARSEST_PIXEL_MM = 0.8;
+/** A design narrower than this holds no detail that thread can show. */
+const LEAST_SIDE_MM = 4;
+
+/** What the user should know before sewing this subject with a longest side of `sizeMm`. */
+export function subjectNotes({ width, height, sourceSidePx }: Subject, sizeMm: number): string[] {
+  const notes: string[] = [];
+  if (sizeMm / sourceSidePx > COARSEST_PIXEL_MM) {
+    notes.push(
+      'This picture is very small, so its outlines are smoothed. A larger copy would stitch with more detail.',
+    );
+  }
+  const shortSideMm = (sizeMm * Math.min(width, height)) / Math.max(width, height);
+  if (shortSideMm < LEAST_SIDE_MM) {
+    const measure = `${Math.max(1, Math.round(shortSideMm))} mm ${height < width ? 'tall' : 'wide'}`;
+    notes.push(`The detail is too small to stitch: the design is about ${measure}. Crop it, or make it larger.`);
+  }
+  return notes;
+}
