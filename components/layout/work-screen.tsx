@@ -15,11 +15,13 @@ interface Props extends HeaderProps {
   footer: ReactNode;
   /** How much of the sheet shows at rest. */
   restingHeightPx?: number;
+  /** Told how much of the canvas's height the sheet leaves in view, each time it comes to rest. */
+  onSheetMove?: (roomPx: number) => void;
 }
 
 const SHEET_CORNER_PX = 16;
 
-function SheetLayout({ canvas, children, footer, restingHeightPx = 200 }: Props): ReactElement {
+function SheetLayout({ canvas, children, footer, restingHeightPx = 200, onSheetMove }: Props): ReactElement {
   const snapPoints = useMemo(() => [restingHeightPx, '58%', '100%'], [restingHeightPx]);
   return (
     <>
@@ -27,7 +29,13 @@ function SheetLayout({ canvas, children, footer, restingHeightPx = 200 }: Props)
         <View className="flex-1" style={{ marginBottom: restingHeightPx - SHEET_CORNER_PX }}>
           {canvas}
         </View>
-        <BottomSheet {...useSheetStyles()} topInset={0} snapPoints={snapPoints} animateOnMount={false}>
+        <BottomSheet
+          {...useSheetStyles()}
+          topInset={0}
+          snapPoints={snapPoints}
+          animateOnMount={false}
+          onChange={(_, topPx) => onSheetMove?.(topPx)}
+        >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View className="gap-5 px-5 pb-6 pt-1">{children}</View>
           </BottomSheetScrollView>

@@ -32,7 +32,10 @@ export function NumberField({ value, least, most, onChange, isLive, ...props }: 
     if (typed === undefined) return;
     setTyped(undefined);
     const number = parseTypedNumber(typed) ?? NaN;
-    if (!(number >= least && number <= most)) setError(`From ${formatDecimal(least)} to ${formatDecimal(most)}`);
+    const isValid = number >= least && number <= most;
+    // It was reported as it was typed; doing so again could undo a change made since.
+    if (isValid && isLive) return;
+    if (!isValid) setError(`From ${formatDecimal(least)} to ${formatDecimal(most)}`);
     if (!Number.isNaN(number)) onChange(Math.min(most, Math.max(least, number)));
   }
 

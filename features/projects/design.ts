@@ -1,7 +1,7 @@
 import type { Artwork, StitchSettings } from '@embroidery/engine/model/artwork';
 import type { Pattern } from '@embroidery/engine/model/pattern';
 import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
-import { runTask, type RunOptions } from '@embroidery/engine/tasks/run-task';
+import { CancelledError, runTask, type RunOptions } from '@embroidery/engine/tasks/run-task';
 import { renderThumbnail } from '@/components/stitches/render-thumbnail';
 import { openProject, updateProject } from './repository';
 import { DamagedProjectError } from './storage/errors';
@@ -9,7 +9,7 @@ import type { Design, Project } from './types';
 
 export type DigitizedProject = Project & { design: Design };
 
-/** A project with the stitches that match its placement, in the threads that the user chose. */
+/** A project with its stitches, in the threads that the user chose. `design.stitchedWith` says what they are for. */
 export interface StitchedProject {
   project: DigitizedProject;
   pattern: Pattern;
@@ -19,11 +19,13 @@ export function stitchSettingsOf({ scalePct, fabric, droppedThreads }: StitchSet
   return { scalePct, fabric, droppedThreads: [...droppedThreads].sort((a, b) => a - b) };
 }
 
-export function isSameStitching(a: StitchSettings, b: StitchSettings): boolean {
-  return JSON.stringify(stitchSettingsOf(a)) === JSON.stringify(stitchSettingsOf(b));
+/** Equal for settings that give a project the same stitches. An opened file's do not depend on the fabric. */
+export function stitchingKey({ sourceType }: Pick<Project, 'sourceType'>, settings: StitchSettings): string {
+  const { scalePct, fabric, droppedThreads } = stitchSettingsOf(settings);
+  return JSON.stringify([scalePct, droppedThreads, sourceType !== 'file' && fabric]);
 }
 
-function digitized(project: Project): DigitizedProject {
+export function digitized(project: Project): DigitizedProject {
   if (!project.design) throw new Error('This project is still a draft. Open it and tap Continue first.');
   return { ...project, design: project.design };
 }
@@ -34,32 +36,46 @@ export async function openArtwork(projectId: string): Promise<{ project: Digitiz
   return { project, artwork: { ...opened.artwork, threads: project.design.threads } };
 }
 
-async function savedStitches(projectId: string): Promise<StitchedProject | undefined> {
+/** The stitches as last saved, which the placement may have moved on from. Undefined if their file is damaged. */
+export async function openSavedStitches(projectId: string): Promise<StitchedProject | undefined> {
   try {
     const opened = await openProject(projectId, 'pattern');
     const project = digitized(opened.project);
-    const { stitchedWith, threads } = project.design;
-    return isSameStitching(stitchedWith, project.placement)
-      ? { project, pattern: { ...opened.pattern, threads } }
-      : undefined;
+    return { project, pattern: { ...opened.pattern, threads: project.design.threads } };
   } catch (error) {
     if (error instanceof DamagedProjectError) return undefined;
     throw error;
   }
 }
 
+/**
+ * Saves stitches that were made for `project`'s placement, and their thumbnail. It gives up quietly if the project
+ * has since got a new Artwork or the disk is full: they can be made again, and that must not hold up an export.
+ */
+export async function keepStitches({ project, pattern }: StitchedProject): Promise<void> {
+  const stitchedWith = stitchSettingsOf(project.placement);
+  const thumbnail = await renderThumbnail(pattern, stitchedWith.fabric, project.clothRgb).catch(() => undefined);
+  await updateProject(
+    project.id,
+    (latest) => {
+      if (latest.files.artwork !== project.files.artwork) throw new CancelledError();
+      return { design: { ...digitized(latest).design, stitchedWith } };
+    },
+    { pattern, thumbnail },
+  ).catch(() => undefined);
+}
+
+export function hasMatchingStitches(project: DigitizedProject): boolean {
+  return stitchingKey(project, project.design.stitchedWith) === stitchingKey(project, project.placement);
+}
+
 /** The saved stitches if they still match the saved placement; otherwise new ones from the Artwork, saved in turn. */
 export async function openStitched(projectId: string, options?: RunOptions): Promise<StitchedProject> {
-  const saved = await savedStitches(projectId);
-  if (saved) return saved;
+  const saved = await openSavedStitches(projectId);
+  if (saved && hasMatchingStitches(saved.project)) return saved;
   const { project, artwork } = await openArtwork(projectId);
   const stitchedWith = stitchSettingsOf(project.placement);
   const pattern = await runTask(stitchArtwork(artwork, stitchedWith), options);
-  const thumbnail = await renderThumbnail(pattern, stitchedWith.fabric);
-  // These stitches can be made again, so a full disk need not keep the user from exporting them.
-  await updateProject(projectId, (latest) => ({ design: { ...digitized(latest).design, stitchedWith } }), {
-    pattern,
-    thumbnail,
-  }).catch(() => undefined);
-  return { project, pattern };
+  await keepStitches({ project, pattern });
+  return { project: { ...project, design: { ...project.design, stitchedWith } }, pattern };
 }

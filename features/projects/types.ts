@@ -47,6 +47,8 @@ export interface Project {
   /** A project without a design is a draft. */
   design?: Design;
   placement: Placement;
+  /** The colour of the cloth that the design is shown on, once the user has picked one. */
+  clothRgb?: string;
   exports: ExportRecord[];
   files: Partial<Record<keyof Attachments, string>>;
 }
