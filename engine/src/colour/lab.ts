@@ -1,3 +1,4 @@
+import { convertLab65ToRgb } from 'culori/fn';
 import { inChunks, type Task } from '../tasks/task';
 
 export type Rgb = [red: number, green: number, blue: number];
@@ -43,6 +44,11 @@ export function labOfRgb(red: number, green: number, blue: number): Lab {
 
 export function labOfHex(hex: string): Lab {
   return labOfRgb(...rgbOfHex(hex));
+}
+
+export function rgbOfLab([l, a, b]: Lab): Rgb {
+  const colour = convertLab65ToRgb({ l, a, b });
+  return [colour.r, colour.g, colour.b].map((value) => Math.round(255 * Math.min(1, Math.max(0, value)))) as Rgb;
 }
 
 function convertPixels(rgba: Uint8Array, lab: Float32Array, start: number, end: number): void {

@@ -1,4 +1,5 @@
 import { colourDifference } from '../colour/difference';
+import { isBlack } from '../colour/family';
 import type { Lab } from '../colour/lab';
 import type { Picture } from '../model/picture';
 import type { Task } from '../tasks/task';
@@ -18,6 +19,10 @@ const SAME_FLAT_COLOUR = 4.5;
 const SAME_BAND = 11;
 /** A shade of less than this share must differ more, the smaller it is, to earn a thread. */
 const MINOR_SHARE = 0.04;
+/** A shade that is found only in fine texture must differ this much more again. */
+const TEXTURE_FACTOR = 1;
+/** Thread hides differences between shades this dark. */
+const DARK_LIGHTNESS = 25;
 /** Above this difference a colour is kept, however small. */
 const ALWAYS_DISTINCT = 24;
 
@@ -42,9 +47,12 @@ export function* findColours(picture: Picture, { count, leastShare }: ColourLimi
 
 function gapToDiffer(one: PictureColour, other: PictureColour, isCountGiven: boolean): number {
   const minor = one.share < other.share ? one : other;
-  if (minor.isFlat) return SAME_FLAT_COLOUR * Math.max(1, (MINOR_SHARE / 4 / minor.share) ** 0.35);
-  const band = isCountGiven ? SAME_BAND * 0.6 : SAME_BAND;
-  return Math.min(ALWAYS_DISTINCT, band * Math.max(0.8, (MINOR_SHARE / minor.share) ** 0.25));
+  if (isBlack(one.lab) && isBlack(other.lab)) return ALWAYS_DISTINCT;
+  const texture = 1 + TEXTURE_FACTOR * (1 - minor.evenShare / minor.share);
+  if (minor.isFlat) return texture * SAME_FLAT_COLOUR * Math.max(1, (MINOR_SHARE / 4 / minor.share) ** 0.35);
+  const areDark = Math.max(one.lab[0], other.lab[0]) < DARK_LIGHTNESS;
+  const band = SAME_BAND * (isCountGiven ? 0.6 : 1) * (areDark ? 1.5 : 1);
+  return Math.min(ALWAYS_DISTINCT, texture * band * Math.max(0.8, (MINOR_SHARE / minor.share) ** 0.25));
 }
 
 function closestPair(

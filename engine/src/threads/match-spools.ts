@@ -1,4 +1,5 @@
-import { chroma, colourDifference, hueGapDeg } from '../colour/difference';
+import { colourDifference, quickDifferenceSquared } from '../colour/difference';
+import { describeColour, standInCost } from '../colour/family';
 import { labOfHex, type Lab } from '../colour/lab';
 import type { Thread } from '../model/thread';
 import type { Task } from '../tasks/task';
@@ -13,50 +14,48 @@ interface Choice {
   cost: number;
 }
 
-const NEUTRAL_CHROMA = 7;
-const BLACK_LIGHTNESS = 15;
-const FAMILY_HUE_DEG = 18;
 const CHOICES_PER_COLOUR = 6;
-/** Flat colours this far apart, and any colours twice as far, never share a spool. */
-const DISTINCT_FLAT = 6.5;
+/** From this difference on, two flat colours are worth a worse match to keep apart. From the next, any two are. */
+const DISTINCT_FLAT = 6;
+const DISTINCT = 13;
+const ALIKE_SPOOLS = 6;
 const FORBIDDEN = 1000;
-
-/** How badly a spool stands for a colour: their difference, and more when the spool belongs to another family. */
-export function spoolCost(colour: Lab, spool: Lab): number {
-  const [colourChroma, spoolChroma] = [chroma(colour), chroma(spool)];
-  let cost = colourDifference(colour, spool);
-  if (colourChroma < NEUTRAL_CHROMA) {
-    cost += 0.5 * Math.max(0, spoolChroma - NEUTRAL_CHROMA);
-    if (colour[0] < BLACK_LIGHTNESS) cost += 0.6 * spool[0];
-  } else if (spoolChroma < NEUTRAL_CHROMA) {
-    cost += 0.6 * Math.min(20, colourChroma - NEUTRAL_CHROMA);
-  } else {
-    cost += 0.2 * Math.min(1, colourChroma / 20) * Math.max(0, hueGapDeg(colour, spool) - FAMILY_HUE_DEG);
-  }
-  return cost;
-}
 
 /** A spool for each colour. Colours that plainly differ get different spools; close bands may share one. */
 export function* matchSpools(colours: Colour[], chart: ThreadChart, { allDistinct = false } = {}): Task<Thread[]> {
-  const spools = chart.matchable.map((thread) => ({ thread, lab: labOfHex(thread.rgb) }));
+  const spools = chart.matchable.map((thread) => ({ thread, ...describeColour(labOfHex(thread.rgb)) }));
   const choices: Choice[][] = [];
-  for (const { lab, share } of colours) {
-    const costed = spools.map((spool) => ({ ...spool, cost: Math.sqrt(share) * spoolCost(lab, spool.lab) }));
+  for (const colour of colours) {
+    const wanted = describeColour(colour.lab);
+    const costed = spools.map((spool) => ({ ...spool, cost: weightOf(colour) * standInCost(wanted, spool) }));
     choices.push(costed.sort((one, other) => one.cost - other.cost));
     yield;
   }
   const gaps = colours.map((one) => colours.map((other) => colourDifference(one.lab, other.lab)));
-  const clash = (i: number, mine: Choice, j: number, theirs: Choice): number => {
+  const clash: Clash = (i, mine, j, theirs) => {
     const [one, other] = [colours[i], colours[j]];
-    if (mine.thread === theirs.thread) {
-      const distinct = one.isFlat && other.isFlat ? DISTINCT_FLAT : 2 * DISTINCT_FLAT;
-      return allDistinct || gaps[i][j] >= distinct ? FORBIDDEN : 0;
+    const gap = gaps[i][j];
+    const weight = weightOf(one.share < other.share ? one : other);
+    const areFlat = one.isFlat && other.isFlat;
+    if (mine.thread === theirs.thread && allDistinct) return FORBIDDEN;
+    const spoolGap = Math.sqrt(quickDifferenceSquared(mine.lab, theirs.lab));
+    // Two spools that look alike hide a difference as well as one does.
+    if (spoolGap < Math.min(ALIKE_SPOOLS, gap / 3)) {
+      if (gap >= DISTINCT) return FORBIDDEN;
+      return areFlat && gap >= DISTINCT_FLAT ? 2.5 * gap * weight : 0;
     }
-    // A shadow must not come out lighter than the colour it falls on.
+    if (gap > 2 * DISTINCT) return 0;
+    // A shadow should not come out lighter than what it falls on, nor a soft gradient as a hard step.
     const isReversed = (one.lab[0] - other.lab[0]) * (mine.lab[0] - theirs.lab[0]) < -8;
-    return isReversed && gaps[i][j] < 20 ? 3 * Math.sqrt(Math.min(one.share, other.share)) : 0;
+    const excess = areFlat ? 0 : spoolGap - 2 * gap;
+    return weight * ((isReversed ? 3 : 0) + 0.5 * Math.max(0, excess));
   };
   return (yield* cheapestChoices(choices, clash)).map(({ thread }) => thread);
+}
+
+/** The eye gives small areas more than their share. */
+function weightOf({ share }: Colour): number {
+  return share ** 0.7;
 }
 
 type Clash = (i: number, mine: Choice, j: number, theirs: Choice) => number;

@@ -13,6 +13,10 @@ const LEAST_ISLAND_MM2 = { logo: 1.2, drawing: 0.4 };
 const LEAST_ISLAND_SOURCE_PIXELS = 3;
 const LEAST_HOLE_MM2 = 0.5;
 
+/** A crowd of small patches is texture, which would sew as lumps and trims. The limits rise until it thins out. */
+const MOST_SMALL_REGIONS = 50;
+const STRICTNESS_STEPS = [0.3, 1, 1.5, 2];
+
 interface Patchwork {
   detail: Detail;
   labelOf: number[];
@@ -34,9 +38,12 @@ export function* removeSpecks(labels: LabelMap, detail: Detail): Task<void> {
   const small = parents.filter((region) => region > 0 && areasPx[region] < largestSpeckPx);
   yield;
   small.sort((one, other) => areasPx[one] - areasPx[other]);
-  yield* inChunks(2 * small.length, 256, (start, end) => {
-    for (let i = start; i < end; i++) absorbIfSpeck(patchwork, small[i % small.length]);
-  });
+  for (const strictness of STRICTNESS_STEPS) {
+    if (strictness > 1 && small.filter((region) => parents[region] === region).length <= MOST_SMALL_REGIONS) break;
+    yield* inChunks(small.length, 256, (start, end) => {
+      for (let i = start; i < end; i++) absorbIfSpeck(patchwork, small[i], strictness);
+    });
+  }
   const finalLabels = parents.map((_, region) => labelOf[rootOf(parents, region)]);
   yield* paintComponents(regions, finalLabels, labels.values);
 }
@@ -48,10 +55,11 @@ function leastIslandAreaPx(labelOf: number[], areasPx: number[], detail: Detail)
   return Math.min(largestPx / 2, Math.max(leastPx, LEAST_ISLAND_SOURCE_PIXELS * detail.sourcePixelPx ** 2));
 }
 
-function absorbIfSpeck(patchwork: Patchwork, region: number): void {
+function absorbIfSpeck(patchwork: Patchwork, region: number, strictness: number): void {
   if (patchwork.parents[region] !== region) return;
   const { host, contrast } = likeliestHost(patchwork, region);
-  if (patchwork.areasPx[region] >= leastAreaPx(patchwork, region, host, contrast)) return;
+  const isInlaid = patchwork.labelOf[region] !== BARE && patchwork.labelOf[host] !== BARE;
+  if (patchwork.areasPx[region] >= (isInlaid ? strictness : 1) * leastAreaPx(patchwork, region, host, contrast)) return;
   const neighbours = [...patchwork.borders[region].keys()];
   absorb(patchwork, region, host);
   const joined = neighbours.filter((other) => patchwork.labelOf[other] === patchwork.labelOf[host]);

@@ -1,0 +1,89 @@
+import { colourDifference } from '../colour/difference';
+import type { Lab } from '../colour/lab';
+import { transformRing } from '../geometry/rings';
+import type { DigitizeOptions } from '../model/digitize-options';
+import type { Picture } from '../model/picture';
+import type { Thread } from '../model/thread';
+import type { Task } from '../tasks/task';
+import { findColours } from '../threads/find-colours';
+import { matchSpools } from '../threads/match-spools';
+import type { Detail } from './detail';
+import { dissolveSlivers } from './dissolve-slivers';
+import { borderPixels, MARGIN_PX, type LabelMap } from './label-map';
+import { labelPixels } from './label-pixels';
+import { mendLines } from './mend-lines';
+import { outlineRegions, type OutlinedRegion } from './outline-regions';
+import { removeSpecks } from './remove-specks';
+import { settleEdges } from './settle-edges';
+import { workingPicture, workingSidePx } from './working-picture';
+
+export interface Tracing {
+  /** In the subject's pixels. */
+  regions: OutlinedRegion[];
+  /** By label, less one. */
+  spools: Thread[];
+}
+
+const LEAST_COLOUR_MM2 = 2;
+const BARE_CONTRAST = 100;
+/** With more changes of colour than this along its rows, a picture is texture or noise and is traced at half size. */
+const MOST_COLOUR_CHANGES = 90_000;
+
+export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx?: number): Task<Tracing> {
+  const sourceSidePx = Math.max(subject.width, subject.height);
+  const workingPx = sidePx ?? workingSidePx(sourceSidePx, options.sizeMm);
+  const enlargement = workingPx / sourceSidePx;
+  yield { step: 'Choosing threads', fraction: 0 };
+  const picture = yield* workingPicture(subject, workingPx);
+  const limits = { count: options.threadCount, leastShare: LEAST_COLOUR_MM2 / options.sizeMm ** 2 };
+  const colours = yield* findColours(enlargement > 1 ? subject : picture, limits);
+  const spools = yield* matchSpools(colours, options.chart, { allDistinct: options.threadCount !== undefined });
+
+  yield { step: 'Finding shapes', fraction: 0.2 };
+  const labelled = colours.map(({ lab }, index) => ({ lab, label: spools.indexOf(spools[index]) + 1 }));
+  const labels = yield* labelPixels(picture, labelled);
+  if (countColourChanges(labels) > MOST_COLOUR_CHANGES) return yield* traceRegions(subject, options, workingPx >> 1);
+  const detail: Detail = {
+    ...labelColours(colours.map(({ lab }) => lab)),
+    pxPerMm: workingPx / options.sizeMm,
+    sourcePixelPx: Math.max(1, enlargement),
+    isDrawing: options.style === 'drawing',
+  };
+  yield* simplify(labels, picture, detail);
+
+  yield { step: 'Tracing outlines', fraction: 0.75 };
+  const shift = -MARGIN_PX / enlargement;
+  const regions = (yield* outlineRegions(labels, detail)).map(({ label, rings }) => ({
+    label,
+    rings: rings.map((ring) => transformRing(ring, 1 / enlargement, shift, shift)),
+  }));
+  return { regions, spools };
+}
+
+function* simplify(labels: LabelMap, picture: Picture, detail: Detail): Task<void> {
+  const edgeStepPx = Math.round(detail.sourcePixelPx / 2);
+  const border = yield* borderPixels(labels, Math.min(4, 2 * edgeStepPx));
+  yield* settleEdges(labels, picture, border, edgeStepPx);
+  yield* mendLines(labels, picture, border, detail);
+  yield { step: 'Simplifying', fraction: 0.5 };
+  yield* dissolveSlivers(labels, detail);
+  yield* removeSpecks(labels, detail);
+}
+
+function labelColours(colours: Lab[]): Pick<Detail, 'labs' | 'contrasts'> {
+  const labs: Lab[] = [[0, 0, 0], ...colours];
+  const contrasts = labs.map((one, i) =>
+    labs.map((other, j) => (i && j ? colourDifference(one, other) : BARE_CONTRAST)),
+  );
+  return { labs, contrasts };
+}
+
+const SAMPLED_ROW_STEP = 23;
+
+function countColourChanges({ width, height, values }: LabelMap): number {
+  let changes = 0;
+  for (let y = 0; y < height; y += SAMPLED_ROW_STEP) {
+    for (let at = y * width + 1, end = (y + 1) * width; at < end; at++) if (values[at] !== values[at - 1]) changes++;
+  }
+  return changes * SAMPLED_ROW_STEP;
+}
