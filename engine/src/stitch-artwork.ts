@@ -1,6 +1,7 @@
 import type { Artwork, StitchSettings } from './model/artwork';
 import { InputError } from './model/input-error';
 import type { Pattern } from './model/pattern';
+import { stitchPainting } from './painting/stitch-painting';
 import { resizeImport } from './resize/resize-import';
 import { stitchShapes } from './stitch/stitch-shapes';
 import type { Task } from './tasks/task';
@@ -15,7 +16,7 @@ export function* stitchArtwork(artwork: Artwork, settings: StitchSettings): Task
       return yield* resizeImport(artwork, settings);
     case 'shapes':
       return yield* stitchShapes(artwork, settings);
-    default:
-      throw new InputError('This kind of design cannot be stitched.');
+    case 'painting':
+      return yield* stitchPainting(artwork, settings);
   }
 }

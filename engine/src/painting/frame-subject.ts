@@ -1,0 +1,62 @@
+import type { Bounds } from '../geometry/bounds';
+import { InputError } from '../model/input-error';
+import type { Picture } from '../model/picture';
+import { pictureWithin, subjectBounds } from '../picture/subject-bounds';
+import type { Grid } from '../raster/grid';
+import { resamplePicture, sizeWithLongestSide } from '../raster/resample';
+import type { Task } from '../tasks/task';
+import { findOutline, outlineBounds } from './outline';
+
+/** About one thread's width. */
+const PIXEL_MM = 0.25;
+const LEAST_SIDE_PX = 200;
+const MOST_SIDE_PX = 900;
+/** Clear pixels around the subject, so that loops over it may look at neighbours unchecked. */
+const BORDER_PX = 4;
+const SPECK_MM2 = 2;
+/** If the subject without its specks fills less of the frame than this, it is framed again. */
+const LEAST_FILL = 0.85;
+
+const TOO_THIN = 'Nothing to stitch: no part of the subject is wide enough for thread.';
+
+export interface FramedSubject {
+  picture: Picture;
+  outline: Grid<Uint8Array>;
+  /** The silhouette's box, in pixels. */
+  bounds: Bounds;
+  pixelMm: number;
+}
+
+function longestSide({ minX, minY, maxX, maxY }: Bounds): number {
+  const side = Math.max(maxX - minX, maxY - minY);
+  if (side <= 0) throw new InputError(TOO_THIN);
+  return side;
+}
+
+function* frameBox(subject: Picture, box: Bounds, sidePx: number, sizeMm: number): Task<FramedSubject> {
+  const cropped = pictureWithin(subject, box);
+  const scaled = yield* resamplePicture(cropped, sizeWithLongestSide(cropped, sidePx));
+  const [maxX, maxY] = [scaled.width + BORDER_PX, scaled.height + BORDER_PX];
+  const picture = pictureWithin(scaled, { minX: -BORDER_PX, minY: -BORDER_PX, maxX, maxY });
+  const outline = yield* findOutline(picture, SPECK_MM2 * (sidePx / sizeMm) ** 2);
+  const bounds = yield* outlineBounds(outline);
+  return { picture, outline, bounds, pixelMm: sizeMm / longestSide(bounds) };
+}
+
+/** Crops a picture to its subject, at about a pixel a thread when its longest side is `sizeMm`. */
+export function* frameSubject(subject: Picture, sizeMm: number): Task<FramedSubject> {
+  const box = yield* subjectBounds(subject);
+  if (!box) throw new InputError(TOO_THIN);
+  const sidePx = Math.round(Math.min(MOST_SIDE_PX, Math.max(LEAST_SIDE_PX, sizeMm / PIXEL_MM)));
+  const sourcePerPx = longestSide(box) / sidePx;
+  const framed = yield* frameBox(subject, box, sidePx, sizeMm);
+  if (longestSide(framed.bounds) >= LEAST_FILL * sidePx) return framed;
+  const { minX, minY, maxX, maxY } = framed.bounds;
+  const tighter = {
+    minX: box.minX + Math.floor((minX - BORDER_PX) * sourcePerPx),
+    minY: box.minY + Math.floor((minY - BORDER_PX) * sourcePerPx),
+    maxX: box.minX + Math.ceil((maxX - BORDER_PX) * sourcePerPx),
+    maxY: box.minY + Math.ceil((maxY - BORDER_PX) * sourcePerPx),
+  };
+  return yield* frameBox(subject, tighter, sidePx, sizeMm);
+}

@@ -1,0 +1,160 @@
+import type { PaintingArtwork } from '../model/painting-artwork';
+import type { Grid } from '../raster/grid';
+import { inBands, type Task } from '../tasks/task';
+import { GRAIN_CELL_PX } from './grain';
+import { LaneIndex, STEP_MM } from './lane-index';
+import { EDGE_LEVEL, levelAt } from './outline';
+
+/** Lanes start this far apart. As they crowd and spread, they average the 0.2 mm of a 0.4 mm spacing. */
+export const LANE_PITCH_MM = 0.215;
+/** A lane ends when it comes this close to another, and a new one starts where there is this much room. */
+const CROWDED_MM = 0.45 * LANE_PITCH_MM;
+const ROOM_MM = 0.62 * LANE_PITCH_MM;
+const LEAST_POINTS = 3;
+const MOST_POINTS = 250;
+/** The cosine of the sharpest turn in one step. */
+const SHARPEST_TURN = Math.cos(0.6);
+const POINTS_PER_CHUNK = 1500;
+
+/** Evenly spaced lines that follow the grain and fill the subject. Millimetres from the corner of the painting's grids. */
+export interface Lanes {
+  /** Lane `i` is the points from `starts[i]` up to `starts[i + 1]`, a step apart. */
+  starts: number[];
+  x: Float32Array;
+  y: Float32Array;
+  /** For each point, the nearest point of the next lane on its one side and on its other, or -1. */
+  sides: Int32Array;
+}
+
+class LaneTracer {
+  readonly index: LaneIndex;
+  readonly starts = [0];
+  readonly sides: Int32Array;
+  private dx = 1;
+  private dy = 0;
+
+  constructor(
+    private readonly outline: Grid<Uint8Array>,
+    private readonly grain: Grid<Int8Array>,
+    private readonly pixelMm: number,
+    capacity: number,
+  ) {
+    this.index = new LaneIndex(outline.width * pixelMm, outline.height * pixelMm, capacity);
+    this.sides = new Int32Array(2 * capacity);
+  }
+
+  /** The point of a lane through (x, y), tracing a new lane if none passes there. It is -1 if none can. */
+  laneAt(x: number, y: number, dx: number, dy: number): number {
+    const { index } = this;
+    const existing = index.beside(x, y, dx, dy, ROOM_MM);
+    if (existing >= 0 || !this.isInside(x, y) || index.count + 2 * MOST_POINTS + 1 > index.x.length) return existing;
+    const first = index.count;
+    index.add(x, y);
+    this.trace(x, y, -dx, -dy);
+    const [behindX, behindY] = [index.x.slice(first, index.count), index.y.slice(first, index.count)];
+    index.truncate(first);
+    for (let i = behindX.length - 1; i >= 0; i--) index.add(behindX[i], behindY[i]);
+    this.trace(x, y, dx, dy);
+    if (index.count - first < LEAST_POINTS) {
+      index.truncate(first);
+      return -1;
+    }
+    this.starts.push(index.count);
+    return first + behindX.length - 1;
+  }
+
+  seed(x: number, y: number): void {
+    this.turnWithGrain(x, y, 1, 0);
+    this.laneAt(x, y, this.dx, this.dy);
+  }
+
+  /** Finds or makes the neighbours of each point of a lane. */
+  flank(lane: number): void {
+    const { x, y } = this.index;
+    const { sides } = this;
+    const first = this.starts[lane];
+    const last = this.starts[lane + 1] - 1;
+    for (let point = first; point <= last; point++) {
+      const from = point < last ? point : point - 1;
+      const dx = (x[from + 1] - x[from]) / STEP_MM;
+      const dy = (y[from + 1] - y[from]) / STEP_MM;
+      sides[2 * point] = this.laneAt(x[point] + dy * LANE_PITCH_MM, y[point] - dx * LANE_PITCH_MM, dx, dy);
+      sides[2 * point + 1] = this.laneAt(x[point] - dy * LANE_PITCH_MM, y[point] + dx * LANE_PITCH_MM, dx, dy);
+    }
+  }
+
+  private isInside(x: number, y: number): boolean {
+    return levelAt(this.outline, x / this.pixelMm, y / this.pixelMm) >= EDGE_LEVEL;
+  }
+
+  private trace(fromX: number, fromY: number, firstDx: number, firstDy: number): void {
+    const { index } = this;
+    let [x, y, dx, dy] = [fromX, fromY, firstDx, firstDy];
+    for (let count = 0; count < MOST_POINTS; count++) {
+      this.turnWithGrain(x + (dx * STEP_MM) / 2, y + (dy * STEP_MM) / 2, dx, dy);
+      if (this.dx * dx + this.dy * dy < SHARPEST_TURN) return;
+      dx = this.dx;
+      dy = this.dy;
+      x += dx * STEP_MM;
+      y += dy * STEP_MM;
+      if (!this.isInside(x, y) || index.beside(x, y, dx, dy, CROWDED_MM) >= 0) return;
+      index.add(x, y);
+    }
+  }
+
+  /** Sets the heading to the grain at (x, y), in the sense nearer (dx, dy). */
+  private turnWithGrain(x: number, y: number, dx: number, dy: number): void {
+    const { width, values } = this.grain;
+    const cellX = x / this.pixelMm / GRAIN_CELL_PX - 0.5;
+    const cellY = y / this.pixelMm / GRAIN_CELL_PX - 0.5;
+    const right = cellX - (cellX | 0);
+    const down = cellY - (cellY | 0);
+    const upper = 2 * ((cellY | 0) * width + (cellX | 0));
+    const lower = upper + 2 * width;
+    const cosine =
+      (1 - down) * ((1 - right) * values[upper] + right * values[upper + 2]) +
+      down * ((1 - right) * values[lower] + right * values[lower + 2]);
+    const sine =
+      (1 - down) * ((1 - right) * values[upper + 1] + right * values[upper + 3]) +
+      down * ((1 - right) * values[lower + 1] + right * values[lower + 3]);
+    // The heading plus its mirror image in the grain lies along the grain.
+    const length = Math.sqrt(cosine * cosine + sine * sine);
+    const newDx = (length + cosine) * dx + sine * dy;
+    const newDy = sine * dx + (length - cosine) * dy;
+    const norm = Math.sqrt(newDx * newDx + newDy * newDy);
+    this.dx = norm > 1e-6 ? newDx / norm : -dy;
+    this.dy = norm > 1e-6 ? newDy / norm : dx;
+  }
+}
+
+function* areaPx({ width, height, values }: Grid<Uint8Array>): Task<number> {
+  let area = 0;
+  yield* inBands(width / 4, height, (top, bottom) => {
+    for (let i = top * width, end = bottom * width; i < end; i++) if (values[i] >= EDGE_LEVEL) area++;
+  });
+  return area;
+}
+
+/** Grows lanes side by side from a first one, until every part of the subject is full. */
+export function* traceLanes({ outline, grain }: PaintingArtwork, pixelMm: number): Task<Lanes> {
+  const { width, height, values } = outline;
+  const expected = ((yield* areaPx(outline)) * pixelMm ** 2) / (LANE_PITCH_MM * STEP_MM);
+  const tracer = new LaneTracer(outline, grain, pixelMm, Math.ceil(1.4 * expected) + 8 * MOST_POINTS);
+  const { index, starts } = tracer;
+  const stridePx = Math.ceil(1 / pixelMm);
+  let lane = 0;
+  let pauseAt = 0;
+  for (let y = 0; y < height; y += stridePx) {
+    for (let x = 0; x < width; x += stridePx) {
+      if (values[y * width + x] >= EDGE_LEVEL) tracer.seed((x + 0.5) * pixelMm, (y + 0.5) * pixelMm);
+      for (; lane < starts.length - 1; lane++) {
+        tracer.flank(lane);
+        if (starts[lane] < pauseAt) continue;
+        pauseAt = starts[lane] + POINTS_PER_CHUNK;
+        yield { step: 'Laying out the stitches', fraction: Math.min(1, starts[lane] / expected) };
+      }
+    }
+    yield;
+  }
+  return { starts, x: index.x.subarray(0, index.count), y: index.y.subarray(0, index.count), sides: tracer.sides };
+}

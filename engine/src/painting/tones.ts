@@ -1,0 +1,65 @@
+import { labPixels } from '../colour/lab';
+import { blur } from '../raster/blur';
+import type { Grid } from '../raster/grid';
+import { inBands, type Task } from '../tasks/task';
+import type { FramedSubject } from './frame-subject';
+import { EDGE_LEVEL, LEVELS_PER_PX } from './outline';
+
+/** A cut-out's rim is tinted by the background, so it takes the colour from this far in. */
+const RIM_PX = 2;
+const SURROUND_MM = 1.2;
+/** Thread blurs fine detail, so the picture is sharpened by this share of its local contrast. */
+const SHARPENING = 0.3;
+
+/** A photo's colours, ready to be matched with thread. */
+export interface Tones {
+  /** CIELAB, three numbers a pixel. */
+  lab: Float32Array;
+  /** How much lighter each pixel is than its surroundings. */
+  contrast: Float32Array;
+}
+
+function deepestNeighbour({ width, values }: Grid<Uint8Array>, at: number): number {
+  let deepest = at;
+  for (let row = at - width; row <= at + width; row += width) {
+    for (let i = row - 1; i <= row + 1; i++) if (values[i] > values[deepest]) deepest = i;
+  }
+  return deepest;
+}
+
+function cleanRim(lab: Float32Array, outline: Grid<Uint8Array>, start: number, end: number): void {
+  const { values } = outline;
+  const cleanLevel = EDGE_LEVEL + LEVELS_PER_PX * (RIM_PX - 0.5);
+  for (let i = start; i < end; i++) {
+    if (values[i] >= cleanLevel || values[i] <= 2) continue;
+    let from = i;
+    for (let step = 0; step <= RIM_PX && values[from] < cleanLevel; step++) from = deepestNeighbour(outline, from);
+    lab.copyWithin(3 * i, 3 * from, 3 * from + 3);
+  }
+}
+
+export function* findTones({ picture, outline, pixelMm }: FramedSubject): Task<Tones> {
+  const { width, height, values: levels } = outline;
+  const lab = yield* labPixels(picture.rgba);
+  const inside = new Uint8Array(width * height);
+  const contrast = new Float32Array(width * height);
+  yield* inBands(width, height, (top, bottom) => cleanRim(lab, outline, top * width, bottom * width));
+  yield* inBands(width, height, (top, bottom) => {
+    for (let i = top * width, end = bottom * width; i < end; i++) {
+      if (levels[i] < EDGE_LEVEL) continue;
+      inside[i] = 1;
+      contrast[i] = lab[3 * i];
+    }
+  });
+  const surround = (yield* blur({ width, height, values: contrast }, SURROUND_MM / pixelMm)).values;
+  const weight = (yield* blur({ width, height, values: inside }, SURROUND_MM / pixelMm)).values;
+  yield* inBands(width, height, (top, bottom) => {
+    for (let i = top * width, end = bottom * width; i < end; i++) {
+      if (inside[i] === 0) continue;
+      contrast[i] -= surround[i] / weight[i];
+      const lightness = lab[3 * i] + SHARPENING * contrast[i];
+      lab[3 * i] = lightness < 0 ? 0 : lightness > 100 ? 100 : lightness;
+    }
+  });
+  return { lab, contrast };
+}
