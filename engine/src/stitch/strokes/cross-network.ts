@@ -1,0 +1,19 @@
+import type { Point } from '../../geometry/point';
+import { runHoles } from '../run';
+import type { StrokeNetwork } from './stroke-network';
+import { growTree, linksTo, nearestPlace } from './stroke-tree';
+import { append, centreLine } from './top-stitches';
+
+/** A run along the centre lines of a network that is still to be sewn, between its places nearest two points. */
+export function crossNetwork(network: StrokeNetwork, from: Point, to: Point): number[] {
+  let { stroke, station } = nearestPlace(network, from);
+  const end = nearestPlace(network, to);
+  const holes: number[] = [];
+  for (const link of linksTo(growTree(stroke), end.stroke)) {
+    append(holes, runHoles(centreLine(stroke.stations, station, link.station)));
+    stroke = link.other;
+    station = link.otherStation;
+  }
+  append(holes, runHoles(centreLine(stroke.stations, station, end.station)));
+  return holes;
+}

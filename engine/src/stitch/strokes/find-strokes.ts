@@ -1,0 +1,81 @@
+import type { Point } from '../../geometry/point';
+import type { Task } from '../../tasks/task';
+import type { Arm, Joint } from './joints';
+import { resolveJoint, type Meeting } from './resolve-joint';
+import { reverseRungs } from './rungs';
+import { smoothRungs } from './smooth-rungs';
+import { placeStations } from './stations';
+import type { Rung, Station, Stroke, StrokeStyle } from './stroke-network';
+import { sweepDot } from './sweep';
+
+/** A stroke that closes on itself sews this many rungs twice, to hide the seam. */
+const SEAM_RUNGS = 2;
+/** A place this few stations from a stroke's end counts as the end. */
+const END_STATIONS = 5;
+
+export function nearestStation(stations: Station[], { x, y }: Point): number {
+  let nearest = 0;
+  let nearestSquared = Infinity;
+  for (let i = 0; i < stations.length; i++) {
+    const dx = stations[i].x - x;
+    const dy = stations[i].y - y;
+    if (dx * dx + dy * dy < nearestSquared) {
+      nearest = i;
+      nearestSquared = dx * dx + dy * dy;
+    }
+  }
+  const last = stations.length - 1;
+  if (Math.min(nearest, last - nearest) > END_STATIONS || stations[nearest].kind !== 'satin') return nearest;
+  return nearest < last - nearest ? 0 : last;
+}
+
+/** The arms that a stroke heads into, from one end of it to the other. */
+function armsInLine(arm: Arm): Arm[] {
+  let first = arm;
+  while (first.otherEnd.partner && first.otherEnd.partner !== arm) first = first.otherEnd.partner;
+  const line = [first];
+  for (let next = first.partner?.otherEnd; next && next !== first; next = next.partner?.otherEnd) line.push(next);
+  return line;
+}
+
+function rungsAlong(line: Arm[]): Rung[] {
+  const rungs = line.flatMap((arm) => [...reverseRungs(arm.otherEnd.extension), ...arm.rungs, ...arm.extension]);
+  return line[line.length - 1].partner ? [...rungs, ...rungs.slice(0, 1 + SEAM_RUNGS)] : rungs;
+}
+
+function strokeOver(rungs: Rung[], style: StrokeStyle): Stroke {
+  return { stations: placeStations(smoothRungs(rungs), style), links: [] };
+}
+
+function link(over: Stroke, under: Stroke, at: Point): void {
+  const underStation = nearestStation(under.stations, at);
+  const overStation = nearestStation(over.stations, at);
+  over.links.push({ station: overStation, other: under, otherStation: underStation, liesOverOther: true });
+  under.links.push({ station: underStation, other: over, otherStation: overStation, liesOverOther: false });
+}
+
+/** Joins the arms of a connected area into strokes, and links the strokes where they meet. */
+export function* findStrokes(arms: Arm[], joints: Joint[], style: StrokeStyle): Task<Stroke[]> {
+  if (arms.length === 0) {
+    const rungs = sweepDot(joints[0]);
+    return rungs.length > 0 ? [strokeOver(rungs, style)] : [];
+  }
+  const meetings: Meeting[] = [];
+  for (const joint of joints) {
+    resolveJoint(joint, meetings);
+    yield;
+  }
+  const strokeOf = new Map<Arm, Stroke>();
+  for (const arm of arms) {
+    if (strokeOf.has(arm)) continue;
+    const line = armsInLine(arm);
+    const stroke = strokeOver(rungsAlong(line), style);
+    for (const member of line) strokeOf.set(member, stroke).set(member.otherEnd, stroke);
+    yield;
+  }
+  for (const { over, under, at } of meetings) {
+    if (strokeOf.get(over) !== strokeOf.get(under)) link(strokeOf.get(over)!, strokeOf.get(under)!, at);
+    yield;
+  }
+  return [...new Set(strokeOf.values())];
+}

@@ -1,0 +1,109 @@
+import type { Point } from '../../geometry/point';
+import type { Task } from '../../tasks/task';
+import { runHoles } from '../run';
+import type { Link, Stroke, StrokeNetwork, StrokeStyle } from './stroke-network';
+import { growTree, linksTo, nearestPlace, type StrokeTree } from './stroke-tree';
+import { addTopStitches, append, centreLine, spansByKind } from './top-stitches';
+import { addUnderlay, END_INSET_STATIONS } from './underlay';
+
+interface Walk {
+  holes: number[];
+  style: StrokeStyle;
+  tree: StrokeTree;
+  /** The links on the way to the exit. Each is taken once its stroke is finished, and never comes back. */
+  wayOut: Set<Link>;
+}
+
+/** One stroke, entered and left at two of its stations. */
+interface Visit {
+  stroke: Stroke;
+  entry: number;
+  exit: number;
+}
+
+/** Yields the visits that must be made from here before this one goes on. */
+type Detours = Generator<Visit, void, void>;
+
+/** The nearest station that is far enough from the satin's ends for a run to stay hidden. */
+function hiddenStation({ stations }: Stroke, station: number): number {
+  const last = stations.length - 1;
+  const inset = stations[station].kind === 'satin' ? Math.min(END_INSET_STATIONS, last >> 1) : 0;
+  return Math.max(inset, Math.min(last - inset, station));
+}
+
+function travel({ holes }: Walk, stroke: Stroke, from: number, to: number): void {
+  append(holes, runHoles(centreLine(stroke.stations, hiddenStation(stroke, from), hiddenStation(stroke, to))));
+}
+
+/** Runs out from `near` to one end, sewing the side strokes on the way, and covers that part coming back. */
+function* sewOutAndBack(walk: Walk, stroke: Stroke, span: { near: number; end: number }, branches: Link[]): Detours {
+  const { holes, style } = walk;
+  const { stations } = stroke;
+  const { near, end } = span;
+  let at = near;
+  for (const link of branches.sort((a, b) => Math.abs(a.station - near) - Math.abs(b.station - near))) {
+    travel(walk, stroke, at, link.station);
+    at = link.station;
+    yield { stroke: link.other, entry: link.otherStation, exit: link.otherStation };
+  }
+  travel(walk, stroke, at, end);
+  for (const part of spansByKind(stations, { from: end, to: near })) {
+    if (stations[part.from].kind === 'satin') {
+      addUnderlay(
+        holes,
+        stations,
+        { from: hiddenStation(stroke, part.from), to: hiddenStation(stroke, part.to) },
+        style,
+      );
+    }
+    addTopStitches(holes, stations, part, style);
+  }
+}
+
+function* sewStroke(walk: Walk, { stroke, entry, exit }: Visit): Detours {
+  const last = stroke.stations.length - 1;
+  const branches = stroke.links.filter((link) => walk.tree.get(link.other)?.link === link && !walk.wayOut.has(link));
+  travel(walk, stroke, entry, exit);
+  if (exit === 0 || exit === last) {
+    yield* sewOutAndBack(walk, stroke, { near: exit, end: last - exit }, branches);
+    return;
+  }
+  const isBelow = ({ station }: Link): boolean => station <= exit;
+  yield* sewOutAndBack(walk, stroke, { near: exit, end: 0 }, branches.filter(isBelow));
+  yield* sewOutAndBack(
+    walk,
+    stroke,
+    { near: exit, end: last },
+    branches.filter((link) => !isBelow(link)),
+  );
+}
+
+/** Keeps its own stack, since a drawing's strokes can nest thousands deep. */
+function* sewWithBranches(walk: Walk, visit: Visit): Task<void> {
+  const stack = [sewStroke(walk, visit)];
+  while (stack.length > 0) {
+    const detour = stack[stack.length - 1].next();
+    if (detour.done) stack.pop();
+    else stack.push(sewStroke(walk, detour.value));
+    yield;
+  }
+}
+
+/**
+ * Sews a network with one unbroken thread, underlay going out and satin coming back, from its place nearest `entry`
+ * to its place nearest `exit`. Returns the holes as x0, y0, x1, y1, … in millimetres.
+ */
+export function* sewNetwork(network: StrokeNetwork, entry: Point, exit: Point = entry): Task<number[]> {
+  let { stroke, station } = nearestPlace(network, entry);
+  const end = nearestPlace(network, exit);
+  const tree = growTree(stroke);
+  const wayOut = linksTo(tree, end.stroke);
+  const walk: Walk = { holes: [], style: network.style, tree, wayOut: new Set(wayOut) };
+  for (const link of wayOut) {
+    yield* sewWithBranches(walk, { stroke, entry: station, exit: link.station });
+    stroke = link.other;
+    station = link.otherStation;
+  }
+  yield* sewWithBranches(walk, { stroke, entry: station, exit: end.station });
+  return walk.holes;
+}
