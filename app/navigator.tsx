@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { StackRoutes } from '@/constants/routes';
 import { usePalette, useScheme } from '@/hooks/use-palette';
+import { EditorScreen } from './screens/editor';
 import { MachineScreen } from './screens/machine';
 import { ShopScreen } from './screens/shop';
 import { SignInScreen } from './screens/sign-in';
@@ -23,6 +24,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Shop" component={ShopScreen} />
         <Stack.Screen name="Machine" component={MachineScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { formatDecimal } from '@/utils/format';
 import { TextField, type TextFieldProps } from './text-field';
 
-interface Props extends Pick<TextFieldProps, 'label' | 'unit' | 'hint' | 'className'> {
+interface Props extends Pick<TextFieldProps, 'label' | 'unit' | 'hint' | 'className' | 'accessibilityHint'> {
   value: number;
   least: number;
   most: number;

@@ -1,0 +1,39 @@
+import type { Thread } from '@embroidery/engine/model/thread';
+import { useMemo, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { FabricPicker } from '@/features/machines/components/fabric-picker';
+import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
+import { ThreadList } from '@/features/threads/components/thread-list';
+import { useEdit, useEditor } from '../stores/session-context';
+import { ClothColourPicker } from './cloth-colour-picker';
+
+/** The fabric, its colour and the threads. All of it is free to change. */
+export function SewingChoices(): ReactElement {
+  const { fabric, threads, droppedThreads } = useEdit();
+  const { pattern } = useEditor((state) => state.stitched);
+  const change = useEditor((state) => state.change);
+  const chartId = useSewingDefaults((store) => store.chartId);
+  // A swap shows in the list at once, even while new stitches are on their way.
+  const listed = useMemo(() => ({ ...pattern, threads }), [pattern, threads]);
+
+  function swap(threadIndex: number, spool: Thread): void {
+    change({ threads: threads.map((thread, index) => (index === threadIndex ? spool : thread)) });
+  }
+
+  return (
+    <>
+      <FabricPicker fabric={fabric} onChange={(chosen) => change({ fabric: chosen })} />
+      <ClothColourPicker />
+      {threads.some(({ isStandIn }) => isStandIn) && (
+        <Banner message="This file holds no colours, so these are stand-ins. Swap each for the thread that you will use." />
+      )}
+      <ThreadList
+        pattern={listed}
+        droppedThreads={droppedThreads}
+        chartId={chartId}
+        onDroppedChange={(dropped) => change({ droppedThreads: dropped })}
+        onSwap={swap}
+      />
+    </>
+  );
+}
