@@ -3,12 +3,14 @@ import type { SizeMm } from '../model/design-box';
 import { UNITS_PER_MM, type Pattern } from '../model/pattern';
 import { PatternBuilder } from '../model/pattern-builder';
 import type { Thread } from '../model/thread';
+import { inChunks, type Task } from '../tasks/task';
 
 /** Shorter stitches cut the cloth and break the thread. */
 export const SHORTEST_STITCH_MM = 0.5;
 /** Longer stitches snag. */
 export const LONGEST_STITCH_MM = 7;
 const LOCK_STITCH_MM = 0.8;
+const HOLES_PER_CHUNK = 4096;
 
 const SHORTEST_SQUARED = (SHORTEST_STITCH_MM * UNITS_PER_MM) ** 2;
 const LONGEST_UNITS = LONGEST_STITCH_MM * UNITS_PER_MM;
@@ -22,8 +24,12 @@ export class Needle {
   private readonly builder = new PatternBuilder();
   private readonly reachX: number;
   private readonly reachY: number;
-  private runX: number[] = [];
-  private runY: number[] = [];
+  /** The holes of the present run: how many, the last, and the one before it. */
+  private runLength = 0;
+  private x = 0;
+  private y = 0;
+  private previousX = 0;
+  private previousY = 0;
   private threadIndex = -1;
 
   constructor({ widthMm, heightMm }: SizeMm) {
@@ -33,8 +39,7 @@ export class Needle {
 
   /** The last hole, or nothing while the thread is cut. */
   get position(): Point | undefined {
-    const last = this.runX.length - 1;
-    return last < 0 ? undefined : { x: this.runX[last] / UNITS_PER_MM, y: this.runY[last] / UNITS_PER_MM };
+    return this.runLength === 0 ? undefined : { x: this.x / UNITS_PER_MM, y: this.y / UNITS_PER_MM };
   }
 
   /** Starts a colour block, unless this thread is already in the needle. */
@@ -46,21 +51,19 @@ export class Needle {
   }
 
   stitchTo(xMm: number, yMm: number): void {
-    const { runX, runY, reachX, reachY } = this;
+    const { reachX, reachY } = this;
     let x = Math.round(xMm * UNITS_PER_MM);
     let y = Math.round(yMm * UNITS_PER_MM);
     x = x > reachX ? reachX : x < -reachX ? -reachX : x;
     y = y > reachY ? reachY : y < -reachY ? -reachY : y;
-    const last = runX.length - 1;
-    if (last >= 0) {
-      const dx = x - runX[last];
-      const dy = y - runY[last];
+    if (this.runLength > 0) {
+      const dx = x - this.x;
+      const dy = y - this.y;
       const squared = dx * dx + dy * dy;
       if (squared < SHORTEST_SQUARED) return;
       if (squared > LONGEST_UNITS * LONGEST_UNITS) this.splitStitch(dx, dy);
     }
-    runX.push(x);
-    runY.push(y);
+    this.addHole(x, y);
   }
 
   /** Stitches to each of x0, y0, x1, y1, … in turn. */
@@ -68,24 +71,18 @@ export class Needle {
     for (let i = 0; i < holesMm.length; i += 2) this.stitchTo(holesMm[i], holesMm[i + 1]);
   }
 
+  /** As `sew`, for more holes than fit between two pauses. */
+  sewInChunks(holesMm: number[]): Task<void> {
+    return inChunks(holesMm.length, 2 * HOLES_PER_CHUNK, (from, to) => this.sew(holesMm.slice(from, to)));
+  }
+
   /** Locks and cuts the thread. A run of a single hole holds nothing and is left out. */
   trim(): void {
-    const { runX, runY, builder } = this;
-    const last = runX.length - 1;
-    if (last > 0) {
-      const tieIn = this.lockHole(0, 1);
-      const tieOff = this.lockHole(last, last - 1);
-      builder.hole(tieIn.x, tieIn.y);
-      builder.hole(runX[0], runY[0]);
-      builder.hole(tieIn.x, tieIn.y);
-      for (let i = 0; i <= last; i++) builder.hole(runX[i], runY[i]);
-      builder.hole(tieOff.x, tieOff.y);
-      builder.hole(runX[last], runY[last]);
-      builder.hole(tieOff.x, tieOff.y);
-      builder.trim();
+    if (this.runLength > 1) {
+      this.lockTowards(this.previousX, this.previousY);
+      this.builder.trim();
     }
-    this.runX = [];
-    this.runY = [];
+    this.runLength = 0;
   }
 
   finish(threads: Thread[]): Pattern {
@@ -93,24 +90,35 @@ export class Needle {
     return this.builder.build(threads);
   }
 
-  private splitStitch(dx: number, dy: number): void {
-    const { runX, runY } = this;
-    const fromX = runX[runX.length - 1];
-    const fromY = runY[runY.length - 1];
-    // Rounding can lengthen a part by up to two units.
-    const parts = Math.ceil(Math.hypot(dx, dy) / (LONGEST_UNITS - 2));
-    for (let part = 1; part < parts; part++) {
-      runX.push(fromX + Math.round((dx * part) / parts));
-      runY.push(fromY + Math.round((dy * part) / parts));
+  private addHole(x: number, y: number): void {
+    // A run's first hole waits for the second, which gives its lock a direction.
+    if (this.runLength === 1) {
+      this.lockTowards(x, y);
+      this.builder.hole(this.x, this.y);
     }
+    if (this.runLength++ > 0) this.builder.hole(x, y);
+    this.previousX = this.x;
+    this.previousY = this.y;
+    this.x = x;
+    this.y = y;
   }
 
-  /** A hole a short way along the stitch at the end of a run, where that stitch hides it. */
-  private lockHole(end: number, neighbour: number): Point {
-    const { runX, runY } = this;
-    const dx = runX[neighbour] - runX[end];
-    const dy = runY[neighbour] - runY[end];
-    const share = Math.min(1, LOCK_UNITS / Math.hypot(dx, dy));
-    return { x: runX[end] + Math.round(dx * share), y: runY[end] + Math.round(dy * share) };
+  private splitStitch(dx: number, dy: number): void {
+    const { x, y } = this;
+    // Rounding can lengthen a part by up to two units.
+    const parts = Math.ceil(Math.hypot(dx, dy) / (LONGEST_UNITS - 2));
+    for (let part = 1; part < parts; part++)
+      this.addHole(x + Math.round((dx * part) / parts), y + Math.round((dy * part) / parts));
+  }
+
+  /** Goes to and fro between the last hole and a point on the stitch beside it, where that stitch hides the lock. */
+  private lockTowards(otherX: number, otherY: number): void {
+    const { x, y, builder } = this;
+    const share = Math.min(1, LOCK_UNITS / Math.hypot(otherX - x, otherY - y));
+    const lockX = x + Math.round((otherX - x) * share);
+    const lockY = y + Math.round((otherY - y) * share);
+    builder.hole(lockX, lockY);
+    builder.hole(x, y);
+    builder.hole(lockX, lockY);
   }
 }

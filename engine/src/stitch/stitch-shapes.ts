@@ -1,30 +1,37 @@
-import { transformRing } from '../geometry/rings';
 import type { StitchSettings } from '../model/artwork';
-import { designExtent, designSizeMm, keptBoundsMm } from '../model/design-box';
-import { FABRIC_TRAITS } from '../model/fabric';
+import { designExtent, designSizeMm } from '../model/design-box';
+import { InputError } from '../model/input-error';
 import type { Pattern } from '../model/pattern';
 import type { ShapeArtwork } from '../model/shape-artwork';
-import type { Task } from '../tasks/task';
-import { sewFill } from './fill/sew-fill';
-import { FILL_UNDERLAY } from './fill/underlay';
+import { portion, type Task } from '../tasks/task';
+import { sewKnockDown } from './knock-down';
 import { Needle } from './needle';
+import { planStitches, type StitchPlan } from './plan/stitch-plan';
+import { mapCover } from './route/cover-grid';
+import { linkPieces } from './route/link-pieces';
+import { sewBlock, type Sewing } from './route/sew-block';
 
+const PLANNING_SHARE = 0.5;
+
+function* sewPlan(needle: Needle, plan: StitchPlan, { source, threads }: ShapeArtwork): Task<void> {
+  // A single colour has nothing later to hide under, and its underlay already holds a pile down.
+  const cover = plan.blocks.length > 1 ? yield* mapCover(plan) : undefined;
+  const forest = yield* linkPieces(plan, cover);
+  if (cover && plan.fabric === 'towel') yield* sewKnockDown(needle, plan, cover, threads);
+  const sewing: Sewing = { plan, forest, needle, keepsOrder: source === 'lettering', sewers: new Map(), sewnCount: 0 };
+  for (const block of plan.blocks) yield* sewBlock(sewing, block);
+}
+
+/** Stitches a logo, drawing or lettering at a scale, for a fabric, without the dropped threads. */
 export function* stitchShapes(artwork: ShapeArtwork, settings: StitchSettings): Task<Pattern> {
-  const { scalePct, fabric, droppedThreads } = settings;
-  const scale = scalePct / 100;
-  const { minX, minY, maxX, maxY } = keptBoundsMm(artwork, droppedThreads);
-  const needle = new Needle(designSizeMm(designExtent(artwork, settings), scalePct));
-  const kept = artwork.shapes.filter(({ threadIndex }) => !droppedThreads.includes(threadIndex));
-  const options = { angleRad: Math.PI / 4, pullMm: FABRIC_TRAITS[fabric].pullMm, underlay: FILL_UNDERLAY[fabric] };
-  for (const shape of kept.sort((a, b) => a.threadIndex - b.threadIndex)) {
-    const rings = shape.rings.map((ring) =>
-      transformRing(ring, scale, (-scale * (minX + maxX)) / 2, (-scale * (minY + maxY)) / 2),
-    );
-    needle.useThread(shape.threadIndex);
-    for (const run of yield* sewFill(rings, options)) {
-      needle.sew(run);
-      needle.trim();
-    }
+  if (artwork.shapes.every(({ threadIndex }) => settings.droppedThreads.includes(threadIndex))) {
+    throw new InputError('There is nothing to stitch.');
   }
-  return needle.finish(artwork.threads);
+  const size = designSizeMm(designExtent(artwork, settings), settings.scalePct);
+  const plan = yield* portion(0, PLANNING_SHARE, planStitches(artwork, settings, size));
+  const needle = new Needle(size);
+  yield* portion(PLANNING_SHARE, 1, sewPlan(needle, plan, artwork));
+  const pattern = needle.finish(artwork.threads);
+  if (pattern.x.length === 0) throw new InputError('The design is too small to stitch.');
+  return pattern;
 }

@@ -1,11 +1,11 @@
 import { orientRings } from '../../geometry/offset-ring';
-import type { Point } from '../../geometry/point';
+import { distanceBetween, type Point } from '../../geometry/point';
 import { turnPoints } from '../../geometry/polyline';
 import type { Ring } from '../../geometry/rings';
 import type { Spans } from '../../raster/scanlines';
 import { inChunks, type Task } from '../../tasks/task';
 import { runHoles } from '../run';
-import { locate, mapRows, rowY, scanRows, type RowMap, type RowPlace, type Section } from './row-map';
+import { locate, mapRows, rowY, scanRows, type RowMap, type Section } from './row-map';
 import { travelLine } from './row-travel';
 import { addTatami } from './tatami';
 import { addUnderlay, type Underlay } from './underlay';
@@ -26,8 +26,14 @@ export interface FillOptions {
   underlay?: Underlay;
   /** The outline grown under its neighbours, by `offsetRing`. The top stitching fills it; the underlay does not. */
   lappedRings?: number[][];
-  entry?: Point;
-  exit?: Point;
+}
+
+/** An area that is ready to sew. Holes are x0, y0, x1, y1, … in mm. */
+export interface Sewer {
+  /** Run holes that the area's own stitching will cover, or nothing if there is no such way. */
+  cross(from: Point, to: Point): number[] | undefined;
+  /** One run from `entry` to `exit`. Where a neck is too thin to sew through there are more, with a trim between. */
+  sew(entry?: Point, exit?: Point): Task<number[][]>;
 }
 
 function compensate({ rowCount, rowStart, left, right }: Spans, pullMm: number): void {
@@ -90,43 +96,90 @@ function* levelMaps(rings: ArrayLike<number>[], { angleRad, pullMm, rowPitchMm }
   return partMaps(mapRows(spans));
 }
 
-/** Where a thread enters and leaves a map. Left free, it starts at the top and ends at the bottom. */
-function endsOf(map: RowMap, { angleRad, entry, exit }: FillOptions): [RowPlace, RowPlace] {
-  const placeOf = (point: Point | undefined, freeY: number): RowPlace =>
-    locate(map, point ? turnPoint(point, -angleRad) : { x: map.left[freeY < 0 ? 0 : map.left.length - 1], y: freeY });
-  return [placeOf(entry, -Infinity), placeOf(exit, Infinity)];
+function nearestMap(maps: RowMap[], point: Point): RowMap {
+  const gaps = maps.map((map) => {
+    const { x, row } = locate(map, point);
+    return distanceBetween(point, { x, y: rowY(map, row) });
+  });
+  return maps[gaps.indexOf(Math.min(...gaps))];
 }
 
-/**
- * Tatami over one area (its outer ring, then its holes), with all travel under its own rows.
- * Returns runs of holes as x0, y0, x1, y1, … in mm: one run, unless a neck is too thin to sew through.
- */
-export function* sewFill(rings: Ring[], options: FillOptions): Task<number[][]> {
-  const { angleRad, underlay, lappedRings } = options;
-  const oriented = orientRings(rings);
+function* turnHoles(level: number[], angleRad: number): Task<number[]> {
+  const holes: number[] = [];
+  yield* inChunks(level.length, 2 * HOLES_PER_CHUNK, (from, to) =>
+    holes.push(...turnPoints(level.slice(from, to), angleRad)),
+  );
+  return holes;
+}
+
+/** Left free, a thread starts in the top row and ends in the bottom one. */
+function* sewPart(
+  map: RowMap,
+  rings: Ring[],
+  options: FillOptions,
+  ends: { entry?: Point; exit?: Point },
+): Task<number[]> {
+  const { angleRad, underlay } = options;
+  const entry = locate(map, ends.entry ?? { x: map.left[0], y: -Infinity });
+  const exit = locate(map, ends.exit ?? { x: map.right[map.right.length - 1], y: Infinity });
+  const level = [entry.x, rowY(map, entry.row)];
+  if (underlay) {
+    const levelRings = rings.map((ring) => new Float32Array(turnPoints(ring, -angleRad)));
+    yield* addUnderlay(level, map, levelRings, underlay);
+  }
+  yield* addTatami(level, map, locate(map, { x: level[level.length - 2], y: level[level.length - 1] }), exit);
+  return yield* turnHoles(level, angleRad);
+}
+
+/** The part at the exit comes last. If the first is not the one at the entry, an empty run asks for a trim before it. */
+function* sewParts(
+  maps: RowMap[],
+  rings: Ring[],
+  options: FillOptions,
+  ends: { entry?: Point; exit?: Point },
+): Task<number[][]> {
+  const first = ends.entry && nearestMap(maps, ends.entry);
+  const last = ends.exit && nearestMap(maps, ends.exit);
+  const order = [...new Set([first, ...maps])].filter((map) => map !== last).concat(last);
   const runs: number[][] = [];
-  for (const map of yield* levelMaps(lappedRings ?? oriented, options)) {
-    const [entry, exit] = endsOf(map, options);
-    const level = [entry.x, rowY(map, entry.row)];
-    if (underlay) {
-      const levelRings = oriented.map((ring) => new Float32Array(turnPoints(ring, -angleRad)));
-      yield* addUnderlay(level, map, levelRings, underlay);
-    }
-    yield* addTatami(level, map, locate(map, { x: level[level.length - 2], y: level[level.length - 1] }), exit);
-    const holes: number[] = [];
-    yield* inChunks(level.length, 2 * HOLES_PER_CHUNK, (from, to) =>
-      holes.push(...turnPoints(level.slice(from, to), angleRad)),
-    );
-    runs.push(holes);
+  for (const map of order) {
+    if (!map) continue;
+    if (runs.length === 0 && first && map !== first) runs.push([]);
+    runs.push(yield* sewPart(map, rings, options, ends));
   }
   return runs;
 }
 
-/** Run holes through an area that is not yet sewn, from near one point to near another. None if they are not connected. */
-export function* fillCrossing(rings: Ring[], options: FillOptions): Task<(from: Point, to: Point) => number[]> {
-  const [map] = yield* levelMaps(options.lappedRings ?? orientRings(rings), options);
-  return (entry, exit) => {
-    const line = map && travelLine(map, ...endsOf(map, { ...options, entry, exit }));
-    return line ? turnPoints(runHoles(line), options.angleRad) : [];
+/** Tatami over one area (its outer ring, then its holes), with all travel under its own rows. */
+export function* prepareFill(outline: Ring[], options: FillOptions): Task<Sewer> {
+  const { angleRad, lappedRings } = options;
+  const rings = orientRings(outline);
+  const maps = yield* levelMaps(lappedRings ?? rings, options);
+  const level = (point: Point): Point => turnPoint(point, -angleRad);
+  return {
+    cross(from, to) {
+      const map = nearestMap(maps, level(from));
+      if (!map || map !== nearestMap(maps, level(to))) return undefined;
+      return turnPoints(runHoles(travelLine(map, locate(map, level(from)), locate(map, level(to)))!), angleRad);
+    },
+    sew: (entry, exit) => sewParts(maps, rings, options, { entry: entry && level(entry), exit: exit && level(exit) }),
   };
+}
+
+/** The runs of a fill that stands alone. */
+export function* sewFill(rings: Ring[], options: FillOptions & { entry?: Point; exit?: Point }): Task<number[][]> {
+  return yield* (yield* prepareFill(rings, options)).sew(options.entry, options.exit);
+}
+
+/** The runs of an underlay with nothing over it. */
+export function* sewMesh(outline: Ring[], mesh: Underlay): Task<number[][]> {
+  const rings = orientRings(outline);
+  const runs: number[][] = [];
+  for (const map of yield* levelMaps(rings, { angleRad: 0, pullMm: 0 })) {
+    const { x, row } = locate(map, { x: map.left[0], y: -Infinity });
+    const holes = [x, rowY(map, row)];
+    yield* addUnderlay(holes, map, rings, mesh);
+    runs.push(holes);
+  }
+  return runs;
 }

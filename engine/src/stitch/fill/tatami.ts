@@ -1,5 +1,6 @@
 import { appendPoints } from '../../geometry/polyline';
 import { inChunks, type Task } from '../../tasks/task';
+import { leavesFirst } from '../leaves-first';
 import { runHoles } from '../run';
 import { rowY, splitSection, type RowMap, type RowPlace, type Section } from './row-map';
 import { travelLine } from './row-travel';
@@ -22,38 +23,9 @@ interface Row {
   right: number;
 }
 
-/** A section, and the neighbour that it is sewn towards. */
-interface Branch {
-  section: Section;
-  parent?: Section;
-  children: Branch[];
-}
-
-/** Children come before their parent, so what is unsewn stays connected and all travel can run through it. */
-function leavesFirst(root: Section, start: Section): Branch[] {
-  const branches = new Map<Section, Branch>([[root, { section: root, children: [] }]]);
-  for (const branch of branches.values()) {
-    // The far side comes last, because the section's own rows begin there.
-    const { section, parent } = branch;
-    const endsBelow = parent !== undefined && section.below.includes(parent);
-    for (const next of endsBelow ? section.below.concat(section.above) : section.above.concat(section.below)) {
-      if (branches.has(next)) continue;
-      const child = { section: next, parent: section, children: [] };
-      branches.set(next, child);
-      branch.children.push(child);
-    }
-  }
-  for (let branch = branches.get(start); branch?.parent; branch = branches.get(branch.parent)) {
-    const { children } = branches.get(branch.parent)!;
-    children.unshift(...children.splice(children.indexOf(branch), 1));
-  }
-  const reversed: Branch[] = [];
-  for (const stack = [branches.get(root)!]; stack.length > 0;) {
-    const branch = stack.pop()!;
-    reversed.push(branch);
-    stack.push(...branch.children);
-  }
-  return reversed.reverse();
+/** The far side comes last, because the section's own rows begin there. */
+function neighboursOf({ above, below }: Section, parent?: Section): Section[] {
+  return parent && below.includes(parent) ? below.concat(above) : above.concat(below);
 }
 
 /** The part of a neighbour's nearest row that lies beside `end`. Sewing it twice keeps the seam shut. */
@@ -63,7 +35,7 @@ function lapRow({ left, right }: RowMap, end: Row, neighbour: Section): Row {
   return { row, span, left: Math.max(end.left, left[span]), right: Math.min(end.right, right[span]) };
 }
 
-function rowsOf(map: RowMap, { section, parent }: Branch, sewn: Set<Section>): Row[] {
+function rowsOf(map: RowMap, section: Section, parent: Section | undefined, sewn: Set<Section>): Row[] {
   const { left, right } = map;
   const rows = section.spans.map((span, i) => ({
     row: section.firstRow + i,
@@ -119,17 +91,17 @@ export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: 
   const root = splitSection(map, map.sectionOfSpan[exit.span], exit.row);
   const sewn = new Set<Section>();
   let here = start;
-  for (const branch of leavesFirst(root, map.sectionOfSpan[start.span])) {
-    const rows = rowsOf(map, branch, sewn);
+  for (const { node: section, parent } of leavesFirst(root, map.sectionOfSpan[start.span], neighboursOf)) {
+    const rows = rowsOf(map, section, parent?.node, sewn);
     const last = rows.length - 1;
     const keepsWay = last % 2 === 0;
-    const startsRight = branch.parent ? isNearerRight(rows[0], here.x) : isNearerRight(rows[last], exit.x) !== keepsWay;
+    const startsRight = parent ? isNearerRight(rows[0], here.x) : isNearerRight(rows[last], exit.x) !== keepsWay;
     appendPoints(holes, runHoles(travelLine(map, here, endOf(rows[0], startsRight), sewn)!));
     yield* inChunks(rows.length, ROWS_PER_CHUNK, (from, to) => {
       for (let i = from; i < to; i++)
         addRow(holes, map, rows[i], rows[Math.min(last, i + 1)], (i % 2 === 1) === startsRight);
     });
-    sewn.add(branch.section);
+    sewn.add(section);
     here = endOf(rows[last], startsRight !== keepsWay);
   }
   const y = rowY(map, exit.row);

@@ -1,0 +1,33 @@
+import { labOfHex } from '../colour/lab';
+import { signedRingArea, transformRing } from '../geometry/rings';
+import type { Thread } from '../model/thread';
+import { traceContours } from '../raster/trace-contours';
+import type { Task } from '../tasks/task';
+import { sewMesh } from './fill/sew-fill';
+import type { Needle } from './needle';
+import type { StitchPlan } from './plan/stitch-plan';
+import type { CoverGrid } from './route/cover-grid';
+
+const MESH = { turnsRad: [0, Math.PI / 2], rowPitchMm: 3, insetMm: 1 };
+const SMALLEST_MESH_MM2 = 200;
+
+/**
+ * Pins a towel's pile, and the film over it, under the whole design before any colour pushes them about.
+ * The towel's colour is unknown, so the mesh stays under the design, in its lightest thread.
+ */
+export function* sewKnockDown(needle: Needle, { blocks }: StitchPlan, cover: CoverGrid, threads: Thread[]): Task<void> {
+  const lightness = blocks.map(([{ threadIndex }]) => labOfHex(threads[threadIndex].rgb)[0]);
+  const [{ threadIndex }] = blocks[lightness.indexOf(Math.max(...lightness))];
+  // Levels of 2 and more have stitching on every side.
+  const covered = { ...cover, values: cover.values.map((level) => Number(level >= 2)) };
+  for (const outline of yield* traceContours(covered, 0.5)) {
+    const rings = outline.map((ring) => transformRing(ring, cover.pixelSize, cover.originX, cover.originY));
+    const [outerMm2, ...holesMm2] = rings.map((ring) => Math.abs(signedRingArea(ring)));
+    if (holesMm2.reduce((rest, holeMm2) => rest - holeMm2, outerMm2) < SMALLEST_MESH_MM2) continue;
+    needle.useThread(threadIndex);
+    for (const run of yield* sewMesh(rings, MESH)) {
+      yield* needle.sewInChunks(run);
+      needle.trim();
+    }
+  }
+}

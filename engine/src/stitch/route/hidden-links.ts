@@ -1,0 +1,142 @@
+import type { Task } from '../../tasks/task';
+import type { Edge } from '../plan/borders';
+import { BARE } from '../plan/piece-map';
+import type { StitchPlan } from '../plan/stitch-plan';
+import { hidingLevel, type CoverGrid } from './cover-grid';
+import type { LinkForest } from './link-forest';
+
+/** Beyond this, going there and back takes longer than a trim. */
+const LONGEST_LINK_MM = 90;
+const LINK_STITCH_MM = 3;
+const CELLS_PER_CHUNK = 4096;
+
+/** A flood that spreads from every piece of a block at once, through the cells that later blocks cover. */
+interface Flood {
+  cover: CoverGrid;
+  level: number;
+  /** For each cell reached, the piece that it was reached from, plus one. */
+  source: Int32Array;
+  /** For each cell reached, the cell before it; for a first cell, -1. */
+  previous: Int32Array;
+  queue: Int32Array;
+  queued: number;
+  edgeOfFirstCell: Map<number, Edge>;
+  forest: LinkForest;
+}
+
+function seed(flood: Flood, { ranks, borders }: StitchPlan, piece: number): void {
+  const { cover, level, source, previous, queue, forest } = flood;
+  const { width, values, originX, originY, pixelSize } = cover;
+  for (const ring of borders[piece].edges) {
+    for (const edge of ring) {
+      if (edge.neighbour === BARE || ranks[edge.neighbour] <= ranks[piece]) continue;
+      const column = ((edge.x - originX) / pixelSize + edge.outX * 0.75) | 0;
+      const cell = (((edge.y - originY) / pixelSize + edge.outY * 0.75) | 0) * width + column;
+      if (values[cell] < level) continue;
+      if (source[cell] === 0) {
+        source[cell] = piece + 1;
+        previous[cell] = -1;
+        queue[flood.queued++] = cell;
+        flood.edgeOfFirstCell.set(cell, edge);
+      } else if (!forest.areJoined(source[cell] - 1, piece)) {
+        const other = flood.edgeOfFirstCell.get(cell)!;
+        forest.join(source[cell] - 1, piece, [other.x, other.y, edge.x, edge.y]);
+      }
+    }
+  }
+}
+
+function isClearBetween({ cover, level }: Flood, from: number, to: number): boolean {
+  const { width, values } = cover;
+  const x = from % width;
+  const y = (from - x) / width;
+  const dx = (to % width) - x;
+  const dy = Math.floor(to / width) - y;
+  if (Math.hypot(dx, dy) * cover.pixelSize > LINK_STITCH_MM) return false;
+  for (let step = 1, steps = Math.max(Math.abs(dx), Math.abs(dy)); step < steps; step++) {
+    if (values[Math.round(y + (dy * step) / steps) * width + Math.round(x + (dx * step) / steps)] < level) return false;
+  }
+  return true;
+}
+
+function cellsBack({ previous }: Flood, from: number): number[] {
+  const cells: number[] = [];
+  for (let cell = from; cell >= 0; cell = previous[cell]) cells.push(cell);
+  return cells;
+}
+
+/** Links the two pieces whose floods meet at these cells, with stitches as long as the bends allow. */
+function linkAt(flood: Flood, near: number, far: number): void {
+  const { width, originX, originY, pixelSize } = flood.cover;
+  const cells = cellsBack(flood, near).reverse().concat(cellsBack(flood, far));
+  const first = flood.edgeOfFirstCell.get(cells[0])!;
+  const last = flood.edgeOfFirstCell.get(cells[cells.length - 1])!;
+  const holes = [first.x, first.y];
+  for (let at = 0; at < cells.length;) {
+    const cell = cells[at++];
+    holes.push(originX + ((cell % width) + 0.5) * pixelSize, originY + (Math.floor(cell / width) + 0.5) * pixelSize);
+    while (at + 1 < cells.length && isClearBetween(flood, cell, cells[at + 1])) at++;
+  }
+  flood.forest.join(flood.source[near] - 1, flood.source[far] - 1, [...holes, last.x, last.y]);
+}
+
+function spread(flood: Flood, steps: number[], from: number, to: number): void {
+  const { level, source, previous, queue, forest } = flood;
+  const { values } = flood.cover;
+  let { queued } = flood;
+  let lastMet = 0;
+  let lastOwn = 0;
+  for (let head = from; head < to; head++) {
+    const cell = queue[head];
+    const own = source[cell];
+    for (let way = 0, ways = steps.length; way < ways; way++) {
+      const next = cell + steps[way];
+      const met = source[next];
+      if (met === own) continue;
+      if (met === 0) {
+        if (values[next] < level) continue;
+        source[next] = own;
+        previous[next] = cell;
+        queue[queued++] = next;
+      } else if (met !== lastMet || own !== lastOwn) {
+        lastMet = met;
+        lastOwn = own;
+        if (!forest.areJoined(own - 1, met - 1)) linkAt(flood, cell, next);
+      }
+    }
+  }
+  flood.queued = queued;
+}
+
+/** Adds the shortest links under later stitching between the pieces of a block, until the forest has `wantedSize`. */
+export function* addHiddenLinks(
+  forest: LinkForest,
+  plan: StitchPlan,
+  cover: CoverGrid,
+  { rank, wantedSize }: { rank: number; wantedSize: number },
+): Task<void> {
+  const { width, values, pixelSize } = cover;
+  const flood: Flood = {
+    cover,
+    level: hidingLevel(rank),
+    source: new Int32Array(values.length),
+    previous: new Int32Array(values.length),
+    queue: new Int32Array(values.length),
+    queued: 0,
+    edgeOfFirstCell: new Map(),
+    forest,
+  };
+  for (const { index } of plan.blocks[rank]) {
+    seed(flood, plan, index);
+    yield;
+  }
+  const steps = [1, -1, width, -width, width + 1, width - 1, 1 - width, -1 - width];
+  for (let head = 0, reachMm = 0; head < flood.queued && reachMm < LONGEST_LINK_MM / 2; reachMm += pixelSize) {
+    for (const front = flood.queued; head < front; yield) {
+      if (forest.size === wantedSize) return;
+      const end = Math.min(front, head + CELLS_PER_CHUNK);
+      spread(flood, steps, head, end);
+      head = end;
+    }
+  }
+}
