@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/ui/toast';
 import { AccountRoot } from '@/features/account/components/account-root';
+import { CutoutModelHost } from '@/services/cutout-model';
 import { Navigator } from './navigator';
 import { ThemeRoot } from './theme-root';
 
@@ -19,6 +20,7 @@ export function Root(): ReactElement {
             </AccountRoot>
           </OverlayProvider>
           <ToastHost />
+          <CutoutModelHost />
         </ThemeRoot>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,0 +1,2 @@
+export { CutoutModelHost } from './host';
+export { cutoutModel } from './run-model';

@@ -1,0 +1,24 @@
+import type { SaliencyModel } from '@embroidery/engine/cutout/saliency-model';
+import { createTurns } from '@/utils/in-turn';
+import { askModel } from './host';
+
+/** An old phone needs a good part of this to start the page and run the model. */
+export const MODEL_TIMEOUT_MS = 30_000;
+
+const inTurn = createTurns();
+
+/** U2-Netp, one picture at a time. It rejects when the model fails or stalls, which frees the model's memory too. */
+export const cutoutModel: SaliencyModel = (rgba) =>
+  inTurn(async () => {
+    const { answer, close } = askModel(rgba);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stalled = new Promise<never>((_, reject) => {
+      timer = setTimeout(() => reject(new Error('The cut-out model gave no answer.')), MODEL_TIMEOUT_MS);
+    });
+    try {
+      return await Promise.race([answer, stalled]);
+    } finally {
+      clearTimeout(timer);
+      close();
+    }
+  });

@@ -1,0 +1,15 @@
+import { checkPictureSize } from '@embroidery/engine/picture/check-picture-file';
+import { chooseFromGallery, mayOpenGallery, workingCopy } from './gallery';
+
+export type PickOutcome =
+  /** `png` is the upright picture at the working size, with none of the original's metadata. */
+  { status: 'picked'; png: Uint8Array<ArrayBuffer> } | { status: 'cancelled' } | { status: 'refused' };
+
+/** Lets the user choose a picture. Throws an InputError for one that cannot be used. */
+export async function pickPicture(): Promise<PickOutcome> {
+  if (!(await mayOpenGallery())) return { status: 'refused' };
+  const asset = await chooseFromGallery();
+  if (!asset) return { status: 'cancelled' };
+  checkPictureSize(asset);
+  return { status: 'picked', png: await workingCopy(asset) };
+}
