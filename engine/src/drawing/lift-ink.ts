@@ -1,17 +1,56 @@
+import type { Rgb } from '../colour/lab';
 import type { Picture } from '../model/picture';
-import { blur } from '../raster/blur';
+import { pictureWithin } from '../picture/subject-bounds';
 import { inChunks, type Task } from '../tasks/task';
+import { BARE, MARGIN_PX, type LabelMap } from '../trace/label-map';
+import { closeGaps } from './close-gaps';
+import { dropStrayMarks } from './drop-stray-marks';
+import { eraseRuling } from './erase-ruling';
+import { fillScribbles } from './fill-scribbles';
+import { findPaper } from './find-paper';
+import { findPens } from './find-pens';
+import { measureInk } from './measure-ink';
+import { penColour } from './pen-colour';
+import { selectStrokes } from './select-strokes';
 
-/** Takes a drawing off its paper: the result's alpha is the ink. */
-export function* liftInk({ width, height, rgba }: Picture): Task<Picture> {
-  const values = new Uint8Array(width * height);
-  yield* inChunks(values.length, 16_384, (start, end) => {
-    for (let i = start; i < end; i++) values[i] = rgba[4 * i + 3] < 128 ? 255 : rgba[4 * i + 1];
+/** Lines closer than this share of the drawing's length are one line. */
+const GAP_SHARE = 0.005;
+
+/** Takes a drawing off its paper. The result is framed alike, clear where there was paper and one flat colour a pen. */
+export function* liftInk(picture: Picture): Task<Picture> {
+  yield { step: 'Removing the paper', fraction: 0 };
+  const paper = yield* findPaper(picture);
+  const ink = yield* measureInk(picture, paper);
+  const { labels, pixels } = yield* selectStrokes(ink);
+  if (!paper.isPerfect) yield* eraseRuling(labels, paper);
+  const body = yield* dropStrayMarks(labels, paper);
+  if (!body) return { ...picture, rgba: new Uint8Array(picture.rgba.length) };
+
+  yield { step: 'Telling the pens apart', fraction: 0.6 };
+  const strokes = { labels, pixels: pixels.filter((at) => labels.values[at] !== BARE) };
+  const colours = (yield* findPens(ink, strokes)).map((pen) => penColour(pen, paper));
+  if (!paper.isPerfect) {
+    const sidePx = Math.max(body.maxX - body.minX, body.maxY - body.minY);
+    yield* fillScribbles(strokes, colours, sidePx);
+    yield* closeGaps(labels, Math.max(1, Math.round(GAP_SHARE * sidePx)));
+  }
+  const painted = yield* paintPens(labels, colours);
+  return pictureWithin(painted, {
+    minX: MARGIN_PX,
+    minY: MARGIN_PX,
+    maxX: MARGIN_PX + picture.width,
+    maxY: MARGIN_PX + picture.height,
   });
-  const paper = (yield* blur({ width, height, values }, width / 20)).values;
-  const ink = rgba.slice();
-  yield* inChunks(values.length, 16_384, (start, end) => {
-    for (let i = start; i < end; i++) ink[4 * i + 3] = values[i] < 0.8 * paper[i] ? 255 : 0;
+}
+
+function* paintPens({ width, height, values }: LabelMap, colours: Rgb[]): Task<Picture> {
+  const palette = new Int32Array(Uint8Array.from([0, 0, 0, 0, ...colours.flatMap((rgb) => [...rgb, 255])]).buffer);
+  const pixels = new Int32Array(values.length);
+  const words = new Int32Array(values.buffer);
+  yield* inChunks(words.length, 16_384, (start, end) => {
+    for (let word = start; word < end; word++) {
+      if (words[word] !== 0) for (let at = 4 * word; at < 4 * word + 4; at++) pixels[at] = palette[values[at]];
+    }
   });
-  return { width, height, rgba: ink };
+  return { width, height, rgba: new Uint8Array(pixels.buffer) };
 }

@@ -1,4 +1,5 @@
 import type { Grid } from '../raster/grid';
+import type { SizePx } from '../raster/resample';
 import { inChunks, type Task } from '../tasks/task';
 
 /**
@@ -9,6 +10,11 @@ export type LabelMap = Grid<Uint8Array>;
 
 export const BARE = 0;
 export const MARGIN_PX = 8;
+
+/** The size of the label map for a picture of this size. */
+export function paddedSize({ width, height }: SizePx): SizePx {
+  return { width: 4 * Math.ceil(width / 4) + 2 * MARGIN_PX, height: height + 2 * MARGIN_PX };
+}
 
 const WORDS_PER_CHUNK = 16_384;
 /** How many pixels of a list to visit between pauses. */

@@ -94,7 +94,7 @@ function isFaintLine({ rgba, values, reach, inks }: Mending, at: number, step: n
 }
 
 /** Two squares that touch at a corner stay apart; a line of such corners is joined. */
-function bridgeCorners({ width, values }: LabelMap, at: number): void {
+export function bridgeCorners({ width, values }: LabelMap, at: number): void {
   const label = values[at];
   for (let down = -width; down <= width; down += 2 * width) {
     for (let across = -1; across <= 1; across += 2) {

@@ -2,7 +2,7 @@ import type { Picture } from '../model/picture';
 import { pictureWithin } from '../picture/subject-bounds';
 import { resamplePicture, sizeWithLongestSide } from '../raster/resample';
 import type { Task } from '../tasks/task';
-import { MARGIN_PX } from './label-map';
+import { MARGIN_PX, paddedSize } from './label-map';
 
 const MOST_SIDE_PX = 1100;
 /** A smaller picture is enlarged towards this, so that its edges are placed between its pixels. */
@@ -21,6 +21,11 @@ export function workingSidePx(sourceSidePx: number, sizeMm: number): number {
 /** The picture at this longest side, framed as a label map is. */
 export function* workingPicture(subject: Picture, sidePx: number): Task<Picture> {
   const scaled = yield* resamplePicture(subject, sizeWithLongestSide(subject, sidePx));
-  const maxX = 4 * Math.ceil(scaled.width / 4) + MARGIN_PX;
-  return pictureWithin(scaled, { minX: -MARGIN_PX, minY: -MARGIN_PX, maxX, maxY: scaled.height + MARGIN_PX });
+  const { width, height } = paddedSize(scaled);
+  return pictureWithin(scaled, {
+    minX: -MARGIN_PX,
+    minY: -MARGIN_PX,
+    maxX: width - MARGIN_PX,
+    maxY: height - MARGIN_PX,
+  });
 }
