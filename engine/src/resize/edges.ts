@@ -1,0 +1,87 @@
+import { distanceBetween, type Point } from '../geometry/point';
+import { across, along, heading, pointBetween } from './measure';
+
+/** A stitch that ends this far short of both its neighbours was shortened on purpose. */
+const LEAST_SHORTENING_MM = 0.25;
+const MOST_SHORTENED_IN_A_ROW = 3;
+/** On the inside of a bend the holes lie this much closer than on the outside, or more. */
+const INNER_SHARE = 0.75;
+const CROWDED_MM = 0.25;
+const SHORTENED_TO = [0.7, 0.82, 0.62, 0.76];
+const NARROWEST_SHORTENED_MM = 1.5;
+/** Narrower satin sinks into the cloth. */
+const NARROWEST_MM = 0.8;
+const MOST_WIDENING_MM = 0.3;
+
+/**
+ * In all of these, `turns` are the ends of a zigzag's rows in sewing order, so that every second one is on the same edge.
+ * This puts the stitches that were ended early on the inside of a bend back on the edge.
+ */
+export function withoutShortening(turns: Point[]): Point[] {
+  const full = turns.slice();
+  for (let k = 2; k + 2 < turns.length; k++) {
+    const before = full[k - 2];
+    const outward = heading(turns[k - 1], before);
+    if (along(outward, turns[k], before) < LEAST_SHORTENING_MM) continue;
+    for (let gaps = 2; gaps <= MOST_SHORTENED_IN_A_ROW + 1 && k + 2 * gaps - 2 < turns.length; gaps++) {
+      const next = k + 2 * gaps - 2;
+      const outerStep = distanceBetween(turns[k - 1], turns[next - 1]) / (gaps - 1);
+      if (distanceBetween(before, turns[next]) / gaps > INNER_SHARE * outerStep) continue;
+      const onEdge = pointBetween(before, turns[next], 1 / gaps);
+      if (along(outward, turns[k], onEdge) >= LEAST_SHORTENING_MM) full[k] = onEdge;
+      break;
+    }
+  }
+  return full;
+}
+
+/** One more turn before the first of `turns`, beside the second, so that both edges reach the zigzag's end. */
+function turnBeyond(first: Point, second: Point, fourth: Point): Point {
+  const way = heading(first, second);
+  const step = across(way, second, fourth);
+  return { x: second.x + way.y * step, y: second.y - way.x * step };
+}
+
+/** The ends of `rowCount` rows along the same two edges, from the same first hole to the same last. Needs three rows. */
+export function respaced(turns: Point[], rowCount: number): Point[] {
+  const last = turns.length - 1;
+  const extended = [
+    turnBeyond(turns[0], turns[1], turns[3]),
+    ...turns,
+    turnBeyond(turns[last], turns[last - 1], turns[last - 3]),
+  ];
+  const spaced = [turns[0]];
+  for (let k = 1; k < rowCount; k++) {
+    const place = (k * last) / rowCount + 1;
+    const edge = (k + 1) % 2;
+    const before = edge + 2 * Math.floor((place - edge) / 2);
+    spaced.push(pointBetween(extended[before], extended[before + 2], (place - before) / 2));
+  }
+  spaced.push(turns[last]);
+  return spaced;
+}
+
+/** Gives back some of the width that shrinking took from a narrow column. */
+export function widened(turns: Point[], scale: number): Point[] {
+  return turns.map((turn, k) => {
+    if (k === 0 || k === turns.length - 1) return turn;
+    const opposite = pointBetween(turns[k - 1], turns[k + 1], 0.5);
+    const width = distanceBetween(opposite, turn);
+    const gain = Math.min(NARROWEST_MM - width, width / scale - width, MOST_WIDENING_MM);
+    return gain > 0 ? pointBetween(opposite, turn, 1 + gain / 2 / width) : turn;
+  });
+}
+
+/** Ends every other stitch early where the inside of a bend would crowd the holes, by amounts that form no line. */
+export function withShortening(turns: Point[]): Point[] {
+  const eased = turns.slice();
+  for (let k = 2; k + 2 < turns.length; k++) {
+    if (eased[k - 2] !== turns[k - 2]) continue;
+    const step = distanceBetween(turns[k - 2], turns[k + 2]) / 2;
+    if (step >= CROWDED_MM || step > INNER_SHARE * distanceBetween(turns[k - 1], turns[k + 1])) continue;
+    const opposite = pointBetween(turns[k - 1], turns[k + 1], 0.5);
+    if (distanceBetween(opposite, turns[k]) < NARROWEST_SHORTENED_MM) continue;
+    eased[k] = pointBetween(opposite, turns[k], SHORTENED_TO[(k >> 2) % SHORTENED_TO.length]);
+  }
+  return eased;
+}

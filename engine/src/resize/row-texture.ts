@@ -1,0 +1,54 @@
+import { distanceBetween, type Point } from '../geometry/point';
+import type { Zigzag } from './find-zigzags';
+import { along, heading, quantile } from './measure';
+
+/** How the holes lie along a zigzag's rows. */
+export type RowTexture =
+  /** None but where a row is too long for one stitch. */
+  | { kind: 'satin'; longestMm: number }
+  /** At one length, staggered from row to row. */
+  | { kind: 'tatami'; stitchMm: number }
+  /** In a pattern of their own, such as a carved motif or a random split. */
+  | { kind: 'carved'; stitchMm: number };
+
+/** Shorter stitches at a row's end only follow the shape's edge. */
+const SHORTEST_COUNTED_MM = 0.7;
+const LEAST_SHARE_OF_SPLIT_ROWS = 0.3;
+const SHORTEST_TATAMI_MM = 1.5;
+/** Lengths this near the usual one count as the same. */
+const LENGTH_TOLERANCE_MM = 0.25;
+const FEWEST_FOR_A_PATTERN = 24;
+const LEAST_REGULAR_SHARE = 0.6;
+
+export function rowTexture(holes: Point[], zigzag: Zigzag): RowTexture {
+  const lengths: number[] = [];
+  const innerLengths: number[] = [];
+  let splitRows = 0;
+  for (let row = 0; row + 1 < zigzag.length; row++) {
+    const start = zigzag[row];
+    const end = zigzag[row + 1];
+    if (end - start === 1) {
+      lengths.push(distanceBetween(holes[start], holes[end]));
+      continue;
+    }
+    const way = heading(holes[start], holes[end]);
+    const first = lengths.length;
+    for (let i = start; i < end; i++) {
+      if (along(way, holes[i], holes[i + 1]) >= SHORTEST_COUNTED_MM)
+        lengths.push(distanceBetween(holes[i], holes[i + 1]));
+    }
+    if (lengths.length - first > 1) splitRows++;
+    for (let i = first + 1; i < lengths.length - 1; i++) innerLengths.push(lengths[i]);
+  }
+  const longestMm = lengths.length > 0 ? quantile(lengths, 0.95) : 0;
+  if (splitRows < LEAST_SHARE_OF_SPLIT_ROWS * (zigzag.length - 1)) return { kind: 'satin', longestMm };
+  const usualMm = innerLengths.length > splitRows / 2 ? quantile(innerLengths, 0.5) : longestMm;
+  const regular = innerLengths.filter((length) => Math.abs(length - usualMm) <= LENGTH_TOLERANCE_MM).length;
+  if (
+    innerLengths.length >= Math.max(FEWEST_FOR_A_PATTERN, splitRows) &&
+    regular < LEAST_REGULAR_SHARE * innerLengths.length
+  ) {
+    return { kind: 'carved', stitchMm: Math.max(SHORTEST_TATAMI_MM, longestMm) };
+  }
+  return { kind: 'tatami', stitchMm: Math.max(SHORTEST_TATAMI_MM, usualMm) };
+}

@@ -1,0 +1,111 @@
+import { distanceBetween, type Point } from '../geometry/point';
+import { LONGEST_STITCH_MM } from '../stitch/needle';
+import { respaced, widened, withoutShortening, withShortening } from './edges';
+import type { Zigzag } from './find-zigzags';
+import { across, along, heading, pointBetween, scaledPoint } from './measure';
+import { RowSurface } from './row-surface';
+import { rowTexture } from './row-texture';
+
+/** Successive rows' holes are shifted by these shares of a stitch, so that they form no groove. */
+const TATAMI_STAGGER = 0.25;
+const SPLIT_STAGGER = [-0.18, 0.06, 0.18, -0.06];
+const WIDEST_SPLIT_STAGGER = 0.18;
+/** No hole goes nearer than this to the one before it or to the row's end. */
+const CLEARANCE_MM = 0.8;
+
+/** The shares of the way from `from` to `to` at which the new row `row` has its holes. */
+type HoleShares = (from: Point, to: Point, row: number) => number[];
+
+/** As many rows as keep the spacing, odd or even as before so that the last still ends on the same edge. */
+function rowCountAt(rowCount: number, scale: number): number {
+  const parity = rowCount % 2;
+  return Math.max(2 - parity, 2 * Math.round((rowCount * scale - parity) / 2) + parity);
+}
+
+function satinShares(longestMm: number): HoleShares {
+  return (from, to, row) => {
+    const length = distanceBetween(from, to);
+    if (length <= longestMm) return [];
+    const parts = Math.ceil((length * (1 + WIDEST_SPLIT_STAGGER)) / longestMm);
+    const shift = SPLIT_STAGGER[row % SPLIT_STAGGER.length] * (row % 2 === 0 ? 1 : -1);
+    return Array.from({ length: parts - 1 }, (_, part) => (part + 1 + shift) / parts);
+  };
+}
+
+function tatamiShares(stitchMm: number): HoleShares {
+  // A hole of the row before. Measuring from it, not from a fixed origin, keeps the stagger true where rows turn.
+  let anchor: Point | undefined;
+  return (from, to, row) => {
+    const way = heading(from, to);
+    const length = along(way, from, to);
+    const offset = (anchor ? along(way, from, anchor) : 0) + TATAMI_STAGGER * stitchMm * (row % 2 === 0 ? 1 : -1);
+    const nearestTo = (distance: number, round: (value: number) => number): number =>
+      offset + stitchMm * round((distance - offset) / stitchMm);
+    anchor = pointBetween(from, to, nearestTo(length / 2, Math.round) / (length || 1));
+    const shares: number[] = [];
+    for (let at = nearestTo(CLEARANCE_MM, Math.ceil); at <= length - CLEARANCE_MM; at += stitchMm)
+      shares.push(at / length);
+    return shares;
+  };
+}
+
+/** The holes of the nearest old row, so that a motif grows with the design; more go between any too far apart. */
+function carvedShares(holes: Point[], zigzag: Zigzag, rowCount: number, stitchMm: number): HoleShares {
+  return (from, to, row) => {
+    const old = Math.floor(((row + 0.5) * (zigzag.length - 1)) / rowCount);
+    const oldRow = holes.slice(zigzag[old], zigzag[old + 1] + 1);
+    if ((old - row) % 2 !== 0) oldRow.reverse();
+    const way = heading(oldRow[0], oldRow[oldRow.length - 1]);
+    const oldLength = along(way, oldRow[0], oldRow[oldRow.length - 1]);
+    const length = distanceBetween(from, to);
+    const shares: number[] = [];
+    let done = 0;
+    for (const hole of oldRow.slice(1)) {
+      const at = hole === oldRow[oldRow.length - 1] ? length : (length * along(way, oldRow[0], hole)) / oldLength;
+      if (at < length ? at - done < CLEARANCE_MM || length - at < CLEARANCE_MM : at > length) continue;
+      const parts = Math.ceil((at - done) / stitchMm / (1 + WIDEST_SPLIT_STAGGER));
+      const shift = SPLIT_STAGGER[row % SPLIT_STAGGER.length];
+      for (let part = 1; part < parts; part++) shares.push((done + ((at - done) * (part + shift)) / parts) / length);
+      if (at < length) shares.push(at / length);
+      done = at;
+    }
+    return shares;
+  };
+}
+
+/** Adds a zigzag's holes at a new size and its own spacing, all but the first, where the needle already is. */
+export function sewZigzag(holes: Point[], zigzag: Zigzag, scale: number, out: Point[]): void {
+  const texture = rowTexture(holes, zigzag);
+  const oldRowCount = zigzag.length - 1;
+  const rowCount = rowCountAt(oldRowCount, scale);
+  const oldTurns = zigzag.map((hole) => holes[hole]);
+  if (texture.kind === 'satin') {
+    const spaced = respaced(withoutShortening(oldTurns), rowCount).map((turn) => scaledPoint(turn, scale));
+    const turns = withShortening(scale < 1 ? widened(spaced, scale) : spaced);
+    const sharesOf = satinShares(Math.max(LONGEST_STITCH_MM, texture.longestMm));
+    for (let row = 0; row < rowCount; row++) {
+      for (const share of sharesOf(turns[row], turns[row + 1], row))
+        out.push(pointBetween(turns[row], turns[row + 1], share));
+      out.push(turns[row + 1]);
+    }
+    return;
+  }
+  const turns = respaced(oldTurns, rowCount).map((turn) => scaledPoint(turn, scale));
+  const surface = new RowSurface(holes, zigzag, scale);
+  const sharesOf =
+    texture.kind === 'tatami'
+      ? tatamiShares(texture.stitchMm)
+      : carvedShares(holes, zigzag, rowCount, texture.stitchMm);
+  for (let row = 0; row < rowCount; row++) {
+    const from = turns[row];
+    const to = turns[row + 1];
+    const way = heading(from, to);
+    const oldRow = ((row + 0.5) * oldRowCount) / rowCount - 0.5;
+    for (const share of sharesOf(from, to, row)) {
+      const hole = pointBetween(from, to, share);
+      const bow = across(way, hole, surface.pointAt(oldRow, row % 2 === 0 ? share : 1 - share));
+      out.push({ x: hole.x - way.y * bow, y: hole.y + way.x * bow });
+    }
+    out.push(to);
+  }
+}
