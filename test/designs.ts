@@ -1,0 +1,19 @@
+export const RED = { rgb: '#ed171f', name: 'Red', code: '800', brand: 'Brother' };
+export const BLUE = { rgb: '#0a55a3', name: 'Blue', code: '405', brand: 'Brother' };
+
+const square = (x, y, dx, dy) => Float32Array.of(x, y, x + dx, y, x + dx, y + dy, x, y + dy);
+
+/** A square in each corner of the box, where a stitch is likeliest to leave the hoop: two red, then two blue. */
+export function cornerArtwork(widthMm, heightMm) {
+  const sideMm = Math.min(8, widthMm / 3, heightMm / 3);
+  const shapes = [
+    [-1, -1],
+    [1, 1],
+    [1, -1],
+    [-1, 1],
+  ].map(([x, y], index) => ({
+    threadIndex: index >> 1,
+    rings: [square((x * widthMm) / 2, (y * heightMm) / 2, -x * sideMm, -y * sideMm)],
+  }));
+  return { kind: 'shapes', source: 'logo', threads: [RED, BLUE], shapes };
+}
