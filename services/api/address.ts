@@ -1,5 +1,6 @@
+import { makeRedirectUri } from 'expo-auth-session';
 import Constants from 'expo-constants';
-import { DEFAULT_API_PORT } from '@embroidery/server/contract';
+import { DEFAULT_API_PORT, SIGN_IN_RETURN_PATH } from '@embroidery/server/contract';
 
 /** In development the server runs beside Metro. A release build without the setting has no server. */
 export function apiAddress(): string | undefined {
@@ -7,4 +8,9 @@ export function apiAddress(): string | undefined {
   if (!__DEV__) return undefined;
   const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
   return `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT}`;
+}
+
+/** Where the sign-in page sends the user back to. */
+export function returnAddress(): string {
+  return makeRedirectUri({ path: SIGN_IN_RETURN_PATH });
 }

@@ -6,3 +6,8 @@ export function apiAddress(): string | undefined {
   const chosen = localStorage.getItem('api-address') ?? process.env.EXPO_PUBLIC_API_URL;
   return chosen || `http://${location.hostname}:${port}`;
 }
+
+/** The app's one page, since a static host serves no other path. */
+export function returnAddress(): string {
+  return location.origin + location.pathname;
+}

@@ -1,12 +1,12 @@
 import axios from 'axios';
-import { AuthRequest, makeRedirectUri } from 'expo-auth-session';
-import { Refusal, SIGN_IN_RETURN_PATH, type CallReply } from '@embroidery/server/contract';
-import { apiAddress } from './address';
+import { AuthRequest } from 'expo-auth-session';
+import { Refusal, type CallReply } from '@embroidery/server/contract';
+import { apiAddress, returnAddress } from './address';
 import { callApi } from './client';
 
 /** Opens the server's sign-in page. Gives nothing when the user closes it. */
 export async function signInThroughBrowser(): Promise<CallReply<'verifySignIn'> | undefined> {
-  const redirectUri = makeRedirectUri({ path: SIGN_IN_RETURN_PATH });
+  const redirectUri = returnAddress();
   const request = new AuthRequest({ clientId: 'app', redirectUri, usePKCE: true });
   const { codeChallenge } = await request.getAuthRequestConfigAsync();
   const { pagePath } = await callApi('startSignIn', {
