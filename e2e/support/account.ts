@@ -63,7 +63,9 @@ export async function attachAuthenticator(page, passkeys) {
 }
 
 export async function expectBalance(page, credits) {
-  await expect(shown(page, new RegExp(`^${credits} credits?$`))).toBeVisible();
+  // A button on Home, and a heading on Account and in the Shop.
+  const name = new RegExp(`^${credits} credits?$`);
+  await expect(button(page, name).or(page.getByRole('heading', { name }))).toBeVisible();
 }
 
 export const product = (page, name) => page.getByRole('group', { name });
