@@ -3,8 +3,9 @@ import { distanceBetween, type Point } from '../../geometry/point';
 import { turnPoints } from '../../geometry/polyline';
 import type { Ring } from '../../geometry/rings';
 import type { Spans } from '../../raster/scanlines';
-import { inChunks, type Task } from '../../tasks/task';
+import type { Task } from '../../tasks/task';
 import { runHoles } from '../run';
+import { placeHoles } from './place-holes';
 import { locate, mapRows, rowY, scanRows, type RowMap, type Section } from './row-map';
 import { travelLine } from './row-travel';
 import { addTatami } from './tatami';
@@ -15,7 +16,6 @@ export const ROW_PITCH_MM = 0.2;
 /** Compensation leaves this much of a gap between two spans open. */
 const OPEN_GAP_MM = 0.4;
 const SMALLEST_PART_MM2 = 1;
-const HOLES_PER_CHUNK = 4096;
 
 export interface FillOptions {
   /** The way the rows run, clockwise on screen from the x axis. */
@@ -104,14 +104,6 @@ function nearestMap(maps: RowMap[], point: Point): RowMap {
   return maps[gaps.indexOf(Math.min(...gaps))];
 }
 
-function* turnHoles(level: number[], angleRad: number): Task<number[]> {
-  const holes: number[] = [];
-  yield* inChunks(level.length, 2 * HOLES_PER_CHUNK, (from, to) =>
-    holes.push(...turnPoints(level.slice(from, to), angleRad)),
-  );
-  return holes;
-}
-
 /** Left free, a thread starts in the top row and ends in the bottom one. */
 function* sewPart(
   map: RowMap,
@@ -128,7 +120,7 @@ function* sewPart(
     yield* addUnderlay(level, map, levelRings, underlay);
   }
   yield* addTatami(level, map, locate(map, { x: level[level.length - 2], y: level[level.length - 1] }), exit);
-  return yield* turnHoles(level, angleRad);
+  return yield* placeHoles(level, angleRad);
 }
 
 /** The part at the exit comes last. If the first is not the one at the entry, an empty run asks for a trim before it. */

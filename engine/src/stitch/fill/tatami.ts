@@ -9,9 +9,10 @@ const TATAMI_STITCH_MM = 4;
 /** Each row's holes move on by one part in this many of a stitch, so that they form no groove. */
 const STAGGER_ROWS = 4;
 /** No hole goes nearer than this to the turn at a row's end. */
-const TURN_CLEARANCE_MM = 0.9;
-/** Ends closer than this share a turning hole midway between their rows. */
-const EVEN_ENDS_MM = 0.6;
+const TURN_CLEARANCE_MM = 0.8;
+/** A row's first stitch slants across from the row before. A long one would leave a wedge of cloth, so it gets a hole part way. */
+const LONGEST_LEAD_MM = 1.4;
+const LEAD_PARTS = 5;
 /** A section of fewer rows draws in too little to open a seam. */
 const LEAST_LAPPED_ROWS = 4;
 const ROWS_PER_CHUNK = 48;
@@ -52,30 +53,18 @@ function rowsOf(map: RowMap, section: Section, parent: Section | undefined, sewn
   return rows;
 }
 
-/** Adds the staggered holes strictly between two x, in that direction. Past its own ends a row follows the one it turns with. */
-function addRowHoles(holes: number[], map: RowMap, row: Row, toX: number, turnY: number): void {
-  const fromX = holes[holes.length - 2];
-  const fromY = holes[holes.length - 1];
-  const y = rowY(map, row.row);
-  const way = toX > fromX ? 1 : -1;
+/** Sews a row from the last hole, where the row before it ended: the turn takes one hole, right on the edge. */
+function addRow(holes: number[], map: RowMap, { row, left, right }: Row, goesRight: boolean): void {
+  const y = rowY(map, row);
+  const way = goesRight ? 1 : -1;
+  const start = holes[holes.length - 2] * way + TURN_CLEARANCE_MM;
+  const end = (goesRight ? right : -left) - TURN_CLEARANCE_MM;
   const shift = ((Math.floor(y / map.pitch) % STAGGER_ROWS) / STAGGER_ROWS) * TATAMI_STITCH_MM * way;
-  const first = Math.ceil((fromX * way + TURN_CLEARANCE_MM - shift) / TATAMI_STITCH_MM) * TATAMI_STITCH_MM + shift;
-  const ownStart = way > 0 ? row.left : -row.right;
-  const ownEnd = way > 0 ? row.right : -row.left;
-  for (let along = first, end = toX * way - TURN_CLEARANCE_MM; along <= end; along += TATAMI_STITCH_MM) {
-    holes.push(along * way, along < ownStart ? fromY : along > ownEnd ? turnY : y);
-  }
-}
-
-/** Sews a row and the one hole where it turns into the next: at whichever of the two reaches farther. */
-function addRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: boolean): void {
-  const beyond = goesRight ? next.right - row.right : row.left - next.left;
-  const outer = beyond > 0 ? next : row;
-  const isEven = Math.abs(beyond) < EVEN_ENDS_MM;
-  const turnX = (goesRight ? outer.right : outer.left) - (isEven ? (Math.abs(beyond) / 2) * (goesRight ? 1 : -1) : 0);
-  const turnY = rowY(map, isEven ? (row.row + next.row) / 2 : outer.row);
-  addRowHoles(holes, map, row, turnX, turnY);
-  holes.push(turnX, turnY);
+  const first = Math.ceil((start - shift) / TATAMI_STITCH_MM) * TATAMI_STITCH_MM + shift;
+  const lead = Math.min(first, end + TURN_CLEARANCE_MM) - start;
+  if (lead > LONGEST_LEAD_MM) holes.push((start + lead / LEAD_PARTS) * way, y);
+  for (let along = first; along <= end; along += TATAMI_STITCH_MM) holes.push(along * way, y);
+  holes.push(goesRight ? right : left, y);
 }
 
 function endOf({ row, span, left, right }: Row, isRight: boolean): RowPlace {
@@ -99,7 +88,7 @@ export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: 
     appendPoints(holes, runHoles(travelLine(map, here, endOf(rows[0], startsRight), sewn)!));
     yield* inChunks(rows.length, ROWS_PER_CHUNK, (from, to) => {
       for (let i = from; i < to; i++)
-        addRow(holes, map, rows[i], rows[Math.min(last, i + 1)], (i % 2 === 1) === startsRight);
+        addRow(holes, map, rows[i], (i % 2 === 1) === startsRight);
     });
     sewn.add(section);
     here = endOf(rows[last], startsRight !== keepsWay);

@@ -18,13 +18,13 @@ const ACROSS = [Math.PI / 2];
 const LATTICE = [Math.PI / 4, -Math.PI / 4];
 
 export const FILL_UNDERLAY: Record<Fabric, Underlay> = {
-  woven: { turnsRad: ACROSS, rowPitchMm: 2, insetMm: 0.7 },
-  denim: { turnsRad: ACROSS, rowPitchMm: 2.5, insetMm: 0.7 },
-  knit: { turnsRad: LATTICE, rowPitchMm: 2, insetMm: 0.8 },
-  towel: { turnsRad: LATTICE, rowPitchMm: 1.5, insetMm: 0.8 },
+  woven: { turnsRad: ACROSS, rowPitchMm: 2, insetMm: 0.5 },
+  denim: { turnsRad: ACROSS, rowPitchMm: 2.5, insetMm: 0.5 },
+  knit: { turnsRad: LATTICE, rowPitchMm: 2, insetMm: 0.6 },
+  towel: { turnsRad: LATTICE, rowPitchMm: 1.5, insetMm: 0.6 },
 };
 
-const EDGE_RUN = { stitchMm: 3, toleranceMm: 0.3 };
+const EDGE_RUN = { stitchMm: 3, toleranceMm: 0.15 };
 const OPEN_ROWS = { stitchMm: 4, toleranceMm: 0.3 };
 const EDGE_STEP_MM = 1;
 /** A ring with fewer usable steps than this is too small to need holding down. */
