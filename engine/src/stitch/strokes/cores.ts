@@ -1,8 +1,9 @@
 import { rootOf } from '../../raster/components';
 import { edgeLength, nextEdge, triangleOf, Zone, type Mesh } from './mesh';
 
-/** Walls count as parallel while a rung is this share of its circle's diameter: up to about 45° apart. */
-const PARALLEL_SHARE = 0.92;
+/** Walls count as parallel up to about 40° apart, and where a rung is this share of its circle's diameter. */
+const PARALLEL_COSINE = 0.76;
+const PARALLEL_SHARE = 0.93;
 /** The outline's sampling shortens rungs by about this share of a step. */
 const SAMPLING_SLACK_STEPS = 0.25;
 /** Anything shorter, in widths, is part of a junction or an end. */
@@ -25,7 +26,9 @@ function findPlainTriangles(mesh: Mesh, group: number[], wallOf: Int32Array): vo
     const third = nextEdge(second);
     if (twins[wall] >= 0 || twins[second] < 0 || twins[third] < 0) continue;
     if (zones[(twins[second] / 3) | 0] !== Zone.Narrow || zones[(twins[third] / 3) | 0] !== Zone.Narrow) continue;
-    if (vertices[starts[third]].isInnerCorner) continue;
+    const apex = vertices[starts[third]];
+    const foot = vertices[starts[wall]];
+    if (apex.corner || apex.tangentX * foot.tangentX + apex.tangentY * foot.tangentY > -PARALLEL_COSINE) continue;
     const rungMm = Math.max(edgeLength(mesh, second), edgeLength(mesh, third));
     if (rungMm + SAMPLING_SLACK_STEPS * stepMm >= 2 * radiusMm[triangle] * PARALLEL_SHARE) wallOf[triangle] = wall;
   }

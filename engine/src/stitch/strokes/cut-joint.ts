@@ -1,11 +1,17 @@
 import { distanceBetween, type Point } from '../../geometry/point';
 import type { Arm, Joint } from './joints';
-import { depthAlong, offsetFrom, rungHeading, rungMiddle } from './rungs';
+import { depthAlong, directionTo, offsetFrom, rungHeading, rungMiddle } from './rungs';
 
 /** Following the outline counts a little less than cutting across, so that a cut runs from corner to corner. */
 const OUTLINE_DISCOUNT = 0.9;
 /** A wall has left its line once it moves this much further aside than ahead. */
 const DEPARTURE_SLOPE = 2;
+/** Arms under 50° apart are mitred if their widths are alike and their point lies on the line between them. */
+const MITRE_COSINE = 0.64;
+const MITRE_WIDTH_DOUBLINGS = 0.4;
+const MITRE_OFFSET_WIDTHS = 0.2;
+/** A leader's cut lands on a corner that lies within this share of its width from the line. */
+const CORNER_PULL_WIDTHS = 0.25;
 
 /** A straight cut between two of a joint's points, which parts off the sides from `start` up to `end`. */
 export interface Cut {
@@ -75,7 +81,7 @@ export function cutsBesidePair(joint: Joint, farMouth: number): Cut[] {
 }
 
 /** Frees the arm at the joint's first side to run straight on, by carrying its walls across the other arms. */
-export function cutsBesideLeader(joint: Joint, { mouth, heading }: Arm): Cut[] {
+export function cutsBesideLeader(joint: Joint, { mouth, heading, widthMm }: Arm): Cut[] {
   const count = joint.length;
   const middle = rungMiddle(mouth);
   const mouths = mouthsWithin(joint, 1, count);
@@ -85,7 +91,8 @@ export function cutsBesideLeader(joint: Joint, { mouth, heading }: Arm): Cut[] {
     depthAlong(heading, wall, pointAt(joint, i));
   const miss = (corner: Point) => (i: number) =>
     Math.abs(offsetFrom(heading, corner, pointAt(joint, i))) +
-    Math.max(0, -depthAlong(heading, corner, pointAt(joint, i)));
+    Math.max(0, -depthAlong(heading, corner, pointAt(joint, i))) -
+    (joint[i % count].isCorner ? CORNER_PULL_WIDTHS * widthMm : 0);
   const cuts: Cut[] = [];
   let reached = 1;
   if (rightCount > 0) {
@@ -103,4 +110,21 @@ export function cutsBesideLeader(joint: Joint, { mouth, heading }: Arm): Cut[] {
     cuts.push(...tautCuts(joint, start, end));
   }
   return cuts;
+}
+
+/** For two like arms that meet in a sharp point, the cut from their crotch to that point. */
+export function mitreCuts(joint: Joint, arm: Arm): Cut[] | undefined {
+  const mouths = mouthsWithin(joint, 1, joint.length);
+  const other = joint[mouths[0]]?.arm;
+  if (!other || mouths.length > 1 || Math.abs(Math.log2(arm.widthMm / other.widthMm)) > MITRE_WIDTH_DOUBLINGS)
+    return undefined;
+  if (arm.heading.x * other.heading.x + arm.heading.y * other.heading.y < MITRE_COSINE) return undefined;
+  const axis = directionTo({ x: -arm.heading.x, y: -arm.heading.y }, other.heading);
+  const shortfall = (i: number): number => -depthAlong(axis, arm.mouth.left, pointAt(joint, i));
+  const rightTip = lowest(1, mouths[0], shortfall);
+  const leftTip = lowest(mouths[0] + 1, joint.length, shortfall);
+  const [crotch, tip] = shortfall(rightTip) > shortfall(leftTip) ? [rightTip, leftTip] : [leftTip, rightTip];
+  const isPointed =
+    Math.abs(offsetFrom(axis, pointAt(joint, crotch), pointAt(joint, tip))) < MITRE_OFFSET_WIDTHS * arm.widthMm;
+  return isPointed && joint[tip % joint.length].isCorner ? [{ start: rightTip, end: leftTip }] : undefined;
 }

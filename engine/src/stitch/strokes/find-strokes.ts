@@ -1,12 +1,12 @@
 import type { Point } from '../../geometry/point';
 import type { Task } from '../../tasks/task';
 import type { Arm, Joint } from './joints';
-import { resolveJoint, type Meeting } from './resolve-joint';
+import { resolveJoint, type Resolution } from './resolve-joint';
 import { reverseRungs } from './rungs';
 import { smoothRungs } from './smooth-rungs';
+import { splitOffLobes } from './split-joint';
 import { placeStations } from './stations';
 import type { Rung, Station, Stroke, StrokeStyle } from './stroke-network';
-import { sweepDot } from './sweep';
 
 /** A stroke that closes on itself sews this many rungs twice, to hide the seam. */
 const SEAM_RUNGS = 2;
@@ -55,16 +55,17 @@ function link(over: Stroke, under: Stroke, at: Point): void {
 }
 
 /** Joins the arms of a connected area into strokes, and links the strokes where they meet. */
-export function* findStrokes(arms: Arm[], joints: Joint[], style: StrokeStyle): Task<Stroke[]> {
-  if (arms.length === 0) {
-    const rungs = sweepDot(joints[0]);
-    return rungs.length > 0 ? [strokeOver(rungs, style)] : [];
+export function* findStrokes(joints: Joint[], style: StrokeStyle): Task<Stroke[]> {
+  const resolution: Resolution = { arms: [], meetings: [] };
+  for (const whole of joints) {
+    const open = splitOffLobes(whole);
+    for (let joint = open.pop(); joint; joint = open.pop()) {
+      open.push(...resolveJoint(joint, resolution));
+      yield;
+    }
   }
-  const meetings: Meeting[] = [];
-  for (const joint of joints) {
-    resolveJoint(joint, meetings);
-    yield;
-  }
+  const { arms, meetings, dot } = resolution;
+  if (dot) return dot.length > 0 ? [strokeOver(dot, style)] : [];
   const strokeOf = new Map<Arm, Stroke>();
   for (const arm of arms) {
     if (strokeOf.has(arm)) continue;

@@ -30,6 +30,10 @@ export interface Side {
   arm?: Arm;
   /** The side borders other stitches, and is to reach this far under them. */
   lapMm?: number;
+  /** The arm whose stroke those stitches are. */
+  under?: Arm;
+  /** The outline turns sharply where the side starts. */
+  isCorner?: boolean;
 }
 
 /** What lies between cores: an end, a corner, a junction, or a whole dot. */
@@ -58,15 +62,23 @@ function armOf(rungs: Rung[], stepMm: number): Arm {
   return arm as Arm;
 }
 
+/** The arms at a core's last rung and at its first. */
+export function armsOf(rungs: Rung[], stepMm: number): [Arm, Arm] {
+  const head = armOf(rungs, stepMm);
+  const tail = armOf(reverseRungs(rungs), stepMm);
+  head.otherEnd = tail;
+  tail.otherEnd = head;
+  return [head, tail];
+}
+
 /** Both arms of every core, by the half-edge that is their mouth. */
 export function findArms(mesh: Mesh, cores: Core[]): Map<number, Arm> {
   const arms = new Map<number, Arm>();
   for (const core of cores) {
-    const rungs = core.map((edge) => rungAt(mesh, edge));
-    const head = armOf(rungs, mesh.stepMm);
-    const tail = armOf(reverseRungs(rungs), mesh.stepMm);
-    head.otherEnd = tail;
-    tail.otherEnd = head;
+    const [head, tail] = armsOf(
+      core.map((edge) => rungAt(mesh, edge)),
+      mesh.stepMm,
+    );
     arms.set(core[core.length - 1], head).set(mesh.twins[core[0]], tail);
   }
   return arms;
@@ -86,6 +98,7 @@ export function findJoints(mesh: Mesh, group: number[], arms: Map<number, Arm>, 
       traceBorder(mesh, first, isBorder, traced).map((edge) => ({
         from: vertices[starts[edge]],
         arm: arms.get(edge),
+        isCorner: vertices[starts[edge]].corner !== undefined,
         lapMm: meetsFill(edge) ? WIDE_LAP_MM : undefined,
       })),
     );

@@ -1,4 +1,4 @@
-import type { Arm } from './joints';
+import type { Arm, Joint } from './joints';
 import { offsetFrom, rungMiddle } from './rungs';
 
 const DEGREES = Math.PI / 180;
@@ -9,6 +9,8 @@ const CORNER_LIMIT_RAD = 58 * DEGREES;
 /** A thin line has no room for a lap. */
 const THIN_CORNER_LIMIT_RAD = 100 * DEGREES;
 const THIN_MM = 1.1;
+/** A turn counts this much along a wall with no corner, as round a bowl. */
+const SMOOTH_TURN_SHARE = 0.55;
 /** What an arm's sidestep of one width, and a doubling of the width, count for. */
 const SIDESTEP_RAD = 35 * DEGREES;
 const DOUBLING_RAD = 22 * DEGREES;
@@ -30,25 +32,42 @@ function sidestepWidths(a: Arm, b: Arm): number {
   return Math.abs(offsetMm) / Math.max(a.widthMm, b.widthMm);
 }
 
-function junctionCostRad(a: Arm, b: Arm): number {
-  return (
-    turnRad(a, b) + SIDESTEP_RAD * sidestepWidths(a, b) + DOUBLING_RAD * Math.abs(Math.log2(a.widthMm / b.widthMm))
-  );
+/** For each arm, the next one round the joint if only a smooth wall lies between them. */
+function smoothNeighbours(joint: Joint): Map<Arm, Arm> {
+  const neighbours = new Map<Arm, Arm>();
+  joint.forEach(({ arm }, mouth) => {
+    if (!arm) return;
+    for (let i = mouth + 1; ; i++) {
+      const side = joint[i % joint.length];
+      if (side.isCorner || side.lapMm) return;
+      if (side.arm) return void neighbours.set(arm, side.arm);
+    }
+  });
+  return neighbours;
+}
+
+function armsAround(joint: Joint): Arm[] {
+  return joint.flatMap(({ arm }) => (arm ? [arm] : []));
 }
 
 /** The two arms that best continue each other, if any do. */
-export function bestPair(arms: Arm[]): [Arm, Arm] | undefined {
+export function bestPair(joint: Joint): [Arm, Arm] | undefined {
+  const arms = armsAround(joint);
+  const smooth = smoothNeighbours(joint);
+  const bendRad = (a: Arm, b: Arm): number =>
+    turnRad(a, b) * (smooth.get(a) === b || smooth.get(b) === a ? SMOOTH_TURN_SHARE : 1);
   const widestMm = Math.max(...arms.map(({ widthMm }) => widthMm));
   if (arms.length === 2) {
     const [a, b] = arms;
-    const limitRad = widestMm < THIN_MM ? THIN_CORNER_LIMIT_RAD : CORNER_LIMIT_RAD;
-    return turnRad(a, b) < limitRad && sidestepWidths(a, b) < 1 ? [a, b] : undefined;
+    const turns = bendRad(a, b) < CORNER_LIMIT_RAD || (widestMm < THIN_MM && turnRad(a, b) < THIN_CORNER_LIMIT_RAD);
+    return turns && sidestepWidths(a, b) < 1 ? [a, b] : undefined;
   }
   let best: [Arm, Arm] | undefined;
   let bestRad = Infinity;
   arms.forEach((a, i) => {
     for (const b of arms.slice(i + 1)) {
-      const costRad = junctionCostRad(a, b);
+      const costRad =
+        bendRad(a, b) + SIDESTEP_RAD * sidestepWidths(a, b) + DOUBLING_RAD * Math.abs(Math.log2(a.widthMm / b.widthMm));
       const rankRad = costRad - (WIDEST_BONUS_RAD * Math.min(a.widthMm, b.widthMm)) / widestMm;
       if (costRad > JUNCTION_LIMIT_RAD || rankRad >= bestRad) continue;
       best = [a, b];
@@ -58,8 +77,8 @@ export function bestPair(arms: Arm[]): [Arm, Arm] | undefined {
   return best;
 }
 
-/** The arm that takes a joint where none continues another. */
-export function leadingArm(arms: Arm[]): Arm {
+/** The arms by their claim to take the whole joint where none continues another. */
+export function leadersInOrder(joint: Joint): Arm[] {
   const weight = ({ widthMm, heading }: Arm): number => widthMm * (1 + UPRIGHT_BONUS * Math.abs(heading.y));
-  return arms.reduce((best, arm) => (weight(arm) > weight(best) ? arm : best));
+  return armsAround(joint).sort((a, b) => weight(b) - weight(a));
 }

@@ -45,3 +45,19 @@ export function depthAlong(direction: Point, origin: Point, point: Point): numbe
 export function offsetFrom(direction: Point, origin: Point, point: Point): number {
   return (point.y - origin.y) * direction.x - (point.x - origin.x) * direction.y;
 }
+
+/** The unit vector from one point to another. */
+export function directionTo(from: Point, to: Point): Point {
+  const length = Math.hypot(to.x - from.x, to.y - from.y) || 1;
+  return { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
+}
+
+export function squaredDistanceToRung({ left, right }: Rung, point: Point): number {
+  const dx = right.x - left.x;
+  const dy = right.y - left.y;
+  const along = ((point.x - left.x) * dx + (point.y - left.y) * dy) / (dx * dx + dy * dy || 1);
+  const share = along < 0 ? 0 : along > 1 ? 1 : along;
+  const offX = point.x - left.x - share * dx;
+  const offY = point.y - left.y - share * dy;
+  return offX * offX + offY * offY;
+}

@@ -10,7 +10,10 @@ const NUDGE_MM = 0.002;
 export interface Vertex extends EdgePoint {
   /** The next vertex round the ring. */
   next: number;
-  isInnerCorner: boolean;
+  corner?: 'inner' | 'outer';
+  /** The outline's direction as it leaves this vertex. */
+  tangentX: number;
+  tangentY: number;
 }
 
 /** A ring's distinct points, wound the way that Delaunator winds the triangles inside the shape. */
@@ -47,11 +50,16 @@ function measureSides(points: number[]): { lengths: number[]; turns: number[] } 
   return { lengths, turns };
 }
 
+function cornerOf(turnRad: number): Vertex['corner'] {
+  if (Math.abs(turnRad) <= CORNER_TURN_RAD) return undefined;
+  return turnRad > 0 ? 'inner' : 'outer';
+}
+
 function sampleRing(points: number[], wantedStepMm: number, vertices: Vertex[]): void {
   const { lengths, turns } = measureSides(points);
   const count = lengths.length;
   const stepMm = Math.min(wantedStepMm, lengths.reduce((sum, length) => sum + length) / LEAST_STEPS_ROUND_A_RING);
-  const corners = turns.flatMap((turn, i) => (Math.abs(turn) > CORNER_TURN_RAD ? [i] : []));
+  const corners = turns.flatMap((turn, i) => (cornerOf(turn) ? [i] : []));
   if (corners.length === 0) corners.push(0);
   const first = vertices.length;
   corners.forEach((corner, n) => {
@@ -71,7 +79,9 @@ function sampleRing(points: number[], wantedStepMm: number, vertices: Vertex[]):
         y: points[from + 1] + dy * alongMm - dx * nudgeMm,
         pullMm: 0,
         next: vertices.length + 1,
-        isInnerCorner: step === 0 && turns[corner] > CORNER_TURN_RAD,
+        corner: step === 0 ? cornerOf(turns[corner]) : undefined,
+        tangentX: dx,
+        tangentY: dy,
       });
     }
   });

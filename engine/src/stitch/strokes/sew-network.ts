@@ -3,7 +3,7 @@ import type { Task } from '../../tasks/task';
 import { runHoles } from '../run';
 import type { Link, Stroke, StrokeNetwork, StrokeStyle } from './stroke-network';
 import { growTree, linksTo, nearestPlace, type StrokeTree } from './stroke-tree';
-import { addTopStitches, append, centreLine, spansByKind } from './top-stitches';
+import { addTopStitches, append, centreLine, finishTowards, spansByKind } from './top-stitches';
 import { addUnderlay, END_INSET_STATIONS } from './underlay';
 
 interface Walk {
@@ -19,6 +19,8 @@ interface Visit {
   stroke: Stroke;
   entry: number;
   exit: number;
+  /** Where the thread goes next. */
+  onwards: Point;
 }
 
 /** Yields the visits that must be made from here before this one goes on. */
@@ -44,7 +46,7 @@ function* sewOutAndBack(walk: Walk, stroke: Stroke, span: { near: number; end: n
   for (const link of branches.sort((a, b) => Math.abs(a.station - near) - Math.abs(b.station - near))) {
     travel(walk, stroke, at, link.station);
     at = link.station;
-    yield { stroke: link.other, entry: link.otherStation, exit: link.otherStation };
+    yield { stroke: link.other, entry: link.otherStation, exit: link.otherStation, onwards: stations[link.station] };
   }
   travel(walk, stroke, at, end);
   for (const part of spansByKind(stations, { from: end, to: near })) {
@@ -60,22 +62,21 @@ function* sewOutAndBack(walk: Walk, stroke: Stroke, span: { near: number; end: n
   }
 }
 
-function* sewStroke(walk: Walk, { stroke, entry, exit }: Visit): Detours {
+function* sewStroke(walk: Walk, { stroke, entry, exit, onwards }: Visit): Detours {
   const last = stroke.stations.length - 1;
   const branches = stroke.links.filter((link) => walk.tree.get(link.other)?.link === link && !walk.wayOut.has(link));
+  const ends = [0, last].filter((end) => end !== exit);
+  const endBeyond = ({ station }: Link): number => ends[station <= exit ? 0 : ends.length - 1];
   travel(walk, stroke, entry, exit);
-  if (exit === 0 || exit === last) {
-    yield* sewOutAndBack(walk, stroke, { near: exit, end: last - exit }, branches);
-    return;
+  for (const end of ends) {
+    yield* sewOutAndBack(
+      walk,
+      stroke,
+      { near: exit, end },
+      branches.filter((link) => endBeyond(link) === end),
+    );
   }
-  const isBelow = ({ station }: Link): boolean => station <= exit;
-  yield* sewOutAndBack(walk, stroke, { near: exit, end: 0 }, branches.filter(isBelow));
-  yield* sewOutAndBack(
-    walk,
-    stroke,
-    { near: exit, end: last },
-    branches.filter((link) => !isBelow(link)),
-  );
+  finishTowards(walk.holes, stroke.stations[exit], onwards, walk.style);
 }
 
 /** Keeps its own stack, since a drawing's strokes can nest thousands deep. */
@@ -100,10 +101,15 @@ export function* sewNetwork(network: StrokeNetwork, entry: Point, exit: Point = 
   const wayOut = linksTo(tree, end.stroke);
   const walk: Walk = { holes: [], style: network.style, tree, wayOut: new Set(wayOut) };
   for (const link of wayOut) {
-    yield* sewWithBranches(walk, { stroke, entry: station, exit: link.station });
+    yield* sewWithBranches(walk, {
+      stroke,
+      entry: station,
+      exit: link.station,
+      onwards: link.other.stations[link.otherStation],
+    });
     stroke = link.other;
     station = link.otherStation;
   }
-  yield* sewWithBranches(walk, { stroke, entry: station, exit: end.station });
+  yield* sewWithBranches(walk, { stroke, entry: station, exit: end.station, onwards: exit });
   return walk.holes;
 }

@@ -74,7 +74,7 @@ function* splitMesh(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSp
     yield;
     const arms = findArms(mesh, cores);
     const joints = findJoints(mesh, group, arms, tracedJoints);
-    const strokes = yield* findStrokes([...arms.values()], joints, style);
+    const strokes = yield* findStrokes(joints, style);
     if (strokes.length === 0) continue;
     const area = wide.length === 0 ? rings : ringsAround(mesh, group, tracedRings);
     networks.push({ rings: area, spine: spineOf(strokes), widthMm: meanWidthMm(area), strokes, style });

@@ -18,6 +18,9 @@ const LINE_LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: numbe
 };
 /** A stroke changes its stitch only for this many stations or more, about 3 mm. */
 const LEAST_STRETCH = 12;
+/** A point is cut off where it is this wide, but by no more than this many stations. */
+const BLUNT_MM = 0.5;
+const TIP_STATIONS = 2;
 
 function stationOn({ left, right }: Rung): Station {
   const dx = right.x - left.x;
@@ -58,6 +61,22 @@ function evenStations(rungs: Rung[]): Station[] {
   return stations;
 }
 
+/** Drops the last stations of a point, which would be widened into a blob or crowd into one hole. */
+function blunted(stations: Station[]): Station[] {
+  if (stations.length <= 4 * TIP_STATIONS) return stations;
+  const tipLength = (at: (depth: number) => Station): number => {
+    const limitMm = Math.min(BLUNT_MM, at(2 * TIP_STATIONS).widthMm / 2);
+    let depth = 0;
+    while (depth < TIP_STATIONS && at(depth).widthMm < limitMm) depth++;
+    return depth;
+  };
+  const last = stations.length - 1;
+  return stations.slice(
+    tipLength((depth) => stations[depth]),
+    stations.length - tipLength((depth) => stations[last - depth]),
+  );
+}
+
 /** Sets each station's stitch from the mean width round it. A short stretch of a lighter stitch takes its neighbour's. */
 function chooseKinds(stations: Station[], { source, fabric }: StrokeStyle): void {
   const limits = LINE_LIMITS_MM[source];
@@ -78,7 +97,7 @@ function chooseKinds(stations: Station[], { source, fabric }: StrokeStyle): void
 
 /** Where the stitches cross a stroke, evenly spaced, and which stitch suits the width there. */
 export function placeStations(rungs: Rung[], style: StrokeStyle): Station[] {
-  const stations = evenStations(rungs);
+  const stations = blunted(evenStations(rungs));
   chooseKinds(stations, style);
   return stations;
 }

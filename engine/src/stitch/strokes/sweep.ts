@@ -1,19 +1,42 @@
 import simplify from 'simplify-js';
 import { distanceBetween, type Point } from '../../geometry/point';
 import type { Arm, Joint } from './joints';
-import { depthAlong, pointBetween, rungBetween, rungHeading, rungLength, shifted } from './rungs';
+import {
+  depthAlong,
+  directionTo,
+  pointBetween,
+  rungBetween,
+  rungHeading,
+  rungLength,
+  shifted,
+  squaredDistanceToRung,
+} from './rungs';
 import type { EdgePoint, Rung } from './stroke-network';
 
 const SWEEP_STEP_MM = 0.25;
 /** Satin spreads past its last stitch, so an open end stops short. */
 const PUSH_MM = 0.12;
-/** Stitches swing parallel to a flat end that is slanted by up to about 42°. */
-const LEAST_SWING_COSINE = 0.74;
+/** Stitches swing parallel to a flat end that is slanted by up to about 48°. */
+const LEAST_SWING_COSINE = 0.67;
 const FLAT_END_WIDTHS = 0.6;
 const FLATNESS_WIDTHS = 0.04;
 /** A dot that is less than this much longer one way is sewn level. */
 const ROUND_DOT_RATIO = 1.15;
 const DOT_ANGLES = 12;
+const LAP_TAPER = 1;
+/** Stitches may bridge a bay of the outline: it counts as a fault of this share of its width. */
+const BRIDGE_FAULT_SHARE = 0.4;
+
+export interface Sweep {
+  rungs: Rung[];
+  /** How far the rungs fall short of the outline, or stray over bare cloth, at worst. */
+  faultMm: number;
+}
+
+interface Span extends Rung {
+  /** How much of it lies outside the outline. */
+  bridgedMm: number;
+}
 
 /** The joint's outline, with the sides that border other stitches moved under them. */
 function lappedOutline(joint: Joint): { outline: EdgePoint[]; laps: Set<Point> } {
@@ -24,7 +47,12 @@ function lappedOutline(joint: Joint): { outline: EdgePoint[]; laps: Set<Point> }
     if (!lapMm) return;
     const to = joint[(i + 1) % joint.length].from;
     const inward = rungHeading({ left: from, right: to });
-    const moved = [from, to].map((point) => ({ ...shifted(point, inward, -lapMm), pullMm: 0 }));
+    const along = directionTo(from, to);
+    // The lap narrows, so that its corners stay hidden where the cut meets the outline at a slant.
+    const taperMm = Math.min(LAP_TAPER * lapMm, distanceBetween(from, to) / 3);
+    const moved = [shifted(from, along, taperMm), shifted(to, along, -taperMm)].map((point) =>
+      shifted(point, inward, -lapMm),
+    );
     outline.push(...moved);
     for (const point of moved) laps.add(point);
   });
@@ -32,7 +60,7 @@ function lappedOutline(joint: Joint): { outline: EdgePoint[]; laps: Set<Point> }
 }
 
 /** The rung on a line that spans the whole outline. */
-function spanOn(line: Rung, outline: EdgePoint[]): Rung | undefined {
+function spanOn(line: Rung, outline: EdgePoint[]): Span | undefined {
   const { x, y } = line.left;
   const dx = line.right.x - x;
   const dy = line.right.y - y;
@@ -40,6 +68,7 @@ function spanOn(line: Rung, outline: EdgePoint[]): Rung | undefined {
   let right: EdgePoint | undefined;
   let least = Infinity;
   let most = -Infinity;
+  let inside = 0;
   let from = outline[outline.length - 1];
   let fromSide = (from.x - x) * dy - (from.y - y) * dx;
   for (let i = 0; i < outline.length; i++) {
@@ -48,6 +77,7 @@ function spanOn(line: Rung, outline: EdgePoint[]): Rung | undefined {
     if (fromSide < 0 !== toSide < 0) {
       const crossing = pointBetween(from, to, fromSide / (fromSide - toSide));
       const along = (crossing.x - x) * dx + (crossing.y - y) * dy;
+      inside += fromSide < 0 ? along : -along;
       if (along < least) {
         least = along;
         left = crossing;
@@ -60,19 +90,42 @@ function spanOn(line: Rung, outline: EdgePoint[]): Rung | undefined {
     from = to;
     fromSide = toSide;
   }
-  return left && right && most > least ? { left, right } : undefined;
+  if (!left || !right || most <= least) return undefined;
+  return { left, right, bridgedMm: (most - least - Math.abs(inside)) / Math.hypot(dx, dy) };
 }
 
 /** Rungs across an outline on lines that move from `from` to `to`, without the first. */
-function sweep(outline: EdgePoint[], from: Rung, to: Rung, { withLast }: { withLast: boolean }): Rung[] {
+function spansBetween(outline: EdgePoint[], from: Rung, to: Rung, { withLast }: { withLast: boolean }): Span[] {
   const travelMm = Math.max(distanceBetween(from.left, to.left), distanceBetween(from.right, to.right));
   const steps = Math.ceil(travelMm / SWEEP_STEP_MM);
-  const rungs: Rung[] = [];
+  const spans: Span[] = [];
   for (let step = 1; step < steps + Number(withLast); step++) {
-    const rung = spanOn(rungBetween(from, to, step / steps), outline);
-    if (rung) rungs.push(rung);
+    const span = spanOn(rungBetween(from, to, step / steps), outline);
+    if (span) spans.push(span);
   }
-  return rungs;
+  return spans;
+}
+
+/** How far the joint's farthest point lies from every rung. */
+function missedMm(joint: Joint, rungs: Rung[]): number {
+  let worstSquared = SWEEP_STEP_MM * SWEEP_STEP_MM;
+  let start = 0;
+  for (const { from: point } of joint) {
+    let nearestSquared = Infinity;
+    // Neighbouring points lie near neighbouring rungs, so the search mostly ends at once.
+    const first = Math.max(0, start - 2);
+    for (let n = 0; n < rungs.length && nearestSquared > worstSquared; n++) {
+      start = (first + n) % rungs.length;
+      nearestSquared = Math.min(nearestSquared, squaredDistanceToRung(rungs[start], point));
+    }
+    worstSquared = Math.max(worstSquared, nearestSquared);
+  }
+  return Math.sqrt(worstSquared);
+}
+
+function judged(joint: Joint, spans: Span[], mouths: Rung[]): Sweep {
+  const bridgedMm = spans.reduce((most, span) => Math.max(most, span.bridgedMm), 0);
+  return { rungs: spans, faultMm: Math.max(BRIDGE_FAULT_SHARE * bridgedMm, missedMm(joint, [...mouths, ...spans])) };
 }
 
 function deepest(outline: Point[], heading: Point, origin: Point): number {
@@ -100,7 +153,7 @@ function flatEndHeading(outline: EdgePoint[], laps: Set<Point>, { heading, width
 }
 
 /** Carries an arm to the end of a joint whose first side is its mouth. */
-export function sweepEnd(joint: Joint, arm: Arm): Rung[] {
+export function sweepEnd(joint: Joint, arm: Arm): Sweep {
   const { outline, laps } = lappedOutline(joint);
   const { mouth, heading } = arm;
   const facing = flatEndHeading(outline, laps, arm) ?? heading;
@@ -108,19 +161,20 @@ export function sweepEnd(joint: Joint, arm: Arm): Rung[] {
   const [leftMm, rightMm] = [mouth.left, mouth.right].map(
     (point) => (deepest(outline, facing, point) - PUSH_MM) / cosine,
   );
-  if (leftMm <= 0 && rightMm <= 0) return [];
+  if (leftMm <= 0 && rightMm <= 0) return judged(joint, [], [mouth]);
   const last = { left: shifted(mouth.left, heading, leftMm), right: shifted(mouth.right, heading, rightMm) };
-  return sweep(outline, mouth, last, { withLast: true });
+  return judged(joint, spansBetween(outline, mouth, last, { withLast: true }), [mouth]);
 }
 
 /** Carries an arm across a joint to another arm's mouth. */
-export function sweepThrough(joint: Joint, from: Arm, to: Arm): Rung[] {
+export function sweepThrough(joint: Joint, from: Arm, to: Arm): Sweep {
   const farMouth = { left: to.mouth.right, right: to.mouth.left };
-  return sweep(lappedOutline(joint).outline, from.mouth, farMouth, { withLast: false });
+  const spans = spansBetween(lappedOutline(joint).outline, from.mouth, farMouth, { withLast: false });
+  return judged(joint, spans, [from.mouth, farMouth]);
 }
 
 /** One short column over a joint with no arms, its stitches lying the narrow way. */
-export function sweepDot(joint: Joint): Rung[] {
+export function sweepDot(joint: Joint): Sweep {
   const { outline } = lappedOutline(joint);
   const origin = outline[0];
   let heading = { x: 0, y: 1 };
@@ -140,5 +194,5 @@ export function sweepDot(joint: Joint): Rung[] {
     return { left, right: shifted(left, { x: -heading.y, y: heading.x }, 1) };
   });
   const opening = spanOn(first, outline);
-  return [...(opening ? [opening] : []), ...sweep(outline, first, last, { withLast: true })];
+  return judged(joint, [...(opening ? [opening] : []), ...spansBetween(outline, first, last, { withLast: true })], []);
 }

@@ -1,3 +1,4 @@
+import type { Point } from '../../geometry/point';
 import { LONGEST_STITCH_MM } from '../needle';
 import { beanHoles, runHoles } from '../run';
 import type { Station, StrokeStyle } from './stroke-network';
@@ -9,7 +10,7 @@ const THINNEST_ON_TOWEL_MM = 1.5;
 /** Leaves room for rounding. */
 const LONGEST_SATIN_MM = LONGEST_STITCH_MM - 0.15;
 /** Holes nearer than this inside a bend are moved in from the edge, by these shares of the width in turn. */
-const CROWDED_MM = 0.26;
+const CROWDED_MM = 0.21;
 const SHORTENINGS = [0.3, 0.16, 0.42, 0.22];
 const LEAST_SHORTENED_MM = 1.5;
 /** Where a long stitch is split, from -1 to 1 of the room that it has. Neighbours differ, or they would draw a groove. */
@@ -106,4 +107,15 @@ export function addTopStitches(holes: number[], stations: Station[], whole: Span
     if (kind === 'satin') addSatin(holes, stations, span, thinnestSatinMm(style));
     else append(holes, (kind === 'bean' ? beanHoles : runHoles)(centreLine(stations, span.from, span.to)));
   }
+}
+
+/** Ends a satin on the edge that faces `onwards`, so that the next stitch does not slant across it. */
+export function finishTowards(holes: number[], station: Station, onwards: Point, style: StrokeStyle): void {
+  if (station.kind !== 'satin') return;
+  const { x, y, acrossX, acrossY } = station;
+  const wantedMm = (onwards.x - x) * acrossX + (onwards.y - y) * acrossY;
+  const reachedMm = (holes[holes.length - 2] - x) * acrossX + (holes[holes.length - 1] - y) * acrossY;
+  if (wantedMm * reachedMm > 0 || Math.abs(wantedMm) < station.widthMm / 4) return;
+  const reach = reachMm(station, Math.sign(wantedMm), thinnestSatinMm(style));
+  addLongStitch(holes, x + acrossX * reach, y + acrossY * reach, 0);
 }

@@ -1,0 +1,82 @@
+import simplify from 'simplify-js';
+import { distanceBetween, type Point } from '../../geometry/point';
+import type { Joint } from './joints';
+import { directionTo, offsetFrom, shifted } from './rungs';
+
+const ROUGHNESS_MM = 0.2;
+const LEAST_NOTCH_RAD = 0.45;
+/** How much of an arm's wall is taken in, so that a notch at its mouth shows. */
+const ARM_WALL_MM = 1.5;
+/** A chord ends on another notch that lies within this share of its length. */
+const SNAP_SHARE = 0.4;
+
+/** A place where a joint's outline bends inwards, sharply or round a fillet. */
+export interface Notch {
+  index: number;
+  turnRad: number;
+  /** The directions of the outline before and after it. */
+  before: Point;
+  after: Point;
+}
+
+type Mark = Point & { index?: number };
+
+/** The stretches of outline between mouths. */
+function wallsOf(joint: Joint): Mark[][] {
+  const count = joint.length;
+  const markAt = (i: number): Mark => ({ x: joint[i % count].from.x, y: joint[i % count].from.y, index: i % count });
+  if (!joint.some(({ arm }) => arm)) {
+    const leftmost = joint.reduce((best, { from }, i) => (from.x < joint[best].from.x ? i : best), 0);
+    return [Array.from({ length: count + 1 }, (_, i) => markAt(leftmost + i))];
+  }
+  return joint.flatMap(({ arm }, mouth) => {
+    if (!arm) return [];
+    const wall: Mark[] = [shifted(arm.mouth.right, arm.heading, -ARM_WALL_MM)];
+    let i = mouth;
+    do wall.push(markAt(++i));
+    while (!joint[i % count].arm);
+    const next = joint[i % count].arm!;
+    return [[...wall, shifted(next.mouth.left, next.heading, -ARM_WALL_MM)]];
+  });
+}
+
+/** Sharpest first. */
+export function findNotches(joint: Joint): Notch[] {
+  const notches: Notch[] = [];
+  for (const wall of wallsOf(joint)) {
+    const bends: Mark[] = simplify(wall, ROUGHNESS_MM, true);
+    for (let i = 1; i < bends.length - 1; i++) {
+      const before = directionTo(bends[i - 1], bends[i]);
+      const after = directionTo(bends[i], bends[i + 1]);
+      const turnRad = Math.atan2(before.x * after.y - before.y * after.x, before.x * after.x + before.y * after.y);
+      if (turnRad > LEAST_NOTCH_RAD) notches.push({ index: bends[i].index!, turnRad, before, after });
+    }
+  }
+  return notches.sort((a, b) => b.turnRad - a.turnRad);
+}
+
+/** The point of the outline that a line from one of its points reaches first, unless that line leaves by a mouth. */
+export function pointAcross(joint: Joint, index: number, direction: Point, notches: Notch[]): number | undefined {
+  const origin = joint[index].from;
+  let hit: number | undefined;
+  let hitMm = Infinity;
+  for (let step = 1; step < joint.length - 1; step++) {
+    const side = (index + step) % joint.length;
+    const next = (side + 1) % joint.length;
+    const fromOffset = offsetFrom(direction, origin, joint[side].from);
+    const toOffset = offsetFrom(direction, origin, joint[next].from);
+    if (fromOffset < 0 === toOffset < 0) continue;
+    const share = fromOffset / (fromOffset - toOffset);
+    const { from } = joint[side];
+    const to = joint[next].from;
+    const depthMm =
+      (from.x + (to.x - from.x) * share - origin.x) * direction.x +
+      (from.y + (to.y - from.y) * share - origin.y) * direction.y;
+    if (depthMm <= 0 || depthMm >= hitMm) continue;
+    hitMm = depthMm;
+    hit = joint[side].arm && Math.abs(share - 0.5) < 0.3 ? undefined : share < 0.5 ? side : next;
+  }
+  if (hit === undefined) return undefined;
+  const landing = joint[hit].from;
+  return notches.find((notch) => distanceBetween(joint[notch.index].from, landing) < SNAP_SHARE * hitMm)?.index ?? hit;
+}
