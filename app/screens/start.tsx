@@ -1,16 +1,39 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Linking, View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
-import { Row } from '@/components/ui/row';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import type { ScreenProps } from '@/constants/routes';
+import { StartCard } from '@/features/projects/components/start-card';
+import { useStart } from '@/features/projects/hooks/use-start';
 import { START_CHOICES } from '@/features/projects/start-choices';
 
-export function StartScreen({ navigation }: ScreenProps<'Start'>): ReactElement {
+const PHOTOS_REFUSED =
+  'The app may not see your photos, so it cannot open one. Allow it in your phone’s settings. Pictures never leave this phone.';
+
+export function StartScreen({ route: { params } }: ScreenProps<'Start'>): ReactElement {
+  const { start, starting, problem } = useStart();
+  const resume = useEffectEvent(start);
+  useEffect(() => {
+    if (params?.resume) void resume(params.resume);
+  }, [params]);
+
   return (
     <Screen title="New design">
-      <View>
-        {START_CHOICES.map(({ sourceType, ...choice }) => (
-          <Row key={sourceType} {...choice} onPress={() => navigation.navigate('Machine', { resume: sourceType })} />
+      {problem?.kind === 'photos-refused' && (
+        <Banner tone="notice" message={PHOTOS_REFUSED}>
+          <Button label="Open settings" onPress={() => Linking.openSettings()} />
+        </Banner>
+      )}
+      {problem?.kind === 'failed' && <Banner tone="danger" message={problem.message} />}
+      <View className="gap-3">
+        {START_CHOICES.map((choice) => (
+          <StartCard
+            key={choice.sourceType}
+            choice={choice}
+            isBusy={starting === choice.sourceType}
+            onPress={() => start(choice.sourceType)}
+          />
         ))}
       </View>
     </Screen>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Text } from './text';
 
-interface Props<Value> {
+export interface ChoiceProps<Value> {
   /** Read aloud as the name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -10,7 +10,7 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Segments<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-xl bg-card p-0.5">
       {options.map((option) => {

@@ -1,14 +1,46 @@
+import type { StyleChoice } from '@embroidery/engine/cutout/cut-out';
+import type { SubjectEdits } from '@embroidery/engine/cutout/subject';
 import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
 import type { Artwork, StitchSettings } from '@embroidery/engine/model/artwork';
+import type { Fabric } from '@embroidery/engine/model/fabric';
 import type { Position } from '@embroidery/engine/model/hoop';
 import type { Pattern } from '@embroidery/engine/model/pattern';
 import type { Thread } from '@embroidery/engine/model/thread';
+import type { ChartId } from '@embroidery/engine/threads/charts';
 import type { SourceType } from '@/constants/routes';
 import type { MachineChoice } from '@/features/machines/types';
 
 export type ProjectStatus = 'draft' | 'digitized' | 'exported';
 
 export type Placement = MachineChoice & Position & StitchSettings;
+
+/** Drops and swaps name the spool that the engine chose, so they hold when a change makes it choose again. */
+interface SewingChoices {
+  fabric: Fabric;
+  chartId: ChartId;
+  droppedSpools: string[];
+  swaps: Record<string, Thread>;
+}
+
+export interface PictureRecipe extends SewingChoices, SubjectEdits {
+  kind: 'picture';
+  removeBackground: boolean;
+  style: StyleChoice;
+  /** The longest side. Until it is set, the hoop decides. */
+  sizeMm?: number;
+  threadCount?: number;
+}
+
+export interface TextRecipe extends SewingChoices {
+  kind: 'text';
+  text: string;
+  fontId: string;
+  capHeightMm: number;
+  thread: Thread;
+}
+
+/** The choices made in Prepare, which turn the source into the Artwork. */
+export type Recipe = PictureRecipe | TextRecipe;
 
 export interface Design {
   id: string;
@@ -44,6 +76,8 @@ export interface Project {
   sourceType: SourceType;
   createdAt: string;
   updatedAt: string;
+  /** An opened file has none. */
+  recipe?: Recipe;
   /** A project without a design is a draft. */
   design?: Design;
   placement: Placement;

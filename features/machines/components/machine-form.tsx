@@ -2,15 +2,17 @@ import type { ChartId } from '@embroidery/engine/threads/charts';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
+import { Chips } from '@/components/ui/chips';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { ChartRow } from '@/features/threads/components/chart-row';
 import { useAction } from '@/hooks/use-action';
-import { formatFor, machineById, usualChoice } from '../catalogue';
+import { formatFor, machineById, MACHINES, usualChoice } from '../catalogue';
 import { useSewingDefaults } from '../stores/sewing-defaults';
 import type { MachineChoice } from '../types';
-import { BrandList } from './brand-list';
 import { HoopList } from './hoop-list';
+
+const BRANDS = MACHINES.map((machine) => ({ value: machine, label: machine.brand }));
 
 interface Props {
   initial: MachineChoice;
@@ -29,7 +31,7 @@ export function MachineForm({ initial, onSave }: Props): ReactElement {
         <Text className="text-muted">Which machine will sew your designs? You can change this later in Settings.</Text>
       )}
       <Section title="Brand" hint={`Files are saved as ${formatFor(choice)}.`}>
-        <BrandList machineId={machine.id} onChoose={(chosen) => setChoice(usualChoice(chosen))} />
+        <Chips label="Brand" options={BRANDS} value={machine} onChange={(chosen) => setChoice(usualChoice(chosen))} />
       </Section>
       <ChartRow chartId={chartId} onChange={setChartId} />
       <Section title="Hoop">

@@ -27,7 +27,7 @@ export const ProjectCard = memo(function ProjectCard({ summary, onOpen, onMore }
         onPress={() => onOpen(summary)}
         className="flex-1 flex-row items-center gap-3 p-3 pr-0 active:opacity-60"
       >
-        <ProjectThumbnail path={summary.thumbnailPath} />
+        <ProjectThumbnail projectId={summary.id} />
         <View className="flex-1 gap-0.5">
           <Text variant="strong" numberOfLines={1}>
             {summary.name}

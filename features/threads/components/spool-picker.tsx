@@ -1,10 +1,10 @@
-import { labOfHex } from '@embroidery/engine/colour/lab';
 import type { Thread } from '@embroidery/engine/model/thread';
 import { THREAD_CHARTS, type ChartId } from '@embroidery/engine/threads/charts';
 import { useMemo, type ReactElement } from 'react';
 import { PickerSheet } from '@/components/ui/picker-sheet';
 import { ChoiceRow } from '@/components/ui/row';
 import { Swatch } from '@/components/ui/swatch';
+import { nearestSpoolsFirst } from '../nearest-spools';
 import { spoolNumber } from '../spool-words';
 
 interface Props {
@@ -14,16 +14,8 @@ interface Props {
   onClose: () => void;
 }
 
-function nearestFirst(threads: Thread[], rgb: string): Thread[] {
-  const wanted = labOfHex(rgb);
-  return threads
-    .map((thread) => ({ thread, distance: Math.hypot(...labOfHex(thread.rgb).map((value, i) => value - wanted[i])) }))
-    .sort((a, b) => a.distance - b.distance)
-    .map(({ thread }) => thread);
-}
-
 export function SpoolPicker({ chartId, current, onPick, onClose }: Props): ReactElement {
-  const spools = useMemo(() => nearestFirst(THREAD_CHARTS[chartId].threads, current.rgb), [chartId, current.rgb]);
+  const spools = useMemo(() => nearestSpoolsFirst(THREAD_CHARTS[chartId].threads, current.rgb), [chartId, current.rgb]);
   return (
     <PickerSheet
       title="Choose a spool"

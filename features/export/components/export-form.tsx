@@ -1,0 +1,65 @@
+import { placePattern } from '@embroidery/engine/placement/place-pattern';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout/screen';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { describeChoice, formatFor, machineById } from '@/features/machines/catalogue';
+import { ProjectThumbnail } from '@/features/projects/components/project-thumbnail';
+import type { StitchedProject } from '@/features/projects/design';
+import { describeStitchCounts, describeStitchedSize } from '@/features/projects/pattern-words';
+import { limitsPassed, offsetAdvice } from '../warnings';
+import { ExportButtons } from './export-buttons';
+import { FormatList } from './format-list';
+import { SewingOrder } from './sewing-order';
+
+export function ExportForm({ project, pattern }: StitchedProject): ReactElement {
+  const { placement } = project;
+  const machine = machineById(placement.machineId);
+  const [format, setFormat] = useState(formatFor(placement));
+  const placed = useMemo(() => placePattern(pattern, placement), [pattern, placement]);
+  const facts = useMemo(() => [describeStitchCounts(placed), describeStitchedSize(placed)], [placed]);
+  const limits = useMemo(() => limitsPassed(placed, format, machine), [placed, format, machine]);
+  const offset = useMemo(() => offsetAdvice(placed, format, placement.hoop), [placed, format, placement.hoop]);
+  const isRefused = limits.some(({ preventsExport }) => preventsExport);
+
+  return (
+    <Screen
+      title="Export"
+      subtitle={describeChoice(placement)}
+      footer={<ExportButtons request={{ project, placed, format }} isDisabled={isRefused} />}
+    >
+      <View className="flex-row items-center gap-3 rounded-xl bg-card p-3">
+        <ProjectThumbnail projectId={project.id} />
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={1}>
+            {project.name}
+          </Text>
+          {facts.map((fact) => (
+            <Text key={fact} variant="hint">
+              {fact}
+            </Text>
+          ))}
+        </View>
+      </View>
+      <FormatList format={format} onChange={setFormat} />
+      <View className="gap-2">
+        {limits.map(({ message, preventsExport }) => (
+          <Banner key={message} tone={preventsExport ? 'danger' : 'notice'} message={message} />
+        ))}
+        {format === 'ZHS' && (
+          <Banner
+            tone="notice"
+            message="Our ZHS files are unproven on a machine. If yours does not list the design, use DST."
+          >
+            <Button label="Use DST" onPress={() => setFormat('DST')} />
+          </Banner>
+        )}
+        {offset && <Banner message={offset} />}
+        <Banner message={machine.usbAdvice} />
+      </View>
+      <SewingOrder projectName={project.name} pattern={placed} />
+    </Screen>
+  );
+}

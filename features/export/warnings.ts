@@ -1,0 +1,39 @@
+import { fileOffset } from '@embroidery/engine/formats/file-offset';
+import { exceededLimits, type ExceededLimit } from '@embroidery/engine/formats/limits';
+import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
+import type { HoopField } from '@embroidery/engine/model/hoop';
+import type { Pattern } from '@embroidery/engine/model/pattern';
+import type { Machine } from '@/features/machines/types';
+import { formatCount, formatDecimal } from '@/utils/format';
+
+function modelLimits(pattern: Pattern, { brand, limits }: Machine): ExceededLimit[] {
+  const stitches = pattern.x.length;
+  const colourChanges = pattern.blockThreads.length - 1;
+  return limits.flatMap(({ models, maxStitches = Infinity, maxColorChanges = Infinity }) => {
+    const exceeded = [
+      stitches > maxStitches && formatCount(maxStitches, 'stitch', 'stitches'),
+      colourChanges > maxColorChanges && formatCount(maxColorChanges, 'colour change'),
+    ].filter(Boolean);
+    const message = `Too much for some ${brand} machines (${models}): they take at most ${exceeded.join(' and ')}.`;
+    return exceeded.length > 0 ? [{ preventsExport: false, message }] : [];
+  });
+}
+
+/** The limits of the format, then those of the brand's models, that the design is past. */
+export function limitsPassed(placed: Pattern, format: MachineFormat, machine: Machine): ExceededLimit[] {
+  return [...exceededLimits(placed, format), ...modelLimits(placed, machine)];
+}
+
+/** Where the design lies in the hoop, in words, since many machines re-centre a file. Undefined when it is centred. */
+export function offsetAdvice(placed: Pattern, format: MachineFormat, hoop: HoopField): string | undefined {
+  const { offsetMm, keepsOffset } = fileOffset(placed, format, hoop);
+  const parts = [
+    offsetMm.x !== 0 && `${formatDecimal(Math.abs(offsetMm.x))} mm ${offsetMm.x < 0 ? 'left' : 'right'}`,
+    offsetMm.y !== 0 && `${formatDecimal(Math.abs(offsetMm.y))} mm ${offsetMm.y < 0 ? 'up' : 'down'}`,
+  ].filter(Boolean);
+  if (parts.length === 0) return undefined;
+  const move = parts.join(' and ');
+  return keepsOffset
+    ? `The design lies ${move} from the hoop’s centre. If your machine centres it on loading, move it by that much.`
+    : `This file is written centred. To sew it where you placed it, move it ${move} on the machine.`;
+}

@@ -1,0 +1,112 @@
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
+import { Banner } from '@/components/ui/banner';
+import { Button, IconButton } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { Icon } from '@/components/ui/icon';
+import { PickerSheet } from '@/components/ui/picker-sheet';
+import { Section } from '@/components/ui/section';
+import { useAction } from '@/hooks/use-action';
+import { pickDocuments } from '@/services/documents';
+import { errorMessage } from '@/utils/error-message';
+import { BUILT_IN_FONTS } from '../built-in-fonts';
+import { addFont, deleteFont } from '../font-library';
+import { useUserFonts } from '../stores/user-fonts';
+import type { FontChoice, UserFont } from '../types';
+import { FontName } from './font-name';
+
+interface Props {
+  font: FontChoice;
+  onChange: (font: FontChoice) => void;
+}
+
+function FontSheet({ font: chosen, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
+  const userFonts = useUserFonts((store) => store.fonts);
+  const [refusal, setRefusal] = useState<string>();
+  const [toDelete, setToDelete] = useState<UserFont>();
+
+  function choose(font: FontChoice): void {
+    onChange(font);
+    onClose();
+  }
+
+  const add = useAction(
+    async () => {
+      const [document] = await pickDocuments({ multiple: false });
+      if (document) choose(await addFont(document));
+    },
+    (error) => setRefusal(errorMessage(error)),
+  );
+  const remove = useAction(async (font: UserFont) => {
+    setToDelete(undefined);
+    if (font.id === chosen.id) onChange(BUILT_IN_FONTS[0]);
+    await deleteFont(font);
+  });
+
+  const renderFont = (font: FontChoice): ReactElement => (
+    <View className="flex-row items-center">
+      <Pressable
+        role="radio"
+        aria-checked={font.id === chosen.id}
+        onPress={() => choose(font)}
+        className="min-h-14 flex-1 flex-row items-center active:opacity-60"
+      >
+        <FontName font={font} />
+        {font.id === chosen.id && <Icon glyph={Check} />}
+      </Pressable>
+      {'filePath' in font && (
+        <IconButton label={`Delete ${font.family}`} icon={Trash} onPress={() => setToDelete(font)} className="-mr-3" />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <PickerSheet
+        title="Fonts"
+        items={[...userFonts, ...BUILT_IN_FONTS]}
+        searchText={({ family }) => family}
+        renderItem={renderFont}
+        onClose={onClose}
+      >
+        <Button variant="soft" icon={Plus} label="Add font" onPress={add.run} isBusy={add.isBusy} />
+        {refusal && <Banner tone="danger" message={refusal} />}
+      </PickerSheet>
+      {toDelete && (
+        <Dialog
+          title={`Delete ${toDelete.family}?`}
+          message="Projects that use it stay as they are."
+          onClose={() => setToDelete(undefined)}
+        >
+          <Button variant="danger" label="Delete font" onPress={() => remove.run(toDelete)} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function FontField({ font, onChange }: Props): ReactElement {
+  const [isChoosing, setIsChoosing] = useState(false);
+  function open(): void {
+    Keyboard.dismiss();
+    setIsChoosing(true);
+  }
+  return (
+    <Section title="Font">
+      <Pressable
+        role="button"
+        aria-label={`Font: ${font.family}`}
+        onPress={open}
+        className="min-h-12 flex-row items-center rounded-xl bg-card px-3 active:opacity-60"
+      >
+        <FontName font={font} />
+        <Icon glyph={ChevronDown} size={18} colour="muted" />
+      </Pressable>
+      {isChoosing && <FontSheet font={font} onChange={onChange} onClose={() => setIsChoosing(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import { normalizeText } from '@embroidery/engine/lettering/check-text';
+import { DEFAULT_CAP_HEIGHT_MM } from '@embroidery/engine/lettering/letter-size';
+import type { Fabric } from '@embroidery/engine/model/fabric';
+import type { Thread } from '@embroidery/engine/model/thread';
+import { THREAD_CHARTS } from '@embroidery/engine/threads/charts';
+import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
+import { tidyProjectName } from '@/features/projects/project-name';
+import { createProject, openProject, updateProject } from '@/features/projects/repository';
+import type { Project, TextRecipe } from '@/features/projects/types';
+import { nearestSpoolsFirst } from '@/features/threads/nearest-spools';
+import { BUILT_IN_FONTS } from './built-in-fonts';
+import { readFontBytes } from './font-library';
+import { useUserFonts } from './stores/user-fonts';
+import type { FontChoice } from './types';
+
+export interface TextFields {
+  text: string;
+  font: FontChoice;
+  capHeightMm: number;
+  fabric: Fabric;
+  thread: Thread;
+}
+
+function blankTextFields(): TextFields {
+  const { fabric, chartId } = useSewingDefaults.getState();
+  const [black] = nearestSpoolsFirst(THREAD_CHARTS[chartId].matchable, '#000000');
+  return { text: '', font: BUILT_IN_FONTS[0], capHeightMm: DEFAULT_CAP_HEIGHT_MM, fabric, thread: black };
+}
+
+/** The fields of a text draft, or of a new text. */
+export async function openTextFields(projectId?: string): Promise<TextFields> {
+  const recipe = projectId ? (await openProject(projectId)).project.recipe : undefined;
+  if (recipe?.kind !== 'text') return blankTextFields();
+  const { text, fontId, capHeightMm, fabric, thread, swaps } = recipe;
+  const font =
+    [...BUILT_IN_FONTS, ...useUserFonts.getState().fonts].find(({ id }) => id === fontId) ?? BUILT_IN_FONTS[0];
+  return { text, font, capHeightMm, fabric, thread: Object.values(swaps)[0] ?? thread };
+}
+
+/** Saves the text as a draft with its own copy of the font: a new draft, or the one given. */
+export async function saveTextDraft({ font, fabric, ...fields }: TextFields, projectId?: string): Promise<Project> {
+  const text = normalizeText(fields.text);
+  const { chartId } = useSewingDefaults.getState();
+  const recipe: TextRecipe = {
+    ...fields,
+    kind: 'text',
+    text,
+    fontId: font.id,
+    fabric,
+    chartId,
+    droppedSpools: [],
+    swaps: {},
+  };
+  const change = { name: tidyProjectName(text), recipe };
+  const attachments = { source: await readFontBytes(font) };
+  return projectId
+    ? updateProject(projectId, () => change, attachments)
+    : createProject({ ...change, sourceType: 'text' }, attachments);
+}

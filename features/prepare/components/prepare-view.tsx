@@ -1,0 +1,115 @@
+import Brush from 'lucide-react-native/icons/brush';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Type from 'lucide-react-native/icons/type';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { WorkScreen } from '@/components/layout/work-screen';
+import { Banner } from '@/components/ui/banner';
+import { LeaveGuard } from '@/components/ui/leave-guard';
+import { Row, SwitchRow } from '@/components/ui/row';
+import { LetterSizeField } from '@/features/lettering/components/letter-size-field';
+import { FabricPicker } from '@/features/machines/components/fabric-picker';
+import { describeFit } from '@/features/machines/fit-words';
+import { describeStitchCounts } from '@/features/projects/pattern-words';
+import { ChartRow } from '@/features/threads/components/chart-row';
+import { ThreadList } from '@/features/threads/components/thread-list';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { designExtent, designSizeMm } from '@embroidery/engine/model/design-box';
+import { formatSizeMm } from '@/utils/format';
+import { useRecipe } from '../hooks/use-recipe';
+import type { Preparation } from '../preparation';
+import { droppedIndices, spoolKey, swappedThreads } from '../thread-choices';
+import { ContinueFooter } from './continue-footer';
+import { PictureControls } from './picture-controls';
+import { PreviewCanvas } from './preview-canvas';
+import { TouchUpView } from './touch-up-view';
+
+export function PrepareView({ preparation }: { preparation: Preparation }): ReactElement {
+  const { project, picture } = preparation;
+  const navigation = useAppNavigation();
+  const { recipe, change, previewing, hasUnsaved } = useRecipe(preparation);
+  const [isTouchingUp, setIsTouchingUp] = useState(false);
+  const preview = previewing.status === 'failed' ? undefined : previewing.result;
+  const { swaps } = recipe;
+  const pattern = useMemo(
+    () => preview && { ...preview.pattern, threads: swappedThreads(preview.pattern.threads, { swaps }) },
+    [preview, swaps],
+  );
+  const counts = useMemo(() => pattern && describeStitchCounts(pattern), [pattern]);
+  const size = useMemo(
+    () => preview && designSizeMm(designExtent(preview.artwork, preview.settings), preview.settings.scalePct),
+    [preview],
+  );
+  const fit = size && describeFit(size, project.placement.hoop);
+  const notes = [...(fit && !fit.isInside ? [fit.words] : []), ...(preview?.notes ?? [])];
+
+  if (isTouchingUp && picture && recipe.kind === 'picture') {
+    return (
+      <TouchUpView
+        picture={picture}
+        recipe={recipe}
+        onDone={(edits) => {
+          change(edits);
+          setIsTouchingUp(false);
+        }}
+      />
+    );
+  }
+
+  return (
+    <WorkScreen
+      title="Prepare"
+      subtitle={size ? `${formatSizeMm(size.widthMm, size.heightMm)} · ${counts}` : project.name}
+      restingHeightPx={230}
+      canvas={<PreviewCanvas preparation={preparation} recipe={recipe} pattern={pattern} job={previewing} />}
+      footer={
+        <ContinueFooter
+          project={project}
+          recipe={recipe}
+          preview={previewing.status === 'done' ? preview : undefined}
+        />
+      }
+    >
+      {notes.map((note) => (
+        <Banner key={note} tone="notice" message={note} />
+      ))}
+      {recipe.kind === 'picture' && (
+        <View>
+          <SwitchRow
+            icon={Eraser}
+            label="Remove background"
+            isOn={recipe.removeBackground}
+            onChange={(removeBackground) => change({ removeBackground })}
+          />
+          <Row icon={Brush} label="Touch up and crop" onPress={() => setIsTouchingUp(true)} />
+        </View>
+      )}
+      {recipe.kind === 'text' && !project.design && (
+        <Row
+          icon={Type}
+          label="Edit text and font"
+          onPress={() => navigation.popTo('TextEntry', { projectId: project.id })}
+        />
+      )}
+      {recipe.kind === 'picture' ? (
+        <PictureControls recipe={recipe} preview={preview} onChange={change} />
+      ) : (
+        <LetterSizeField capHeightMm={recipe.capHeightMm} onChange={(capHeightMm) => change({ capHeightMm })} />
+      )}
+      {preview && pattern && (
+        <ThreadList
+          pattern={pattern}
+          droppedThreads={droppedIndices(preview.artwork.threads, recipe)}
+          chartId={recipe.chartId}
+          onDroppedChange={(dropped) =>
+            change({ droppedSpools: dropped.map((index) => spoolKey(preview.artwork.threads[index])) })
+          }
+          onSwap={(index, spool) => change({ swaps: { ...swaps, [spoolKey(preview.artwork.threads[index])]: spool } })}
+        />
+      )}
+      <FabricPicker fabric={recipe.fabric} onChange={(fabric) => change({ fabric })} />
+      <ChartRow chartId={recipe.chartId} onChange={(chartId) => change({ chartId })} />
+      <LeaveGuard hasUnsaved={hasUnsaved} title="Discard these changes?" />
+    </WorkScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Bounds } from '@embroidery/engine/geometry/bounds';
+import type { Picture } from '@embroidery/engine/model/picture';
+import { Canvas, Group, Image, type SkRect } from '@shopify/react-native-skia';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WHOLE_PICTURE } from '../crop-drag';
+import { usePictureImage } from '../hooks/use-picture-image';
+
+const MARGIN_PX = 24;
+const REMOVED_OPACITY = 0.2;
+
+interface Props {
+  source: Picture;
+  /** The source with only the subject left. Until it is known, all of the source shows. */
+  subject?: Picture;
+  crop?: Bounds;
+  /** Layers above the picture, told where it lies. */
+  children?: (frame: SkRect) => ReactNode;
+}
+
+export function rectInFrame({ minX, minY, maxX, maxY }: Bounds, { x, y, width, height }: SkRect): SkRect {
+  return { x: x + minX * width, y: y + minY * height, width: (maxX - minX) * width, height: (maxY - minY) * height };
+}
+
+/** The source picture, with whatever will not be sewn faded. */
+export function SourceCanvas({ source, subject = source, crop = WHOLE_PICTURE, children }: Props): ReactElement {
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const sourceImage = usePictureImage(source);
+  const subjectImage = usePictureImage(subject);
+  const scale = Math.min((room.width - 2 * MARGIN_PX) / source.width, (room.height - 2 * MARGIN_PX) / source.height);
+  const [width, height] = [source.width * scale, source.height * scale];
+  const frame = { x: (room.width - width) / 2, y: (room.height - height) / 2, width, height };
+  return (
+    <View
+      role="img"
+      aria-label="Source picture"
+      className="flex-1 bg-raised"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      {scale > 0 && (
+        <>
+          <Canvas style={StyleSheet.absoluteFill}>
+            <Image image={sourceImage ?? null} rect={frame} fit="fill" opacity={REMOVED_OPACITY} />
+            <Group clip={rectInFrame(crop, frame)}>
+              <Image image={subjectImage ?? null} rect={frame} fit="fill" />
+            </Group>
+          </Canvas>
+          {children?.(frame)}
+        </>
+      )}
+    </View>
+  );
+}

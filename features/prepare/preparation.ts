@@ -1,0 +1,88 @@
+import { openFont } from '@embroidery/engine/lettering/open-font';
+import { smallLetterWarning } from '@embroidery/engine/lettering/letter-size';
+import { setText } from '@embroidery/engine/lettering/set-text';
+import type { Artwork } from '@embroidery/engine/model/artwork';
+import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
+import { runTask, type RunOptions } from '@embroidery/engine/tasks/run-task';
+import { openProject } from '@/features/projects/repository';
+import type { Project, Recipe, TextRecipe } from '@/features/projects/types';
+import { decodePicture } from '@/services/pictures';
+import { rememberLast } from '@/utils/remember-last';
+import { pictureHash, textHash } from './content-hash';
+import { inPortion } from './in-portion';
+import { pictureSteps, type PictureSteps } from './picture-steps';
+import { droppedIndices, threadChoicesOf } from './thread-choices';
+import type { Digitized, Preview } from './types';
+
+const DIGITIZING_SHARE = 0.7;
+
+/** A project opened in Prepare. */
+export interface Preparation {
+  project: Project;
+  /** The saved recipe, with whatever the editor has changed since. */
+  recipe: Recipe;
+  picture?: PictureSteps;
+  preview: (recipe: Recipe, options: RunOptions) => Promise<Preview>;
+}
+
+function artworkInputs({ droppedSpools, swaps, ...inputs }: Recipe): string {
+  return JSON.stringify(inputs);
+}
+
+function sizeOf(recipe: Recipe): number | undefined {
+  return recipe.kind === 'text' ? recipe.capHeightMm : recipe.sizeMm;
+}
+
+function currentRecipe(saved: Recipe, { design, placement }: Project, artwork?: Artwork): Recipe {
+  if (!design || !artwork) return saved;
+  return {
+    ...saved,
+    fabric: placement.fabric,
+    ...threadChoicesOf(artwork.threads, design.threads, placement.droppedThreads),
+  };
+}
+
+async function digitizeText(recipe: TextRecipe, fontBytes: Uint8Array, options: RunOptions): Promise<Digitized> {
+  const warning = smallLetterWarning(recipe.capHeightMm, recipe.fabric);
+  return {
+    artwork: await runTask(setText(recipe.text, openFont(fontBytes), recipe), options),
+    notes: warning ? [warning] : [],
+  };
+}
+
+/** Undefined for a draft, and for a damaged file, which Prepare then makes again. */
+async function savedArtwork({ id, design }: Project): Promise<Artwork | undefined> {
+  return design && (await openProject(id, 'artwork').catch(() => undefined))?.artwork;
+}
+
+export async function openPreparation(projectId: string): Promise<Preparation> {
+  const { project, source } = await openProject(projectId, 'source');
+  if (!project.recipe) throw new Error('An opened embroidery file needs no preparing.');
+  const artwork = await savedArtwork(project);
+  const opened = currentRecipe(project.recipe, project, artwork);
+  const picture = opened.kind === 'picture' ? pictureSteps(decodePicture(source), project.placement.hoop) : undefined;
+  const lastDigitized = rememberLast<Digitized>();
+
+  async function digitize(recipe: Recipe, options: RunOptions): Promise<Digitized> {
+    if (artwork && artworkInputs(recipe) === artworkInputs(opened)) return { artwork, notes: [] };
+    return recipe.kind === 'text' ? digitizeText(recipe, source, options) : picture!.digitize(recipe, options);
+  }
+
+  async function preview(recipe: Recipe, options: RunOptions): Promise<Preview> {
+    const digitized = await lastDigitized(artworkInputs(recipe), () =>
+      digitize(recipe, inPortion(0, DIGITIZING_SHARE, options)),
+    );
+    const settings = {
+      scalePct: sizeOf(recipe) === sizeOf(opened) ? project.placement.scalePct : 100,
+      fabric: recipe.fabric,
+      droppedThreads: droppedIndices(digitized.artwork.threads, recipe),
+    };
+    const pattern = await runTask(stitchArtwork(digitized.artwork, settings), inPortion(DIGITIZING_SHARE, 1, options));
+    const contentHash = await (recipe.kind === 'text'
+      ? textHash(recipe.text, source)
+      : pictureHash(picture!.source, recipe.removeBackground));
+    return { ...digitized, pattern, settings, contentHash };
+  }
+
+  return { project, recipe: opened, picture, preview };
+}

@@ -1,0 +1,19 @@
+import type { Artwork, StitchSettings } from '@embroidery/engine/model/artwork';
+import type { Pattern } from '@embroidery/engine/model/pattern';
+import type { PictureStyle } from '@embroidery/engine/model/picture';
+
+export interface Digitized {
+  artwork: Artwork;
+  /** What the user should know before paying. */
+  notes: string[];
+  /** For a picture: the size and style that were used, chosen or not. */
+  sizeMm?: number;
+  style?: PictureStyle;
+}
+
+/** The real result, shown before any charge. Its threads are the engine's, before swaps. */
+export interface Preview extends Digitized {
+  pattern: Pattern;
+  settings: StitchSettings;
+  contentHash: string;
+}

@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { MACHINE_FILE_TYPE, type OutgoingFile, type PickedFolder } from './outgoing-file';
+
+export async function shareFile({ name, bytes }: OutgoingFile, mimeType = MACHINE_FILE_TYPE): Promise<void> {
+  // The last file stays until the next share, since the app that receives it may read it late.
+  const outbox = new Directory(Paths.cache, 'outbox');
+  if (outbox.exists) outbox.delete();
+  const file = new File(outbox, name);
+  file.create({ intermediates: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+function writeAll(folder: Directory, files: OutgoingFile[]): void {
+  const created: File[] = [];
+  try {
+    for (const { name, bytes } of files) {
+      const file = folder.createFile(name, MACHINE_FILE_TYPE);
+      created.push(file);
+      file.write(bytes);
+    }
+  } catch (cause) {
+    for (const file of created) if (file.exists) file.delete();
+    throw new Error('The file could not be written there. The stick may be full, locked or unplugged.', { cause });
+  }
+}
+
+async function pickPhoneFolder(): Promise<PickedFolder | undefined> {
+  try {
+    const folder = await Directory.pickDirectoryAsync();
+    return {
+      // At the top of a stick, Android puts the volume's id and a colon before each name.
+      fileNames: folder.list().map(({ name }) => name.slice(name.lastIndexOf(':') + 1)),
+      write: (files) => writeAll(folder, files),
+    };
+  } catch (error) {
+    if (/cancel/i.test((error as { code?: string }).code ?? '')) return undefined;
+    throw error;
+  }
+}
+
+/** Asks for a folder, which may be on a USB stick. Resolves to undefined if the user backs out. Absent in a browser. */
+export const pickFolder: typeof pickPhoneFolder | undefined = pickPhoneFolder;
