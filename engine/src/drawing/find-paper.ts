@@ -27,7 +27,7 @@ const TINT_TOLERANCE = 0.075;
 const SHADOW_TINT_TOLERANCE = 0.25;
 /** Each round lets the tint drift a step further across the sheet. */
 const TINT_ROUNDS = 2;
-const PERFECT_SHARE = 0.8;
+const PERFECT_SHARE = 0.6;
 
 export function* findPaper(picture: Picture, cellsPerSide = CELLS_PER_SIDE): Task<Paper> {
   const cells = yield* lightCells(picture, cellsPerSide);

@@ -29,7 +29,8 @@ export function* liftInk(picture: Picture): Task<Picture> {
   yield { step: 'Telling the pens apart', fraction: 0.6 };
   const strokes = { labels, pixels: pixels.filter((at) => labels.values[at] !== BARE) };
   const colours = (yield* findPens(ink, strokes)).map((pen) => penColour(pen, paper));
-  if (!paper.isPerfect) {
+  const isCleanLineArt = paper.isPerfect && colours.every((rgb) => Math.max(...rgb) === Math.min(...rgb));
+  if (!isCleanLineArt) {
     const sidePx = Math.max(body.maxX - body.minX, body.maxY - body.minY);
     yield* fillScribbles(strokes, colours, sidePx);
     yield* closeGaps(labels, Math.max(1, Math.round(GAP_SHARE * sidePx)));
