@@ -1,7 +1,7 @@
 import { distanceBetween, type Point } from '../geometry/point';
-import { along, heading, across } from './measure';
+import { across, along, heading } from './measure';
 
-const MOST_LOCK_HOLES = 8;
+export const MOST_LOCK_HOLES = 8;
 const LOCK_REACH_MM = 2.2;
 const RETRACE_TOLERANCE_MM = 0.12;
 /** Shrunk further, a lock is a pile of holes that holds nothing. */

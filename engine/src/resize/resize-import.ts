@@ -5,6 +5,7 @@ import { Command, patternBounds, UNITS_PER_MM, type Pattern } from '../model/pat
 import { PatternBuilder } from '../model/pattern-builder';
 import { inChunks, type Task } from '../tasks/task';
 import { dropThreads } from './drop-threads';
+import { Ground, type Hole } from './ground';
 import { resizeThread } from './resize-thread';
 
 const HOLES_PER_CHUNK = 8192;
@@ -15,11 +16,11 @@ function threadEnd(commands: Uint8Array, start: number): number {
   return end;
 }
 
-function* holesInMm({ x, y }: Pattern, start: number, end: number, centre: Point): Task<Point[]> {
-  const holes: Point[] = [];
+function* holesInMm({ x, y }: Pattern, start: number, end: number, centre: Point): Task<Hole[]> {
+  const holes: Hole[] = [];
   yield* inChunks(end - start, HOLES_PER_CHUNK, (from, to) => {
     for (let i = start + from; i < start + to; i++) {
-      holes.push({ x: (x[i] - centre.x) / UNITS_PER_MM, y: (y[i] - centre.y) / UNITS_PER_MM });
+      holes.push({ x: (x[i] - centre.x) / UNITS_PER_MM, y: (y[i] - centre.y) / UNITS_PER_MM, order: i });
     }
   });
   return holes;
@@ -43,8 +44,10 @@ export function* resizeImport(artwork: ImportedArtwork, { scalePct, droppedThrea
   const source = dropThreads(artwork, droppedThreads);
   if (scalePct === 100) return centrePattern(source);
   const scale = scalePct / 100;
-  const { minX, minY, maxX, maxY } = patternBounds(source);
-  const centre = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  const ground = new Ground(source);
+  yield* ground.survey();
+  const { centre } = ground;
+  const { maxX, maxY } = patternBounds(source);
   const reach = { x: Math.floor((maxX - centre.x) * scale), y: Math.floor((maxY - centre.y) * scale) };
   const { commands } = source;
   const out = new PatternBuilder();
@@ -54,7 +57,9 @@ export function* resizeImport(artwork: ImportedArtwork, { scalePct, droppedThrea
     if (commands[start] === Command.ColourChange) out.startBlock(source.blockThreads[block++]);
     else if (commands[start] === Command.Trim) out.trim();
     else out.jump();
-    yield* resizeThread(yield* holesInMm(source, start, end, centre), scale, (holes) => addHoles(out, holes, reach));
+    yield* resizeThread(yield* holesInMm(source, start, end, centre), { scale, ground }, (holes) =>
+      addHoles(out, holes, reach),
+    );
   }
   return out.build(source.threads);
 }

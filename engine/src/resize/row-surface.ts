@@ -1,5 +1,4 @@
 import { distanceBetween, type Point } from '../geometry/point';
-import type { Zigzag } from './find-zigzags';
 import { along, heading } from './measure';
 
 const SAMPLE_MM = 2.5;
@@ -43,14 +42,17 @@ export class RowSurface {
 
   constructor(
     holes: Point[],
-    zigzag: Zigzag,
+    rowEnds: number[],
     private readonly scale: number,
   ) {
-    const ends = zigzag.slice(1);
-    const longest = ends.reduce((most, end, row) => Math.max(most, distanceBetween(holes[zigzag[row]], holes[end])), 0);
+    const ends = rowEnds.slice(1);
+    const longest = ends.reduce(
+      (most, end, row) => Math.max(most, distanceBetween(holes[rowEnds[row]], holes[end])),
+      0,
+    );
     this.steps = Math.min(MOST_STEPS, Math.max(FEWEST_STEPS, Math.ceil(longest / SAMPLE_MM)));
     const rows = ends.map((end, row) =>
-      row % 2 === 0 ? sampleRow(holes, zigzag[row], end, this.steps) : sampleRow(holes, end, zigzag[row], this.steps),
+      row % 2 === 0 ? sampleRow(holes, rowEnds[row], end, this.steps) : sampleRow(holes, end, rowEnds[row], this.steps),
     );
     this.rows = rows.map((row, k) => (k > 0 && k < rows.length - 1 ? evened(row, rows[k - 1], rows[k + 1]) : row));
   }

@@ -1,5 +1,4 @@
 import { distanceBetween, type Point } from '../geometry/point';
-import type { Zigzag } from './find-zigzags';
 import { along, heading, quantile } from './measure';
 
 /** How the holes lie along a zigzag's rows. */
@@ -20,13 +19,13 @@ const LENGTH_TOLERANCE_MM = 0.25;
 const FEWEST_FOR_A_PATTERN = 24;
 const LEAST_REGULAR_SHARE = 0.6;
 
-export function rowTexture(holes: Point[], zigzag: Zigzag): RowTexture {
+export function rowTexture(holes: Point[], rowEnds: number[]): RowTexture {
   const lengths: number[] = [];
   const innerLengths: number[] = [];
   let splitRows = 0;
-  for (let row = 0; row + 1 < zigzag.length; row++) {
-    const start = zigzag[row];
-    const end = zigzag[row + 1];
+  for (let row = 0; row + 1 < rowEnds.length; row++) {
+    const start = rowEnds[row];
+    const end = rowEnds[row + 1];
     if (end - start === 1) {
       lengths.push(distanceBetween(holes[start], holes[end]));
       continue;
@@ -41,7 +40,7 @@ export function rowTexture(holes: Point[], zigzag: Zigzag): RowTexture {
     for (let i = first + 1; i < lengths.length - 1; i++) innerLengths.push(lengths[i]);
   }
   const longestMm = lengths.length > 0 ? quantile(lengths, 0.95) : 0;
-  if (splitRows < LEAST_SHARE_OF_SPLIT_ROWS * (zigzag.length - 1)) return { kind: 'satin', longestMm };
+  if (splitRows < LEAST_SHARE_OF_SPLIT_ROWS * (rowEnds.length - 1)) return { kind: 'satin', longestMm };
   const usualMm = innerLengths.length > splitRows / 2 ? quantile(innerLengths, 0.5) : longestMm;
   const regular = innerLengths.filter((length) => Math.abs(length - usualMm) <= LENGTH_TOLERANCE_MM).length;
   if (

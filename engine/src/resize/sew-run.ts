@@ -22,10 +22,11 @@ function isSpare(holes: Point[], from: number, i: number, scale: number): boolea
 }
 
 /**
- * Adds the holes after `holes[0]` at a new size, for running stitch, bean and whatever was not recognized.
+ * The holes after `holes[0]` at a new size, for running stitch, bean and whatever was not recognized.
  * Corners stay; stitches that have grown long are split, and those that have shrunk too far are joined.
  */
-export function sewRun(holes: Point[], scale: number, out: Point[]): void {
+export function sewRun(holes: Point[], scale: number): Point[] {
+  const out: Point[] = [];
   for (let from = 0, i = 1; i < holes.length; i++) {
     if (scale < 1 && i < holes.length - 1 && isSpare(holes, from, i, scale)) continue;
     const oldLength = distanceBetween(holes[from], holes[i]);
@@ -36,4 +37,5 @@ export function sewRun(holes: Point[], scale: number, out: Point[]): void {
     out.push(scaledPoint(holes[i], scale));
     from = i;
   }
+  return out;
 }

@@ -1,15 +1,14 @@
 import { distanceBetween, type Point } from '../geometry/point';
 import { LONGEST_STITCH_MM } from '../stitch/needle';
 import { respaced, widened, withoutShortening, withShortening } from './edges';
-import type { Zigzag } from './find-zigzags';
 import { across, along, heading, pointBetween, scaledPoint } from './measure';
 import { RowSurface } from './row-surface';
 import { rowTexture } from './row-texture';
 
 /** Successive rows' holes are shifted by these shares of a stitch, so that they form no groove. */
 const TATAMI_STAGGER = 0.25;
-const SPLIT_STAGGER = [-0.18, 0.06, 0.18, -0.06];
-const WIDEST_SPLIT_STAGGER = 0.18;
+const SPLIT_STAGGER = [-0.33, 0.11, 0.33, -0.11];
+const WIDEST_SPLIT_STAGGER = 0.33;
 /** No hole goes nearer than this to the one before it or to the row's end. */
 const CLEARANCE_MM = 0.8;
 
@@ -20,16 +19,6 @@ type HoleShares = (from: Point, to: Point, row: number) => number[];
 function rowCountAt(rowCount: number, scale: number): number {
   const parity = rowCount % 2;
   return Math.max(2 - parity, 2 * Math.round((rowCount * scale - parity) / 2) + parity);
-}
-
-function satinShares(longestMm: number): HoleShares {
-  return (from, to, row) => {
-    const length = distanceBetween(from, to);
-    if (length <= longestMm) return [];
-    const parts = Math.ceil((length * (1 + WIDEST_SPLIT_STAGGER)) / longestMm);
-    const shift = SPLIT_STAGGER[row % SPLIT_STAGGER.length] * (row % 2 === 0 ? 1 : -1);
-    return Array.from({ length: parts - 1 }, (_, part) => (part + 1 + shift) / parts);
-  };
 }
 
 function tatamiShares(stitchMm: number): HoleShares {
@@ -50,10 +39,10 @@ function tatamiShares(stitchMm: number): HoleShares {
 }
 
 /** The holes of the nearest old row, so that a motif grows with the design; more go between any too far apart. */
-function carvedShares(holes: Point[], zigzag: Zigzag, rowCount: number, stitchMm: number): HoleShares {
+function carvedShares(holes: Point[], rowEnds: number[], rowCount: number, stitchMm: number): HoleShares {
   return (from, to, row) => {
-    const old = Math.floor(((row + 0.5) * (zigzag.length - 1)) / rowCount);
-    const oldRow = holes.slice(zigzag[old], zigzag[old + 1] + 1);
+    const old = Math.floor(((row + 0.5) * (rowEnds.length - 1)) / rowCount);
+    const oldRow = holes.slice(rowEnds[old], rowEnds[old + 1] + 1);
     if ((old - row) % 2 !== 0) oldRow.reverse();
     const way = heading(oldRow[0], oldRow[oldRow.length - 1]);
     const oldLength = along(way, oldRow[0], oldRow[oldRow.length - 1]);
@@ -73,39 +62,56 @@ function carvedShares(holes: Point[], zigzag: Zigzag, rowCount: number, stitchMm
   };
 }
 
-/** Adds a zigzag's holes at a new size and its own spacing, all but the first, where the needle already is. */
-export function sewZigzag(holes: Point[], zigzag: Zigzag, scale: number, out: Point[]): void {
-  const texture = rowTexture(holes, zigzag);
-  const oldRowCount = zigzag.length - 1;
-  const rowCount = rowCountAt(oldRowCount, scale);
-  const oldTurns = zigzag.map((hole) => holes[hole]);
-  if (texture.kind === 'satin') {
-    const spaced = respaced(withoutShortening(oldTurns), rowCount).map((turn) => scaledPoint(turn, scale));
-    const turns = withShortening(scale < 1 ? widened(spaced, scale) : spaced);
-    const sharesOf = satinShares(Math.max(LONGEST_STITCH_MM, texture.longestMm));
-    for (let row = 0; row < rowCount; row++) {
-      for (const share of sharesOf(turns[row], turns[row + 1], row))
-        out.push(pointBetween(turns[row], turns[row + 1], share));
-      out.push(turns[row + 1]);
+function sewSatin(oldTurns: Point[], scale: number, longestMm: number): Point[] {
+  const rowCount = rowCountAt(oldTurns.length - 1, scale);
+  const spaced = respaced(withoutShortening(oldTurns), rowCount).map((turn) => scaledPoint(turn, scale));
+  const turns = withShortening(scale < 1 ? widened(spaced, scale) : spaced);
+  const out: Point[] = [];
+  for (let row = 0; row < rowCount; row++) {
+    const from = turns[row];
+    const to = turns[row + 1];
+    const length = distanceBetween(from, to);
+    if (length > longestMm) {
+      const parts = Math.ceil((length * (1 + WIDEST_SPLIT_STAGGER)) / longestMm);
+      const shift = SPLIT_STAGGER[row % SPLIT_STAGGER.length] * (row % 2 === 0 ? 1 : -1);
+      for (let part = 1; part < parts; part++) out.push(pointBetween(from, to, (part + shift) / parts));
     }
-    return;
+    out.push(to);
   }
+  return out;
+}
+
+function sewFill(oldTurns: Point[], surface: RowSurface, scale: number, sharesOf: HoleShares): Point[] {
+  const oldRowCount = oldTurns.length - 1;
+  const rowCount = rowCountAt(oldRowCount, scale);
   const turns = respaced(oldTurns, rowCount).map((turn) => scaledPoint(turn, scale));
-  const surface = new RowSurface(holes, zigzag, scale);
-  const sharesOf =
-    texture.kind === 'tatami'
-      ? tatamiShares(texture.stitchMm)
-      : carvedShares(holes, zigzag, rowCount, texture.stitchMm);
+  const out: Point[] = [];
   for (let row = 0; row < rowCount; row++) {
     const from = turns[row];
     const to = turns[row + 1];
     const way = heading(from, to);
     const oldRow = ((row + 0.5) * oldRowCount) / rowCount - 0.5;
-    for (const share of sharesOf(from, to, row)) {
-      const hole = pointBetween(from, to, share);
-      const bow = across(way, hole, surface.pointAt(oldRow, row % 2 === 0 ? share : 1 - share));
-      out.push({ x: hole.x - way.y * bow, y: hole.y + way.x * bow });
+    const shares = sharesOf(from, to, row);
+    for (let i = 0; i < shares.length; i++) {
+      const hole = pointBetween(from, to, shares[i]);
+      const bow = across(way, hole, surface.pointAt(oldRow, row % 2 === 0 ? shares[i] : 1 - shares[i]));
+      hole.x -= way.y * bow;
+      hole.y += way.x * bow;
+      out.push(hole);
     }
     out.push(to);
   }
+  return out;
+}
+
+/** The holes after a zigzag's first, at a new size and its own spacing. `rowEnds` are the indices of its turns. */
+export function sewZigzag(holes: Point[], rowEnds: number[], scale: number): Point[] {
+  const texture = rowTexture(holes, rowEnds);
+  const turns = rowEnds.map((hole) => holes[hole]);
+  if (texture.kind === 'satin') return sewSatin(turns, scale, Math.max(LONGEST_STITCH_MM, texture.longestMm));
+  const sharesOf =
+    texture.kind === 'tatami'
+      ? tatamiShares(texture.stitchMm)
+      : carvedShares(holes, rowEnds, rowCountAt(rowEnds.length - 1, scale), texture.stitchMm);
+  return sewFill(turns, new RowSurface(holes, rowEnds, scale), scale, sharesOf);
 }
