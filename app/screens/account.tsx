@@ -39,8 +39,8 @@ export function AccountScreen(): ReactElement {
         <CouponRow />
         <RestoreRow />
       </View>
-      <Ledger />
       <SessionRows accountId={accountId} />
+      <Ledger />
     </Screen>
   );
 }
