@@ -4,6 +4,7 @@ import { InputError } from '../model/input-error';
 import type { Pattern } from '../model/pattern';
 import type { ShapeArtwork } from '../model/shape-artwork';
 import { portion, type Task } from '../tasks/task';
+import { thinOut } from './density/thin-out';
 import { sewKnockDown } from './knock-down';
 import { Needle } from './needle';
 import { planStitches, type StitchPlan } from './plan/stitch-plan';
@@ -33,5 +34,5 @@ export function* stitchShapes(artwork: ShapeArtwork, settings: StitchSettings): 
   yield* portion(PLANNING_SHARE, 1, sewPlan(needle, plan, artwork));
   const pattern = needle.finish(artwork.threads);
   if (pattern.x.length === 0) throw new InputError('The design is too small to stitch.');
-  return pattern;
+  return yield* thinOut(pattern);
 }

@@ -30,7 +30,9 @@ function turnBack(level: number[], angleRad: number, holes: number[], start: num
     const y = along * sin + across * cos;
     const isWithinRow = across === level[i + 3] && (along - level[i - 2]) * (level[i + 2] - along) > 0;
     const major = (isSteep ? y : x) * UNITS_PER_MM;
-    const slide = isWithinRow ? (bestGridLine(major, (isSteep ? x : y) * UNITS_PER_MM, slope) - major) / UNITS_PER_MM : 0;
+    const slide = isWithinRow
+      ? (bestGridLine(major, (isSteep ? x : y) * UNITS_PER_MM, slope) - major) / UNITS_PER_MM
+      : 0;
     holes.push(x + (isSteep ? slide * slope : slide), y + (isSteep ? slide : slide * slope));
   }
 }

@@ -87,8 +87,7 @@ export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: 
     const startsRight = parent ? isNearerRight(rows[0], here.x) : isNearerRight(rows[last], exit.x) !== keepsWay;
     appendPoints(holes, runHoles(travelLine(map, here, endOf(rows[0], startsRight), sewn)!));
     yield* inChunks(rows.length, ROWS_PER_CHUNK, (from, to) => {
-      for (let i = from; i < to; i++)
-        addRow(holes, map, rows[i], (i % 2 === 1) === startsRight);
+      for (let i = from; i < to; i++) addRow(holes, map, rows[i], (i % 2 === 1) === startsRight);
     });
     sewn.add(section);
     here = endOf(rows[last], startsRight !== keepsWay);

@@ -12,8 +12,10 @@ const STROKE_UNDER_STROKE = 0.3;
 const SMALL_FILL_UNDER_LARGE = 0.1;
 /** In the same units: a thread is sewn a second time only to save more than this. */
 const COLOUR_CHANGE_COST = 90;
+/** In the same units: a piece with nothing later around it cannot be reached without a trim. */
+const TRIM_COST = 6;
 /** A stroke this thin would be buried by a neighbour's compensation. */
-const LINE_WIDTH_MM = 1;
+const LINE_WIDTH_MM = 0.6;
 /** Between two strokes, one this much darker is the outline, whatever their widths. */
 const OUTLINE_LIGHTNESS_GAP = 25;
 
@@ -36,9 +38,10 @@ function gainOnTop(piece: Piece, other: Piece, lightness: number[]): number {
 
 function gainsOf(piece: Piece, { sharedMm }: Border, pieces: Piece[], lightness: number[]): Map<number, number> {
   const gains = new Map<number, number>();
+  const trimCostPerMm = TRIM_COST / [...sharedMm.values()].reduce((sum, lengthMm) => sum + lengthMm, 0);
   for (const [neighbour, lengthMm] of sharedMm) {
     if (neighbour === BARE || pieces[neighbour].threadIndex === piece.threadIndex) continue;
-    gains.set(neighbour, lengthMm * gainOnTop(piece, pieces[neighbour], lightness));
+    gains.set(neighbour, lengthMm * (gainOnTop(piece, pieces[neighbour], lightness) - 2 * trimCostPerMm));
   }
   return gains;
 }

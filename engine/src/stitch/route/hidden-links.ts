@@ -1,6 +1,6 @@
 import type { Task } from '../../tasks/task';
 import type { Edge } from '../plan/borders';
-import { BARE } from '../plan/piece-map';
+import { BARE, pieceAt } from '../plan/piece-map';
 import type { StitchPlan } from '../plan/stitch-plan';
 import { hidingLevel, type CoverGrid } from './cover-grid';
 import type { LinkForest } from './link-forest';
@@ -8,10 +8,13 @@ import type { LinkForest } from './link-forest';
 /** Beyond this, going there and back takes longer than a trim. */
 const LONGEST_LINK_MM = 90;
 const LINK_STITCH_MM = 3;
+const ALONG_ROWS_SINE = 0.2;
+const SIDESTEP_MM = 0.8;
 const CELLS_PER_CHUNK = 4096;
 
 /** A flood that spreads from every piece of a block at once, through the cells that later blocks cover. */
 interface Flood {
+  plan: StitchPlan;
   cover: CoverGrid;
   level: number;
   /** For each cell reached, the piece that it was reached from, plus one. */
@@ -24,14 +27,18 @@ interface Flood {
   forest: LinkForest;
 }
 
-function seed(flood: Flood, { ranks, borders }: StitchPlan, piece: number): void {
+function cellAt({ width, originX, originY, pixelSize }: CoverGrid, x: number, y: number): number {
+  return (((y - originY) / pixelSize) | 0) * width + (((x - originX) / pixelSize) | 0);
+}
+
+function seed(flood: Flood, piece: number): void {
+  const { ranks, borders } = flood.plan;
   const { cover, level, source, previous, queue, forest } = flood;
-  const { width, values, originX, originY, pixelSize } = cover;
+  const { values, pixelSize } = cover;
   for (const ring of borders[piece].edges) {
     for (const edge of ring) {
       if (edge.neighbour === BARE || ranks[edge.neighbour] <= ranks[piece]) continue;
-      const column = ((edge.x - originX) / pixelSize + edge.outX * 0.75) | 0;
-      const cell = (((edge.y - originY) / pixelSize + edge.outY * 0.75) | 0) * width + column;
+      const cell = cellAt(cover, edge.x + edge.outX * 0.75 * pixelSize, edge.y + edge.outY * 0.75 * pixelSize);
       if (values[cell] < level) continue;
       if (source[cell] === 0) {
         source[cell] = piece + 1;
@@ -65,6 +72,22 @@ function cellsBack({ previous }: Flood, from: number): number[] {
   return cells;
 }
 
+/** A stitch that lies along the rows of the fill over it would show between them, so it takes a step aside. */
+function stitchAcrossRows({ plan, cover, level }: Flood, holes: number[], x: number, y: number): void {
+  const dx = x - holes[holes.length - 2];
+  const dy = y - holes[holes.length - 1];
+  const over = pieceAt(plan.map, x - dx / 2, y - dy / 2);
+  const lengthMm = Math.hypot(dx, dy);
+  const isUnderFill = over !== BARE && !plan.pieces[over].network && lengthMm > 2 * SIDESTEP_MM;
+  if (isUnderFill && Math.abs(Math.sin(Math.atan2(dy, dx) - plan.anglesRad[over])) < ALONG_ROWS_SINE) {
+    const aside = [SIDESTEP_MM / lengthMm, -SIDESTEP_MM / lengthMm]
+      .map((share) => [x - dx / 2 - dy * share, y - dy / 2 + dx * share])
+      .find(([asideX, asideY]) => cover.values[cellAt(cover, asideX, asideY)] >= level);
+    holes.push(...(aside ?? []));
+  }
+  holes.push(x, y);
+}
+
 /** Links the two pieces whose floods meet at these cells, with stitches as long as the bends allow. */
 function linkAt(flood: Flood, near: number, far: number): void {
   const { width, originX, originY, pixelSize } = flood.cover;
@@ -74,7 +97,8 @@ function linkAt(flood: Flood, near: number, far: number): void {
   const holes = [first.x, first.y];
   for (let at = 0; at < cells.length;) {
     const cell = cells[at++];
-    holes.push(originX + ((cell % width) + 0.5) * pixelSize, originY + (Math.floor(cell / width) + 0.5) * pixelSize);
+    const x = originX + ((cell % width) + 0.5) * pixelSize;
+    stitchAcrossRows(flood, holes, x, originY + (Math.floor(cell / width) + 0.5) * pixelSize);
     while (at + 1 < cells.length && isClearBetween(flood, cell, cells[at + 1])) at++;
   }
   flood.forest.join(flood.source[near] - 1, flood.source[far] - 1, [...holes, last.x, last.y]);
@@ -117,6 +141,7 @@ export function* addHiddenLinks(
 ): Task<void> {
   const { width, values, pixelSize } = cover;
   const flood: Flood = {
+    plan,
     cover,
     level: hidingLevel(rank),
     source: new Int32Array(values.length),
@@ -127,7 +152,7 @@ export function* addHiddenLinks(
     forest,
   };
   for (const { index } of plan.blocks[rank]) {
-    seed(flood, plan, index);
+    seed(flood, index);
     yield;
   }
   const steps = [1, -1, width, -width, width + 1, width - 1, 1 - width, -1 - width];
