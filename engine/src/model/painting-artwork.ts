@@ -1,3 +1,4 @@
+import type { Lab } from '../colour/lab';
 import type { Grid } from '../raster/grid';
 import type { Thread } from './thread';
 
@@ -14,12 +15,14 @@ export interface PaintingArtwork {
   pixelMm: number;
   /** Each pixel's distance from the silhouette, packed as painting/outline.ts describes. */
   outline: Grid<Uint8Array>;
-  /** For each pixel, its index into `shadeLabs`. */
+  /** For each pixel, its index into `shadeTable`. */
   shades: Grid<Uint16Array>;
-  /** The picture's distinct colours, three CIELAB numbers each. */
-  shadeLabs: Float32Array;
+  /** The picture's distinct colours, four numbers each: CIELAB, and how many times an error counts there. */
+  shadeTable: Float32Array;
   /** The way the fur runs, on a coarser grid, packed as painting/grain.ts describes. */
   grain: Grid<Int8Array>;
-  /** Glints in eyes and on noses, as x0, y0, x1, y1, … in pixels. */
+  /** The glints in the eyes, as x0, y0, x1, y1, … in pixels. */
   catchlights: Float32Array;
+  /** Hairs that stand out from the silhouette, each as x0, y0, x1, y1, … in pixels from its root. */
+  whiskers: { line: Float32Array; lab: Lab }[];
 }

@@ -18,10 +18,13 @@ const STREAK_COLOUR = 0.04;
 const STRAY_LIGHTNESS = 22;
 const STRAY_COST = 0.3;
 /** A thread may be this far off the shade's own hue, in CIELAB units, before it reads as another colour. */
-const FOREIGN_HUE = 14;
-const HUE_ROOM_PER_CHROMA = 0.3;
+const FOREIGN_HUE = 7;
+const LEAST_CHROMA_SHARE = 0.5;
+const DULL_COST = 1.5;
+const HUE_ROOM_PER_CHROMA = 0.2;
 const FOREIGN_COST = 0.3;
-const LIGHTNESS_WEIGHT = 1;
+const GREEN_ROOM = 2;
+const GREEN_COST = 1.5;
 /** How much of its squared error is left of a single line once the eye has blurred it. */
 const LINE_SHARE = 0.2;
 
@@ -38,7 +41,17 @@ function curvesOf(lightness: number, a: number, b: number): number[] {
   return [y + a / 500, y, y - b / 200];
 }
 
-function writeShade([lightness, a, b]: Float32Array, threads: Float32Array, values: Float32Array, start: number): void {
+/** Above zero for greens, and for the olives that a dark yellow turns into. */
+function greenness(a: number, b: number): number {
+  return 0.1 * b - a;
+}
+
+function writeShade(
+  [lightness, a, b, emphasis]: Float32Array,
+  threads: Float32Array,
+  values: Float32Array,
+  start: number,
+): void {
   const curves = curvesOf(lightness, a, b);
   const [x, y, z] = curves.map(linearOfCurve);
   const [slopeX, slopeY, slopeZ] = curves.map(slopeOfCurve);
@@ -49,6 +62,8 @@ function writeShade([lightness, a, b]: Float32Array, threads: Float32Array, valu
   const chromaScale = 1 / (1 + 0.045 * chroma);
   const hueScale = 1 / (1 + 0.015 * chroma);
   const redScale = 1 + 0.5 / (1 + (chroma / 25) ** 4);
+  const errorScale = Math.sqrt(emphasis);
+  const greenRoom = GREEN_ROOM + 3 * Math.max(0, greenness(a, b) + 0.06 * b);
   const hueRoom = FOREIGN_HUE + HUE_ROOM_PER_CHROMA * chroma;
   for (let at = 0, to = start; at < threads.length; at += 6, to += 4) {
     const curveY = (threads[at + 4] - y) * slopeY;
@@ -56,30 +71,33 @@ function writeShade([lightness, a, b]: Float32Array, threads: Float32Array, valu
     const errorB = 200 * (curveY - (threads[at + 5] - z) * slopeZ);
     const along = (errorA * hueA + errorB * hueB) * chromaScale;
     const across = (errorB * hueA - errorA * hueB) * hueScale;
-    values[to] = 116 * curveY * LIGHTNESS_WEIGHT;
-    values[to + 1] = along * hueA - across * hueB;
-    values[to + 2] = along * hueB + across * hueA;
+    values[to] = 116 * curveY * errorScale;
+    values[to + 1] = (along * hueA - across * hueB) * errorScale;
+    values[to + 2] = (along * hueB + across * hueA) * errorScale;
 
     const lighter = threads[at] - lightness;
     const threadAlong = threads[at + 1] * hueA + threads[at + 2] * hueB;
     const threadAcross = threads[at + 2] * hueA - threads[at + 1] * hueB;
     const colourGap = ((threadAlong - chroma) * chromaScale) ** 2 + (threadAcross * hueScale) ** 2;
     const stray = (lighter < 0 ? -lighter : lighter) - STRAY_LIGHTNESS;
-    const offHue = threadAcross * threadAcross + (threadAlong < 0 ? threadAlong * threadAlong : 0);
+    const duller = LEAST_CHROMA_SHARE * chroma - threadAlong;
+    const offHue = threadAcross * threadAcross + (duller > 0 ? DULL_COST * duller * duller : 0);
     let streak = STREAK_LIGHTNESS * lighter * lighter + STREAK_COLOUR * colourGap;
     if (stray > 0) streak += STRAY_COST * stray * stray;
     if (offHue > hueRoom * hueRoom) streak += FOREIGN_COST * (Math.sqrt(offHue) - hueRoom) ** 2;
-    values[to + 3] = streak;
+    const green = (threads[at] < 75 ? greenness(threads[at + 1], threads[at + 2]) : 0) - greenRoom;
+    if (green > 0) streak += GREEN_COST * Math.min(green * green, 100);
+    values[to + 3] = streak * emphasis;
   }
 }
 
-export function* tabulateBlends(shadeLabs: Float32Array, threadLabs: Lab[]): Task<BlendTable> {
+export function* tabulateBlends(shadeTable: Float32Array, threadLabs: Lab[]): Task<BlendTable> {
   const threadCount = threadLabs.length;
   const threads = Float32Array.from(threadLabs.flatMap((lab) => [...lab, ...curvesOf(...lab).map(linearOfCurve)]));
-  const values = new Float32Array((4 * shadeLabs.length * threadCount) / 3);
-  yield* inChunks(shadeLabs.length / 3, Math.ceil(4096 / (threadCount + 8)), (start, end) => {
+  const values = new Float32Array(shadeTable.length * threadCount);
+  yield* inChunks(shadeTable.length / 4, Math.ceil(4096 / (threadCount + 8)), (start, end) => {
     for (let shade = start; shade < end; shade++) {
-      writeShade(shadeLabs.subarray(3 * shade, 3 * shade + 3), threads, values, 4 * shade * threadCount);
+      writeShade(shadeTable.subarray(4 * shade, 4 * shade + 4), threads, values, 4 * shade * threadCount);
     }
   });
   return { threadCount, values };

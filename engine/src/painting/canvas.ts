@@ -1,4 +1,4 @@
-import { labOfHex } from '../colour/lab';
+import type { Lab } from '../colour/lab';
 import type { PaintingArtwork } from '../model/painting-artwork';
 import type { Grid } from '../raster/grid';
 import { inChunks, portion, type Task } from '../tasks/task';
@@ -29,9 +29,8 @@ function* shadesUnder({ x, y }: Lanes, { width, values }: Grid<Uint16Array>, pix
   return shades;
 }
 
-export function* planCanvas(artwork: PaintingArtwork, pixelMm: number, keptThreads: number[]): Task<Canvas> {
-  const threadLabs = keptThreads.map((thread) => labOfHex(artwork.plannedRgb[thread]));
-  const table = yield* tabulateBlends(artwork.shadeLabs, threadLabs);
+export function* planCanvas(artwork: PaintingArtwork, pixelMm: number, threadLabs: Lab[]): Task<Canvas> {
+  const table = yield* tabulateBlends(artwork.shadeTable, threadLabs);
   const lanes = yield* portion(0, 0.35, traceLanes(artwork, pixelMm));
   const shades = yield* shadesUnder(lanes, artwork.shades, pixelMm);
   const layers = yield* portion(0.35, 1, colourLanes(lanes, shades, table));

@@ -3,9 +3,9 @@ import type { Strokes } from './strokes';
 import type { TravelMap } from './travel-map';
 
 /** Ends within this distance may be joined by a single straight stitch. */
-const LONGEST_LINK_MM = 2;
+const LONGEST_LINK_MM = 2.5;
 const LINK_COST = 40;
-const DEAREST_LINK = 400;
+const DEAREST_LINK = 600;
 /** Links are taken cheapest first, from this many classes of cost. */
 const COST_CLASSES = 48;
 
@@ -31,7 +31,7 @@ function* findLinks(
   function addEnd(end: number): void {
     const endX = x[end];
     const endY = y[end];
-    const endCost = map.costAt(lanePoints.x[points[end]], lanePoints.y[points[end]]);
+    const endCell = map.cellAt(lanePoints.x[points[end]], lanePoints.y[points[end]]);
     const corner = ((endY / cellMm + 0.5) << 12) + ((endX / cellMm + 0.5) | 0);
     for (let quarter = 0; quarter < 4; quarter++) {
       const others = endsInCell.get(corner + ((quarter >> 1) << 12) + (quarter & 1));
@@ -41,8 +41,9 @@ function* findLinks(
         const dy = y[other] - endY;
         const squared = dx * dx + dy * dy;
         if (squared > LONGEST_LINK_MM * LONGEST_LINK_MM || other >> 1 === end >> 1) continue;
-        const middleCost = squared < 0.6 ? endCost : map.costAt(endX + dx / 2, endY + dy / 2);
-        const cost = sqrt(squared) * ((endCost + middleCost) / 2 + LINK_COST);
+        const lengthMm = sqrt(squared) + 1e-6;
+        const cell = lengthMm < 1 ? endCell : map.cellAt(endX + dx / 2, endY + dy / 2);
+        const cost = map.moveCost(cell, dx, dy, lengthMm) + LINK_COST * lengthMm;
         if (cost < DEAREST_LINK) links[(COST_CLASSES * sqrt(cost / DEAREST_LINK)) | 0].push(end, other);
       }
     }

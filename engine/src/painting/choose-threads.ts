@@ -138,7 +138,7 @@ function* withoutIdle(problem: Problem, all: number[]): Task<number[]> {
 /** Up to `mostThreads` spools, chosen together for how well their blends give the key colours. Lightest first. */
 export function* chooseThreads(keys: KeyColours, spools: Thread[], mostThreads: number): Task<Thread[]> {
   const labs = spools.map(({ rgb }) => labOfHex(rgb));
-  const problem = { table: yield* tabulateBlends(keys.labs, labs), weights: keys.weights };
+  const problem = { table: yield* tabulateBlends(keys.shadeTable, labs), weights: keys.weights };
   const candidates = yield* shortlist(problem);
   const greedy: number[] = [];
   while (greedy.length < Math.min(mostThreads, candidates.length)) {

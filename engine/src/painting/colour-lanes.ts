@@ -6,10 +6,11 @@ import type { Lanes } from './lanes';
 const MIXING = Float32Array.from([0.9, 0.68, 0.42, 0.2]);
 const MIXING_TOTAL = 1 + 2 * MIXING.reduce((sum, weight) => sum + weight);
 /** Thread is wider than a lane, so it hides this share of a neighbour that was sewn before it. */
-const OVERHANG = 0.25;
+const OVERHANG = 0.3;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
-const CHANGE_COST = 60;
-const PASSES = 3;
+const CHANGE_COST = 100;
+const LINK_STEPS = 3;
+const PASSES = 2;
 const POINTS_PER_CHUNK = 1000;
 const UNPAINTED = 255;
 
@@ -17,6 +18,7 @@ const UNPAINTED = 255;
 class LanePainter {
   readonly threads: Uint8Array;
   private readonly costs: Float64Array;
+  private costOfEnding = 0;
   /** For each point of the lane: the cheapest thread so far, and a bit for each thread that is best carried on. */
   private readonly cheapest: number[] = [];
   private readonly carriedOn: number[] = [];
@@ -35,9 +37,9 @@ class LanePainter {
     const { cheapest, carriedOn, threads } = this;
     const first = this.lanes.starts[lane];
     const count = this.lanes.starts[lane + 1] - first;
-    this.costs.fill(0);
+    this.costs.fill(Infinity);
     for (let step = 0; step < count; step++) {
-      this.advance(first + step, step, step > 0 ? this.costs[cheapest[step - 1]] + CHANGE_COST : 0);
+      this.advance(first + step, step, step > 0 ? this.costOfEnding + CHANGE_COST : 0);
     }
     for (let step = count - 1, thread = cheapest[step]; step >= 0; step--) {
       threads[first + step] = thread;
@@ -97,15 +99,18 @@ class LanePainter {
         y += share * (ownY - values[row + 4 * right + 1]);
         z += share * (ownZ - values[row + 4 * right + 2]);
       }
+      const streak = values[from + 3];
+      const link = LINK_STEPS * streak;
       let cost = costs[thread];
-      if (cost <= costOfChange) carriedOn |= 1 << thread;
-      else cost = costOfChange;
-      cost += (x * (x + 2 * aroundX) + y * (y + 2 * aroundY) + z * (z + 2 * aroundZ)) / MIXING_TOTAL + values[from + 3];
+      if (cost <= costOfChange + link) carriedOn |= 1 << thread;
+      else cost = costOfChange + link;
+      cost += (x * (x + 2 * aroundX) + y * (y + 2 * aroundY) + z * (z + 2 * aroundZ)) / MIXING_TOTAL + streak;
       costs[thread] = cost;
-      if (cost >= least) continue;
-      least = cost;
+      if (cost + link >= least) continue;
+      least = cost + link;
       cheapest = thread;
     }
+    this.costOfEnding = least;
     this.cheapest[step] = cheapest;
     this.carriedOn[step] = carriedOn;
   }

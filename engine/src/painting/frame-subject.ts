@@ -1,4 +1,5 @@
-import type { Bounds } from '../geometry/bounds';
+import { joinBounds, type Bounds } from '../geometry/bounds';
+import { ringBounds } from '../geometry/rings';
 import { InputError } from '../model/input-error';
 import type { Picture } from '../model/picture';
 import { pictureWithin, subjectBounds } from '../picture/subject-bounds';
@@ -6,6 +7,7 @@ import type { Grid } from '../raster/grid';
 import { resamplePicture, sizeWithLongestSide } from '../raster/resample';
 import type { Task } from '../tasks/task';
 import { findOutline, outlineBounds } from './outline';
+import { findWhiskers } from './whiskers';
 
 /** About one thread's width. */
 const PIXEL_MM = 0.25;
@@ -22,7 +24,8 @@ const TOO_THIN = 'Nothing to stitch: no part of the subject is wide enough for t
 export interface FramedSubject {
   picture: Picture;
   outline: Grid<Uint8Array>;
-  /** The silhouette's box, in pixels. */
+  whiskers: Float32Array[];
+  /** The box around the silhouette and the whiskers, in pixels. */
   bounds: Bounds;
   pixelMm: number;
 }
@@ -39,8 +42,9 @@ function* frameBox(subject: Picture, box: Bounds, sidePx: number, sizeMm: number
   const [maxX, maxY] = [scaled.width + BORDER_PX, scaled.height + BORDER_PX];
   const picture = pictureWithin(scaled, { minX: -BORDER_PX, minY: -BORDER_PX, maxX, maxY });
   const outline = yield* findOutline(picture, SPECK_MM2 * (sidePx / sizeMm) ** 2);
-  const bounds = yield* outlineBounds(outline);
-  return { picture, outline, bounds, pixelMm: sizeMm / longestSide(bounds) };
+  const whiskers = yield* findWhiskers(picture, outline, sizeMm / sidePx);
+  const bounds = joinBounds([yield* outlineBounds(outline), ...whiskers.map(ringBounds)]);
+  return { picture, outline, whiskers, bounds, pixelMm: sizeMm / longestSide(bounds) };
 }
 
 /** Crops a picture to its subject, at about a pixel a thread when its longest side is `sizeMm`. */

@@ -10,7 +10,8 @@ const SKIN_WEIGHT = 1.5;
 
 /** The few colours that stand for a picture when its threads are chosen. */
 export interface KeyColours {
-  labs: Float32Array;
+  /** Laid out like a painting's shades. */
+  shadeTable: Float32Array;
   /** They add up to 1. */
   weights: Float32Array;
 }
@@ -27,13 +28,13 @@ function colourBin(value: number): number {
   return Math.round((Math.sign(value) * Math.log1p(Math.abs(value) / 40) * 50) / COLOUR_STEP) + 16;
 }
 
-export function* findKeyColours({ shadeLabs, weights }: Shades): Task<KeyColours> {
+export function* findKeyColours({ shadeTable, weights }: Shades): Task<KeyColours> {
   const groups = new Map<number, Group>();
   yield* inChunks(weights.length, 1024, (start, end) => {
     for (let shade = start; shade < end; shade++) {
       const weight = weights[shade];
       if (weight === 0) continue;
-      const [lightness, a, b] = [shadeLabs[3 * shade], shadeLabs[3 * shade + 1], shadeLabs[3 * shade + 2]];
+      const [lightness, a, b] = [shadeTable[4 * shade], shadeTable[4 * shade + 1], shadeTable[4 * shade + 2]];
       const bin = (Math.floor(lightness / LIGHTNESS_STEP) * 32 + colourBin(a)) * 32 + colourBin(b);
       const [sumL, sumA, sumB, sum] = groups.get(bin) ?? [0, 0, 0, 0];
       groups.set(bin, [sumL + weight * lightness, sumA + weight * a, sumB + weight * b, sum + weight]);
@@ -48,7 +49,7 @@ export function* findKeyColours({ shadeLabs, weights }: Shades): Task<KeyColours
     .slice(0, MOST_KEY_COLOURS);
   const total = keys.reduce((sum, { weight }) => sum + weight, 0);
   return {
-    labs: Float32Array.from(keys.flatMap(({ lab }) => lab)),
+    shadeTable: Float32Array.from(keys.flatMap(({ lab }) => [...lab, 1])),
     weights: Float32Array.from(keys, ({ weight }) => weight / total),
   };
 }

@@ -10,7 +10,7 @@ export const LANE_PITCH_MM = 0.215;
 /** A lane ends when it comes this close to another, and a new one starts where there is this much room. */
 const CROWDED_MM = 0.45 * LANE_PITCH_MM;
 const ROOM_MM = 0.62 * LANE_PITCH_MM;
-const LEAST_POINTS = 3;
+const LEAST_POINTS = 2;
 const MOST_POINTS = 250;
 /** The cosine of the sharpest turn in one step. */
 const SHARPEST_TURN = Math.cos(0.6);

@@ -73,3 +73,12 @@ export function* outlineBounds({ width, height, values }: Grid<Uint8Array>): Tas
   });
   return box;
 }
+
+/** Of a pixel and the eight around it, the one furthest inside. */
+export function deepestNeighbour({ width, values }: Grid<Uint8Array>, at: number): number {
+  let deepest = at;
+  for (let row = at - width; row <= at + width; row += width) {
+    for (let i = row - 1; i <= row + 1; i++) if (values[i] > values[deepest]) deepest = i;
+  }
+  return deepest;
+}

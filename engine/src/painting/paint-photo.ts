@@ -3,12 +3,15 @@ import type { DigitizeOptions } from '../model/digitize-options';
 import type { PaintingArtwork } from '../model/painting-artwork';
 import type { Picture } from '../model/picture';
 import type { Task } from '../tasks/task';
+import { findCatchlights } from './catchlights';
 import { chooseThreads } from './choose-threads';
+import { findFeatures } from './features';
 import { frameSubject } from './frame-subject';
 import { findGrain } from './grain';
 import { findKeyColours } from './key-colours';
 import { findShades } from './shades';
 import { findTones } from './tones';
+import { colourAlong } from './whiskers';
 
 const DEFAULT_THREAD_COUNT = 12;
 
@@ -18,10 +21,11 @@ export function* paintPhoto(subject: Picture, options: Omit<DigitizeOptions, 'st
   yield { step: 'Studying the photo', fraction: 0 };
   const framed = yield* frameSubject(subject, outlineSizeMm(sizeMm, fabric));
   const tones = yield* findTones(framed);
+  const { spots, focus } = yield* findFeatures(tones.lightness, framed.outline);
   yield { step: 'Following the shapes', fraction: 0.45 };
   const grain = yield* findGrain(framed, tones.lab);
   yield { step: 'Choosing threads', fraction: 0.7 };
-  const shades = yield* findShades(framed, tones);
+  const shades = yield* findShades(tones, framed.outline, focus);
   const threads = yield* chooseThreads(yield* findKeyColours(shades), chart.matchable, threadCount);
   const { outline, bounds, pixelMm } = framed;
   return {
@@ -33,8 +37,9 @@ export function* paintPhoto(subject: Picture, options: Omit<DigitizeOptions, 'st
     pixelMm,
     outline,
     shades: shades.shades,
-    shadeLabs: shades.shadeLabs,
+    shadeTable: shades.shadeTable,
     grain,
-    catchlights: new Float32Array(),
+    catchlights: findCatchlights(tones, spots),
+    whiskers: framed.whiskers.map((line) => ({ line, lab: colourAlong(line, framed.picture) })),
   };
 }

@@ -1,64 +1,96 @@
 import type { Grid } from '../raster/grid';
 import { inBands, type Task } from '../tasks/task';
-import type { FramedSubject } from './frame-subject';
+import { Focus } from './features';
 import { EDGE_LEVEL } from './outline';
 import type { Tones } from './tones';
 
 const LIGHTNESS_STEP = 2.5;
 const COLOUR_STEP = 5;
-/** Lightness times two colour axes, each from -115 to 115. */
+/** Each colour axis runs from -115 to 115. */
 const COLOUR_BINS = 47;
-const BIN_COUNT = (100 / LIGHTNESS_STEP + 1) * COLOUR_BINS ** 2;
+const BIN_COUNT = 2 * (100 / LIGHTNESS_STEP + 1) * COLOUR_BINS ** 2;
 
-/** A pixel this much lighter or darker than its surroundings counts double: eyes, nostrils, markings. */
+/** Thread blurs fine detail, so a pixel gains this share of its contrast; more in a feature. */
+const SHARPENING = 0.2;
+const FEATURE_SHARPENING = 0.7;
+/** Contrast well under this is noise or smooth skin, and is left alone. */
+const FAINT_CONTRAST = 3;
+/** The shadows between stitches darken and dull a colour. These give that back: lightness at most, and chroma. */
+const SHADOW_LIFT = 1.5;
+const VIVIDNESS = 0.2;
+/** How many times more an error counts in the eyes, nose and mouth. */
+const FEATURE_EMPHASIS = 2.5;
+/** A pixel this much lighter or darker than its surroundings counts double when threads are chosen. */
 const TELLING_CONTRAST = 8;
 
 /** A picture as a few thousand distinct colours, so that work for each colour is done once. */
 export interface Shades {
   shades: Grid<Uint16Array>;
-  shadeLabs: Float32Array;
-  /** How much each shade matters to the likeness. */
+  /** Four numbers a shade: CIELAB, and how many times an error counts there. */
+  shadeTable: Float32Array;
+  /** How much each shade matters to the choice of threads. */
   weights: Float32Array;
 }
 
+/** Factors by chroma. A faint cast is toned down, so that a white or black coat stays neutral. */
+const CHROMA_GAIN = Float32Array.from({ length: 160 }, (_, chroma) => {
+  const share = chroma < 20 ? (chroma - 8) / 12 : Math.max(0, (60 - chroma) / 40);
+  return 1 + VIVIDNESS * share;
+});
+
 interface Tally {
+  levels: Uint8Array;
+  focus: Uint8Array;
   shadeOfBin: Uint16Array;
-  /** For each shade: the sums of L, a and b, the pixel count and the weight. */
+  /** For each shade: the sums of L, a, b and emphasis, the pixel count and the weight. */
   sums: number[];
   values: Uint16Array;
 }
 
-function tallyPixels({ lab, contrast }: Tones, levels: Uint8Array, tally: Tally, start: number, end: number): void {
-  const { shadeOfBin, sums, values } = tally;
+function tallyPixels({ lab, contrast }: Tones, tally: Tally, start: number, end: number): void {
+  const { levels, focus, shadeOfBin, sums, values } = tally;
+  const { sqrt } = Math;
+  const faintSquared = FAINT_CONTRAST * FAINT_CONTRAST;
+  const lift = (SHADOW_LIFT * 27) / 4e6;
   for (let i = start; i < end; i++) {
     if (levels[i] <= 2) continue;
-    const lightness = lab[3 * i];
-    const a = lab[3 * i + 1];
-    const b = lab[3 * i + 2];
+    const squared = contrast[i] * contrast[i];
+    const isFeature = focus[i] === Focus.Spot || (focus[i] === Focus.Near && squared > faintSquared);
+    let lightness =
+      lab[3 * i] + ((isFeature ? FEATURE_SHARPENING : SHARPENING) * contrast[i] * squared) / (squared + faintSquared);
+    lightness =
+      lightness < 0 ? 0 : lightness > 100 ? 100 : lightness + lift * lightness * (100 - lightness) * (100 - lightness);
+    let a = lab[3 * i + 1];
+    let b = lab[3 * i + 2];
+    const gain = CHROMA_GAIN[sqrt(a * a + b * b) | 0];
+    a *= gain;
+    b *= gain;
     const column = ((lightness / LIGHTNESS_STEP) | 0) * COLOUR_BINS + ((a / COLOUR_STEP + COLOUR_BINS / 2) | 0);
-    const bin = column * COLOUR_BINS + ((b / COLOUR_STEP + COLOUR_BINS / 2) | 0);
-    if (shadeOfBin[bin] === 0) shadeOfBin[bin] = sums.push(0, 0, 0, 0, 0) / 5;
-    const at = 5 * (values[i] = shadeOfBin[bin] - 1);
+    const bin = 2 * (column * COLOUR_BINS + ((b / COLOUR_STEP + COLOUR_BINS / 2) | 0)) + (isFeature ? 1 : 0);
+    const emphasis = isFeature ? FEATURE_EMPHASIS : 1;
+    if (shadeOfBin[bin] === 0) shadeOfBin[bin] = sums.push(0, 0, 0, emphasis, 0, 0) / 6;
+    const at = 6 * (values[i] = shadeOfBin[bin] - 1);
     sums[at] += lightness;
     sums[at + 1] += a;
     sums[at + 2] += b;
-    sums[at + 3]++;
-    if (levels[i] >= EDGE_LEVEL) sums[at + 4] += 1 + (contrast[i] < 0 ? -contrast[i] : contrast[i]) / TELLING_CONTRAST;
+    sums[at + 4]++;
+    if (levels[i] >= EDGE_LEVEL) sums[at + 5] += emphasis * (1 + squared / (TELLING_CONTRAST * TELLING_CONTRAST));
   }
 }
 
-export function* findShades({ outline }: FramedSubject, tones: Tones): Task<Shades> {
-  const { width, height } = outline;
-  const tally: Tally = { shadeOfBin: new Uint16Array(BIN_COUNT), sums: [], values: new Uint16Array(width * height) };
-  yield* inBands(2 * width, height, (top, bottom) => {
-    tallyPixels(tones, outline.values, tally, top * width, bottom * width);
-  });
-  const { sums, values } = tally;
-  const weights = new Float32Array(sums.length / 5);
-  const shadeLabs = new Float32Array(3 * weights.length);
-  for (let shade = 0; shade < weights.length; shade++) {
-    for (let axis = 0; axis < 3; axis++) shadeLabs[3 * shade + axis] = sums[5 * shade + axis] / sums[5 * shade + 3];
-    weights[shade] = sums[5 * shade + 4];
+/** Retouches each pixel for thread, and sorts it into a shade. */
+export function* findShades(tones: Tones, outline: Grid<Uint8Array>, focus: Grid<Uint8Array>): Task<Shades> {
+  const { width, height, values: levels } = outline;
+  const values = new Uint16Array(width * height);
+  const sums: number[] = [];
+  const tally: Tally = { levels, focus: focus.values, shadeOfBin: new Uint16Array(BIN_COUNT), sums, values };
+  yield* inBands(3 * width, height, (top, bottom) => tallyPixels(tones, tally, top * width, bottom * width));
+  const weights = new Float32Array(sums.length / 6);
+  const shadeTable = new Float32Array(4 * weights.length);
+  for (let shade = 0, at = 0; shade < weights.length; shade++, at += 6) {
+    for (let axis = 0; axis < 3; axis++) shadeTable[4 * shade + axis] = sums[at + axis] / sums[at + 4];
+    shadeTable[4 * shade + 3] = sums[at + 3];
+    weights[shade] = sums[at + 5];
   }
-  return { shades: { width, height, values }, shadeLabs, weights };
+  return { shades: { width, height, values }, shadeTable, weights };
 }

@@ -1,3 +1,5 @@
+import { colourDifference } from '../colour/difference';
+import { labOfHex, type Lab } from '../colour/lab';
 import { joinBounds } from '../geometry/bounds';
 import { ringBounds } from '../geometry/rings';
 import type { StitchSettings } from '../model/artwork';
@@ -7,25 +9,15 @@ import type { PaintingArtwork } from '../model/painting-artwork';
 import type { Pattern } from '../model/pattern';
 import { Needle } from '../stitch/needle';
 import { inChunks, portion, type Task } from '../tasks/task';
-import { planCanvas, type Canvas } from './canvas';
-import { routeLayer } from './route-layer';
-import { TravelMap } from './travel-map';
+import { catchlightRuns, whiskerRun } from './accents';
+import { planCanvas } from './canvas';
+import { routeLayers } from './route-layers';
+import { sewUnderlay } from './underlay';
 
 /** Runs of holes in one thread, each as x0, y0, x1, y1, … in the canvas's millimetres. */
 interface Block {
   threadIndex: number;
   runs: number[][];
-}
-
-function* routeLayers(canvas: Canvas, keptThreads: number[], pullMm: number): Task<Block[]> {
-  const map = new TravelMap(canvas);
-  yield* map.survey();
-  const blocks: Block[] = [];
-  for (let layer = keptThreads.length - 1; layer >= 0; layer--) {
-    yield { step: 'Joining the stitches', fraction: blocks.length / keptThreads.length };
-    blocks.unshift({ threadIndex: keptThreads[layer], runs: yield* routeLayer(canvas, map, layer, pullMm) });
-  }
-  return blocks;
 }
 
 /** Sews the blocks centred, and stretched by the fraction of a stitch that makes them fill `size` exactly. */
@@ -45,14 +37,40 @@ function* sewBlocks(blocks: Block[], size: SizeMm, needle: Needle): Task<void> {
   }
 }
 
+/** Glints are sewn only in a thread at least this light. */
+const GLINT_LIGHTNESS = 60;
+
+function nearestLayer(lab: Lab, threadLabs: Lab[]): number {
+  const differences = threadLabs.map((threadLab) => colourDifference(lab, threadLab));
+  return differences.indexOf(Math.min(...differences));
+}
+
+/** The layer with as many stitches lighter than it as darker: its thread shows least between the others. */
+function middleLayer(layers: number[][][]): number {
+  const sizes = layers.map((runs) => runs.reduce((sum, holes) => sum + holes.length, 0));
+  let left = sizes.reduce((sum, size) => sum + size) / 2;
+  return sizes.findIndex((size) => (left -= size) <= 0);
+}
+
 /** Stitches a painting anew for a scale, a fabric and a choice of threads. At least one thread must be kept. */
 export function* stitchPainting(artwork: PaintingArtwork, settings: StitchSettings): Task<Pattern> {
   const { scalePct, fabric, droppedThreads } = settings;
-  const keptThreads = [...artwork.threads.keys()].filter((thread) => !droppedThreads.includes(thread));
-  const canvas = yield* portion(0, 0.65, planCanvas(artwork, (artwork.pixelMm * scalePct) / 100, keptThreads));
-  const layers = yield* portion(0.65, 1, routeLayers(canvas, keptThreads, FABRIC_TRAITS[fabric].pullMm));
+  const pixelMm = (artwork.pixelMm * scalePct) / 100;
+  const kept = [...artwork.threads.keys()].filter((thread) => !droppedThreads.includes(thread));
+  const threadLabs = kept.map((thread) => labOfHex(artwork.plannedRgb[thread]));
+  const canvas = yield* portion(0, 0.6, planCanvas(artwork, pixelMm, threadLabs));
+  const layers = yield* portion(0.6, 0.95, routeLayers(canvas, FABRIC_TRAITS[fabric].pullMm));
+  for (const { line, lab } of artwork.whiskers) layers[nearestLayer(lab, threadLabs)].push(whiskerRun(line, pixelMm));
+  const blocks: Block[] = [
+    { threadIndex: kept[middleLayer(layers)], runs: yield* sewUnderlay(canvas, fabric) },
+    ...layers.map((runs, layer) => ({ threadIndex: kept[layer], runs })),
+    {
+      threadIndex: kept[0],
+      runs: threadLabs[0][0] >= GLINT_LIGHTNESS ? catchlightRuns(artwork.catchlights, pixelMm) : [],
+    },
+  ];
   const size = designSizeMm(designExtent(artwork, settings), scalePct);
   const needle = new Needle(size);
-  yield* sewBlocks(layers, size, needle);
+  yield* sewBlocks(blocks, size, needle);
   return needle.finish(artwork.threads);
 }

@@ -17,10 +17,14 @@ export interface Strokes {
   layer: number;
   /** For each end: its lane point, and where its hole goes. */
   points: number[];
+  /** For each end, the layer next along its lane; its own where the lane ends. */
+  beyond: number[];
   x: number[];
   y: number[];
   /** For each stroke, how much worse the picture would be without it. */
   worth: number[];
+  /** Every lane point that shows this layer. */
+  shown: number[];
 }
 
 /** The earlier layer that would best stand in at a point. */
@@ -68,6 +72,7 @@ function addEnd(strokes: Strokes, canvas: Canvas, point: number, way: number, la
       : STEP_MM / 2 + (canvas.layers[point + way] > strokes.layer ? UNDERLAP_MM : 0);
   const steps = (reachMm + pullMm) / STEP_MM;
   strokes.points.push(point);
+  strokes.beyond.push(point === laneEnd ? strokes.layer : canvas.layers[point + way]);
   strokes.x.push(x[point] + steps * stepX);
   strokes.y.push(y[point] + steps * stepY);
 }
@@ -80,8 +85,8 @@ function addLane(strokes: Strokes, canvas: Canvas, lane: number, pullMm: number)
   for (let first = start; first < end; first++) {
     if (layers[first] !== layer) continue;
     let last = first;
-    for (let next = first + 1; next < end && layers[next] >= layer && next - last <= LONGEST_BRIDGE + 1; next++) {
-      if (layers[next] === layer) last = next;
+    for (let next = first; next < end && layers[next] >= layer && next - last <= LONGEST_BRIDGE + 1; next++) {
+      if (layers[next] === layer) strokes.shown.push((last = next));
     }
     addEnd(strokes, canvas, first, -1, start, pullMm);
     addEnd(strokes, canvas, last, 1, end - 1, pullMm);
@@ -91,7 +96,7 @@ function addLane(strokes: Strokes, canvas: Canvas, lane: number, pullMm: number)
 }
 
 export function* findStrokes(canvas: Canvas, layer: number, pullMm: number): Task<Strokes> {
-  const strokes: Strokes = { layer, points: [], x: [], y: [], worth: [] };
+  const strokes: Strokes = { layer, points: [], beyond: [], x: [], y: [], worth: [], shown: [] };
   const { starts } = canvas.lanes;
   for (let lane = 0, pauseAt = POINTS_PER_CHUNK; lane < starts.length - 1; lane++) {
     addLane(strokes, canvas, lane, pullMm);

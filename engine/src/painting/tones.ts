@@ -3,28 +3,20 @@ import { blur } from '../raster/blur';
 import type { Grid } from '../raster/grid';
 import { inBands, type Task } from '../tasks/task';
 import type { FramedSubject } from './frame-subject';
-import { EDGE_LEVEL, LEVELS_PER_PX } from './outline';
+import { deepestNeighbour, EDGE_LEVEL, LEVELS_PER_PX } from './outline';
 
 /** A cut-out's rim is tinted by the background, so it takes the colour from this far in. */
 const RIM_PX = 2;
 const SURROUND_MM = 1.2;
-/** Thread blurs fine detail, so the picture is sharpened by this share of its local contrast. */
-const SHARPENING = 0.3;
 
-/** A photo's colours, ready to be matched with thread. */
+/** A photo's colours, pixel by pixel. */
 export interface Tones {
   /** CIELAB, three numbers a pixel. */
   lab: Float32Array;
+  /** Zero outside the subject. */
+  lightness: Grid<Float32Array>;
   /** How much lighter each pixel is than its surroundings. */
   contrast: Float32Array;
-}
-
-function deepestNeighbour({ width, values }: Grid<Uint8Array>, at: number): number {
-  let deepest = at;
-  for (let row = at - width; row <= at + width; row += width) {
-    for (let i = row - 1; i <= row + 1; i++) if (values[i] > values[deepest]) deepest = i;
-  }
-  return deepest;
 }
 
 function cleanRim(lab: Float32Array, outline: Grid<Uint8Array>, start: number, end: number): void {
@@ -42,24 +34,22 @@ export function* findTones({ picture, outline, pixelMm }: FramedSubject): Task<T
   const { width, height, values: levels } = outline;
   const lab = yield* labPixels(picture.rgba);
   const inside = new Uint8Array(width * height);
-  const contrast = new Float32Array(width * height);
-  yield* inBands(width, height, (top, bottom) => cleanRim(lab, outline, top * width, bottom * width));
+  const values = new Float32Array(width * height);
+  const lightness = { width, height, values };
   yield* inBands(width, height, (top, bottom) => {
+    cleanRim(lab, outline, top * width, bottom * width);
     for (let i = top * width, end = bottom * width; i < end; i++) {
       if (levels[i] < EDGE_LEVEL) continue;
       inside[i] = 1;
-      contrast[i] = lab[3 * i];
+      values[i] = lab[3 * i];
     }
   });
-  const surround = (yield* blur({ width, height, values: contrast }, SURROUND_MM / pixelMm)).values;
+  const contrast = (yield* blur(lightness, SURROUND_MM / pixelMm)).values;
   const weight = (yield* blur({ width, height, values: inside }, SURROUND_MM / pixelMm)).values;
   yield* inBands(width, height, (top, bottom) => {
     for (let i = top * width, end = bottom * width; i < end; i++) {
-      if (inside[i] === 0) continue;
-      contrast[i] -= surround[i] / weight[i];
-      const lightness = lab[3 * i] + SHARPENING * contrast[i];
-      lab[3 * i] = lightness < 0 ? 0 : lightness > 100 ? 100 : lightness;
+      contrast[i] = inside[i] === 0 ? 0 : values[i] - contrast[i] / weight[i];
     }
   });
-  return { lab, contrast };
+  return { lab, lightness, contrast };
 }

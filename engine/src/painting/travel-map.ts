@@ -1,157 +1,136 @@
-import FlatQueue from 'flatqueue';
 import { inChunks, type Task } from '../tasks/task';
 import { lineCost } from './blend-table';
 import type { Canvas } from './canvas';
 import { STEP_MM } from './lane-index';
 import { EDGE_LEVEL, levelAt, LEVELS_PER_PX } from './outline';
 
-const CELL_MM = 0.7;
+export const TRAVEL_CELL_MM = 0.8;
 /** Costs are per millimetre of travel, in the units of `lineCost`. Even hidden thread takes time and adds bulk. */
-const HIDDEN_COST = 6;
-/** A visible link lies across the grain, whatever its colour. */
-const CROSSING_COST = 20;
+const HIDDEN_COST = 15;
+/** Thread across the grain is seen whatever its colour, and a wrong colour is seen this many times more. */
+const CROSSING_COST = 40;
+const CROSSING_FACTOR = 2;
 /** A little of any thread shows between the stitches over it. */
 const PEEPING_SHARE = 0.02;
 /** Near the silhouette a link could stick out. */
 const EDGE_MM = 0.45;
 const EDGE_COST = 60;
+const PAST_EDGE_COST = 300;
+const OFF_SUBJECT_COST = 1e6;
 /** Added for each earlier link through a cell, so that travel spreads out rather than pile up. */
 const WEAR_COST = 6;
-const OFF_SUBJECT_COST = 1e5;
-const CELLS_PER_CHUNK = 1500;
-const DIAGONAL_MM = CELL_MM * Math.SQRT2;
-const WAY_COLUMNS = Int8Array.of(1, -1, 0, 0, 1, 1, -1, -1);
-const WAY_ROWS = Int8Array.of(0, 0, 1, -1, 1, -1, 1, -1);
+const BORDER_CELLS = 2;
 
-/** Where the needle can move between strokes without being seen, for one layer at a time, last layer first. */
+/** How much it would show if the needle moved through each place, for one layer at a time, last layer first. */
 export class TravelMap {
-  private readonly columns: number;
-  /** For each cell: its shade, how many lane points it has, and how many of those are not of an earlier layer. */
-  private readonly shades: Uint16Array;
-  private readonly points: Uint8Array;
-  private readonly hiding: Uint8Array;
+  readonly columns: number;
+  /** For each cell: the cost along the grain, the extra cost straight across it, and the grain's direction. */
+  readonly alongCosts: Float32Array;
+  readonly acrossCosts: Float32Array;
+  readonly grainX: Float32Array;
+  readonly grainY: Float32Array;
   private readonly groundCosts: Float32Array;
-  private readonly costs: Float32Array;
-  private readonly queue = new FlatQueue<number>();
-  private readonly spent: Float32Array;
-  private readonly cameFrom: Int32Array;
-  private readonly searchedIn: Int32Array;
-  private searchCount = 0;
+  private readonly shades: Uint16Array;
+  /** For each cell: how many lane points it has, how many are the open layer's, and how many a later layer's. */
+  private readonly points: Uint8Array;
+  private readonly own: Uint8Array;
+  private readonly later: Uint8Array;
 
   constructor(private readonly canvas: Canvas) {
     const { outline, pixelMm } = canvas;
-    this.columns = Math.ceil((outline.width * pixelMm) / CELL_MM) + 4;
-    const cells = this.columns * (Math.ceil((outline.height * pixelMm) / CELL_MM) + 4);
+    const cellsOver = (px: number): number => Math.ceil((px * pixelMm) / TRAVEL_CELL_MM) + 2 * BORDER_CELLS;
+    this.columns = cellsOver(outline.width);
+    const cells = this.columns * cellsOver(outline.height);
+    this.alongCosts = new Float32Array(cells).fill(OFF_SUBJECT_COST);
+    this.acrossCosts = new Float32Array(cells);
+    this.grainX = new Float32Array(cells);
+    this.grainY = new Float32Array(cells);
+    this.groundCosts = new Float32Array(cells);
     this.shades = new Uint16Array(cells);
     this.points = new Uint8Array(cells);
-    this.hiding = new Uint8Array(cells);
-    this.groundCosts = new Float32Array(cells);
-    this.costs = new Float32Array(cells).fill(OFF_SUBJECT_COST);
-    this.spent = new Float32Array(cells);
-    this.cameFrom = new Int32Array(cells);
-    this.searchedIn = new Int32Array(cells);
+    this.own = new Uint8Array(cells);
+    this.later = new Uint8Array(cells);
   }
 
+  /** Call once, before the first layer is opened. */
   *survey(): Task<void> {
-    const { lanes, shades, outline, pixelMm } = this.canvas;
-    yield* inChunks(shades.length, 8192, (start, end) => {
-      for (let point = start; point < end; point++) {
-        const cell = this.cellAt(lanes.x[point], lanes.y[point]);
-        this.points[cell]++;
-        this.shades[cell] = shades[point];
-      }
-    });
-    const safeLevel = EDGE_LEVEL + (LEVELS_PER_PX * EDGE_MM) / pixelMm;
-    yield* inChunks(this.points.length, 4096, (start, end) => {
-      for (let cell = start; cell < end; cell++) {
-        if (this.points[cell] === 0) continue;
-        const level = levelAt(outline, this.xOf(cell) / pixelMm, this.yOf(cell) / pixelMm);
-        this.groundCosts[cell] = HIDDEN_COST + (level < EDGE_LEVEL ? 4 * EDGE_COST : level < safeLevel ? EDGE_COST : 0);
-      }
+    const { starts } = this.canvas.lanes;
+    yield* inChunks(starts.length - 1, 128, (first, end) => {
+      for (let lane = first; lane < end; lane++) this.surveyLane(starts[lane], starts[lane + 1]);
     });
   }
 
-  /** Prices travel for `layer`, which is hidden by its own strokes and by those of every later layer. */
-  *openLayer(layer: number): Task<void> {
-    const { lanes, layers, table } = this.canvas;
-    const { points, hiding, costs, groundCosts, shades } = this;
-    hiding.fill(0);
-    const columns = this.columns;
-    const { x, y } = lanes;
-    yield* inChunks(layers.length, 32_768, (start, end) => {
-      for (let i = start; i < end; i++)
-        if (layers[i] >= layer) hiding[((y[i] / CELL_MM + 2) | 0) * columns + ((x[i] / CELL_MM + 2) | 0)]++;
-    });
-    yield* inChunks(points.length, 8192, (start, end) => {
-      for (let cell = start; cell < end; cell++) {
-        if (points[cell] === 0) continue;
-        const shown = 1 - hiding[cell] / points[cell];
-        const seenCost = lineCost(table, shades[cell], layer) / STEP_MM + CROSSING_COST;
-        costs[cell] = groundCosts[cell] + (shown + PEEPING_SHARE) * seenCost;
-      }
-    });
+  /** Prices travel for `layer`, whose own points are the `ownPoints`. */
+  *openLayer(layer: number, ownPoints: number[]): Task<void> {
+    this.own.fill(0);
+    yield* this.tally(this.own, layer, ownPoints);
+    yield* inChunks(this.points.length, 8192, (start, end) => this.price(layer, start, end));
+  }
+
+  /** Notes that what is left of a layer, once routed, will cover all earlier ones. */
+  closeLayer(layer: number, ownPoints: number[]): Task<void> {
+    return this.tally(this.later, layer, ownPoints);
   }
 
   cellAt(x: number, y: number): number {
-    return ((y / CELL_MM + 2) | 0) * this.columns + ((x / CELL_MM + 2) | 0);
+    return ((y / TRAVEL_CELL_MM + BORDER_CELLS) | 0) * this.columns + ((x / TRAVEL_CELL_MM + BORDER_CELLS) | 0);
   }
 
-  /** The cost of a millimetre of travel at a place. */
-  costAt(x: number, y: number): number {
-    return this.costs[this.cellAt(x, y)];
+  xOf(cell: number): number {
+    return ((cell % this.columns) + 0.5 - BORDER_CELLS) * TRAVEL_CELL_MM;
   }
 
-  /** Searches outwards from a cell, cheapest first, until `accept` takes one. Returns it, or -1 past `budget`. */
-  *search(from: number, budget: number, accept: (cell: number, cost: number) => boolean): Task<number> {
-    this.searchedIn[from] = ++this.searchCount;
-    this.spent[from] = 0;
-    this.cameFrom[from] = -1;
-    this.queue.clear();
-    this.queue.push(from, 0);
-    for (;;) {
-      const found = this.searchOn(budget, accept);
-      if (found >= 0 || this.queue.length === 0) return found;
-      yield;
+  yOf(cell: number): number {
+    return (Math.floor(cell / this.columns) + 0.5 - BORDER_CELLS) * TRAVEL_CELL_MM;
+  }
+
+  /** The cost of a move by (dx, dy), which is `lengthMm` long, if all of it were like this cell. */
+  moveCost(cell: number, dx: number, dy: number, lengthMm: number): number {
+    const across = dx * this.grainY[cell] - dy * this.grainX[cell];
+    return this.alongCosts[cell] * lengthMm + (this.acrossCosts[cell] * across * across) / lengthMm;
+  }
+
+  wear(cell: number): void {
+    this.alongCosts[cell] += WEAR_COST;
+    this.groundCosts[cell] += WEAR_COST;
+  }
+
+  private surveyLane(start: number, end: number): void {
+    const { lanes, shades, outline, pixelMm } = this.canvas;
+    const { x, y } = lanes;
+    const { points } = this;
+    for (let point = start; point < end; point++) {
+      const cell = this.cellAt(x[point], y[point]);
+      if (points[cell]++ > 0) continue;
+      const from = point > start ? point - 1 : point;
+      this.grainX[cell] = (x[from + 1] - x[from]) / STEP_MM;
+      this.grainY[cell] = (y[from + 1] - y[from]) / STEP_MM;
+      this.shades[cell] = shades[point];
+      const depthMm =
+        ((levelAt(outline, this.xOf(cell) / pixelMm, this.yOf(cell) / pixelMm) - EDGE_LEVEL) / LEVELS_PER_PX) * pixelMm;
+      this.groundCosts[cell] = HIDDEN_COST + (depthMm < 0 ? PAST_EDGE_COST : depthMm < EDGE_MM ? EDGE_COST : 0);
     }
   }
 
-  /** The cell centres strictly between the last search's start and `to`, as x0, y0, x1, y1, …. */
-  takeWayTo(to: number): number[] {
-    const way: number[] = [];
-    for (let cell = this.cameFrom[to]; cell >= 0 && this.cameFrom[cell] >= 0; cell = this.cameFrom[cell]) {
-      way.push(this.yOf(cell), this.xOf(cell));
-      this.costs[cell] += WEAR_COST;
-      this.groundCosts[cell] += WEAR_COST;
-    }
-    return way.reverse();
-  }
-
-  private searchOn(budget: number, accept: (cell: number, cost: number) => boolean): number {
-    const { queue, spent, cameFrom, searchedIn, searchCount, costs, columns } = this;
-    for (let count = 0; count < CELLS_PER_CHUNK && queue.length > 0; count++) {
-      const cell = queue.pop()!;
-      const cost = spent[cell];
-      if (accept(cell, cost)) return cell;
-      // A cell's cost is the same from every side, so the first way to reach it is as good as the best.
-      for (let way = 0; way < 8; way++) {
-        const next = cell + WAY_ROWS[way] * columns + WAY_COLUMNS[way];
-        if (searchedIn[next] === searchCount) continue;
-        const total = cost + costs[next] * (way < 4 ? CELL_MM : DIAGONAL_MM);
-        if (!(total <= budget)) continue;
-        searchedIn[next] = searchCount;
-        spent[next] = total;
-        cameFrom[next] = cell;
-        queue.push(next, total);
+  private tally(counts: Uint8Array, layer: number, points: number[]): Task<void> {
+    const { lanes, layers } = this.canvas;
+    return inChunks(points.length, 8192, (start, end) => {
+      for (let i = start; i < end; i++) {
+        if (layers[points[i]] === layer) counts[this.cellAt(lanes.x[points[i]], lanes.y[points[i]])]++;
       }
+    });
+  }
+
+  private price(layer: number, start: number, end: number): void {
+    const { points, own, later, alongCosts, acrossCosts, groundCosts, shades } = this;
+    const { table } = this.canvas;
+    for (let cell = start; cell < end; cell++) {
+      if (points[cell] === 0) continue;
+      const uncovered = 1 - later[cell] / points[cell];
+      const overOthers = uncovered - own[cell] / points[cell];
+      const colourCost = lineCost(table, shades[cell], layer) / STEP_MM;
+      alongCosts[cell] = groundCosts[cell] + (overOthers + PEEPING_SHARE) * colourCost;
+      acrossCosts[cell] = uncovered * CROSSING_COST + overOthers * (CROSSING_FACTOR - 1) * colourCost;
     }
-    return -1;
-  }
-
-  private xOf(cell: number): number {
-    return ((cell % this.columns) - 1.5) * CELL_MM;
-  }
-
-  private yOf(cell: number): number {
-    return (Math.floor(cell / this.columns) - 1.5) * CELL_MM;
   }
 }
