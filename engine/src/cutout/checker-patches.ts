@@ -1,5 +1,5 @@
 import type { Picture } from '../model/picture';
-import { findComponents, paintComponents } from '../raster/components';
+import { findComponents, paintComponents, type Components } from '../raster/components';
 import type { Mask } from '../raster/grid';
 import { inBands, type Task } from '../tasks/task';
 import type { Backdrop } from './find-backdrop';
@@ -36,4 +36,22 @@ export function* addPlainPatches(picture: Picture, backdrop: Backdrop, squarePx:
     ({ value, areaPx }, id) => value === SUBJECT || (value !== 0 && plainPx[id] > Math.max(squarePx ** 2, areaPx / 5)),
   );
   yield* paintComponents(found, isSubject.map(Number), subject.values);
+}
+
+/** Where a plain patch blends into its outline, it passes through the checkerboard's greys. These slivers are no holes. */
+export function patchRims(
+  found: Components,
+  gaps: Uint8Array,
+  { noise, squarePx = 0 }: Backdrop,
+  subject: Mask,
+): number[] {
+  const { components, width, runs } = found;
+  const isPatch = (pixel: number): boolean => subject.values[pixel] === SUBJECT && gaps[pixel] <= noise;
+  const rims: number[] = [];
+  runs.owners.forEach((id, run) => {
+    if (components[id].value || components[id].areaPx > (2 * squarePx) ** 2) return;
+    const [from, to] = [runs.starts[run], runs.starts[run + 1]];
+    if ([from - 1, to, from - width, from + width].some(isPatch)) rims.push(id);
+  });
+  return rims;
 }

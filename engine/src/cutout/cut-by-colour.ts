@@ -1,13 +1,13 @@
 import type { Picture } from '../model/picture';
 import { findComponents, paintComponents, type Components } from '../raster/components';
-import { maskAbove } from '../raster/threshold';
 import type { Task } from '../tasks/task';
-import { backdropGaps, backdropTolerance } from './backdrop-gaps';
-import { addPlainPatches } from './checker-patches';
+import { backdropGaps } from './backdrop-gaps';
+import { addPlainPatches, patchRims } from './checker-patches';
 import { cleanRim } from './clean-rim';
 import type { Backdrop } from './find-backdrop';
-import { paintedHoles } from './holes';
+import { paintedHoles } from './painted-holes';
 import { isNeutral } from './pixels';
+import { subjectMask } from './subject-mask';
 
 /** A piece smaller than this share of the picture is noise, unless its colour stands well clear of the backdrop's. */
 const SPECK_SHARE = 0.0004;
@@ -42,10 +42,11 @@ function mayBePaint({ light, squarePx }: Backdrop): boolean {
 /** Clears a flat or checkered backdrop, also where it shows through holes. */
 export function* cutByColour(picture: Picture, backdrop: Backdrop): Task<Picture> {
   const gaps = yield* backdropGaps(picture, backdrop);
-  const mask = yield* maskAbove(gaps, backdropTolerance(gaps, backdrop));
+  const mask = yield* subjectMask(gaps, backdrop);
   if (backdrop.squarePx) yield* addPlainPatches(picture, backdrop, backdrop.squarePx, mask);
   const found = yield* findComponents(mask);
   const isSubject = solidPieces(found, gaps.values);
+  if (backdrop.squarePx) for (const rim of patchRims(found, gaps.values, backdrop, mask)) isSubject[rim] = true;
   if (mayBePaint(backdrop)) for (const hole of yield* paintedHoles(picture, found)) isSubject[hole] = true;
   const rgba = withoutBackdrop(picture, found, isSubject);
   yield* paintComponents(found, isSubject.map(Number), mask.values);

@@ -2,18 +2,20 @@ import type { Picture } from '../model/picture';
 import { blur, boxBlur } from '../raster/blur';
 import type { Grid, Mask } from '../raster/grid';
 import { resampleGrid, resamplePicture, sizeWithin } from '../raster/resample';
+import { maskAbove } from '../raster/threshold';
 import { inBands, type Task } from '../tasks/task';
+import { keepMainPieces } from './main-pieces';
 
 /** Finer than a thread at any hoop size would show. */
 const REFINED_SIDE_PX = 512;
 /** How far, in the coarse mask's pixels, its edge may be wrong. */
-const DOUBT_SIGMA_PX = 2.2;
+const DOUBT_SIGMA_PX = 1.5;
 /** The colours on either side of an edge are averaged in cells of this many coarse pixels, over this many cells. */
 const CELL_PX = 4;
 const REACH_CELLS = 1.5;
 /** Colours this close together say little about which side a pixel is on. */
 const VAGUE_COLOUR_GAP = 30;
-const COLOUR_WEIGHT = 0.9;
+const COLOUR_WEIGHT = 0.7;
 const SURE = 0.02;
 const OUTLINE_SIGMA_PX = 0.8;
 const EDGE_STEEPNESS = 4;
@@ -86,7 +88,9 @@ export function* refineEdges(photo: Picture, square: Picture, coarse: Mask): Tas
   yield* inBands(2 * guide.width, guide.height, (top, bottom) => {
     for (let y = top; y < bottom; y++) voteRow(guide, y, voted.values, sides);
   });
-  const { values, width, height } = yield* resampleGrid(yield* blur(voted, OUTLINE_SIGMA_PX), photo);
+  const refined = yield* maskAbove(yield* blur(voted, OUTLINE_SIGMA_PX), 0.5);
+  if ((yield* keepMainPieces(refined)) === 0) return photo;
+  const { values, width, height } = yield* resampleGrid(yield* blur(refined, OUTLINE_SIGMA_PX), photo);
   const rgba = new Uint8Array(photo.rgba);
   yield* inBands(width, height, (top, bottom) => writeAlpha(values, rgba, top * width, bottom * width));
   return { width, height, rgba };

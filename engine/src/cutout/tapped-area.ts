@@ -6,7 +6,7 @@ import { findComponents, type Components } from '../raster/components';
 import type { Mask } from '../raster/grid';
 import { inBands, type Task } from '../tasks/task';
 import type { CutOut } from './cut-out';
-import { touchesBorder } from './holes';
+import { componentAt, touchesBorder } from './nesting';
 import { medianColour, rgbAt } from './pixels';
 
 /** Pixel indices, from the first up to just past the last, within one row. */
@@ -54,10 +54,6 @@ function markAlike(
   }
 }
 
-function ownerOf({ runs: { starts, owners } }: Components, pixel: number): number {
-  return owners[starts.findIndex((start) => start > pixel) - 1];
-}
-
 function stretchesOf({ runs: { starts, owners } }: Components, id: number): Stretch[] {
   const stretches: Stretch[] = [];
   owners.forEach((owner, run) => owner === id && stretches.push([starts[run], starts[run + 1]]));
@@ -85,7 +81,7 @@ function* grown(stretches: Stretch[], { width, height }: Picture, growthPx: numb
     yield;
   }
   const found = yield* findComponents({ width, height, values }, { diagonals: true });
-  return stretchesOf(found, ownerOf(found, stretches[0][0]));
+  return stretchesOf(found, componentAt(found, stretches[0][0]));
 }
 
 /** The part of `stretches` that has the seed's colour and is joined to it. */
@@ -100,7 +96,7 @@ function* alikeArea(source: Picture, stretches: Stretch[], seed: number, style: 
   }
   values[seed] = 1;
   const found = yield* findComponents({ width, height, values }, { diagonals: true });
-  return stretchesOf(found, ownerOf(found, seed));
+  return stretchesOf(found, componentAt(found, seed));
 }
 
 /** What a tap means: a whole hole or stray piece, or else the patch of one colour under the finger. */
@@ -115,7 +111,7 @@ export function* tappedArea(source: Picture, cutOut: CutOut, tap: { keep: boolea
   if (seed === undefined) return [];
 
   const found = yield* findComponents(changeable);
-  const id = ownerOf(found, seed);
+  const id = componentAt(found, seed);
   const isPhoto = cutOut.style === 'photo';
   const isWhole = keep
     ? !touchesBorder(found.components[id], found)
