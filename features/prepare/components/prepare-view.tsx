@@ -1,3 +1,4 @@
+import { designExtent, designSizeMm } from '@embroidery/engine/model/design-box';
 import Brush from 'lucide-react-native/icons/brush';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Type from 'lucide-react-native/icons/type';
@@ -7,6 +8,7 @@ import { WorkScreen } from '@/components/layout/work-screen';
 import { Banner } from '@/components/ui/banner';
 import { LeaveGuard } from '@/components/ui/leave-guard';
 import { Row, SwitchRow } from '@/components/ui/row';
+import { Segments } from '@/components/ui/segments';
 import { LetterSizeField } from '@/features/lettering/components/letter-size-field';
 import { FabricPicker } from '@/features/machines/components/fabric-picker';
 import { describeFit } from '@/features/machines/fit-words';
@@ -14,7 +16,6 @@ import { describeStitchCounts } from '@/features/projects/pattern-words';
 import { ChartRow } from '@/features/threads/components/chart-row';
 import { ThreadList } from '@/features/threads/components/thread-list';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { designExtent, designSizeMm } from '@embroidery/engine/model/design-box';
 import { formatSizeMm } from '@/utils/format';
 import { useRecipe } from '../hooks/use-recipe';
 import type { Preparation } from '../preparation';
@@ -24,11 +25,18 @@ import { PictureControls } from './picture-controls';
 import { PreviewCanvas } from './preview-canvas';
 import { TouchUpView } from './touch-up-view';
 
+const VIEWS = [
+  { value: true, label: 'Source' },
+  { value: false, label: 'Stitched' },
+];
+
 export function PrepareView({ preparation }: { preparation: Preparation }): ReactElement {
   const { project, picture } = preparation;
   const navigation = useAppNavigation();
   const { recipe, change, previewing, hasUnsaved } = useRecipe(preparation);
   const [isTouchingUp, setIsTouchingUp] = useState(false);
+  const [wantsSource, setWantsSource] = useState(false);
+  const [roomPx, setRoomPx] = useState<number>();
   const preview = previewing.status === 'failed' ? undefined : previewing.result;
   const { swaps } = recipe;
   const pattern = useMemo(
@@ -60,8 +68,18 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
     <WorkScreen
       title="Prepare"
       subtitle={size ? `${formatSizeMm(size.widthMm, size.heightMm)} · ${counts}` : project.name}
-      restingHeightPx={230}
-      canvas={<PreviewCanvas preparation={preparation} recipe={recipe} pattern={pattern} job={previewing} />}
+      restingHeightPx={210}
+      onSheetMove={setRoomPx}
+      canvas={
+        <PreviewCanvas
+          preparation={preparation}
+          recipe={recipe}
+          pattern={pattern}
+          job={previewing}
+          wantsSource={wantsSource}
+          roomPx={roomPx}
+        />
+      }
       footer={
         <ContinueFooter
           project={project}
@@ -75,6 +93,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
       ))}
       {recipe.kind === 'picture' && (
         <View>
+          <Segments label="View" options={VIEWS} value={wantsSource} onChange={setWantsSource} />
           <SwitchRow
             icon={Eraser}
             label="Remove background"

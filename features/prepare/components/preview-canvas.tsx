@@ -1,11 +1,10 @@
 import type { Pattern } from '@embroidery/engine/model/pattern';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StitchPreview } from '@/components/stitches/stitch-preview';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ProgressCard } from '@/components/ui/progress-card';
-import { Segments } from '@/components/ui/segments';
 import type { PictureRecipe, Recipe } from '@/features/projects/types';
 import type { JobState } from '@/hooks/use-job';
 import { errorMessage } from '@/utils/error-message';
@@ -14,10 +13,8 @@ import type { PictureSteps } from '../picture-steps';
 import type { Preparation } from '../preparation';
 import { SourceCanvas } from './source-canvas';
 
-const VIEWS = [
-  { value: true, label: 'Source' },
-  { value: false, label: 'Stitched' },
-];
+const LEAST_ROOM_PX = 120;
+const UNDER_SHEET_PX = 16;
 const STARTING = { step: 'Starting', fraction: 0 };
 
 function CutSource({ picture, recipe }: { picture: PictureSteps; recipe: PictureRecipe }): ReactElement {
@@ -42,27 +39,27 @@ interface Props {
   recipe: Recipe;
   pattern?: Pattern;
   job: JobState<unknown>;
+  wantsSource: boolean;
+  /** The height that a raised sheet leaves. */
+  roomPx?: number;
 }
 
-export function PreviewCanvas({ preparation: { picture, project }, recipe, pattern, job }: Props): ReactElement {
-  const [wantsSource, setWantsSource] = useState(false);
+export function PreviewCanvas({ preparation, recipe, pattern, job, wantsSource, roomPx = 0 }: Props): ReactElement {
+  const { picture, project } = preparation;
   const hasPicture = picture !== undefined && recipe.kind === 'picture';
   return (
-    <View className="flex-1">
-      {hasPicture && !pattern && <SourceCanvas source={picture.source} crop={recipe.crop} />}
+    <View className="flex-1" style={roomPx > LEAST_ROOM_PX && { maxHeight: roomPx + UNDER_SHEET_PX }}>
       {pattern && <StitchPreview pattern={pattern} fabric={recipe.fabric} clothRgb={project.clothRgb} />}
+      {hasPicture && !pattern && <SourceCanvas source={picture.source} crop={recipe.crop} />}
       {hasPicture && pattern && wantsSource && (
         <View className="absolute inset-0">
           <CutSource picture={picture} recipe={recipe} />
         </View>
       )}
-      <View pointerEvents="box-none" className="absolute inset-x-5 bottom-7 items-center gap-2">
+      <View pointerEvents="box-none" className="absolute inset-x-5 bottom-7 items-center">
         <View className="w-full max-w-md">
           <Status job={job} />
         </View>
-        {hasPicture && pattern && (
-          <Segments label="View" options={VIEWS} value={wantsSource} onChange={setWantsSource} />
-        )}
       </View>
     </View>
   );

@@ -1,13 +1,31 @@
 import type { Bounds } from '@embroidery/engine/geometry/bounds';
 import type { Picture } from '@embroidery/engine/model/picture';
-import { Canvas, Group, Image, type SkRect } from '@shopify/react-native-skia';
+import {
+  Canvas,
+  FilterMode,
+  Group,
+  Image,
+  ImageShader,
+  MipmapMode,
+  Rect,
+  type SkRect,
+} from '@shopify/react-native-skia';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WHOLE_PICTURE } from '../crop-drag';
 import { usePictureImage } from '../hooks/use-picture-image';
 
 const MARGIN_PX = 24;
-const REMOVED_OPACITY = 0.2;
+const REMOVED_OPACITY = 0.25;
+
+// Grey squares tell a removed area from a kept one of any colour, white included.
+const CHECKS: Picture = {
+  width: 2,
+  height: 2,
+  rgba: Uint8Array.from([170, 130, 130, 170].flatMap((grey) => [grey, grey, grey, 255])),
+};
+const CHECK_SCALE = [{ scale: 8 }];
+const SHARP = { filter: FilterMode.Nearest, mipmap: MipmapMode.None };
 
 interface Props {
   source: Picture;
@@ -25,6 +43,7 @@ export function rectInFrame({ minX, minY, maxX, maxY }: Bounds, { x, y, width, h
 /** The source picture, with whatever will not be sewn faded. */
 export function SourceCanvas({ source, subject = source, crop = WHOLE_PICTURE, children }: Props): ReactElement {
   const [room, setRoom] = useState({ width: 0, height: 0 });
+  const checksImage = usePictureImage(CHECKS);
   const sourceImage = usePictureImage(source);
   const subjectImage = usePictureImage(subject);
   const scale = Math.min((room.width - 2 * MARGIN_PX) / source.width, (room.height - 2 * MARGIN_PX) / source.height);
@@ -34,12 +53,21 @@ export function SourceCanvas({ source, subject = source, crop = WHOLE_PICTURE, c
     <View
       role="img"
       aria-label="Source picture"
-      className="flex-1 bg-raised"
+      className="flex-1 bg-card"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       {scale > 0 && (
         <>
           <Canvas style={StyleSheet.absoluteFill}>
+            <Rect rect={frame}>
+              <ImageShader
+                image={checksImage ?? null}
+                tx="repeat"
+                ty="repeat"
+                sampling={SHARP}
+                transform={CHECK_SCALE}
+              />
+            </Rect>
             <Image image={sourceImage ?? null} rect={frame} fit="fill" opacity={REMOVED_OPACITY} />
             <Group clip={rectInFrame(crop, frame)}>
               <Image image={subjectImage ?? null} rect={frame} fit="fill" />

@@ -95,7 +95,7 @@ export function TouchUpLayer(props: Props): ReactElement {
           <Polyline
             points={[touchesPx[0], ...touchesPx].map(({ x, y }) => `${x},${y}`).join(' ')}
             fill="none"
-            stroke={tool.keep ? palette.ink : palette.raised}
+            stroke={tool.keep ? palette.ink : palette.muted}
             strokeOpacity={0.7}
             strokeWidth={2 * tool.brushRadiusPx}
             strokeLinecap="round"
