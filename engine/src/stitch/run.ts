@@ -63,8 +63,7 @@ export function runHoles(line: ArrayLike<number>, style: RunStyle = {}): number[
 }
 
 /** A run with every stitch sewn forward, back and forward again, for a bolder line. */
-export function beanHoles(line: ArrayLike<number>, style?: RunStyle): number[] {
-  const run = runHoles(line, style);
+export function tripled(run: number[]): number[] {
   const holes = run.slice(0, 2);
   for (let i = 2; i < run.length; i += 2) holes.push(run[i], run[i + 1], run[i - 2], run[i - 1], run[i], run[i + 1]);
   return holes;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { distanceTransform } from '../../src/raster/distance-transform';
 import { Needle } from '../../src/stitch/needle';
-import { beanHoles, runHoles } from '../../src/stitch/run';
+import { runHoles, tripled } from '../../src/stitch/run';
 import { finish } from '../../src/tasks/task';
 import { runsOf } from './sew-out';
 
@@ -38,7 +38,7 @@ it('opens no block for a thread that sews nothing', () => {
 
 it('runs in even stitches with a hole at each corner, and triples them for a bean', () => {
   expect(runHoles([0, 0, 4, 0, 4, 2])).toEqual([0, 0, 2, 0, 4, 0, 4, 2]);
-  expect(beanHoles([0, 0, 2, 0])).toEqual([0, 0, 2, 0, 0, 0, 2, 0]);
+  expect(tripled(runHoles([0, 0, 2, 0]))).toEqual([0, 0, 2, 0, 0, 0, 2, 0]);
 });
 
 it('measures the exact distance to the outside of any mask', () => {

@@ -1,8 +1,7 @@
 import type { Point } from '../../geometry/point';
-import { runHoles } from '../run';
+import { append, centreRun } from './centre-run';
 import type { StrokeNetwork } from './stroke-network';
 import { growTree, linksTo, nearestPlace } from './stroke-tree';
-import { append, centreLine } from './top-stitches';
 
 /** A run along the centre lines of a network that is still to be sewn, between its places nearest two points. */
 export function crossNetwork(network: StrokeNetwork, from: Point, to: Point): number[] {
@@ -10,10 +9,10 @@ export function crossNetwork(network: StrokeNetwork, from: Point, to: Point): nu
   const end = nearestPlace(network, to);
   const holes: number[] = [];
   for (const link of linksTo(growTree(stroke), end.stroke)) {
-    append(holes, runHoles(centreLine(stroke.stations, station, link.station)));
+    append(holes, centreRun(stroke, station, link.station));
     stroke = link.other;
     station = link.otherStation;
   }
-  append(holes, runHoles(centreLine(stroke.stations, station, end.station)));
+  append(holes, centreRun(stroke, station, end.station));
   return holes;
 }

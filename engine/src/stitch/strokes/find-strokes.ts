@@ -6,6 +6,7 @@ import { reverseRungs } from './rungs';
 import { smoothRungs } from './smooth-rungs';
 import { splitOffLobes } from './split-joint';
 import { placeStations } from './stations';
+import { chooseKinds } from './stitch-kinds';
 import type { Rung, Station, Stroke, StrokeStyle } from './stroke-network';
 
 /** A stroke that closes on itself sews this many rungs twice, to hide the seam. */
@@ -43,8 +44,8 @@ function rungsAlong(line: Arm[]): Rung[] {
   return line[line.length - 1].partner ? [...rungs, ...rungs.slice(0, 1 + SEAM_RUNGS)] : rungs;
 }
 
-function strokeOver(rungs: Rung[], style: StrokeStyle): Stroke {
-  return { stations: placeStations(smoothRungs(rungs), style), links: [] };
+function strokeOver(rungs: Rung[]): Stroke {
+  return { stations: placeStations(smoothRungs(rungs)), links: [] };
 }
 
 function link(over: Stroke, under: Stroke, at: Point): void {
@@ -65,18 +66,20 @@ export function* findStrokes(joints: Joint[], style: StrokeStyle): Task<Stroke[]
     }
   }
   const { arms, meetings, dot } = resolution;
-  if (dot) return dot.length > 0 ? [strokeOver(dot, style)] : [];
+  if (dot) return dot.length > 0 ? [strokeOver(dot)] : [];
   const strokeOf = new Map<Arm, Stroke>();
   for (const arm of arms) {
     if (strokeOf.has(arm)) continue;
     const line = armsInLine(arm);
-    const stroke = strokeOver(rungsAlong(line), style);
+    const stroke = strokeOver(rungsAlong(line));
     for (const member of line) strokeOf.set(member, stroke).set(member.otherEnd, stroke);
     yield;
   }
+  const strokes = [...new Set(strokeOf.values())];
+  chooseKinds(strokes, style);
   for (const { over, under, at } of meetings) {
     if (strokeOf.get(over) !== strokeOf.get(under)) link(strokeOf.get(over)!, strokeOf.get(under)!, at);
     yield;
   }
-  return [...new Set(strokeOf.values())];
+  return strokes;
 }

@@ -1,9 +1,9 @@
 import type { Point } from '../../geometry/point';
 import type { Task } from '../../tasks/task';
-import { runHoles } from '../run';
+import { append, centreRun } from './centre-run';
 import type { Link, Stroke, StrokeNetwork, StrokeStyle } from './stroke-network';
 import { growTree, linksTo, nearestPlace, type StrokeTree } from './stroke-tree';
-import { addTopStitches, append, centreLine, finishTowards, spansByKind } from './top-stitches';
+import { addTopStitches, finishTowards, spansByKind } from './top-stitches';
 import { addUnderlay, END_INSET_STATIONS } from './underlay';
 
 interface Walk {
@@ -34,7 +34,7 @@ function hiddenStation({ stations }: Stroke, station: number): number {
 }
 
 function travel({ holes }: Walk, stroke: Stroke, from: number, to: number): void {
-  append(holes, runHoles(centreLine(stroke.stations, hiddenStation(stroke, from), hiddenStation(stroke, to))));
+  append(holes, centreRun(stroke, hiddenStation(stroke, from), hiddenStation(stroke, to)));
 }
 
 /** Runs out from `near` to one end, sewing the side strokes on the way, and covers that part coming back. */
@@ -58,7 +58,7 @@ function* sewOutAndBack(walk: Walk, stroke: Stroke, span: { near: number; end: n
         style,
       );
     }
-    addTopStitches(holes, stations, part, style);
+    addTopStitches(holes, stroke, part, style);
   }
 }
 

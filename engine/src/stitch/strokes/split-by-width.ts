@@ -16,6 +16,10 @@ const STEPS_PER_WIDTH = 5;
 const FINEST_STEP_MM = 0.35;
 const COARSEST_STEP_MM = 0.9;
 const STATIONS_PER_SPINE_POINT = 5;
+const LEAST_PATCHES = 4;
+const BROAD_MM = 2.5;
+/** Under about two widths long. */
+const STUBBY_STATIONS_PER_MM = 11;
 
 export interface WidthSplit {
   /** Areas for tatami, each with its outer ring first. */
@@ -56,6 +60,20 @@ function spineOf(strokes: Stroke[]): Float32Array {
   return Float32Array.from(spine);
 }
 
+/** A ragged blob falls into many broad, stubby columns, and looks better as one fill. */
+function isPatchwork(strokes: Stroke[]): boolean {
+  if (strokes.length < LEAST_PATCHES) return false;
+  let area = 0;
+  let stubbyArea = 0;
+  for (const { stations } of strokes) {
+    const sumMm = stations.reduce((sum, { widthMm }) => sum + widthMm, 0);
+    const widthMm = sumMm / stations.length;
+    area += sumMm;
+    if (widthMm > BROAD_MM && stations.length < STUBBY_STATIONS_PER_MM * widthMm) stubbyArea += sumMm;
+  }
+  return stubbyArea > area / 2;
+}
+
 function* splitMesh(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
   markWideParts(mesh, style);
   yield;
@@ -76,6 +94,8 @@ function* splitMesh(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSp
     const joints = findJoints(mesh, group, arms, tracedJoints);
     const strokes = yield* findStrokes(joints, style);
     if (strokes.length === 0) continue;
+    if (wide.length === 0 && style.source !== 'lettering' && isPatchwork(strokes))
+      return { wide: [rings], networks: [] };
     const area = wide.length === 0 ? rings : ringsAround(mesh, group, tracedRings);
     networks.push({ rings: area, spine: spineOf(strokes), widthMm: meanWidthMm(area), strokes, style });
   }

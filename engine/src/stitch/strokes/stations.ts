@@ -1,6 +1,6 @@
 import { rungBetween } from './rungs';
 import { railAdvances } from './smooth-rungs';
-import type { Rung, Station, StrokeStyle } from './stroke-network';
+import type { Rung, Station } from './stroke-network';
 
 /** Between holes on the same edge. A thin column opens up, or its holes would cut the cloth. */
 const SPACING_MM = 0.4;
@@ -10,16 +10,8 @@ const FULL_MM = 1.6;
 /** On a bend, spacing is measured this share of the way in from the outer edge. */
 const SPACING_INSET = 0.12;
 
-/** The widths at which a line becomes a bean stitch and a satin. Letters are always satin. */
-const LINE_LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number }> = {
-  lettering: { bean: 0, satin: 0 },
-  logo: { bean: 0.35, satin: 0.6 },
-  drawing: { bean: 0.45, satin: 0.8 },
-};
-/** A stroke changes its stitch only for this many stations or more, about 3 mm. */
-const LEAST_STRETCH = 12;
 /** A point is cut off where it is this wide, but by no more than this many stations. */
-const BLUNT_MM = 0.5;
+const BLUNT_MM = 0.4;
 const TIP_STATIONS = 2;
 
 function stationOn({ left, right }: Rung): Station {
@@ -65,7 +57,7 @@ function evenStations(rungs: Rung[]): Station[] {
 function blunted(stations: Station[]): Station[] {
   if (stations.length <= 4 * TIP_STATIONS) return stations;
   const tipLength = (at: (depth: number) => Station): number => {
-    const limitMm = Math.min(BLUNT_MM, at(2 * TIP_STATIONS).widthMm / 2);
+    const limitMm = at(2 * TIP_STATIONS).widthMm > THIN_MM ? BLUNT_MM : 0;
     let depth = 0;
     while (depth < TIP_STATIONS && at(depth).widthMm < limitMm) depth++;
     return depth;
@@ -77,27 +69,7 @@ function blunted(stations: Station[]): Station[] {
   );
 }
 
-/** Sets each station's stitch from the mean width round it. A short stretch of a lighter stitch takes its neighbour's. */
-function chooseKinds(stations: Station[], { source, fabric }: StrokeStyle): void {
-  const limits = LINE_LIMITS_MM[source];
-  if (limits.satin === 0) return;
-  const lightest = fabric === 'towel' ? 'bean' : 'run';
-  const stretches = Math.max(1, Math.round(stations.length / LEAST_STRETCH));
-  let previous: Station['kind'] | undefined;
-  for (let n = 0; n < stretches; n++) {
-    const stretch = stations.slice((n * stations.length) / stretches, ((n + 1) * stations.length) / stretches);
-    const meanMm = stretch.reduce((sum, { widthMm }) => sum + widthMm, 0) / stretch.length;
-    const widthMm = Math.max(meanMm, ...stretch.map((station) => station.widthMm / 2));
-    const isSatin = widthMm >= limits.satin * (previous === 'satin' ? 0.75 : 1);
-    const isBean = widthMm >= limits.bean * (previous === 'run' ? 1.2 : 0.9);
-    previous = isSatin ? 'satin' : isBean ? 'bean' : lightest;
-    for (const station of stretch) station.kind = previous;
-  }
-}
-
-/** Where the stitches cross a stroke, evenly spaced, and which stitch suits the width there. */
-export function placeStations(rungs: Rung[], style: StrokeStyle): Station[] {
-  const stations = blunted(evenStations(rungs));
-  chooseKinds(stations, style);
-  return stations;
+/** Where the stitches cross a stroke, evenly spaced. */
+export function placeStations(rungs: Rung[]): Station[] {
+  return blunted(evenStations(rungs));
 }

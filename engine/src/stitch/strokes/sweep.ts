@@ -26,6 +26,7 @@ const DOT_ANGLES = 12;
 const LAP_TAPER = 1;
 /** Stitches may bridge a bay of the outline: it counts as a fault of this share of its width. */
 const BRIDGE_FAULT_SHARE = 0.4;
+const BACKTRACK_FAULT_SHARE = 0.6;
 
 export interface Sweep {
   rungs: Rung[];
@@ -123,9 +124,25 @@ function missedMm(joint: Joint, rungs: Rung[]): number {
   return Math.sqrt(worstSquared);
 }
 
+/** How far the rungs' feet move backwards, which makes stitches cross. */
+function backtrackMm(rungs: Rung[]): number {
+  let totalMm = 0;
+  for (let i = 1; i < rungs.length; i++) {
+    const heading = rungHeading(rungs[i]);
+    const leftMm = depthAlong(heading, rungs[i - 1].left, rungs[i].left);
+    totalMm -= Math.min(0, leftMm, depthAlong(heading, rungs[i - 1].right, rungs[i].right));
+  }
+  return totalMm;
+}
+
 function judged(joint: Joint, spans: Span[], mouths: Rung[]): Sweep {
   const bridgedMm = spans.reduce((most, span) => Math.max(most, span.bridgedMm), 0);
-  return { rungs: spans, faultMm: Math.max(BRIDGE_FAULT_SHARE * bridgedMm, missedMm(joint, [...mouths, ...spans])) };
+  const faultsMm = [
+    missedMm(joint, [...mouths, ...spans]),
+    BRIDGE_FAULT_SHARE * bridgedMm,
+    BACKTRACK_FAULT_SHARE * backtrackMm(spans),
+  ];
+  return { rungs: spans, faultMm: Math.max(...faultsMm) };
 }
 
 function deepest(outline: Point[], heading: Point, origin: Point): number {

@@ -1,7 +1,8 @@
 import type { Point } from '../../geometry/point';
 import { LONGEST_STITCH_MM } from '../needle';
-import { beanHoles, runHoles } from '../run';
-import type { Station, StrokeStyle } from './stroke-network';
+import { tripled } from '../run';
+import { append, centreRun } from './centre-run';
+import type { Station, Stroke, StrokeStyle } from './stroke-network';
 
 const THINNEST_SATIN_MM = 1;
 const THINNEST_LETTER_MM = 1.15;
@@ -9,10 +10,14 @@ const THINNEST_LETTER_MM = 1.15;
 const THINNEST_ON_TOWEL_MM = 1.5;
 /** Leaves room for rounding. */
 const LONGEST_SATIN_MM = LONGEST_STITCH_MM - 0.15;
-/** Holes nearer than this inside a bend are moved in from the edge, by these shares of the width in turn. */
-const CROWDED_MM = 0.21;
-const SHORTENINGS = [0.3, 0.16, 0.42, 0.22];
-const LEAST_SHORTENED_MM = 1.5;
+/** Inside a bend, stitches stop where they come this close to their neighbours. Their ends vary, or they would draw a line. */
+const CROWDED_MM = 0.22;
+const SHORTENING_JITTER = [0.03, 0.12, 0, 0.08, 0.15];
+const LEAST_SHORTENING = 0.12;
+const MOST_SHORTENING = 0.6;
+const LEAST_SHORTENED_MM = 1.4;
+/** Even round a sharp corner, one stitch in this many reaches the edge. */
+const FULL_STITCH_EVERY = 8;
 /** Where a long stitch is split, from -1 to 1 of the room that it has. Neighbours differ, or they would draw a groove. */
 const STAGGER = [0, 0.9, -0.6, 0.35, -1, 0.65, -0.3];
 const STAGGER_SHARE = 0.45;
@@ -20,18 +25,6 @@ const STAGGER_SHARE = 0.45;
 function thinnestSatinMm({ fabric, source }: StrokeStyle): number {
   if (fabric === 'towel') return THINNEST_ON_TOWEL_MM;
   return source === 'lettering' ? THINNEST_LETTER_MM : THINNEST_SATIN_MM;
-}
-
-/** Adds the centre line's points from one station to another, either way round. */
-export function centreLine(stations: Station[], from: number, to: number): number[] {
-  const line: number[] = [];
-  const step = to < from ? -1 : 1;
-  for (let i = from; i !== to + step; i += step) line.push(stations[i].x, stations[i].y);
-  return line;
-}
-
-export function append(holes: number[], more: number[]): void {
-  for (let i = 0; i < more.length; i++) holes.push(more[i]);
 }
 
 /** Stitches to a hole, in staggered parts if it is too far for one. */
@@ -57,27 +50,40 @@ function reachMm({ widthMm, leftPullMm, rightPullMm }: Station, side: number, th
   return side * ((widthMm + widening) / 2 + (side > 0 ? rightPullMm : leftPullMm));
 }
 
+/**
+ * The share of the width by which a hole on one side stays in from the edge. As on a ruler's scale, every second
+ * stitch is shortened first, then every fourth, so that thread lies about evenly in a fan of any tightness.
+ */
+function shortening(stations: Station[], index: number, side: number): number {
+  const { acrossX, acrossY, widthMm } = stations[index];
+  if (widthMm < LEAST_SHORTENED_MM || index === 0 || index === stations.length - 1) return 0;
+  const before = stations[index - 1];
+  const after = stations[index + 1];
+  const middleMm = (after.x - before.x) * acrossY - (after.y - before.y) * acrossX;
+  const turnRad = (after.acrossX - before.acrossX) * acrossY - (after.acrossY - before.acrossY) * acrossX;
+  const squeezeMm = -side * turnRad * widthMm;
+  const edgeMm = middleMm - squeezeMm / 2;
+  if (edgeMm >= CROWDED_MM || squeezeMm <= 0) return 0;
+  const row = index >> 1;
+  if (row % FULL_STITCH_EVERY === 0) return 0;
+  const share = (CROWDED_MM / (row & -row) - edgeMm) / squeezeMm;
+  if (share <= 0) return 0;
+  return Math.min(
+    MOST_SHORTENING,
+    Math.max(LEAST_SHORTENING, share) + SHORTENING_JITTER[row % SHORTENING_JITTER.length],
+  );
+}
+
 function addSatin(holes: number[], stations: Station[], { from, to }: Span, thinnestMm: number): void {
   const step = to < from ? -1 : 1;
-  const edgeX = [Infinity, Infinity];
-  const edgeY = [0, 0];
-  const shortened = [0, 0];
+  const count = Math.abs(to - from);
   // An extra stitch straight across squares off each end.
-  for (let n = -1, count = Math.abs(to - from); n <= count + 1; n++) {
-    const station = stations[from + step * (n < 0 ? 0 : n > count ? count : n)];
-    const parity = (from + n + 2) % 2;
-    let reach = reachMm(station, 2 * parity - 1, thinnestMm);
-    const x = station.x + station.acrossX * reach;
-    const y = station.y + station.acrossY * reach;
-    const isCrowded =
-      (x - edgeX[parity]) * (x - edgeX[parity]) + (y - edgeY[parity]) * (y - edgeY[parity]) < CROWDED_MM * CROWDED_MM;
-    if (isCrowded && n > 1 && n < count && station.widthMm > LEAST_SHORTENED_MM) {
-      reach *= 1 - 2 * SHORTENINGS[shortened[parity]++ % SHORTENINGS.length];
-    } else {
-      edgeX[parity] = x;
-      edgeY[parity] = y;
-      shortened[parity] = 0;
-    }
+  for (let n = -1; n <= count + 1; n++) {
+    const index = from + step * (n < 0 ? 0 : n > count ? count : n);
+    const station = stations[index];
+    const side = (from + n) % 2 === 0 ? 1 : -1;
+    const share = n < 0 || n > count ? 0 : shortening(stations, index, side);
+    const reach = reachMm(station, side, thinnestMm) * (1 - 2 * share);
     addLongStitch(holes, station.x + station.acrossX * reach, station.y + station.acrossY * reach, n + 1);
   }
 }
@@ -100,13 +106,12 @@ export function spansByKind(stations: Station[], { from, to }: Span): Span[] {
   return spans;
 }
 
-/** Adds the stitches that show: satin, or a run or bean where the stroke is a thin line. */
-export function addTopStitches(holes: number[], stations: Station[], whole: Span, style: StrokeStyle): void {
-  for (const span of spansByKind(stations, whole)) {
-    const { kind } = stations[span.from];
-    if (kind === 'satin') addSatin(holes, stations, span, thinnestSatinMm(style));
-    else append(holes, (kind === 'bean' ? beanHoles : runHoles)(centreLine(stations, span.from, span.to)));
-  }
+/** Adds the stitches that show on a span of one kind: satin, or a run or bean where the stroke is a thin line. */
+export function addTopStitches(holes: number[], stroke: Stroke, span: Span, style: StrokeStyle): void {
+  const { kind } = stroke.stations[span.from];
+  if (kind === 'satin') return addSatin(holes, stroke.stations, span, thinnestSatinMm(style));
+  const run = centreRun(stroke, span.from, span.to);
+  append(holes, kind === 'bean' ? tripled(run) : run);
 }
 
 /** Ends a satin on the edge that faces `onwards`, so that the next stitch does not slant across it. */

@@ -1,6 +1,7 @@
 import { runHoles } from '../run';
+import { append } from './centre-run';
 import type { Station, StrokeStyle } from './stroke-network';
-import { addLongStitch, append, type Span } from './top-stitches';
+import { addLongStitch, type Span } from './top-stitches';
 
 /** Each width passed adds a layer to the centre run: edge runs, then a double zigzag. */
 const EDGE_RUN_FROM_MM = 2.5;

@@ -3,17 +3,24 @@ import { edgeLength, flood, traceBorder, Zone, type Mesh } from './mesh';
 import type { StrokeStyle } from './stroke-network';
 
 const WIDEST_SATIN_MM = 7.5;
-/** A long even band stays split satin up to this width, and a letter up to the next: its junctions are wider than its stems. */
-const WIDEST_BAND_MM = 11;
-const WIDEST_LETTER_MM = 17;
-/** How many widths long a shape must be to count as a band. */
+/** A shape several widths long stays split satin up to this width. */
+const WIDEST_BAND_MM = 10.5;
 const BAND_LENGTH_WIDTHS = 3.5;
-/** A fill runs on into its arms until they are this thin, so that one area is not a patchwork. */
-const THINNEST_FILL_MM = 3.2;
-/** An arm is worth its own satin when its area is this many squares of its mouth, or it is long. */
-const ARM_AREA_MOUTHS = 1.6;
+/** A letter stays split satin while most of it is under the first width. Its junctions may reach the second. */
+const WIDEST_STEM_MM = 13;
+const WIDEST_LETTER_MM = 22;
+/**
+ * A fill runs on into its arms, so that one area is not a patchwork. An arm thinner than `widthMm` is left as satin if
+ * it is `lengthWidths` times as long as its mean width.
+ */
+const ARM_TIERS = [
+  { widthMm: 6, lengthWidths: 10 },
+  { widthMm: 3.2, lengthWidths: 5.5 },
+  { widthMm: 1.4, lengthWidths: 3.5 },
+];
 const LEAST_ARM_MM = 2.5;
-const LONG_ARM_MM = 9;
+/** An arm counts as at least this share of its mouth wide, so that a shape's plain points stay in the fill. */
+const MOUTH_WEIGHT = 0.85;
 
 function triangleArea({ vertices, starts }: Mesh, triangle: number): number {
   const a = vertices[starts[3 * triangle]];
@@ -22,7 +29,7 @@ function triangleArea({ vertices, starts }: Mesh, triangle: number): number {
   return Math.abs((b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x)) / 2;
 }
 
-export function areaOf(mesh: Mesh, triangles: number[]): number {
+function areaOf(mesh: Mesh, triangles: number[]): number {
   return triangles.reduce((sum, triangle) => sum + triangleArea(mesh, triangle), 0);
 }
 
@@ -60,7 +67,7 @@ export function ringsAround(mesh: Mesh, group: number[], traced: Uint8Array): Ri
   return rings;
 }
 
-function isWorthSatin(mesh: Mesh, arm: number[]): boolean {
+function isLongArm(mesh: Mesh, arm: number[], lengthWidths: number): boolean {
   const { twins, zones } = mesh;
   let mouthMm = 0;
   let wallsMm = 0;
@@ -71,11 +78,40 @@ function isWorthSatin(mesh: Mesh, arm: number[]): boolean {
     }
   }
   const lengthMm = wallsMm / 2;
-  return lengthMm > LONG_ARM_MM || (lengthMm > LEAST_ARM_MM && areaOf(mesh, arm) > ARM_AREA_MOUTHS * mouthMm ** 2);
+
+  return (
+    lengthMm >
+    Math.max(LEAST_ARM_MM, MOUTH_WEIGHT * lengthWidths * mouthMm, (lengthWidths * areaOf(mesh, arm)) / lengthMm)
+  );
 }
 
-export function widestStrokeMm({ source }: StrokeStyle): number {
-  return source === 'lettering' ? WIDEST_LETTER_MM : WIDEST_BAND_MM;
+/** Spreads the wide zone through each arm in turn that is too stubby for satin. */
+function absorbStubbyArms(mesh: Mesh, seeds: number[]): void {
+  const { zones } = mesh;
+  const isKept = new Uint8Array(zones.length);
+  let wide = seeds;
+  let stubby: number[][] = [];
+  for (const { widthMm, lengthWidths } of ARM_TIERS) {
+    wide = flood(mesh, wide, (triangle, edge) => {
+      const joins = zones[triangle] === Zone.Narrow && !isKept[triangle] && edgeLength(mesh, edge) > widthMm;
+      if (joins) zones[triangle] = Zone.Wide;
+      return joins;
+    });
+    stubby = [];
+    for (const arm of groupsIn(mesh, Zone.Narrow)) {
+      if (isKept[arm[0]]) continue;
+      if (!isLongArm(mesh, arm, lengthWidths)) stubby.push(arm);
+      else for (const triangle of arm) isKept[triangle] = 1;
+    }
+  }
+  for (const arm of stubby) for (const triangle of arm) zones[triangle] = Zone.Wide;
+}
+
+function staysSatin(mesh: Mesh, inside: number[], widestMm: number, { source }: StrokeStyle): boolean {
+  const areaMm2 = areaOf(mesh, inside);
+  if (source !== 'lettering') return widestMm <= WIDEST_BAND_MM && areaMm2 > BAND_LENGTH_WIDTHS * widestMm ** 2;
+  const tooWide = inside.filter((triangle) => 2 * mesh.radiusMm[triangle] > WIDEST_STEM_MM);
+  return widestMm <= WIDEST_LETTER_MM && areaOf(mesh, tooWide) < 0.75 * areaMm2;
 }
 
 /** Moves what is too wide for satin into the wide zone. */
@@ -86,19 +122,10 @@ export function markWideParts(mesh: Mesh, style: StrokeStyle): void {
   for (let triangle = 0; triangle < zones.length; triangle++) {
     if (zones[triangle] === Zone.Outside) continue;
     inside.push(triangle);
-    widestMm = Math.max(widestMm, 2 * radiusMm[triangle]);
+    if (2 * radiusMm[triangle] > widestMm) widestMm = 2 * radiusMm[triangle];
   }
-  if (widestMm <= WIDEST_SATIN_MM) return;
+  if (widestMm <= WIDEST_SATIN_MM || staysSatin(mesh, inside, widestMm, style)) return;
   const seeds = inside.filter((triangle) => 2 * radiusMm[triangle] > WIDEST_SATIN_MM);
-  const isBand = style.source === 'lettering' || areaOf(mesh, seeds) > BAND_LENGTH_WIDTHS * widestMm ** 2;
-  if (isBand && widestMm <= widestStrokeMm(style)) return;
   for (const seed of seeds) zones[seed] = Zone.Wide;
-  flood(mesh, seeds, (triangle, edge) => {
-    const joins = zones[triangle] === Zone.Narrow && edgeLength(mesh, edge) > THINNEST_FILL_MM;
-    if (joins) zones[triangle] = Zone.Wide;
-    return joins;
-  });
-  for (const arm of groupsIn(mesh, Zone.Narrow)) {
-    if (!isWorthSatin(mesh, arm)) for (const triangle of arm) zones[triangle] = Zone.Wide;
-  }
+  absorbStubbyArms(mesh, seeds);
 }

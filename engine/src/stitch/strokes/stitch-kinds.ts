@@ -1,0 +1,51 @@
+import type { Station, Stroke, StrokeStyle } from './stroke-network';
+
+type Kind = Station['kind'];
+
+/** The usual widths from which a network is sewn as bean stitch and as satin. Letters are always satin. */
+const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number }> = {
+  lettering: { bean: 0, satin: 0 },
+  logo: { bean: 0.3, satin: 0.55 },
+  drawing: { bean: 0.35, satin: 0.8 },
+};
+/**
+ * A line that keeps changing its stitch looks patched, so a stretch differs from its network only when it is far off:
+ * a hairline among satins, or a blot among lines.
+ */
+const HAIRLINE_SHARE = 0.55;
+const BLOT_MM = 1.15;
+/** Stitches are chosen for this many stations at a time, about 3 mm. */
+const STRETCH_STATIONS = 12;
+/** A network with fewer stations is a dot or a dash, too short for a run. */
+const SPECK_STATIONS = 4;
+
+function medianWidthMm(stations: Station[]): number {
+  return Float32Array.from(stations, ({ widthMm }) => widthMm).sort()[stations.length >> 1];
+}
+
+function stretchesOf({ stations }: Stroke): Station[][] {
+  const count = Math.max(1, Math.round(stations.length / STRETCH_STATIONS));
+  const start = (n: number): number => Math.round((n * stations.length) / count);
+  return Array.from({ length: count }, (_, n) => stations.slice(start(n), start(n + 1)));
+}
+
+/** Turns satin into run or bean stitch where a network's strokes are thin lines. */
+export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle): void {
+  const limits = LIMITS_MM[source];
+  if (limits.satin === 0) return;
+  const everyStation = strokes.flatMap(({ stations }) => stations);
+  if (everyStation.length < SPECK_STATIONS) return;
+  const usualMm = medianWidthMm(everyStation);
+  const satinFromMm = usualMm >= limits.satin ? HAIRLINE_SHARE * limits.satin : BLOT_MM;
+  const lineKind: Kind = usualMm >= limits.bean || fabric === 'towel' ? 'bean' : 'run';
+  for (const stroke of strokes) {
+    const stretches = stretchesOf(stroke);
+    const isLine = stretches.map(
+      (stretch) => medianWidthMm(stretch) < satinFromMm && stretch.every(({ widthMm }) => widthMm < 1.5 * BLOT_MM),
+    );
+    stretches.forEach((stretch, n) => {
+      const isBriefNeck = usualMm >= limits.satin && !isLine[n - 1] && !isLine[n + 1];
+      if (isLine[n] && !isBriefNeck) for (const station of stretch) station.kind = lineKind;
+    });
+  }
+}
