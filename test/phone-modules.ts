@@ -15,3 +15,7 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
