@@ -52,3 +52,13 @@ export async function exportAs(page, format?) {
   if (format) await page.getByRole('radio', { name: format }).click();
   return download(page, button(page, 'Save to files'));
 }
+
+/** Goes back screen by screen, without the reload that being offline rules out. */
+export async function returnHome(page) {
+  const homeTab = page.getByRole('tab', { name: 'Home' });
+  await expect(async () => {
+    if (!(await homeTab.isVisible())) await button(page, 'Back').click({ timeout: 5000 });
+    await expect(homeTab).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 60_000, intervals: [0] });
+  await homeTab.click();
+}

@@ -7,5 +7,7 @@ import { useBalance } from '../hooks/use-account';
 export function CreditBalance({ onPress }: { onPress: () => void }): ReactElement | null {
   const balance = useBalance();
   if (balance === null) return null;
-  return <Button variant="plain" className="-mr-4" icon={Coins} label={formatCount(balance, 'credit')} onPress={onPress} />;
+  return (
+    <Button variant="plain" className="-mr-4" icon={Coins} label={formatCount(balance, 'credit')} onPress={onPress} />
+  );
 }
