@@ -7,7 +7,8 @@ const MOST_SHORTENED_IN_A_ROW = 3;
 /** On the inside of a bend the holes lie this much closer than on the outside, or more. */
 const INNER_SHARE = 0.75;
 const CROWDED_MM = 0.25;
-const SHORTENED_TO = [0.7, 0.82, 0.62, 0.76];
+const SHORTENED_TO = { least: 0.6, most: 0.82 };
+const SHORTENING_JITTER = [0.04, -0.05, 0];
 const NARROWEST_SHORTENED_MM = 1.5;
 /** Narrower satin sinks into the cloth. */
 const NARROWEST_MM = 0.8;
@@ -72,16 +73,34 @@ export function widened(turns: Point[], scale: number): Point[] {
   });
 }
 
-/** Ends every other stitch early where the inside of a bend would crowd the holes, by amounts that form no line. */
+/**
+ * Ends stitches early where the inside of a bend would crowd the holes: every second, then every fourth and so on, each
+ * about where it would run into its neighbours, and by amounts that form no line.
+ */
 export function withShortening(turns: Point[]): Point[] {
-  const eased = turns.slice();
-  for (let k = 2; k + 2 < turns.length; k++) {
-    if (eased[k - 2] !== turns[k - 2]) continue;
-    const step = distanceBetween(turns[k - 2], turns[k + 2]) / 2;
-    if (step >= CROWDED_MM || step > INNER_SHARE * distanceBetween(turns[k - 1], turns[k + 1])) continue;
+  return turns.map((turn, k) => {
+    if (k < 2 || k + 2 >= turns.length) return turn;
+    const place = k >> 1;
+    const rank = place & -place;
+    const inner = (rank * distanceBetween(turns[k - 2], turns[k + 2])) / 2;
+    if (inner >= CROWDED_MM) return turn;
+    const outer = rank * distanceBetween(turns[k - 1], turns[k + 1]);
     const opposite = pointBetween(turns[k - 1], turns[k + 1], 0.5);
-    if (distanceBetween(opposite, turns[k]) < NARROWEST_SHORTENED_MM) continue;
-    eased[k] = pointBetween(opposite, turns[k], SHORTENED_TO[(k >> 2) % SHORTENED_TO.length]);
-  }
-  return eased;
+    if (inner > INNER_SHARE * outer || distanceBetween(opposite, turn) < NARROWEST_SHORTENED_MM) return turn;
+    const share = Math.min(SHORTENED_TO.most, Math.max(SHORTENED_TO.least, (outer - CROWDED_MM) / (outer - inner)));
+    return pointBetween(opposite, turn, share + SHORTENING_JITTER[(place >> 1) % SHORTENING_JITTER.length]);
+  });
+}
+
+/**
+ * Where the row that meets `turns[k]` would end if rows lay parallel instead of meeting in a V: half a pitch on for
+ * the row that leaves (`side` 1), half a pitch back for the one that arrives (-1).
+ */
+export function parallelEnd(turns: Point[], k: number, side: 1 | -1): Point {
+  const turn = turns[k];
+  const neighbour = turns[k + 2 * side];
+  if (!neighbour) return turn;
+  const way = heading(turn, turns[k + side]);
+  const shift = across(way, turn, neighbour) / 4;
+  return { x: turn.x - way.y * shift, y: turn.y + way.x * shift };
 }

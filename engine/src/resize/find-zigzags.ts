@@ -12,6 +12,7 @@ export interface Zigzag {
 }
 
 export const FEWEST_ROWS = 3;
+const FEWEST_STITCHES_IN_LONE_ROW = 4;
 /** Closer than this, the thread is going over one line again. */
 const LEAST_SPACING_MM = 0.12;
 /** The cosine within which a first or last row must follow its neighbour. */
@@ -52,29 +53,42 @@ function advances({ turns, spacingsMm }: Zigzag): boolean {
   return turns.length > FEWEST_ROWS && total >= LEAST_SPACING_MM * spacingsMm.length;
 }
 
+/**
+ * The turns from `first` on that surely belong to one zigzag, as the index of the last. Two sections of a fill can leave
+ * between them a few rows that run on as travel at both ends, so one long row is also worth a look.
+ */
+function coreEnd(turns: number[], spacings: number[], first: number): number {
+  const isGood = (k: number): boolean => spacings[k] < Infinity;
+  let last = first;
+  while (isGood(last) && isGood(last + 1)) last++;
+  if (last > first) return last;
+  const isLongRow = first + 2 < turns.length && turns[first + 1] - turns[first] >= FEWEST_STITCHES_IN_LONE_ROW;
+  return isLongRow && !(isGood(first + 1) && isGood(first + 2)) ? first + 1 : first;
+}
+
 /** The zigzags in a stretch of thread, in sewing order and never overlapping. */
 export function findZigzags(holes: Point[]): Zigzag[] {
   const turns = [0, ...findTurns(holes), holes.length - 1];
   const spacings = rowSpacings(holes, turns);
   const zigzags: Zigzag[] = [];
   let taken = 0;
-  for (let first = 1, last; first < turns.length - 1; first = last + 1) {
-    last = first;
-    if (spacings[first] === Infinity) continue;
-    while (spacings[last + 1] < Infinity) last++;
-    if (last === first) continue;
+  for (let first = 1; first < turns.length - 1; first++) {
+    const last = coreEnd(turns, spacings, first);
+    if (last === first || turns[first] < taken) continue;
     // The outer rows may run on as travel, and beyond them may lie one more that no turn bounds.
     const zigzag = { turns: turns.slice(first, last + 1), spacingsMm: spacings.slice(first + 1, last) };
-    extend(holes, zigzag, 'start', Math.max(taken, turns[first - 1]));
-    if (first > 1 && zigzag.turns[0] === turns[first - 1])
-      extend(holes, zigzag, 'start', Math.max(taken, turns[first - 2]));
-    extend(holes, zigzag, 'end', turns[last + 1]);
-    const isFollowed = spacings[last + 2] !== Infinity;
-    if (!isFollowed && zigzag.turns[zigzag.turns.length - 1] === turns[last + 1])
-      extend(holes, zigzag, 'end', turns[last + 2]);
-    if (!advances(zigzag)) continue;
-    zigzags.push(zigzag);
-    taken = zigzag.turns[zigzag.turns.length - 1];
+    for (let k = first; k > 0 && k > first - 2 && zigzag.turns[0] === turns[k]; k--) {
+      extend(holes, zigzag, 'start', Math.max(taken, turns[k - 1]));
+    }
+    const outermost = Math.min(turns.length - 1, spacings[last + 2] === Infinity ? last + 2 : last + 1);
+    for (let k = last; k < outermost && zigzag.turns[zigzag.turns.length - 1] === turns[k]; k++) {
+      extend(holes, zigzag, 'end', turns[k + 1]);
+    }
+    if (advances(zigzag)) {
+      zigzags.push(zigzag);
+      taken = zigzag.turns[zigzag.turns.length - 1];
+    }
+    first = last - 1;
   }
   return zigzags;
 }

@@ -1,8 +1,10 @@
 import { distanceBetween, type Point } from '../geometry/point';
-import { across, along, heading } from './measure';
+import { SHORTEST_STITCH_MM } from '../stitch/needle';
+import { across, along, heading, scaledPoint } from './measure';
 
 export const MOST_LOCK_HOLES = 8;
-const LOCK_REACH_MM = 2.2;
+const LOCK_REACH_MM = 3.2;
+const LONGEST_LOCK_STITCH_MM = 2.6;
 const RETRACE_TOLERANCE_MM = 0.12;
 /** Shrunk further, a lock is a pile of holes that holds nothing. */
 const LEAST_LOCK_REACH_MM = 0.7;
@@ -18,18 +20,26 @@ export function lockLength(holes: Point[]): number {
   let length = 0;
   for (let i = 1; i < Math.min(holes.length, MOST_LOCK_HOLES); i++) {
     if (distanceBetween(holes[0], holes[i]) > LOCK_REACH_MM) break;
+    if (distanceBetween(holes[i - 1], holes[i]) > LONGEST_LOCK_STITCH_MM) break;
     const isRevisit = holes.slice(0, i).some((hole) => distanceBetween(hole, holes[i]) < RETRACE_TOLERANCE_MM);
     if (isRevisit || (i > 1 && retraces(holes[i - 2], holes[i - 1], holes[i]))) length = i;
   }
   return length;
 }
 
-/** A lock's holes beside the resized `anchor`, the hole where it joins the run. A lock holds by its size, so it keeps that. */
-export function movedLock(lock: Point[], anchor: Point, scale: number): Point[] {
-  const reach = Math.max(...lock.map((hole) => distanceBetween(hole, anchor)));
+/**
+ * The opening `lock` at a new size, up to the hole where the run takes over. A lock holds by its own size, so it keeps
+ * that and moves with the thread's end.
+ */
+export function resizeLock(lock: Point[], scale: number): Point[] {
+  const end = lock[0];
+  const reach = Math.max(...lock.map((hole) => distanceBetween(hole, end)));
   const ownScale = Math.min(1, Math.max(scale, LEAST_LOCK_REACH_MM / reach));
-  return lock.map(({ x, y }) => ({
-    x: anchor.x * scale + (x - anchor.x) * ownScale,
-    y: anchor.y * scale + (y - anchor.y) * ownScale,
+  const moved = lock.map(({ x, y }) => ({
+    x: end.x * scale + (x - end.x) * ownScale,
+    y: end.y * scale + (y - end.y) * ownScale,
   }));
+  const joint = scaledPoint(lock[lock.length - 1], scale);
+  if (distanceBetween(moved[moved.length - 1], joint) < SHORTEST_STITCH_MM) moved.pop();
+  return moved;
 }

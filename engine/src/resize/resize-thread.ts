@@ -1,40 +1,43 @@
 import type { Point } from '../geometry/point';
 import type { Task } from '../tasks/task';
 import { findTurns } from './find-turns';
-import { findZigzags } from './find-zigzags';
+import { findZigzags, type Zigzag } from './find-zigzags';
 import type { Hole } from './ground';
 import { resizeLapsAndRuns } from './laps';
-import { lockLength, MOST_LOCK_HOLES, movedLock } from './locks';
+import { lockLength, MOST_LOCK_HOLES, resizeLock } from './locks';
 import { scaledPoint } from './measure';
 import { resizeZigzag, type Resizing } from './resize-zigzag';
+import { mergeTinyStitches } from './tiny-stitches';
+import { findWideZigzags } from './wide-zigzags';
 
 type Sew = (holes: Point[]) => void;
 
-/** A stitch this short has no heading that the 0.1 mm grid can show, and would hide the turn that it is part of. */
-const TINY_STITCH_MM = 0.29;
 const HOLES_PER_STRETCH = 600;
 const TURN_SEARCH_HOLES = 100;
 
-function withoutTinyStitches(holes: Hole[]): Hole[] {
-  let last = holes[0];
-  return holes.filter((hole, i) => {
-    const isKept =
-      i === 0 || i === holes.length - 1 || (hole.x - last.x) ** 2 + (hole.y - last.y) ** 2 > TINY_STITCH_MM ** 2;
-    if (isKept) last = hole;
-    return isKept;
-  });
-}
-
-/** Each part is sewn where and when it was, so underlay and travel stay hidden. */
-function resizeStretch(stretch: Hole[], resizing: Resizing, sew: Sew): void {
-  const holes = withoutTinyStitches(stretch);
+/** Each part is sewn where and when it was, so underlay and travel stay hidden. `sewGap` takes what lies between zigzags. */
+function sewInOrder(
+  holes: Hole[],
+  zigzags: Zigzag[],
+  sewZigzag: (zigzag: Zigzag) => void,
+  sewGap: (gap: Hole[]) => void,
+): void {
   let done = 0;
-  for (const zigzag of findZigzags(holes)) {
-    sew(resizeLapsAndRuns(holes.slice(done, zigzag.turns[0] + 1), resizing.scale));
-    sew(resizeZigzag(holes, zigzag, resizing));
+  for (const zigzag of zigzags) {
+    sewGap(holes.slice(done, zigzag.turns[0] + 1));
+    sewZigzag(zigzag);
     done = zigzag.turns[zigzag.turns.length - 1];
   }
-  sew(resizeLapsAndRuns(holes.slice(done), resizing.scale));
+  sewGap(holes.slice(done));
+}
+
+function resizeStretch(stretch: Hole[], resizing: Resizing, sew: Sew): void {
+  const sewZigzagOf = (holes: Hole[]) => (zigzag: Zigzag) => sew(resizeZigzag(holes, zigzag, resizing));
+  const sewRuns = (run: Hole[]): void => sew(resizeLapsAndRuns(run, resizing.scale));
+  const sewGap = (gap: Hole[]): void =>
+    sewInOrder(gap, findWideZigzags(gap, resizing.ground), sewZigzagOf(gap), sewRuns);
+  const holes = mergeTinyStitches(stretch);
+  sewInOrder(holes, findZigzags(holes), sewZigzagOf(holes), sewGap);
 }
 
 /** Long work is done in stretches. One that ends on a turn joins the next without a seam. */
@@ -49,11 +52,11 @@ export function* resizeThread(holes: Hole[], resizing: Resizing, sew: Sew): Task
   const { scale } = resizing;
   const first = lockLength(holes);
   const last = holes.length - 1 - lockLength(holes.slice(Math.max(first, holes.length - MOST_LOCK_HOLES)).reverse());
-  sew([...movedLock(holes.slice(0, first), holes[first], scale), scaledPoint(holes[first], scale)]);
+  sew([...resizeLock(holes.slice(0, first + 1), scale), scaledPoint(holes[first], scale)]);
   for (let start = first, end; start < last; start = end) {
     end = stretchEnd(holes, start, last);
     resizeStretch(holes.slice(start, end + 1), resizing, sew);
     yield;
   }
-  sew(movedLock(holes.slice(last + 1), holes[last], scale));
+  sew(resizeLock(holes.slice(last).reverse(), scale).reverse());
 }

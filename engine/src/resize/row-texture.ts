@@ -1,5 +1,6 @@
 import { distanceBetween, type Point } from '../geometry/point';
-import { along, heading, quantile } from './measure';
+import type { Hole } from './ground';
+import { across, along, heading, quantile } from './measure';
 
 /** How the holes lie along a zigzag's rows. */
 export type RowTexture =
@@ -50,4 +51,17 @@ export function rowTexture(holes: Point[], rowEnds: number[]): RowTexture {
     return { kind: 'carved', stitchMm: Math.max(SHORTEST_TATAMI_MM, longestMm) };
   }
   return { kind: 'tatami', stitchMm: Math.max(SHORTEST_TATAMI_MM, usualMm) };
+}
+
+/** Whether a fill steps along its edge from row to row, with two holes at each turn, instead of turning in a V. */
+export function turnsSquarely(holes: Hole[], rowEnds: number[]): boolean {
+  const square = rowEnds.slice(1, -1).filter((turn, row) => {
+    // The step may have been too tiny to keep, which shows as a gap in the sewing order.
+    if (holes[turn + 1].order - holes[turn].order > 1) return true;
+    const way = heading(holes[rowEnds[row]], holes[turn]);
+    const isSideways = (hole: Hole): boolean =>
+      Math.abs(across(way, holes[turn], hole)) > along(way, hole, holes[turn]);
+    return isSideways(holes[turn - 1]) || isSideways(holes[turn + 1]);
+  });
+  return square.length > rowEnds.length / 2;
 }

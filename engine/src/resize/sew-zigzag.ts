@@ -1,9 +1,10 @@
 import { distanceBetween, type Point } from '../geometry/point';
 import { LONGEST_STITCH_MM } from '../stitch/needle';
-import { respaced, widened, withoutShortening, withShortening } from './edges';
+import { parallelEnd, respaced, widened, withoutShortening, withShortening } from './edges';
+import type { Hole } from './ground';
 import { across, along, heading, pointBetween, scaledPoint } from './measure';
 import { RowSurface } from './row-surface';
-import { rowTexture } from './row-texture';
+import { rowTexture, turnsSquarely } from './row-texture';
 
 /** Successive rows' holes are shifted by these shares of a stitch, so that they form no groove. */
 const TATAMI_STAGGER = 0.25;
@@ -11,6 +12,8 @@ const SPLIT_STAGGER = [-0.33, 0.11, 0.33, -0.11];
 const WIDEST_SPLIT_STAGGER = 0.33;
 /** No hole goes nearer than this to the one before it or to the row's end. */
 const CLEARANCE_MM = 0.8;
+/** Satin that was wider than we would sew it may stay so, up to what one record holds. */
+const LONGEST_SEWABLE_MM = 12;
 
 /** The shares of the way from `from` to `to` at which the new row `row` has its holes. */
 type HoleShares = (from: Point, to: Point, row: number) => number[];
@@ -68,20 +71,23 @@ function sewSatin(oldTurns: Point[], scale: number, longestMm: number): Point[] 
   const turns = withShortening(scale < 1 ? widened(spaced, scale) : spaced);
   const out: Point[] = [];
   for (let row = 0; row < rowCount; row++) {
-    const from = turns[row];
-    const to = turns[row + 1];
-    const length = distanceBetween(from, to);
+    const length = distanceBetween(turns[row], turns[row + 1]);
     if (length > longestMm) {
-      const parts = Math.ceil((length * (1 + WIDEST_SPLIT_STAGGER)) / longestMm);
+      const from = parallelEnd(turns, row, 1);
+      const to = parallelEnd(turns, row + 1, -1);
+      const parts = Math.ceil((length * (1 + WIDEST_SPLIT_STAGGER)) / LONGEST_STITCH_MM);
       const shift = SPLIT_STAGGER[row % SPLIT_STAGGER.length] * (row % 2 === 0 ? 1 : -1);
       for (let part = 1; part < parts; part++) out.push(pointBetween(from, to, (part + shift) / parts));
     }
-    out.push(to);
+    out.push(turns[row + 1]);
   }
   return out;
 }
 
-function sewFill(oldTurns: Point[], surface: RowSurface, scale: number, sharesOf: HoleShares): Point[] {
+function sewFill(holes: Hole[], rowEnds: number[], scale: number, sharesOf: HoleShares): Point[] {
+  const surface = new RowSurface(holes, rowEnds, scale);
+  const isSquare = turnsSquarely(holes, rowEnds);
+  const oldTurns = rowEnds.map((hole) => holes[hole]);
   const oldRowCount = oldTurns.length - 1;
   const rowCount = rowCountAt(oldRowCount, scale);
   const turns = respaced(oldTurns, rowCount).map((turn) => scaledPoint(turn, scale));
@@ -99,19 +105,21 @@ function sewFill(oldTurns: Point[], surface: RowSurface, scale: number, sharesOf
       hole.y += way.x * bow;
       out.push(hole);
     }
-    out.push(to);
+    if (isSquare && row + 1 < rowCount) out.push(parallelEnd(turns, row + 1, -1), parallelEnd(turns, row + 1, 1));
+    else out.push(to);
   }
   return out;
 }
 
 /** The holes after a zigzag's first, at a new size and its own spacing. `rowEnds` are the indices of its turns. */
-export function sewZigzag(holes: Point[], rowEnds: number[], scale: number): Point[] {
+export function sewZigzag(holes: Hole[], rowEnds: number[], scale: number): Point[] {
   const texture = rowTexture(holes, rowEnds);
   const turns = rowEnds.map((hole) => holes[hole]);
-  if (texture.kind === 'satin') return sewSatin(turns, scale, Math.max(LONGEST_STITCH_MM, texture.longestMm));
+  if (texture.kind === 'satin')
+    return sewSatin(turns, scale, Math.max(LONGEST_STITCH_MM, Math.min(LONGEST_SEWABLE_MM, texture.longestMm)));
   const sharesOf =
     texture.kind === 'tatami'
       ? tatamiShares(texture.stitchMm)
       : carvedShares(holes, rowEnds, rowCountAt(rowEnds.length - 1, scale), texture.stitchMm);
-  return sewFill(turns, new RowSurface(holes, rowEnds, scale), scale, sharesOf);
+  return sewFill(holes, rowEnds, scale, sharesOf);
 }
