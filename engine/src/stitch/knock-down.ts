@@ -1,6 +1,4 @@
-import { labOfHex } from '../colour/lab';
 import { signedRingArea, transformRing } from '../geometry/rings';
-import type { Thread } from '../model/thread';
 import { traceContours } from '../raster/trace-contours';
 import type { Task } from '../tasks/task';
 import { sewMesh } from './fill/sew-fill';
@@ -15,8 +13,8 @@ const SMALLEST_MESH_MM2 = 200;
  * Pins a towel's pile, and the film over it, under the whole design before any colour pushes them about.
  * The towel's colour is unknown, so the mesh stays under the design, in its lightest thread.
  */
-export function* sewKnockDown(needle: Needle, { blocks }: StitchPlan, cover: CoverGrid, threads: Thread[]): Task<void> {
-  const lightness = blocks.map(([{ threadIndex }]) => labOfHex(threads[threadIndex].rgb)[0]);
+export function* sewKnockDown(needle: Needle, { blocks, threadLightness }: StitchPlan, cover: CoverGrid): Task<void> {
+  const lightness = blocks.map(([{ threadIndex }]) => threadLightness[threadIndex]);
   const [{ threadIndex }] = blocks[lightness.indexOf(Math.max(...lightness))];
   // Levels of 2 and more have stitching on every side.
   const covered = { ...cover, values: cover.values.map((level) => Number(level >= 2)) };

@@ -14,12 +14,19 @@ import { sewBlock, type Sewing } from './route/sew-block';
 
 const PLANNING_SHARE = 0.5;
 
-function* sewPlan(needle: Needle, plan: StitchPlan, { source, threads }: ShapeArtwork): Task<void> {
+function* sewPlan(needle: Needle, plan: StitchPlan): Task<void> {
   // A single colour has nothing later to hide under, and its underlay already holds a pile down.
   const cover = plan.blocks.length > 1 ? yield* mapCover(plan) : undefined;
   const forest = yield* linkPieces(plan, cover);
-  if (cover && plan.fabric === 'towel') yield* sewKnockDown(needle, plan, cover, threads);
-  const sewing: Sewing = { plan, forest, needle, keepsOrder: source === 'lettering', sewers: new Map(), sewnCount: 0 };
+  if (cover && plan.fabric === 'towel') yield* sewKnockDown(needle, plan, cover);
+  const sewing: Sewing = {
+    plan,
+    forest,
+    needle,
+    keepsOrder: plan.source === 'lettering',
+    sewers: new Map(),
+    sewnCount: 0,
+  };
   for (const block of plan.blocks) yield* sewBlock(sewing, block);
 }
 
@@ -31,7 +38,7 @@ export function* stitchShapes(artwork: ShapeArtwork, settings: StitchSettings): 
   const size = designSizeMm(designExtent(artwork, settings), settings.scalePct);
   const plan = yield* portion(0, PLANNING_SHARE, planStitches(artwork, settings, size));
   const needle = new Needle(size);
-  yield* portion(PLANNING_SHARE, 1, sewPlan(needle, plan, artwork));
+  yield* portion(PLANNING_SHARE, 1, sewPlan(needle, plan));
   const pattern = needle.finish(artwork.threads);
   if (pattern.x.length === 0) throw new InputError('The design is too small to stitch.');
   return yield* thinOut(pattern);

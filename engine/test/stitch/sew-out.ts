@@ -13,6 +13,8 @@ import { finish } from '../../src/tasks/task';
 
 const PIXEL_MM = 0.125;
 const THREAD_MM = 0.42;
+/** Faults that add up to less than half a millimetre of thread are not seen. */
+const SPECK_PIXELS = 12;
 const PATCH_MM = 2;
 
 interface Hole {
@@ -127,8 +129,10 @@ export function sewOut(artwork: ShapeArtwork, changes: Partial<StitchSettings> =
   const insideDepth = depthIn((pixel) => wanted[pixel] > 0);
   const bareDepth = depthIn((pixel) => top[pixel] < 0);
   const pixelsWhere = (test: (pixel: number) => boolean) => top.reduce((sum, _, pixel) => sum + Number(test(pixel)), 0);
-  const deepestMm = (depths: Float32Array, test: (pixel: number) => boolean) =>
-    PIXEL_MM * depths.reduce((most, depth, pixel) => (depth > most && test(pixel) ? depth : most), 0);
+  const deepestMm = (depths: Float32Array, test: (pixel: number) => boolean) => {
+    const found = depths.filter((depth, pixel) => depth > 0 && test(pixel)).sort();
+    return PIXEL_MM * (found[found.length - 1 - SPECK_PIXELS] ?? 0);
+  };
   const isCore = (pixel: number) => insideDepth[pixel] * PIXEL_MM > 0.3;
   const lengths = stitches.map(({ from, to }) => gap(from, to)).sort((a, b) => a - b);
   const reach = patternBounds(pattern);

@@ -5,6 +5,9 @@ import { arc, artworkOf, box, disc, ring } from './outlines';
 import { expectSound, sewOut } from './sew-out';
 
 const mainAngle = (shares: number[]) => 15 * shares.indexOf(Math.max(...shares));
+/** A row's first stitch slants a little, so the angles on either side count too. */
+const alongRowsShare = (shares: number[]) =>
+  [11, 0, 1].reduce((sum, step) => sum + shares[(mainAngle(shares) / 15 + step) % 12], 0);
 
 describe('shapes that break digitizers', () => {
   it('sews two squares that touch at a corner with one thread', () => {
@@ -82,7 +85,7 @@ describe('shapes that break digitizers', () => {
     const sewn = sewOut(artworkOf([[0, disc(0, 0, 36), disc(-13, -5, 5), disc(13, 4, 5)]]));
     expectSound(sewn);
     expect(sewn.trims).toBe(0);
-    expect(Math.max(...sewn.angleShares(0))).toBeGreaterThan(0.97);
+    expect(alongRowsShare(sewn.angleShares(0))).toBeGreaterThan(0.997);
   });
 
   it('sews a 3 mm line bent at 30°', () => {
@@ -155,6 +158,19 @@ describe('the plan', () => {
     expectSound(sewn);
     expect(passesNear(-15, -15, 0.7)).toBe(true);
     expect(passesNear(10, 10, 6.5)).toBe(false);
+  });
+
+  it('keeps a background one fill where it narrows between later details', () => {
+    const bars = [box(15, 8, 2.5, 24), box(20, 8, 2.5, 24)];
+    const sewn = sewOut(
+      artworkOf([
+        [0, box(0, 0, 40), ...bars],
+        [1, bars[0]],
+        [1, bars[1]],
+      ]),
+    );
+    expectSound(sewn);
+    expect(alongRowsShare(sewn.angleShares(0))).toBeGreaterThan(0.99);
   });
 
   it('sews a thread twice where it is both a background and an outline', () => {

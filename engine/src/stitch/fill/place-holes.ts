@@ -1,13 +1,16 @@
 import { UNITS_PER_MM } from '../../model/pattern';
 import { inChunks, type Task } from '../../tasks/task';
 
+const ROW_SLIDE_UNITS = 1.5;
+/** Any more would roughen the edge. */
+const EDGE_SLIDE_UNITS = 0.75;
 const HOLES_PER_CHUNK = 2048;
 
-/** Of three grid lines around `major`, the one where a row through (major, minor) passes nearest a grid point. */
-function bestGridLine(major: number, minor: number, slope: number): number {
+/** Of the grid lines within reach of `major`, the one where a row through (major, minor) passes nearest a grid point. */
+function bestGridLine(major: number, minor: number, slope: number, reach: number): number {
   let best = 0;
   let leastMiss = 1;
-  for (let line = Math.round(major) - 1, last = line + 2; line <= last; line++) {
+  for (let line = Math.ceil(major - reach); line <= major + reach; line++) {
     const crossing = minor + (line - major) * slope;
     const miss = Math.abs(crossing - Math.round(crossing));
     if (miss < leastMiss - 1e-6) {
@@ -30,16 +33,20 @@ function turnBack(level: number[], angleRad: number, holes: number[], start: num
     const y = along * sin + across * cos;
     const isWithinRow = across === level[i + 3] && (along - level[i - 2]) * (level[i + 2] - along) > 0;
     const major = (isSteep ? y : x) * UNITS_PER_MM;
-    const slide = isWithinRow
-      ? (bestGridLine(major, (isSteep ? x : y) * UNITS_PER_MM, slope) - major) / UNITS_PER_MM
-      : 0;
+    const line = bestGridLine(
+      major,
+      (isSteep ? x : y) * UNITS_PER_MM,
+      slope,
+      isWithinRow ? ROW_SLIDE_UNITS : EDGE_SLIDE_UNITS,
+    );
+    const slide = (line - major) / UNITS_PER_MM;
     holes.push(x + (isSteep ? slide * slope : slide), y + (isSteep ? slide : slide * slope));
   }
 }
 
 /**
  * Turns holes from level rows back to their angle. Plain rounding to the file's grid would move a row by a third of
- * its pitch and streak the fill, so each hole inside a row first slides along it to where it meets the grid.
+ * its pitch and streak the fill, so each hole first slides along its row to where it meets the grid.
  */
 export function* placeHoles(level: number[], angleRad: number): Task<number[]> {
   const holes: number[] = [];

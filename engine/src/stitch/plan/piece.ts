@@ -16,10 +16,19 @@ export interface Piece {
   /** Its place in the list of pieces. */
   index: number;
   threadIndex: number;
-  /** At the final size, oriented, and divided into short edges. */
+  shapeIndex: number;
+  /** At the final size, and oriented. */
+  outline: Ring[];
+  /** The outline divided into short edges. */
   rings: Ring[];
   areaMm2: number;
   network?: StrokeNetwork;
+}
+
+export function pieceOf(area: Ring[], labels: Omit<Piece, 'outline' | 'rings' | 'areaMm2'>): Piece {
+  const outline = orientRings(area);
+  const rings = outline.map((ring) => divideRing(ring, LONGEST_EDGE_MM)).filter((ring) => ring.length > 0);
+  return { ...labels, outline, rings, areaMm2: outline.reduce((sum, ring) => sum + signedRingArea(ring), 0) };
 }
 
 /** The kept shapes at their final size and centred, cut into pieces by their local width. */
@@ -31,17 +40,16 @@ export function* cutPieces(artwork: ShapeArtwork, { scalePct, fabric, droppedThr
     transformRing(ring, scale, (-scale * (minX + maxX)) / 2, (-scale * (minY + maxY)) / 2);
   const style = { fabric, source, letterHeightMm: capHeightMm && capHeightMm * scale };
   const pieces: Piece[] = [];
-  const add = (threadIndex: number, outline: Ring[], network?: StrokeNetwork): void => {
-    const rings = orientRings(outline).map((ring) => divideRing(ring, LONGEST_EDGE_MM));
-    const areaMm2 = rings.reduce((sum, ring) => sum + signedRingArea(ring), 0);
-    if (rings[0].length > 0) pieces.push({ index: pieces.length, threadIndex, rings, areaMm2, network });
-  };
-  for (const [index, { threadIndex, rings }] of shapes.entries()) {
+  for (const [shapeIndex, { threadIndex, rings }] of shapes.entries()) {
     if (droppedThreads.includes(threadIndex)) continue;
-    yield { step: 'Choosing stitches', fraction: index / shapes.length };
+    yield { step: 'Choosing stitches', fraction: shapeIndex / shapes.length };
     const { wide, networks } = yield* splitByWidth(rings.map(place), style);
-    for (const area of wide) add(threadIndex, area);
-    for (const network of networks) add(threadIndex, network.rings, network);
+    const add = (area: Ring[], network?: StrokeNetwork): void => {
+      const piece = pieceOf(area, { index: pieces.length, threadIndex, shapeIndex, network });
+      if (piece.rings.length > 0) pieces.push(piece);
+    };
+    for (const area of wide) add(area);
+    for (const network of networks) add(network.rings, network);
   }
   return pieces;
 }

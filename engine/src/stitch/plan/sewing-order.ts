@@ -1,5 +1,3 @@
-import { labOfHex } from '../../colour/lab';
-import type { Thread } from '../../model/thread';
 import type { Task } from '../../tasks/task';
 import type { Border } from './borders';
 import type { Piece } from './piece';
@@ -111,20 +109,18 @@ function joinSameThreads(blocks: Block[]): Block[] {
   return joined;
 }
 
-function blocksByThread(pieces: Piece[], threads: Thread[]): Block[] {
+function blocksByThread(pieces: Piece[]): Block[] {
   const areaMm2 = (block: Block): number => block.reduce((sum, piece) => sum + piece.areaMm2, 0);
-  return threads
-    .map((_, threadIndex) => pieces.filter((piece) => piece.threadIndex === threadIndex))
-    .filter((block) => block.length > 0)
+  return [...new Set(pieces.map(({ threadIndex }) => threadIndex))]
+    .map((threadIndex) => pieces.filter((piece) => piece.threadIndex === threadIndex))
     .sort((a, b) => areaMm2(b) - areaMm2(a));
 }
 
 /** Fills first and large before small, with outlines and details on top, in as few colour blocks as that allows. */
-export function* orderBlocks(pieces: Piece[], borders: Border[], threads: Thread[]): Task<Block[]> {
-  const lightness = threads.map(({ rgb }) => labOfHex(rgb)[0]);
+export function* orderBlocks(pieces: Piece[], borders: Border[], lightness: number[]): Task<Block[]> {
   const gains = pieces.map((piece) => gainsOf(piece, borders[piece.index], pieces, lightness));
   yield;
-  const once = arrange(blocksByThread(pieces, threads), gains);
+  const once = arrange(blocksByThread(pieces), gains);
   yield;
   return joinSameThreads(arrange(raiseBuriedStrokes(once, gains), gains));
 }
