@@ -18,7 +18,6 @@ let latestId = 0;
 
 /** The page is bundled with the app. `scripts/build-cutout-model.ts` makes it. */
 async function localPageUri(): Promise<string> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { localUri } = await Asset.fromModule(require('@/assets/generated/cutout-model.html')).downloadAsync();
   if (!localUri) throw new Error('The cut-out page is missing.');
   return localUri;

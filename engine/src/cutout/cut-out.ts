@@ -46,6 +46,7 @@ function* styleOf(picture: Picture, choice: StyleChoice): Task<PictureStyle> {
 function* cutWithoutModel(picture: Picture, choice: StyleChoice, isTransparent: boolean): Task<Attempt> {
   yield { step: STEP, fraction: 0 };
   const backdrop = isTransparent ? undefined : findBackdrop(picture);
+  yield;
   // A checkerboard only imitates transparency, and would mislead the choice of style.
   const seen = backdrop?.squarePx ? yield* cutByColour(picture, backdrop) : picture;
   const style = yield* styleOf(seen, choice);
@@ -53,7 +54,7 @@ function* cutWithoutModel(picture: Picture, choice: StyleChoice, isTransparent: 
   if (style === 'drawing') return { style, method: 'ink', picture: yield* liftInk(seen) };
   if (isTransparent) return { style, method: 'transparency', picture };
   if (seen !== picture) return { style, method: 'colour', picture: seen };
-  if (backdrop && (style === 'logo' || backdrop.isEven)) {
+  if (backdrop && style === 'logo') {
     return { style, method: 'colour', picture: yield* cutByColour(picture, backdrop) };
   }
   return { style, picture };

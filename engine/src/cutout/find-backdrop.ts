@@ -8,15 +8,12 @@ export interface Backdrop {
   light: Rgb;
   /** How far its own pixels stray from those colours. */
   noise: number;
-  /** It runs all the way round, more even than any camera sees: the picture was cut out before. */
-  isEven: boolean;
   /** The side of a square, when it is a checkerboard painted to imitate transparency. */
   squarePx?: number;
 }
 
 const FLAT_TOLERANCE = 14;
 const LEAST_BORDER_SHARE = 0.5;
-const EVEN_BORDER_SHARE = 0.95;
 const MOST_SAMPLES_PER_SIDE = 320;
 /** Exports and screenshots often have a hairline around them. */
 const INSET_SHARE = 0.003;
@@ -70,7 +67,7 @@ function findCheckerboard(sides: ReturnType<typeof borderSides>): Backdrop | und
   const squares = stretches.filter((lengthPx) => Math.abs(lengthPx - typicalPx) <= slackPx);
   if (squares.length < Math.max(LEAST_SQUARES, 0.75 * stretches.length)) return undefined;
   const squarePx = squares.reduce((sum, side) => sum + side) / squares.length;
-  return { dark, light, noise: TONE_TOLERANCE, isEven: false, squarePx };
+  return { dark, light, noise: TONE_TOLERANCE, squarePx };
 }
 
 function findFlat(sides: ReturnType<typeof borderSides>): Backdrop | undefined {
@@ -85,7 +82,7 @@ function findFlat(sides: ReturnType<typeof borderSides>): Backdrop | undefined {
   const rgb = isBadge ? medianColour(corners) : commonest.rgb;
   const gaps = Uint8Array.from(border, (colour) => channelGap(colour, rgb)).filter((gap) => gap <= 2 * FLAT_TOLERANCE);
   const noise = isBadge ? 0 : gaps.sort()[Math.floor(0.85 * gaps.length)];
-  return { dark: rgb, light: rgb, noise, isEven: !isBadge && noise === 0 && commonest.share >= EVEN_BORDER_SHARE };
+  return { dark: rgb, light: rgb, noise };
 }
 
 /** Reads the background off the picture's border. */

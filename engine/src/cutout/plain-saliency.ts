@@ -60,7 +60,8 @@ function* priorOf(channels: Float32Array[]): Task<Float32Array> {
     prior[pixel] = value * Math.exp(-((offCentre / CENTRE_SPREAD) ** 2) / 2);
   });
   yield;
-  const high = prior.slice().sort()[Math.floor(0.95 * COUNT)] || 1;
+  const sample = prior.filter((_, pixel) => pixel % 7 === 0).sort();
+  const high = sample[Math.floor(0.95 * sample.length)] || 1;
   return prior.map((value) => Math.min(1, value / high));
 }
 
@@ -111,7 +112,11 @@ export function* plainSaliency(square: Picture): Task<Uint8Array> {
     }
   });
   const prior = yield* priorOf(channels);
-  const ties = [tiesTo(channels, 1), tiesTo(channels, SIDE)];
+  const ties: Float32Array[] = [];
+  for (const offset of [1, SIDE]) {
+    yield;
+    ties.push(tiesTo(channels, offset));
+  }
   const belief = prior.map((value) => Math.max(0, Math.min(1, 3 * value - 0.9)));
   for (let round = 0; round < COLOUR_ROUNDS; round++) {
     yield;

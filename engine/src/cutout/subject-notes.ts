@@ -1,14 +1,14 @@
-import type { Subject } from './subject';
+import type { Picture } from '../model/picture';
 
 /** Past this, one pixel of the source is wider than a few threads and shows as blur. */
 const COARSEST_PIXEL_MM = 0.8;
 /** A design narrower than this holds no detail that thread can show. */
 const LEAST_SIDE_MM = 4;
 
-/** What the user should know before sewing this subject with a longest side of `sizeMm`. */
-export function subjectNotes({ width, height, sourceSidePx }: Subject, sizeMm: number): string[] {
+/** What the user should know before sewing a subject from `makeSubject` with a longest side of `sizeMm`. */
+export function subjectNotes({ width, height }: Picture, sizeMm: number): string[] {
   const notes: string[] = [];
-  if (sizeMm / sourceSidePx > COARSEST_PIXEL_MM) {
+  if (sizeMm / Math.max(width, height) > COARSEST_PIXEL_MM) {
     notes.push(
       'This picture is very small, so its outlines are smoothed. A larger copy would stitch with more detail.',
     );
