@@ -10,10 +10,27 @@ export interface NamedColour {
 }
 
 const NEUTRAL_CHROMA = 7;
+const FULL_CHROMA = 20;
 const BLACK_LIGHTNESS = 15;
-const FAMILY_HUE_DEG = 5;
-const BROWN = { leastHueDeg: 8, mostHueDeg: 46, mostLightness: 60, mostChroma: 58 };
-const NOT_BROWN_COST = 10;
+const SAME_HUE_DEG = 3;
+const COST_PER_HUE_DEG = 0.2;
+/** A spool may be this much duller or louder than the colour at no further cost. */
+const CHROMA_RATIOS = { least: 0.8, most: 1.5 };
+const QUIET_CHROMA = 50;
+const COST_PER_CHROMA = 0.15;
+
+type Range = [least: number, most: number];
+
+/** Colours that people name strictly, though a spool of another name often measures nearer. */
+interface Family {
+  hueDeg: Range;
+  lightness: Range;
+  chroma: Range;
+  leavingCost: number;
+}
+
+const BROWN: Family = { hueDeg: [8, 46], lightness: [0, 56], chroma: [NEUTRAL_CHROMA, 58], leavingCost: 10 };
+const RED: Family = { hueDeg: [-12, 7], lightness: [22, 56], chroma: [55, 130], leavingCost: 5 };
 
 export function describeColour(lab: Lab): NamedColour {
   const [r, g, b] = rgbOfLab(lab);
@@ -33,20 +50,26 @@ function familyCost(colour: NamedColour, spool: NamedColour): number {
   if (colour.chroma < NEUTRAL_CHROMA) {
     return 0.5 * Math.max(0, spool.chroma - NEUTRAL_CHROMA) + (isBlack(colour.lab) ? 0.6 * spool.lab[0] : 0);
   }
-  const colourfulness = Math.min(1, colour.chroma / 20);
-  const brownCost =
-    isBrown(colour) && !(hasBrownHue(spool) && spool.chroma < BROWN.mostChroma) ? NOT_BROWN_COST * colourfulness : 0;
-  if (spool.chroma < NEUTRAL_CHROMA) return brownCost + 0.6 * Math.min(20, colour.chroma - NEUTRAL_CHROMA);
+  const colourfulness = Math.min(1, colour.chroma / FULL_CHROMA);
+  const left = [BROWN, RED].find((family) => belongsTo(family, colour) && !belongsTo(family, spool));
+  const leavingCost = colourfulness * (left?.leavingCost ?? 0);
+  if (spool.chroma < NEUTRAL_CHROMA) return leavingCost + 0.6 * Math.min(FULL_CHROMA, colour.chroma - NEUTRAL_CHROMA);
   const hueGapDeg = 180 - Math.abs(Math.abs(colour.wheelHueDeg - spool.wheelHueDeg) - 180);
-  const dullness = Math.max(0, 0.8 * colour.chroma - spool.chroma);
-  return brownCost + 0.15 * dullness + 0.2 * colourfulness * Math.max(0, hueGapDeg - FAMILY_HUE_DEG);
+  const { least, most } = CHROMA_RATIOS;
+  const chromaGap = Math.max(
+    0,
+    least * colour.chroma - spool.chroma,
+    spool.chroma - Math.max(QUIET_CHROMA, most * colour.chroma),
+  );
+  return (
+    leavingCost + COST_PER_CHROMA * chromaGap + COST_PER_HUE_DEG * colourfulness * Math.max(0, hueGapDeg - SAME_HUE_DEG)
+  );
 }
 
-function hasBrownHue(colour: NamedColour): boolean {
-  const { wheelHueDeg } = colour;
-  return colour.chroma >= NEUTRAL_CHROMA && wheelHueDeg >= BROWN.leastHueDeg && wheelHueDeg <= BROWN.mostHueDeg;
-}
-
-function isBrown(colour: NamedColour): boolean {
-  return hasBrownHue(colour) && colour.lab[0] < BROWN.mostLightness && colour.chroma < BROWN.mostChroma;
+function belongsTo(family: Family, colour: NamedColour): boolean {
+  const within = (value: number, [least, most]: Range): boolean => value >= least && value <= most;
+  const hueDeg = colour.wheelHueDeg > 180 ? colour.wheelHueDeg - 360 : colour.wheelHueDeg;
+  return (
+    within(hueDeg, family.hueDeg) && within(colour.lab[0], family.lightness) && within(colour.chroma, family.chroma)
+  );
 }

@@ -22,7 +22,10 @@ export function* closeGaps(labels: LabelMap, gapPx: number): Task<void> {
         const at = edge[i];
         let length = 0;
         while (length <= most && before[at + (length + 1) * step] === BARE) length++;
-        if (length > most) continue;
+        if (length > most || length === 0) continue;
+        // Broad strokes were put apart on purpose.
+        if (before[at - 2 * most * step] === before[at] && before[at + (length + 2 * most) * step] === before[at])
+          continue;
         for (; length > 0; length--) values[(filled[filled.length] = at + length * step)] = before[at];
       }
     });

@@ -5,20 +5,26 @@ import { BARE, MARGIN_PX, type LabelMap } from '../trace/label-map';
 import type { Paper } from './find-paper';
 
 /** A mark with less of the ink than this is no part of the drawing when it is cut by the sheet's edge… */
-const CUT_MARK_SHARE = 0.2;
+const CUT_MARK_SHARE = 0.03;
 /** …or with less than this, when it lies this share of the drawing's length away from it. */
 const SPECK_SHARE = 0.004;
 const SPECK_DISTANCE = 0.04;
 const GRAIN_PX = 5;
+/** A mark with no more pixels than this for its length is a single stroke, such as a scrap of ruling. */
+const SINGLE_STROKE_PX = 5;
 
 /** Clears grain, dirt and scraps at the edge from a map of one label. Returns the box around what is left, if anything. */
 export function* dropStrayMarks(labels: LabelMap, paper: Paper): Task<Bounds | undefined> {
   const found = yield* findComponents(labels, { diagonals: true });
   const marks = found.components.filter(({ value, areaPx }) => value !== BARE && areaPx >= GRAIN_PX);
   const inkPx = marks.reduce((sum, { areaPx }) => sum + areaPx, 0);
-  const whole = marks.filter(
-    (mark) => paper.isPerfect || mark.areaPx >= CUT_MARK_SHARE * inkPx || !isCutByEdge(mark, paper, labels),
-  );
+  const isSlight = ({ areaPx, bounds }: Component): boolean =>
+    areaPx <
+    Math.max(
+      CUT_MARK_SHARE * inkPx,
+      SINGLE_STROKE_PX * Math.hypot(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY),
+    );
+  const whole = marks.filter((mark) => paper.isPerfect || !isSlight(mark) || !isCutByEdge(mark, paper, labels));
   const largestPx = whole.reduce((most, { areaPx }) => Math.max(most, areaPx), 0);
   const leastPx = paper.isPerfect ? 0 : Math.min(largestPx / 4, SPECK_SHARE * inkPx);
   const body = joinBounds(whole.filter(({ areaPx }) => areaPx >= leastPx).map(({ bounds }) => bounds));

@@ -19,6 +19,9 @@ type Line = (along: number) => number;
 const PROBES = [
   [0.12, 0.88],
   [0.24, 0.76],
+  [0.05, 0.95],
+  [0.09, 0.55],
+  [0.45, 0.91],
 ];
 const MOST_SLOPE = 0.25;
 const MOST_WIDTH_PX = 7;
@@ -26,7 +29,8 @@ const MOST_CROSSINGS = 80;
 /** Paper is never quite flat. */
 const BEND_PX = 3;
 const CHECKS = 50;
-const MOST_MISSES = 4;
+const MOST_MISSES = 14;
+const END_CHECKS = 3;
 
 /** Erases straight lines that run right across the sheet: margins, and ruling too dark to pass for grain. */
 export function* eraseRuling({ width, height, values }: LabelMap, paper: Paper): Task<void> {
@@ -96,16 +100,21 @@ function checkedPlaces(view: View): number[] {
   );
 }
 
+/** It reaches an edge of the sheet, mostly by itself, and may be lost for a while in a shadow. */
 function runsRightAcross(view: View, line: Line): boolean {
-  let [misses, onSheet, clear] = [0, 0, 0];
+  const hits: boolean[] = [];
+  let [misses, alone] = [0, 0];
   for (const along of checkedPlaces(view)) {
     const across = line(along);
     if (!view.isOnSheet(along, across)) continue;
-    onSheet++;
-    if (nearestInk(view, along, across) === undefined && ++misses > MOST_MISSES) return false;
-    if (!isInked(view, along, across - MOST_WIDTH_PX) && !isInked(view, along, across + MOST_WIDTH_PX)) clear++;
+    const isHit = nearestInk(view, along, across) !== undefined;
+    hits.push(isHit);
+    if (!isHit && ++misses > MOST_MISSES) return false;
+    if (isHit && !isInked(view, along, across - MOST_WIDTH_PX) && !isInked(view, along, across + MOST_WIDTH_PX))
+      alone++;
   }
-  return onSheet > CHECKS / 2 && clear > 0.3 * onSheet;
+  const reachesEdge = [hits.slice(0, END_CHECKS), hits.slice(-END_CHECKS)].some((end) => end.every(Boolean));
+  return reachesEdge && hits.length - misses > 0.6 * CHECKS && alone > 0.3 * hits.length;
 }
 
 /** Leaves the line wherever a stroke that crosses or follows it makes it wider. */

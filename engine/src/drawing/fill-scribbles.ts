@@ -9,7 +9,11 @@ import type { Strokes } from './select-strokes';
 /** The streaks of a scribble lie about this share of the drawing's length apart. */
 const STREAK_SHARE = 0.013;
 /** Where this much of the paper is coloured, the whole was meant to be. Dark pens write, so they need more. */
-const SOLID_COVER = { crayon: 0.5, dark: 0.68 };
+const SOLID_COVER = { crayon: 0.46, dark: 0.92 };
+const NEAR_SIGMA_CELLS = 0.8;
+const WIDE_SIGMA_CELLS = 2.6;
+const COLOURED_IN_COVER = 0.6;
+const MOST_RAISE = 1.5;
 const CRAYON_CHROMA = 25;
 /** A pen this much darker than a coloured area is a line on it, and stays. */
 const LINE_LIGHTNESS = 12;
@@ -17,17 +21,20 @@ const LINE_LIGHTNESS = 12;
 interface Colouring {
   labels: LabelMap;
   cellPx: number;
-  /** For each pen, the share of the paper around each cell that it covers. */
+  /** For each pen, how solidly it covers the paper around each cell. */
   covers: Grid<Float32Array>[];
   lightness: number[];
   solidCovers: number[];
 }
 
-/** Turns each scribbled area into a solid one of its main pen, and leaves the darker lines that cross it. */
-export function* fillScribbles(strokes: Strokes, pens: Rgb[], drawingSidePx: number): Task<void> {
+/**
+ * Turns each scribbled area into a solid one of its main pen, and leaves the darker lines that cross it.
+ * Returns the labels of the crayons that were used for colouring in.
+ */
+export function* fillScribbles(strokes: Strokes, pens: Rgb[], drawingSidePx: number): Task<Set<number>> {
   const cellPx = Math.max(2, Math.round(0.9 * STREAK_SHARE * drawingSidePx));
   const covers: Grid<Float32Array>[] = [];
-  for (const counts of yield* coverByCell(strokes, pens.length, cellPx)) covers.push(yield* blur(counts, 0.8));
+  for (const counts of yield* coverByCell(strokes, pens.length, cellPx)) covers.push(yield* solidity(counts));
   const labs = pens.map((rgb) => labOfRgb(...rgb));
   const colouring = {
     labels: strokes.labels,
@@ -40,6 +47,16 @@ export function* fillScribbles(strokes: Strokes, pens: Rgb[], drawingSidePx: num
   yield* inChunks(width * (height - 1) - 1, Math.ceil(LISTED_PER_CHUNK / cellPx ** 2), (start, end) => {
     for (let cell = start; cell < end; cell++) colourBetweenCells(colouring, cell);
   });
+  const hasColouredIn = (pen: number): boolean =>
+    colouring.solidCovers[pen] === SOLID_COVER.crayon && covers[pen].values.some((cover) => cover > COLOURED_IN_COVER);
+  return new Set(pens.flatMap((_, pen) => (hasColouredIn(pen) ? [pen + 1] : [])));
+}
+
+/** A pen's cover nearby, raised where it also covers the wider surroundings and lowered where it does not, as in writing. */
+function* solidity(counts: Grid<Float32Array>): Task<Grid<Float32Array>> {
+  const near = yield* blur(counts, NEAR_SIGMA_CELLS);
+  const wide = (yield* blur(counts, WIDE_SIGMA_CELLS)).values;
+  return { ...near, values: near.values.map((cover, cell) => cover * Math.min(MOST_RAISE, 0.35 + 1.6 * wide[cell])) };
 }
 
 function* coverByCell({ labels, pixels }: Strokes, penCount: number, cellPx: number): Task<Grid<Float32Array>[]> {

@@ -7,21 +7,24 @@ import { closeGaps } from './close-gaps';
 import { dropStrayMarks } from './drop-stray-marks';
 import { eraseRuling } from './erase-ruling';
 import { fillScribbles } from './fill-scribbles';
+import { fillSlits } from './fill-slits';
 import { findPaper } from './find-paper';
 import { findPens } from './find-pens';
 import { measureInk } from './measure-ink';
 import { penColour } from './pen-colour';
+import { redrawLines } from './redraw-lines';
 import { selectStrokes } from './select-strokes';
 
 /** Lines closer than this share of the drawing's length are one line. */
-const GAP_SHARE = 0.005;
+const GAP_SHARE = 0.004;
+const GRAIN_GAP_PX = 1;
 
 /** Takes a drawing off its paper. The result is framed alike, clear where there was paper and one flat colour a pen. */
 export function* liftInk(picture: Picture): Task<Picture> {
   yield { step: 'Removing the paper', fraction: 0 };
   const paper = yield* findPaper(picture);
   const ink = yield* measureInk(picture, paper);
-  const { labels, pixels } = yield* selectStrokes(ink);
+  const { labels, pixels } = yield* selectStrokes(ink, paper.isPerfect);
   if (!paper.isPerfect) yield* eraseRuling(labels, paper);
   const body = yield* dropStrayMarks(labels, paper);
   if (!body) return { ...picture, rgba: new Uint8Array(picture.rgba.length) };
@@ -32,8 +35,11 @@ export function* liftInk(picture: Picture): Task<Picture> {
   const isCleanLineArt = paper.isPerfect && colours.every((rgb) => Math.max(...rgb) === Math.min(...rgb));
   if (!isCleanLineArt) {
     const sidePx = Math.max(body.maxX - body.minX, body.maxY - body.minY);
-    yield* fillScribbles(strokes, colours, sidePx);
-    yield* closeGaps(labels, Math.max(1, Math.round(GAP_SHARE * sidePx)));
+    const crayons = yield* fillScribbles(strokes, colours, sidePx);
+    yield* closeGaps(labels, GRAIN_GAP_PX);
+    yield* fillSlits(labels, crayons, sidePx);
+    yield* redrawLines(strokes, crayons, sidePx);
+    yield* closeGaps(labels, Math.max(GRAIN_GAP_PX, Math.round(GAP_SHARE * sidePx)));
   }
   const painted = yield* paintPens(labels, colours);
   return pictureWithin(painted, {

@@ -15,9 +15,10 @@ interface Choice {
 }
 
 const CHOICES_PER_COLOUR = 6;
-/** From this difference on, two flat colours are worth a worse match to keep apart. From the next, any two are. */
+/** Differences from which flat colours are worth a worse match to keep apart, are always kept apart, and so are bands. */
 const DISTINCT_FLAT = 6;
-const DISTINCT = 13;
+const DISTINCT = 10;
+const DISTINCT_BANDS = 24;
 const ALIKE_SPOOLS = 6;
 const FORBIDDEN = 1000;
 
@@ -41,14 +42,14 @@ export function* matchSpools(colours: Colour[], chart: ThreadChart, { allDistinc
     const spoolGap = Math.sqrt(quickDifferenceSquared(mine.lab, theirs.lab));
     // Two spools that look alike hide a difference as well as one does.
     if (spoolGap < Math.min(ALIKE_SPOOLS, gap / 3)) {
-      if (gap >= DISTINCT) return FORBIDDEN;
-      return areFlat && gap >= DISTINCT_FLAT ? 2.5 * gap * weight : 0;
+      if (gap >= (areFlat ? DISTINCT : DISTINCT_BANDS)) return FORBIDDEN;
+      return weight * (areFlat && gap >= DISTINCT_FLAT ? 2.5 * gap : 0.5 * Math.max(0, gap - DISTINCT));
     }
-    if (gap > 2 * DISTINCT) return 0;
+    if (gap > DISTINCT_BANDS) return 0;
     // A shadow should not come out lighter than what it falls on, nor a soft gradient as a hard step.
     const isReversed = (one.lab[0] - other.lab[0]) * (mine.lab[0] - theirs.lab[0]) < -8;
     const excess = areFlat ? 0 : spoolGap - 2 * gap;
-    return weight * ((isReversed ? 3 : 0) + 0.5 * Math.max(0, excess));
+    return weight * ((isReversed ? 1.5 : 0) + 0.5 * Math.max(0, excess));
   };
   return (yield* cheapestChoices(choices, clash)).map(({ thread }) => thread);
 }

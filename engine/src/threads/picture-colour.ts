@@ -14,8 +14,8 @@ const MOST_SHADES = 48;
 const SHADE_RADIUS = 4;
 const EXACT_RADIUS = 1.5;
 const FLAT_PART = 0.6;
-/** A band between two gradient steps holds few exact samples too, so a flat colour must be mostly even. */
-const FLAT_EVEN_PART = 0.5;
+/** An exact colour that lies mostly in flecks and lines is a shade of some texture. */
+const FLAT_EVEN_PART = 0.65;
 
 /** Gathers bins around the commonest ones into a few dozen narrow shades. */
 export function* groupShades(bins: ColourBin[]): Task<PictureColour[]> {

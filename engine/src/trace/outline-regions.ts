@@ -4,7 +4,7 @@ import type { Detail } from './detail';
 import { findCrossings } from './find-crossings';
 import { fitBorder, type Fit } from './fit-border';
 import { followBorders, type Border, type BorderUse } from './follow-borders';
-import type { LabelMap } from './label-map';
+import { BARE, type LabelMap } from './label-map';
 
 export interface OutlinedRegion {
   label: number;
@@ -17,6 +17,8 @@ const SMOOTHING_MM = 0.4;
 const FAINT_SMOOTHING_MM = 0.9;
 const FAINT_CONTRAST = 16;
 const CORNER_REACH_MM = 0.6;
+/** The edge of a stroke drawn by hand is this much rougher. */
+const DRAWING_ROUGHNESS = 1.7;
 const TOLERANCE_MM = 0.03;
 /** A border that crosses another is fitted again with less of everything. Plain pixel steps never cross. */
 const RETREATS = [1, 0.5, 0.25, 0];
@@ -45,11 +47,14 @@ export function* outlineRegions(labels: LabelMap, detail: Detail): Task<Outlined
 }
 
 function fitFor({ labels }: Border, detail: Detail, share: number): Fit {
-  const { pxPerMm, sourcePixelPx, contrasts } = detail;
-  const smoothingMm = contrasts[labels[0]][labels[1]] < FAINT_CONTRAST ? FAINT_SMOOTHING_MM : SMOOTHING_MM;
+  const { pxPerMm, sourcePixelPx, contrasts, isDrawing } = detail;
+  const isCrayon = isDrawing && !labels.includes(BARE);
+  const roughness = isDrawing ? DRAWING_ROUGHNESS : 1;
+  const smoothingMm =
+    isCrayon || contrasts[labels[0]][labels[1]] < FAINT_CONTRAST ? FAINT_SMOOTHING_MM : roughness * SMOOTHING_MM;
   return {
     smoothingPx: share * Math.max(3, 1.5 * sourcePixelPx, smoothingMm * pxPerMm),
-    cornerReachPx: Math.round(Math.max(5, 3 * sourcePixelPx, CORNER_REACH_MM * pxPerMm)),
+    cornerReachPx: Math.round(Math.max(5, 3 * sourcePixelPx, roughness * CORNER_REACH_MM * pxPerMm)),
     tolerancePx: share * Math.max(0.25, TOLERANCE_MM * pxPerMm),
   };
 }

@@ -13,9 +13,8 @@ const LEAST_ISLAND_MM2 = { logo: 1.2, drawing: 0.4 };
 const LEAST_ISLAND_SOURCE_PIXELS = 3;
 const LEAST_HOLE_MM2 = 0.5;
 
-/** A crowd of small patches is texture, which would sew as lumps and trims. The limits rise until it thins out. */
-const MOST_SMALL_REGIONS = 50;
-const STRICTNESS_STEPS = [0.3, 1, 1.5, 2];
+/** The tiniest go first, so that the flecks of one patch can join up before it is judged. */
+const ROUNDS = [0.3, 0.6, 1];
 
 interface Patchwork {
   detail: Detail;
@@ -26,8 +25,11 @@ interface Patchwork {
   leastIslandPx: number;
 }
 
-/** Gives each region that is too small for its contrast to a neighbour, smallest first. */
-export function* removeSpecks(labels: LabelMap, detail: Detail): Task<void> {
+/**
+ * Gives each region that is too small for its contrast to a neighbour, smallest first. `strictness` multiplies the
+ * limits for patches within the design. Returns how many small patches are left.
+ */
+export function* removeSpecks(labels: LabelMap, detail: Detail, strictness = 1): Task<number> {
   const regions = yield* findRegions(labels);
   const labelOf = regions.components.map(({ value }) => value);
   const areasPx = regions.components.map(({ areaPx }) => areaPx);
@@ -38,14 +40,14 @@ export function* removeSpecks(labels: LabelMap, detail: Detail): Task<void> {
   const small = parents.filter((region) => region > 0 && areasPx[region] < largestSpeckPx);
   yield;
   small.sort((one, other) => areasPx[one] - areasPx[other]);
-  for (const strictness of STRICTNESS_STEPS) {
-    if (strictness > 1 && small.filter((region) => parents[region] === region).length <= MOST_SMALL_REGIONS) break;
+  for (const round of ROUNDS) {
     yield* inChunks(small.length, 256, (start, end) => {
-      for (let i = start; i < end; i++) absorbIfSpeck(patchwork, small[i], strictness);
+      for (let i = start; i < end; i++) absorbIfSpeck(patchwork, small[i], round * strictness);
     });
   }
   const finalLabels = parents.map((_, region) => labelOf[rootOf(parents, region)]);
   yield* paintComponents(regions, finalLabels, labels.values);
+  return small.filter((region) => parents[region] === region && labelOf[region] !== BARE).length;
 }
 
 /** Where everything is tiny, nothing is a speck. */

@@ -8,7 +8,7 @@ import type { Task } from '../tasks/task';
 import { findColours } from '../threads/find-colours';
 import { matchSpools } from '../threads/match-spools';
 import type { Detail } from './detail';
-import { dissolveSlivers } from './dissolve-slivers';
+import { CROWD_LIMITS, dissolveSlivers, FRINGE_LIMITS } from './dissolve-slivers';
 import { borderPixels, MARGIN_PX, type LabelMap } from './label-map';
 import { labelPixels } from './label-pixels';
 import { mendLines } from './mend-lines';
@@ -25,6 +25,11 @@ export interface Tracing {
 }
 
 const LEAST_COLOUR_MM2 = 2;
+/** A crowd of small patches is texture, which would sew as lumps and trims, so it is simplified further. */
+const MOST_SMALL_REGIONS = 60;
+const CROWD_STRICTNESS = 2;
+/** A small patch of one pen in another's is more often a camera's slip than a detail. */
+const DRAWING_STRICTNESS = 3;
 const BARE_CONTRAST = 100;
 /** With more changes of colour than this along its rows, a picture is texture or noise and is traced at half size. */
 const MOST_COLOUR_CHANGES = 90_000;
@@ -66,8 +71,11 @@ function* simplify(labels: LabelMap, picture: Picture, detail: Detail): Task<voi
   yield* settleEdges(labels, picture, border, edgeStepPx);
   yield* mendLines(labels, picture, border, detail);
   yield { step: 'Simplifying', fraction: 0.5 };
-  yield* dissolveSlivers(labels, detail);
-  yield* removeSpecks(labels, detail);
+  yield* dissolveSlivers(labels, detail, FRINGE_LIMITS);
+  const smallRegions = yield* removeSpecks(labels, detail, detail.isDrawing ? DRAWING_STRICTNESS : 1);
+  if (detail.isDrawing || smallRegions <= MOST_SMALL_REGIONS) return;
+  yield* dissolveSlivers(labels, detail, CROWD_LIMITS);
+  yield* removeSpecks(labels, detail, CROWD_STRICTNESS);
 }
 
 function labelColours(colours: Lab[]): Pick<Detail, 'labs' | 'contrasts'> {
