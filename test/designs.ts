@@ -1,3 +1,5 @@
+import { AlphaType, ColorType } from '@shopify/react-native-skia';
+
 export const RED = { rgb: '#ed171f', name: 'Red', code: '800', brand: 'Brother' };
 export const BLUE = { rgb: '#0a55a3', name: 'Blue', code: '405', brand: 'Brother' };
 
@@ -16,4 +18,15 @@ export function cornerArtwork(widthMm, heightMm) {
     rings: [square((x * widthMm) / 2, (y * heightMm) / 2, -x * sideMm, -y * sideMm)],
   }));
   return { kind: 'shapes', source: 'logo', threads: [RED, BLUE], shapes };
+}
+
+export function pixelsOf(image) {
+  const info = {
+    width: image.width(),
+    height: image.height(),
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  };
+  const bytes = image.readPixels(0, 0, info);
+  return (x, y) => [...bytes.subarray(4 * (y * info.width + x)).subarray(0, 4)];
 }

@@ -1,5 +1,5 @@
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,13 +9,21 @@ import { usePalette } from '@/hooks/use-palette';
 import { errorMessage } from '@/utils/error-message';
 import { Screen } from './screen';
 
+interface Props {
+  title: string;
+  job: JobState<unknown>;
+  /** Other ways out of a failure. */
+  children?: ReactNode;
+}
+
 /** Stands in for a screen while its project loads, or says why it did not. */
-export function WaitingScreen({ title, job }: { title: string; job: JobState<unknown> }): ReactElement {
+export function WaitingScreen({ title, job, children }: Props): ReactElement {
   const palette = usePalette();
   return (
     <Screen title={title}>
       {job.status === 'failed' ? (
         <EmptyState icon={FileX} title="This could not be opened" message={errorMessage(job.error)}>
+          {children}
           <Button variant="soft" label="Try again" onPress={job.restart} />
         </EmptyState>
       ) : job.progress ? (

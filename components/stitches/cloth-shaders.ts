@@ -35,10 +35,10 @@ const WEAVES: Record<Fabric, string> = {
   woven: `
 float2 weave(float2 tile) {
   float2 yarn = tile * 64.0 + 0.5 * wander(tile, 9.0);
-  float2 slub = float2(noise(tile, float2(64, 5)), noise(tile, float2(4, 64)));
+  float2 slub = float2(noise(tile, float2(64, 9)), noise(tile, float2(8, 64)));
   float2 body = float2(dome((fract(yarn.x) - 0.5) * (2.2 - slub.x)), dome((fract(yarn.y) - 0.5) * (2.2 - slub.y)));
   float2 rise = cos(3.14159 * (yarn.yx - 0.5 + floor(yarn))) * float2(0.25, -0.25) + 0.75;
-  float2 height = body * rise * (1.0 + 0.4 * slub);
+  float2 height = body * rise * (1.0 + 0.28 * slub);
   return float2(0.76 + 0.27 * max(height.x, height.y), 0.0);
 }`,
   knit: `
@@ -66,7 +66,7 @@ float2 weave(float2 tile) {
     float yarn = 1.0 - smoothstep(0.0, 0.36, abs(length(local * float2(0.8, 1.25)) - 0.3));
     height = max(height, yarn * (0.7 + 0.55 * local.x + 0.4 * random(seed + 3.0, float2(24))));
   }
-  return float2(0.77 + 0.25 * height + 0.04 * noise(tile, float2(12)), 0.0);
+  return float2(0.77 + 0.25 * height, 0.0);
 }`,
   denim: `
 float2 weave(float2 tile) {
@@ -87,7 +87,7 @@ export function weaveShader(fabric: Fabric): string {
 half4 main(float2 point) {
   float2 tile = point / sidePx;
   float2 cloth = weave(tile);
-  float fuzz = 0.05 * noise(tile, float2(300)) + 0.025 * noise(tile, float2(5));
+  float fuzz = 0.05 * noise(tile, float2(300));
   return half4(0.5 * (cloth.x + fuzz), cloth.y, 0.0, 1.0);
 }`;
 }
@@ -102,7 +102,9 @@ uniform float pxPerMm;
 half4 main(float2 point) {
   half2 cloth = tile.eval(point * pxPerMm).rg;
   half relief = cloth.r - tile.eval((point + 0.12 * light) * pxPerMm).r;
+  // The tile again, much larger and askew, breaks up its own repeat.
+  half mottle = tile.eval(float2x2(0.8, 0.6, -0.6, 0.8) * point * pxPerMm * 0.11).r - 0.45;
   float falloff = 1.0 + 0.05 * clamp(dot(point, light) / 60.0, -1.0, 1.0);
-  float shade = (2.0 * cloth.r + 0.6 * relief) * falloff;
+  float shade = (2.0 * cloth.r + 0.6 * relief + 0.1 * mottle) * falloff;
   return half4(min(mix(colour * 0.96 + 0.04, float3(0.9), cloth.g) * shade, 1.0), 1.0);
 }`;

@@ -24,24 +24,19 @@ function upload({ positions, textures, indices }: Quads): SkVertices {
 }
 
 /** The box about the origin that holds the stitches and their shadow. */
-export function drawnSizeMm(pattern: Pattern): SizeMm {
+function drawnSizeMm(pattern: Pattern): SizeMm {
   const { minX, minY, maxX, maxY } = patternBounds(pattern);
   const side = (min: number, max: number): number => 2 * (Math.max(0, -min, max) / UNITS_PER_MM + BORDER_MM);
   return { widthMm: side(minX, maxX), heightMm: side(minY, maxY) };
 }
 
-function takeSnapshot(
-  size: SizeMm,
-  finestPxPerMm: number,
-  draw: (canvas: SkCanvas, pxPerMm: number) => void,
-): Snapshot {
-  const pxPerMm = Math.min(finestPxPerMm, OFFSCREEN_SIDE_PX / Math.max(size.widthMm, size.heightMm));
+function takeSnapshot(size: SizeMm, pxPerMm: number, draw: (canvas: SkCanvas) => void): Snapshot {
   const widthPx = Math.round(size.widthMm * pxPerMm);
   const heightPx = Math.round(size.heightMm * pxPerMm);
   const image = drawOffscreen(widthPx, heightPx, (canvas) => {
     canvas.translate(widthPx / 2, heightPx / 2);
     canvas.scale(pxPerMm, pxPerMm);
-    draw(canvas, pxPerMm);
+    draw(canvas);
   });
   return { image, pxPerMm, widthPx, heightPx };
 }
@@ -56,19 +51,20 @@ function drawShadowOf(canvas: SkCanvas, snapshot: Snapshot): void {
   paint.dispose();
 }
 
-/** Does all the per-stitch work of drawing a pattern, once. */
-export function* makeStitchArt(pattern: Pattern, look: StitchLook): Task<StitchArt> {
+/** Does all the per-stitch work of drawing a pattern, once. `sidePx` bounds the snapshot. */
+export function* makeStitchArt(pattern: Pattern, look: StitchLook, sidePx = OFFSCREEN_SIDE_PX): Task<StitchArt> {
   const batches = meshes.get(pattern) ?? (yield* buildStitchMesh(pattern, upload));
   meshes.set(pattern, batches);
   const live = { batches, effect: compiledShader(look === 'plan' ? PLAN_SHADER : THREAD_SHADER) };
   const holeCount = pattern.x.length;
   const size = drawnSizeMm(pattern);
+  const pxPerMm = Math.min(FINEST_PX_PER_MM, sidePx / Math.max(size.widthMm, size.heightMm));
   yield;
-  const snapshot = takeSnapshot(size, FINEST_PX_PER_MM, (canvas, pxPerMm) =>
+  const snapshot = takeSnapshot(size, pxPerMm, (canvas) =>
     drawLiveStitches(canvas, live, { pxPerMm, light: RESTING_LIGHT, holesSewn: holeCount }),
   );
   if (look === 'plan') return { ...live, holeCount, snapshot };
   yield;
-  const shadow = takeSnapshot(size, SHADOW_PX_PER_MM, (canvas) => drawShadowOf(canvas, snapshot));
+  const shadow = takeSnapshot(size, Math.min(pxPerMm, SHADOW_PX_PER_MM), (canvas) => drawShadowOf(canvas, snapshot));
   return { ...live, holeCount, snapshot, shadow };
 }

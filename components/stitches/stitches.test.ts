@@ -1,8 +1,8 @@
 import { FABRICS } from '@embroidery/engine/model/fabric';
 import { PatternBuilder } from '@embroidery/engine/model/pattern-builder';
 import { finish } from '@embroidery/engine/tasks/task';
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
-import { BLUE, RED } from '@/test/designs';
+import { Skia } from '@shopify/react-native-skia';
+import { BLUE, pixelsOf, RED } from '@/test/designs';
 import { CLOTH_COLOURS, defaultClothColour } from './cloth-colours';
 import { weaveShader } from './cloth-shaders';
 import { drawStitches } from './draw-stitches';
@@ -25,17 +25,6 @@ function patternOf(blocks, threads = [RED, BLUE]) {
     }
   });
   return builder.build(threads);
-}
-
-function pixelsOf(image) {
-  const info = {
-    width: image.width(),
-    height: image.height(),
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  };
-  const bytes = image.readPixels(0, 0, info);
-  return (x, y) => [...bytes.subarray(4 * (y * info.width + x)).subarray(0, 4)];
 }
 
 /** Gives the colour at a point, in millimetres. */

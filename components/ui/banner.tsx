@@ -17,19 +17,24 @@ interface Props {
   message: string;
   /** Buttons that put it right. */
   children?: ReactNode;
+  /** Puts the buttons beside the message where there is room. */
+  isCompact?: boolean;
 }
 
-export function Banner({ tone = 'info', message, children }: Props): ReactElement {
+export function Banner({ tone = 'info', message, children, isCompact }: Props): ReactElement {
   const { glyph, colour, ground, text } = TONES[tone];
   return (
-    <View role={tone === 'info' ? undefined : 'alert'} className={`gap-3 rounded-xl p-3 ${ground}`}>
-      <View className="flex-row gap-2">
+    <View
+      role={tone === 'info' ? undefined : 'alert'}
+      className={`rounded-xl ${isCompact ? 'flex-row flex-wrap items-center gap-2 p-2' : 'gap-3 p-3'} ${ground}`}
+    >
+      <View className={`flex-row gap-2 ${isCompact ? 'grow-[99] basis-44 p-1' : ''}`}>
         <Icon glyph={glyph} size={18} colour={colour} />
         <Text variant="hint" className={`flex-1 ${text}`}>
           {message}
         </Text>
       </View>
-      {children ? <View className="flex-row flex-wrap gap-2">{children}</View> : null}
+      {children ? <View className="max-w-full grow flex-row flex-wrap gap-2">{children}</View> : null}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { useEdit, useEditor } from '../stores/session-context';
 function FailureBanner({ message }: { message: string }): ReactElement {
   const retry = useEditor((state) => state.retry);
   return (
-    <Banner tone="notice" message={message}>
+    <Banner isCompact tone="notice" message={message}>
       <Button label="Try again" onPress={retry} className="grow" />
     </Banner>
   );
@@ -27,7 +27,7 @@ export function CanvasNotice({ extent }: { extent: DesignExtent }): ReactElement
   const advice = fitAdvice(extent, edit, placement);
   if (advice) {
     return (
-      <Banner tone="danger" message={advice.message}>
+      <Banner isCompact tone="danger" message={advice.message}>
         {advice.remedies.length > 0 &&
           advice.remedies.map(({ label, pose }, index) => (
             <Button
@@ -42,5 +42,5 @@ export function CanvasNotice({ extent }: { extent: DesignExtent }): ReactElement
     );
   }
   const warning = capHeightMm && smallLetterWarning((capHeightMm * edit.scalePct) / 100, edit.fabric);
-  return warning ? <Banner tone="notice" message={warning} /> : null;
+  return warning ? <Banner isCompact tone="notice" message={warning} /> : null;
 }

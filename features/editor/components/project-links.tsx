@@ -25,7 +25,7 @@ export function ProjectLinks(): ReactElement {
           icon={WandSparkles}
           label="Back to Prepare"
           detail={PREPARE_DETAILS[sourceType]}
-          onPress={() => navigation.popTo('Prepare', { projectId })}
+          onPress={() => navigation.navigate('Prepare', { projectId })}
         />
       )}
     </View>

@@ -5,9 +5,8 @@ import { FabricPicker } from '@/features/machines/components/fabric-picker';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { ThreadList } from '@/features/threads/components/thread-list';
 import { useEdit, useEditor } from '../stores/session-context';
-import { ClothColourPicker } from './cloth-colour-picker';
 
-/** The fabric, its colour and the threads. All of it is free to change. */
+/** The fabric and the threads. Both are free to change. */
 export function SewingChoices(): ReactElement {
   const { fabric, threads, droppedThreads } = useEdit();
   const { pattern } = useEditor((state) => state.stitched);
@@ -23,7 +22,6 @@ export function SewingChoices(): ReactElement {
   return (
     <>
       <FabricPicker fabric={fabric} onChange={(chosen) => change({ fabric: chosen })} />
-      <ClothColourPicker />
       {threads.some(({ isStandIn }) => isStandIn) && (
         <Banner message="This file holds no colours, so these are stand-ins. Swap each for the thread that you will use." />
       )}

@@ -44,21 +44,41 @@ export function drawFrameShadow(canvas: SkCanvas, hoop: HoopArt, light: Light): 
   }
 }
 
+/** Rounds the top of both rings: their edges are darker, and a highlight lies on the side of the light. */
+function drawBevels(canvas: SkCanvas, hoop: HoopArt, light: Light): void {
+  'worklet';
+  const { bevel, highlight, frameSide } = hoop.colours;
+  for (const edge of [hoop.opening, hoop.seam, hoop.outside]) {
+    for (const widthMm of [0.5, 1.1, 1.8]) withPen(bevel, widthMm, (pen) => canvas.drawRRect(edge, pen));
+  }
+  canvas.save();
+  canvas.translate(light.x * 0.8, light.y * 0.8);
+  for (const crown of hoop.crowns) {
+    for (const widthMm of [0.35, 0.9]) withPen(highlight, widthMm, (pen) => canvas.drawRRect(crown, pen));
+  }
+  canvas.restore();
+  withPen(frameSide, 0.25, (pen) => canvas.drawRRect(hoop.seam, pen));
+}
+
 /** The frame as a solid, built of slices. `planeAt` gives the matrix for a height above the cloth. */
-export function drawSolidFrame(canvas: SkCanvas, hoop: HoopArt, planeAt: (heightMm: number) => number[]): void {
+export function drawSolidFrame(
+  canvas: SkCanvas,
+  hoop: HoopArt,
+  light: Light,
+  planeAt: (heightMm: number) => number[],
+): void {
   'worklet';
   const { colours } = hoop;
   for (let slice = 0; slice <= FRAME_SLICES; slice++) {
     const isTop = slice === FRAME_SLICES;
-    const plastic = isTop ? colours.frameTop : colours.frameSide;
+    // The walls darken towards the cloth.
+    const wall = colours.frameSide.map((value, i) => (i < 3 ? value * (0.8 + (0.3 * slice) / FRAME_SLICES) : value));
+    const plastic = isTop ? colours.frameTop : wall;
     canvas.save();
     canvas.concat(planeAt((FRAME_HEIGHT_MM * slice) / FRAME_SLICES));
     if (slice > FRAME_SLICES / 2) drawClamp(canvas, hoop, plastic, colours.steel);
     withPen(plastic, 0, (pen) => canvas.drawDRRect(hoop.outside, hoop.opening, pen));
-    if (isTop) {
-      withPen(colours.frameInner, 0, (pen) => canvas.drawDRRect(hoop.seam, hoop.opening, pen));
-      withPen(colours.frameSide, 0.3, (pen) => canvas.drawRRect(hoop.seam, pen));
-    }
+    if (isTop) drawBevels(canvas, hoop, light);
     canvas.restore();
   }
 }

@@ -116,5 +116,5 @@ export function drawScene(canvas: SkCanvas, scene: Scene, frame: Frame): void {
   if (cloth) drawFrameShadow(canvas, hoop, light);
   drawOutlines(canvas, scene, frame);
   canvas.restore();
-  if (cloth) drawSolidFrame(canvas, hoop, planeAt);
+  if (cloth) drawSolidFrame(canvas, hoop, light, planeAt);
 }

@@ -8,8 +8,9 @@ import { centreMarks, gridLines, hoopShape, type HoopShape } from './hoop-shape'
 /** A hoop's plastic and steel, the same in both themes. */
 const MATERIALS = {
   frameTop: '#d9dadc',
-  frameInner: '#e9eaec',
-  frameSide: '#9c9ea3',
+  bevel: 'rgba(40, 42, 48, 0.06)',
+  highlight: 'rgba(255, 255, 255, 0.4)',
+  frameSide: '#a5a6aa',
   steel: '#85888e',
   shadow: 'rgba(20, 14, 8, 0.035)',
 };

@@ -15,6 +15,8 @@ export interface HoopShape {
   /** The line between the inner ring and the outer one. */
   seam: SkRRect;
   outside: SkRRect;
+  /** The line along the top of each ring. */
+  crowns: SkRRect[];
 }
 
 function outline(hoop: Hoop, marginXMm: number, marginYMm: number, cornerMm: number): SkRRect {
@@ -35,7 +37,8 @@ export function hoopShape(hoop: Hoop): HoopShape {
   return {
     field: outline(hoop, 0, 0, 0),
     opening: frameAt(0),
-    seam: frameAt(FRAME_WIDTH_MM * 0.45),
+    seam: frameAt(FRAME_WIDTH_MM / 2),
+    crowns: [frameAt(FRAME_WIDTH_MM * 0.25), frameAt(FRAME_WIDTH_MM * 0.75)],
     outside: frameAt(FRAME_WIDTH_MM),
   };
 }

@@ -1,6 +1,6 @@
 import { Command, UNITS_PER_MM, type Pattern } from '@embroidery/engine/model/pattern';
 
-/** SVG path data in millimetres: a line for each jump or trim inside a colour, and a dot where the thread is cut. */
+/** SVG path data in millimetres: a line for each jump, and a dot at both ends of each trim inside a colour. */
 export interface TravelMarks {
   jumps: string;
   cuts: string;
@@ -13,12 +13,11 @@ export function travelMarks({ x, y, commands }: Pattern): TravelMarks {
   const marks = { jumps: '', cuts: '', jumpCount: 0, trimCount: 0 };
   for (let hole = 1; hole < commands.length; hole++) {
     const command = commands[hole];
-    if (command !== Command.Jump && command !== Command.Trim) continue;
-    marks.jumps += `M${at(hole - 1)}L${at(hole)}`;
     if (command === Command.Jump) {
+      marks.jumps += `M${at(hole - 1)}L${at(hole)}`;
       marks.jumpCount++;
-    } else {
-      marks.cuts += `M${at(hole - 1)}h0.001`;
+    } else if (command === Command.Trim) {
+      marks.cuts += `M${at(hole - 1)}h0.001M${at(hole)}h0.001`;
       marks.trimCount++;
     }
   }

@@ -67,7 +67,7 @@ export function hasSnapped(before: Pose, after: Pose): boolean {
   return (
     (after.xMm === 0 && before.xMm !== 0) ||
     (after.yMm === 0 && before.yMm !== 0) ||
-    (after.angleDeg % 90 === 0 && before.angleDeg % 90 !== 0) ||
+    (after.angleDeg % 90 === 0 && before.angleDeg !== after.angleDeg) ||
     (after.scalePct === 100 && before.scalePct !== 100)
   );
 }

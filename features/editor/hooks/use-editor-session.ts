@@ -5,6 +5,7 @@ import { showError } from '@/components/ui/toast';
 import { digitized, openArtwork, openSavedStitches, openStitched } from '@/features/projects/design';
 import { openProject } from '@/features/projects/repository';
 import { useJob, type JobState } from '@/hooks/use-job';
+import { withEdit } from '../edit';
 import { createEditorSession, type EditorSession } from '../stores/editor-session';
 
 export async function openEditorSession(projectId: string, options?: RunOptions): Promise<EditorSession> {
@@ -22,11 +23,13 @@ export function useEditorSession(projectId: string): JobState<EditorSession> {
   useFocusEffect(
     useCallback(() => {
       if (session && leftSession.current === session) {
+        const { history } = session.getState();
         openProject(projectId)
           .then(({ project }) => {
-            const { project: known, adopt } = session.getState();
-            if (project.files.artwork === known.files.artwork) adopt(digitized(project));
-            else restart();
+            const { project: known, history: latest, adopt } = session.getState();
+            if (project.files.artwork !== known.files.artwork) return restart();
+            // An edit made while the project was being read is the newer of the two.
+            adopt(latest === history ? digitized(project) : withEdit(project, latest.present));
           })
           .catch(showError);
       }
