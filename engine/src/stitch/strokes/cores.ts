@@ -1,4 +1,5 @@
 import { rootOf } from '../../raster/components';
+import { inChunks, type Task } from '../../tasks/task';
 import { edgeLength, nextEdge, triangleOf, Zone, type Mesh } from './mesh';
 
 /** Walls count as parallel up to about 40° apart, and where a rung is this share of its circle's diameter. */
@@ -12,6 +13,7 @@ const SHORTEST_CORE_WIDTHS = 0.3;
 const MOUTH_SEARCH_WIDTHS = 0.35;
 /** A rung further in must be this much shorter per millimetre to be taken as the mouth. */
 const MOUTH_BIAS = 0.04;
+const TRIANGLES_PER_CHUNK = 4000;
 
 /** A stretch of a stroke with plain, nearly parallel walls: the half-edges across it, each heading to the next. */
 export type Core = number[];
@@ -123,10 +125,13 @@ export class CoreFinder {
     this.parents = new Int32Array(mesh.zones.length);
   }
 
-  find(group: number[]): Core[] {
+  *find(group: number[]): Task<Core[]> {
     const { mesh, wallOf } = this;
-    findPlainTriangles(mesh, group, wallOf);
+    yield* inChunks(group.length, TRIANGLES_PER_CHUNK, (start, end) =>
+      findPlainTriangles(mesh, group.slice(start, end), wallOf),
+    );
     const plain = this.claim(plainCores(mesh, group, wallOf));
+    yield;
     return [...plain, ...this.claim(loopCores(mesh, group, this.isCoreEdge, this.parents))];
   }
 

@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 import { distanceBetween, type Point } from '../../geometry/point';
 import type { Joint } from './joints';
-import { directionTo, offsetFrom, shifted } from './rungs';
+import { depthAlong, directionTo, offsetFrom, pointBetween, shifted } from './rungs';
 
 const ROUGHNESS_MM = 0.2;
 const LEAST_NOTCH_RAD = 0.45;
@@ -9,6 +9,7 @@ const LEAST_NOTCH_RAD = 0.45;
 const ARM_WALL_MM = 1.5;
 /** A chord ends on another notch that lies within this share of its length. */
 const SNAP_SHARE = 0.4;
+const ARM_MIDDLE_SHARE = 0.3;
 
 /** A place where a joint's outline bends inwards, sharply or round a fillet. */
 export interface Notch {
@@ -55,11 +56,18 @@ export function findNotches(joint: Joint): Notch[] {
   return notches.sort((a, b) => b.turnRad - a.turnRad);
 }
 
-/** The point of the outline that a line from one of its points reaches first, unless that line leaves by a mouth. */
-export function pointAcross(joint: Joint, index: number, direction: Point, notches: Notch[]): number | undefined {
+export interface Landing {
+  /** The nearest point of the outline, or a notch close by. */
+  index: number;
+  /** The line itself goes on up the middle of an arm. */
+  entersArm: boolean;
+}
+
+/** Where a line from one of a joint's points first reaches its outline again. */
+export function landingOf(joint: Joint, index: number, direction: Point, notches: Notch[]): Landing | undefined {
   const origin = joint[index].from;
-  let hit: number | undefined;
-  let hitMm = Infinity;
+  let landing: Landing | undefined;
+  let lengthMm = Infinity;
   for (let step = 1; step < joint.length - 1; step++) {
     const side = (index + step) % joint.length;
     const next = (side + 1) % joint.length;
@@ -67,16 +75,16 @@ export function pointAcross(joint: Joint, index: number, direction: Point, notch
     const toOffset = offsetFrom(direction, origin, joint[next].from);
     if (fromOffset < 0 === toOffset < 0) continue;
     const share = fromOffset / (fromOffset - toOffset);
-    const { from } = joint[side];
-    const to = joint[next].from;
-    const depthMm =
-      (from.x + (to.x - from.x) * share - origin.x) * direction.x +
-      (from.y + (to.y - from.y) * share - origin.y) * direction.y;
-    if (depthMm <= 0 || depthMm >= hitMm) continue;
-    hitMm = depthMm;
-    hit = joint[side].arm && Math.abs(share - 0.5) < 0.3 ? undefined : share < 0.5 ? side : next;
+    const depthMm = depthAlong(direction, origin, pointBetween(joint[side].from, joint[next].from, share));
+    if (depthMm <= 0 || depthMm >= lengthMm) continue;
+    lengthMm = depthMm;
+    landing = {
+      index: share < 0.5 ? side : next,
+      entersArm: !!joint[side].arm && Math.abs(share - 0.5) < ARM_MIDDLE_SHARE,
+    };
   }
-  if (hit === undefined) return undefined;
-  const landing = joint[hit].from;
-  return notches.find((notch) => distanceBetween(joint[notch.index].from, landing) < SNAP_SHARE * hitMm)?.index ?? hit;
+  if (!landing) return undefined;
+  const reached = joint[landing.index].from;
+  const notch = notches.find((other) => distanceBetween(joint[other.index].from, reached) < SNAP_SHARE * lengthMm);
+  return notch ? { ...landing, index: notch.index } : landing;
 }

@@ -92,7 +92,7 @@ function* sewWithBranches(walk: Walk, visit: Visit): Task<void> {
 
 /**
  * Sews a network with one unbroken thread, underlay going out and satin coming back, from its place nearest `entry`
- * to its place nearest `exit`. Returns the holes as x0, y0, x1, y1, … in millimetres.
+ * to its place nearest `exit`. Returns the holes as x0, y0, x1, y1, … in millimetres, for a Needle to round and lock.
  */
 export function* sewNetwork(network: StrokeNetwork, entry: Point, exit: Point = entry): Task<number[]> {
   let { stroke, station } = nearestPlace(network, entry);

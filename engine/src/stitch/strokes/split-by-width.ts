@@ -9,17 +9,13 @@ import { triangulate, Zone, type Mesh } from './mesh';
 import { assignPull } from './pull';
 import { sampleOutline, type Vertex } from './sample-outline';
 import type { Stroke, StrokeNetwork, StrokeStyle } from './stroke-network';
-import { groupsIn, markWideParts, ringsAround } from './wide-parts';
+import { groupsIn, markPatchwork, markWideParts, ringsAround } from './wide-parts';
 
 /** The outline is sampled this many times per mean width, within limits. */
 const STEPS_PER_WIDTH = 5;
 const FINEST_STEP_MM = 0.35;
 const COARSEST_STEP_MM = 0.9;
 const STATIONS_PER_SPINE_POINT = 5;
-const LEAST_PATCHES = 4;
-const BROAD_MM = 2.5;
-/** Under about two widths long. */
-const STUBBY_STATIONS_PER_MM = 11;
 
 export interface WidthSplit {
   /** Areas for tatami, each with its outer ring first. */
@@ -60,23 +56,7 @@ function spineOf(strokes: Stroke[]): Float32Array {
   return Float32Array.from(spine);
 }
 
-/** A ragged blob falls into many broad, stubby columns, and looks better as one fill. */
-function isPatchwork(strokes: Stroke[]): boolean {
-  if (strokes.length < LEAST_PATCHES) return false;
-  let area = 0;
-  let stubbyArea = 0;
-  for (const { stations } of strokes) {
-    const sumMm = stations.reduce((sum, { widthMm }) => sum + widthMm, 0);
-    const widthMm = sumMm / stations.length;
-    area += sumMm;
-    if (widthMm > BROAD_MM && stations.length < STUBBY_STATIONS_PER_MM * widthMm) stubbyArea += sumMm;
-  }
-  return stubbyArea > area / 2;
-}
-
-function* splitMesh(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
-  markWideParts(mesh, style);
-  yield;
+function* splitByZone(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
   const narrowGroups = groupsIn(mesh, Zone.Narrow);
   if (narrowGroups.length === 0) return { wide: [rings], networks: [] };
   const tracedRings = new Uint8Array(mesh.twins.length);
@@ -88,18 +68,23 @@ function* splitMesh(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSp
   const networks: StrokeNetwork[] = [];
   for (const group of narrowGroups) {
     yield;
-    const cores = coreFinder.find(group);
-    yield;
+    const cores = yield* coreFinder.find(group);
     const arms = findArms(mesh, cores);
-    const joints = findJoints(mesh, group, arms, tracedJoints);
-    const strokes = yield* findStrokes(joints, style);
+    yield;
+    const strokes = yield* findStrokes(findJoints(mesh, group, arms, tracedJoints), style);
     if (strokes.length === 0) continue;
-    if (wide.length === 0 && style.source !== 'lettering' && isPatchwork(strokes))
-      return { wide: [rings], networks: [] };
     const area = wide.length === 0 ? rings : ringsAround(mesh, group, tracedRings);
     networks.push({ rings: area, spine: spineOf(strokes), widthMm: meanWidthMm(area), strokes, style });
   }
   return { wide, networks };
+}
+
+function* splitMesh(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
+  markWideParts(mesh, style);
+  yield;
+  const split = yield* splitByZone(mesh, rings, style);
+  if (style.source === 'lettering' || split.wide.length > 0 || split.networks.length === 0) return split;
+  return markPatchwork(mesh, split.networks[0].strokes.length) ? yield* splitByZone(mesh, rings, style) : split;
 }
 
 /** The pieces of a shape whose rings cross or touch. */

@@ -1,6 +1,6 @@
 import { distanceBetween } from '../../geometry/point';
 import { armsOf, type Joint } from './joints';
-import { findNotches, pointAcross } from './notches';
+import { findNotches, landingOf } from './notches';
 import { depthAlong, directionTo, rungHeading } from './rungs';
 
 /** A lobe is a stroke of its own when it stands out this far, and by this share of its width. */
@@ -40,9 +40,9 @@ function splitOffLobe(joint: Joint): [Joint, Joint] | undefined {
   let bestMm = Infinity;
   for (const { index, before, after } of notches) {
     for (const wall of [before, after]) {
-      const across = pointAcross(joint, index, { x: wall.y, y: -wall.x }, notches);
-      if (across === undefined || across === index) continue;
-      const [start, end] = wall === after ? [index, across] : [across, index];
+      const landing = landingOf(joint, index, { x: wall.y, y: -wall.x }, notches);
+      if (!landing || landing.entersArm || landing.index === index) continue;
+      const [start, end] = wall === after ? [index, landing.index] : [landing.index, index];
       const widthMm = distanceBetween(joint[start].from, joint[end].from);
       if (widthMm >= bestMm || lobeDepthMm(joint, start, end) === 0) continue;
       best = { start, end };
@@ -68,7 +68,7 @@ export function splitAtNotch(joint: Joint): [Joint, Joint] | undefined {
   const notches = findNotches(joint);
   for (const { index, before, after } of notches) {
     const inward = directionTo(after, before);
-    const across = pointAcross(joint, index, inward, notches);
+    const across = landingOf(joint, index, inward, notches)?.index;
     if (across === undefined || distanceBetween(joint[index].from, joint[across].from) < SHORTEST_CHORD_MM) continue;
     const sideCount = (across - index + joint.length) % joint.length;
     if (sideCount >= 2 && sideCount <= joint.length - 2) return splitAlong(joint, index, across);

@@ -1,3 +1,4 @@
+import { distanceBetween } from '../../geometry/point';
 import type { Station, Stroke, StrokeStyle } from './stroke-network';
 
 type Kind = Station['kind'];
@@ -16,8 +17,8 @@ const HAIRLINE_SHARE = 0.55;
 const BLOT_MM = 1.15;
 /** Stitches are chosen for this many stations at a time, about 3 mm. */
 const STRETCH_STATIONS = 12;
-/** A network with fewer stations is a dot or a dash, too short for a run. */
-const SPECK_STATIONS = 4;
+/** Anything shorter has no room for a run, and is sewn as a dot. */
+const SPECK_MM = 0.8;
 
 function medianWidthMm(stations: Station[]): number {
   return Float32Array.from(stations, ({ widthMm }) => widthMm).sort()[stations.length >> 1];
@@ -34,7 +35,7 @@ export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle):
   const limits = LIMITS_MM[source];
   if (limits.satin === 0) return;
   const everyStation = strokes.flatMap(({ stations }) => stations);
-  if (everyStation.length < SPECK_STATIONS) return;
+  if (everyStation.every((station) => distanceBetween(station, everyStation[0]) < SPECK_MM)) return;
   const usualMm = medianWidthMm(everyStation);
   const satinFromMm = usualMm >= limits.satin ? HAIRLINE_SHARE * limits.satin : BLOT_MM;
   const lineKind: Kind = usualMm >= limits.bean || fabric === 'towel' ? 'bean' : 'run';

@@ -19,6 +19,10 @@ const ARM_TIERS = [
   { widthMm: 1.4, lengthWidths: 3.5 },
 ];
 const LEAST_ARM_MM = 2.5;
+/** A shape is a patchwork when its strokes average less than this many squares of its greatest width. */
+const PATCH_AREA_WIDTHS = 0.65;
+const LEAST_PATCHES = 3;
+const WIDEST_PATCH_MM = 4.5;
 /** An arm counts as at least this share of its mouth wide, so that a shape's plain points stay in the fill. */
 const MOUTH_WEIGHT = 0.85;
 
@@ -85,11 +89,12 @@ function isLongArm(mesh: Mesh, arm: number[], lengthWidths: number): boolean {
   );
 }
 
-/** Spreads the wide zone through each arm in turn that is too stubby for satin. */
-function absorbStubbyArms(mesh: Mesh, seeds: number[]): void {
-  const { zones } = mesh;
+/** Makes what is wider than `seedMm` a fill, and spreads that through the arms that are too stubby for satin. */
+function fillFrom(mesh: Mesh, inside: number[], seedMm: number): void {
+  const { zones, radiusMm } = mesh;
   const isKept = new Uint8Array(zones.length);
-  let wide = seeds;
+  let wide = inside.filter((triangle) => 2 * radiusMm[triangle] > seedMm);
+  for (const seed of wide) zones[seed] = Zone.Wide;
   let stubby: number[][] = [];
   for (const { widthMm, lengthWidths } of ARM_TIERS) {
     wide = flood(mesh, wide, (triangle, edge) => {
@@ -114,9 +119,7 @@ function staysSatin(mesh: Mesh, inside: number[], widestMm: number, { source }: 
   return widestMm <= WIDEST_LETTER_MM && areaOf(mesh, tooWide) < 0.75 * areaMm2;
 }
 
-/** Moves what is too wide for satin into the wide zone. */
-export function markWideParts(mesh: Mesh, style: StrokeStyle): void {
-  const { zones, radiusMm } = mesh;
+function surveyInside({ zones, radiusMm }: Mesh): { inside: number[]; widestMm: number } {
   const inside: number[] = [];
   let widestMm = 0;
   for (let triangle = 0; triangle < zones.length; triangle++) {
@@ -124,8 +127,21 @@ export function markWideParts(mesh: Mesh, style: StrokeStyle): void {
     inside.push(triangle);
     if (2 * radiusMm[triangle] > widestMm) widestMm = 2 * radiusMm[triangle];
   }
-  if (widestMm <= WIDEST_SATIN_MM || staysSatin(mesh, inside, widestMm, style)) return;
-  const seeds = inside.filter((triangle) => 2 * radiusMm[triangle] > WIDEST_SATIN_MM);
-  for (const seed of seeds) zones[seed] = Zone.Wide;
-  absorbStubbyArms(mesh, seeds);
+  return { inside, widestMm };
+}
+
+/** Moves what is too wide for satin into the wide zone. */
+export function markWideParts(mesh: Mesh, style: StrokeStyle): void {
+  const { inside, widestMm } = surveyInside(mesh);
+  if (widestMm > WIDEST_SATIN_MM && !staysSatin(mesh, inside, widestMm, style)) fillFrom(mesh, inside, WIDEST_SATIN_MM);
+}
+
+/** A ragged blob falls into many broad, stubby strokes. If this is one, moves its body into the wide zone and says so. */
+export function markPatchwork(mesh: Mesh, strokeCount: number): boolean {
+  if (strokeCount < LEAST_PATCHES) return false;
+  const { inside, widestMm } = surveyInside(mesh);
+  if (widestMm <= WIDEST_PATCH_MM || areaOf(mesh, inside) / strokeCount > PATCH_AREA_WIDTHS * widestMm ** 2)
+    return false;
+  fillFrom(mesh, inside, WIDEST_PATCH_MM);
+  return true;
 }
