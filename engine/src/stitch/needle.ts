@@ -16,6 +16,11 @@ const SHORTEST_SQUARED = (SHORTEST_STITCH_MM * UNITS_PER_MM) ** 2;
 const LONGEST_UNITS = LONGEST_STITCH_MM * UNITS_PER_MM;
 const LOCK_UNITS = LOCK_STITCH_MM * UNITS_PER_MM;
 
+/** The farthest that a hole may lie from the middle of a side this long. */
+export function reachUnits(sideMm: number): number {
+  return Math.floor((sideMm / 2) * UNITS_PER_MM + 1e-3);
+}
+
 /**
  * Writes holes given in millimetres as a Pattern that is safe to sew: on the file's grid, inside a box centred on
  * the origin, with no stitch too short or too long, and with a lock at both ends of every run of thread.
@@ -33,8 +38,8 @@ export class Needle {
   private threadIndex = -1;
 
   constructor({ widthMm, heightMm }: SizeMm) {
-    this.reachX = Math.floor((widthMm / 2) * UNITS_PER_MM + 1e-3);
-    this.reachY = Math.floor((heightMm / 2) * UNITS_PER_MM + 1e-3);
+    this.reachX = reachUnits(widthMm);
+    this.reachY = reachUnits(heightMm);
   }
 
   /** The last hole, or nothing while the thread is cut. */

@@ -11,6 +11,7 @@ import { planStitches, type StitchPlan } from './plan/stitch-plan';
 import { mapCover } from './route/cover-grid';
 import { linkPieces } from './route/link-pieces';
 import { sewBlock, type Sewing } from './route/sew-block';
+import { stretchToSize } from './stretch-to-size';
 
 const PLANNING_SHARE = 0.5;
 
@@ -41,5 +42,6 @@ export function* stitchShapes(artwork: ShapeArtwork, settings: StitchSettings): 
   yield* portion(PLANNING_SHARE, 1, sewPlan(needle, plan));
   const pattern = needle.finish(artwork.threads);
   if (pattern.x.length === 0) throw new InputError('The design is too small to stitch.');
+  if (artwork.source !== 'lettering') yield* stretchToSize(pattern, size);
   return yield* thinOut(pattern);
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { FABRICS } from '../../src/model/fabric';
 import { InputError } from '../../src/model/input-error';
+import { patternBounds } from '../../src/model/pattern';
 import { arc, artworkOf, box, disc, ring } from './outlines';
 import { expectSound, sewOut } from './sew-out';
 
@@ -121,6 +122,8 @@ describe('shapes that break digitizers', () => {
     expectSound(sewn);
     expect(sewn.trims).toBe(0);
     expect(sewn.threadPerMm2).toBeGreaterThan(3);
+    const { minX, maxX } = patternBounds(sewn.pattern);
+    expect((maxX - minX) / 10).toBeCloseTo(50.7, 0.5);
   });
 });
 

@@ -13,6 +13,7 @@ const TURN_CLEARANCE_MM = 0.8;
 /** A row's first stitch slants across from the row before. A long one would leave a wedge of cloth, so it gets a hole part way. */
 const LONGEST_LEAD_MM = 1.4;
 const LEAD_PARTS = 5;
+const STEP_MM = 1;
 /** A section of fewer rows draws in too little to open a seam. */
 const LEAST_LAPPED_ROWS = 4;
 const ROWS_PER_CHUNK = 48;
@@ -54,8 +55,11 @@ function rowsOf(map: RowMap, section: Section, parent: Section | undefined, sewn
 }
 
 /** Sews a row from the last hole, where the row before it ended: the turn takes one hole, right on the edge. */
-function addRow(holes: number[], map: RowMap, { row, left, right }: Row, goesRight: boolean): void {
-  const y = rowY(map, row);
+function addRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: boolean): void {
+  const y = rowY(map, row.row);
+  // Where the next row starts much farther out, this one goes on to meet it.
+  const left = row.left - next.left > STEP_MM ? next.left : row.left;
+  const right = next.right - row.right > STEP_MM ? next.right : row.right;
   const way = goesRight ? 1 : -1;
   const start = holes[holes.length - 2] * way + TURN_CLEARANCE_MM;
   const end = (goesRight ? right : -left) - TURN_CLEARANCE_MM;
@@ -87,7 +91,8 @@ export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: 
     const startsRight = parent ? isNearerRight(rows[0], here.x) : isNearerRight(rows[last], exit.x) !== keepsWay;
     appendPoints(holes, runHoles(travelLine(map, here, endOf(rows[0], startsRight), sewn)!));
     yield* inChunks(rows.length, ROWS_PER_CHUNK, (from, to) => {
-      for (let i = from; i < to; i++) addRow(holes, map, rows[i], (i % 2 === 1) === startsRight);
+      for (let i = from; i < to; i++)
+        addRow(holes, map, rows[i], rows[Math.min(last, i + 1)], (i % 2 === 1) === startsRight);
     });
     sewn.add(section);
     here = endOf(rows[last], startsRight !== keepsWay);
