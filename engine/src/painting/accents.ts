@@ -2,7 +2,7 @@ import { runHoles } from '../stitch/run';
 import { reversePoints } from '../geometry/polyline';
 
 /** A glint is three short stitches side by side, as x, y pairs in mm about its centre. */
-const GLINT_HOLES_MM = [-0.45, -0.12, 0.45, -0.04, -0.45, 0.04, 0.45, 0.12];
+const GLINT_HOLES_MM = [-0.5, -0.2, 0.5, -0.1, -0.5, 0.1, 0.5, 0.2];
 
 /** One run for each catchlight. */
 export function catchlightRuns(catchlights: Float32Array, pixelMm: number): number[][] {

@@ -9,24 +9,33 @@ import { inChunks, type Task } from '../tasks/task';
 export interface BlendTable {
   threadCount: number;
   values: Float32Array;
+  /** The shades that it was made from. */
+  shadeTable: Float32Array;
 }
 
 /** The share of a thread's own squared error that is still seen in a perfect blend. */
 const STREAK_LIGHTNESS = 0.03;
-const STREAK_COLOUR = 0.04;
+const STREAK_DARKER = 0.07;
+const FEATURE_FLATNESS = 1.2;
+const STREAK_COLOUR = 0.08;
 /** A thread further than this from the picture's lightness reads as a stray, whatever lies beside it. */
 const STRAY_LIGHTNESS = 22;
 const STRAY_COST = 0.3;
 /** A thread may be this far off the shade's own hue, in CIELAB units, before it reads as another colour. */
-const FOREIGN_HUE = 7;
-const LEAST_CHROMA_SHARE = 0.5;
-const DULL_COST = 1.5;
+const FOREIGN_HUE = 5;
+const LEAST_CHROMA_SHARE = 0.6;
+const DULL_COST = 0.08;
+const LOUD_COST = 0.2;
 const HUE_ROOM_PER_CHROMA = 0.2;
 const FOREIGN_COST = 0.3;
-const GREEN_ROOM = 2;
-const GREEN_COST = 1.5;
+const GREEN_ROOM = 3;
+
+const PLAINLY_GREEN = 4;
+const GREEN_COST = 5;
 /** How much of its squared error is left of a single line once the eye has blurred it. */
 const LINE_SHARE = 0.2;
+/** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */
+const DEAREST_LINE = 1200;
 
 function linearOfCurve(curved: number): number {
   return curved > 0.2069 ? curved ** 3 : (curved - 16 / 116) / 7.787;
@@ -42,7 +51,7 @@ function curvesOf(lightness: number, a: number, b: number): number[] {
 }
 
 /** Above zero for greens, and for the olives that a dark yellow turns into. */
-function greenness(a: number, b: number): number {
+export function greenness(a: number, b: number): number {
   return 0.1 * b - a;
 }
 
@@ -63,7 +72,8 @@ function writeShade(
   const hueScale = 1 / (1 + 0.015 * chroma);
   const redScale = 1 + 0.5 / (1 + (chroma / 25) ** 4);
   const errorScale = Math.sqrt(emphasis);
-  const greenRoom = GREEN_ROOM + 3 * Math.max(0, greenness(a, b) + 0.06 * b);
+  const ownGreen = greenness(a, b);
+  const greenRoom = GREEN_ROOM + Math.max(0, ownGreen) + 4 * Math.max(0, ownGreen - PLAINLY_GREEN);
   const hueRoom = FOREIGN_HUE + HUE_ROOM_PER_CHROMA * chroma;
   for (let at = 0, to = start; at < threads.length; at += 6, to += 4) {
     const curveY = (threads[at + 4] - y) * slopeY;
@@ -81,13 +91,16 @@ function writeShade(
     const colourGap = ((threadAlong - chroma) * chromaScale) ** 2 + (threadAcross * hueScale) ** 2;
     const stray = (lighter < 0 ? -lighter : lighter) - STRAY_LIGHTNESS;
     const duller = LEAST_CHROMA_SHARE * chroma - threadAlong;
-    const offHue = threadAcross * threadAcross + (duller > 0 ? DULL_COST * duller * duller : 0);
-    let streak = STREAK_LIGHTNESS * lighter * lighter + STREAK_COLOUR * colourGap;
+    const offHue = threadAcross * threadAcross + (threadAlong < 0 ? threadAlong * threadAlong : 0);
+    let streak = (lighter < 0 ? STREAK_DARKER : STREAK_LIGHTNESS) * lighter * lighter + STREAK_COLOUR * colourGap;
+    if (duller > 0) streak += DULL_COST * duller * duller;
+    const louder = threadAlong - 1.6 * chroma - 14;
+    if (louder > 0) streak += LOUD_COST * louder * louder;
     if (stray > 0) streak += STRAY_COST * stray * stray;
     if (offHue > hueRoom * hueRoom) streak += FOREIGN_COST * (Math.sqrt(offHue) - hueRoom) ** 2;
     const green = (threads[at] < 75 ? greenness(threads[at + 1], threads[at + 2]) : 0) - greenRoom;
-    if (green > 0) streak += GREEN_COST * Math.min(green * green, 100);
-    values[to + 3] = streak * emphasis;
+    if (green > 0) streak += GREEN_COST * Math.min(green * green, 50);
+    values[to + 3] = streak * emphasis ** FEATURE_FLATNESS;
   }
 }
 
@@ -100,14 +113,19 @@ export function* tabulateBlends(shadeTable: Float32Array, threadLabs: Lab[]): Ta
       writeShade(shadeTable.subarray(4 * shade, 4 * shade + 4), threads, values, 4 * shade * threadCount);
     }
   });
-  return { threadCount, values };
+  return { threadCount, values, shadeTable };
 }
 
 /** What it costs to see one step of a lone line of `thread` on `shade`. */
-export function lineCost({ values, threadCount }: BlendTable, shade: number, thread: number): number {
+export function lineCost({ values, threadCount, shadeTable }: BlendTable, shade: number, thread: number): number {
   const at = 4 * (shade * threadCount + thread);
-  return (
+  const cost =
     LINE_SHARE * (values[at] * values[at] + values[at + 1] * values[at + 1] + values[at + 2] * values[at + 2]) +
-    values[at + 3]
-  );
+    values[at + 3];
+  const emphasis = shadeTable[4 * shade + 3];
+  return (emphasis * cost) / (1 + cost / (emphasis * DEAREST_LINE));
+}
+
+export function streakCost({ values, threadCount }: BlendTable, shade: number, thread: number): number {
+  return values[4 * (shade * threadCount + thread) + 3];
 }

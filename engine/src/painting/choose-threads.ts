@@ -8,7 +8,10 @@ import type { KeyColours } from './key-colours';
 const NEAREST_SPOOLS = 6;
 const MOST_CANDIDATES = 64;
 /** A thread must lower the picture's mean error by this much to be worth a change of spool. */
-const LEAST_GAIN = 0.03;
+const LEAST_GAIN = 0.05;
+/** An error this large counts double, so that a small accent is not given up for a finer gradient. */
+const GLARING_ERROR = 15;
+const STREAK_WEIGHT = 1.8;
 const SWAP_ROUNDS = 2;
 const BLEND_ROUNDS = 3;
 /** Less of a thread than this does not blend: it is a lone line. */
@@ -38,7 +41,8 @@ function errorWith({ table, weights }: Problem, blends: Blends, thread: number, 
     const slope = x * dx + y * dy + z * dz + moreStreak / 2;
     const curve = dx * dx + dy * dy + dz * dz + 1e-9;
     const share = -slope < LEAST_SHARE * curve ? 0 : -slope > curve ? 1 : -slope / curve;
-    total += weights[key] * sqrt(x * x + y * y + z * z + blends[at + 3] + share * (2 * slope + share * curve) + 1);
+    const error = sqrt(x * x + y * y + z * z + blends[at + 3] + share * (2 * slope + share * curve) + 1);
+    total += weights[key] * error * (1 + error / GLARING_ERROR);
     if (out === undefined || share === 0) continue;
     out[at] = x + share * dx;
     out[at + 1] = y + share * dy;
@@ -139,6 +143,8 @@ function* withoutIdle(problem: Problem, all: number[]): Task<number[]> {
 export function* chooseThreads(keys: KeyColours, spools: Thread[], mostThreads: number): Task<Thread[]> {
   const labs = spools.map(({ rgb }) => labOfHex(rgb));
   const problem = { table: yield* tabulateBlends(keys.shadeTable, labs), weights: keys.weights };
+  const { values } = problem.table;
+  for (let at = 3; at < values.length; at += 4) values[at] *= STREAK_WEIGHT;
   const candidates = yield* shortlist(problem);
   const greedy: number[] = [];
   while (greedy.length < Math.min(mostThreads, candidates.length)) {

@@ -4,8 +4,9 @@ import { findDarkSpots, type Spot } from './dark-spots';
 
 /** A spot counts as a feature if it has this share of the strongest one's strength. */
 const LEAST_SHARE = 0.6;
-/** Lids, brows and lips lie within this many of a spot's radii. */
-const NEAR_RADII = 2;
+/** The rest of a small face lies around and below the strongest spots, within this share of the picture's side. */
+const NEAR_SHARE = 0.05;
+const MOST_FACES = 6;
 
 /** The places that make a likeness. They are found by shape alone, so a button or a wheel may be among them. */
 export interface Features {
@@ -32,9 +33,9 @@ export function* findFeatures(lightness: Grid<Float32Array>, outline: Grid<Uint8
   const all = yield* findDarkSpots(lightness, outline);
   const spots = all.filter(({ strength }) => strength >= LEAST_SHARE * all[0].strength);
   const focus = { ...outline, values: new Uint8Array(outline.values.length) };
-  // Around a small spot the rest of a small face needs the care. A large one is drawn well enough as it is.
-  const smallestPx = Math.min(...spots.map(({ radiusPx }) => radiusPx));
-  for (const spot of spots) paintDisc(focus, spot, spot.radiusPx + NEAR_RADII * smallestPx, Focus.Near);
+  const reachPx = NEAR_SHARE * Math.max(outline.width, outline.height);
+  for (const spot of spots.slice(0, MOST_FACES))
+    paintDisc(focus, { ...spot, y: spot.y + reachPx / 2 }, spot.radiusPx + reachPx, Focus.Near);
   for (const spot of spots) paintDisc(focus, spot, 0.7 * spot.radiusPx, Focus.Spot);
   return { spots, focus };
 }

@@ -17,7 +17,7 @@ const SCALES = [
   { sigmaMm: 7, weight: 0.5, needsStrength: 0 },
 ];
 /** The silhouette steers like an edge with this step in lightness. */
-const SILHOUETTE_STEP = 12;
+const SILHOUETTE_STEP = 20;
 /** Where a picture has no grain at all, the stitches slant. */
 const DEFAULT_SINE = -1e-3;
 

@@ -3,6 +3,7 @@ import type { DigitizeOptions } from '../model/digitize-options';
 import type { PaintingArtwork } from '../model/painting-artwork';
 import type { Picture } from '../model/picture';
 import type { Task } from '../tasks/task';
+import { strengthenAccents } from './accent-shades';
 import { findCatchlights } from './catchlights';
 import { chooseThreads } from './choose-threads';
 import { findFeatures } from './features';
@@ -26,6 +27,7 @@ export function* paintPhoto(subject: Picture, options: Omit<DigitizeOptions, 'st
   const grain = yield* findGrain(framed, tones.lab);
   yield { step: 'Choosing threads', fraction: 0.7 };
   const shades = yield* findShades(tones, framed.outline, focus);
+  yield* strengthenAccents(shades);
   const threads = yield* chooseThreads(yield* findKeyColours(shades), chart.matchable, threadCount);
   const { outline, bounds, pixelMm } = framed;
   return {
@@ -39,7 +41,7 @@ export function* paintPhoto(subject: Picture, options: Omit<DigitizeOptions, 'st
     shades: shades.shades,
     shadeTable: shades.shadeTable,
     grain,
-    catchlights: findCatchlights(tones, spots),
+    catchlights: findCatchlights(tones.lightness, spots),
     whiskers: framed.whiskers.map((line) => ({ line, lab: colourAlong(line, framed.picture) })),
   };
 }

@@ -8,18 +8,18 @@ const LIGHTNESS_STEP = 2.5;
 const COLOUR_STEP = 5;
 /** Each colour axis runs from -115 to 115. */
 const COLOUR_BINS = 47;
-const BIN_COUNT = 2 * (100 / LIGHTNESS_STEP + 1) * COLOUR_BINS ** 2;
+const BIN_COUNT = 3 * (100 / LIGHTNESS_STEP + 1) * COLOUR_BINS ** 2;
 
 /** Thread blurs fine detail, so a pixel gains this share of its contrast; more in a feature. */
 const SHARPENING = 0.2;
 const FEATURE_SHARPENING = 0.7;
 /** Contrast well under this is noise or smooth skin, and is left alone. */
-const FAINT_CONTRAST = 3;
-/** The shadows between stitches darken and dull a colour. These give that back: lightness at most, and chroma. */
-const SHADOW_LIFT = 1.5;
+const FAINT_CONTRAST = 6;
+/** The shadows between stitches dull a colour, so its chroma is raised by up to this share. */
+
 const VIVIDNESS = 0.2;
 /** How many times more an error counts in the eyes, nose and mouth. */
-const FEATURE_EMPHASIS = 2.5;
+const EMPHASIS_OF_FOCUS = [1, 1.75, 3];
 /** A pixel this much lighter or darker than its surroundings counts double when threads are chosen. */
 const TELLING_CONTRAST = 8;
 
@@ -51,30 +51,31 @@ function tallyPixels({ lab, contrast }: Tones, tally: Tally, start: number, end:
   const { levels, focus, shadeOfBin, sums, values } = tally;
   const { sqrt } = Math;
   const faintSquared = FAINT_CONTRAST * FAINT_CONTRAST;
-  const lift = (SHADOW_LIFT * 27) / 4e6;
+
   for (let i = start; i < end; i++) {
     if (levels[i] <= 2) continue;
     const squared = contrast[i] * contrast[i];
-    const isFeature = focus[i] === Focus.Spot || (focus[i] === Focus.Near && squared > faintSquared);
+    const isFeature = focus[i] !== Focus.None;
     let lightness =
-      lab[3 * i] + ((isFeature ? FEATURE_SHARPENING : SHARPENING) * contrast[i] * squared) / (squared + faintSquared);
-    lightness =
-      lightness < 0 ? 0 : lightness > 100 ? 100 : lightness + lift * lightness * (100 - lightness) * (100 - lightness);
+      lab[3 * i] +
+      ((isFeature && contrast[i] < 0 ? FEATURE_SHARPENING : SHARPENING) * contrast[i] * squared) /
+        (squared + faintSquared);
+    lightness = lightness < 0 ? 0 : lightness > 100 ? 100 : lightness;
     let a = lab[3 * i + 1];
     let b = lab[3 * i + 2];
     const gain = CHROMA_GAIN[sqrt(a * a + b * b) | 0];
     a *= gain;
     b *= gain;
     const column = ((lightness / LIGHTNESS_STEP) | 0) * COLOUR_BINS + ((a / COLOUR_STEP + COLOUR_BINS / 2) | 0);
-    const bin = 2 * (column * COLOUR_BINS + ((b / COLOUR_STEP + COLOUR_BINS / 2) | 0)) + (isFeature ? 1 : 0);
-    const emphasis = isFeature ? FEATURE_EMPHASIS : 1;
+    const bin = 3 * (column * COLOUR_BINS + ((b / COLOUR_STEP + COLOUR_BINS / 2) | 0)) + focus[i];
+    const emphasis = EMPHASIS_OF_FOCUS[focus[i]];
     if (shadeOfBin[bin] === 0) shadeOfBin[bin] = sums.push(0, 0, 0, emphasis, 0, 0) / 6;
     const at = 6 * (values[i] = shadeOfBin[bin] - 1);
     sums[at] += lightness;
     sums[at + 1] += a;
     sums[at + 2] += b;
     sums[at + 4]++;
-    if (levels[i] >= EDGE_LEVEL) sums[at + 5] += emphasis * (1 + squared / (TELLING_CONTRAST * TELLING_CONTRAST));
+    if (levels[i] >= EDGE_LEVEL) sums[at + 5] += emphasis * (1 + sqrt(squared) / TELLING_CONTRAST);
   }
 }
 

@@ -12,7 +12,7 @@ import { inChunks, portion, type Task } from '../tasks/task';
 import { catchlightRuns, whiskerRun } from './accents';
 import { planCanvas } from './canvas';
 import { routeLayers } from './route-layers';
-import { sewUnderlay } from './underlay';
+import { quietestLayer, sewUnderlay } from './underlay';
 
 /** Runs of holes in one thread, each as x0, y0, x1, y1, … in the canvas's millimetres. */
 interface Block {
@@ -45,13 +45,6 @@ function nearestLayer(lab: Lab, threadLabs: Lab[]): number {
   return differences.indexOf(Math.min(...differences));
 }
 
-/** The layer with as many stitches lighter than it as darker: its thread shows least between the others. */
-function middleLayer(layers: number[][][]): number {
-  const sizes = layers.map((runs) => runs.reduce((sum, holes) => sum + holes.length, 0));
-  let left = sizes.reduce((sum, size) => sum + size) / 2;
-  return sizes.findIndex((size) => (left -= size) <= 0);
-}
-
 /** Stitches a painting anew for a scale, a fabric and a choice of threads. At least one thread must be kept. */
 export function* stitchPainting(artwork: PaintingArtwork, settings: StitchSettings): Task<Pattern> {
   const { scalePct, fabric, droppedThreads } = settings;
@@ -62,7 +55,7 @@ export function* stitchPainting(artwork: PaintingArtwork, settings: StitchSettin
   const layers = yield* portion(0.6, 0.95, routeLayers(canvas, FABRIC_TRAITS[fabric].pullMm));
   for (const { line, lab } of artwork.whiskers) layers[nearestLayer(lab, threadLabs)].push(whiskerRun(line, pixelMm));
   const blocks: Block[] = [
-    { threadIndex: kept[middleLayer(layers)], runs: yield* sewUnderlay(canvas, fabric) },
+    { threadIndex: kept[quietestLayer(canvas)], runs: yield* sewUnderlay(canvas, fabric) },
     ...layers.map((runs, layer) => ({ threadIndex: kept[layer], runs })),
     {
       threadIndex: kept[0],

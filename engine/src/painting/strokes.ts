@@ -3,6 +3,7 @@ import { lineCost } from './blend-table';
 import type { Canvas } from './canvas';
 import { STEP_MM } from './lane-index';
 import { EDGE_LEVEL, levelAt } from './outline';
+import type { TravelMap } from './travel-map';
 
 /** A stroke carries on under later threads for up to this many steps, rather than stop and start again. */
 const LONGEST_BRIDGE = 6;
@@ -10,6 +11,8 @@ const LONGEST_BRIDGE = 6;
 const UNDERLAP_MM = 0.3;
 /** Even a stroke that only tints its neighbours is worth this much a step. */
 const LEAST_WORTH = 10;
+/** A stroke of fewer steps than this is left out where the thread already lies thick: it would be buried. */
+const SHORT_STROKE = 6;
 const POINTS_PER_CHUNK = 8192;
 
 /** One layer's stretches of lane. Stroke `i` has the ends `2 * i` and `2 * i + 1`. */
@@ -77,7 +80,7 @@ function addEnd(strokes: Strokes, canvas: Canvas, point: number, way: number, la
   strokes.y.push(y[point] + steps * stepY);
 }
 
-function addLane(strokes: Strokes, canvas: Canvas, lane: number, pullMm: number): void {
+function addLane(strokes: Strokes, canvas: Canvas, lane: number, pullMm: number, map: TravelMap): void {
   const { layers } = canvas;
   const { layer } = strokes;
   const start = canvas.lanes.starts[lane];
@@ -88,18 +91,21 @@ function addLane(strokes: Strokes, canvas: Canvas, lane: number, pullMm: number)
     for (let next = first; next < end && layers[next] >= layer && next - last <= LONGEST_BRIDGE + 1; next++) {
       if (layers[next] === layer) strokes.shown.push((last = next));
     }
-    addEnd(strokes, canvas, first, -1, start, pullMm);
-    addEnd(strokes, canvas, last, 1, end - 1, pullMm);
-    strokes.worth.push(worthOf(canvas, first, last));
+    const middle = (first + last) >> 1;
+    if (last - first >= SHORT_STROKE || !map.isCrowded(canvas.lanes.x[middle], canvas.lanes.y[middle])) {
+      addEnd(strokes, canvas, first, -1, start, pullMm);
+      addEnd(strokes, canvas, last, 1, end - 1, pullMm);
+      strokes.worth.push(worthOf(canvas, first, last));
+    }
     first = last;
   }
 }
 
-export function* findStrokes(canvas: Canvas, layer: number, pullMm: number): Task<Strokes> {
+export function* findStrokes(canvas: Canvas, map: TravelMap, layer: number, pullMm: number): Task<Strokes> {
   const strokes: Strokes = { layer, points: [], beyond: [], x: [], y: [], worth: [], shown: [] };
   const { starts } = canvas.lanes;
   for (let lane = 0, pauseAt = POINTS_PER_CHUNK; lane < starts.length - 1; lane++) {
-    addLane(strokes, canvas, lane, pullMm);
+    addLane(strokes, canvas, lane, pullMm, map);
     if (starts[lane] < pauseAt) continue;
     pauseAt = starts[lane] + POINTS_PER_CHUNK;
     yield;

@@ -6,7 +6,7 @@ import type { FramedSubject } from './frame-subject';
 import { deepestNeighbour, EDGE_LEVEL, LEVELS_PER_PX } from './outline';
 
 /** A cut-out's rim is tinted by the background, so it takes the colour from this far in. */
-const RIM_PX = 2;
+const RIM_PX = 3;
 const SURROUND_MM = 1.2;
 
 /** A photo's colours, pixel by pixel. */

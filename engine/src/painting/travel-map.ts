@@ -19,7 +19,12 @@ const PAST_EDGE_COST = 300;
 const OFF_SUBJECT_COST = 1e6;
 /** Added for each earlier link through a cell, so that travel spreads out rather than pile up. */
 const WEAR_COST = 6;
-const BORDER_CELLS = 2;
+/** A hole crowds the cloth as much as this length of thread. */
+const HOLE_LOAD_MM = 0.6;
+/** A cell's load at about two full layers, and the cost of travel through it then. */
+const CROWDED_LOAD = 14 * TRAVEL_CELL_MM ** 2;
+const CROWDED_COST = 80;
+const BORDER_CELLS = 3;
 
 /** How much it would show if the needle moved through each place, for one layer at a time, last layer first. */
 export class TravelMap {
@@ -30,6 +35,8 @@ export class TravelMap {
   readonly grainX: Float32Array;
   readonly grainY: Float32Array;
   private readonly groundCosts: Float32Array;
+  /** Millimetres of thread that the later layers put in each cell, with an allowance for their holes. */
+  private readonly loads: Float32Array;
   private readonly shades: Uint16Array;
   /** For each cell: how many lane points it has, how many are the open layer's, and how many a later layer's. */
   private readonly points: Uint8Array;
@@ -46,6 +53,7 @@ export class TravelMap {
     this.grainX = new Float32Array(cells);
     this.grainY = new Float32Array(cells);
     this.groundCosts = new Float32Array(cells);
+    this.loads = new Float32Array(cells);
     this.shades = new Uint16Array(cells);
     this.points = new Uint8Array(cells);
     this.own = new Uint8Array(cells);
@@ -68,8 +76,17 @@ export class TravelMap {
   }
 
   /** Notes that what is left of a layer, once routed, will cover all earlier ones. */
-  closeLayer(layer: number, ownPoints: number[]): Task<void> {
-    return this.tally(this.later, layer, ownPoints);
+  *closeLayer(layer: number, ownPoints: number[], runs: number[][]): Task<void> {
+    yield* this.tally(this.later, layer, ownPoints);
+    for (const holes of runs) yield* inChunks(holes.length - 2, 4096, (start, end) => this.addLoad(holes, start, end));
+  }
+
+  /** Whether the later layers alone lie so thick around a place that more thread would make it stiff. */
+  isCrowded(x: number, y: number): boolean {
+    const { loads, columns } = this;
+    const cell = this.cellAt(x, y);
+    const load = loads[cell] + loads[cell - 1] + loads[cell + 1] + loads[cell - columns] + loads[cell + columns];
+    return load > 5 * CROWDED_LOAD;
   }
 
   cellAt(x: number, y: number): number {
@@ -112,6 +129,20 @@ export class TravelMap {
     }
   }
 
+  private addLoad(holes: number[], start: number, end: number): void {
+    const { loads } = this;
+    for (let i = start; i < end; i += 2) {
+      const dx = holes[i + 2] - holes[i];
+      const dy = holes[i + 3] - holes[i + 1];
+      const lengthMm = Math.sqrt(dx * dx + dy * dy);
+      const parts = ((lengthMm / TRAVEL_CELL_MM) | 0) + 1;
+      loads[this.cellAt(holes[i], holes[i + 1])] += HOLE_LOAD_MM;
+      for (let part = 0.5; part < parts; part++) {
+        loads[this.cellAt(holes[i] + (dx * part) / parts, holes[i + 1] + (dy * part) / parts)] += lengthMm / parts;
+      }
+    }
+  }
+
   private tally(counts: Uint8Array, layer: number, points: number[]): Task<void> {
     const { lanes, layers } = this.canvas;
     return inChunks(points.length, 8192, (start, end) => {
@@ -122,14 +153,18 @@ export class TravelMap {
   }
 
   private price(layer: number, start: number, end: number): void {
-    const { points, own, later, alongCosts, acrossCosts, groundCosts, shades } = this;
+    const { points, own, later, alongCosts, acrossCosts, groundCosts, shades, loads } = this;
     const { table } = this.canvas;
     for (let cell = start; cell < end; cell++) {
       if (points[cell] === 0) continue;
       const uncovered = 1 - later[cell] / points[cell];
       const overOthers = uncovered - own[cell] / points[cell];
       const colourCost = lineCost(table, shades[cell], layer) / STEP_MM;
-      alongCosts[cell] = groundCosts[cell] + (overOthers + PEEPING_SHARE) * colourCost;
+      const crowding = loads[cell] / CROWDED_LOAD;
+      alongCosts[cell] =
+        groundCosts[cell] +
+        CROWDED_COST * crowding * crowding * crowding * crowding +
+        (overOthers + PEEPING_SHARE) * colourCost;
       acrossCosts[cell] = uncovered * CROSSING_COST + overOthers * (CROSSING_FACTOR - 1) * colourCost;
     }
   }

@@ -4,6 +4,7 @@ import { traceContours } from '../raster/trace-contours';
 import { sewFill } from '../stitch/fill/sew-fill';
 import { FILL_UNDERLAY } from '../stitch/fill/underlay';
 import type { Task } from '../tasks/task';
+import { streakCost } from './blend-table';
 import type { Canvas } from './canvas';
 import { EDGE_LEVEL, LEVELS_PER_PX } from './outline';
 
@@ -13,6 +14,7 @@ const EXTRA_INSET_MM = 0.4;
 const OPENNESS = 1.25;
 /** A part with less area than this needs no holding down. */
 const SMALLEST_PART_MM2 = 60;
+const SHADE_SAMPLES = 500;
 
 /** The direction that most stitches run in. */
 function mainAngleRad({ lanes: { starts, x, y } }: Canvas): number {
@@ -46,4 +48,15 @@ export function* sewUnderlay(canvas: Canvas, fabric: Fabric): Task<number[][]> {
     }
   }
   return runs;
+}
+
+/** The layer whose thread would show least between the top stitches, over the whole painting. */
+export function quietestLayer({ table, shades }: Canvas): number {
+  const stride = Math.ceil(shades.length / SHADE_SAMPLES);
+  const costs = Array.from({ length: table.threadCount }, (_, layer) => {
+    let cost = 0;
+    for (let point = 0; point < shades.length; point += stride) cost += streakCost(table, shades[point], layer);
+    return cost;
+  });
+  return costs.indexOf(Math.min(...costs));
 }
