@@ -16,13 +16,6 @@ export function chroma(lab: Lab): number {
   return Math.sqrt(lab[1] * lab[1] + lab[2] * lab[2]);
 }
 
-/** From 0 to 180. It means little when either colour is nearly neutral. */
-export function hueGapDeg(one: Lab, other: Lab): number {
-  const cross = one[1] * other[2] - one[2] * other[1];
-  const dot = one[1] * other[1] + one[2] * other[2];
-  return (Math.abs(Math.atan2(cross, dot)) * 180) / Math.PI;
-}
-
 /** The square of a difference much like CIEDE2000 (it is CIE94, made symmetric), at a fraction of the cost. */
 export function quickDifferenceSquared(one: Lab, other: Lab): number {
   const oneChroma = Math.sqrt(one[1] * one[1] + one[2] * one[2]);

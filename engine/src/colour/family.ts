@@ -19,6 +19,9 @@ const CHROMA_RATIOS = { least: 0.8, most: 1.5 };
 const QUIET_CHROMA = 50;
 const COST_PER_CHROMA = 0.15;
 
+const SHADING_HUE_DEG = 10;
+const GAP_PER_HUE_DEG = 0.7;
+
 type Range = [least: number, most: number];
 
 /** Colours that people name strictly, though a spool of another name often measures nearer. */
@@ -31,6 +34,8 @@ interface Family {
 
 const BROWN: Family = { hueDeg: [8, 46], lightness: [0, 56], chroma: [NEUTRAL_CHROMA, 58], leavingCost: 10 };
 const RED: Family = { hueDeg: [-12, 7], lightness: [22, 56], chroma: [55, 130], leavingCost: 5 };
+const GREEN: Family = { hueDeg: [70, 165], lightness: [0, 88], chroma: [15, 130], leavingCost: 5 };
+const BLUE: Family = { hueDeg: [-155, -115], lightness: [0, 50], chroma: [45, 140], leavingCost: 7 };
 
 export function describeColour(lab: Lab): NamedColour {
   const [r, g, b] = rgbOfLab(lab);
@@ -46,15 +51,26 @@ export function standInCost(colour: NamedColour, spool: NamedColour): number {
   return colourDifference(colour.lab, spool.lab) + familyCost(colour, spool);
 }
 
+/** How much two colours of a picture differ in meaning. Shading seldom changes hue, so hue counts for more. */
+export function designGap(one: NamedColour, other: NamedColour): number {
+  const colourfulness = Math.min(1, Math.min(one.chroma, other.chroma) / QUIET_CHROMA);
+  const hueGap = GAP_PER_HUE_DEG * colourfulness * Math.max(0, hueGapDeg(one, other) - SHADING_HUE_DEG);
+  return colourDifference(one.lab, other.lab) + hueGap;
+}
+
+function hueGapDeg(one: NamedColour, other: NamedColour): number {
+  return 180 - Math.abs(Math.abs(one.wheelHueDeg - other.wheelHueDeg) - 180);
+}
+
 function familyCost(colour: NamedColour, spool: NamedColour): number {
   if (colour.chroma < NEUTRAL_CHROMA) {
     return 0.5 * Math.max(0, spool.chroma - NEUTRAL_CHROMA) + (isBlack(colour.lab) ? 0.6 * spool.lab[0] : 0);
   }
   const colourfulness = Math.min(1, colour.chroma / FULL_CHROMA);
-  const left = [BROWN, RED].find((family) => belongsTo(family, colour) && !belongsTo(family, spool));
+  const left = [BROWN, RED, GREEN, BLUE].find((family) => belongsTo(family, colour) && !belongsTo(family, spool));
   const leavingCost = colourfulness * (left?.leavingCost ?? 0);
   if (spool.chroma < NEUTRAL_CHROMA) return leavingCost + 0.6 * Math.min(FULL_CHROMA, colour.chroma - NEUTRAL_CHROMA);
-  const hueGapDeg = 180 - Math.abs(Math.abs(colour.wheelHueDeg - spool.wheelHueDeg) - 180);
+
   const { least, most } = CHROMA_RATIOS;
   const chromaGap = Math.max(
     0,
@@ -62,7 +78,9 @@ function familyCost(colour: NamedColour, spool: NamedColour): number {
     spool.chroma - Math.max(QUIET_CHROMA, most * colour.chroma),
   );
   return (
-    leavingCost + COST_PER_CHROMA * chromaGap + COST_PER_HUE_DEG * colourfulness * Math.max(0, hueGapDeg - SAME_HUE_DEG)
+    leavingCost +
+    COST_PER_CHROMA * chromaGap +
+    COST_PER_HUE_DEG * colourfulness * Math.max(0, hueGapDeg(colour, spool) - SAME_HUE_DEG)
   );
 }
 

@@ -1,5 +1,4 @@
-import { colourDifference } from '../colour/difference';
-import { isBlack } from '../colour/family';
+import { describeColour, designGap, isBlack, type NamedColour } from '../colour/family';
 import type { Lab } from '../colour/lab';
 import type { Picture } from '../model/picture';
 import type { Task } from '../tasks/task';
@@ -20,26 +19,29 @@ const SAME_BAND = 11;
 /** A shade of less than this share must differ more, the smaller it is, to earn a thread. */
 const MINOR_SHARE = 0.04;
 /** A shade that is found only in fine texture must differ this much more again. */
-const TEXTURE_FACTOR = 1;
+const TEXTURE_FACTOR = 0.5;
 /** Thread hides differences between shades this dark. */
 const DARK_LIGHTNESS = 25;
 /** Above this difference a colour is kept, however small. */
-const ALWAYS_DISTINCT = 24;
+const ALWAYS_DISTINCT = 20;
 
 /** The colours that a picture really has, commonest first. */
 export function* findColours(picture: Picture, { count, leastShare }: ColourLimits): Task<PictureColour[]> {
   const colours = yield* groupShades(yield* colourHistogram(picture));
-  const gaps = colours.map((one, i) => colours.slice(0, i).map((other) => colourDifference(one.lab, other.lab)));
+  const named = colours.map(({ lab }) => describeColour(lab));
+  const gaps = named.map((one, i) => named.slice(0, i).map((other) => designGap(one, other)));
   yield;
   const neededGap = (one: PictureColour, other: PictureColour): number => gapToDiffer(one, other, count !== undefined);
   while (colours.length > 1) {
     const { first, second, distinctness } = closestPair(colours, gaps, neededGap, leastShare);
     if (distinctness >= 1 && colours.length <= (count ?? MOST_COLOURS)) break;
     colours[first] = joinColours(colours[first], colours[second]);
+    named[first] = describeColour(colours[first].lab);
     colours.splice(second, 1);
+    named.splice(second, 1);
     gaps.splice(second, 1);
     gaps.forEach((row) => row.splice(second, 1));
-    refreshGaps(colours, gaps, first);
+    refreshGaps(named, gaps, first);
     yield;
   }
   return colours.sort((one, other) => other.share - one.share);
@@ -67,17 +69,19 @@ function closestPair(
     for (let first = 0; first < second; first++) {
       const gap = gaps[second][first];
       const needed =
-        isTrace[first] || isTrace[second] ? Math.max(gap + 1, 30) : neededGap(colours[first], colours[second]);
+        isTrace[first] || isTrace[second]
+          ? Math.max(gap + 1, ALWAYS_DISTINCT)
+          : neededGap(colours[first], colours[second]);
       if (gap / needed < closest.distinctness) Object.assign(closest, { first, second, distinctness: gap / needed });
     }
   }
   return closest;
 }
 
-function refreshGaps(colours: PictureColour[], gaps: number[][], changed: number): void {
-  colours.forEach(({ lab }, index) => {
+function refreshGaps(colours: NamedColour[], gaps: number[][], changed: number): void {
+  colours.forEach((colour, index) => {
     if (index === changed) return;
-    gaps[Math.max(index, changed)][Math.min(index, changed)] = colourDifference(lab, colours[changed].lab);
+    gaps[Math.max(index, changed)][Math.min(index, changed)] = designGap(colour, colours[changed]);
   });
 }
 

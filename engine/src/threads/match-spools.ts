@@ -1,5 +1,5 @@
-import { colourDifference, quickDifferenceSquared } from '../colour/difference';
-import { describeColour, standInCost } from '../colour/family';
+import { quickDifferenceSquared } from '../colour/difference';
+import { describeColour, designGap, standInCost } from '../colour/family';
 import { labOfHex, type Lab } from '../colour/lab';
 import type { Thread } from '../model/thread';
 import type { Task } from '../tasks/task';
@@ -26,13 +26,13 @@ const FORBIDDEN = 1000;
 export function* matchSpools(colours: Colour[], chart: ThreadChart, { allDistinct = false } = {}): Task<Thread[]> {
   const spools = chart.matchable.map((thread) => ({ thread, ...describeColour(labOfHex(thread.rgb)) }));
   const choices: Choice[][] = [];
-  for (const colour of colours) {
-    const wanted = describeColour(colour.lab);
-    const costed = spools.map((spool) => ({ ...spool, cost: weightOf(colour) * standInCost(wanted, spool) }));
+  const wanted = colours.map(({ lab }) => describeColour(lab));
+  for (const [index, colour] of colours.entries()) {
+    const costed = spools.map((spool) => ({ ...spool, cost: weightOf(colour) * standInCost(wanted[index], spool) }));
     choices.push(costed.sort((one, other) => one.cost - other.cost));
     yield;
   }
-  const gaps = colours.map((one) => colours.map((other) => colourDifference(one.lab, other.lab)));
+  const gaps = wanted.map((one) => wanted.map((other) => designGap(one, other)));
   const clash: Clash = (i, mine, j, theirs) => {
     const [one, other] = [colours[i], colours[j]];
     const gap = gaps[i][j];

@@ -3,6 +3,7 @@ import type { Picture } from '../model/picture';
 import { inChunks, type Task } from '../tasks/task';
 import type { Detail } from './detail';
 import { BARE, LISTED_PER_CHUNK, MARGIN_PX, neighbourSteps, type LabelMap } from './label-map';
+import { isNear } from './settle-edges';
 
 /** How much darker in green, the channel nearest to lightness, a line is than both its sides. */
 const LEAST_VALLEY = 28;
@@ -60,15 +61,30 @@ function addThinPixels({ values, steps, reach, queue }: Mending, border: number[
 }
 
 function followLine(mending: Mending, at: number): void {
-  const { values, steps, lightness, queue } = mending;
+  const { rgba, values, steps, inks, lightness, queue } = mending;
   const label = values[at];
   for (let side = 0; side < 8; side++) {
     const next = at + steps[side];
-    if (values[next] === BARE || lightness[values[next]] <= lightness[label]) continue;
-    if (!isFaintLine(mending, next, 1, label) && !isFaintLine(mending, next, steps[2], label)) continue;
+    const goesOn =
+      values[next] === BARE
+        ? rgba[4 * next + 3] >= LEAST_INK_SHARE * 255 && isNear(rgba, next, inks[label]) && isAlphaCrest(mending, next)
+        : lightness[values[next]] > lightness[label] &&
+          (isFaintLine(mending, next, 1, label) || isFaintLine(mending, next, steps[2], label));
+    if (!goesOn) continue;
     values[next] = label;
     queue.push(next);
   }
+}
+
+/** Whether the pixel is the middle of a half-transparent line, and not part of a soft shadow. */
+function isAlphaCrest({ rgba, steps, reach }: Mending, at: number): boolean {
+  const alpha = 4 * at + 3;
+  const foot = rgba[alpha] / 2;
+  const [across, down] = [4 * reach, 4 * reach * steps[2]];
+  return (
+    (rgba[alpha - across] < foot && rgba[alpha + across] < foot) ||
+    (rgba[alpha - down] < foot && rgba[alpha + down] < foot)
+  );
 }
 
 /** Whether the pixel is the bottom of a valley across `step`, in a mix of the line's colour and its surroundings. */

@@ -1,5 +1,7 @@
+import { rgbOfLab, type Rgb } from '../colour/lab';
 import type { Picture } from '../model/picture';
 import { inChunks, type Task } from '../tasks/task';
+import type { Detail } from './detail';
 import { BARE, LISTED_PER_CHUNK, type LabelMap } from './label-map';
 
 /** A change of this much in RGB across two steps is an edge, not a gradient. */
@@ -8,12 +10,23 @@ const EDGE_SQUARED = 16 ** 2;
 const SLOPE_END = 0.1;
 const MOST_EDGE_STEPS = 4;
 
+/** A rim of the subject is an outline, not a fringe, when it is this near to one of the colours this dark. */
+const OUTLINE_LIGHTNESS = 30;
+const OUTLINE_GAP = 60;
+
+/** Edges are a few of these steps wide. */
+export function edgeStepPx({ sourcePixelPx }: Detail): number {
+  return Math.round(sourcePixelPx / 2);
+}
+
 /**
  * A pixel on an edge is a blend, whose nearest colour may be a third one. This gives each pixel of `border` the label
- * of the nearer side of its edge instead. Edges are a few times `stepPx` wide.
+ * of the nearer side of its edge instead.
  */
-export function* settleEdges(labels: LabelMap, { rgba }: Picture, border: number[], stepPx: number): Task<void> {
-  const edges = { rgba, nearest: labels.values.slice(), across: stepPx, down: stepPx * labels.width };
+export function* settleEdges(labels: LabelMap, { rgba }: Picture, border: number[], detail: Detail): Task<void> {
+  const stepPx = edgeStepPx(detail);
+  const outlineInks = detail.labs.map((lab) => (lab[0] < OUTLINE_LIGHTNESS ? rgbOfLab(lab) : undefined));
+  const edges = { rgba, outlineInks, nearest: labels.values.slice(), across: stepPx, down: stepPx * labels.width };
   yield* inChunks(border.length, LISTED_PER_CHUNK / 2, (start, end) => {
     const { values } = labels;
     for (let i = start; i < end; i++) if (values[border[i]] !== BARE) values[border[i]] = labelOnEdge(edges, border[i]);
@@ -21,6 +34,8 @@ export function* settleEdges(labels: LabelMap, { rgba }: Picture, border: number
 }
 
 interface Edges {
+  /** By label, for the dark ones. */
+  outlineInks: (Rgb | undefined)[];
   rgba: Uint8Array;
   nearest: Uint8Array;
   across: number;
@@ -34,7 +49,13 @@ function gapSquared(rgba: Uint8Array, one: number, other: number): number {
   return red * red + green * green + blue * blue;
 }
 
-function labelOnEdge({ rgba, nearest, across, down }: Edges, at: number): number {
+/** Whether a pixel has about this colour. */
+export function isNear(rgba: Uint8Array, at: number, ink: Rgb | undefined): boolean {
+  if (!ink) return false;
+  return Math.hypot(rgba[4 * at] - ink[0], rgba[4 * at + 1] - ink[1], rgba[4 * at + 2] - ink[2]) < OUTLINE_GAP;
+}
+
+function labelOnEdge({ rgba, outlineInks, nearest, across, down }: Edges, at: number): number {
   const left = nearest[at - across] ? at - across : at;
   const right = nearest[at + across] ? at + across : at;
   const above = nearest[at - down] ? at - down : at;
@@ -62,7 +83,7 @@ function labelOnEdge({ rgba, nearest, across, down }: Edges, at: number): number
     for (let steps = 0; steps < MOST_EDGE_STEPS; steps++) {
       const next = end + sign * step;
       if (!nearest[next]) {
-        climb = Infinity;
+        if (!isNear(rgba, end, outlineInks[nearest[end]])) climb = Infinity;
         break;
       }
       const reached = sign * (rgba[4 * next] * red + rgba[4 * next + 1] * green + rgba[4 * next + 2] * blue - level);

@@ -14,7 +14,7 @@ import { labelPixels } from './label-pixels';
 import { mendLines } from './mend-lines';
 import { outlineRegions, type OutlinedRegion } from './outline-regions';
 import { removeSpecks } from './remove-specks';
-import { settleEdges } from './settle-edges';
+import { edgeStepPx, settleEdges } from './settle-edges';
 import { workingPicture, workingSidePx } from './working-picture';
 
 export interface Tracing {
@@ -66,9 +66,8 @@ export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx
 }
 
 function* simplify(labels: LabelMap, picture: Picture, detail: Detail): Task<void> {
-  const edgeStepPx = Math.round(detail.sourcePixelPx / 2);
-  const border = yield* borderPixels(labels, Math.min(4, 2 * edgeStepPx));
-  yield* settleEdges(labels, picture, border, edgeStepPx);
+  const border = yield* borderPixels(labels, Math.min(4, 2 * edgeStepPx(detail)));
+  yield* settleEdges(labels, picture, border, detail);
   yield* mendLines(labels, picture, border, detail);
   yield { step: 'Simplifying', fraction: 0.5 };
   yield* dissolveSlivers(labels, detail, FRINGE_LIMITS);
