@@ -6,7 +6,9 @@ import type { Needle } from './needle';
 import type { StitchPlan } from './plan/stitch-plan';
 import type { CoverGrid } from './route/cover-grid';
 
-const MESH = { turnsRad: [0, Math.PI / 2], rowPitchMm: 3, insetMm: 1 };
+const MESH = { turnsRad: [0, Math.PI / 2], rowPitchMm: 3, insetMm: 1.2 };
+/** Cells above this have stitching on every side. */
+const SURROUNDED_LEVEL = 1.5;
 const SMALLEST_MESH_MM2 = 200;
 
 /**
@@ -16,9 +18,7 @@ const SMALLEST_MESH_MM2 = 200;
 export function* sewKnockDown(needle: Needle, { blocks, threadLightness }: StitchPlan, cover: CoverGrid): Task<void> {
   const lightness = blocks.map(([{ threadIndex }]) => threadLightness[threadIndex]);
   const [{ threadIndex }] = blocks[lightness.indexOf(Math.max(...lightness))];
-  // Levels of 2 and more have stitching on every side.
-  const covered = { ...cover, values: cover.values.map((level) => Number(level >= 2)) };
-  for (const outline of yield* traceContours(covered, 0.5)) {
+  for (const outline of yield* traceContours(cover, SURROUNDED_LEVEL)) {
     const rings = outline.map((ring) => transformRing(ring, cover.pixelSize, cover.originX, cover.originY));
     const [outerMm2, ...holesMm2] = rings.map((ring) => Math.abs(signedRingArea(ring)));
     if (holesMm2.reduce((rest, holeMm2) => rest - holeMm2, outerMm2) < SMALLEST_MESH_MM2) continue;

@@ -1,6 +1,7 @@
 import type { SizeMm } from '../model/design-box';
-import { patternBounds, type Pattern } from '../model/pattern';
+import type { Pattern } from '../model/pattern';
 import { inChunks, type Task } from '../tasks/task';
+import { measurePattern } from './measure-pattern';
 import { reachUnits } from './needle';
 
 /** Less is not worth moving holes off the places chosen for them. */
@@ -22,7 +23,7 @@ function stretchAxis(values: Int32Array, low: number, high: number, reach: numbe
  * its box. This stretches it, in place, to the size that the user asked for.
  */
 export function* stretchToSize(pattern: Pattern, { widthMm, heightMm }: SizeMm): Task<void> {
-  const { minX, minY, maxX, maxY } = patternBounds(pattern);
+  const { minX, minY, maxX, maxY } = yield* measurePattern(pattern);
   const sewn = widthMm > heightMm ? maxX - minX : maxY - minY;
   const wanted = 2 * reachUnits(Math.max(widthMm, heightMm));
   if (wanted - sewn < LEAST_SHORTFALL_UNITS) return;

@@ -1,4 +1,5 @@
-import { patternBounds, UNITS_PER_MM, type Pattern } from '../../model/pattern';
+import type { Bounds } from '../../geometry/bounds';
+import { UNITS_PER_MM, type Pattern } from '../../model/pattern';
 
 /** Past these, over a 2 x 2 mm patch, needles bend and thread frays. Three full layers are 15 mm of thread. */
 const MOST_THREAD_PER_MM2 = 18.5;
@@ -22,9 +23,8 @@ export class Crowding {
   /** For each cell, the most crowded patch over it when last marked; zero where none was over the limit. */
   private readonly worstPatch: Int32Array;
 
-  constructor(pattern: Pattern) {
+  constructor(pattern: Pattern, { minX, minY, maxX, maxY }: Bounds) {
     this.pattern = pattern;
-    const { minX, minY, maxX, maxY } = patternBounds(pattern);
     this.left = minX - PATCH_CELLS * CELL_UNITS;
     this.top = minY - PATCH_CELLS * CELL_UNITS;
     this.width = Math.ceil((maxX - this.left) / CELL_UNITS) + PATCH_CELLS + 1;

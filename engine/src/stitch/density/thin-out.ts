@@ -1,5 +1,6 @@
 import { Command, UNITS_PER_MM, type Pattern } from '../../model/pattern';
 import { inChunks, type Task } from '../../tasks/task';
+import { measurePattern } from '../measure-pattern';
 import { LONGEST_STITCH_MM, SHORTEST_STITCH_MM } from '../needle';
 import { Crowding } from './crowding';
 
@@ -75,13 +76,14 @@ function* thinOnce(thinning: Thinning, leastShare: number): Task<void> {
   });
 }
 
-function keptHoles({ pattern, next }: Thinning): Pattern {
+function* keptHoles({ pattern, next }: Thinning): Task<Pattern> {
   const { x, y, commands } = pattern;
   let count = 0;
   for (let hole = 0, last = -1; hole !== last; last = hole, hole = next[hole], count++) {
     x[count] = x[hole];
     y[count] = y[hole];
     commands[count] = commands[hole];
+    if (count % HOLES_PER_CHUNK === 0) yield;
   }
   return { ...pattern, x: x.slice(0, count), y: y.slice(0, count), commands: commands.slice(0, count) };
 }
@@ -89,7 +91,8 @@ function keptHoles({ pattern, next }: Thinning): Pattern {
 /** Takes zigzags out of any spot where layers have piled up enough to break a needle. The given pattern is used up. */
 export function* thinOut(pattern: Pattern): Task<Pattern> {
   const { commands } = pattern;
-  const crowding = new Crowding(pattern);
+  if (commands.length === 0) return pattern;
+  const crowding = new Crowding(pattern, yield* measurePattern(pattern));
   const next = new Int32Array(commands.length);
   yield* inChunks(commands.length, HOLES_PER_CHUNK, (start, end) => {
     for (let hole = start; hole < end; hole++) {
@@ -110,5 +113,5 @@ export function* thinOut(pattern: Pattern): Task<Pattern> {
     yield* thinOnce(thinning, leastShare);
     isThinned = true;
   }
-  return isThinned ? keptHoles(thinning) : pattern;
+  return isThinned ? yield* keptHoles(thinning) : pattern;
 }

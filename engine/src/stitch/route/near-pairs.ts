@@ -1,4 +1,4 @@
-import type { Task } from '../../tasks/task';
+import { inChunks, type Task } from '../../tasks/task';
 import type { Piece } from '../plan/piece';
 
 /** The nearest two outline points of two pieces. */
@@ -20,6 +20,7 @@ interface PointGrid {
 }
 
 const CELLS_PER_ROW = 8192;
+const POINTS_PER_CHUNK = 1024;
 
 function cellOf(x: number, y: number, reachMm: number): number {
   return Math.floor(y / reachMm) * CELLS_PER_ROW + Math.floor(x / reachMm);
@@ -57,18 +58,20 @@ function addPoints(grid: PointGrid, piece: number, ring: Float32Array): void {
   }
 }
 
+function* inStretches(rings: Float32Array[], work: (points: Float32Array) => void): Task<void> {
+  for (const ring of rings)
+    yield* inChunks(ring.length, 2 * POINTS_PER_CHUNK, (from, to) => work(ring.subarray(from, to)));
+}
+
 /** Every two pieces whose outlines come within reach of each other, nearest first. */
 export function* nearPairs(pieces: Piece[], reachMm: number): Task<NearPair[]> {
   const grid: PointGrid = { reachMm, heads: new Map(), next: [], x: [], y: [], piece: [] };
   const found: NearPair[] = [];
   for (const [place, { index, rings }] of pieces.entries()) {
     const pairs = new Map<number, NearPair>();
-    for (const ring of place > 0 ? rings : []) {
-      findNear(grid, index, ring, pairs);
-      yield;
-    }
+    if (place > 0) yield* inStretches(rings, (points) => findNear(grid, index, points, pairs));
+    if (place < pieces.length - 1) yield* inStretches(rings, (points) => addPoints(grid, index, points));
     found.push(...pairs.values());
-    for (const ring of place < pieces.length - 1 ? rings : []) addPoints(grid, index, ring);
   }
   return found.sort((a, b) => a.gapMm - b.gapMm);
 }
