@@ -1,3 +1,5 @@
+import type { Bounds } from '../geometry/bounds';
+import type { Point } from '../geometry/point';
 import { patternBounds, type Pattern } from '../model/pattern';
 
 function shifted(positions: Int32Array, shift: number): Int32Array {
@@ -7,8 +9,17 @@ function shifted(positions: Int32Array, shift: number): Int32Array {
   return moved;
 }
 
-/** Moves the middle of the extents to the origin, by whole units so that no stitch changes. */
-export function centrePattern(pattern: Pattern): Pattern {
-  const { minX, minY, maxX, maxY } = patternBounds(pattern);
-  return { ...pattern, x: shifted(pattern.x, -((minX + maxX) >> 1)), y: shifted(pattern.y, -((minY + maxY) >> 1)) };
+/** The middle of the extents, in whole units so that moving it to the origin changes no stitch. */
+export function centreOf({ minX, minY, maxX, maxY }: Bounds): Point {
+  return { x: (minX + maxX) >> 1, y: (minY + maxY) >> 1 };
+}
+
+export function centrePattern(pattern: Pattern, bounds = patternBounds(pattern)): Pattern {
+  const { x, y } = centreOf(bounds);
+  return { ...pattern, x: shifted(pattern.x, -x), y: shifted(pattern.y, -y) };
+}
+
+export function centreBounds(bounds: Bounds): Bounds {
+  const { x, y } = centreOf(bounds);
+  return { minX: bounds.minX - x, minY: bounds.minY - y, maxX: bounds.maxX - x, maxY: bounds.maxY - y };
 }

@@ -1,3 +1,4 @@
+import type { Bounds } from '../geometry/bounds';
 import { patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
 import type { Task } from '../tasks/task';
 import { centrePattern } from './centre-pattern';
@@ -29,8 +30,7 @@ export function checkFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) throw unreadable(`it is larger than ${MAX_FILE_BYTES / 2 ** 20} MB`);
 }
 
-function checkExtent(holes: Pick<Pattern, 'x' | 'y'>): void {
-  const { minX, minY, maxX, maxY } = patternBounds(holes);
+function checkExtent({ minX, minY, maxX, maxY }: Bounds): void {
   const longestSideMm = Math.max(maxX - minX, maxY - minY) / UNITS_PER_MM;
   if (longestSideMm <= 0) throw unreadable('it holds no stitches');
   if (longestSideMm > MAX_DESIGN_MM) throw unreadable('it is damaged, or is not an embroidery design');
@@ -47,7 +47,8 @@ export function* decodePattern(bytes: Uint8Array, { fileName = '', inf }: Decode
   const collector = new StitchCollector(bytes.length, reader.cuttingJumps);
   const colours = yield* reader.read(file, collector);
   const holes = collector.holes();
-  checkExtent(holes);
+  const bounds = patternBounds(holes);
+  checkExtent(bounds);
   yield;
-  return centrePattern({ ...holes, ...fileThreads(collector.blockSlots.map((slot) => colours[slot])) });
+  return centrePattern({ ...holes, ...fileThreads(collector.blockSlots.map((slot) => colours[slot])) }, bounds);
 }

@@ -2,7 +2,7 @@ import type { HoopField } from '../model/hoop';
 import { InputError } from '../model/input-error';
 import { colourBlocks, patternBounds, type Pattern } from '../model/pattern';
 import type { Task } from '../tasks/task';
-import { centrePattern } from './centre-pattern';
+import { centreBounds, centrePattern } from './centre-pattern';
 import { dstWriter } from './dst/write-dst';
 import { expWriter } from './exp/write-exp';
 import { printableAscii } from './file-name';
@@ -42,16 +42,18 @@ export interface EncodedDesign extends FileOffset {
 
 /** Throws InputError where the format cannot hold the design; `exceededLimits` tells that beforehand. */
 export function* encodePattern(placed: Pattern, { format, name, hoop }: EncodeOptions): Task<EncodedDesign> {
-  const refusal = exceededLimits(placed, format).find(({ preventsExport }) => preventsExport);
+  const bounds = patternBounds(placed);
+  const refusal = exceededLimits(placed, format, bounds).find(({ preventsExport }) => preventsExport);
   if (refusal) throw new InputError(refusal.message);
   yield { step: 'Writing the file', fraction: 0 };
   const writer = WRITERS[format];
-  const offset = fileOffset(placed, format, hoop);
-  const pattern = yield* splitLongStitches(offset.keepsOffset ? placed : centrePattern(placed), writer.longestStitch);
+  const offset = fileOffset(placed, format, hoop, bounds);
+  const positioned = offset.keepsOffset ? placed : centrePattern(placed, bounds);
+  const pattern = yield* splitLongStitches(positioned, writer.longestStitch);
   const files = yield* writer.write({
     pattern,
     blocks: colourBlocks(pattern),
-    bounds: patternBounds(pattern),
+    bounds: offset.keepsOffset ? bounds : centreBounds(bounds),
     name: printableAscii(name),
     hoop: offset.keepsOffset ? hoop : undefined,
   });

@@ -1,5 +1,7 @@
+import type { Bounds } from '../geometry/bounds';
 import type { HoopField } from '../model/hoop';
 import { patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
+import { hoopReach } from '../placement/fit';
 import type { MachineFormat } from './machine-format';
 
 export interface FileOffset {
@@ -9,27 +11,28 @@ export interface FileOffset {
   keepsOffset: boolean;
 }
 
-function liesInHoop(pattern: Pattern, hoop: HoopField): boolean {
-  const halfWidth = (hoop.stitchWMm * UNITS_PER_MM) / 2;
-  const halfHeight = (hoop.stitchHMm * UNITS_PER_MM) / 2;
-  const { x, y } = pattern;
-  for (let i = 0, isRect = hoop.shape === 'rect'; i < x.length; i++) {
-    const across = x[i] / halfWidth;
-    const down = y[i] / halfHeight;
-    if (isRect ? across * across > 1 || down * down > 1 : across * across + down * down > 1) return false;
-  }
-  return true;
+function liesInHoop({ x, y }: Pattern, { minX, minY, maxX, maxY }: Bounds, hoop: HoopField): boolean {
+  const holds = (xUnits: number, yUnits: number): boolean =>
+    hoopReach(xUnits / UNITS_PER_MM, yUnits / UNITS_PER_MM, hoop) <= 1;
+  if (holds(Math.max(-minX, maxX), Math.max(-minY, maxY))) return true;
+  // A turned design can lie inside an oval although the box around it does not.
+  return hoop.shape !== 'rect' && x.every((holeX, i) => holds(holeX, y[i]));
 }
 
 /** Where a placed design lies in its hoop, and whether a file of this format can say so. */
-export function fileOffset(placed: Pattern, format: MachineFormat, hoop?: HoopField): FileOffset {
+export function fileOffset(
+  placed: Pattern,
+  format: MachineFormat,
+  hoop?: HoopField,
+  bounds = patternBounds(placed),
+): FileOffset {
   if (!hoop) return { offsetMm: { x: 0, y: 0 }, keepsOffset: false };
-  const { minX, minY, maxX, maxY } = patternBounds(placed);
+  const { minX, minY, maxX, maxY } = bounds;
   // Half a unit is the nearest that a design of odd size comes to centred, and is no offset.
   const middleMm = (least: number, most: number): number => (((least + most) / 2) | 0) / UNITS_PER_MM;
   const startsAtHoopCentre = format === 'JEF' ? typeof hoop.jefHoopCode === 'number' : format !== 'PES';
   return {
     offsetMm: { x: middleMm(minX, maxX), y: middleMm(minY, maxY) },
-    keepsOffset: startsAtHoopCentre && liesInHoop(placed, hoop),
+    keepsOffset: startsAtHoopCentre && liesInHoop(placed, bounds, hoop),
   };
 }

@@ -1,3 +1,4 @@
+import type { Bounds } from '../geometry/bounds';
 import { colourBlocks, patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
 import type { MachineFormat } from './machine-format';
 
@@ -67,8 +68,7 @@ function grouped(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-function measuresOf(pattern: Pattern): Measures {
-  const { minX, minY, maxX, maxY } = patternBounds(pattern);
+function measuresOf(pattern: Pattern, { minX, minY, maxX, maxY }: Bounds): Measures {
   return {
     stitches: pattern.x.length,
     blocks: pattern.blockThreads.length,
@@ -78,9 +78,13 @@ function measuresOf(pattern: Pattern): Measures {
 }
 
 /** The format's limits that a design is past: the gravest for each measure, those that prevent export first. */
-export function exceededLimits(pattern: Pattern, format: MachineFormat): ExceededLimit[] {
+export function exceededLimits(
+  pattern: Pattern,
+  format: MachineFormat,
+  bounds = patternBounds(pattern),
+): ExceededLimit[] {
   if (pattern.x.length === 0) return [{ preventsExport: true, message: 'This design has no stitches.' }];
-  const measures = measuresOf(pattern);
+  const measures = measuresOf(pattern, bounds);
   return [...COMMON_LIMITS, ...FORMAT_LIMITS[format]]
     .filter(({ measure, most }) => measures[measure] > most)
     .filter((limit, _, exceeded) => limit === exceeded.find(({ measure }) => measure === limit.measure))

@@ -1,11 +1,11 @@
-import { colourDifference } from '../colour/difference';
+import { quickDifferenceSquared } from '../colour/difference';
 import { labOfHex, type Lab } from '../colour/lab';
 import type { Thread } from '../model/thread';
 
 export interface PaletteMatch {
   /** Counted from 1, as both palette formats do. */
   index: number;
-  /** CIEDE2000; below zero for the very same spool. */
+  /** About 2 is just visible. Below zero for the very same spool. */
   distance: number;
 }
 
@@ -21,7 +21,7 @@ export function rankEntries(thread: Thread, palette: Thread[]): PaletteMatch[] {
   return labs
     .map((lab, at) => ({
       index: at + 1,
-      distance: isSameSpool(palette[at]) ? -1 : colourDifference(lab, wanted),
+      distance: isSameSpool(palette[at]) ? -1 : Math.sqrt(quickDifferenceSquared(lab, wanted)),
     }))
     .sort((first, second) => first.distance - second.distance || first.index - second.index);
 }

@@ -9,7 +9,8 @@ const SPACE = 0x20;
 /** A growing buffer. Negative numbers are written in two's complement, so one method serves signed and unsigned. */
 export class ByteWriter {
   length = 0;
-  private buffer = new Uint8Array(1024);
+  private capacity = 1024;
+  private buffer = new Uint8Array(this.capacity);
   private view = new DataView(this.buffer.buffer);
   private readonly isLittleEndian: boolean;
 
@@ -17,11 +18,22 @@ export class ByteWriter {
     this.isLittleEndian = order === 'little-endian';
   }
 
-  /** The quick way to write a record: two bytes, with no array made. */
+  /** This and `triple` are the quick ways to write a record: one call, and no array made. */
   pair(first: number, second: number): void {
-    const at = this.claim(2);
-    this.buffer[at] = first;
-    this.buffer[at + 1] = second;
+    const at = this.length;
+    if ((this.length = at + 2) > this.capacity) this.grow();
+    const { buffer } = this;
+    buffer[at] = first;
+    buffer[at + 1] = second;
+  }
+
+  triple(first: number, second: number, third: number): void {
+    const at = this.length;
+    if ((this.length = at + 3) > this.capacity) this.grow();
+    const { buffer } = this;
+    buffer[at] = first;
+    buffer[at + 1] = second;
+    buffer[at + 2] = third;
   }
 
   byte(value: number): this {
@@ -83,13 +95,14 @@ export class ByteWriter {
   private claim(count: number): number {
     const at = this.length;
     this.length = at + count;
-    if (at + count > this.buffer.length) this.grow();
+    if (at + count > this.capacity) this.grow();
     return at;
   }
 
   private grow(): void {
     if (this.length > MOST_BYTES) throw new InputError('This design is too large for a machine file.');
-    const larger = new Uint8Array(Math.min(MOST_BYTES, 2 * this.length));
+    this.capacity = Math.min(MOST_BYTES, 2 * this.length);
+    const larger = new Uint8Array(this.capacity);
     larger.set(this.buffer);
     this.buffer = larger;
     this.view = new DataView(larger.buffer);

@@ -19,8 +19,7 @@ const Y_UP_MOVES = bitsByMove(Y_UP_BITS);
 function dstRecords(out: ByteWriter): RecordWriter {
   const recordOf = (kind: number) => (dx: number, dy: number) => {
     const bits = X_MOVES[LONGEST_MOVE + dx] | Y_UP_MOVES[LONGEST_MOVE - dy];
-    out.pair(bits, bits >> 8);
-    out.byte((bits >> 16) | kind | ALWAYS_SET);
+    out.triple(bits, bits >> 8, (bits >> 16) | kind | ALWAYS_SET);
   };
   const jump = recordOf(Kind.Jump);
   return {

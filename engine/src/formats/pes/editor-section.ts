@@ -14,19 +14,18 @@ const PAGE_CENTRE = 1000;
 function runEnd(commands: Uint8Array, start: number): number {
   const limit = Math.min(commands.length, start + MOST_POINTS);
   let end = start + 1;
-  while (end < limit && commands[end] === Command.Stitch) end++;
+  for (const sewn = Command.Stitch; end < limit && commands[end] === sewn;) end++;
   return end;
 }
 
 function writePoints(out: ByteWriter, { x, y }: Pattern, start: number, end: number): void {
-  const points = new Uint8Array(4 * (end - start));
-  for (let i = start, at = 0; i < end; i++, at += 4) {
-    points[at] = x[i];
-    points[at + 1] = x[i] >> 8;
-    points[at + 2] = y[i];
-    points[at + 3] = y[i] >> 8;
+  // Every platform that runs the engine is little-endian, as the file is.
+  const points = new Int16Array(2 * (end - start));
+  for (let i = start, at = 0; i < end; i++) {
+    points[at++] = x[i];
+    points[at++] = y[i];
   }
-  out.bytes(points);
+  out.bytes(new Uint8Array(points.buffer));
 }
 
 /** Every run with the jump that leads to it, then each block's first segment. */

@@ -20,7 +20,7 @@ const FRAME = new Uint8Array((THUMBNAIL_SIZE.width * THUMBNAIL_SIZE.height) / 8)
 );
 
 function ink(pictures: Uint8Array, pictureAt: number, pixels: Int32Array): void {
-  for (let pixel = 0; pixel < pixels.length; pixel++) {
+  for (let pixel = 0, count = pixels.length; pixel < count; pixel++) {
     if (pixels[pixel] < 0) continue;
     pictures[pixel >> 3] |= 1 << (pixel & 7);
     pictures[pictureAt + (pixel >> 3)] |= 1 << (pixel & 7);

@@ -19,6 +19,7 @@ function pecRecords(out: ByteWriter, { minX, minY }: Bounds): RecordWriter {
     longestJump: 2047,
     start: { x: minX, y: minY },
     stitch(dx, dy) {
+      if (dx > -64 && dx < 63 && dy > -64 && dy < 63) return out.pair(dx & 0x7f, dy & 0x7f);
       stitchValue(dx);
       stitchValue(dy);
     },

@@ -1,6 +1,8 @@
 import { rgbOfHex } from '../../colour/lab';
+import type { Point } from '../../geometry/point';
 import type { Thread } from '../../model/thread';
 import { ByteWriter } from '../bytes/byte-writer';
+import { centreOf } from '../centre-pattern';
 import { ESCAPE } from '../signed-bytes';
 import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
 import { writeRecords, type RecordWriter } from '../writing/records';
@@ -10,11 +12,6 @@ import { Code, HEADER_UNITS, SIGNATURE, STITCHES_PREFIX, Tag } from './vp3-layou
 const PRODUCER = 'Produced by     Software Ltd';
 const RAYON_40 = [0x05, 0x28];
 const IDENTITY = [4096, 0, 0, 4096];
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 const bigEndian = (): ByteWriter => new ByteWriter('big-endian');
 const inHeaderUnits = (...positions: number[]): number[] => positions.map((units) => units * HEADER_UNITS);
@@ -79,7 +76,7 @@ export const vp3Writer: FormatWriter = {
   longestStitch: LONGEST_STITCH,
   *write(design) {
     const { minX, minY, maxX, maxY } = design.bounds;
-    const centre = { x: (minX + maxX) >> 1, y: (minY + maxY) >> 1 };
+    const centre = centreOf(design.bounds);
     const lists: ByteWriter[] = [];
     const records = vp3Records(lists, centre);
     yield* writeRecords(design.pattern, records);

@@ -2,7 +2,7 @@ import type { ColourBlock } from '../../model/pattern';
 import type { Thread } from '../../model/thread';
 import { rankEntries } from '../palette-match';
 
-/** How much further off in CIEDE2000 a thread's entry may be for the sake of having that entry to itself. */
+/** How much further off in colour a thread's entry may be for the sake of having that entry to itself. */
 const WORTH_OF_OWN_ENTRY = 6;
 
 /** Each thread's entries, best first. Where two threads want one entry, the closer keeps it. */

@@ -13,7 +13,6 @@ export interface PreviewSize {
   margin: number;
 }
 
-const WHITE = 0xffffff;
 const BITMAP_HEADER_BYTES = 54;
 const PIXELS_PER_METRE = 3780;
 
@@ -69,20 +68,28 @@ export class Preview {
   }
 }
 
+/** From the bottom up, each padded to whole words, with a pixel's blue first. */
+function bitmapRows(pixels: Int32Array, width: number, pixelBytes: number): Uint8Array {
+  const rowBytes = 4 * Math.ceil((width * pixelBytes) / 4);
+  const rows = new Uint8Array((rowBytes * pixels.length) / width);
+  for (let pixel = 0, row = rows.length - rowBytes; row >= 0; row -= rowBytes) {
+    for (let at = row, end = row + width * pixelBytes; at < end; at += pixelBytes) {
+      // The -1 of an empty pixel gives white.
+      const colour = pixels[pixel++];
+      rows[at] = colour;
+      rows[at + 1] = colour >> 8;
+      rows[at + 2] = colour >> 16;
+    }
+  }
+  return rows;
+}
+
 /** An uncompressed Windows bitmap of the design on white. */
 export function* previewBitmap(design: PreparedDesign, size: PreviewSize, bitsPerPixel: 24 | 32): Task<Uint8Array> {
   const preview = new Preview(size, design.bounds);
   for (const block of design.blocks) yield* preview.drawBlock(design.pattern, block);
   const { width, height } = size;
-  const rowBytes = 4 * Math.ceil((width * bitsPerPixel) / 32);
-  const rows = new Uint8Array(rowBytes * height);
-  preview.pixels.forEach((pixel, index) => {
-    const colour = pixel < 0 ? WHITE : pixel;
-    const at = (height - 1 - ((index / width) | 0)) * rowBytes + ((index % width) * bitsPerPixel) / 8;
-    rows[at] = colour;
-    rows[at + 1] = colour >> 8;
-    rows[at + 2] = colour >> 16;
-  });
+  const rows = bitmapRows(preview.pixels, width, bitsPerPixel / 8);
   return new ByteWriter()
     .ascii('BM')
     .int32(BITMAP_HEADER_BYTES + rows.length, 0, BITMAP_HEADER_BYTES, 40, width, height)

@@ -48,20 +48,30 @@ function travel(out: RecordWriter, dx: number, dy: number, isUncut: boolean): vo
   out.stitch(leftX, leftY);
 }
 
+/** Writes the stitches from hole `start` on, and returns the first hole that no stitch leads to, or `end`. */
+function writeStitches({ x, y, commands }: Pattern, start: number, end: number, out: RecordWriter): number {
+  const sewn = Command.Stitch;
+  let i = start;
+  for (let fromX = x[i - 1], fromY = y[i - 1]; i < end && commands[i] === sewn; i++) {
+    const toX = x[i];
+    const toY = y[i];
+    out.stitch(toX - fromX, toY - fromY);
+    fromX = toX;
+    fromY = toY;
+  }
+  return i;
+}
+
 /** Turns holes into relative records. Travel ends in a stitch on the spot, which is the next run's first hole. */
-export function* writeRecords({ x, y, commands }: Pattern, out: RecordWriter): Task<void> {
+export function* writeRecords(pattern: Pattern, out: RecordWriter): Task<void> {
+  const { x, y, commands } = pattern;
   let blockIndex = 0;
   travel(out, x[0] - (out.start?.x ?? 0), y[0] - (out.start?.y ?? 0), false);
-  yield* inChunks(x.length - 1, HOLES_PER_CHUNK, (start, end) => {
-    for (let i = start + 1, sewn = Command.Stitch; i <= end; i++) {
-      const command = commands[i];
-      if (command === sewn) {
-        out.stitch(x[i] - x[i - 1], y[i] - y[i - 1]);
-        continue;
-      }
-      if (command === Command.ColourChange) out.colourChange(++blockIndex);
-      if (command === Command.Trim) out.trim();
-      travel(out, x[i] - x[i - 1], y[i] - y[i - 1], command === Command.Jump);
+  yield* inChunks(x.length - 1, HOLES_PER_CHUNK, (last, end) => {
+    for (let i = last; (i = writeStitches(pattern, i + 1, end + 1, out)) <= end;) {
+      if (commands[i] === Command.ColourChange) out.colourChange(++blockIndex);
+      if (commands[i] === Command.Trim) out.trim();
+      travel(out, x[i] - x[i - 1], y[i] - y[i - 1], commands[i] === Command.Jump);
     }
   });
   const home = [-x[x.length - 1], -y[y.length - 1]];

@@ -1,40 +1,51 @@
+import { copyHoles } from '../../model/copy-holes';
 import { InputError } from '../../model/input-error';
 import { Command, type Pattern } from '../../model/pattern';
-import { PatternBuilder } from '../../model/pattern-builder';
 import { inChunks, type Task } from '../../tasks/task';
 import { MAX_STITCHES } from '../limits';
 import { HOLES_PER_CHUNK, stepCount } from './records';
 
-function hasLongStitch({ x, y, commands }: Pattern, longest: number): boolean {
-  for (let i = 1, count = x.length; i < count; i++) {
-    const dx = x[i] - x[i - 1];
-    const dy = y[i] - y[i - 1];
-    if ((dx > longest || dx < -longest || dy > longest || dy < -longest) && commands[i] === Command.Stitch) return true;
+/** Adds to `found` the holes from `start` up to `end` that end a stitch too long for one record. */
+function findLongStitches({ x, y, commands }: Pattern, longest: number, [start, end]: number[], found: number[]): void {
+  const squared = longest * longest;
+  for (let i = start, fromX = x[start - 1], fromY = y[start - 1]; i < end; i++) {
+    const dx = x[i] - fromX;
+    const dy = y[i] - fromY;
+    if ((dx * dx > squared || dy * dy > squared) && commands[i] === Command.Stitch) found.push(i);
+    fromX += dx;
+    fromY += dy;
   }
-  return false;
 }
 
 /** Adds holes along any stitch that one record cannot hold. Bridging it with jumps would make machines cut it. */
 export function* splitLongStitches(pattern: Pattern, longest: number): Task<Pattern> {
-  if (!hasLongStitch(pattern, longest)) return pattern;
-  const { x, y, commands } = pattern;
-  const split = new PatternBuilder();
-  let block = 0;
-  yield* inChunks(x.length, HOLES_PER_CHUNK, (start, end) => {
-    for (let i = start; i < end; i++) {
-      if (commands[i] === Command.ColourChange) split.startBlock(pattern.blockThreads[block++]);
-      else if (commands[i] === Command.Trim) split.trim();
-      else if (commands[i] === Command.Jump) split.jump();
-      else {
-        const dx = x[i] - x[i - 1];
-        const dy = y[i] - y[i - 1];
-        for (let step = 1, steps = stepCount(dx, dy, longest); step < steps; step++) {
-          split.hole(x[i - 1] + Math.round((dx * step) / steps), y[i - 1] + Math.round((dy * step) / steps));
-        }
+  const { x, y } = pattern;
+  const long: number[] = [];
+  yield* inChunks(x.length - 1, 4 * HOLES_PER_CHUNK, (start, end) =>
+    findLongStitches(pattern, longest, [start + 1, end + 1], long),
+  );
+  if (long.length === 0) return pattern;
+  const steps = long.map((i) => stepCount(x[i] - x[i - 1], y[i] - y[i - 1], longest));
+  const count = steps.reduce((sum, parts) => sum + parts - 1, x.length);
+  if (count > MAX_STITCHES) throw new InputError('This design has too many stitches for a machine file.');
+  const split = { ...pattern, x: new Int32Array(count), y: new Int32Array(count), commands: new Uint8Array(count) };
+  let read = 0;
+  let written = 0;
+  const copyUpTo = (end: number): void => {
+    copyHoles(pattern, { start: read, end }, split, written);
+    written += end - read;
+    read = end;
+  };
+  yield* inChunks(long.length, HOLES_PER_CHUNK / 8, (start, end) => {
+    for (let k = start; k < end; k++) {
+      const i = long[k];
+      copyUpTo(i);
+      for (let step = 1; step < steps[k]; step++, written++) {
+        split.x[written] = x[i - 1] + Math.round(((x[i] - x[i - 1]) * step) / steps[k]);
+        split.y[written] = y[i - 1] + Math.round(((y[i] - y[i - 1]) * step) / steps[k]);
       }
-      split.hole(x[i], y[i]);
     }
-    if (split.holeCount > MAX_STITCHES) throw new InputError('This design has too many stitches for a machine file.');
   });
-  return split.build(pattern.threads);
+  copyUpTo(x.length);
+  return split;
 }

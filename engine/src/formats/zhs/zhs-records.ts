@@ -19,8 +19,10 @@ export class ZhsRecords implements RecordWriter {
   constructor(private readonly paletteIndices: number[]) {}
 
   stitch(dx: number, dy: number): void {
-    if (this.opensBlock) this.firstStitches.push(this.out.length / 3 + 1);
-    this.opensBlock = false;
+    if (this.opensBlock) {
+      this.firstStitches.push(this.out.length / 3 + 1);
+      this.opensBlock = false;
+    }
     this.record(Kind.Stitch, dx, -dy);
   }
 
@@ -44,7 +46,7 @@ export class ZhsRecords implements RecordWriter {
   private record(kind: number, dx: number, dyUp: number): void {
     const first = mixBits(dx, dyUp);
     const second = mixBits(dyUp, dx);
-    this.out.byte(kind).pair(first, second);
+    this.out.triple(kind, first, second);
     this.sum += kind + first + second;
     if (++this.countWithoutChecksums % RECORDS_PER_CHECKSUM === 0) this.checksum();
   }
