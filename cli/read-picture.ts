@@ -1,13 +1,14 @@
-import { readFile } from 'node:fs/promises';
 import { WORKING_SIDE_PX, type Picture } from '@embroidery/engine/model/picture';
 import { checkPictureFile, undecodablePictureError } from '@embroidery/engine/picture/check-picture-file';
 import { resamplePicture, sizeWithin } from '@embroidery/engine/raster/resample';
 import { finish } from '@embroidery/engine/tasks/task';
+
+import { readInput } from './read-input';
 import { loadSkia, pictureInfo } from './skia';
 
 /** The upright picture at the working size. */
 export async function readPicture(path: string): Promise<Picture> {
-  const bytes = await readFile(path);
+  const bytes = await readInput(path);
   const file = checkPictureFile(bytes);
   const skia = await loadSkia();
   const image = skia.MakeImageFromEncoded(bytes);

@@ -1,4 +1,3 @@
-import { readFile, stat } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 import {
@@ -7,16 +6,16 @@ import {
   MIN_CAP_HEIGHT_MM,
   smallLetterWarning,
 } from '@embroidery/engine/lettering/letter-size';
-import { checkFontSize, openFont, type Font } from '@embroidery/engine/lettering/open-font';
+import { checkFontSize, openFont } from '@embroidery/engine/lettering/open-font';
 import { setText } from '@embroidery/engine/lettering/set-text';
 import type { Fabric } from '@embroidery/engine/model/fabric';
-import { InputError } from '@embroidery/engine/model/input-error';
 import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
 import { DEFAULT_CHART_ID, THREAD_CHARTS } from '@embroidery/engine/threads/charts';
 import { Command } from 'commander';
 
 import { fabricOption, numberBetween, outputOption } from './options';
 import { runWithProgress } from './progress';
+import { readInput } from './read-input';
 import { writeDesign } from './write-design';
 
 const DEFAULT_FONT = '@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf';
@@ -28,19 +27,13 @@ interface TextOptions {
   fabric: Fabric;
 }
 
-async function readFont(path: string): Promise<Font> {
-  const refuse = ({ code }: NodeJS.ErrnoException): never => {
-    throw new InputError(`Could not read ${path} (${code}).`);
-  };
-  checkFontSize((await stat(path).catch(refuse)).size);
-  return openFont(await readFile(path).catch(refuse));
-}
-
 async function digitizeText(
   text: string,
   { output, font: fontPath, size: capHeightMm, fabric }: TextOptions,
 ): Promise<void> {
-  const font = await readFont(fontPath ?? createRequire(import.meta.url).resolve(DEFAULT_FONT));
+  const font = openFont(
+    await readInput(fontPath ?? createRequire(import.meta.url).resolve(DEFAULT_FONT), checkFontSize),
+  );
   const thread = THREAD_CHARTS[DEFAULT_CHART_ID].threads.find(({ name }) => name === 'Black')!;
   const artwork = await runWithProgress(setText(text, font, { capHeightMm, thread }));
   await writeDesign(

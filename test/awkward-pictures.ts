@@ -10,7 +10,7 @@ const HEIC_HEADER =
   '00000024697072700000001c6970636f' +
   '0000001469737065000000000000032000000258';
 
-/** File names and their bytes. The subject is the monkey, about 0.87 times as wide as it is tall. */
+/** File names and their bytes. The subject is the monkey, 0.88 times as wide as it is tall. */
 export async function awkwardPictures() {
   const skia = await loadSkia();
   const monkey = skia.MakeImageFromEncoded(readFileSync('samples/logo-monkey.png'));
@@ -63,6 +63,8 @@ export async function awkwardPictures() {
     }),
     'one-colour.png': encode([800, 600], 'PNG', (canvas) => canvas.clear(skia.RED)),
     'all-clear.png': encode([800, 600], 'PNG', (canvas) => canvas.clear(skia.TRANSPARENT)),
+    'half.jpg': sideways.subarray(0, sideways.length >> 1),
+    'half.png': transparent.subarray(0, transparent.length >> 1),
     'oversized.png': oversized,
     'phone.heic': Buffer.from(HEIC_HEADER, 'hex'),
     'letter.jpg': Buffer.from('Dear customer, this is not a picture.'),

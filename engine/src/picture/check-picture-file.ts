@@ -1,6 +1,7 @@
 import { imageSize } from 'image-size';
 import { InputError } from '../model/input-error';
 import type { SizePx } from '../raster/resample';
+import { isCutShort } from './is-cut-short';
 
 export const MAX_MEGAPIXELS = 120;
 
@@ -53,11 +54,12 @@ function readHeader(bytes: Uint8Array): SizePx & { type?: string } {
   }
 }
 
-/** Tells a picture's type from its bytes, and refuses what is no picture or too large, without decoding anything. */
+/** Tells a picture's type from its bytes, and refuses what is no picture, too large or incomplete, undecoded. */
 export function checkPictureFile(bytes: Uint8Array): PictureFile {
   const { width, height, type = '' } = readHeader(bytes);
   const format = FORMAT_OF_TYPE[type];
   if (!format) throw notAPictureError();
   checkPictureSize({ width, height });
+  if (isCutShort(bytes, format)) throw new InputError('This picture is incomplete. Download or copy it again.');
   return { width, height, format };
 }

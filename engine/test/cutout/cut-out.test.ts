@@ -1,7 +1,24 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MODEL_SIDE_PX } from '../../src/cutout/saliency-model';
-import { anyOf, BIRD, BLACK, box, checkerboard, cut, disc, grass, GREEN, isSubject, ORANGE, overlap, RED, ring, scene, WHITE } from './scenes';
+import {
+  anyOf,
+  BIRD,
+  BLACK,
+  box,
+  checkerboard,
+  cut,
+  disc,
+  grass,
+  GREEN,
+  isSubject,
+  ORANGE,
+  overlap,
+  RED,
+  ring,
+  scene,
+  WHITE,
+} from './scenes';
 
 const cutScene = async (...parts) => (await cut(scene(...parts))).picture;
 
@@ -12,7 +29,9 @@ describe('by colour', () => {
     const property = fc.asyncProperty(ground, fc.integer({ min: 12, max: 95 }), async (rgb, radius) => {
       const picture = await cutScene(rgb, [[disc(120, 100, radius), RED]]);
       expect(overlap(picture, disc(120, 100, radius))).toBeGreaterThan(0.96);
-      const hasFringe = picture.rgba.some((alpha, at) => at % 4 === 3 && alpha > 0 && Math.abs(picture.rgba[at - 2] - RED[1]) > 20);
+      const hasFringe = picture.rgba.some(
+        (alpha, at) => at % 4 === 3 && alpha > 0 && Math.abs(picture.rgba[at - 2] - RED[1]) > 20,
+      );
       expect(hasFringe).toBe(false);
     });
     await fc.assert(property, { numRuns: 12 });
@@ -20,9 +39,32 @@ describe('by colour', () => {
 
   test.each([
     ['the white of an eye', BIRD, [100, 70]],
-    ['a face within an outline', [[ring(120, 100, 70, 90), BLACK], [disc(95, 80, 10), BLACK], [disc(120, 115, 22), ORANGE]], [145, 80]],
-    ['an emblem on a badge', [[disc(120, 100, 90), RED], [box(70, 94, 170, 106), WHITE], [box(114, 50, 126, 150), WHITE]], [120, 100]],
-    ['a pale part beside the background', [[disc(120, 100, 60), [246, 244, 240]], [disc(120, 100, 20), RED]], [120, 50]],
+    [
+      'a face within an outline',
+      [
+        [ring(120, 100, 70, 90), BLACK],
+        [disc(95, 80, 10), BLACK],
+        [disc(120, 115, 22), ORANGE],
+      ],
+      [145, 80],
+    ],
+    [
+      'an emblem on a badge',
+      [
+        [disc(120, 100, 90), RED],
+        [box(70, 94, 170, 106), WHITE],
+        [box(114, 50, 126, 150), WHITE],
+      ],
+      [120, 100],
+    ],
+    [
+      'a pale part beside the background',
+      [
+        [disc(120, 100, 60), [246, 244, 240]],
+        [disc(120, 100, 20), RED],
+      ],
+      [120, 50],
+    ],
   ])('keeps %s', async (_, layers, [x, y]) => {
     const picture = await cutScene(WHITE, layers);
     expect([isSubject(picture, x, y), isSubject(picture, 5, 5)]).toEqual([true, false]);
@@ -30,7 +72,16 @@ describe('by colour', () => {
 
   test.each([
     ['a letter O', WHITE, [[ring(120, 100, 30, 70), RED]], [120, 100]],
-    ['a spoked wheel', WHITE, [[box(45, 97, 195, 103), ORANGE], [box(117, 25, 123, 175), ORANGE], [ring(120, 100, 72, 85), BLACK]], [150, 70]],
+    [
+      'a spoked wheel',
+      WHITE,
+      [
+        [box(45, 97, 195, 103), ORANGE],
+        [box(117, 25, 123, 175), ORANGE],
+        [ring(120, 100, 72, 85), BLACK],
+      ],
+      [150, 70],
+    ],
     ['any hole in a tinted background', [191, 227, 192], [...BIRD, [disc(140, 130, 15), [191, 227, 192]]], [140, 130]],
   ])('clears the inside of %s', async (_, ground, layers, [x, y]) => {
     expect(isSubject(await cutScene(ground, layers), x, y)).toBe(false);
@@ -42,7 +93,8 @@ describe('by colour', () => {
   });
 
   test('ripples around an edge, as compression leaves them, are not subject', async () => {
-    const rippled = (x, y) => (disc(120, 100, 72)(x, y) && (Math.floor(x / 2) + Math.floor(y / 3)) % 2 ? [255, 232, 238] : WHITE);
+    const rippled = (x, y) =>
+      disc(120, 100, 72)(x, y) && (Math.floor(x / 2) + Math.floor(y / 3)) % 2 ? [255, 232, 238] : WHITE;
     expect(overlap(await cutScene(rippled, [[disc(120, 100, 60), RED]]), disc(120, 100, 60))).toBeGreaterThan(0.98);
   });
 
@@ -51,7 +103,11 @@ describe('by colour', () => {
   });
 
   test("a screenshot's bars go, with what is written on them", async () => {
-    const bars = [[box(0, 0, 240, 22), BLACK], [box(0, 180, 240, 200), BLACK], [box(10, 6, 40, 14), WHITE]];
+    const bars = [
+      [box(0, 0, 240, 22), BLACK],
+      [box(0, 180, 240, 200), BLACK],
+      [box(10, 6, 40, 14), WHITE],
+    ];
     expect(overlap(await cutScene(checkerboard(8), [...bars, ...BIRD]), anyOf(BIRD))).toBeGreaterThan(0.98);
   });
 
@@ -91,7 +147,7 @@ describe('photos', () => {
 test('real transparency is used as it is, and so is a picture whose background is kept', async () => {
   const opaque = scene(WHITE, BIRD);
   const clear = { ...opaque, rgba: opaque.rgba.map((value, at) => (at % 4 === 3 && at < 40_000 ? 0 : value)) };
-  expect((await cut(clear)).picture.rgba).toEqual(clear.rgba);
+  expect(Buffer.compare((await cut(clear)).picture.rgba, clear.rgba)).toBe(0);
   expect((await cut(opaque, { removeBackground: false })).picture).toBe(opaque);
 });
 
@@ -100,7 +156,9 @@ test('a picture of any shape and content comes back in its own frame', async () 
   const pictures = fc.record({ width: side, height: side, bytes: fc.uint8Array({ minLength: 1, maxLength: 60 }) });
   const styles = fc.constantFrom('auto', 'logo', 'drawing', 'photo');
   const property = fc.asyncProperty(pictures, styles, async ({ width, height, bytes }, style) => {
-    const rgba = Uint8Array.from({ length: 4 * width * height }, (_, at) => (at % 4 === 3 ? 255 : bytes[(at >> 2) % bytes.length]));
+    const rgba = Uint8Array.from({ length: 4 * width * height }, (_, at) =>
+      at % 4 === 3 ? 255 : bytes[(at >> 2) % bytes.length],
+    );
     const { picture } = await cut({ width, height, rgba }, { style });
     expect([picture.width, picture.height, picture.rgba.length]).toEqual([width, height, rgba.length]);
   });

@@ -17,7 +17,9 @@ export function scene(ground, layers, { width = 240, height = 200 } = {}) {
     layers.findLast(([shape]) => shape(x, y))?.[1] ?? (Array.isArray(ground) ? ground : ground(x, y));
   const rgba = new Uint8Array(4 * width * height).fill(255);
   for (let i = 0; i < width * height; i++) {
-    const spots = [0, 1, 2, 3].map((k) => colourAt((i % width) + 0.25 + (k % 2) / 2, Math.floor(i / width) + 0.125 + k / 4));
+    const spots = [0, 1, 2, 3].map((k) =>
+      colourAt((i % width) + 0.25 + (k % 2) / 2, Math.floor(i / width) + 0.125 + k / 4),
+    );
     for (const c of [0, 1, 2]) rgba[4 * i + c] = spots.reduce((sum, colour) => sum + colour[c], 0) / 4;
   }
   return { width, height, rgba };

@@ -14,7 +14,11 @@ const touched = (...touchUps) => finish(applyTouchUps(bird, birdCut, touchUps));
 
 test('a tap removes the patch of one colour under it', () => {
   const picture = touched(tap(false, 30, 100));
-  expect([isSubject(picture, 21, 91), isSubject(picture, 65, 115), isSubject(picture, 80, 105)]).toEqual([false, false, true]);
+  expect([isSubject(picture, 21, 91), isSubject(picture, 65, 115), isSubject(picture, 80, 105)]).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });
 
 test('a tap keeps a hole, right up to its edge', async () => {
@@ -26,18 +30,25 @@ test('a tap keeps a hole, right up to its edge', async () => {
 
 test('a tap on a photo stays near the finger', () => {
   const photo = scene(grass, []);
-  const picture = finish(applyTouchUps(photo, { style: 'photo', method: 'model', picture: photo }, [tap(false, 60, 100)]));
+  const picture = finish(
+    applyTouchUps(photo, { style: 'photo', method: 'model', picture: photo }, [tap(false, 60, 100)]),
+  );
   expect([isSubject(picture, 70, 105), isSubject(picture, 140, 100)]).toEqual([false, true]);
 });
 
 test('a tap with nothing to change changes nothing', () => {
-  expect(touched(tap(false, 225, 15), tap(true, 140, 120)).rgba).toEqual(birdCut.picture.rgba);
+  expect(Buffer.compare(touched(tap(false, 225, 15), tap(true, 140, 120)).rgba, birdCut.picture.rgba)).toBe(0);
 });
 
 test('a brush paints an unbroken stroke, and a later one wins', () => {
   const stroke = { kind: 'brush', keep: false, points: [at(0, 140), at(240, 140)], radius: 5 / 240 };
   const picture = touched(stroke, { kind: 'brush', keep: true, points: [at(120, 140)], radius: 8 / 240 });
-  const kept = [[90, 140], [150, 143], [150, 147], [120, 140]].map(([x, y]) => isSubject(picture, x, y));
+  const kept = [
+    [90, 140],
+    [150, 143],
+    [150, 147],
+    [120, 140],
+  ].map(([x, y]) => isSubject(picture, x, y));
   expect(kept).toEqual([false, false, true, true]);
 });
 
@@ -46,7 +57,12 @@ test('touch-ups anywhere, also off the picture, leave the cut-out itself as it w
   const point = fc.record({ x: share, y: share });
   const touchUp = fc.oneof(
     fc.record({ kind: fc.constant('tap'), keep: fc.boolean(), point }),
-    fc.record({ kind: fc.constant('brush'), keep: fc.boolean(), points: fc.array(point, { maxLength: 4 }), radius: fc.constantFrom(0, 0.05) }),
+    fc.record({
+      kind: fc.constant('brush'),
+      keep: fc.boolean(),
+      points: fc.array(point, { maxLength: 4 }),
+      radius: fc.constantFrom(0, 0.05),
+    }),
   );
   const before = Buffer.from(birdCut.picture.rgba);
   const property = fc.property(fc.array(touchUp, { maxLength: 4 }), (touchUps) => {
