@@ -1,7 +1,7 @@
 import { encodePattern } from '@embroidery/engine/formats/encode';
 import { PatternBuilder } from '@embroidery/engine/model/pattern-builder';
 import { finish } from '@embroidery/engine/tasks/task';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Linking } from 'react-native';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
@@ -18,12 +18,12 @@ jest.mock('@/features/account/hooks/use-account', () => ({
 
 const PATIENT = { timeout: 60_000 };
 const press = async (label) =>
-  fireEvent.press(await screen.findByRole('button', { name: label, disabled: false }, PATIENT));
+  fireEventAsync.press(await screen.findByRole('button', { name: label, disabled: false }, PATIENT));
 
-beforeEach(() => {
+beforeEach(async () => {
   disk.reset();
   useSewingDefaults.setState({ isMachineChosen: true });
-  render(<Root />);
+  await renderAsync(<Root />);
 });
 
 test('a refused photo permission is explained, with a way to the settings', async () => {
