@@ -4,7 +4,7 @@ import type { Arm, Joint } from './joints';
 import { resolveJoint, type Resolution } from './resolve-joint';
 import { reverseRungs } from './rungs';
 import { smoothRungs } from './smooth-rungs';
-import { splitOffLobes } from './split-joint';
+import { splitOffLobe } from './split-joint';
 import { placeStations } from './stations';
 import { chooseKinds } from './stitch-kinds';
 import type { Rung, Station, Stroke, StrokeStyle } from './stroke-network';
@@ -44,8 +44,10 @@ function rungsAlong(line: Arm[]): Rung[] {
   return line[line.length - 1].partner ? [...rungs, ...rungs.slice(0, 1 + SEAM_RUNGS)] : rungs;
 }
 
-function strokeOver(rungs: Rung[]): Stroke {
-  return { stations: placeStations(smoothRungs(rungs)), links: [] };
+function* strokeOver(rungs: Rung[]): Task<Stroke> {
+  const smooth = yield* smoothRungs(rungs);
+  yield;
+  return { stations: placeStations(smooth), links: [] };
 }
 
 function link(over: Stroke, under: Stroke, at: Point): void {
@@ -55,23 +57,34 @@ function link(over: Stroke, under: Stroke, at: Point): void {
   under.links.push({ station: underStation, other: over, otherStation: overStation, liesOverOther: false });
 }
 
-/** Joins the arms of a connected area into strokes, and links the strokes where they meet. */
-export function* findStrokes(joints: Joint[], style: StrokeStyle): Task<Stroke[]> {
+function* resolveJoints(joints: Joint[]): Task<Resolution> {
   const resolution: Resolution = { arms: [], meetings: [] };
-  for (const whole of joints) {
-    const open = splitOffLobes(whole);
-    for (let joint = open.pop(); joint; joint = open.pop()) {
-      open.push(...resolveJoint(joint, resolution));
+  const open: Joint[] = [];
+  for (let rest of joints) {
+    for (let halves = splitOffLobe(rest); halves; halves = splitOffLobe(rest)) {
+      open.push(halves[0]);
+      rest = halves[1];
       yield;
     }
+    open.push(rest);
+    yield;
   }
-  const { arms, meetings, dot } = resolution;
-  if (dot) return dot.length > 0 ? [strokeOver(dot)] : [];
+  for (let joint = open.pop(); joint; joint = open.pop()) {
+    open.push(...resolveJoint(joint, resolution));
+    yield;
+  }
+  return resolution;
+}
+
+/** Joins the arms of a connected area into strokes, and links the strokes where they meet. */
+export function* findStrokes(joints: Joint[], style: StrokeStyle): Task<Stroke[]> {
+  const { arms, meetings, dot } = yield* resolveJoints(joints);
+  if (dot) return dot.length > 0 ? [yield* strokeOver(dot)] : [];
   const strokeOf = new Map<Arm, Stroke>();
   for (const arm of arms) {
     if (strokeOf.has(arm)) continue;
     const line = armsInLine(arm);
-    const stroke = strokeOver(rungsAlong(line));
+    const stroke = yield* strokeOver(rungsAlong(line));
     for (const member of line) strokeOf.set(member, stroke).set(member.otherEnd, stroke);
     yield;
   }

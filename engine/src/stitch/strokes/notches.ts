@@ -68,11 +68,13 @@ export function landingOf(joint: Joint, index: number, direction: Point, notches
   const origin = joint[index].from;
   let landing: Landing | undefined;
   let lengthMm = Infinity;
+  let toOffset = offsetFrom(direction, origin, joint[(index + 1) % joint.length].from);
   for (let step = 1; step < joint.length - 1; step++) {
     const side = (index + step) % joint.length;
     const next = (side + 1) % joint.length;
-    const fromOffset = offsetFrom(direction, origin, joint[side].from);
-    const toOffset = offsetFrom(direction, origin, joint[next].from);
+    const fromOffset = toOffset;
+    const to = joint[next].from;
+    toOffset = (to.y - origin.y) * direction.x - (to.x - origin.x) * direction.y;
     if (fromOffset < 0 === toOffset < 0) continue;
     const share = fromOffset / (fromOffset - toOffset);
     const depthMm = depthAlong(direction, origin, pointBetween(joint[side].from, joint[next].from, share));

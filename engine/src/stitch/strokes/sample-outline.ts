@@ -16,7 +16,7 @@ export interface Vertex extends EdgePoint {
   tangentY: number;
 }
 
-/** A ring's distinct points, wound the way that Delaunator winds the triangles inside the shape. */
+/** A ring's distinct points, wound the same way as the triangles inside the shape. */
 function woundPoints(ring: Ring, isHole: boolean): number[] {
   const isBackwards = signedRingArea(ring) > 0 !== isHole;
   const points: number[] = [];
@@ -73,7 +73,7 @@ function sampleRing(points: number[], wantedStepMm: number, vertices: Vertex[]):
       const to = 2 * ((side + 1) % count);
       const dx = (points[to] - points[from]) / lengths[from / 2];
       const dy = (points[to + 1] - points[from + 1]) / lengths[from / 2];
-      const nudgeMm = NUDGE_MM * (0.5 + ((vertices.length * 0.618) % 1));
+      const nudgeMm = NUDGE_MM * (0.5 + ((vertices.length * vertices.length * Math.SQRT2) % 1));
       vertices.push({
         x: points[from] + dx * alongMm + dy * nudgeMm,
         y: points[from + 1] + dy * alongMm - dx * nudgeMm,
@@ -93,4 +93,9 @@ function sampleRing(points: number[], wantedStepMm: number, vertices: Vertex[]):
 export function sampleOutline(ring: Ring, options: { isHole: boolean; stepMm: number }, vertices: Vertex[]): void {
   const points = woundPoints(ring, options.isHole);
   if (points.length >= 6) sampleRing(points, options.stepMm, vertices);
+}
+
+/** A vertex halfway along the side from one to the next. */
+export function midwayVertex(from: Vertex, to: Vertex): Vertex {
+  return { ...from, x: (from.x + to.x) / 2, y: (from.y + to.y) / 2, corner: undefined };
 }

@@ -1,3 +1,4 @@
+import type { Task } from '../../tasks/task';
 import { pointBetween } from './rungs';
 import type { EdgePoint, Rung } from './stroke-network';
 
@@ -64,14 +65,16 @@ function railPoints(rail: EdgePoint[], advanceMm: Float64Array, wantedMm: Float6
 }
 
 /** Slides the rungs' feet along the rails so that the stitches turn gradually and never cross. */
-export function smoothRungs(rungs: Rung[]): Rung[] {
+export function* smoothRungs(rungs: Rung[]): Task<Rung[]> {
   if (rungs.length < 3) return rungs;
   const { leftMm, rightMm, widthMm } = railAdvances(rungs);
   const middleMm = leftMm.map((left, i) => (left + rightMm[i]) / 2);
   const leadMm = leftMm.map((left, i) => (left - rightMm[i]) / 2);
   const spreadMm = widthMm.map((width) => Math.max(LEAST_SPREAD_MM, SPREAD_WIDTHS * width));
   const evenSpreadMm = windowMeans(middleMm, spreadMm, spreadMm);
+  yield;
   const evenLeadMm = windowMeans(middleMm, windowMeans(middleMm, leadMm, evenSpreadMm), evenSpreadMm);
+  yield;
   const lefts = railPoints(
     rungs.map(({ left }) => left),
     leftMm,

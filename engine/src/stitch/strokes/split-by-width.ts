@@ -5,11 +5,12 @@ import type { Task } from '../../tasks/task';
 import { CoreFinder } from './cores';
 import { findStrokes } from './find-strokes';
 import { findArms, findJoints } from './joints';
-import { triangulate, Zone, type Mesh } from './mesh';
+import { Zone, type Mesh } from './mesh';
 import { assignPull } from './pull';
-import { sampleOutline, type Vertex } from './sample-outline';
+
 import type { Stroke, StrokeNetwork, StrokeStyle } from './stroke-network';
-import { groupsIn, markPatchwork, markWideParts, ringsAround } from './wide-parts';
+import { triangulate } from './triangulate';
+import { groupsIn, markPatchwork, markWideParts, ringsAround, type StrokeGroup } from './wide-parts';
 
 /** The outline is sampled this many times per mean width, within limits. */
 const STEPS_PER_WIDTH = 5;
@@ -36,14 +37,9 @@ function meanWidthMm(rings: Ring[]): number {
   return (2 * area) / rings.reduce((sum, ring) => sum + ringLength(ring), 0);
 }
 
-function* meshOf(rings: Ring[], finerBy = 1): Task<Mesh | undefined> {
-  const stepMm = Math.max(FINEST_STEP_MM, Math.min(COARSEST_STEP_MM, meanWidthMm(rings) / STEPS_PER_WIDTH)) / finerBy;
-  const vertices: Vertex[] = [];
-  for (const [i, ring] of rings.entries()) {
-    sampleOutline(ring, { isHole: i > 0, stepMm }, vertices);
-    yield;
-  }
-  return vertices.length < 3 ? undefined : yield* triangulate(vertices, stepMm);
+function meshOf(rings: Ring[], finerBy = 1): Task<Mesh | undefined> {
+  const stepMm = Math.max(FINEST_STEP_MM, Math.min(COARSEST_STEP_MM, meanWidthMm(rings) / STEPS_PER_WIDTH || 0));
+  return triangulate(rings, stepMm / finerBy);
 }
 
 function spineOf(strokes: Stroke[]): Float32Array {
@@ -56,35 +52,42 @@ function spineOf(strokes: Stroke[]): Float32Array {
   return Float32Array.from(spine);
 }
 
-function* splitByZone(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
+/** The strokes of each connected group of narrow triangles. */
+function* strokesByGroup(mesh: Mesh, style: StrokeStyle): Task<StrokeGroup[]> {
   const narrowGroups = groupsIn(mesh, Zone.Narrow);
-  if (narrowGroups.length === 0) return { wide: [rings], networks: [] };
-  const tracedRings = new Uint8Array(mesh.twins.length);
-  const tracedJoints = new Uint8Array(mesh.twins.length);
-  const wide = groupsIn(mesh, Zone.Wide).map((group) => ringsAround(mesh, group, tracedRings));
+  if (narrowGroups.length === 0) return [];
   yield;
   assignPull(mesh, FABRIC_TRAITS[style.fabric].pullMm);
   const coreFinder = new CoreFinder(mesh);
-  const networks: StrokeNetwork[] = [];
-  for (const group of narrowGroups) {
+  const traced = new Uint8Array(mesh.twins.length);
+  const groups: StrokeGroup[] = [];
+  for (const triangles of narrowGroups) {
     yield;
-    const cores = yield* coreFinder.find(group);
+    const cores = yield* coreFinder.find(triangles);
+    yield;
     const arms = findArms(mesh, cores);
     yield;
-    const strokes = yield* findStrokes(findJoints(mesh, group, arms, tracedJoints), style);
-    if (strokes.length === 0) continue;
-    const area = wide.length === 0 ? rings : ringsAround(mesh, group, tracedRings);
-    networks.push({ rings: area, spine: spineOf(strokes), widthMm: meanWidthMm(area), strokes, style });
+    groups.push({ triangles, strokes: yield* findStrokes(findJoints(mesh, triangles, arms, traced), style) });
   }
-  return { wide, networks };
+  return groups;
 }
 
 function* splitMesh(mesh: Mesh, rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
   markWideParts(mesh, style);
   yield;
-  const split = yield* splitByZone(mesh, rings, style);
-  if (style.source === 'lettering' || split.wide.length > 0 || split.networks.length === 0) return split;
-  return markPatchwork(mesh, split.networks[0].strokes.length) ? yield* splitByZone(mesh, rings, style) : split;
+  let groups = yield* strokesByGroup(mesh, style);
+  if (style.source !== 'lettering' && markPatchwork(mesh, groups)) groups = yield* strokesByGroup(mesh, style);
+  if (groups.length === 0) return { wide: [rings], networks: [] };
+  yield;
+  const traced = new Uint8Array(mesh.twins.length);
+  const wide = groupsIn(mesh, Zone.Wide).map((triangles) => ringsAround(mesh, triangles, traced));
+  const networks: StrokeNetwork[] = [];
+  for (const { triangles, strokes } of groups.filter((group) => group.strokes.length > 0)) {
+    yield;
+    const area = wide.length === 0 ? rings : ringsAround(mesh, triangles, traced);
+    networks.push({ rings: area, spine: spineOf(strokes), widthMm: meanWidthMm(area), strokes, style });
+  }
+  return { wide, networks };
 }
 
 /** The pieces of a shape whose rings cross or touch. */

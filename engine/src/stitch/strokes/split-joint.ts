@@ -1,4 +1,4 @@
-import { distanceBetween } from '../../geometry/point';
+import { distanceBetween, type Point } from '../../geometry/point';
 import { armsOf, type Joint } from './joints';
 import { findNotches, landingOf } from './notches';
 import { depthAlong, directionTo, rungHeading } from './rungs';
@@ -22,45 +22,51 @@ function splitAlong(joint: Joint, start: number, end: number): [Joint, Joint] {
   ];
 }
 
-/** How far the sides from `start` up to `end` stand out, or 0 if they make no lobe. */
-function lobeDepthMm(joint: Joint, start: number, end: number): number {
+function isLobe(joint: Joint, start: number, end: number): boolean {
   const sides = sidesBetween(joint, start, end);
-  if (sides.some(({ arm, lapMm }) => arm || lapMm) || sides.length > joint.length - 2) return 0;
+  if (sides.some(({ arm, lapMm }) => arm || lapMm) || sides.length > joint.length - 2) return false;
   const chord = { left: joint[end].from, right: joint[start].from };
   const heading = rungHeading(chord);
   const widthMm = distanceBetween(chord.left, chord.right);
   const depthMm = Math.max(...sides.map(({ from }) => depthAlong(heading, chord.left, from)));
-  return widthMm > THINNEST_LOBE_MM && depthMm > Math.max(LEAST_LOBE_MM, LEAST_LOBE_WIDTHS * widthMm) ? depthMm : 0;
+  return widthMm > THINNEST_LOBE_MM && depthMm > Math.max(LEAST_LOBE_MM, LEAST_LOBE_WIDTHS * widthMm);
 }
 
-/** The narrowest lobe that starts at a notch: a serif, the stub of a bar, a star's point. */
-function splitOffLobe(joint: Joint): [Joint, Joint] | undefined {
+/** How long the chord is that closes the wall on one side of a notch, found by following that wall alone. */
+function chordAlongWallMm(joint: Joint, index: number, wall: Point, step: 1 | -1): number {
+  const origin = joint[index].from;
+  const count = joint.length;
+  let depthMm = 0;
+  for (let n = 1, at = index; n < count; n++) {
+    const next = (at + step + count) % count;
+    if (joint[step > 0 ? at : next].arm) break;
+    at = next;
+    const point = joint[at].from;
+    const aheadMm = step * ((point.x - origin.x) * wall.x + (point.y - origin.y) * wall.y);
+    if (aheadMm > depthMm) depthMm = aheadMm;
+    if (aheadMm < 0 && n > 1) break;
+    if (depthMm > LEAST_LOBE_MM / 2 && aheadMm < depthMm / 2) return distanceBetween(origin, point);
+  }
+  return Infinity;
+}
+
+/** Splits off the narrowest part that sticks out from a notch but has no core: a serif, a bar's stub, a star's point. */
+export function splitOffLobe(joint: Joint): [Joint, Joint] | undefined {
   const notches = findNotches(joint);
-  let best: { start: number; end: number } | undefined;
-  let bestMm = Infinity;
-  for (const { index, before, after } of notches) {
-    for (const wall of [before, after]) {
-      const landing = landingOf(joint, index, { x: wall.y, y: -wall.x }, notches);
-      if (!landing || landing.entersArm || landing.index === index) continue;
-      const [start, end] = wall === after ? [index, landing.index] : [landing.index, index];
-      const widthMm = distanceBetween(joint[start].from, joint[end].from);
-      if (widthMm >= bestMm || lobeDepthMm(joint, start, end) === 0) continue;
-      best = { start, end };
-      bestMm = widthMm;
-    }
+  const candidates = notches
+    .flatMap(({ index, before, after }) => [
+      { index, wall: before, isAfter: false, chordMm: chordAlongWallMm(joint, index, before, -1) },
+      { index, wall: after, isAfter: true, chordMm: chordAlongWallMm(joint, index, after, 1) },
+    ])
+    .filter(({ chordMm }) => chordMm < Infinity)
+    .sort((a, b) => a.chordMm - b.chordMm);
+  for (const { index, wall, isAfter } of candidates) {
+    const landing = landingOf(joint, index, { x: wall.y, y: -wall.x }, notches);
+    if (!landing || landing.entersArm || landing.index === index) continue;
+    const [start, end] = isAfter ? [index, landing.index] : [landing.index, index];
+    if (isLobe(joint, start, end)) return splitAlong(joint, start, end);
   }
-  return best && splitAlong(joint, best.start, best.end);
-}
-
-/** Gives an arm to each part of a joint that sticks out but is too short to have a core. */
-export function splitOffLobes(joint: Joint): Joint[] {
-  const parts: Joint[] = [];
-  let rest = joint;
-  for (let split = splitOffLobe(rest); split; split = splitOffLobe(rest)) {
-    parts.push(split[0]);
-    rest = split[1];
-  }
-  return [...parts, rest];
+  return undefined;
 }
 
 /** Halves a joint that no single sweep covers, at its sharpest notch. */

@@ -1,5 +1,6 @@
 import { distanceBetween } from '../../geometry/point';
 import type { Station, Stroke, StrokeStyle } from './stroke-network';
+import { PUSH_MM } from './sweep';
 
 type Kind = Station['kind'];
 
@@ -14,7 +15,8 @@ const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number }> 
  * a hairline among satins, or a blot among lines.
  */
 const HAIRLINE_SHARE = 0.55;
-const BLOT_MM = 1.15;
+const BLOT_MM = 1.25;
+const WIDEST_LINE_MM = 1.7;
 /** Stitches are chosen for this many stations at a time, about 3 mm. */
 const STRETCH_STATIONS = 12;
 /** Anything shorter has no room for a run, and is sewn as a dot. */
@@ -30,6 +32,14 @@ function stretchesOf({ stations }: Stroke): Station[][] {
   return Array.from({ length: count }, (_, n) => stations.slice(start(n), start(n + 1)));
 }
 
+/** A line is drawn in lengthwise where it turns back, which would open a gap at each junction. */
+function lengthenLineEnd(end: Station, outwards: 1 | -1): void {
+  if (end.kind === 'satin') return;
+  const byMm = outwards * (PUSH_MM + Math.max(end.leftPullMm, end.rightPullMm));
+  end.x += end.acrossY * byMm;
+  end.y -= end.acrossX * byMm;
+}
+
 /** Turns satin into run or bean stitch where a network's strokes are thin lines. */
 export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle): void {
   const limits = LIMITS_MM[source];
@@ -42,11 +52,13 @@ export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle):
   for (const stroke of strokes) {
     const stretches = stretchesOf(stroke);
     const isLine = stretches.map(
-      (stretch) => medianWidthMm(stretch) < satinFromMm && stretch.every(({ widthMm }) => widthMm < 1.5 * BLOT_MM),
+      (stretch) => medianWidthMm(stretch) < satinFromMm && stretch.every(({ widthMm }) => widthMm < WIDEST_LINE_MM),
     );
     stretches.forEach((stretch, n) => {
       const isBriefNeck = usualMm >= limits.satin && !isLine[n - 1] && !isLine[n + 1];
       if (isLine[n] && !isBriefNeck) for (const station of stretch) station.kind = lineKind;
     });
+    lengthenLineEnd(stroke.stations[0], -1);
+    lengthenLineEnd(stroke.stations[stroke.stations.length - 1], 1);
   }
 }

@@ -15,7 +15,7 @@ import type { EdgePoint, Rung } from './stroke-network';
 
 const SWEEP_STEP_MM = 0.25;
 /** Satin spreads past its last stitch, so an open end stops short. */
-const PUSH_MM = 0.12;
+export const PUSH_MM = 0.12;
 /** Stitches swing parallel to a flat end that is slanted by up to about 48°. */
 const LEAST_SWING_COSINE = 0.67;
 const FLAT_END_WIDTHS = 0.6;

@@ -1,6 +1,6 @@
 import { signedRingArea, type Ring } from '../../geometry/rings';
 import { edgeLength, flood, traceBorder, Zone, type Mesh } from './mesh';
-import type { StrokeStyle } from './stroke-network';
+import type { Stroke, StrokeStyle } from './stroke-network';
 
 const WIDEST_SATIN_MM = 7.5;
 /** A shape several widths long stays split satin up to this width. */
@@ -119,29 +119,34 @@ function staysSatin(mesh: Mesh, inside: number[], widestMm: number, { source }: 
   return widestMm <= WIDEST_LETTER_MM && areaOf(mesh, tooWide) < 0.75 * areaMm2;
 }
 
-function surveyInside({ zones, radiusMm }: Mesh): { inside: number[]; widestMm: number } {
-  const inside: number[] = [];
-  let widestMm = 0;
-  for (let triangle = 0; triangle < zones.length; triangle++) {
-    if (zones[triangle] === Zone.Outside) continue;
-    inside.push(triangle);
-    if (2 * radiusMm[triangle] > widestMm) widestMm = 2 * radiusMm[triangle];
-  }
-  return { inside, widestMm };
+function widestOf({ radiusMm }: Mesh, triangles: number[]): number {
+  let radius = 0;
+  for (let i = 0; i < triangles.length; i++) if (radiusMm[triangles[i]] > radius) radius = radiusMm[triangles[i]];
+  return 2 * radius;
 }
 
 /** Moves what is too wide for satin into the wide zone. */
 export function markWideParts(mesh: Mesh, style: StrokeStyle): void {
-  const { inside, widestMm } = surveyInside(mesh);
+  const { zones } = mesh;
+  const inside: number[] = [];
+  for (let triangle = 0; triangle < zones.length; triangle++)
+    if (zones[triangle] !== Zone.Outside) inside.push(triangle);
+  const widestMm = widestOf(mesh, inside);
   if (widestMm > WIDEST_SATIN_MM && !staysSatin(mesh, inside, widestMm, style)) fillFrom(mesh, inside, WIDEST_SATIN_MM);
 }
 
-/** A ragged blob falls into many broad, stubby strokes. If this is one, moves its body into the wide zone and says so. */
-export function markPatchwork(mesh: Mesh, strokeCount: number): boolean {
-  if (strokeCount < LEAST_PATCHES) return false;
-  const { inside, widestMm } = surveyInside(mesh);
-  if (widestMm <= WIDEST_PATCH_MM || areaOf(mesh, inside) / strokeCount > PATCH_AREA_WIDTHS * widestMm ** 2)
-    return false;
-  fillFrom(mesh, inside, WIDEST_PATCH_MM);
-  return true;
+export interface StrokeGroup {
+  triangles: number[];
+  strokes: Stroke[];
+}
+
+/** A ragged blob falls into many broad, stubby strokes. Moves the body of any such group into the wide zone, and says so. */
+export function markPatchwork(mesh: Mesh, groups: StrokeGroup[]): boolean {
+  const patchwork = groups.flatMap(({ triangles, strokes }) => {
+    const widestMm = widestOf(mesh, triangles);
+    if (strokes.length < LEAST_PATCHES || widestMm <= WIDEST_PATCH_MM) return [];
+    return areaOf(mesh, triangles) / strokes.length < PATCH_AREA_WIDTHS * widestMm ** 2 ? triangles : [];
+  });
+  if (patchwork.length > 0) fillFrom(mesh, patchwork, WIDEST_PATCH_MM);
+  return patchwork.length > 0;
 }
