@@ -5,7 +5,7 @@ import { runHoles } from '../run';
 import { rowY, splitSection, type RowMap, type RowPlace, type Section } from './row-map';
 import { travelLine } from './row-travel';
 
-const TATAMI_STITCH_MM = 4;
+const TATAMI_STITCH_MM = 4.4;
 /** Each row's holes move on by one part in this many of a stitch, so that they form no groove. */
 const STAGGER_ROWS = 4;
 /** No hole goes nearer than this to the turn at a row's end. */
@@ -25,9 +25,27 @@ interface Row {
   right: number;
 }
 
-/** The far side comes last, because the section's own rows begin there. */
-function neighboursOf({ above, below }: Section, parent?: Section): Section[] {
-  return parent && below.includes(parent) ? below.concat(above) : above.concat(below);
+/**
+ * For each section, those that are sewn towards it. A section joins one that advances the same way wherever it can,
+ * because rows laid in opposite orders catch the light differently, and push the cloth into a ridge where they meet.
+ */
+function feeders(root: Section): Map<Section, Section[]> {
+  const fedBy = new Map<Section, Section[]>([[root, []]]);
+  type Join = [section: Section, parent: Section, goesDown: boolean];
+  const joinsAt = (parent: Section, fromAbove: boolean): Join[] =>
+    (fromAbove ? parent.above : parent.below).map((section) => [section, parent, fromAbove]);
+  const sameWay = [...joinsAt(root, true), ...joinsAt(root, false)];
+  const otherWay: Join[] = [];
+  for (let join; (join = sameWay.pop() ?? otherWay.pop());) {
+    const [section, parent, goesDown] = join;
+    if (fedBy.has(section)) continue;
+    fedBy.set(section, []);
+    // Those on the far side are found first and sewn last, since the parent's own rows begin there.
+    fedBy.get(parent)!.unshift(section);
+    sameWay.push(...joinsAt(section, goesDown));
+    otherWay.push(...joinsAt(section, !goesDown));
+  }
+  return fedBy;
 }
 
 /** The part of a neighbour's nearest row that lies beside `end`. Sewing it twice keeps the seam shut. */
@@ -82,9 +100,12 @@ function isNearerRight({ left, right }: Row, x: number): boolean {
 /** Adds the top stitching of the sections that are connected to `exit`, as one thread from `start` to there. */
 export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: RowPlace): Task<void> {
   const root = splitSection(map, map.sectionOfSpan[exit.span], exit.row);
+  const fedBy = feeders(root);
   const sewn = new Set<Section>();
   let here = start;
-  for (const { node: section, parent } of leavesFirst(root, map.sectionOfSpan[start.span], neighboursOf)) {
+  for (const { node: section, parent } of leavesFirst(root, map.sectionOfSpan[start.span], (section) =>
+    fedBy.get(section)!,
+  )) {
     const rows = rowsOf(map, section, parent?.node, sewn);
     const last = rows.length - 1;
     const keepsWay = last % 2 === 0;
