@@ -102,6 +102,10 @@ test('acceptance 9: offline, two vouchers make two designs, which reach the ledg
   await expect(shown(page, '2 can be used offline')).toBeVisible();
   await openTab(page, 'Home');
 
+  // A phone has its fonts in the bundle, while a browser would fetch them.
+  await page.route('/assets/**', (route) =>
+    route.fulfill({ path: `dist${decodeURIComponent(new URL(route.request().url()).pathname)}` }),
+  );
   await context.setOffline(true);
   for (const letter of 'BC') await makeText(page, letter);
   await prepareText(page, 'D');

@@ -41,6 +41,7 @@ describe('spending', () => {
   });
 
   test.each([
+    ['Unknown/Zone', '2030-01-11T00:00:00Z'],
     ['Asia/Tokyo', '2030-01-10T15:00:00Z'],
     ['America/Los_Angeles', '2030-01-11T08:00:00Z'],
     ['Asia/Kathmandu', '2030-01-10T18:15:00Z'],

@@ -19,7 +19,8 @@ function isTimeZone(name: string): boolean {
 
 const nothing = z.strictObject({});
 const contentHash = z.string().regex(/^[0-9a-f]{64}$/);
-const timeZone = z.string().max(64).refine(isTimeZone);
+// A phone may name a zone that this server has never heard of, and its spends must still go through.
+const timeZone = z.string().refine(isTimeZone).catch('UTC');
 export const typedCodeSchema = z.string().max(MAX_TYPED_CODE_LENGTH);
 
 export const offlineSpendSchema = z.strictObject({
@@ -62,7 +63,7 @@ export const CALLS = {
   spend: {
     method: 'POST',
     url: '/spend',
-    body: z.strictObject({ contentHash, timeZone: timeZone.default('UTC') }),
+    body: z.strictObject({ contentHash, timeZone }),
     reply: z.object({ charged: z.boolean(), openVoucherIds: z.array(z.string()), account }),
   },
   syncSpends: {
@@ -74,7 +75,7 @@ export const CALLS = {
   refreshVouchers: {
     method: 'POST',
     url: '/vouchers/refresh',
-    body: z.strictObject({ timeZone: timeZone.default('UTC') }),
+    body: z.strictObject({ timeZone }),
     reply: z.object({ vouchers: z.array(voucherSchema), publicKey: z.hex().length(64), account }),
   },
   redeemCoupon: {
