@@ -39,7 +39,7 @@ export class Ground {
     return inChunks(this.pattern.x.length, HOLES_PER_CHUNK, (start, end) => this.mark(start, end));
   }
 
-  /** How much of a line, given at `scale`, is not under any stitch from `order` on: in all, and at most in one piece. */
+  /** How much of a line, given at `scale`, is not under any stitch after the hole `order`: in all, and at most in one piece. */
   bareParts(line: Point[], scale: number, order: number): { share: number; longestMm: number } {
     const { latest, width, middle, cellMm } = this;
     const toCells = 1 / (scale * cellMm);
@@ -55,7 +55,7 @@ export class Ground {
       const steps = Math.ceil(Math.sqrt(dx * dx + dy * dy));
       samples += steps;
       for (let step = 1; step <= steps; step++) {
-        if (latest[((y + (dy * step) / steps) | 0) * width + ((x + (dx * step) / steps) | 0)] >= order) streak = 0;
+        if (latest[((y + (dy * step) / steps) | 0) * width + ((x + (dx * step) / steps) | 0)] > order) streak = 0;
         else {
           bare++;
           if (++streak > longest) longest = streak;

@@ -7,7 +7,7 @@ const LOCK_REACH_MM = 3.2;
 const LONGEST_LOCK_STITCH_MM = 2.6;
 const RETRACE_TOLERANCE_MM = 0.12;
 /** Shrunk further, a lock is a pile of holes that holds nothing. */
-const LEAST_LOCK_REACH_MM = 0.7;
+const SHORTEST_LOCK_STITCH_MM = 0.7;
 
 /** Whether the stitch after `turn` goes back along the one before it. */
 function retraces(before: Point, turn: Point, after: Point): boolean {
@@ -33,13 +33,13 @@ export function lockLength(holes: Point[]): number {
  */
 export function resizeLock(lock: Point[], scale: number): Point[] {
   const end = lock[0];
-  const reach = Math.max(...lock.map((hole) => distanceBetween(hole, end)));
-  const ownScale = Math.min(1, Math.max(scale, LEAST_LOCK_REACH_MM / reach));
+  const shortest = Math.min(...lock.slice(1).map((hole, i) => distanceBetween(lock[i], hole)));
+  const ownScale = Math.min(1, Math.max(scale, SHORTEST_LOCK_STITCH_MM / shortest));
   const moved = lock.map(({ x, y }) => ({
     x: end.x * scale + (x - end.x) * ownScale,
     y: end.y * scale + (y - end.y) * ownScale,
   }));
   const joint = scaledPoint(lock[lock.length - 1], scale);
-  if (distanceBetween(moved[moved.length - 1], joint) < SHORTEST_STITCH_MM) moved.pop();
+  if (scale < 1 || distanceBetween(moved[moved.length - 1], joint) < SHORTEST_STITCH_MM) moved.pop();
   return moved;
 }

@@ -26,7 +26,7 @@ function isOpenField(holes: Hole[], { turns, spacingsMm }: Zigzag, ground: Groun
   if (turns.length <= FEWEST_SURE_ROWS) return false;
   if (quantile(spacingsMm, 0.9) > WIDEST_VARIATION * quantile(spacingsMm, 0.2)) return false;
   const last = turns[turns.length - 1];
-  return ground.bareParts(holes.slice(turns[0], last + 1), 1, holes[last].order + 1).share >= LEAST_EXPOSED_SHARE;
+  return ground.bareParts(holes.slice(turns[0], last + 1), 1, holes[last].order).share >= LEAST_EXPOSED_SHARE;
 }
 
 function halves({ turns, spacingsMm }: Zigzag): Zigzag[] {
@@ -39,7 +39,7 @@ function halves({ turns, spacingsMm }: Zigzag): Zigzag[] {
 
 /**
  * The holes after a zigzag's first, at the new size. Where it could be underlay or a chance likeness, its new rows must
- * lie under its own old thread or under later stitching. Parts where they would stray into view are only scaled.
+ * lie under later stitching or, if dense, on its own old thread. Parts that would stray into view are only scaled.
  */
 export function resizeZigzag(holes: Hole[], zigzag: Zigzag, resizing: Resizing): Point[] {
   const { scale, ground } = resizing;
@@ -48,7 +48,9 @@ export function resizeZigzag(holes: Hole[], zigzag: Zigzag, resizing: Resizing):
   const sewn = sewZigzag(holes, turns, scale);
   if (isSolid(zigzag)) return sewn;
   const first = holes[turns[0]];
-  const { longestMm } = ground.bareParts([scaledPoint(first, scale), ...sewn], scale, first.order);
+  const isOpen = quantile(zigzag.spacingsMm, 0.75) > OPEN_SPACING_MM;
+  const coveredAfter = isOpen ? holes[turns[turns.length - 1]] : first;
+  const { longestMm } = ground.bareParts([scaledPoint(first, scale), ...sewn], scale, coveredAfter.order);
   if (longestMm <= LONGEST_STRAY_MM || isOpenField(holes, zigzag, ground)) return sewn;
   return halves(zigzag).flatMap((half) => resizeZigzag(holes, half, resizing));
 }

@@ -31,7 +31,7 @@ export function findWideZigzags(holes: Hole[], ground: Ground): Zigzag[] {
     )
       end++;
     if (end - start < FEWEST_WIDE_ROWS) continue;
-    if (ground.bareParts(holes.slice(start, end + 1), 1, holes[end].order + 1).share > MOST_EXPOSED_SHARE) continue;
+    if (ground.bareParts(holes.slice(start, end + 1), 1, holes[end].order).share > MOST_EXPOSED_SHARE) continue;
     const turns = Array.from({ length: end - start + 1 }, (_, k) => start + k);
     zigzags.push({
       turns,

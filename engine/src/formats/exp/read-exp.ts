@@ -12,17 +12,20 @@ import { ESCAPE, SIGNED_ESCAPE } from '../signed-bytes';
 import { Code } from './exp-layout';
 
 const SAMPLE_BYTES = 4096;
+const MOST_DRIFT_SHARE = 0.1;
 const INF_ENTRY_FIXED_BYTES = 9;
 
-/**
- * Any bytes are EXP records, so this only rules out what cannot be a design. Nearly every design opens with a jump;
- * one that does not needs the extension, and moves that go back as well as forth, which plain text lacks.
- */
+/** Sewing goes back and forth, while text read as moves runs off in one direction. */
+function goesBackAndForth(moves: Int8Array): boolean {
+  const net = moves.reduce((sum, move) => sum + move, 0);
+  return Math.abs(net) < MOST_DRIFT_SHARE * moves.reduce((sum, move) => sum + Math.abs(move), 0);
+}
+
+/** Any bytes are EXP records, so this only rules out what cannot be a design. Nearly every design opens with a jump. */
 function recognises({ bytes, namedFormat }: SourceFile): boolean {
   const sample = bytes.subarray(0, SAMPLE_BYTES);
   if (sample.some((byte, at) => byte === ESCAPE && at % 2 === 0)) return true;
-  const backwardShare = sample.filter((byte) => byte > ESCAPE).length / sample.length;
-  return backwardShare > 0.2 && (namedFormat === 'EXP' || bytes.length > SAMPLE_BYTES);
+  return (namedFormat === 'EXP' || bytes.length > SAMPLE_BYTES) && goesBackAndForth(signedView(sample));
 }
 
 function readChunk(moves: Int8Array, from: number, limit: number, out: StitchCollector): number {

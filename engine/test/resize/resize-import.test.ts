@@ -1,0 +1,254 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { artworkFromPattern } from '../../src/model/artwork';
+import { designExtent, designSizeMm } from '../../src/model/design-box';
+import { Command, patternBounds, type Pattern } from '../../src/model/pattern';
+import { repeat } from '../formats/checkers/walk';
+import { anyDesign, design, holesOf, patch, pathOf, SAMPLE } from '../formats/designs';
+import {
+  densityRatio,
+  disc,
+  fill,
+  holesMm,
+  onGrid,
+  rectangle,
+  resized,
+  run,
+  satin,
+  satinRing,
+  stitchLengths,
+  thread,
+  turned,
+  type Hole,
+} from './sections';
+
+const SCALES = [50, 75, 120, 200];
+const breaksOf = ({ commands }: Pattern) => [...commands].filter((command) => command !== Command.Stitch);
+
+it('changes no stitch at 100%', () => {
+  fc.assert(
+    fc.property(anyDesign, (pattern) => {
+      const same = resized(pattern, 100);
+      expect([pathOf(holesOf(same)), same.commands]).toEqual([pathOf(holesOf(pattern)), pattern.commands]);
+    }),
+    { numRuns: 30 },
+  );
+});
+
+describe.each(SCALES)('at %i per cent', (scalePct) => {
+  const star = repeat(7 * 9, (i) => turned([[2 + 0.25 * Math.floor(i / 7), 0]], (6 * Math.PI * i) / 7)[0]);
+
+  it.each([
+    ['satin', satin(40, 4)],
+    ['open satin', satin(40, 5, 1.5)],
+    ['satin that has to be split', satin(30, 6.8)],
+    ['a satin ring', satinRing(10, 13)],
+    ['fill', fill(20, rectangle(30))],
+    ['fill with square turns', fill(20, disc(10), { pitch: 0.3, isSquare: true })],
+    ['slanted fill', turned(fill(30, disc(15)), 0.6)],
+    ['curved fill', fill(12, rectangle(30)).map(([x, y]): Hole => [x, y + 2 * Math.sin(x / 6)])],
+    ['shading', fill(30, rectangle(30), { pitch: 0.8 })],
+    [
+      'fill with underlay',
+      [
+        ...turned(
+          fill(26, () => [-27, -1], { pitch: 2 }),
+          -Math.PI / 2,
+        ).map(([x, y]): Hole => [x + 1, y]),
+        ...fill(28, rectangle(28)),
+      ],
+    ],
+    [
+      'satin over a wide zigzag',
+      [
+        ...satin(40, 1.6, 2.5)
+          .map(([x, y]): Hole => [x, y + 0.4])
+          .reverse(),
+        ...satin(40, 2.4),
+      ],
+    ],
+    ['a star of growing laps', star],
+  ])('%s keeps its own thread per area', (_, holes) => {
+    expect(Math.abs(densityRatio(thread(holes), scalePct) - 1)).toBeLessThan(0.12);
+  });
+
+  it('fill keeps even rows, its stitch length and its outline', () => {
+    const pattern = resized(thread(fill(30, disc(15))), scalePct);
+    const holes = holesMm(pattern);
+    const radius = 0.15 * scalePct;
+    expect(Math.max(...holes.map(([x, y]) => Math.hypot(x, y)))).toBeLessThan(radius + 0.3);
+    const rows = [...new Set(holes.filter(([x]) => Math.abs(x) < radius / 2).map(([, y]) => y))].sort((a, b) => a - b);
+    expect(Math.max(...rows.slice(1).map((y, i) => y - rows[i]))).toBeLessThan(0.35);
+    const lengths = stitchLengths(pattern).sort((a, b) => a - b);
+    expect(lengths[lengths.length >> 1]).toBeCloseTo(4, 0);
+    expect(Math.max(...lengths)).toBeLessThan(5.7);
+  });
+
+  it('satin keeps both edges, and no stitch passes 7 mm', () => {
+    const pattern = resized(thread(satin(30, 6)), scalePct);
+    const onEdge = (side: number) => holesMm(pattern).filter(([, y]) => Math.abs(y - side * 0.03 * scalePct) < 0.11);
+    for (const side of [-1, 1]) expect(Math.abs(onEdge(side).length - (0.3 * scalePct) / 0.4)).toBeLessThan(2);
+    expect(Math.max(...stitchLengths(pattern))).toBeLessThanOrEqual(7.1);
+  });
+
+  it('a bend with shortened stitches keeps a clean inner edge without crowding it', () => {
+    const radii = holesMm(resized(thread(satinRing(3, 7, 4.2)), scalePct)).map(([x, y]) => Math.hypot(x, y));
+    const inner = 0.03 * scalePct;
+    const gapMm = (2 * Math.PI * inner) / radii.filter((radius) => Math.abs(radius - inner) < 0.15).length;
+    expect(gapMm).toBeGreaterThan(0.25);
+    expect(gapMm).toBeLessThan(0.5);
+  });
+
+  it.each([
+    [
+      'a bean line',
+      run([
+        [0, 0],
+        [20, 0],
+        [20, 20],
+      ]).flatMap((hole, i, line) => (i ? [hole, line[i - 1], hole] : [hole])),
+    ],
+    [
+      'the letter M in running stitch',
+      run([
+        [0, 20],
+        [3, 0],
+        [6, 20],
+        [9, 0],
+        [12, 20],
+        [15, 0],
+      ]),
+    ],
+    ['spokes', repeat(25, (i): Hole => (i % 2 ? turned([[6, 0]], i / 4)[0] : [0, 0]))],
+    ['a zigzag border', satin(40, 3, 5)],
+    [
+      'cross stitch',
+      [
+        ...repeat(12, (i): Hole[] => [
+          [3 * i, 0],
+          [3 * i + 3, 3],
+        ]).flat(),
+        ...repeat(12, (i): Hole[] => [
+          [36 - 3 * i, 0],
+          [33 - 3 * i, 3],
+        ]).flat(),
+      ],
+    ],
+  ])('%s is only scaled', (_, holes) => {
+    expect((densityRatio(thread(holes), scalePct) * scalePct) / 100).toBeCloseTo(1, 1);
+  });
+
+  it('a link between two columns stays one thread', () => {
+    const holes = holesMm(resized(thread(satin(10, 3), satin(10, 3, 0.4, 14)), scalePct));
+    const crossings = holes.filter(([x], i) => i > 0 && x > 0 !== holes[i - 1][0] > 0);
+    expect(crossings).toHaveLength(1);
+    expect(holes.filter(([x]) => Math.abs(x) < 0.018 * scalePct).length).toBeLessThanOrEqual(2);
+  });
+
+  it('locks still hold, and a closed outline stays closed', () => {
+    const lock: Hole[] = [
+      [0, 0],
+      [0.8, 0],
+      [0, 0],
+      [0.8, 0],
+    ];
+    const outline = run([
+      [0, 0],
+      [20, 0],
+      [20, 20],
+      [0, 20],
+      [0, 0],
+    ]);
+    const pattern = resized(
+      thread(lock, outline.slice(1), [
+        [0, 0.8],
+        [0, 0],
+      ]),
+      scalePct,
+    );
+    const lengths = stitchLengths(pattern);
+    for (const length of [...lengths.slice(0, 2), ...lengths.slice(-2)])
+      expect(Math.abs(length - 0.75)).toBeLessThan(0.06);
+    const holes = holesMm(pattern);
+    expect([holes[2], holes[holes.length - 1]]).toEqual([holes[0], holes[0]]);
+  });
+});
+
+it('does not shrink satin or running stitches until they cut the cloth', () => {
+  expect(Math.min(...stitchLengths(resized(thread(turned(satin(20, 1), 0.5)), 50)).slice(1, -1))).toBeGreaterThan(0.6);
+  expect(
+    Math.min(
+      ...stitchLengths(
+        resized(
+          thread(
+            run(
+              [
+                [0, 0],
+                [20, 0],
+                [20, 20],
+              ],
+              0.6,
+            ),
+          ),
+          50,
+        ),
+      ),
+    ),
+  ).toBeGreaterThanOrEqual(0.5);
+});
+
+it('keeps every block, trim and jump, and stays inside the box that the editor tests', () => {
+  const section = fc.constantFrom(
+    satin(8, 2),
+    satinRing(1, 4),
+    fill(6, disc(3)),
+    fill(8, rectangle(12), { pitch: 1 }),
+    [[0, 0]] as Hole[],
+  );
+  const realistic = fc
+    .array(
+      fc.tuple(
+        section,
+        fc.double({ min: 0, max: 6, noNaN: true }),
+        fc.constantFrom([], ['jump'] as const, ['trim'] as const),
+      ),
+      { minLength: 1, maxLength: 5 },
+    )
+    .map((parts) =>
+      design([...patch(0, 0), ...parts.flatMap(([holes, rad, travel]) => [...travel, ...onGrid(turned(holes, rad))])]),
+    );
+  const scribble = fc
+    .array(fc.tuple(fc.nat(12), fc.nat(30)), { minLength: 1, maxLength: 900, size: 'max' })
+    .map((holes) => design(holes));
+  fc.assert(
+    fc.property(
+      fc.oneof(anyDesign, realistic, scribble),
+      fc.integer({ min: 50, max: 200 }).filter((pct) => pct !== 100),
+      (pattern, scalePct) => {
+        const result = resized(pattern, scalePct);
+        expect([breaksOf(result), result.blockThreads]).toEqual([breaksOf(pattern), pattern.blockThreads]);
+        const box = designSizeMm(
+          designExtent(artworkFromPattern(pattern), { fabric: 'woven', droppedThreads: [] }),
+          scalePct,
+        );
+        const { minX, minY, maxX, maxY } = patternBounds(result);
+        expect(Math.max(-minX, maxX) / 5).toBeLessThanOrEqual(box.widthMm + 1e-9);
+        expect(Math.max(-minY, maxY) / 5).toBeLessThanOrEqual(box.heightMm + 1e-9);
+        expect(Math.max(0, ...stitchLengths(result))).toBeLessThan(12.3 * Math.SQRT2);
+      },
+    ),
+    { numRuns: 100 },
+  );
+});
+
+it.each([100, 150])('leaves out a dropped thread at %i per cent, and centres what is left', (scalePct) => {
+  const result = resized(SAMPLE, scalePct, [0]);
+  expect([result.blockThreads, breaksOf(result), result.threads]).toEqual([
+    [1],
+    [Command.ColourChange],
+    SAMPLE.threads,
+  ]);
+  const { minX, minY, maxX, maxY } = patternBounds(result);
+  expect([minX + maxX, minY + maxY]).toEqual([0, 0]);
+  expect(Math.abs(maxY - minY - 1.18 * scalePct)).toBeLessThanOrEqual(1);
+});
