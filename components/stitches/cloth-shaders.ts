@@ -52,21 +52,21 @@ float2 weave(float2 tile) {
 }`,
   towel: `
 float2 weave(float2 tile) {
-  float2 pile = tile * 24.0 + 0.6 * wander(tile, 30.0);
+  float2 pile = tile * 28.0 + 0.6 * wander(tile, 30.0);
   float height = 0.0;
   for (int i = 0; i < 18; i++) {
     float layer = floor(float(i) / 9.0);
     float2 cell = floor(pile) + float2(mod(float(i), 3.0), mod(floor(float(i) / 3.0), 3.0)) - 1.0;
     float2 seed = cell + layer * float2(7, 11);
-    float2 centre = cell + 0.5 + float2(random(seed, float2(24)), random(seed + 5.0, float2(24)));
-    float angle = 6.0 * random(seed + 9.0, float2(24));
+    float2 centre = cell + 0.5 + float2(random(seed, float2(28)), random(seed + 5.0, float2(28)));
+    float angle = 6.0 * random(seed + 9.0, float2(28));
     float2 way = float2(cos(angle), sin(angle));
     float2 offset = pile - centre;
     float2 local = float2(dot(offset, way), dot(offset, float2(-way.y, way.x)));
-    float yarn = 1.0 - smoothstep(0.0, 0.36, abs(length(local * float2(0.8, 1.25)) - 0.3));
-    height = max(height, yarn * (0.7 + 0.55 * local.x + 0.4 * random(seed + 3.0, float2(24))));
+    float yarn = 1.0 - smoothstep(0.0, 0.42, abs(length(local * float2(0.8, 1.25)) - 0.3));
+    height = max(height, yarn * (0.7 + 0.55 * local.x + 0.4 * random(seed + 3.0, float2(28))));
   }
-  return float2(0.77 + 0.25 * height, 0.0);
+  return float2(0.8 + 0.21 * height + 0.04 * noise(tile, float2(70)), 0.0);
 }`,
   denim: `
 float2 weave(float2 tile) {

@@ -76,17 +76,17 @@ half4 main(float2 point) {
   float2 fromAxis = float2(min(fromEnd - 0.05, 0.0), across);
   float thread = coverage(length(fromAxis), radius);
 
-  float2 fromShadow = float2(s.along + 0.08 * lit.x, across + 0.08 * lit.y);
+  float2 fromShadow = float2(s.along + 0.1 * lit.x, across + 0.025 * lit.y);
   fromShadow.x = max(abs(fromShadow.x) - s.halfLength, 0.0);
   float shadow = 1.0 - smoothstep(0.06, 0.42, length(fromShadow));
-  shadow *= shadow * (0.3 + 0.22 * sunk);
+  shadow *= shadow * (0.27 + 0.2 * sunk);
 
   // Light, in the stitch's own frame: x along it, y across it, z up.
   float roundness = mix(0.45, 1.0, visibility(2.0 * RADIUS));
   float side = clamp(across / radius, -1.0, 1.0) * roundness;
   float top = sqrt(1.0 - 0.9 * side * side);
   float slope = -0.3 * place - 0.9 * sign(place) * sunk + 0.09 * chance + 0.07 * cos(plyPhase) * visibility(PLY_MM * 0.4);
-  float3 normal = normalize(float3(-slope * top, 0.75 * side, top));
+  float3 normal = normalize(float3(-slope * top, 0.55 * side, top));
   float3 fibre = normalize(float3(1.0, -0.1 * top, slope));
   float3 toLight = float3(lit, sqrt(max(1.0 - dot(lit, lit), 0.05)));
   float3 halfway = normalize(toLight + float3(0, 0, 1));
@@ -96,13 +96,15 @@ half4 main(float2 point) {
   float offPeak = dot(fibre, halfway);
   float facing = saturate(dot(normal, halfway));
   float glow = exp(-offPeak * offPeak / 0.09) * facing * facing * filaments;
-  float glint = exp(-offPeak * offPeak / 0.02) * pow(facing, 6.0) * filaments * (0.8 + 0.35 * ply);
+  float glint = exp(-offPeak * offPeak / 0.02) * pow(facing, 9.0) * filaments * (0.8 + 0.35 * ply);
 
   float3 dye = colour * colour * 0.97 + 0.008;
   float lightness = dot(dye, float3(0.3, 0.6, 0.1));
-  float sheen = mix(0.9, 0.3, lightness);
-  float3 linear = dye * (mix(0.38, 0.56, lightness) + 0.42 * saturate(dot(normal, toLight)) + sheen * glow);
-  linear = (linear + glint * (0.07 + 0.38 * colour * (1.0 - lightness))) * mix(openness, 1.0, 0.35 * lightness);
-  float3 paint = sqrt(min(linear, 1.0));
-  return mix(half4(colour * 0.42, 1.0) * shadow, half4(paint, 1.0), thread);
+  float sheen = mix(0.9, 0.24, lightness);
+  float3 linear = dye * (mix(0.48, 0.7, lightness) + 0.38 * saturate(dot(normal, toLight)) + sheen * glow);
+  linear = (linear + glint * (0.11 + 0.36 * colour * (1.0 - lightness))) * mix(openness, 1.0, 0.35 * lightness);
+  // Sheen that a bright dye has no room for turns white, as it does in a photograph.
+  float excess = max(max(linear.r, max(linear.g, linear.b)) - 1.0, 0.0);
+  float3 paint = sqrt(min(linear + 0.1 * excess, 1.0));
+  return mix(half4(colour * 0.48, 1.0) * shadow, half4(paint, 1.0), thread);
 }`;

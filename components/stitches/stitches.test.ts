@@ -1,3 +1,4 @@
+import { labOfHex, labOfRgb } from '@embroidery/engine/colour/lab';
 import { FABRICS } from '@embroidery/engine/model/fabric';
 import { PatternBuilder } from '@embroidery/engine/model/pattern-builder';
 import { finish } from '@embroidery/engine/tasks/task';
@@ -36,7 +37,7 @@ function draw(pattern, look, { holesSewn = Infinity, light = { x: 0, y: -0.7 } }
     drawStitches(canvas, art, { pxPerMm: PX_PER_MM, light, holesSewn }, false);
   });
   const pixelAt = pixelsOf(image);
-  return (xMm, yMm) => pixelAt(SIDE_PX / 2 + xMm * PX_PER_MM, SIDE_PX / 2 + yMm * PX_PER_MM);
+  return (xMm, yMm) => pixelAt(Math.round(SIDE_PX / 2 + xMm * PX_PER_MM), Math.round(SIDE_PX / 2 + yMm * PX_PER_MM));
 }
 
 const ACROSS = [
@@ -67,7 +68,7 @@ test.each(['plan', 'thread'])('the %s look lays later thread on top, draws no ju
 });
 
 test('thread shines where it lies square to the light, and dips at its holes', () => {
-  const stitch = patternOf([[ACROSS]]);
+  const stitch = patternOf([[ACROSS]], [{ ...RED, rgb: '#902020' }]);
   const square = draw(stitch, 'thread');
   const lengthwise = draw(stitch, 'thread', { light: { x: -0.7, y: 0 } });
   expect(square(0, 0)[0]).toBeGreaterThan(lengthwise(0, 0)[0] + 15);
@@ -98,4 +99,17 @@ test('a thumbnail is a PNG of the design on its cloth', async () => {
 test('white thread is not shown on white cloth', () => {
   expect(defaultClothColour(CROSS, 'towel')).toBe(CLOTH_COLOURS.White);
   expect(defaultClothColour(patternOf([[ACROSS]], [{ ...RED, rgb: '#ffffff' }]), 'towel')).toBe(CLOTH_COLOURS.Charcoal);
+});
+
+test.each(['#f0f0f0', '#ed171f', '#0a55a3', '#e4c35d'])('a fill of %s averages close to its spool', (rgb) => {
+  const rows = Array.from({ length: 30 }, (_, row) => {
+    const holes = [-120, -80, -40, 0, 40, 80].map((x) => [x + 10 * (row % 4), 2 * row - 30]);
+    return row % 2 ? holes.reverse() : holes;
+  });
+  const colourAt = draw(patternOf([[rows.flat()]], [{ ...RED, rgb }]), 'thread', { light: { x: -0.45, y: -0.45 } });
+  const samples = Array.from({ length: 1600 }, (_, i) => colourAt((i % 40) / 4 - 5, Math.floor(i / 40) / 20 - 1));
+  const mean = [0, 1, 2].map((channel) =>
+    Math.round(samples.reduce((sum, pixel) => sum + pixel[channel], 0) / samples.length),
+  );
+  expect(Math.abs(labOfRgb(...mean)[0] - labOfHex(rgb)[0])).toBeLessThan(6);
 });

@@ -61,6 +61,8 @@ export function useCanvasGesture({ mode, hoop, pose, tilt, view, onPlace }: Opti
         if (hasSnapped(pose.get(), next)) scheduleOnRN(hapticTick);
         pose.set(next);
         moved.set('design');
+        // The view may still be gliding to make room for a banner.
+        if (camera.get() !== start.camera) grab(touches);
       } else if (mode === '3D' && grip.fingerCount === 1) {
         tilt.set(movedTilt(start.tilt, start.grip, grip));
       } else {

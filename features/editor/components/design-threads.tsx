@@ -1,14 +1,12 @@
 import type { Thread } from '@embroidery/engine/model/thread';
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
-import { FabricPicker } from '@/features/machines/components/fabric-picker';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { ThreadList } from '@/features/threads/components/thread-list';
 import { useEdit, useEditor } from '../stores/session-context';
 
-/** The fabric and the threads. Both are free to change. */
-export function SewingChoices(): ReactElement {
-  const { fabric, threads, droppedThreads } = useEdit();
+export function DesignThreads(): ReactElement {
+  const { threads, droppedThreads } = useEdit();
   const { pattern } = useEditor((state) => state.stitched);
   const change = useEditor((state) => state.change);
   const chartId = useSewingDefaults((store) => store.chartId);
@@ -21,7 +19,6 @@ export function SewingChoices(): ReactElement {
 
   return (
     <>
-      <FabricPicker fabric={fabric} onChange={(chosen) => change({ fabric: chosen })} />
       {threads.some(({ isStandIn }) => isStandIn) && (
         <Banner message="This file holds no colours, so these are stand-ins. Swap each for the thread that you will use." />
       )}
