@@ -37,6 +37,10 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => mockNavigation.navigate.mockClear());
 
+// The sheet looks for native views, which Jest has none of.
+const { warn } = console;
+jest.spyOn(console, 'warn').mockImplementation((message) => /scrollable/i.test(message) || warn(message));
+
 test('Export waits for the stitches of a scale that is still being typed', async () => {
   const { id } = await open(cornerArtwork(40, 30));
   fireEvent.changeText(screen.getByLabelText('Scale (%)'), '150');
