@@ -12,5 +12,9 @@ export function apiAddress(): string | undefined {
 
 /** Where the sign-in page sends the user back to. */
 export function returnAddress(): string {
-  return makeRedirectUri({ path: SIGN_IN_RETURN_PATH });
+  // A build has one fixed address, which the server lists. Expo Go has its own.
+  return makeRedirectUri({
+    native: `${Constants.expoConfig?.scheme}://${SIGN_IN_RETURN_PATH}`,
+    path: SIGN_IN_RETURN_PATH,
+  });
 }
