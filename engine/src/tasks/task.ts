@@ -36,6 +36,16 @@ export function* inChunks(count: number, chunkSize: number, work: (start: number
   }
 }
 
+/** As `map`, with a pause after each item. */
+export function* mapInTurns<Item, Result>(items: readonly Item[], work: (item: Item) => Result): Task<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(work(item));
+    yield;
+  }
+  return results;
+}
+
 const PIXELS_PER_CHUNK = 16_384;
 
 /** Calls `work` on bands of a raster's rows, each a few milliseconds of light per-pixel work on Hermes. */

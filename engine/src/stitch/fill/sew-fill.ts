@@ -3,7 +3,7 @@ import { distanceBetween, type Point } from '../../geometry/point';
 import { turnPoints } from '../../geometry/polyline';
 import type { Ring } from '../../geometry/rings';
 import type { Spans } from '../../raster/scanlines';
-import type { Task } from '../../tasks/task';
+import { mapInTurns, type Task } from '../../tasks/task';
 import { runHoles } from '../run';
 import { placeHoles } from './place-holes';
 import { locate, mapRows, rowY, scanRows, type RowMap, type Section } from './row-map';
@@ -88,12 +88,13 @@ function partMaps(whole: RowMap): RowMap[] {
 }
 
 function* levelMaps(rings: ArrayLike<number>[], { angleRad, pullMm, rowPitchMm }: FillOptions): Task<RowMap[]> {
-  const level = rings.map((ring) => turnPoints(ring, -angleRad));
-  yield;
+  const level = yield* mapInTurns(rings, (ring) => turnPoints(ring, -angleRad));
   const spans = scanRows(level, rowPitchMm ?? ROW_PITCH_MM);
   yield;
   compensate(spans, pullMm);
-  return partMaps(mapRows(spans));
+  const whole = mapRows(spans);
+  yield;
+  return partMaps(whole);
 }
 
 function nearestMap(maps: RowMap[], point: Point): RowMap {
@@ -116,7 +117,7 @@ function* sewPart(
   const exit = locate(map, ends.exit ?? { x: map.right[map.right.length - 1], y: Infinity });
   const level = [entry.x, rowY(map, entry.row)];
   if (underlay) {
-    const levelRings = rings.map((ring) => new Float32Array(turnPoints(ring, -angleRad)));
+    const levelRings = yield* mapInTurns(rings, (ring) => new Float32Array(turnPoints(ring, -angleRad)));
     yield* addUnderlay(level, map, levelRings, underlay);
   }
   yield* addTatami(level, map, locate(map, { x: level[level.length - 2], y: level[level.length - 1] }), exit);

@@ -2,7 +2,7 @@ import { offsetRing } from '../../geometry/offset-ring';
 import { appendPoints, divideRing, nearestPointIndex, turnPoints } from '../../geometry/polyline';
 import type { Ring } from '../../geometry/rings';
 import type { Fabric } from '../../model/fabric';
-import type { Task } from '../../tasks/task';
+import { mapInTurns, type Task } from '../../tasks/task';
 import { runHoles } from '../run';
 import { containsPoint, lastRow, locate, mapRows, rowY, scanRows, type RowMap, type Section } from './row-map';
 import { travelLine } from './row-travel';
@@ -84,12 +84,8 @@ function takeNearest(paths: number[][], holes: number[]): number[] {
 }
 
 function* addEdgeRuns(holes: number[], map: RowMap, rings: Ring[], insetMm: number): Task<void> {
-  const loops: number[][] = [];
-  for (const ring of rings) {
-    const points = edgePoints(map, ring, insetMm);
-    if (points.length >= 2 * LEAST_EDGE_STEPS) loops.push(points);
-    yield;
-  }
+  const outlines = yield* mapInTurns(rings, (ring) => edgePoints(map, ring, insetMm));
+  const loops = outlines.filter((points) => points.length >= 2 * LEAST_EDGE_STEPS);
   while (loops.length > 0) {
     const loop = takeNearest(loops, holes);
     const line = holes.slice(-2);
@@ -128,12 +124,9 @@ function sectionTips(layer: RowMap, section: Section): number[] {
 
 /** Adds open rows over `area`, whose rings follow the `positive` rule, at `turnRad` to the map's rows. */
 function* addOpenRows(holes: number[], map: RowMap, area: number[][], turnRad: number, pitchMm: number): Task<void> {
-  const layer = mapRows(
-    scanRows(
-      area.map((ring) => turnPoints(ring, -turnRad)),
-      pitchMm,
-    ),
-  );
+  const spans = scanRows(yield* mapInTurns(area, (ring) => turnPoints(ring, -turnRad)), pitchMm);
+  yield;
+  const layer = mapRows(spans);
   const sections = layer.sections.slice();
   const tips = sections.flatMap((section) => sectionTips(layer, section));
   while (sections.length > 0) {
@@ -141,12 +134,11 @@ function* addOpenRows(holes: number[], map: RowMap, area: number[][], turnRad: n
     const nearest = nearestPointIndex(tips, from[0], from[1]) >> 2;
     tips.splice(4 * nearest, 4);
     const ends = turnPoints(rowEnds(layer, sections.splice(nearest, 1)[0], from), turnRad);
-    yield;
     for (let i = 0; i < ends.length; i += 4) {
       const line = holes.slice(-2);
       if (lineTo(line, map, ends[i], ends[i + 1])) line.push(ends[i + 2], ends[i + 3]);
       appendPoints(holes, runHoles(line, OPEN_ROWS).slice(2));
-      if (i % 64 === 60) yield;
+      yield;
     }
   }
 }
@@ -155,6 +147,6 @@ function* addOpenRows(holes: number[], map: RowMap, area: number[][], turnRad: n
 export function* addUnderlay(holes: number[], map: RowMap, rings: Ring[], underlay: Underlay): Task<void> {
   const { turnsRad, rowPitchMm, insetMm } = underlay;
   yield* addEdgeRuns(holes, map, rings, insetMm);
-  const inset = rings.map((ring) => offsetRing(ring, () => -insetMm));
+  const inset = yield* mapInTurns(rings, (ring) => offsetRing(ring, () => -insetMm));
   for (const turnRad of turnsRad) yield* addOpenRows(holes, map, inset, turnRad, rowPitchMm);
 }

@@ -1,5 +1,5 @@
 import type { Ring } from '../../geometry/rings';
-import type { Task } from '../../tasks/task';
+import { mapInTurns, type Task } from '../../tasks/task';
 import type { Piece } from './piece';
 import { pieceAt, type PieceMap } from './piece-map';
 
@@ -53,11 +53,7 @@ function sharedLengths(edges: Edge[][]): Map<number, number> {
 export function* surveyBorders(pieces: Piece[], map: PieceMap): Task<Border[]> {
   const borders: Border[] = [];
   for (const { rings, index } of pieces) {
-    const edges: Edge[][] = [];
-    for (const ring of rings) {
-      edges.push(edgesOf(ring, map));
-      yield;
-    }
+    const edges = yield* mapInTurns(rings, (ring) => edgesOf(ring, map));
     const sharedMm = sharedLengths(edges);
     sharedMm.delete(index);
     borders.push({ edges, sharedMm });

@@ -6,8 +6,11 @@ import { BARE, pieceAt, type PieceMap } from './piece-map';
 /** Angles are tried 15° apart, and counted in those steps here. */
 const STEPS = 12;
 const STEP_RAD = Math.PI / STEPS;
-/** Diagonals cross both grains of the cloth and catch the light; level and upright rows sink between its threads. */
-const STEP_COSTS = [0.3, 0.15, 0.05, 0, 0.06, 0.16, 0.3, 0.17, 0.07, 0.02, 0.08, 0.18];
+/**
+ * Slanted rows cross both grains of the cloth; level and upright ones sink between its threads.
+ * At exactly 45° the file's grid allows no even pitch.
+ */
+const STEP_COSTS = [0.35, 0.12, 0, 0.2, 0.02, 0.14, 0.35, 0.15, 0.03, 0.22, 0.01, 0.13];
 /** By steps apart, for all of an outline. Rows that run along an edge leave it ragged and pull away from it. */
 const ALONG_EDGE_COSTS = [1, 0.6, 0.15, 0, 0, 0, 0];
 /** By steps apart, for all of an outline. Fills at one angle part at their seam, and read as one surface. */

@@ -18,8 +18,8 @@ export function* mapPieces(pieces: Piece[], { widthMm, heightMm }: SizeMm): Task
   const frame = frameAround(box, Math.max(FINEST_PIXEL_MM, Math.sqrt((widthMm * heightMm) / MOST_PIXELS)), MARGIN_PX);
   const map = { ...frame, values: new Int32Array(frame.width * frame.height) };
   for (const piece of pieces) {
-    paintRings(map, piece.rings, piece.index + 1);
     yield;
+    paintRings(map, piece.outline, piece.index + 1);
   }
   return map;
 }

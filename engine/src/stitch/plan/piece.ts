@@ -44,6 +44,7 @@ export function* cutPieces(artwork: ShapeArtwork, { scalePct, fabric, droppedThr
     if (droppedThreads.includes(threadIndex)) continue;
     yield { step: 'Choosing stitches', fraction: shapeIndex / shapes.length };
     const { wide, networks } = yield* splitByWidth(rings.map(place), style);
+    yield;
     const add = (area: Ring[], network?: StrokeNetwork): void => {
       const piece = pieceOf(area, { index: pieces.length, threadIndex, shapeIndex, network });
       if (piece.rings.length > 0) pieces.push(piece);

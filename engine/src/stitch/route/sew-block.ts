@@ -4,7 +4,6 @@ import type { Task } from '../../tasks/task';
 import type { Sewer } from '../fill/sew-fill';
 import { leavesFirst, type Branch } from '../leaves-first';
 import type { Needle } from '../needle';
-import type { Piece } from '../plan/piece';
 import type { Block } from '../plan/sewing-order';
 import type { StitchPlan } from '../plan/stitch-plan';
 import type { LinkForest } from './link-forest';
@@ -93,7 +92,7 @@ function* sewPiece(sewing: Sewing, { node, parent }: Branch<number>): Task<void>
 }
 
 /** Sews `first` and every piece linked to it with one thread, and returns them. */
-function* sewLinked(sewing: Sewing, first: number): Task<Set<number>> {
+function* sewLinked(sewing: Sewing, first: number): Task<number[]> {
   const { forest, keepsOrder } = sewing;
   const start = keepsOrder ? first : farthestFrom(forest, farthestFrom(forest, first));
   const order = leavesFirst(farthestFrom(forest, start), start, (piece, parent) =>
@@ -103,27 +102,23 @@ function* sewLinked(sewing: Sewing, first: number): Task<Set<number>> {
     if (place > 0) yield* travelDown(sewing, order[place - 1].parent!, branch);
     yield* sewPiece(sewing, branch);
   }
-  return new Set(order.map(({ node }) => node));
-}
-
-function nearestPiece(pieces: Piece[], { x, y }: Point): Piece {
-  return pieces[
-    nearestPointIndex(
-      pieces.flatMap(({ rings }) => [rings[0][0], rings[0][1]]),
-      x,
-      y,
-    ) / 2
-  ];
+  return order.map(({ node }) => node);
 }
 
 /** Sews one colour block, with a trim only between pieces that no link joins. */
 export function* sewBlock(sewing: Sewing, block: Block): Task<void> {
   const { needle, keepsOrder } = sewing;
+  const placeOf = new Map(block.map(({ index }, place) => [index, place]));
+  // A point on each piece, moved out of reach once the piece is sewn.
+  const marks = new Float32Array(block.flatMap(({ rings }) => [rings[0][0], rings[0][1]]));
   needle.useThread(block[0].threadIndex);
-  for (let waiting = block; waiting.length > 0;) {
-    const from = needle.position;
+  while (placeOf.size > 0) {
+    const from = keepsOrder ? undefined : needle.position;
+    const place = from ? nearestPointIndex(marks, from.x, from.y) / 2 : placeOf.values().next().value!;
     needle.trim();
-    const sewn = yield* sewLinked(sewing, (from && !keepsOrder ? nearestPiece(waiting, from) : waiting[0]).index);
-    waiting = waiting.filter(({ index }) => !sewn.has(index));
+    for (const piece of yield* sewLinked(sewing, block[place].index)) {
+      marks[2 * placeOf.get(piece)!] = Infinity;
+      placeOf.delete(piece);
+    }
   }
 }
