@@ -4,6 +4,7 @@ import type { TravelMap } from './travel-map';
 
 /** Ends within this distance may be joined by a single straight stitch. */
 const LONGEST_LINK_MM = 2.5;
+/** Added for each millimetre of a link, so that even a hidden one goes to the nearest end. */
 const LINK_COST = 40;
 const DEAREST_LINK = 600;
 /** Links are taken cheapest first, from this many classes of cost. */
@@ -19,11 +20,7 @@ export interface Chains {
 }
 
 /** Pairs of ends, listed by class of cost. */
-function* findLinks(
-  { x, y, points }: Strokes,
-  map: TravelMap,
-  lanePoints: { x: Float32Array; y: Float32Array },
-): Task<number[][]> {
+function* findLinks({ x, y, points }: Strokes, map: TravelMap): Task<number[][]> {
   const links: number[][] = Array.from({ length: COST_CLASSES }, () => []);
   const endsInCell = new Map<number, number[]>();
   const cellMm = 2 * LONGEST_LINK_MM;
@@ -31,7 +28,7 @@ function* findLinks(
   function addEnd(end: number): void {
     const endX = x[end];
     const endY = y[end];
-    const endCell = map.cellAt(lanePoints.x[points[end]], lanePoints.y[points[end]]);
+    const endCell = map.cellOfPoint(points[end]);
     const corner = ((endY / cellMm + 0.5) << 12) + ((endX / cellMm + 0.5) | 0);
     for (let quarter = 0; quarter < 4; quarter++) {
       const others = endsInCell.get(corner + ((quarter >> 1) << 12) + (quarter & 1));
@@ -70,11 +67,7 @@ function join({ partners, farEnds, worth }: Chains, one: number, other: number):
 }
 
 /** Joins each end to a near one, the least visible links first, without closing any chain into a loop. */
-export function* chainStrokes(
-  strokes: Strokes,
-  map: TravelMap,
-  lanePoints: { x: Float32Array; y: Float32Array },
-): Task<Chains> {
+export function* chainStrokes(strokes: Strokes, map: TravelMap): Task<Chains> {
   const count = strokes.x.length;
   const chains = {
     partners: new Int32Array(count).fill(-1),
@@ -85,7 +78,7 @@ export function* chainStrokes(
     chains.farEnds[end] = end ^ 1;
     chains.worth[end] = strokes.worth[end >> 1];
   }
-  for (const pairs of yield* findLinks(strokes, map, lanePoints)) {
+  for (const pairs of yield* findLinks(strokes, map)) {
     yield* inChunks(pairs.length, 32_768, (start, stop) => {
       for (let i = start; i < stop; i += 2) join(chains, pairs[i], pairs[i + 1]);
     });

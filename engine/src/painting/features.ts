@@ -5,7 +5,7 @@ import { findDarkSpots, type Spot } from './dark-spots';
 /** A spot counts as a feature if it has this share of the strongest one's strength. */
 const LEAST_SHARE = 0.6;
 /** The rest of a small face lies around and below the strongest spots, within this share of the picture's side. */
-const NEAR_SHARE = 0.05;
+const NEAR_SHARE = 0.06;
 const MOST_FACES = 6;
 
 /** The places that make a likeness. They are found by shape alone, so a button or a wheel may be among them. */

@@ -6,7 +6,7 @@ import { pictureWithin, subjectBounds } from '../picture/subject-bounds';
 import type { Grid } from '../raster/grid';
 import { resamplePicture, sizeWithLongestSide } from '../raster/resample';
 import type { Task } from '../tasks/task';
-import { findOutline, outlineBounds } from './outline';
+import { findOutline, outlineBounds, TOO_THIN } from './outline';
 import { findWhiskers } from './whiskers';
 
 /** About one thread's width. */
@@ -18,8 +18,6 @@ const BORDER_PX = 4;
 const SPECK_MM2 = 2;
 /** If the subject without its specks fills less of the frame than this, it is framed again. */
 const LEAST_FILL = 0.85;
-
-const TOO_THIN = 'Nothing to stitch: no part of the subject is wide enough for thread.';
 
 export interface FramedSubject {
   picture: Picture;

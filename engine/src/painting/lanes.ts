@@ -6,15 +6,15 @@ import { LaneIndex, STEP_MM } from './lane-index';
 import { EDGE_LEVEL, levelAt } from './outline';
 
 /** Lanes start this far apart. As they crowd and spread, they average the 0.2 mm of a 0.4 mm spacing. */
-export const LANE_PITCH_MM = 0.215;
+const LANE_PITCH_MM = 0.22;
 /** A lane ends when it comes this close to another, and a new one starts where there is this much room. */
 const CROWDED_MM = 0.45 * LANE_PITCH_MM;
-const ROOM_MM = 0.62 * LANE_PITCH_MM;
+const ROOM_MM = 0.56 * LANE_PITCH_MM;
 const LEAST_POINTS = 2;
 const MOST_POINTS = 250;
 /** The cosine of the sharpest turn in one step. */
 const SHARPEST_TURN = Math.cos(0.6);
-const POINTS_PER_CHUNK = 1500;
+const POINTS_PER_CHUNK = 600;
 
 /** Evenly spaced lines that follow the grain and fill the subject. Millimetres from the corner of the painting's grids. */
 export interface Lanes {
@@ -24,6 +24,7 @@ export interface Lanes {
   y: Float32Array;
   /** For each point, the nearest point of the next lane on its one side and on its other, or -1. */
   sides: Int32Array;
+  areaMm2: number;
 }
 
 class LaneTracer {
@@ -40,7 +41,7 @@ class LaneTracer {
     capacity: number,
   ) {
     this.index = new LaneIndex(outline.width * pixelMm, outline.height * pixelMm, capacity);
-    this.sides = new Int32Array(2 * capacity);
+    this.sides = new Int32Array(2 * capacity).fill(-1);
   }
 
   /** The point of a lane through (x, y), tracing a new lane if none passes there. It is -1 if none can. */
@@ -63,9 +64,20 @@ class LaneTracer {
     return first + behindX.length - 1;
   }
 
-  seed(x: number, y: number): void {
-    this.turnWithGrain(x, y, 1, 0);
-    this.laneAt(x, y, this.dx, this.dy);
+  /** Starts lanes on a row's bare silhouette pixels: on each separate part, and in tips too thin for lanes to grow into. */
+  seedRow(row: number): void {
+    const { pixelMm, index } = this;
+    const { width, values } = this.outline;
+    const y = (row + 0.5) * pixelMm;
+    for (let column = 0, at = row * width; column < width; column++, at++) {
+      if (values[at] < EDGE_LEVEL || (values[at - 1] >= EDGE_LEVEL && values[at - width] >= EDGE_LEVEL)) continue;
+      const x = (column + 0.5) * pixelMm;
+      this.turnWithGrain(x, y, 1, 0);
+      if (index.beside(x, y, this.dx, this.dy, LANE_PITCH_MM) >= 0) continue;
+      const isFirst = this.starts.length === 1;
+      // The first lane is flanked before any other starts, so that the rest line up with it.
+      if (this.laneAt(x, y, this.dx, this.dy) >= 0 && isFirst) return;
+    }
   }
 
   /** Finds or makes the neighbours of each point of a lane. */
@@ -78,8 +90,14 @@ class LaneTracer {
       const from = point < last ? point : point - 1;
       const dx = (x[from + 1] - x[from]) / STEP_MM;
       const dy = (y[from + 1] - y[from]) / STEP_MM;
-      sides[2 * point] = this.laneAt(x[point] + dy * LANE_PITCH_MM, y[point] - dx * LANE_PITCH_MM, dx, dy);
-      sides[2 * point + 1] = this.laneAt(x[point] - dy * LANE_PITCH_MM, y[point] + dx * LANE_PITCH_MM, dx, dy);
+      for (let side = 0, offMm = LANE_PITCH_MM; side < 2; side++, offMm = -offMm) {
+        if (sides[2 * point + side] >= 0) continue;
+        const other = this.laneAt(x[point] + dy * offMm, y[point] - dx * offMm, dx, dy);
+        sides[2 * point + side] = other;
+        // Where its lane runs the same way, this point is that one's neighbour too, which saves a search.
+        const ahead = other > last ? (x[other + 1] - x[other]) * dx + (y[other + 1] - y[other]) * dy : 0;
+        if (ahead > 0.9 * STEP_MM && ahead < 1.01 * STEP_MM) sides[2 * other + 1 - side] = point;
+      }
     }
   }
 
@@ -87,9 +105,9 @@ class LaneTracer {
     return levelAt(this.outline, x / this.pixelMm, y / this.pixelMm) >= EDGE_LEVEL;
   }
 
-  private trace(fromX: number, fromY: number, firstDx: number, firstDy: number): void {
+  private trace(x: number, y: number, dx: number, dy: number): void {
     const { index } = this;
-    let [x, y, dx, dy] = [fromX, fromY, firstDx, firstDy];
+
     for (let count = 0; count < MOST_POINTS; count++) {
       this.turnWithGrain(x + (dx * STEP_MM) / 2, y + (dy * STEP_MM) / 2, dx, dy);
       if (this.dx * dx + this.dy * dy < SHARPEST_TURN) return;
@@ -137,24 +155,27 @@ function* areaPx({ width, height, values }: Grid<Uint8Array>): Task<number> {
 
 /** Grows lanes side by side from a first one, until every part of the subject is full. */
 export function* traceLanes({ outline, grain }: PaintingArtwork, pixelMm: number): Task<Lanes> {
-  const { width, height, values } = outline;
-  const expected = ((yield* areaPx(outline)) * pixelMm ** 2) / (LANE_PITCH_MM * STEP_MM);
+  const areaMm2 = (yield* areaPx(outline)) * pixelMm ** 2;
+  const expected = areaMm2 / (LANE_PITCH_MM * STEP_MM);
   const tracer = new LaneTracer(outline, grain, pixelMm, Math.ceil(1.4 * expected) + 8 * MOST_POINTS);
   const { index, starts } = tracer;
-  const stridePx = Math.ceil(1 / pixelMm);
   let lane = 0;
   let pauseAt = 0;
-  for (let y = 0; y < height; y += stridePx) {
-    for (let x = 0; x < width; x += stridePx) {
-      if (values[y * width + x] >= EDGE_LEVEL) tracer.seed((x + 0.5) * pixelMm, (y + 0.5) * pixelMm);
-      for (; lane < starts.length - 1; lane++) {
-        tracer.flank(lane);
-        if (starts[lane] < pauseAt) continue;
-        pauseAt = starts[lane] + POINTS_PER_CHUNK;
-        yield { step: 'Laying out the stitches', fraction: Math.min(1, starts[lane] / expected) };
-      }
+  for (let y = 0; y < outline.height; y++) {
+    tracer.seedRow(y);
+    for (; lane < starts.length - 1; lane++) {
+      tracer.flank(lane);
+      if (starts[lane] < pauseAt) continue;
+      pauseAt = starts[lane] + POINTS_PER_CHUNK;
+      yield { step: 'Laying out the stitches', fraction: Math.min(1, starts[lane] / expected) };
     }
     yield;
   }
-  return { starts, x: index.x.subarray(0, index.count), y: index.y.subarray(0, index.count), sides: tracer.sides };
+  return {
+    starts,
+    x: index.x.subarray(0, index.count),
+    y: index.y.subarray(0, index.count),
+    sides: tracer.sides,
+    areaMm2,
+  };
 }

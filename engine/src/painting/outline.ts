@@ -8,9 +8,16 @@ import { inBands, type Task } from '../tasks/task';
 
 /** An outline's pixel holds `EDGE_LEVEL` on the silhouette, and `LEVELS_PER_PX` more for each pixel further in. */
 export const EDGE_LEVEL = 16;
-export const LEVELS_PER_PX = 12;
+const LEVELS_PER_PX = 12;
+
+export const TOO_THIN = 'Nothing to stitch: no part of the subject is wide enough for thread.';
 
 const SMOOTHING_PX = 0.8;
+
+export interface ScaledOutline {
+  outline: Grid<Uint8Array>;
+  pixelMm: number;
+}
 
 function* solidMask({ width, height, rgba }: Picture, smallestPx: number): Task<Mask> {
   const values = new Uint8Array(width * height);
@@ -81,4 +88,13 @@ export function deepestNeighbour({ width, values }: Grid<Uint8Array>, at: number
     for (let i = row - 1; i <= row + 1; i++) if (values[i] > values[deepest]) deepest = i;
   }
   return deepest;
+}
+
+/** How far inside the silhouette a point lies; a little under zero anywhere outside. All in millimetres. */
+export function depthMmAt({ outline, pixelMm }: ScaledOutline, x: number, y: number): number {
+  return ((levelAt(outline, x / pixelMm, y / pixelMm) - EDGE_LEVEL) * pixelMm) / LEVELS_PER_PX;
+}
+
+export function levelOfDepth(depthPx: number): number {
+  return Math.min(254, EDGE_LEVEL + LEVELS_PER_PX * depthPx);
 }

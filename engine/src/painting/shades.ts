@@ -11,13 +11,13 @@ const COLOUR_BINS = 47;
 const BIN_COUNT = 3 * (100 / LIGHTNESS_STEP + 1) * COLOUR_BINS ** 2;
 
 /** Thread blurs fine detail, so a pixel gains this share of its contrast; more in a feature. */
-const SHARPENING = 0.2;
-const FEATURE_SHARPENING = 0.7;
+const SHARPENING = 0.3;
+const FEATURE_SHARPENING = 1.2;
 /** Contrast well under this is noise or smooth skin, and is left alone. */
-const FAINT_CONTRAST = 6;
+const FAINT_CONTRAST = 11;
 /** The shadows between stitches dull a colour, so its chroma is raised by up to this share. */
 
-const VIVIDNESS = 0.2;
+const VIVIDNESS = 0.14;
 /** How many times more an error counts in the eyes, nose and mouth. */
 const EMPHASIS_OF_FOCUS = [1, 1.75, 3];
 /** A pixel this much lighter or darker than its surroundings counts double when threads are chosen. */

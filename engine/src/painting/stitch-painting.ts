@@ -5,14 +5,19 @@ import { ringBounds } from '../geometry/rings';
 import type { StitchSettings } from '../model/artwork';
 import { designExtent, designSizeMm, type SizeMm } from '../model/design-box';
 import { FABRIC_TRAITS } from '../model/fabric';
+import { InputError } from '../model/input-error';
 import type { PaintingArtwork } from '../model/painting-artwork';
 import type { Pattern } from '../model/pattern';
+import { thinOut } from '../stitch/density/thin-out';
 import { Needle } from '../stitch/needle';
 import { inChunks, portion, type Task } from '../tasks/task';
-import { catchlightRuns, whiskerRun } from './accents';
+import { catchlightRuns, whiskerRun } from './detail-runs';
 import { planCanvas } from './canvas';
+import { TOO_THIN } from './outline';
 import { routeLayers } from './route-layers';
 import { quietestLayer, sewUnderlay } from './underlay';
+
+const MOST_STRETCH = 1.1;
 
 /** Runs of holes in one thread, each as x0, y0, x1, y1, … in the canvas's millimetres. */
 interface Block {
@@ -23,7 +28,9 @@ interface Block {
 /** Sews the blocks centred, and stretched by the fraction of a stitch that makes them fill `size` exactly. */
 function* sewBlocks(blocks: Block[], size: SizeMm, needle: Needle): Task<void> {
   const { minX, minY, maxX, maxY } = joinBounds(blocks.flatMap(({ runs }) => runs.map(ringBounds)));
-  const [scaleX, scaleY] = [size.widthMm / (maxX - minX), size.heightMm / (maxY - minY)];
+  const [scaleX, scaleY] = [size.widthMm / (maxX - minX), size.heightMm / (maxY - minY)].map((scale) =>
+    Math.min(scale, MOST_STRETCH),
+  );
   const [middleX, middleY] = [(minX + maxX) / 2, (minY + maxY) / 2];
   for (const { threadIndex, runs } of blocks) {
     for (const holes of runs) {
@@ -62,8 +69,9 @@ export function* stitchPainting(artwork: PaintingArtwork, settings: StitchSettin
       runs: threadLabs[0][0] >= GLINT_LIGHTNESS ? catchlightRuns(artwork.catchlights, pixelMm) : [],
     },
   ];
+  if (layers.every((runs) => runs.length === 0)) throw new InputError(TOO_THIN);
   const size = designSizeMm(designExtent(artwork, settings), scalePct);
   const needle = new Needle(size);
   yield* sewBlocks(blocks, size, needle);
-  return needle.finish(artwork.threads);
+  return yield* thinOut(needle.finish(artwork.threads));
 }

@@ -2,7 +2,7 @@ import type { Task } from '../tasks/task';
 import { lineCost } from './blend-table';
 import type { Canvas } from './canvas';
 import { STEP_MM } from './lane-index';
-import { EDGE_LEVEL, levelAt } from './outline';
+import { depthMmAt } from './outline';
 import type { TravelMap } from './travel-map';
 
 /** A stroke carries on under later threads for up to this many steps, rather than stop and start again. */
@@ -57,10 +57,10 @@ function worthOf(canvas: Canvas, first: number, last: number): number {
 }
 
 /** How far past its last point a lane may go: to the silhouette, or on into the crowd that ended it. */
-function reachPastLaneMm({ outline, pixelMm }: Canvas, x: number, y: number, stepX: number, stepY: number): number {
-  const here = levelAt(outline, x / pixelMm, y / pixelMm);
-  const beyond = levelAt(outline, (x + stepX) / pixelMm, (y + stepY) / pixelMm);
-  return beyond < EDGE_LEVEL ? (STEP_MM * (here - EDGE_LEVEL)) / (here - beyond) : STEP_MM;
+function reachPastLaneMm(canvas: Canvas, x: number, y: number, stepX: number, stepY: number): number {
+  const here = depthMmAt(canvas, x, y);
+  const beyond = depthMmAt(canvas, x + stepX, y + stepY);
+  return beyond < 0 && here > beyond ? (STEP_MM * Math.max(0, here)) / (here - beyond) : STEP_MM;
 }
 
 /** Adds the end at `point`, which faces up (`way` 1) or down (-1) its lane, whose last point that way is `laneEnd`. */
@@ -91,8 +91,8 @@ function addLane(strokes: Strokes, canvas: Canvas, lane: number, pullMm: number,
     for (let next = first; next < end && layers[next] >= layer && next - last <= LONGEST_BRIDGE + 1; next++) {
       if (layers[next] === layer) strokes.shown.push((last = next));
     }
-    const middle = (first + last) >> 1;
-    if (last - first >= SHORT_STROKE || !map.isCrowded(canvas.lanes.x[middle], canvas.lanes.y[middle])) {
+
+    if (last - first >= SHORT_STROKE || !map.isCrowded((first + last) >> 1)) {
       addEnd(strokes, canvas, first, -1, start, pullMm);
       addEnd(strokes, canvas, last, 1, end - 1, pullMm);
       strokes.worth.push(worthOf(canvas, first, last));

@@ -3,7 +3,7 @@ import { blur } from '../raster/blur';
 import type { Grid } from '../raster/grid';
 import { inBands, type Task } from '../tasks/task';
 import type { FramedSubject } from './frame-subject';
-import { deepestNeighbour, EDGE_LEVEL, LEVELS_PER_PX } from './outline';
+import { deepestNeighbour, EDGE_LEVEL, levelOfDepth } from './outline';
 
 /** A cut-out's rim is tinted by the background, so it takes the colour from this far in. */
 const RIM_PX = 3;
@@ -21,7 +21,7 @@ export interface Tones {
 
 function cleanRim(lab: Float32Array, outline: Grid<Uint8Array>, start: number, end: number): void {
   const { values } = outline;
-  const cleanLevel = EDGE_LEVEL + LEVELS_PER_PX * (RIM_PX - 0.5);
+  const cleanLevel = levelOfDepth(RIM_PX - 0.5);
   for (let i = start; i < end; i++) {
     if (values[i] >= cleanLevel || values[i] <= 2) continue;
     let from = i;

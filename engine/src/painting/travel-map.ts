@@ -2,9 +2,9 @@ import { inChunks, type Task } from '../tasks/task';
 import { lineCost } from './blend-table';
 import type { Canvas } from './canvas';
 import { STEP_MM } from './lane-index';
-import { EDGE_LEVEL, levelAt, LEVELS_PER_PX } from './outline';
+import { depthMmAt } from './outline';
 
-export const TRAVEL_CELL_MM = 0.8;
+export const TRAVEL_CELL_MM = 1;
 /** Costs are per millimetre of travel, in the units of `lineCost`. Even hidden thread takes time and adds bulk. */
 const HIDDEN_COST = 15;
 /** Thread across the grain is seen whatever its colour, and a wrong colour is seen this many times more. */
@@ -18,7 +18,7 @@ const EDGE_COST = 60;
 const PAST_EDGE_COST = 300;
 const OFF_SUBJECT_COST = 1e6;
 /** Added for each earlier link through a cell, so that travel spreads out rather than pile up. */
-const WEAR_COST = 6;
+const WEAR_COST = 14;
 /** A hole crowds the cloth as much as this length of thread. */
 const HOLE_LOAD_MM = 0.6;
 /** A cell's load at about two full layers, and the cost of travel through it then. */
@@ -81,16 +81,22 @@ export class TravelMap {
     for (const holes of runs) yield* inChunks(holes.length - 2, 4096, (start, end) => this.addLoad(holes, start, end));
   }
 
-  /** Whether the later layers alone lie so thick around a place that more thread would make it stiff. */
-  isCrowded(x: number, y: number): boolean {
+  /** Whether the later layers alone lie so thick around a lane point that more thread would make it stiff. */
+  isCrowded(point: number): boolean {
     const { loads, columns } = this;
-    const cell = this.cellAt(x, y);
+    const cell = this.cellOfPoint(point);
     const load = loads[cell] + loads[cell - 1] + loads[cell + 1] + loads[cell - columns] + loads[cell + columns];
     return load > 5 * CROWDED_LOAD;
   }
 
   cellAt(x: number, y: number): number {
     return ((y / TRAVEL_CELL_MM + BORDER_CELLS) | 0) * this.columns + ((x / TRAVEL_CELL_MM + BORDER_CELLS) | 0);
+  }
+
+  /** The cell of a point of the lanes. */
+  cellOfPoint(point: number): number {
+    const { x, y } = this.canvas.lanes;
+    return this.cellAt(x[point], y[point]);
   }
 
   xOf(cell: number): number {
@@ -113,7 +119,7 @@ export class TravelMap {
   }
 
   private surveyLane(start: number, end: number): void {
-    const { lanes, shades, outline, pixelMm } = this.canvas;
+    const { lanes, shades } = this.canvas;
     const { x, y } = lanes;
     const { points } = this;
     for (let point = start; point < end; point++) {
@@ -123,8 +129,7 @@ export class TravelMap {
       this.grainX[cell] = (x[from + 1] - x[from]) / STEP_MM;
       this.grainY[cell] = (y[from + 1] - y[from]) / STEP_MM;
       this.shades[cell] = shades[point];
-      const depthMm =
-        ((levelAt(outline, this.xOf(cell) / pixelMm, this.yOf(cell) / pixelMm) - EDGE_LEVEL) / LEVELS_PER_PX) * pixelMm;
+      const depthMm = depthMmAt(this.canvas, this.xOf(cell), this.yOf(cell));
       this.groundCosts[cell] = HIDDEN_COST + (depthMm < 0 ? PAST_EDGE_COST : depthMm < EDGE_MM ? EDGE_COST : 0);
     }
   }
@@ -144,10 +149,10 @@ export class TravelMap {
   }
 
   private tally(counts: Uint8Array, layer: number, points: number[]): Task<void> {
-    const { lanes, layers } = this.canvas;
+    const { layers } = this.canvas;
     return inChunks(points.length, 8192, (start, end) => {
       for (let i = start; i < end; i++) {
-        if (layers[points[i]] === layer) counts[this.cellAt(lanes.x[points[i]], lanes.y[points[i]])]++;
+        if (layers[points[i]] === layer) counts[this.cellOfPoint(points[i])]++;
       }
     });
   }

@@ -3,17 +3,21 @@ import type { Fabric } from '../model/fabric';
 import { traceContours } from '../raster/trace-contours';
 import { sewFill } from '../stitch/fill/sew-fill';
 import { FILL_UNDERLAY } from '../stitch/fill/underlay';
-import type { Task } from '../tasks/task';
+import { inChunks, type Task } from '../tasks/task';
 import { streakCost } from './blend-table';
 import type { Canvas } from './canvas';
-import { EDGE_LEVEL, LEVELS_PER_PX } from './outline';
+import { depthMmAt, levelOfDepth } from './outline';
 
 /** Deeper than a flat fill's, because the top stitches meet the edge at every angle. */
-const EXTRA_INSET_MM = 0.4;
-/** The lanes' hidden travel holds the cloth too, so the rows are this many times further apart than under a flat fill. */
+const EXTRA_INSET_MM = 0.5;
+/** The lanes' hidden travel holds the cloth too, so rows lie this many times further apart than under a flat fill. */
 const OPENNESS = 1.25;
-/** A part with less area than this needs no holding down. */
+/** A part with less area than this needs no holding down, and a run of fewer holes is not worth its trim. */
 const SMALLEST_PART_MM2 = 60;
+const FEWEST_HOLES = 16;
+/** Open rows turn wide, so each stitch is checked to stay this far inside the silhouette. */
+const LEAST_DEPTH_MM = 0.3;
+const CHECK_STEP_MM = 0.5;
 const SHADE_SAMPLES = 500;
 
 /** The direction that most stitches run in. */
@@ -28,26 +32,43 @@ function mainAngleRad({ lanes: { starts, x, y } }: Canvas): number {
   return Math.atan2(sines, cosines) / 2;
 }
 
+function staysCovered(canvas: Canvas, run: number[], x: number, y: number): boolean {
+  const dx = run[run.length - 2] - x;
+  const dy = run[run.length - 1] - y;
+  const checks = Math.hypot(dx, dy) / CHECK_STEP_MM;
+  for (let check = 1; check < checks; check++) {
+    if (depthMmAt(canvas, x + (dx * check) / checks, y + (dy * check) / checks) < LEAST_DEPTH_MM) return false;
+  }
+  return true;
+}
+
+/** Carries the last of `runs` on through `holes`, cutting the thread wherever it would show past the silhouette. */
+function addCovered(runs: number[][], holes: number[], canvas: Canvas): Task<void> {
+  return inChunks(holes.length, 1024, (start, end) => {
+    for (let i = start; i < end; i += 2) {
+      if (depthMmAt(canvas, holes[i], holes[i + 1]) < LEAST_DEPTH_MM) continue;
+      if (runs.length === 0 || !staysCovered(canvas, runs[runs.length - 1], holes[i], holes[i + 1])) runs.push([]);
+      runs[runs.length - 1].push(holes[i], holes[i + 1]);
+    }
+  });
+}
+
 /** Open rows across the grain that pin the cloth to the stabilizer, as runs of holes in the canvas's millimetres. */
 export function* sewUnderlay(canvas: Canvas, fabric: Fabric): Task<number[][]> {
   const { outline, pixelMm } = canvas;
   const { turnsRad, rowPitchMm, insetMm } = FILL_UNDERLAY[fabric];
-  const level = Math.min(250, EDGE_LEVEL + (LEVELS_PER_PX * (insetMm + EXTRA_INSET_MM)) / pixelMm);
   const angleRad = mainAngleRad(canvas);
   const runs: number[][] = [];
-  for (const part of yield* traceContours(outline, level)) {
+  for (const part of yield* traceContours(outline, levelOfDepth((insetMm + EXTRA_INSET_MM) / pixelMm))) {
     const rings = part.map((ring) => transformRing(ring, pixelMm, 0, 0));
     if (Math.abs(signedRingArea(rings[0])) < SMALLEST_PART_MM2) continue;
     for (const turnRad of turnsRad) {
-      const layer = yield* sewFill(rings, {
-        angleRad: angleRad + turnRad,
-        rowPitchMm: OPENNESS * rowPitchMm,
-        pullMm: 0,
-      });
-      runs.push(...layer.filter((holes) => holes.length > 20));
+      const [x, y] = runs.length > 0 ? runs[runs.length - 1].slice(-2) : rings[0];
+      const rows = { angleRad: angleRad + turnRad, rowPitchMm: OPENNESS * rowPitchMm, pullMm: 0, entry: { x, y } };
+      for (const holes of yield* sewFill(rings, rows)) yield* addCovered(runs, holes, canvas);
     }
   }
-  return runs;
+  return runs.filter((holes) => holes.length >= 2 * FEWEST_HOLES);
 }
 
 /** The layer whose thread would show least between the top stitches, over the whole painting. */
