@@ -44,5 +44,5 @@ export function distanceToPath({ x, y }: Point, holes: Point[], start: number, e
 
 /** The value that the given share of the others lie below. */
 export function quantile(values: number[], share: number): number {
-  return Float64Array.from(values).sort()[Math.floor(share * (values.length - 1))];
+  return Float64Array.from(values).sort()[Math.round(share * (values.length - 1))];
 }

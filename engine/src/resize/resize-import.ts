@@ -1,11 +1,14 @@
 import { centrePattern } from '../formats/centre-pattern';
+import { MAX_STITCHES } from '../formats/limits';
 import type { Point } from '../geometry/point';
 import type { ImportedArtwork, StitchSettings } from '../model/artwork';
+import { InputError } from '../model/input-error';
 import { Command, patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
 import { PatternBuilder } from '../model/pattern-builder';
 import { inChunks, type Task } from '../tasks/task';
 import { dropThreads } from './drop-threads';
 import { Ground, type Hole } from './ground';
+import { withLongSatinSewn } from './long-satin';
 import { resizeThread } from './resize-thread';
 
 const HOLES_PER_CHUNK = 8192;
@@ -28,6 +31,7 @@ function* holesInMm({ x, y }: Pattern, start: number, end: number, centre: Point
 
 /** Puts holes on the file's grid, inside the box that reaches so many units from the origin. */
 function addHoles(out: PatternBuilder, holes: Point[], reach: Point): void {
+  if (out.holeCount > MAX_STITCHES) throw new InputError('At this size the design has more than 2 million stitches.');
   const { round } = Math;
   for (let i = 0; i < holes.length; i++) {
     const x = round(holes[i].x * UNITS_PER_MM);
@@ -41,8 +45,9 @@ function addHoles(out: PatternBuilder, holes: Point[], reach: Point): void {
  * and stop stays as it was. At 100% no stitch changes.
  */
 export function* resizeImport(artwork: ImportedArtwork, { scalePct, droppedThreads }: StitchSettings): Task<Pattern> {
-  const source = dropThreads(artwork, droppedThreads);
-  if (scalePct === 100) return centrePattern(source);
+  const kept = dropThreads(artwork, droppedThreads);
+  if (scalePct === 100) return centrePattern(kept);
+  const source = { ...kept, commands: withLongSatinSewn(kept) };
   const scale = scalePct / 100;
   const ground = new Ground(source);
   yield* ground.survey();

@@ -197,6 +197,12 @@ it('does not shrink satin or running stitches until they cut the cloth', () => {
   ).toBeGreaterThanOrEqual(0.5);
 });
 
+it('sews satin that a file holds as jumps again as split satin', () => {
+  const asJumps = design(onGrid(satin(20, 14)).flatMap((hole, i) => (i > 1 && i < 100 ? ['jump', hole] : [hole])));
+  expect(resized(asJumps, 150)).toEqual(resized(thread(satin(20, 14)), 150));
+  expect(Math.max(...stitchLengths(resized(asJumps, 150)))).toBeLessThanOrEqual(7.1);
+});
+
 it('keeps every block, trim and jump, and stays inside the box that the editor tests', () => {
   const section = fc.constantFrom(
     satin(8, 2),
