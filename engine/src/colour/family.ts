@@ -64,7 +64,7 @@ function hueGapDeg(one: NamedColour, other: NamedColour): number {
 
 function familyCost(colour: NamedColour, spool: NamedColour): number {
   if (colour.chroma < NEUTRAL_CHROMA) {
-    return 0.5 * Math.max(0, spool.chroma - NEUTRAL_CHROMA) + (isBlack(colour.lab) ? 0.6 * spool.lab[0] : 0);
+    return Math.max(0, spool.chroma - NEUTRAL_CHROMA) + (isBlack(colour.lab) ? 0.6 * spool.lab[0] : 0);
   }
   const colourfulness = Math.min(1, colour.chroma / FULL_CHROMA);
   const left = [BROWN, RED, GREEN, BLUE].find((family) => belongsTo(family, colour) && !belongsTo(family, spool));

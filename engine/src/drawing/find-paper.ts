@@ -12,6 +12,8 @@ export interface Paper extends Cells {
   /** For each cell, whether it shows paper and whether it lies on the sheet, not on the table around it. */
   isBlank: Uint8Array;
   isOnSheet: Uint8Array;
+  /** For each cell, how many times lighter than `rgb` the paper may be: well over one at the edge of a shadow. */
+  headroom: Float32Array;
   /** One exact colour: the picture was drawn on a computer, or cleaned up. */
   isPerfect: boolean;
 }
@@ -56,10 +58,26 @@ export function* findPaper(picture: Picture, cellsPerSide = CELLS_PER_SIDE): Tas
   const isPerfect = perfectCount > PERFECT_SHARE * isBlank.reduce((sum, blank) => sum + blank, 0);
   if (isPerfect) {
     const isOnSheet = new Uint8Array(light.length).fill(1);
-    return { ...cells, rgb: rgb.map((_, at) => litRgb[at % 3]), litRgb, isBlank, isOnSheet, isPerfect };
+    return {
+      ...cells,
+      rgb: rgb.map((_, at) => litRgb[at % 3]),
+      litRgb,
+      isBlank,
+      isOnSheet,
+      headroom: light.fill(1),
+      isPerfect,
+    };
   }
   const isOnSheet = yield* findSheet({ ...cells, values: isBlank });
-  return { ...cells, rgb: yield* darkestNear({ ...cells, rgb }), litRgb, isBlank, isOnSheet, isPerfect };
+  const darkest = yield* darkestNear({ ...cells, rgb });
+  const lightest = yield* extremeNear(
+    cells,
+    light.map((_, cell) => rgb[3 * cell + 1]),
+    1,
+    1,
+  );
+  const headroom = lightest.map((green, cell) => green / darkest[3 * cell + 1]);
+  return { ...cells, rgb: darkest, litRgb, isBlank, isOnSheet, headroom, isPerfect };
 }
 
 /** How unlike two colours are once their brightness is taken out. */

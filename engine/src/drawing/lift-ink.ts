@@ -1,8 +1,11 @@
-import type { Rgb } from '../colour/lab';
+import { labOfRgb, type Rgb } from '../colour/lab';
 import type { Picture } from '../model/picture';
+import { DEFAULT_SIZE_MM } from '../picture/digitize-limits';
 import { pictureWithin } from '../picture/subject-bounds';
 import { inChunks, type Task } from '../tasks/task';
+import { labelColours } from '../trace/detail';
 import { BARE, MARGIN_PX, type LabelMap } from '../trace/label-map';
+import { removeSpecks } from '../trace/remove-specks';
 import { closeGaps } from './close-gaps';
 import { dropStrayMarks } from './drop-stray-marks';
 import { eraseRuling } from './erase-ruling';
@@ -13,11 +16,13 @@ import { findPens } from './find-pens';
 import { measureInk } from './measure-ink';
 import { penColour } from './pen-colour';
 import { redrawLines } from './redraw-lines';
-import { selectStrokes } from './select-strokes';
+import { selectStrokes, type Strokes } from './select-strokes';
 
 /** Lines closer than this share of the drawing's length are one line. */
 const GAP_SHARE = 0.004;
 const GRAIN_GAP_PX = 1;
+/** A small patch of one pen in another's is more often the camera's slip than a detail. */
+const FLECK_STRICTNESS = 3;
 
 /** Takes a drawing off its paper. The result is framed alike, clear where there was paper and one flat colour a pen. */
 export function* liftInk(picture: Picture): Task<Picture> {
@@ -33,14 +38,7 @@ export function* liftInk(picture: Picture): Task<Picture> {
   const strokes = { labels, pixels: pixels.filter((at) => labels.values[at] !== BARE) };
   const colours = (yield* findPens(ink, strokes)).map((pen) => penColour(pen, paper));
   const isCleanLineArt = paper.isPerfect && colours.every((rgb) => Math.max(...rgb) === Math.min(...rgb));
-  if (!isCleanLineArt) {
-    const sidePx = Math.max(body.maxX - body.minX, body.maxY - body.minY);
-    const crayons = yield* fillScribbles(strokes, colours, sidePx);
-    yield* closeGaps(labels, GRAIN_GAP_PX);
-    yield* fillSlits(labels, crayons, sidePx);
-    yield* redrawLines(strokes, crayons, sidePx);
-    yield* closeGaps(labels, Math.max(GRAIN_GAP_PX, Math.round(GAP_SHARE * sidePx)));
-  }
+  if (!isCleanLineArt) yield* tidy(strokes, colours, Math.max(body.maxX - body.minX, body.maxY - body.minY));
   const painted = yield* paintPens(labels, colours);
   return pictureWithin(painted, {
     minX: MARGIN_PX,
@@ -48,6 +46,19 @@ export function* liftInk(picture: Picture): Task<Picture> {
     maxX: MARGIN_PX + picture.width,
     maxY: MARGIN_PX + picture.height,
   });
+}
+
+/** Makes what the hand meant of what the camera saw: solid areas and even, unbroken lines. */
+function* tidy(strokes: Strokes, colours: Rgb[], sidePx: number): Task<void> {
+  const { labels } = strokes;
+  const crayons = yield* fillScribbles(strokes, colours, sidePx);
+  yield* closeGaps(labels, GRAIN_GAP_PX);
+  yield* fillSlits(labels, crayons, sidePx);
+  const labs = colours.map((rgb) => labOfRgb(...rgb));
+  const detail = { ...labelColours(labs), pxPerMm: sidePx / DEFAULT_SIZE_MM, sourcePixelPx: 1, isDrawing: true };
+  yield* removeSpecks(labels, detail, FLECK_STRICTNESS);
+  yield* redrawLines(strokes, crayons, sidePx);
+  yield* closeGaps(labels, Math.max(GRAIN_GAP_PX, Math.round(GAP_SHARE * sidePx)));
 }
 
 function* paintPens({ width, height, values }: LabelMap, colours: Rgb[]): Task<Picture> {

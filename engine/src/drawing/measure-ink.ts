@@ -25,6 +25,9 @@ const LINES_PER_TILE = 4;
 const EMPTY_TILE_SHARE = 0.2;
 /** Ruling is faint. If every tile holds something darker than this, the sheet is full of drawing. */
 const MOST_CLUTTER = 0.42;
+const SHADOW_EDGE_HEADROOM = 1.1;
+const BESIDE_PX = 4;
+const BESIDE_TRUST = 0.96;
 const PLAIN_CLUTTER = 0.06;
 const CLUTTER_MARGIN = { factor: 1.2, extra: 0.025 };
 
@@ -101,12 +104,14 @@ function sampleTile({ width, height, rgba }: Picture, paper: Paper, column: numb
 
 function measureCell({ width, height, rgba }: Picture, paper: Paper, cell: number, ink: Ink): void {
   const { losses, density, marked, clutter } = ink;
+  const paperGreen = paper.rgb[3 * cell + 1];
   const perRed = 255 / paper.rgb[3 * cell];
-  const perGreen = 255 / paper.rgb[3 * cell + 1];
+  const perGreen = 255 / paperGreen;
   const perBlue = 255 / paper.rgb[3 * cell + 2];
-  const leastRed = Math.floor((255 - clutter[0]) / perRed);
-  const leastGreen = Math.floor((255 - clutter[1]) / perGreen);
-  const leastBlue = Math.floor((255 - clutter[2]) / perBlue);
+  const headroom = paper.headroom[cell] > SHADOW_EDGE_HEADROOM ? paper.headroom[cell] : 1;
+  const leastRed = Math.floor((headroom * (255 - clutter[0])) / perRed);
+  const leastGreen = Math.floor((headroom * (255 - clutter[1])) / perGreen);
+  const leastBlue = Math.floor((headroom * (255 - clutter[2])) / perBlue);
   const left = (cell % paper.width) * paper.sidePx;
   const top = Math.floor(cell / paper.width) * paper.sidePx;
   const count = Math.min(paper.sidePx, width - left);
@@ -116,9 +121,11 @@ function measureCell({ width, height, rgba }: Picture, paper: Paper, cell: numbe
       if (rgba[at] >= leastRed && rgba[at + 1] >= leastGreen && rgba[at + 2] >= leastBlue) continue;
       const opacity = rgba[at + 3] / 255;
       if (opacity === 0) continue;
-      const red = Math.max(0, opacity * (255 - rgba[at] * perRed));
-      const green = Math.max(0, opacity * (255 - rgba[at + 1] * perGreen));
-      const blue = Math.max(0, opacity * (255 - rgba[at + 2] * perBlue));
+      const light = headroom > 1 ? Math.min(headroom, Math.max(1, greenBeside(rgba, width, at) / paperGreen)) : 1;
+      const red = Math.max(0, opacity * (255 - (rgba[at] * perRed) / light));
+      const green = Math.max(0, opacity * (255 - (rgba[at + 1] * perGreen) / light));
+      const blue = Math.max(0, opacity * (255 - (rgba[at + 2] * perBlue) / light));
+      if (red <= clutter[0] && green <= clutter[1] && blue <= clutter[2]) continue;
       const to = at / 4 + shift;
       losses[3 * to] = red;
       losses[3 * to + 1] = green;
@@ -127,6 +134,15 @@ function measureCell({ width, height, rgba }: Picture, paper: Paper, cell: numbe
       marked.push(to);
     }
   }
+}
+
+/** The level of the paper on both sides of a line, or zero off one. It finds lines at the edge of a shadow. */
+function greenBeside(rgba: Uint8Array, width: number, at: number): number {
+  const across = 4 * BESIDE_PX;
+  const down = across * width;
+  const level = Math.min(rgba[at + 1 - across], rgba[at + 1 + across]) || 0;
+  const beside = BESIDE_TRUST * Math.max(level, Math.min(rgba[at + 1 - down], rgba[at + 1 + down]) || 0);
+  return rgba[at + 1] < BESIDE_TRUST * beside ? beside : 0;
 }
 
 /** The loss that all three channels share: what makes ink dark, as against colourful. */

@@ -76,7 +76,7 @@ export function tintPeaks(weights: Float32Array): number[] {
   for (const { tint, share } of summits) {
     const standsApartFrom = (peak: number): boolean => {
       const gap = penGap(tint, peak);
-      const isCommon = share >= Math.max(LEAST_FAR_SHARE, LEAST_SHARE * (LEAST_GAP / gap) ** 4);
+      const isCommon = share >= Math.max(LEAST_FAR_SHARE, LEAST_SHARE * (LEAST_GAP / gap) ** 3);
       return gap >= LEAST_GAP && isCommon && saddleBetween(weights, tint, peak) <= MOST_SADDLE * weights[tint];
     };
     if (peaks.length < MOST_PEAKS && peaks.every(standsApartFrom)) peaks.push(tint);

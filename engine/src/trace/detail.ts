@@ -1,3 +1,4 @@
+import { colourDifference } from '../colour/difference';
 import type { Lab } from '../colour/lab';
 
 /** What the steps that simplify a label map need to know. */
@@ -10,4 +11,15 @@ export interface Detail {
   /** By label and label: the CIEDE2000 difference, with bare cloth far from everything. */
   contrasts: number[][];
   isDrawing: boolean;
+}
+
+const BARE_CONTRAST = 100;
+
+/** The colours' part of a Detail, for labels from 1 up. */
+export function labelColours(colours: Lab[]): Pick<Detail, 'labs' | 'contrasts'> {
+  const labs: Lab[] = [[0, 0, 0], ...colours];
+  const contrasts = labs.map((one, i) =>
+    labs.map((other, j) => (i && j ? colourDifference(one, other) : BARE_CONTRAST)),
+  );
+  return { labs, contrasts };
 }

@@ -1,5 +1,4 @@
-import { colourDifference } from '../colour/difference';
-import type { Lab } from '../colour/lab';
+import { subjectShare } from '../cutout/pixels';
 import { transformRing } from '../geometry/rings';
 import type { DigitizeOptions } from '../model/digitize-options';
 import type { Picture } from '../model/picture';
@@ -7,7 +6,7 @@ import type { Thread } from '../model/thread';
 import type { Task } from '../tasks/task';
 import { findColours } from '../threads/find-colours';
 import { matchSpools } from '../threads/match-spools';
-import type { Detail } from './detail';
+import { labelColours, type Detail } from './detail';
 import { CROWD_LIMITS, dissolveSlivers, FRINGE_LIMITS } from './dissolve-slivers';
 import { borderPixels, MARGIN_PX, type LabelMap } from './label-map';
 import { labelPixels } from './label-pixels';
@@ -24,13 +23,16 @@ export interface Tracing {
   spools: Thread[];
 }
 
-const LEAST_COLOUR_MM2 = 2;
+/**
+ * A colour that covers less is not worth a change of thread, unless the whole design is tiny.
+ * A logo's dots measure smaller than they are, since their blended rims are not counted.
+ */
+const LEAST_COLOUR_MM2 = { logo: 0.4, drawing: 2 };
+const MOST_TRACE_SHARE = 0.02;
 /** A crowd of small patches is texture, which would sew as lumps and trims, so it is simplified further. */
 const MOST_SMALL_REGIONS = 60;
 const CROWD_STRICTNESS = 2;
-/** A small patch of one pen in another's is more often a camera's slip than a detail. */
-const DRAWING_STRICTNESS = 3;
-const BARE_CONTRAST = 100;
+
 /** With more changes of colour than this along its rows, a picture is texture or noise and is traced at half size. */
 const MOST_COLOUR_CHANGES = 90_000;
 
@@ -40,7 +42,11 @@ export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx
   const enlargement = workingPx / sourceSidePx;
   yield { step: 'Choosing threads', fraction: 0 };
   const picture = yield* workingPicture(subject, workingPx);
-  const limits = { count: options.threadCount, leastShare: LEAST_COLOUR_MM2 / options.sizeMm ** 2 };
+  const pxPerMm = workingPx / options.sizeMm;
+  const subjectMm2 = (subjectShare(picture) * picture.width * picture.height) / pxPerMm ** 2;
+  const isDrawing = options.style === 'drawing';
+  const leastMm2 = LEAST_COLOUR_MM2[isDrawing ? 'drawing' : 'logo'];
+  const limits = { count: options.threadCount, leastShare: Math.min(MOST_TRACE_SHARE, leastMm2 / subjectMm2) };
   const colours = yield* findColours(enlargement > 1 ? subject : picture, limits);
   const spools = yield* matchSpools(colours, options.chart, { allDistinct: options.threadCount !== undefined });
 
@@ -50,9 +56,9 @@ export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx
   if (countColourChanges(labels) > MOST_COLOUR_CHANGES) return yield* traceRegions(subject, options, workingPx >> 1);
   const detail: Detail = {
     ...labelColours(colours.map(({ lab }) => lab)),
-    pxPerMm: workingPx / options.sizeMm,
+    pxPerMm,
     sourcePixelPx: Math.max(1, enlargement),
-    isDrawing: options.style === 'drawing',
+    isDrawing,
   };
   yield* simplify(labels, picture, detail);
 
@@ -71,18 +77,10 @@ function* simplify(labels: LabelMap, picture: Picture, detail: Detail): Task<voi
   yield* mendLines(labels, picture, border, detail);
   yield { step: 'Simplifying', fraction: 0.5 };
   yield* dissolveSlivers(labels, detail, FRINGE_LIMITS);
-  const smallRegions = yield* removeSpecks(labels, detail, detail.isDrawing ? DRAWING_STRICTNESS : 1);
+  const smallRegions = yield* removeSpecks(labels, detail);
   if (detail.isDrawing || smallRegions <= MOST_SMALL_REGIONS) return;
   yield* dissolveSlivers(labels, detail, CROWD_LIMITS);
   yield* removeSpecks(labels, detail, CROWD_STRICTNESS);
-}
-
-function labelColours(colours: Lab[]): Pick<Detail, 'labs' | 'contrasts'> {
-  const labs: Lab[] = [[0, 0, 0], ...colours];
-  const contrasts = labs.map((one, i) =>
-    labs.map((other, j) => (i && j ? colourDifference(one, other) : BARE_CONTRAST)),
-  );
-  return { labs, contrasts };
 }
 
 const SAMPLED_ROW_STEP = 23;

@@ -1,0 +1,66 @@
+import { inChunks, type Task } from '../tasks/task';
+import { BARE, LISTED_PER_CHUNK, neighbourSteps, type LabelMap } from '../trace/label-map';
+import type { Strokes } from './select-strokes';
+
+const MOST_MEASURED_PX = 32;
+const SAMPLES = 3000;
+/** A pen is fine when this much of the length that it drew is. */
+const FINE_LENGTH_SHARE = 0.35;
+/** Each round spreads a width about a pixel further along its line. */
+const EVENING_ROUNDS = 120;
+
+function runLength(values: Uint8Array, at: number, step: number): number {
+  let ahead = 1;
+  let behind = 1;
+  while (ahead < MOST_MEASURED_PX && values[at + ahead * step] === values[at]) ahead++;
+  while (behind < MOST_MEASURED_PX && values[at - behind * step] === values[at]) behind++;
+  return ahead + behind - 1;
+}
+
+/** The width of the stroke through a pixel, at any slant. */
+function widthAt({ width, values }: LabelMap, at: number): number {
+  return 1 / Math.hypot(1 / runLength(values, at, 1), 1 / runLength(values, at, width));
+}
+
+/** The labels of the pens that drew lines no wider than `widestPx`. */
+export function findFinePens({ labels, pixels }: Strokes, widestPx: number): Set<number> {
+  const lengths = new Map<number, { fine: number; all: number }>();
+  for (let i = 0, stride = Math.ceil(pixels.length / SAMPLES); i < pixels.length; i += stride) {
+    const pen = labels.values[pixels[i]];
+    if (pen === BARE) continue;
+    const widthPx = widthAt(labels, pixels[i]);
+    const { fine, all } = lengths.get(pen) ?? { fine: 0, all: 0 };
+    lengths.set(pen, { fine: fine + (widthPx <= widestPx ? 1 / widthPx : 0), all: all + 1 / widthPx });
+  }
+  return new Set([...lengths].filter(([, { fine, all }]) => fine >= FINE_LENGTH_SHARE * all).map(([pen]) => pen));
+}
+
+/** The stroke's width at each pixel of its centre line, evened out along that line. */
+export function* evenWidths(labels: LabelMap, centres: number[]): Task<Float32Array> {
+  const widths = new Float32Array(centres.length);
+  const indexOf = new Map<number, number>();
+  const links: number[] = [];
+
+  const steps = neighbourSteps(labels);
+  yield* inChunks(centres.length, LISTED_PER_CHUNK / 4, (start, end) => {
+    for (let i = start; i < end; i++) {
+      widths[i] = widthAt(labels, centres[i]);
+      for (let side = 0; side < 8; side++) {
+        const other = indexOf.get(centres[i] + steps[side]);
+        if (other !== undefined) links.push(i, other);
+      }
+      indexOf.set(centres[i], i);
+    }
+  });
+  for (let round = 0; round < EVENING_ROUNDS; round++) {
+    shareAlong(links, widths);
+    yield;
+  }
+  return widths;
+}
+
+function shareAlong(links: number[], widths: Float32Array): void {
+  for (let i = 0; i < links.length; i += 2) {
+    widths[links[i]] = widths[links[i + 1]] = (widths[links[i]] + widths[links[i + 1]]) / 2;
+  }
+}

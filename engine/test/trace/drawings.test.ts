@@ -1,0 +1,154 @@
+import { expect, test } from 'vitest';
+import { readPicture } from '../../../cli/read-picture';
+import { liftInk } from '../../src/drawing/lift-ink';
+import type { Picture } from '../../src/model/picture';
+import { detectStyle } from '../../src/picture/detect-style';
+import { subjectBounds } from '../../src/picture/subject-bounds';
+import { finish } from '../../src/tasks/task';
+import {
+  areaOf,
+  BLACK,
+  BLUE,
+  GREEN,
+  GREY,
+  mix,
+  paint,
+  photograph,
+  RED,
+  threadNames,
+  trace,
+  WHITE,
+  withNoise,
+  YELLOW,
+  type Painter,
+} from './pictures';
+
+const PENCIL = [85, 85, 90];
+const radius = (x: number, y: number) => Math.hypot(x - 340, y - 300);
+const circle: Painter = (x, y) => Math.abs(radius(x, y) - 160) < 1.5 && PENCIL;
+const ruling: Painter = (x, y) =>
+  ((y + x / 30) % 30 < 1.4 && [165, 195, 240]) || (Math.abs(x - y / 30 - 210) < 0.8 && [240, 130, 140]);
+const multiply =
+  (one: Painter, other: Painter): Painter =>
+  (x, y) => {
+    const under = other(x, y) || WHITE;
+    return (one(x, y) || WHITE).map((value, channel) => (value * under[channel]) / 255);
+  };
+const scribble: Painter = (x, y) =>
+  radius(x, y) < 160 && (x + y + 4 * Math.sin(x / 9)) % 11 < 7.5 && mix(WHITE, RED, 0.75 + 0.2 * Math.sin(y / 5));
+
+const sew = (picture: Picture) => trace(finish(liftInk(picture)), { style: 'drawing' });
+const ringCounts = (picture: Picture) => sew(picture).shapes.map(({ rings }) => rings.length);
+
+test('a circle on ruled paper loses the paper, the shadow, the table, the ruling and the margin', () => {
+  const picture = photograph(multiply(circle, ruling));
+  const near = (px: number) => expect.closeTo(px, -1);
+  expect(finish(subjectBounds(finish(liftInk(picture))))).toEqual({
+    minX: near(179),
+    minY: near(139),
+    maxX: near(501),
+    maxY: near(461),
+  });
+  const artwork = sew(picture);
+  expect(artwork.threads).toHaveLength(1);
+  expect(artwork.shapes.map(({ rings }) => rings.length)).toEqual([2]);
+  expect(areaOf(artwork.shapes[0]) / (Math.PI * 99)).toBeLessThan(0.8);
+});
+
+test('ruling as dark as the pen goes too', () => {
+  const picture = photograph(multiply(circle, (x, y) => (y + x / 25) % 70 < 1.5 && PENCIL));
+  expect(ringCounts(picture)).toEqual([2]);
+});
+
+test('a line that fades stays connected', () => {
+  expect(ringCounts(photograph((x, y) => circle(x, y) && mix(WHITE, PENCIL, 0.6 + 0.4 * Math.sin(x / 20))))).toEqual([
+    2,
+  ]);
+});
+
+test('each pen keeps its colour, also on yellow paper', () => {
+  const pens: Painter = (x, y) =>
+    Math.abs((radius(x, y) % 60) - 50) < 2 && [RED, GREEN, BLACK][Math.floor(radius(x, y) / 60)];
+  expect(threadNames(sew(photograph(pens, [236, 234, 180])))).toEqual(['Black', 'Moss Green', 'Red']);
+});
+
+test('a scribble becomes a solid area inside its outline', () => {
+  const artwork = sew(photograph(multiply(circle, scribble)));
+  expect(artwork.threads).toHaveLength(2);
+  expect(artwork.shapes[0].rings).toHaveLength(1);
+  expect(areaOf(artwork.shapes[0]) / (Math.PI * 49 ** 2)).toBeGreaterThan(0.95);
+});
+
+test('black lines drawn in transparency are lifted, whatever the clear pixels hide', () => {
+  expect(ringCounts(paint(600, (x, y) => circle(x, y) && BLACK))).toEqual([2]);
+});
+
+test.each([
+  ['blank paper', () => photograph(() => undefined)],
+  ['ruled paper', () => photograph(ruling)],
+  ['one white pixel', () => paint(1, () => WHITE)],
+])('%s holds nothing to stitch', (_, picture) => {
+  expect(() => sew(picture())).toThrow('Nothing to stitch');
+});
+
+const badge =
+  (ground: Painter, inks = [RED, YELLOW]): Painter =>
+  (x, y) =>
+    radius(x, y) < 200 ? inks[Math.floor(radius(x, y) / 100)] : ground(x, y);
+const cat = () => readPicture('samples/photo-cat-closeup.jpg');
+
+async function cutOutCat() {
+  const picture = await cat();
+  const { width, height, rgba } = picture;
+  for (let at = 0; at < width * height; at++) {
+    if (Math.hypot((at % width) - width / 2, at / width - height / 2) > 0.45 * height) rgba[4 * at + 3] = 0;
+  }
+  return picture;
+}
+
+test.each([
+  ['logo', 'a transparent logo', () => readPicture('samples/logo-monkey.png')],
+  ['logo', 'a gradient logo', () => paint(600, (x, y) => (radius(x, y) < 200 ? mix(BLUE, YELLOW, x / 600) : WHITE))],
+  [
+    'logo',
+    'a noisy grey logo',
+    () =>
+      withNoise(
+        paint(
+          600,
+          badge(() => WHITE, [BLACK, GREY]),
+        ),
+        2,
+      ),
+  ],
+  [
+    'logo',
+    'a black logo',
+    () =>
+      paint(
+        600,
+        badge(() => WHITE, [WHITE, BLACK]),
+      ),
+  ],
+  [
+    'logo',
+    'a logo on a checkerboard',
+    () =>
+      paint(
+        600,
+        badge((x, y) => (((x >> 4) + (y >> 4)) % 2 ? WHITE : [204, 204, 204])),
+      ),
+  ],
+  [
+    'logo',
+    'an outlined white shape on nothing',
+    () => paint(600, (x, y) => (circle(x, y) && BLACK) || (radius(x, y) < 160 && WHITE)),
+  ],
+  ['drawing', 'line art', () => readPicture('samples/drawing-lineart-dragon.png')],
+  ['drawing', 'pencil on ruled paper', () => photograph(multiply(circle, ruling))],
+  ['drawing', 'crayon', () => photograph(scribble)],
+  ['photo', 'a photo', cat],
+  ['photo', 'a cut-out photo', cutOutCat],
+])('%s is the style of %s', async (style, _, picture) => {
+  expect(finish(detectStyle(await picture()))).toBe(style);
+});

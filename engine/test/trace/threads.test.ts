@@ -1,0 +1,77 @@
+import { describe, expect, test } from 'vitest';
+import { chroma, colourDifference } from '../../src/colour/difference';
+import { describeColour } from '../../src/colour/family';
+import { labOfHex, rgbOfHex } from '../../src/colour/lab';
+import { finish } from '../../src/tasks/task';
+import { CHART_IDS, THREAD_CHARTS } from '../../src/threads/charts';
+import { matchSpools } from '../../src/threads/match-spools';
+import { BLACK, BLUE, GREEN, mix, paint, RED, threadNames, trace, WHITE, withNoise, YELLOW } from './pictures';
+
+const stripes = (colours: number[][]) =>
+  paint(420, (x, y) => colours[Math.floor(((x + y / 7) / 480) * colours.length)]);
+
+describe.each(CHART_IDS)('the %s chart', (chartId) => {
+  const match = (...hexes: string[]) => {
+    const colours = hexes.map((hex) => ({ lab: labOfHex(hex), share: 1 / hexes.length, isFlat: true }));
+    return finish(matchSpools(colours, THREAD_CHARTS[chartId])).map(({ rgb }) => describeColour(labOfHex(rgb)));
+  };
+
+  test.each(['#000000', '#231f20', '#101418'])('keeps %s black', (hex) => {
+    expect(match(hex)[0].lab[0]).toBeLessThan(15);
+  });
+
+  test.each(['#444444', '#808080', '#b0b0b0', '#ffffff'])('keeps %s neutral', (hex) => {
+    expect(chroma(match(hex)[0].lab)).toBeLessThan(10);
+  });
+
+  test.each([
+    ['#855c52', 8, 46],
+    ['#5d4037', 8, 46],
+    ['#8b4513', 8, 46],
+    ['#1b5e20', 70, 170],
+    ['#0000ff', 200, 250],
+  ])('keeps %s in its family', (hex, leastHueDeg, mostHueDeg) => {
+    const [spool] = match(hex);
+    expect(spool.chroma).toBeGreaterThan(7);
+    expect(spool.wheelHueDeg).toBeGreaterThanOrEqual(leastHueDeg);
+    expect(spool.wheelHueDeg).toBeLessThanOrEqual(mostHueDeg);
+  });
+
+  test.each([
+    ['#00b0ff', '#40d8ff'],
+    ['#c00000', '#ff1010'],
+    ['#855c52', '#d27856'],
+  ])('tells %s from %s', (one, other) => {
+    const spools = match(one, other);
+    expect(colourDifference(spools[0].lab, spools[1].lab)).toBeGreaterThan(3);
+  });
+});
+
+test('anti-aliasing and noise add no thread', () => {
+  expect(threadNames(trace(withNoise(stripes([BLACK, WHITE, RED, YELLOW, BLUE]), 6)))).toEqual([
+    'Black',
+    'Blue',
+    'Red',
+    'White',
+    'Yellow',
+  ]);
+});
+
+test('two close flat colours keep a thread each', () => {
+  expect(trace(stripes(['#e44d26', '#f16529'].map(rgbOfHex))).threads).toHaveLength(2);
+});
+
+test('a gradient becomes a few whole bands', () => {
+  const { threads, shapes } = trace(paint(420, (x) => mix([10, 40, 130], [170, 225, 240], x / 420), 1));
+  expect(threads.length).toBeGreaterThanOrEqual(3);
+  expect(threads.length).toBeLessThanOrEqual(6);
+  expect(shapes).toHaveLength(threads.length);
+});
+
+test.each([1, 2, 4, 6])('asking for %i threads gives that many', (threadCount) => {
+  expect(trace(stripes([BLACK, WHITE, RED, YELLOW, BLUE, GREEN]), { threadCount }).threads).toHaveLength(threadCount);
+});
+
+test('asking for more threads than there are colours invents none', () => {
+  expect(threadNames(trace(stripes([BLACK, WHITE]), { threadCount: 8 }))).toEqual(['Black', 'White']);
+});
