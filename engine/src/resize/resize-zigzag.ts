@@ -21,12 +21,23 @@ function isSolid({ turns, spacingsMm }: Zigzag): boolean {
   return turns.length > FEWEST_SURE_ROWS && spacingsMm.every((spacing) => spacing <= OPEN_SPACING_MM);
 }
 
-/** Shading and lace: many even rows that are meant to be seen. Spokes and blanket stitch are not even. */
-function isOpenField(holes: Hole[], { turns, spacingsMm }: Zigzag, ground: Ground): boolean {
-  if (turns.length <= FEWEST_SURE_ROWS) return false;
-  if (quantile(spacingsMm, 0.9) > WIDEST_VARIATION * quantile(spacingsMm, 0.2)) return false;
-  const last = turns[turns.length - 1];
-  return ground.bareParts(holes.slice(turns[0], last + 1), 1, holes[last].order).share >= LEAST_EXPOSED_SHARE;
+/** As shading and lace are, and spokes and blanket stitch are not. */
+function isEven({ turns, spacingsMm }: Zigzag): boolean {
+  return turns.length > FEWEST_SURE_ROWS && quantile(spacingsMm, 0.9) <= WIDEST_VARIATION * quantile(spacingsMm, 0.2);
+}
+
+/**
+ * Whether new rows can take the place of a zigzag that could be underlay or a chance likeness. They must lie under
+ * later stitching or, if dense, on its own old thread. Open rows that are meant to be seen must be an even field.
+ */
+function canReplace(old: Hole[], sewn: Point[], zigzag: Zigzag, { scale, ground }: Resizing): boolean {
+  const first = old[0];
+  const last = old[old.length - 1];
+  const isOpen = quantile(zigzag.spacingsMm, 0.75) > OPEN_SPACING_MM;
+  const isExposed = (): boolean => ground.bareParts(old, 1, last.order).share >= LEAST_EXPOSED_SHARE;
+  if (isOpen && isExposed()) return isEven(zigzag);
+  const { longestMm } = ground.bareParts([scaledPoint(first, scale), ...sewn], scale, (isOpen ? last : first).order);
+  return longestMm <= LONGEST_STRAY_MM || (!isOpen && isEven(zigzag) && isExposed());
 }
 
 function halves({ turns, spacingsMm }: Zigzag): Zigzag[] {
@@ -37,20 +48,12 @@ function halves({ turns, spacingsMm }: Zigzag): Zigzag[] {
   ];
 }
 
-/**
- * The holes after a zigzag's first, at the new size. Where it could be underlay or a chance likeness, its new rows must
- * lie under later stitching or, if dense, on its own old thread. Parts that would stray into view are only scaled.
- */
+/** The holes after a zigzag's first, at the new size. Parts where new rows would stray into view are only scaled. */
 export function resizeZigzag(holes: Hole[], zigzag: Zigzag, resizing: Resizing): Point[] {
-  const { scale, ground } = resizing;
   const { turns } = zigzag;
-  if (turns.length <= FEWEST_ROWS) return sewRun(holes.slice(turns[0], turns[turns.length - 1] + 1), scale);
-  const sewn = sewZigzag(holes, turns, scale);
-  if (isSolid(zigzag)) return sewn;
-  const first = holes[turns[0]];
-  const isOpen = quantile(zigzag.spacingsMm, 0.75) > OPEN_SPACING_MM;
-  const coveredAfter = isOpen ? holes[turns[turns.length - 1]] : first;
-  const { longestMm } = ground.bareParts([scaledPoint(first, scale), ...sewn], scale, coveredAfter.order);
-  if (longestMm <= LONGEST_STRAY_MM || isOpenField(holes, zigzag, ground)) return sewn;
+  const old = holes.slice(turns[0], turns[turns.length - 1] + 1);
+  if (turns.length <= FEWEST_ROWS) return sewRun(old, resizing.scale);
+  const sewn = sewZigzag(holes, turns, resizing.scale);
+  if (isSolid(zigzag) || canReplace(old, sewn, zigzag, resizing)) return sewn;
   return halves(zigzag).flatMap((half) => resizeZigzag(holes, half, resizing));
 }
