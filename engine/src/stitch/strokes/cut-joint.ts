@@ -6,6 +6,7 @@ import { depthAlong, directionTo, offsetFrom, rungHeading, rungMiddle } from './
 const OUTLINE_DISCOUNT = 0.9;
 /** A wall has left its line once it moves this much further aside than ahead. */
 const DEPARTURE_SLOPE = 2;
+const TOLERATED_POKE_MM = 0.15;
 /** Arms under 50° apart are mitred if their widths are alike and their point lies on the line between them. */
 const MITRE_COSINE = 0.64;
 const MITRE_WIDTH_DOUBLINGS = 0.4;
@@ -45,15 +46,15 @@ function lowest(first: number, last: number, cost: (index: number) => number): n
 
 /** Bends a cut round any notch that pokes across it, and keeps the parts that have an arm behind them. */
 function tautCuts(joint: Joint, start: number, end: number): Cut[] {
-  const mouths = mouthsWithin(joint, start, end);
-  if (mouths.length === 0) return [];
-  if (mouths.length > 1) {
-    const inward = rungHeading({ left: joint[start].from, right: joint[end % joint.length].from });
-    const clearance = (i: number): number => -depthAlong(inward, joint[start].from, pointAt(joint, i));
-    const notch = lowest(mouths[0] + 1, mouths[mouths.length - 1], clearance);
-    if (clearance(notch) < 0) return [...tautCuts(joint, start, notch), ...tautCuts(joint, notch, end)];
-  }
-  return [{ start, end }];
+  if (mouthsWithin(joint, start, end).length === 0) return [];
+  if (end - start < 2) return [{ start, end }];
+  const from = joint[start].from;
+  const to = joint[end % joint.length].from;
+  const inward = rungHeading({ left: from, right: to });
+  const clearance = (i: number): number => -depthAlong(inward, from, pointAt(joint, i));
+  const notch = lowest(start + 1, end - 1, clearance);
+  if (clearance(notch) > -TOLERATED_POKE_MM) return [{ start, end }];
+  return [...tautCuts(joint, start, notch), ...tautCuts(joint, notch, end)];
 }
 
 /** The cuts that free one wall of a stroke that runs through, from the point `first` to the point `last`. */
@@ -127,4 +128,17 @@ export function mitreCuts(joint: Joint, arm: Arm): Cut[] | undefined {
   const isPointed =
     Math.abs(offsetFrom(axis, pointAt(joint, crotch), pointAt(joint, tip))) < MITRE_OFFSET_WIDTHS * arm.widthMm;
   return isPointed && joint[tip % joint.length].isCorner ? [{ start: rightTip, end: leftTip }] : undefined;
+}
+
+/** How far the outline that a cut leaves behind pokes across it, so that the cut passes over bare cloth. */
+export function overshootMm(joint: Joint, { start, end }: Cut): number {
+  const from = pointAt(joint, start);
+  const along = directionTo(from, pointAt(joint, end));
+  const lengthMm = distanceBetween(from, pointAt(joint, end));
+  let worstMm = 0;
+  for (let i = end + 1; i < start + joint.length; i++) {
+    const aheadMm = depthAlong(along, from, pointAt(joint, i));
+    if (aheadMm > 0 && aheadMm < lengthMm) worstMm = Math.max(worstMm, offsetFrom(along, from, pointAt(joint, i)));
+  }
+  return worstMm;
 }

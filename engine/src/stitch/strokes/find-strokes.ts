@@ -78,8 +78,8 @@ function* resolveJoints(joints: Joint[]): Task<Resolution> {
 
 /** Joins the arms of a connected area into strokes, and links the strokes where they meet. */
 export function* findStrokes(joints: Joint[], style: StrokeStyle): Task<Stroke[]> {
-  const { arms, meetings, dot } = yield* resolveJoints(joints);
-  if (dot) return dot.length > 0 ? [yield* strokeOver(dot)] : [];
+  const { arms, meetings } = yield* resolveJoints(joints);
+
   const strokeOf = new Map<Arm, Stroke>();
   for (const arm of arms) {
     if (strokeOf.has(arm)) continue;

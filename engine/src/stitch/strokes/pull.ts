@@ -1,3 +1,4 @@
+import { FRAME_POINTS } from './delaunay';
 import { edgeLength, nextEdge, Zone, type Mesh } from './mesh';
 
 /** Counters and gaps stay this far open. */
@@ -6,6 +7,19 @@ const LEAST_GAP_MM = 0.7;
 const LEAST_PULL_SHARE = 0.4;
 /** An edge at least this share of its circle's diameter joins two facing walls. */
 const FACING_SHARE = 0.85;
+const SPREAD_VERTICES = 2;
+
+/** Not every vertex of a gap has an edge across it, so each limit also holds for its neighbours. */
+function spreadLimits({ vertices }: Mesh, pullMm: number): void {
+  const before = vertices.map((vertex) => vertex.pullMm);
+  for (let i = FRAME_POINTS; i < vertices.length; i++) {
+    const vertex = vertices[i];
+    if (before[i] === pullMm && before[vertex.next] === pullMm) continue;
+    const next = vertices[vertex.next];
+    vertex.pullMm = Math.min(vertex.pullMm, before[vertex.next]);
+    next.pullMm = Math.min(next.pullMm, before[i]);
+  }
+}
 
 /** Gives each vertex its pull compensation, less where another wall of the shape faces it closely. */
 export function assignPull(mesh: Mesh, pullMm: number): void {
@@ -23,4 +37,5 @@ export function assignPull(mesh: Mesh, pullMm: number): void {
       }
     }
   }
+  for (let round = 0; round < SPREAD_VERTICES; round++) spreadLimits(mesh, pullMm);
 }

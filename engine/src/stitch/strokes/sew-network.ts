@@ -1,10 +1,15 @@
 import type { Point } from '../../geometry/point';
 import type { Task } from '../../tasks/task';
 import { append, centreRun } from './centre-run';
-import type { Link, Stroke, StrokeNetwork, StrokeStyle } from './stroke-network';
-import { growTree, linksTo, nearestPlace, type StrokeTree } from './stroke-tree';
+import type { Link, Station, Stroke, StrokeNetwork, StrokeStyle } from './stroke-network';
+import { growTree, linksTo, nearestPlace, type Place, type StrokeTree } from './stroke-tree';
 import { addTopStitches, finishTowards, spansByKind } from './top-stitches';
 import { addUnderlay, END_INSET_STATIONS } from './underlay';
+
+/** A lap can lose this many stations if it is deep enough and meets the other stroke within 20° of square. */
+const LAP_STATIONS = 2;
+const LEAST_LAP_MM = 0.3;
+const SQUARE_COSINE = 0.35;
 
 interface Walk {
   holes: number[];
@@ -12,6 +17,7 @@ interface Walk {
   tree: StrokeTree;
   /** The links on the way to the exit. Each is taken once its stroke is finished, and never comes back. */
   wayOut: Set<Link>;
+  finished: Set<Stroke>;
 }
 
 /** One stroke, entered and left at two of its stations. */
@@ -33,6 +39,27 @@ function hiddenStation({ stations }: Stroke, station: number): number {
   return Math.max(inset, Math.min(last - inset, station));
 }
 
+function endsSquarelyOn(end: Station, { other, otherStation }: Link): boolean {
+  const { x, y, acrossX, acrossY, widthMm } = other.stations[otherStation];
+  const isWithin = Math.abs((end.x - x) * acrossX + (end.y - y) * acrossY) < widthMm / 2 - LEAST_LAP_MM;
+  return isWithin && Math.abs(end.acrossX * acrossX + end.acrossY * acrossY) < SQUARE_COSINE;
+}
+
+/** Where the satin stops, given where the stroke does. A lap would show on a stroke that is already sewn, so it is cut short. */
+function satinEnd({ finished }: Walk, { stations, links }: Stroke, station: number): number {
+  const last = stations.length - 1;
+  if ((station > 0 && station < last) || last < 3 * LAP_STATIONS || stations[station].kind !== 'satin') return station;
+  const lapShows = links.some(
+    (link) =>
+      link.station === station &&
+      !link.liesOverOther &&
+      finished.has(link.other) &&
+      endsSquarelyOn(stations[station], link),
+  );
+  if (!lapShows) return station;
+  return station === 0 ? LAP_STATIONS : last - LAP_STATIONS;
+}
+
 function travel({ holes }: Walk, stroke: Stroke, from: number, to: number): void {
   append(holes, centreRun(stroke, hiddenStation(stroke, from), hiddenStation(stroke, to)));
 }
@@ -49,7 +76,7 @@ function* sewOutAndBack(walk: Walk, stroke: Stroke, span: { near: number; end: n
     yield { stroke: link.other, entry: link.otherStation, exit: link.otherStation, onwards: stations[link.station] };
   }
   travel(walk, stroke, at, end);
-  for (const part of spansByKind(stations, { from: end, to: near })) {
+  for (const part of spansByKind(stations, { from: satinEnd(walk, stroke, end), to: satinEnd(walk, stroke, near) })) {
     if (stations[part.from].kind === 'satin') {
       addUnderlay(
         holes,
@@ -76,7 +103,8 @@ function* sewStroke(walk: Walk, { stroke, entry, exit, onwards }: Visit): Detour
       branches.filter((link) => endBeyond(link) === end),
     );
   }
-  finishTowards(walk.holes, stroke.stations[exit], onwards, walk.style);
+  finishTowards(walk.holes, stroke.stations[satinEnd(walk, stroke, exit)], onwards, walk.style);
+  walk.finished.add(stroke);
 }
 
 /** Keeps its own stack, since a drawing's strokes can nest thousands deep. */
@@ -90,16 +118,29 @@ function* sewWithBranches(walk: Walk, visit: Visit): Task<void> {
   }
 }
 
+/** A place on the stroke that lies on top of those round the entry, so that it can be sewn last. */
+function topmostPlace(entry: Place): Place {
+  const passed = new Set([entry.stroke]);
+  let place = entry;
+  for (;;) {
+    const link = place.stroke.links.find(({ liesOverOther, other }) => !liesOverOther && !passed.has(other));
+    if (!link || place.stroke.stations[link.station].kind !== 'satin') return place;
+    passed.add(link.other);
+    place = { stroke: link.other, station: link.otherStation };
+  }
+}
+
 /**
  * Sews a network with one unbroken thread, underlay going out and satin coming back, from its place nearest `entry`
- * to its place nearest `exit`. Returns the holes as x0, y0, x1, y1, … in millimetres, for a Needle to round and lock.
+ * to its place nearest `exit`. With no exit it ends wherever lets the strokes lap best.
+ * Returns the holes as x0, y0, x1, y1, … in millimetres, for a Needle to round and lock.
  */
-export function* sewNetwork(network: StrokeNetwork, entry: Point, exit: Point = entry): Task<number[]> {
+export function* sewNetwork(network: StrokeNetwork, entry: Point, exit?: Point): Task<number[]> {
   let { stroke, station } = nearestPlace(network, entry);
-  const end = nearestPlace(network, exit);
+  const end = exit ? nearestPlace(network, exit) : topmostPlace({ stroke, station });
   const tree = growTree(stroke);
   const wayOut = linksTo(tree, end.stroke);
-  const walk: Walk = { holes: [], style: network.style, tree, wayOut: new Set(wayOut) };
+  const walk: Walk = { holes: [], style: network.style, tree, wayOut: new Set(wayOut), finished: new Set() };
   for (const link of wayOut) {
     yield* sewWithBranches(walk, {
       stroke,
@@ -110,6 +151,11 @@ export function* sewNetwork(network: StrokeNetwork, entry: Point, exit: Point = 
     stroke = link.other;
     station = link.otherStation;
   }
-  yield* sewWithBranches(walk, { stroke, entry: station, exit: end.station, onwards: exit });
+  yield* sewWithBranches(walk, {
+    stroke,
+    entry: station,
+    exit: end.station,
+    onwards: exit ?? end.stroke.stations[end.station],
+  });
   return walk.holes;
 }

@@ -16,6 +16,8 @@ import { groupsIn, markPatchwork, markWideParts, ringsAround, type StrokeGroup }
 const STEPS_PER_WIDTH = 5;
 const FINEST_STEP_MM = 0.35;
 const COARSEST_STEP_MM = 0.9;
+const PINHOLE_MM2 = 1;
+const PINHOLE_MEAN_WIDTH_MM = 0.17;
 const STATIONS_PER_SPINE_POINT = 5;
 
 export interface WidthSplit {
@@ -37,9 +39,17 @@ function meanWidthMm(rings: Ring[]): number {
   return (2 * area) / rings.reduce((sum, ring) => sum + ringLength(ring), 0);
 }
 
+/** Thread closes such a hole anyway, and turning stitches round it would pile them up. */
+function isPinhole(ring: Ring): boolean {
+  return Math.abs(signedRingArea(ring)) < PINHOLE_MM2 && meanWidthMm([ring]) < PINHOLE_MEAN_WIDTH_MM;
+}
+
 function meshOf(rings: Ring[], finerBy = 1): Task<Mesh | undefined> {
   const stepMm = Math.max(FINEST_STEP_MM, Math.min(COARSEST_STEP_MM, meanWidthMm(rings) / STEPS_PER_WIDTH || 0));
-  return triangulate(rings, stepMm / finerBy);
+  return triangulate(
+    rings.filter((ring, i) => i === 0 || !isPinhole(ring)),
+    stepMm / finerBy,
+  );
 }
 
 function spineOf(strokes: Stroke[]): Float32Array {

@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { MAX_FONT_BYTES, openFont } from '../../src/lettering/open-font';
+import { setText } from '../../src/lettering/set-text';
+import { InputError } from '../../src/model/input-error';
+import { finish } from '../../src/tasks/task';
+import { BLACK, font, fontBytes } from './fonts';
+
+/** The offset of a table's record in the font's directory. */
+const recordOf = (bytes: Uint8Array, tag: string) => Buffer.from(bytes).indexOf(tag, 12);
+
+it.each([
+  ['montserrat', 'Montserrat'],
+  ['zillaSlab', 'Zilla Slab'],
+  ['cff', 'Source Sans 3'],
+] as const)('names the family of %s', (name, family) => {
+  expect(font(name).family).toBe(family);
+});
+
+it.each([
+  ['an empty file', new Uint8Array()],
+  ['a picture', Uint8Array.of(0x89, 0x50, 0x4e, 0x47, ...new Uint8Array(100))],
+  ['a web font', new TextEncoder().encode('wOF2'.padEnd(100))],
+])('rejects %s', (_, bytes) => {
+  expect(() => openFont(bytes)).toThrow(/not a TrueType/);
+});
+
+it.each([8, 40, 5000, -10])('rejects a font cut off at byte %d', (end) => {
+  expect(() => openFont(fontBytes('oswald').subarray(0, end))).toThrow(/cut short/);
+});
+
+it('rejects a font with no outline table, or only empty glyphs', () => {
+  const renamed = fontBytes('oswald');
+  renamed.set(new TextEncoder().encode('CBDT'), recordOf(renamed, 'glyf'));
+  expect(() => openFont(renamed)).toThrow(/no letter outlines/);
+
+  const emptied = fontBytes('oswald');
+  const record = new DataView(emptied.buffer, recordOf(emptied, 'loca'));
+  emptied.fill(0, record.getUint32(8), record.getUint32(8) + record.getUint32(12));
+  expect(() => openFont(emptied)).toThrow(/no letter outlines/);
+});
+
+it('rejects a font over 32 MB', () => {
+  const padded = new Uint8Array(MAX_FONT_BYTES + 1);
+  padded.set(fontBytes('oswald'));
+  expect(() => openFont(padded)).toThrow(/larger than 32 MB/);
+  expect(openFont(padded.subarray(0, MAX_FONT_BYTES)).family).toBe('Oswald');
+});
+
+it('either sets text in a damaged font or says why not', () => {
+  const original = fontBytes('fredoka');
+  const damage = fc.record({ at: fc.integer({ min: 4, max: original.length - 64 }), value: fc.nat(255) });
+  fc.assert(
+    fc.property(fc.array(damage, { minLength: 4, maxLength: 12 }), (spots) => {
+      const bytes = original.slice();
+      for (const { at, value } of spots) bytes.fill(value, at, at + 48);
+      try {
+        const { shapes } = finish(setText('Rag&8', openFont(bytes), { capHeightMm: 15, thread: BLACK }));
+        expect(shapes.every(({ rings }) => rings.every((ring) => ring.every((mm) => Math.abs(mm) < 2000)))).toBe(true);
+      } catch (error) {
+        expect(error).toBeInstanceOf(InputError);
+      }
+    }),
+    { numRuns: 60 },
+  );
+});
