@@ -7,6 +7,7 @@ const apiPort = webPort + 100;
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: process.env.APP_BENCH ? '*.bench.ts' : '*.spec.ts',
   timeout: 180_000,
   expect: { timeout: 60_000 },
   fullyParallel: true,
