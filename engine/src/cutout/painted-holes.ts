@@ -43,10 +43,20 @@ function holesArePaint(piece: PieceTraits): boolean {
   if (isFace) return true;
   const isOneColour = plainness >= 0.93;
   const isLetter = holeCount <= 2 && holeBoxiness >= 0.48 && (isOneColour || size < 0.3);
-  const isWireFrame = solidity < 0.5;
+  const isCompact = boxiness > 0.74;
+  const isBadge = isCompact && solidity > 0.63;
+  // Spokes leave wedges, where a football has plump panels.
+  const isSpoked = holeCount >= 5 && !isBadge && !(isCompact && holeBoxiness > 0.58);
+  const isWireFrame = solidity < (isSpoked ? 0.78 : 0.5);
   if (isLetter || isWireFrame) return false;
-  const isBadge = solidity > 0.63 && boxiness > 0.72;
   return isBadge || !isOneColour;
+}
+
+/** The holes with all that lies within them: nothing shows through paint. */
+function withContents(holes: number[], { around }: Nesting): number[] {
+  const painted = new Set(holes);
+  around.forEach((outer, id) => painted.has(outer) && painted.add(id));
+  return [...painted];
 }
 
 function isNotch(hole: number, found: Components, { around, filledPx, subjectPx }: Nesting): boolean {
@@ -109,7 +119,7 @@ export function* paintedHoles(picture: Picture, found: Components): Task<number[
       else holesOfPiece.set(piece, [...(holesOfPiece.get(piece) ?? []), id]);
     }
   });
-  if (holesOfPiece.size === 0) return painted;
+  if (holesOfPiece.size === 0) return withContents(painted, nesting);
 
   const samples = yield* colourSamples(picture, found, nesting);
   const allPiecesPx = components.reduce((sum, { value, areaPx }) => sum + value * areaPx, 0);
@@ -127,5 +137,5 @@ export function* paintedHoles(picture: Picture, found: Components): Task<number[
     if (holesArePaint(traits)) painted.push(...holes);
     yield;
   }
-  return painted;
+  return withContents(painted, nesting);
 }

@@ -39,6 +39,8 @@ describe('by colour', () => {
 
   test.each([
     ['the white of an eye', BIRD, [100, 70]],
+    ['the glint in a pupil', [...BIRD, [disc(116, 72, 3), WHITE]], [116, 72]],
+    ['a faint speck on a white part', [...BIRD, [box(99, 69, 102, 72), [240, 240, 240]]], [100, 70]],
     [
       'a face within an outline',
       [
