@@ -1,0 +1,34 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const generated = (path) => readFileSync(join(project, path), 'utf8');
+
+beforeAll(() => {
+  for (const path of ['app.json', 'package.json', 'plugins']) cpSync(path, join(project, path), { recursive: true });
+  for (const path of ['assets', 'node_modules']) symlinkSync(resolve(path), join(project, path));
+  const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: project, env, stdio: 'pipe' });
+}, 300_000);
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+test('the Android project asks only for the network and haptics, and allows no backup or cleartext', () => {
+  const manifest = generated('android/app/src/main/AndroidManifest.xml');
+  expect([...manifest.matchAll(/permission\.(\w+)"(?![^>]*tools:node="remove")/g)].map(([, name]) => name)).toEqual([
+    'INTERNET',
+    'VIBRATE',
+  ]);
+  expect(manifest).toContain('android:allowBackup="false"');
+  expect(manifest).not.toContain('usesCleartextTraffic');
+});
+
+test('the iOS project asks only for photos, and keeps the user’s files out of backups', () => {
+  expect(generated('ios/PhotoEmbroidery/Info.plist').match(/\w+UsageDescription/g)).toEqual([
+    'NSPhotoLibraryUsageDescription',
+  ]);
+  expect(generated('ios/PhotoEmbroidery/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
+});
