@@ -11,7 +11,7 @@ const TOLERATED_POKE_MM = 0.15;
 const MITRE_COSINE = 0.64;
 const MITRE_WIDTH_DOUBLINGS = 0.4;
 const MITRE_OFFSET_WIDTHS = 0.2;
-/** A leader's cut lands on a corner that lies within this share of its width from the line. */
+/** A cut goes this share of its stroke's width out of its way to end on a corner. */
 const CORNER_PULL_WIDTHS = 0.25;
 
 /** A straight cut between two of a joint's points, which parts off the sides from `start` up to `end`. */
@@ -65,8 +65,14 @@ function wallCuts(joint: Joint, first: number, last: number): Cut[] {
   for (let i = first; i < last; i++) {
     alongMm.push(alongMm[i - first] + OUTLINE_DISCOUNT * distanceBetween(pointAt(joint, i), pointAt(joint, i + 1)));
   }
+  const pull = (i: number): number =>
+    joint[i % joint.length].corner === 'inner' ? CORNER_PULL_WIDTHS * joint[0].arm!.widthMm : 0;
   const cost = (start: number, end: number): number =>
-    alongMm[start - first] + distanceBetween(pointAt(joint, start), pointAt(joint, end)) - alongMm[end - first];
+    alongMm[start - first] +
+    distanceBetween(pointAt(joint, start), pointAt(joint, end)) -
+    alongMm[end - first] -
+    pull(start) -
+    pull(end);
   let start = first;
   let end = last;
   for (let round = 0; round < 2; round++) {
@@ -93,7 +99,7 @@ export function cutsBesideLeader(joint: Joint, { mouth, heading, widthMm }: Arm)
   const miss = (corner: Point) => (i: number) =>
     Math.abs(offsetFrom(heading, corner, pointAt(joint, i))) +
     Math.max(0, -depthAlong(heading, corner, pointAt(joint, i))) -
-    (joint[i % count].isCorner ? CORNER_PULL_WIDTHS * widthMm : 0);
+    (joint[i % count].corner ? CORNER_PULL_WIDTHS * widthMm : 0);
   const cuts: Cut[] = [];
   let reached = 1;
   if (rightCount > 0) {
@@ -127,7 +133,7 @@ export function mitreCuts(joint: Joint, arm: Arm): Cut[] | undefined {
   const [crotch, tip] = shortfall(rightTip) > shortfall(leftTip) ? [rightTip, leftTip] : [leftTip, rightTip];
   const isPointed =
     Math.abs(offsetFrom(axis, pointAt(joint, crotch), pointAt(joint, tip))) < MITRE_OFFSET_WIDTHS * arm.widthMm;
-  return isPointed && joint[tip % joint.length].isCorner ? [{ start: rightTip, end: leftTip }] : undefined;
+  return isPointed && joint[tip % joint.length].corner ? [{ start: rightTip, end: leftTip }] : undefined;
 }
 
 /** How far the outline that a cut leaves behind pokes across it, so that the cut passes over bare cloth. */

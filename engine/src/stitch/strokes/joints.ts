@@ -1,7 +1,8 @@
 import type { Point } from '../../geometry/point';
 import type { Core } from './cores';
 import { rungAt, traceBorder, triangleOf, Zone, type Mesh } from './mesh';
-import { reverseRungs, rungHeading, rungLength } from './rungs';
+import { directionTo, reverseRungs, rungHeading, rungLength } from './rungs';
+import type { Vertex } from './sample-outline';
 import type { EdgePoint, Rung } from './stroke-network';
 
 const WIDE_LAP_MM = 0.7;
@@ -33,21 +34,20 @@ export interface Side {
   /** The arm whose stroke those stitches are. */
   under?: Arm;
   /** The outline turns sharply where the side starts. */
-  isCorner?: boolean;
+  corner?: Vertex['corner'];
 }
 
 /** What lies between cores: an end, a corner, a junction, or a whole dot. */
 export type Joint = Side[];
 
+/** The way that the walls run towards the mouth. A core too short to show that heads square to its mouth. */
 function armHeading(rungs: Rung[], stepMm: number): Point {
-  const judgedMm = Math.max(LEAST_HEADING_MM, HEADING_WIDTHS * rungLength(rungs[rungs.length - 1]));
-  const left = { x: 0, y: 0, pullMm: 0 };
-  const right = { ...left };
-  for (const rung of rungs.slice(-Math.ceil((2 * judgedMm) / stepMm))) {
-    right.x += rung.right.x - rung.left.x;
-    right.y += rung.right.y - rung.left.y;
-  }
-  return rungHeading({ left, right });
+  const mouth = rungs[rungs.length - 1];
+  const judgedMm = Math.max(LEAST_HEADING_MM, HEADING_WIDTHS * rungLength(mouth));
+  const behind = rungs[Math.max(0, rungs.length - 1 - Math.ceil((2 * judgedMm) / stepMm))];
+  if (behind.left === mouth.left || behind.right === mouth.right) return rungHeading(mouth);
+  const left = directionTo(behind.left, mouth.left);
+  return directionTo({ x: -left.x, y: -left.y }, directionTo(behind.right, mouth.right));
 }
 
 function armOf(rungs: Rung[], stepMm: number): Arm {
@@ -98,7 +98,7 @@ export function findJoints(mesh: Mesh, group: number[], arms: Map<number, Arm>, 
       traceBorder(mesh, first, isBorder, traced).map((edge) => ({
         from: vertices[starts[edge]],
         arm: arms.get(edge),
-        isCorner: vertices[starts[edge]].corner !== undefined,
+        corner: vertices[starts[edge]].corner,
         lapMm: meetsFill(edge) ? WIDE_LAP_MM : undefined,
       })),
     );

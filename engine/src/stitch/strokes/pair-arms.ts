@@ -39,7 +39,7 @@ function smoothNeighbours(joint: Joint): Map<Arm, Arm> {
     if (!arm) return;
     for (let i = mouth + 1; ; i++) {
       const side = joint[i % joint.length];
-      if (side.isCorner || side.lapMm) return;
+      if (side.corner || side.lapMm) return;
       if (side.arm) return void neighbours.set(arm, side.arm);
     }
   });

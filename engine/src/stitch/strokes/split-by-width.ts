@@ -15,6 +15,7 @@ import { groupsIn, markPatchwork, markWideParts, ringsAround, type StrokeGroup }
 /** The outline is sampled this many times per mean width, within limits. */
 const STEPS_PER_WIDTH = 5;
 const FINEST_STEP_MM = 0.35;
+const FINEST_LETTER_STEP_MM = 0.22;
 const COARSEST_STEP_MM = 0.9;
 const PINHOLE_MM2 = 1;
 const PINHOLE_MEAN_WIDTH_MM = 0.17;
@@ -44,8 +45,9 @@ function isPinhole(ring: Ring): boolean {
   return Math.abs(signedRingArea(ring)) < PINHOLE_MM2 && meanWidthMm([ring]) < PINHOLE_MEAN_WIDTH_MM;
 }
 
-function meshOf(rings: Ring[], finerBy = 1): Task<Mesh | undefined> {
-  const stepMm = Math.max(FINEST_STEP_MM, Math.min(COARSEST_STEP_MM, meanWidthMm(rings) / STEPS_PER_WIDTH || 0));
+function meshOf(rings: Ring[], { source }: StrokeStyle, finerBy = 1): Task<Mesh | undefined> {
+  const finestMm = source === 'lettering' ? FINEST_LETTER_STEP_MM : FINEST_STEP_MM;
+  const stepMm = Math.max(finestMm, Math.min(COARSEST_STEP_MM, meanWidthMm(rings) / STEPS_PER_WIDTH || 0));
   return triangulate(
     rings.filter((ring, i) => i === 0 || !isPinhole(ring)),
     stepMm / finerBy,
@@ -108,11 +110,11 @@ function untangled(rings: Ring[]): Ring[][] {
 
 /** Splits one shape, in finished millimetres with its outer ring first, into strokes and parts too wide for them. */
 export function* splitByWidth(rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
-  const mesh = yield* meshOf(rings);
+  const mesh = yield* meshOf(rings, style);
   if (mesh) return yield* splitMesh(mesh, rings, style);
   const split: WidthSplit = { wide: [], networks: [] };
   for (const piece of untangled(rings)) {
-    const pieceMesh = yield* meshOf(piece, 2);
+    const pieceMesh = yield* meshOf(piece, style, 2);
     const { wide, networks } = pieceMesh ? yield* splitMesh(pieceMesh, piece, style) : { wide: [piece], networks: [] };
     split.wide.push(...wide);
     split.networks.push(...networks);

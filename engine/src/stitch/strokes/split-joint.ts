@@ -9,6 +9,10 @@ const LEAST_LOBE_WIDTHS = 0.22;
 const THINNEST_LOBE_MM = 0.5;
 const SHORTEST_CHORD_MM = 0.1;
 
+function inwardOf(wall: Point): Point {
+  return { x: wall.y, y: -wall.x };
+}
+
 function sidesBetween(joint: Joint, start: number, end: number): Joint {
   return start < end ? joint.slice(start, end) : [...joint.slice(start), ...joint.slice(0, end)];
 }
@@ -17,8 +21,8 @@ function sidesBetween(joint: Joint, start: number, end: number): Joint {
 function splitAlong(joint: Joint, start: number, end: number): [Joint, Joint] {
   const [inward, outward] = armsOf([{ left: joint[end].from, right: joint[start].from }], 1);
   return [
-    [...sidesBetween(joint, start, end), { from: joint[end].from, isCorner: joint[end].isCorner, arm: inward }],
-    [...sidesBetween(joint, end, start), { from: joint[start].from, isCorner: joint[start].isCorner, arm: outward }],
+    [...sidesBetween(joint, start, end), { from: joint[end].from, corner: joint[end].corner, arm: inward }],
+    [...sidesBetween(joint, end, start), { from: joint[start].from, corner: joint[start].corner, arm: outward }],
   ];
 }
 
@@ -61,7 +65,7 @@ export function splitOffLobe(joint: Joint): [Joint, Joint] | undefined {
     .filter(({ chordMm }) => chordMm < Infinity)
     .sort((a, b) => a.chordMm - b.chordMm);
   for (const { index, wall, isAfter } of candidates) {
-    const landing = landingOf(joint, index, { x: wall.y, y: -wall.x }, notches);
+    const landing = landingOf(joint, index, inwardOf(wall), notches);
     if (!landing || landing.entersArm || landing.index === index) continue;
     const [start, end] = isAfter ? [index, landing.index] : [landing.index, index];
     if (isLobe(joint, start, end)) return splitAlong(joint, start, end);
@@ -69,15 +73,19 @@ export function splitOffLobe(joint: Joint): [Joint, Joint] | undefined {
   return undefined;
 }
 
-/** Halves a joint that no single sweep covers, at its sharpest notch. */
+/** Halves a joint that no single sweep covers, by the shortest chord from its sharpest notch. */
 export function splitAtNotch(joint: Joint): [Joint, Joint] | undefined {
   const notches = findNotches(joint);
   for (const { index, before, after } of notches) {
-    const inward = directionTo(after, before);
-    const across = landingOf(joint, index, inward, notches)?.index;
-    if (across === undefined || distanceBetween(joint[index].from, joint[across].from) < SHORTEST_CHORD_MM) continue;
-    const sideCount = (across - index + joint.length) % joint.length;
-    if (sideCount >= 2 && sideCount <= joint.length - 2) return splitAlong(joint, index, across);
+    const chordMm = (across: number): number => distanceBetween(joint[index].from, joint[across].from);
+    const [across] = [directionTo(after, before), inwardOf(before), inwardOf(after)]
+      .flatMap((direction) => landingOf(joint, index, direction, notches)?.index ?? [])
+      .filter((landing) => {
+        const sideCount = (landing - index + joint.length) % joint.length;
+        return sideCount >= 2 && sideCount <= joint.length - 2 && chordMm(landing) > SHORTEST_CHORD_MM;
+      })
+      .sort((a, b) => chordMm(a) - chordMm(b));
+    if (across !== undefined) return splitAlong(joint, index, across);
   }
   return undefined;
 }

@@ -27,6 +27,10 @@ const LAP_TAPER = 1;
 /** Stitches may bridge a bay of the outline: it counts as a fault of this share of its width. */
 const BRIDGE_FAULT_SHARE = 0.4;
 const BACKTRACK_FAULT_SHARE = 0.6;
+/** Stitches much longer than both arms are wide lie along the stroke. That covers, so it is only a slight fault. */
+const THROUGH_WIDTHS = 1.8;
+const THIN_ARM_MM = 1.5;
+const BULGE_FAULT_MM = 0.4;
 
 export interface Sweep {
   rungs: Rung[];
@@ -187,7 +191,10 @@ export function sweepEnd(joint: Joint, arm: Arm): Sweep {
 export function sweepThrough(joint: Joint, from: Arm, to: Arm): Sweep {
   const farMouth = { left: to.mouth.right, right: to.mouth.left };
   const spans = spansBetween(lappedOutline(joint).outline, from.mouth, farMouth, { withLast: false });
-  return judged(joint, spans, [from.mouth, farMouth]);
+  const { faultMm } = judged(joint, spans, [from.mouth, farMouth]);
+  const longestMm = THROUGH_WIDTHS * Math.max(from.widthMm, to.widthMm, THIN_ARM_MM);
+  const bulges = spans.some((span) => rungLength(span) > longestMm);
+  return { rungs: spans, faultMm: Math.max(faultMm, bulges ? BULGE_FAULT_MM : 0) };
 }
 
 /** One short column over a joint with no arms, its stitches lying the narrow way. */

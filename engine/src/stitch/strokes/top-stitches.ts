@@ -5,7 +5,9 @@ import { append, centreRun } from './centre-run';
 import type { Station, Stroke, StrokeStyle } from './stroke-network';
 
 const THINNEST_SATIN_MM = 1;
+/** A hairline sews better a little wider, but a small letter has no room for that. */
 const THINNEST_LETTER_MM = 1.15;
+const SMALL_LETTER_MM = 10;
 /** Towel loops swallow anything thinner. */
 const THINNEST_ON_TOWEL_MM = 1.5;
 /** Leaves room for rounding. */
@@ -22,9 +24,9 @@ const FULL_STITCH_EVERY = 8;
 const STAGGER = [0, 0.9, -0.6, 0.35, -1, 0.65, -0.3];
 const STAGGER_SHARE = 0.45;
 
-function thinnestSatinMm({ fabric, source }: StrokeStyle): number {
+function thinnestSatinMm({ fabric, letterHeightMm = 0 }: StrokeStyle): number {
   if (fabric === 'towel') return THINNEST_ON_TOWEL_MM;
-  return source === 'lettering' ? THINNEST_LETTER_MM : THINNEST_SATIN_MM;
+  return letterHeightMm >= SMALL_LETTER_MM ? THINNEST_LETTER_MM : THINNEST_SATIN_MM;
 }
 
 /** Stitches to a hole, in staggered parts if it is too far for one. */
@@ -47,7 +49,10 @@ export function addLongStitch(holes: number[], x: number, y: number, row: number
 /** The signed distance from the centre to the hole on one side: 1 is right and -1 is left. */
 function reachMm({ widthMm, leftPullMm, rightPullMm }: Station, side: number, thinnestMm: number): number {
   const widening = Math.max(0, thinnestMm - widthMm - leftPullMm - rightPullMm);
-  return side * ((widthMm + widening) / 2 + (side > 0 ? rightPullMm : leftPullMm));
+  const pullMm = side > 0 ? rightPullMm : leftPullMm;
+  // The side with less pull faces a narrow gap, so the widening goes mostly the other way.
+  const share = (pullMm * pullMm) / (leftPullMm * leftPullMm + rightPullMm * rightPullMm);
+  return side * (widthMm / 2 + pullMm + widening * share);
 }
 
 /**
