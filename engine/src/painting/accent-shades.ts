@@ -18,7 +18,7 @@ const MOST_LIFT = 10;
 const BLACKISH_LIGHTNESS = 20;
 /** How many times more an accent counts when threads are chosen. */
 const ACCENT_WEIGHT = 1;
-const FEATURE_WEIGHT = 5;
+const FEATURE_ACCENT_WEIGHT = 5;
 
 /** Dark and light shades are counted apart, so that a cream chest does not make a hazel iris common. Greys have no bin. */
 function hueBin(lightness: number, a: number, b: number): number {
@@ -40,7 +40,7 @@ function strengthen({ shadeTable, weights }: Shades, shade: number, rarity: numb
   shadeTable[at] += rarity * lift;
   shadeTable[at + 1] = gain * a - (isOlive ? rarity * IRIS_GREEN : 0);
   shadeTable[at + 2] = gain * b;
-  weights[shade] *= 1 + rarity * (isFeature ? FEATURE_WEIGHT : ACCENT_WEIGHT);
+  weights[shade] *= 1 + rarity * (isFeature ? FEATURE_ACCENT_WEIGHT : ACCENT_WEIGHT);
 }
 
 /**

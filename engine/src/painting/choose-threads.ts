@@ -15,8 +15,8 @@ const GLARING_ERROR = 10;
 const STREAK_WEIGHT = 1.5;
 const SWAP_ROUNDS = 2;
 const BLEND_ROUNDS = 3;
-/** Less of a thread than this does not blend: it is a lone line. */
-const LEAST_SHARE = 0.08;
+/** Less of a thread than this would be a few lone strokes, which are not worth their links. */
+const LEAST_SHARE = 0.22;
 
 interface Problem {
   table: BlendTable;
@@ -26,7 +26,7 @@ interface Problem {
 /** For each key colour, the four numbers of a BlendTable entry for its best blend so far. */
 type Blends = Float32Array;
 
-/** Each key colour's error once `thread` is mixed in by the best amount. Writes the new blends to `out`, if given. */
+/** The picture's error once `thread` is mixed in by the best amount. Writes the new blends to `out`, if given. */
 function errorWith({ table, weights }: Problem, blends: Blends, thread: number, out?: Blends): number {
   const { values, threadCount } = table;
   const { sqrt } = Math;

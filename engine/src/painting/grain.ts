@@ -12,12 +12,12 @@ export const GRAIN_CELL_PX = 2;
 
 /** Strong edges steer the stitches beside them; elsewhere the wider neighbourhood does. */
 const SCALES = [
-  { sigmaMm: 0.6, weight: 1, needsStrength: 4 },
+  { sigmaMm: 0.6, weight: 1, needsStrength: 8 },
   { sigmaMm: 2, weight: 1, needsStrength: 0 },
   { sigmaMm: 7, weight: 0.5, needsStrength: 0 },
 ];
-/** The silhouette steers like an edge with this step in lightness. */
-const SILHOUETTE_STEP = 20;
+/** The silhouette steers like an edge with this step in lightness over two pixels. */
+const SILHOUETTE_STEP = 40;
 /** Where a picture has no grain at all, the stitches slant. */
 const DEFAULT_SINE = -1e-3;
 
@@ -36,9 +36,9 @@ function addEdges(lab: Float32Array, outline: Grid<Uint8Array>, [cosines, sines]
     if (levels[i] < 2 * EDGE_LEVEL) {
       const dx = levels[i + 1] - levels[i - 1];
       const dy = levels[i + width] - levels[i - width];
-      const scale = SILHOUETTE_STEP ** 2 / (dx * dx + dy * dy + 1);
-      cosine = (dy * dy - dx * dx) * scale * 4;
-      sine = -2 * dx * dy * scale * 4;
+      const scale = (SILHOUETTE_STEP * SILHOUETTE_STEP) / (dx * dx + dy * dy + 1);
+      cosine = (dy * dy - dx * dx) * scale;
+      sine = -2 * dx * dy * scale;
     } else {
       for (let at = 3 * i, end = at + 3; at < end; at++) {
         const falling = lab[at + down + 3] - lab[at];
@@ -47,10 +47,10 @@ function addEdges(lab: Float32Array, outline: Grid<Uint8Array>, [cosines, sines]
         sine += 2 * (rising * rising - falling * falling);
       }
     }
-    const strength = sqrt(sqrt(cosine * cosine + sine * sine)) + 1;
+    const divisor = (sqrt(sqrt(cosine * cosine + sine * sine)) + 1) * GRAIN_CELL_PX * GRAIN_CELL_PX;
     const cell = cellRow + ((x / GRAIN_CELL_PX) | 0);
-    cosines[cell] += cosine / strength / GRAIN_CELL_PX ** 2;
-    sines[cell] += sine / strength / GRAIN_CELL_PX ** 2;
+    cosines[cell] += cosine / divisor;
+    sines[cell] += sine / divisor;
   }
 }
 
@@ -65,7 +65,7 @@ function addScale(
   const { weight, needsStrength } = scale;
   for (let i = start; i < end; i++) {
     const squared = cosines[i] * cosines[i] + sines[i] * sines[i] + 1e-9;
-    const share = (weight * squared) / (squared + needsStrength * needsStrength * 4);
+    const share = (weight * squared) / (squared + needsStrength * needsStrength);
     sumCosines[i] += share * cosines[i];
     sumSines[i] += share * sines[i];
   }

@@ -4,11 +4,13 @@ import type { Shades } from './shades';
 import { isSkin } from './streak';
 
 const MOST_KEY_COLOURS = 180;
+
 const LIGHTNESS_STEP = 7;
 const COLOUR_STEP = 9;
 /** Under 1, so that a small patch of its own colour, such as an iris, counts for more than its area. */
 const AREA_EXPONENT = 0.75;
-const SKIN_WEIGHT = 1.6;
+/** For skin near the features, which is a face. */
+const SKIN_WEIGHT = 3;
 
 /** The few colours that stand for a picture when its threads are chosen. */
 export interface KeyColours {
@@ -46,9 +48,10 @@ export function* findKeyColours(shades: Shades): Task<KeyColours> {
     for (let shade = start; shade < end; shade++) if (shades.weights[shade] > 0) addShade(groups, shades, shade);
   });
   const keys = [...groups.values()]
+
     .map(({ sums, weight, emphasis }) => {
       const lab = sums.map((sum) => sum / weight) as Lab;
-      return { lab, emphasis, weight: weight ** AREA_EXPONENT * (isSkin(...lab) ? SKIN_WEIGHT : 1) };
+      return { lab, emphasis, weight: weight ** AREA_EXPONENT * (emphasis > 1 && isSkin(...lab) ? SKIN_WEIGHT : 1) };
     })
     .sort((one, other) => other.weight - one.weight)
     .slice(0, MOST_KEY_COLOURS);

@@ -9,6 +9,8 @@ import { inBands, type Task } from '../tasks/task';
 /** An outline's pixel holds `EDGE_LEVEL` on the silhouette, and `LEVELS_PER_PX` more for each pixel further in. */
 export const EDGE_LEVEL = 16;
 const LEVELS_PER_PX = 12;
+/** A pixel at this level or under has no part of the subject beside it. */
+export const CLEAR_LEVEL = 2;
 
 export const TOO_THIN = 'Nothing to stitch: no part of the subject is wide enough for thread.';
 

@@ -1,7 +1,7 @@
 import type { Grid } from '../raster/grid';
 import { inBands, type Task } from '../tasks/task';
 import { Focus } from './features';
-import { EDGE_LEVEL } from './outline';
+import { CLEAR_LEVEL, EDGE_LEVEL } from './outline';
 import type { Tones } from './tones';
 
 const LIGHTNESS_STEP = 2.5;
@@ -20,8 +20,8 @@ const FAINT_CONTRAST = 11;
 const VIVIDNESS = 0.14;
 /** How many times more an error counts in the eyes, nose and mouth. */
 const EMPHASIS_OF_FOCUS = [1, 1.75, 3];
-/** A pixel this much lighter or darker than its surroundings counts double when threads are chosen. */
-const TELLING_CONTRAST = 8;
+/** And how many times more a pixel counts there when threads are chosen. */
+const FEATURE_WEIGHT = 2.5;
 
 /** A picture as a few thousand distinct colours, so that work for each colour is done once. */
 export interface Shades {
@@ -53,7 +53,7 @@ function tallyPixels({ lab, contrast }: Tones, tally: Tally, start: number, end:
   const faintSquared = FAINT_CONTRAST * FAINT_CONTRAST;
 
   for (let i = start; i < end; i++) {
-    if (levels[i] <= 2) continue;
+    if (levels[i] <= CLEAR_LEVEL) continue;
     const squared = contrast[i] * contrast[i];
     const isFeature = focus[i] !== Focus.None;
     let lightness =
@@ -75,7 +75,7 @@ function tallyPixels({ lab, contrast }: Tones, tally: Tally, start: number, end:
     sums[at + 1] += a;
     sums[at + 2] += b;
     sums[at + 4]++;
-    if (levels[i] >= EDGE_LEVEL) sums[at + 5] += emphasis * (1 + sqrt(squared) / TELLING_CONTRAST);
+    if (levels[i] >= EDGE_LEVEL) sums[at + 5] += isFeature ? FEATURE_WEIGHT : 1;
   }
 }
 

@@ -3,7 +3,7 @@ import { blur } from '../raster/blur';
 import type { Grid } from '../raster/grid';
 import { inBands, type Task } from '../tasks/task';
 import type { FramedSubject } from './frame-subject';
-import { deepestNeighbour, EDGE_LEVEL, levelOfDepth } from './outline';
+import { CLEAR_LEVEL, deepestNeighbour, EDGE_LEVEL, levelOfDepth } from './outline';
 
 /** A cut-out's rim is tinted by the background, so it takes the colour from this far in. */
 const RIM_PX = 3;
@@ -23,7 +23,7 @@ function cleanRim(lab: Float32Array, outline: Grid<Uint8Array>, start: number, e
   const { values } = outline;
   const cleanLevel = levelOfDepth(RIM_PX - 0.5);
   for (let i = start; i < end; i++) {
-    if (values[i] >= cleanLevel || values[i] <= 2) continue;
+    if (values[i] >= cleanLevel || values[i] <= CLEAR_LEVEL) continue;
     let from = i;
     for (let step = 0; step <= RIM_PX && values[from] < cleanLevel; step++) from = deepestNeighbour(outline, from);
     lab.copyWithin(3 * i, 3 * from, 3 * from + 3);

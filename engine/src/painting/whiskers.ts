@@ -3,7 +3,7 @@ import type { Picture } from '../model/picture';
 import { blur } from '../raster/blur';
 import type { Grid } from '../raster/grid';
 import { inBands, inChunks, type Task } from '../tasks/task';
-import { deepestNeighbour, EDGE_LEVEL } from './outline';
+import { CLEAR_LEVEL, deepestNeighbour, EDGE_LEVEL } from './outline';
 
 const SHORTEST_MM = 4;
 const MOST_WHISKERS = 8;
@@ -23,14 +23,20 @@ interface Flood {
   cameFrom: Int32Array;
 }
 
-function* ridgesOutside({ width, height, rgba }: Picture, levels: Uint8Array): Task<Uint8Array | undefined> {
+function touchesSilhouette(outline: Grid<Uint8Array>, at: number): boolean {
+  const { values } = outline;
+  return values[at] > CLEAR_LEVEL && values[deepestNeighbour(outline, deepestNeighbour(outline, at))] >= EDGE_LEVEL;
+}
+
+function* ridgesOutside({ rgba }: Picture, outline: Grid<Uint8Array>): Task<Uint8Array | undefined> {
+  const { width, height, values: levels } = outline;
   const values = new Uint8Array(width * height);
   let loosePixels = 0;
   yield* inBands(width, height, (top, bottom) => {
     for (let i = top * width, end = bottom * width; i < end; i++) {
       if (levels[i] >= EDGE_LEVEL || rgba[4 * i + 3] === 0) continue;
       values[i] = rgba[4 * i + 3];
-      if (levels[i] <= 2) loosePixels++;
+      if (!touchesSilhouette(outline, i)) loosePixels++;
     }
   });
   if (loosePixels < 2 * APART_PX) return undefined;
@@ -44,7 +50,8 @@ function* ridgesOutside({ width, height, rgba }: Picture, levels: Uint8Array): T
   return values;
 }
 
-function* floodRidges(ridges: Uint8Array, { width, height, values: levels }: Grid<Uint8Array>): Task<Flood> {
+function* floodRidges(ridges: Uint8Array, outline: Grid<Uint8Array>): Task<Flood> {
+  const { width, height } = outline;
   const order: number[] = [];
   const cameFrom = new Int32Array(ridges.length);
   const reach = (at: number, from: number): void => {
@@ -54,7 +61,8 @@ function* floodRidges(ridges: Uint8Array, { width, height, values: levels }: Gri
     order.push(at);
   };
   yield* inBands(width, height, (top, bottom) => {
-    for (let i = top * width, end = bottom * width; i < end; i++) if (ridges[i] === 1 && levels[i] > 2) reach(i, -1);
+    for (let i = top * width, end = bottom * width; i < end; i++)
+      if (ridges[i] === 1 && touchesSilhouette(outline, i)) reach(i, -1);
   });
   const steps = [1, -1, width, -width, width + 1, width - 1, 1 - width, -1 - width];
   for (let next = 0; next < order.length; next++) {
@@ -77,7 +85,7 @@ function smoothLine(pixels: number[], width: number): number[] {
 
 /** Hairs too thin to fill that stand out from the silhouette. Each is x0, y0, x1, y1, … in pixels, root first. */
 export function* findWhiskers(picture: Picture, outline: Grid<Uint8Array>, pixelMm: number): Task<Float32Array[]> {
-  const ridges = yield* ridgesOutside(picture, outline.values);
+  const ridges = yield* ridgesOutside(picture, outline);
   if (!ridges) return [];
   const { width } = outline;
   const { order, cameFrom } = yield* floodRidges(ridges, outline);

@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { seededRandom } from '../../src/geometry/random';
+import { designExtent, designSizeMm } from '../../src/model/design-box';
+import { FABRICS } from '../../src/model/fabric';
+import { InputError } from '../../src/model/input-error';
+import { patternBounds } from '../../src/model/pattern';
+import { lookAt, paint, photoOf, stitch, stitchesOf } from './photos';
+
+/** Waves of colour and noise, inside a lobed outline. */
+function randomPhoto(seed: number, noise: number, side: number) {
+  const random = seededRandom(seed);
+  const waves = [0, 1, 2].map(() => [30 * random() - 15, 30 * random() - 15, 6 * random()]);
+  const lobes = 2 + Math.floor(6 * random());
+  return photoOf((x, y) => {
+    if (Math.hypot(x, y) > 0.8 + 0.19 * Math.cos(lobes * Math.atan2(y, x))) return undefined;
+    return waves.map(
+      ([across, down, phase]) => 128 + 110 * Math.sin(across * x + down * y + phase) + noise * (random() - 0.5),
+    );
+  }, side);
+}
+
+it('makes a safe, solid painting of any photo, at any setting', () => {
+  const cases = fc.record({
+    seed: fc.nat(),
+    noise: fc.integer({ min: 0, max: 200 }),
+    side: fc.integer({ min: 16, max: 200 }),
+    sizeMm: fc.integer({ min: 10, max: 40 }),
+    threadCount: fc.integer({ min: 1, max: 16 }),
+    scalePct: fc.integer({ min: 50, max: 200 }),
+    fabric: fc.constantFrom(...FABRICS),
+    dropped: fc.uniqueArray(fc.nat(15)),
+  });
+  const property = fc.property(cases, ({ seed, noise, side, sizeMm, threadCount, scalePct, fabric, dropped }) => {
+    const artwork = paint(randomPhoto(seed, noise, side), { sizeMm, threadCount });
+    const settings = {
+      scalePct,
+      fabric,
+      droppedThreads: dropped.filter((thread) => thread !== seed % artwork.threads.length),
+    };
+    const pattern = stitch(artwork, settings);
+    const { widthMm, heightMm } = designSizeMm(designExtent(artwork, settings), scalePct);
+    const { minX, minY, maxX, maxY } = patternBounds(pattern);
+    const lengths = stitchesOf(pattern).map(({ lengthMm }) => lengthMm);
+    expect(widthMm - (maxX - minX) / 10).toSatisfy((shortMm: number) => shortMm > -0.01 && shortMm < 0.5);
+    expect(heightMm - (maxY - minY) / 10).toSatisfy((shortMm: number) => shortMm > -0.01 && shortMm < 0.5);
+    expect(Math.min(...lengths)).toBeGreaterThan(0.49);
+    expect(Math.max(...lengths)).toBeLessThanOrEqual(7.2);
+    expect(pattern.blockThreads.filter((thread) => settings.droppedThreads.includes(thread))).toEqual([]);
+    expect(pattern.blockThreads.length).toBeLessThanOrEqual(threadCount + 2);
+    expect(lookAt(pattern, 0, 0, 0.35 * widthMm).coverPct).toBeGreaterThan(93);
+  });
+  fc.assert(property, { numRuns: 15 });
+});
+
+it('stitches or plainly refuses a subject of any proportions', () => {
+  const property = fc.property(fc.integer({ min: 1, max: 600 }), fc.integer({ min: 1, max: 6 }), (width, height) => {
+    const strip = { width, height, rgba: new Uint8Array(4 * width * height).fill(200) };
+    try {
+      expect(stitch(paint(strip, { sizeMm: 20 }), { scalePct: 50 }).x.length).toBeGreaterThan(6);
+    } catch (error) {
+      if (!(error instanceof InputError)) throw error;
+      expect(width / height).toBeGreaterThan(25);
+    }
+  });
+  fc.assert(property, { numRuns: 15 });
+});
