@@ -13,6 +13,7 @@ const NARROWEST_SHORTENED_MM = 1.5;
 /** Narrower satin sinks into the cloth. */
 const NARROWEST_MM = 0.8;
 const MOST_WIDENING_MM = 0.3;
+const LEAST_LEDGE_MM = 3;
 
 /**
  * In all of these, `turns` are the ends of a zigzag's rows in sewing order, so that every second one is on the same edge.
@@ -43,8 +44,21 @@ function turnBeyond(first: Point, second: Point, fourth: Point): Point {
   return { x: second.x + way.y * step, y: second.y - way.x * step };
 }
 
+/**
+ * A point between two turns of one edge. Where rows suddenly lengthen, another section of the fill usually lies beside
+ * the short ones, so the longer reach is held for half the way: a plain taper would open a wedge between the two.
+ */
+function lappingPoint(near: Point, opposite: Point, far: Point, share: number): Point {
+  const point = pointBetween(near, far, share);
+  const gain = distanceBetween(opposite, far) - distanceBetween(opposite, near);
+  if (gain < LEAST_LEDGE_MM && gain > -LEAST_LEDGE_MM) return point;
+  const outward = heading(opposite, gain > 0 ? far : near);
+  const lap = Math.abs(gain) * Math.min(share, 1 - share);
+  return { x: point.x + outward.x * lap, y: point.y + outward.y * lap };
+}
+
 /** The ends of `rowCount` rows along the same two edges, from the same first hole to the same last. Needs three rows. */
-export function respaced(turns: Point[], rowCount: number): Point[] {
+export function respaced(turns: Point[], rowCount: number, lapsAtLedges = false): Point[] {
   const last = turns.length - 1;
   const extended = [
     turnBeyond(turns[0], turns[1], turns[3]),
@@ -56,7 +70,10 @@ export function respaced(turns: Point[], rowCount: number): Point[] {
     const place = (k * last) / rowCount + 1;
     const edge = (k + 1) % 2;
     const before = edge + 2 * Math.floor((place - edge) / 2);
-    spaced.push(pointBetween(extended[before], extended[before + 2], (place - before) / 2));
+    const near = extended[before];
+    const far = extended[before + 2];
+    const share = (place - before) / 2;
+    spaced.push(lapsAtLedges ? lappingPoint(near, extended[before + 1], far, share) : pointBetween(near, far, share));
   }
   spaced.push(turns[last]);
   return spaced;

@@ -1,6 +1,6 @@
 import { distanceBetween, type Point } from '../geometry/point';
 import { findTurns } from './find-turns';
-import { along, heading } from './measure';
+import { across, along, heading, sumOf } from './measure';
 import { rowSpacings, SLACK_MM, spacingAt, widensSuddenly } from './row-spacing';
 
 /** Rows that go to and fro while the work moves sideways: satin, fill, and the underlay of both. */
@@ -23,13 +23,17 @@ function rowEnd(holes: Point[], turn: number, neighbourEnd: number, limit: numbe
   const step = limit > turn ? 1 : -1;
   const way = heading(holes[turn], holes[neighbourEnd]);
   const reach = along(way, holes[turn], holes[neighbourEnd]);
+  const isFill = Math.abs(neighbourEnd - turn) > 2;
   let end = turn;
   for (; end !== limit; end += step) {
     const length = distanceBetween(holes[end], holes[end + step]);
     const gain = along(way, holes[end], holes[end + step]);
     const excess = along(way, holes[turn], holes[end + step]) - reach;
-    if (excess > Math.max(SLACK_MM, gain / 2)) break;
-    if (gain < PARALLEL * length && (end !== turn || length > 2 * SLACK_MM)) break;
+    // A fill's row may be far longer than the one beside it, where it passes a hole in the shape.
+    const isStraightOn = isFill && Math.abs(across(way, holes[turn], holes[end + step])) <= SLACK_MM;
+    if (excess > Math.max(SLACK_MM, gain / 2) && !isStraightOn) break;
+    const isStepAlongEdge = (end === turn || end + step === limit) && length <= 2 * SLACK_MM;
+    if (gain < PARALLEL * length && !isStepAlongEdge) break;
   }
   return end;
 }
@@ -49,8 +53,7 @@ function extend(holes: Point[], { turns, spacingsMm }: Zigzag, side: 'start' | '
 }
 
 function advances({ turns, spacingsMm }: Zigzag): boolean {
-  const total = spacingsMm.reduce((sum, spacing) => sum + spacing, 0);
-  return turns.length > FEWEST_ROWS && total >= LEAST_SPACING_MM * spacingsMm.length;
+  return turns.length > FEWEST_ROWS && sumOf(spacingsMm) >= LEAST_SPACING_MM * spacingsMm.length;
 }
 
 /**

@@ -19,10 +19,10 @@ function retraces(before: Point, turn: Point, after: Point): boolean {
 export function lockLength(holes: Point[]): number {
   let length = 0;
   for (let i = 1; i < Math.min(holes.length, MOST_LOCK_HOLES); i++) {
-    if (distanceBetween(holes[0], holes[i]) > LOCK_REACH_MM) break;
-    if (distanceBetween(holes[i - 1], holes[i]) > LONGEST_LOCK_STITCH_MM) break;
     const isRevisit = holes.slice(0, i).some((hole) => distanceBetween(hole, holes[i]) < RETRACE_TOLERANCE_MM);
     if (isRevisit || (i > 1 && retraces(holes[i - 2], holes[i - 1], holes[i]))) length = i;
+    if (distanceBetween(holes[0], holes[i]) > LOCK_REACH_MM) break;
+    if (distanceBetween(holes[i - 1], holes[i]) > LONGEST_LOCK_STITCH_MM) break;
   }
   return length;
 }

@@ -46,3 +46,7 @@ export function distanceToPath({ x, y }: Point, holes: Point[], start: number, e
 export function quantile(values: number[], share: number): number {
   return Float64Array.from(values).sort()[Math.round(share * (values.length - 1))];
 }
+
+export function sumOf(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

@@ -1,6 +1,6 @@
 import { distanceBetween, type Point } from '../geometry/point';
 import type { Hole } from './ground';
-import { across, along, heading, quantile } from './measure';
+import { across, along, heading, quantile, sumOf } from './measure';
 
 /** How the holes lie along a zigzag's rows. */
 export type RowTexture =
@@ -17,6 +17,8 @@ const LEAST_SHARE_OF_SPLIT_ROWS = 0.3;
 const SHORTEST_TATAMI_MM = 1.5;
 /** Lengths this near the usual one count as the same. */
 const LENGTH_TOLERANCE_MM = 0.25;
+/** Above the middle, because edges add short stitches and never long ones. */
+const USUAL_QUANTILE = 0.65;
 const FEWEST_FOR_A_PATTERN = 24;
 const LEAST_REGULAR_SHARE = 0.6;
 
@@ -42,11 +44,11 @@ export function rowTexture(holes: Point[], rowEnds: number[]): RowTexture {
   }
   const longestMm = lengths.length > 0 ? quantile(lengths, 0.95) : 0;
   if (splitRows < LEAST_SHARE_OF_SPLIT_ROWS * (rowEnds.length - 1)) return { kind: 'satin', longestMm };
-  const usualMm = innerLengths.length > splitRows / 2 ? quantile(innerLengths, 0.5) : longestMm;
-  const regular = innerLengths.filter((length) => Math.abs(length - usualMm) <= LENGTH_TOLERANCE_MM).length;
+  const usualMm = innerLengths.length > splitRows / 2 ? quantile(innerLengths, USUAL_QUANTILE) : longestMm;
+  const regular = innerLengths.filter((length) => Math.abs(length - usualMm) <= LENGTH_TOLERANCE_MM);
   if (
     innerLengths.length >= Math.max(FEWEST_FOR_A_PATTERN, splitRows) &&
-    regular < LEAST_REGULAR_SHARE * innerLengths.length
+    sumOf(regular) < LEAST_REGULAR_SHARE * sumOf(innerLengths)
   ) {
     return { kind: 'carved', stitchMm: Math.max(SHORTEST_TATAMI_MM, longestMm) };
   }

@@ -90,7 +90,7 @@ function sewFill(holes: Hole[], rowEnds: number[], scale: number, sharesOf: Hole
   const oldTurns = rowEnds.map((hole) => holes[hole]);
   const oldRowCount = oldTurns.length - 1;
   const rowCount = rowCountAt(oldRowCount, scale);
-  const turns = respaced(oldTurns, rowCount).map((turn) => scaledPoint(turn, scale));
+  const turns = respaced(oldTurns, rowCount, scale > 1).map((turn) => scaledPoint(turn, scale));
   const out: Point[] = [];
   for (let row = 0; row < rowCount; row++) {
     const from = turns[row];

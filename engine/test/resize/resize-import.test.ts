@@ -174,6 +174,19 @@ describe.each(SCALES)('at %i per cent', (scalePct) => {
   });
 });
 
+it('leaves no seam where one section of a fill runs on as travel and another lies beside it', () => {
+  const options = { pitch: 0.3, isSquare: true };
+  const slanted =
+    (from: number) =>
+    (y: number): Hole => [-(from + y) / 4, 20 + (from + y) / 4];
+  const upper = fill(6, slanted(0), options);
+  const lower = fill(6, slanted(6.3), options).map(([x, y]): Hole => [x, y + 6.3]);
+  const travel = run([upper[upper.length - 1], lower[lower.length - 1]]).slice(1, -1);
+  const holes = holesMm(resized(thread(upper, travel, lower.reverse()), 200));
+  const rows = [...new Set(holes.filter(([x]) => Math.abs(x) < 10).map(([, y]) => y))].sort((a, b) => a - b);
+  expect(Math.max(...rows.slice(1).map((y, i) => y - rows[i]))).toBeLessThan(0.45);
+});
+
 it('does not shrink satin or running stitches until they cut the cloth', () => {
   expect(Math.min(...stitchLengths(resized(thread(turned(satin(20, 1), 0.5)), 50)).slice(1, -1))).toBeGreaterThan(0.6);
   expect(
