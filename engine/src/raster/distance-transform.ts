@@ -1,24 +1,16 @@
 import { inBands, type Task } from '../tasks/task';
 import type { Grid, Mask } from './grid';
 
-const FAR_PX = 1e5;
-
-function sweepDown(
-  { width, values }: Mask,
-  distances: Float32Array,
-  beyond: number,
-  top: number,
-  bottom: number,
-): void {
+function sweepDown({ width, values }: Mask, distances: Float32Array, top: number, bottom: number): void {
   for (let i = top * width, end = bottom * width; i < end; i++) {
-    if (values[i] !== 0) distances[i] = (i < width ? beyond : distances[i - width]) + 1;
+    if (values[i] !== 0) distances[i] = (i < width ? 0 : distances[i - width]) + 1;
   }
 }
 
-function sweepUp(width: number, distances: Float32Array, beyond: number, top: number, bottom: number): void {
+function sweepUp(width: number, distances: Float32Array, top: number, bottom: number): void {
   const lastRow = distances.length - width;
   for (let i = bottom * width - 1, end = top * width; i >= end; i--) {
-    const viaBelow = (i >= lastRow ? beyond : distances[i + width]) + 1;
+    const viaBelow = (i >= lastRow ? 0 : distances[i + width]) + 1;
     if (viaBelow < distances[i]) distances[i] = viaBelow;
   }
 }
@@ -31,11 +23,11 @@ interface Envelope {
 }
 
 /** Turns the column distances of the inside pixels `start` up to `end` of a row into true ones. */
-function solveStretch(row: Float32Array, start: number, end: number, beyond: number, envelope: Envelope): void {
+function solveStretch(row: Float32Array, start: number, end: number, envelope: Envelope): void {
   const { apex, lifted, from } = envelope;
   let last = -1;
   for (let x = start - 1; x <= end; x++) {
-    const rise = x < 0 || x >= row.length ? beyond : row[x];
+    const rise = x < 0 || x >= row.length ? 0 : row[x];
     const value = rise * rise + x * x;
     let takeover = -Infinity;
     for (; last >= 0; last--) {
@@ -52,29 +44,28 @@ function solveStretch(row: Float32Array, start: number, end: number, beyond: num
   }
 }
 
-function solveRow(row: Float32Array, beyond: number, envelope: Envelope): void {
+function solveRow(row: Float32Array, envelope: Envelope): void {
   for (let x = 0, width = row.length; x < width; x++) {
     if (row[x] === 0) continue;
     const start = x;
     while (x < width && row[x] !== 0) x++;
-    solveStretch(row, start, x, beyond, envelope);
+    solveStretch(row, start, x, envelope);
   }
 }
 
 /**
  * The exact distance in pixels from each inside pixel's centre to the nearest outside pixel's; zero outside.
- * For the distance to a shape, pass its inverse and `beyondEdge: 'inside'`.
+ * Everything beyond the grid is outside.
  */
-export function* distanceTransform(mask: Mask, beyondEdge: 'outside' | 'inside' = 'outside'): Task<Grid<Float32Array>> {
+export function* distanceTransform(mask: Mask): Task<Grid<Float32Array>> {
   const { width, height } = mask;
-  const beyond = beyondEdge === 'outside' ? 0 : FAR_PX;
   const values = new Float32Array(width * height);
   const size = width + 2;
   const envelope = { apex: new Int32Array(size), lifted: new Float64Array(size), from: new Float64Array(size) };
-  yield* inBands(width, height, (top, bottom) => sweepDown(mask, values, beyond, top, bottom));
-  yield* inBands(width, height, (top, bottom) => sweepUp(width, values, beyond, height - bottom, height - top));
+  yield* inBands(width, height, (top, bottom) => sweepDown(mask, values, top, bottom));
+  yield* inBands(width, height, (top, bottom) => sweepUp(width, values, height - bottom, height - top));
   yield* inBands(width, height, (top, bottom) => {
-    for (let y = top; y < bottom; y++) solveRow(values.subarray(y * width, (y + 1) * width), beyond, envelope);
+    for (let y = top; y < bottom; y++) solveRow(values.subarray(y * width, (y + 1) * width), envelope);
   });
   return { width, height, values };
 }

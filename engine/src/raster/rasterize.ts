@@ -1,7 +1,7 @@
 import { joinBounds, type Bounds } from '../geometry/bounds';
 import { ringBounds } from '../geometry/rings';
 import type { Grid, Mask } from './grid';
-import { scanRings, type FillRule } from './scanlines';
+import { scanRings } from './scanlines';
 
 /** Where a grid lies: its top left corner and the side of a pixel, in the rings' own units. */
 export interface Frame {
@@ -24,12 +24,11 @@ export function frameAround({ minX, minY, maxX, maxY }: Bounds, pixelSize: numbe
   };
 }
 
-/** Sets every pixel whose centre lies inside the rings. */
+/** Sets every pixel whose centre lies inside the rings, by the even-odd rule. */
 export function paintRings(
   grid: FramedGrid<Uint8Array | Uint16Array | Int32Array>,
   rings: readonly ArrayLike<number>[],
   value: number,
-  rule?: FillRule,
 ): void {
   const { width, height, values, originX, originY, pixelSize } = grid;
   const { minY, maxY } = joinBounds(rings.map(ringBounds));
@@ -37,7 +36,7 @@ export function paintRings(
   const rowCount = Math.min(height, Math.ceil((maxY - originY) / pixelSize)) - top;
   if (!(rowCount > 0)) return;
   const lines = { firstY: originY + (top + 0.5) * pixelSize, pitch: pixelSize, rowCount };
-  const { rowStart, left, right } = scanRings(rings, lines, rule);
+  const { rowStart, left, right } = scanRings(rings, lines);
   for (let row = 0; row < rowCount; row++) {
     const offset = (top + row) * width;
     for (let span = rowStart[row]; span < rowStart[row + 1]; span++) {
@@ -48,8 +47,8 @@ export function paintRings(
   }
 }
 
-export function rasterize(rings: readonly ArrayLike<number>[], frame: Frame, rule?: FillRule): Mask & Frame {
+export function rasterize(rings: readonly ArrayLike<number>[], frame: Frame): Mask & Frame {
   const mask = { ...frame, values: new Uint8Array(frame.width * frame.height) };
-  paintRings(mask, rings, 1, rule);
+  paintRings(mask, rings, 1);
   return mask;
 }

@@ -1,5 +1,5 @@
 /** `positive` keeps only what clockwise rings enclose, which is how an offset outline sheds its loops. */
-export type FillRule = 'evenodd' | 'nonzero' | 'positive';
+export type FillRule = 'evenodd' | 'positive';
 
 /** Level lines at y = firstY + row * pitch. */
 export interface Scanlines {
@@ -82,14 +82,13 @@ function pairCrossings({ starts, x, winding }: Crossings, lines: Scanlines, rule
   const rowStart = new Int32Array(lines.rowCount + 1);
   const left: number[] = [];
   const right: number[] = [];
-  const bits = rule === 'evenodd' ? 1 : -1;
   const needsPositive = rule === 'positive';
   for (let row = 0; row < lines.rowCount; row++) {
     let turns = 0;
     let wasInside = false;
     for (let i = starts[row], end = starts[row + 1]; i < end; i++) {
       turns += winding[i];
-      const isInside = needsPositive ? turns > 0 : (turns & bits) !== 0;
+      const isInside = needsPositive ? turns > 0 : (turns & 1) !== 0;
       if (isInside === wasInside) continue;
       wasInside = isInside;
       if (!isInside) {

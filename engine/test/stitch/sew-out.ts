@@ -112,7 +112,7 @@ export function sewOut(artwork: ShapeArtwork, changes: Partial<StitchSettings> =
   const pattern = finish(stitchArtwork(artwork, settings));
   const size = designSizeMm(designExtent(artwork, settings), settings.scalePct);
   const [maxX, maxY] = [size.widthMm / 2, size.heightMm / 2];
-  const frame = frameAround({ minX: -maxX, minY: -maxY, maxX, maxY }, PIXEL_MM, 8);
+  const frame = frameAround({ minX: -maxX, minY: -maxY, maxX, maxY }, PIXEL_MM, 16);
   const wanted = wantedThreads(artwork, settings, frame);
   const runs = runsOf(pattern);
   const stitchesOf = (pullMm: number) =>
@@ -125,7 +125,7 @@ export function sewOut(artwork: ShapeArtwork, changes: Partial<StitchSettings> =
     forPixelsUnder(frame, from, to, (pixel) => (top[pixel] = index)),
   );
   const depthIn = (isInside: (pixel: number) => boolean) =>
-    finish(distanceTransform({ ...frame, values: wanted.map((_, pixel) => Number(isInside(pixel))) }, 'inside')).values;
+    finish(distanceTransform({ ...frame, values: wanted.map((_, pixel) => Number(isInside(pixel))) })).values;
   const insideDepth = depthIn((pixel) => wanted[pixel] > 0);
   const bareDepth = depthIn((pixel) => top[pixel] < 0);
   const pixelsWhere = (test: (pixel: number) => boolean) => top.reduce((sum, _, pixel) => sum + Number(test(pixel)), 0);

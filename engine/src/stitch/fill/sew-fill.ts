@@ -12,7 +12,7 @@ import { addTatami } from './tatami';
 import { addUnderlay, type Underlay } from './underlay';
 
 /** Half the trade's 0.4 mm spacing, because the return row lies between two that go the same way. */
-export const ROW_PITCH_MM = 0.2;
+const ROW_PITCH_MM = 0.2;
 /** Compensation leaves this much of a gap between two spans open. */
 const OPEN_GAP_MM = 0.4;
 const SMALLEST_PART_MM2 = 1;
