@@ -73,3 +73,13 @@ test.each([
   expect({ tilt: tilt.get(), cameraXMm: view.camera.get().xMm }).toEqual(expected);
   expect(onPlace).not.toHaveBeenCalled();
 });
+
+test('a tap that wobbles leaves a typed position as it is', () => {
+  const { send, pose, onPlace } = start('2D');
+  pose.set({ ...CENTRED, xMm: 12.5 });
+  send('onTouchesDown', [[0, 200, 200]]);
+  send('onTouchesMove', [[0, 202, 201]]);
+  send('onFinalize');
+  expect(pose.get().xMm).toBe(12.5);
+  expect(onPlace).not.toHaveBeenCalled();
+});

@@ -12,6 +12,9 @@ import { movedCamera, movedTilt } from '../gestures/move-view';
 import type { Camera, Tilt, ViewMode } from '../types';
 import type { CameraControl } from './use-camera';
 
+/** A finger that wobbles less than this is tapping, perhaps to close the keyboard, and must not nudge the design. */
+const TAP_POINTS = 3;
+
 interface Options {
   mode: ViewMode;
   hoop: HoopField;
@@ -56,7 +59,10 @@ export function useCanvasGesture({ mode, hoop, pose, tilt, view, onPlace }: Opti
       const start = hold.get();
       if (!start || start.grip.fingerCount !== touches.length) return grab(touches);
       const grip = gripOf(touches);
+      const isStillTap =
+        grip.fingerCount === 1 && Math.hypot(grip.x - start.grip.x, grip.y - start.grip.y) < TAP_POINTS;
       if (placesDesign) {
+        if (isStillTap && !moved.get()) return;
         const next = movedPose(start.pose, start.grip, grip, { camera: start.camera, hoop });
         if (hasSnapped(pose.get(), next)) scheduleOnRN(hapticTick);
         pose.set(next);
