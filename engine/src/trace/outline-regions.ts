@@ -1,4 +1,4 @@
-import type { Ring } from '../geometry/rings';
+import { signedRingArea, type Ring } from '../geometry/rings';
 import type { Task } from '../tasks/task';
 import type { Detail } from './detail';
 import { findCrossings } from './find-crossings';
@@ -10,6 +10,7 @@ export interface OutlinedRegion {
   label: number;
   /** In pixels: the outer ring, then the holes. */
   rings: Ring[];
+  areaPx: number;
 }
 
 const SMOOTHING_MM = 0.4;
@@ -43,7 +44,10 @@ export function* outlineRegions(labels: LabelMap, detail: Detail): Task<Outlined
     lines.forEach((line, index) => isCollapsed(line) && faulty.add(index));
     pending = [...faulty].filter((index) => ++retreats[index] < RETREATS.length);
   }
-  return outlines.map(({ label, rings }) => ({ label, rings: rings.map((uses) => joinLines(uses, lines)) }));
+  return outlines.map((outline) => {
+    const rings = outline.rings.map((uses) => joinLines(uses, lines));
+    return { label: outline.label, rings, areaPx: rings.reduce((sum, ring) => sum + signedRingArea(ring), 0) };
+  });
 }
 
 function fitFor({ labels }: Border, detail: Detail, share: number): Fit {

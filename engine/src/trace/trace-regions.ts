@@ -8,6 +8,7 @@ import { findColours } from '../threads/find-colours';
 import { matchSpools } from '../threads/match-spools';
 import { labelColours, type Detail } from './detail';
 import { CROWD_LIMITS, dissolveSlivers, FRINGE_LIMITS } from './dissolve-slivers';
+import { dropLoneDashes } from './drop-lone-dashes';
 import { borderPixels, MARGIN_PX, type LabelMap } from './label-map';
 import { labelPixels } from './label-pixels';
 import { mendLines } from './mend-lines';
@@ -64,8 +65,10 @@ export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx
 
   yield { step: 'Tracing outlines', fraction: 0.75 };
   const shift = -MARGIN_PX / enlargement;
-  const regions = (yield* outlineRegions(labels, detail)).map(({ label, rings }) => ({
+  const outlined = yield* outlineRegions(labels, detail);
+  const regions = (isDrawing ? yield* dropLoneDashes(outlined, pxPerMm) : outlined).map(({ label, rings, areaPx }) => ({
     label,
+    areaPx: areaPx / enlargement ** 2,
     rings: rings.map((ring) => transformRing(ring, 1 / enlargement, shift, shift)),
   }));
   return { regions, spools };

@@ -1,5 +1,5 @@
 import { joinBounds, type Bounds } from '../geometry/bounds';
-import { ringBounds, signedRingArea, transformRing } from '../geometry/rings';
+import { ringBounds, transformRing } from '../geometry/rings';
 import { outlineSizeMm } from '../model/design-box';
 import type { DigitizeOptions } from '../model/digitize-options';
 import { InputError } from '../model/input-error';
@@ -41,9 +41,7 @@ function artworkOf(tracing: Tracing, options: DigitizeOptions): ShapeArtwork {
   const scale = outlineSizeMm(options.sizeMm, options.fabric) / longestSide(bounds);
   const shiftX = (-scale * (bounds.minX + bounds.maxX)) / 2;
   const shiftY = (-scale * (bounds.minY + bounds.maxY)) / 2;
-  const largestFirst = tracing.regions
-    .map((region) => ({ ...region, area: region.rings.reduce((sum, ring) => sum + signedRingArea(ring), 0) }))
-    .sort((one, other) => other.area - one.area);
+  const largestFirst = [...tracing.regions].sort((one, other) => other.areaPx - one.areaPx);
   const used = [...new Set(largestFirst.map(({ label }) => label))];
   return {
     kind: 'shapes',

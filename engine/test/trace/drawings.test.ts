@@ -152,3 +152,13 @@ test.each([
 ])('%s is the style of %s', async (style, _, picture) => {
   expect(finish(detectStyle(await picture()))).toBe(style);
 });
+
+test.each([
+  [2, 2],
+  [30, 0],
+])('of %i lone dashes among long lines, %i are sewn', (count, sewn) => {
+  const isDash = (x: number, y: number) =>
+    Math.abs((x % 50) - 25) < 5 && Math.abs((y % 50) - 25) < 2 && 12 * Math.floor(y / 50) + Math.floor(x / 50) < count;
+  const picture = paint(603, (x, y) => (y % 50 < 3 || isDash(x, y)) && BLACK, 1);
+  expect(trace(picture, { style: 'drawing' }).shapes).toHaveLength(13 + sewn);
+});
