@@ -6,6 +6,8 @@ const HUE_BINS = 36;
 const LIGHT_FROM = 50;
 /** Below this chroma a shade has no hue to speak of. */
 const LEAST_CHROMA = 9;
+/** Any hue but pink is only the light's tint below this chroma, and so is a dark blue. */
+const TINT_CHROMA = 17;
 /** A hue is rare if it and the two beside it hold less than this share of the picture. */
 const RARE_SHARE = 0.025;
 const ACCENT_VIVIDNESS = 1.5;
@@ -32,11 +34,12 @@ function strengthen({ shadeTable, weights }: Shades, shade: number, rarity: numb
   const at = 4 * shade;
   const [lightness, a, b] = [shadeTable[at], shadeTable[at + 1], shadeTable[at + 2]];
   const isFeature = shadeTable[at + 3] > 1;
-  const isDarkCast = b < 0 && -b > a && lightness < ACCENT_LIGHTNESS;
-  if (isDarkCast || (!isFeature && Math.abs(b) > a)) return;
+  const isPink = a >= Math.abs(b);
+  const isTint = Math.hypot(a, b) < TINT_CHROMA || (b < 0 && lightness < ACCENT_LIGHTNESS);
+  if (lightness < BLACKISH_LIGHTNESS || !(isPink || (isFeature && !isTint))) return;
   const gain = 1 + rarity * Math.min(ACCENT_VIVIDNESS - 1, MOST_ADDED_CHROMA / Math.hypot(a, b));
   const isOlive = b > 0 && lightness < 60 && greenness(a, b) > -2;
-  const lift = lightness > BLACKISH_LIGHTNESS ? Math.max(0, Math.min(MOST_LIFT, ACCENT_LIGHTNESS - lightness)) : 0;
+  const lift = Math.max(0, Math.min(MOST_LIFT, ACCENT_LIGHTNESS - lightness));
   shadeTable[at] += rarity * lift;
   shadeTable[at + 1] = gain * a - (isOlive ? rarity * IRIS_GREEN : 0);
   shadeTable[at + 2] = gain * b;

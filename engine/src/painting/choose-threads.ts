@@ -8,7 +8,7 @@ import type { KeyColours } from './key-colours';
 const NEAREST_SPOOLS = 6;
 const MOST_CANDIDATES = 64;
 /** A thread must lower the picture's mean error by this much to be worth a change of spool. */
-const LEAST_GAIN = 0.08;
+const LEAST_GAIN = 0.04;
 /** An error this large counts double, so that a small accent is not given up for a finer gradient. */
 const GLARING_ERROR = 10;
 /** Streaks count for more here than in the table, because a real blend also shows its links. */

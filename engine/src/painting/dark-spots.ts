@@ -14,7 +14,7 @@ const RING_POINTS = 8;
 const LEAST_STRENGTH = 8;
 const MOST_SPOTS = 10;
 /** A step in lightness tells more on a dark coat than on a light one. */
-const DARK_COAT_LIGHTNESS = 25;
+export const DARK_COAT_LIGHTNESS = 25;
 
 /** A compact place darker than all around it: an eye, a nostril, a nose. In the picture's pixels. */
 export interface Spot {

@@ -3,7 +3,7 @@ import { inChunks, type Task } from '../tasks/task';
 import type { Shades } from './shades';
 import { isSkin } from './streak';
 
-const MOST_KEY_COLOURS = 180;
+const MOST_KEY_COLOURS = 240;
 
 const LIGHTNESS_STEP = 7;
 const COLOUR_STEP = 9;

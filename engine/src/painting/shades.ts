@@ -1,5 +1,6 @@
 import type { Grid } from '../raster/grid';
 import { inBands, type Task } from '../tasks/task';
+import { DARK_COAT_LIGHTNESS } from './dark-spots';
 import { Focus } from './features';
 import { CLEAR_LEVEL, EDGE_LEVEL } from './outline';
 import type { Tones } from './tones';
@@ -22,6 +23,9 @@ const VIVIDNESS = 0.14;
 const EMPHASIS_OF_FOCUS = [1, 1.75, 3];
 /** And how many times more a pixel counts there when threads are chosen. */
 const FEATURE_WEIGHT = 2.5;
+/** The dark heart of a spot counts for far more, or a bright bird would get no black for its eye. */
+const PUPIL_WEIGHT = 8;
+const PUPIL_LIGHTNESS = 18;
 
 /** A picture as a few thousand distinct colours, so that work for each colour is done once. */
 export interface Shades {
@@ -54,11 +58,13 @@ function tallyPixels({ lab, contrast }: Tones, tally: Tally, start: number, end:
 
   for (let i = start; i < end; i++) {
     if (levels[i] <= CLEAR_LEVEL) continue;
-    const squared = contrast[i] * contrast[i];
+    // The same step is felt more on a dark coat.
+    const felt = (contrast[i] * (50 + DARK_COAT_LIGHTNESS)) / (lab[3 * i] - contrast[i] + DARK_COAT_LIGHTNESS);
+    const squared = lab[3 * i] < 50 ? felt * felt : contrast[i] * contrast[i];
     const isFeature = focus[i] !== Focus.None;
     let lightness =
       lab[3 * i] +
-      ((isFeature && contrast[i] < 0 ? FEATURE_SHARPENING : SHARPENING) * contrast[i] * squared) /
+      ((isFeature && (contrast[i] < 0 || lab[3 * i] < 50) ? FEATURE_SHARPENING : SHARPENING) * contrast[i] * squared) /
         (squared + faintSquared);
     lightness = lightness < 0 ? 0 : lightness > 100 ? 100 : lightness;
     let a = lab[3 * i + 1];
@@ -75,7 +81,9 @@ function tallyPixels({ lab, contrast }: Tones, tally: Tally, start: number, end:
     sums[at + 1] += a;
     sums[at + 2] += b;
     sums[at + 4]++;
-    if (levels[i] >= EDGE_LEVEL) sums[at + 5] += isFeature ? FEATURE_WEIGHT : 1;
+    if (levels[i] >= EDGE_LEVEL)
+      sums[at + 5] +=
+        focus[i] === Focus.Spot && lightness < PUPIL_LIGHTNESS ? PUPIL_WEIGHT : isFeature ? FEATURE_WEIGHT : 1;
   }
 }
 

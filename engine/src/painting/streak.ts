@@ -10,10 +10,10 @@ const COLOUR_SHARE = 0.08;
 /** Past `room`, in CIELAB units and wider by `roomPerChroma` in a vivid shade, the excess squared costs `cost`. */
 const STRAY = { room: 22, cost: 0.3 };
 const FOREIGN_HUE = { room: 5, roomPerChroma: 0.2, cost: 0.3 };
-const DULLER = { roomPerChroma: 0.4, cost: 0.08, costOnSkin: 0.3 };
+const DULLER = { roomPerChroma: 0.4, cost: 0.06, costOnSkin: 0.3 };
 const LOUDER = { room: 14, roomPerChroma: 0.6, cost: 0.2 };
 /** A dark green or olive spoils a coat that is not itself plainly green, however well it would blend. */
-const GREENER = { room: 3, cost: 5, mostCost: 250, plainlyGreen: 4, belowLightness: 75 };
+const GREENER = { room: 3, cost: 5, mostCost: 250, plainlyGreen: 7, belowLightness: 75 };
 
 /** One shade, prepared for pricing many threads. */
 export interface StreakRules {
@@ -36,7 +36,7 @@ export function greenness(a: number, b: number): number {
 
 /** People notice a wrong complexion sooner than any other wrong colour. */
 export function isSkin(lightness: number, a: number, b: number): boolean {
-  return lightness > 48 && lightness < 92 && a > 4 && a < 28 && b > 0.6 * a && b < Math.min(35, 4 * a);
+  return lightness > 52 && lightness < 92 && a > 4 && a < 22 && b > 0.6 * a && b < Math.min(30, 4 * a);
 }
 
 export function streakRules([lightness, a, b]: Lab): StreakRules {

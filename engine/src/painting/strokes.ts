@@ -11,6 +11,9 @@ const LONGEST_BRIDGE = 6;
 const UNDERLAP_MM = 0.3;
 /** Even a stroke that only tints its neighbours is worth this much a step. */
 const LEAST_WORTH = 10;
+/** The darkest layers draw the lids and the mouth, where a few stitches are worth a trim of their own. */
+const LINE_LAYERS = 3;
+const FEATURE_LINE_WORTH = 3;
 /** A stroke of fewer steps than this is left out where the thread already lies thick: it would be buried. */
 const SHORT_STROKE = 6;
 const POINTS_PER_CHUNK = 8192;
@@ -47,11 +50,12 @@ function worthOf(canvas: Canvas, first: number, last: number): number {
   const layer = layers[first];
   if (layer === 0) return Infinity;
   const other = understudy(canvas, (first + last) >> 1, layer);
+  const featureWorth = layer >= table.threadCount - LINE_LAYERS ? FEATURE_LINE_WORTH : 1;
   let worth = 0;
   for (let point = first; point <= last; point++) {
     if (layers[point] !== layer) continue;
     const gain = lineCost(table, shades[point], other) - lineCost(table, shades[point], layer);
-    worth += gain > LEAST_WORTH ? gain : LEAST_WORTH;
+    worth += (gain > LEAST_WORTH ? gain : LEAST_WORTH) * (table.emphases[shades[point]] > 1 ? featureWorth : 1);
   }
   return worth;
 }

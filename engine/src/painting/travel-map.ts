@@ -1,3 +1,4 @@
+import type { Point } from '../geometry/point';
 import { inChunks, type Task } from '../tasks/task';
 import { lineCost } from './blend-table';
 import type { Canvas } from './canvas';
@@ -10,6 +11,8 @@ const HIDDEN_COST = 15;
 /** Thread across the grain is seen whatever its colour, and a wrong colour is seen this many times more. */
 const CROSSING_COST = 40;
 const CROSSING_FACTOR = 2;
+/** Among the features even a near colour draws a line that the photo does not have. */
+const FACE_COST = 200;
 /** A little of any thread shows between the stitches over it. */
 const PEEPING_SHARE = 0.02;
 /** Near the silhouette a link could stick out. */
@@ -37,6 +40,7 @@ export class TravelMap {
   private readonly groundCosts: Float32Array;
   /** Millimetres of thread that the later layers put in each cell, with an allowance for their holes. */
   private readonly loads: Float32Array;
+  private readonly anchors: Int32Array;
   private readonly shades: Uint16Array;
   /** For each cell: how many lane points it has, how many are the open layer's, and how many a later layer's. */
   private readonly points: Uint8Array;
@@ -54,6 +58,7 @@ export class TravelMap {
     this.grainY = new Float32Array(cells);
     this.groundCosts = new Float32Array(cells);
     this.loads = new Float32Array(cells);
+    this.anchors = new Int32Array(cells);
     this.shades = new Uint16Array(cells);
     this.points = new Uint8Array(cells);
     this.own = new Uint8Array(cells);
@@ -99,12 +104,11 @@ export class TravelMap {
     return this.cellAt(x[point], y[point]);
   }
 
-  xOf(cell: number): number {
-    return ((cell % this.columns) + 0.5 - BORDER_CELLS) * TRAVEL_CELL_MM;
-  }
-
-  yOf(cell: number): number {
-    return (Math.floor(cell / this.columns) + 0.5 - BORDER_CELLS) * TRAVEL_CELL_MM;
+  /** Where travel passes through a cell: its centre, or a point of a lane if the centre is too near the edge. */
+  waypoint(cell: number): Point {
+    const { x, y } = this.canvas.lanes;
+    const anchor = this.anchors[cell];
+    return anchor > 0 ? { x: x[anchor], y: y[anchor] } : this.centreOf(cell);
   }
 
   /** The cost of a move by (dx, dy), which is `lengthMm` long, if all of it were like this cell. */
@@ -118,6 +122,11 @@ export class TravelMap {
     this.groundCosts[cell] += WEAR_COST;
   }
 
+  private centreOf(cell: number): Point {
+    const [column, row] = [cell % this.columns, Math.floor(cell / this.columns)];
+    return { x: (column + 0.5 - BORDER_CELLS) * TRAVEL_CELL_MM, y: (row + 0.5 - BORDER_CELLS) * TRAVEL_CELL_MM };
+  }
+
   private surveyLane(start: number, end: number): void {
     const { lanes, shades } = this.canvas;
     const { x, y } = lanes;
@@ -129,7 +138,9 @@ export class TravelMap {
       this.grainX[cell] = (x[from + 1] - x[from]) / STEP_MM;
       this.grainY[cell] = (y[from + 1] - y[from]) / STEP_MM;
       this.shades[cell] = shades[point];
-      const depthMm = depthMmAt(this.canvas, this.xOf(cell), this.yOf(cell));
+      const centre = this.centreOf(cell);
+      const depthMm = depthMmAt(this.canvas, centre.x, centre.y);
+      if (depthMm < EDGE_MM / 2) this.anchors[cell] = point;
       this.groundCosts[cell] = HIDDEN_COST + (depthMm < 0 ? PAST_EDGE_COST : depthMm < EDGE_MM ? EDGE_COST : 0);
     }
   }
@@ -165,12 +176,14 @@ export class TravelMap {
       const uncovered = 1 - later[cell] / points[cell];
       const overOthers = uncovered - own[cell] / points[cell];
       const colourCost = lineCost(table, shades[cell], layer) / STEP_MM;
+      const faceCost = table.emphases[shades[cell]] > 1 ? overOthers * FACE_COST : 0;
       const crowding = loads[cell] / CROWDED_LOAD;
       alongCosts[cell] =
         groundCosts[cell] +
         CROWDED_COST * crowding * crowding * crowding * crowding +
+        faceCost +
         (overOthers + PEEPING_SHARE) * colourCost;
-      acrossCosts[cell] = uncovered * CROSSING_COST + overOthers * (CROSSING_FACTOR - 1) * colourCost;
+      acrossCosts[cell] = uncovered * CROSSING_COST + faceCost + overOthers * (CROSSING_FACTOR - 1) * colourCost;
     }
   }
 }

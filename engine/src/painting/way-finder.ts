@@ -42,12 +42,13 @@ export class WayFinder {
     }
   }
 
-  /** The cell centres strictly between the last search's start and `to`, as x0, y0, x1, y1, …. */
+  /** The waypoints strictly between the last search's start and `to`, as x0, y0, x1, y1, …. */
   takeWayTo(to: number): number[] {
     const { map, cameFrom } = this;
     const backwards: number[] = [];
     for (let cell = cameFrom[to]; cell >= 0 && cameFrom[cell] >= 0; cell = cameFrom[cell]) {
-      backwards.push(map.yOf(cell), map.xOf(cell));
+      const { x, y } = map.waypoint(cell);
+      backwards.push(y, x);
       map.wear(cell);
     }
     return backwards.reverse();
