@@ -3,10 +3,11 @@ import type { Ring } from './rings';
 
 const UNITS_PER_MM = 1000;
 
+/** Turned a quarter, so that Clipper's sweep runs along a line of text and meets few edges at a time. */
 function toPath(ring: Ring): Path64 {
   const path: Path64 = [];
   for (let i = 0; i < ring.length; i += 2) {
-    path.push({ x: Math.round(ring[i] * UNITS_PER_MM), y: Math.round(ring[i + 1] * UNITS_PER_MM) });
+    path.push({ x: Math.round(-ring[i + 1] * UNITS_PER_MM), y: Math.round(ring[i] * UNITS_PER_MM) });
   }
   return path;
 }
@@ -14,8 +15,8 @@ function toPath(ring: Ring): Path64 {
 function toRing({ polygon }: PolyPath64): Ring {
   const ring = new Float32Array(polygon!.length * 2);
   polygon!.forEach(({ x, y }, i) => {
-    ring[2 * i] = x / UNITS_PER_MM;
-    ring[2 * i + 1] = y / UNITS_PER_MM;
+    ring[2 * i] = y / UNITS_PER_MM;
+    ring[2 * i + 1] = -x / UNITS_PER_MM;
   });
   return ring;
 }

@@ -8,6 +8,7 @@ export const MAX_CHARACTERS = 60;
 /** Room for the longest emoji in every place. Anything longer is refused without being segmented. */
 const MAX_CODE_UNITS = MAX_CHARACTERS * 16;
 const MISSING_CHARACTERS_NAMED = 8;
+const FIRST_SHAPED_CODE_POINT = 0x590;
 const VARIATION_SELECTOR = /[\ufe00-\ufe0f]/;
 
 /** NFC with plain line breaks and no space around the whole: what is set, and what a design's hash covers. */
@@ -29,9 +30,16 @@ function needsGlyph(character: string): boolean {
   return !isFormatting && character.trim() !== '';
 }
 
+/** Trial fonts leave glyphs blank. In a shaped script a blank one may be rightly swapped for another. */
+function canDraw({ face }: Font, codePoint: number): boolean {
+  if (!face.hasGlyphForCodePoint(codePoint)) return false;
+  const isPlain = codePoint < FIRST_SHAPED_CODE_POINT && !getCategory(codePoint).startsWith('M');
+  return !isPlain || face.glyphForCodePoint(codePoint).path.commands.length > 0;
+}
+
 /** Each character of the text that the font cannot draw, once. */
-export function missingCharacters(text: string, { face }: Font): string[] {
-  const isMissing = (part: string): boolean => needsGlyph(part) && !face.hasGlyphForCodePoint(part.codePointAt(0)!);
+export function missingCharacters(text: string, font: Font): string[] {
+  const isMissing = (part: string): boolean => needsGlyph(part) && !canDraw(font, part.codePointAt(0)!);
   const characters = [...new Set(collectGraphemes(normalizeText(text)))];
   return readingFont(() => characters.filter((character) => [...character].some(isMissing)));
 }

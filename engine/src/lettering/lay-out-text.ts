@@ -2,7 +2,7 @@ import type { Path } from 'fontkit';
 import { joinBounds, type Bounds } from '../geometry/bounds';
 import { InputError } from '../model/input-error';
 import { checkText } from './check-text';
-import { MAX_CAP_HEIGHT_MM, MIN_CAP_HEIGHT_MM } from './letter-size';
+import { MAX_CAP_HEIGHT_MM, MAX_TEXT_SIDE_MM, MIN_CAP_HEIGHT_MM } from './letter-size';
 import { readingFont, type Font } from './open-font';
 import { textRuns } from './text-runs';
 
@@ -72,5 +72,10 @@ export function layOutText(text: string, font: Font, capHeightMm: number): TextL
   const lines = placeLines(shaped, font.capHeight, capHeightMm / font.capHeight);
   const bounds = joinBounds(lines.flat().map((glyph) => glyph.bounds));
   if (!(bounds.maxX > bounds.minX)) throw new InputError(`${font.family} draws nothing for this text.`);
+  if (Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY) > MAX_TEXT_SIDE_MM) {
+    throw new InputError(
+      `This text would measure over ${MAX_TEXT_SIDE_MM} mm. Make it smaller or change its line breaks.`,
+    );
+  }
   return { lines, bounds };
 }

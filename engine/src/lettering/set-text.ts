@@ -7,6 +7,7 @@ import type { Task } from '../tasks/task';
 import { flattenPath } from './flatten-path';
 import { layOutText, type PlacedGlyph } from './lay-out-text';
 import type { Font } from './open-font';
+import { readShapingRules } from './read-shaping-rules';
 
 /** Slivers that overlapping contours leave behind. The smallest dot is far larger. */
 const SLIVER_MM2 = 0.01;
@@ -42,6 +43,7 @@ function* linePieces(glyphs: PlacedGlyph[]): Task<Ring[][]> {
 
 /** Sets text as outlines in one thread. The result no longer needs the font. */
 export function* setText(text: string, font: Font, { capHeightMm, thread }: TextOptions): Task<ShapeArtwork> {
+  yield* readShapingRules(font);
   const { lines } = layOutText(text, font, capHeightMm);
   const pieces: Ring[][] = [];
   for (const [index, glyphs] of lines.entries()) {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { missingCharacters } from '../../src/lettering/check-text';
 import { MAX_FONT_BYTES, openFont } from '../../src/lettering/open-font';
 import { setText } from '../../src/lettering/set-text';
 import { InputError } from '../../src/model/input-error';
@@ -38,6 +39,16 @@ it('rejects a font with no outline table, or only empty glyphs', () => {
   const record = new DataView(emptied.buffer, recordOf(emptied, 'loca'));
   emptied.fill(0, record.getUint32(8), record.getUint32(8) + record.getUint32(12));
   expect(() => openFont(emptied)).toThrow(/no letter outlines/);
+});
+
+it('counts a blank letter as missing', () => {
+  const bytes = fontBytes('oswald');
+  const view = new DataView(bytes.buffer);
+  const tableOf = (tag: string) => view.getUint32(recordOf(bytes, tag) + 8);
+  const entryBytes = view.getUint16(tableOf('head') + 50) ? 4 : 2;
+  const entry = tableOf('loca') + entryBytes * font('oswald').face.glyphForCodePoint(0x5a).id;
+  bytes.copyWithin(entry, entry + entryBytes, entry + 2 * entryBytes);
+  expect(missingCharacters('AZ', openFont(bytes))).toEqual(['Z']);
 });
 
 it('rejects a font over 32 MB', () => {

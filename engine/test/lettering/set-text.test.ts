@@ -37,6 +37,10 @@ describe('checking text', () => {
     expect(() => lettering('A', 'montserrat', capHeightMm)).toThrow(/from 3 to 150 mm/);
   });
 
+  it('refuses text that no hoop could hold', () => {
+    expect(() => lettering('W'.repeat(60), 'montserrat', 150)).toThrow(/over 1000 mm/);
+  });
+
   it('names the least size for the fabric', () => {
     expect(smallLetterWarning(5, 'woven')).toBeUndefined();
     expect(smallLetterWarning(7.9, 'towel')).toMatch(/at least 8 mm/);
