@@ -8,8 +8,8 @@ import type { Strokes } from './select-strokes';
 
 /** The streaks of a scribble lie about this share of the drawing's length apart. */
 const STREAK_SHARE = 0.013;
-/** Where this much of the paper is coloured, the whole was meant to be. Dark pens write, so they need more. */
-const SOLID_COVER = { crayon: 0.46, dark: 0.92 };
+/** Where a pen is this solid, the whole was meant to be. Dark pens write, so they need more. */
+const SOLID_COVER = { crayon: 0.46, dark: 1.1 };
 const NEAR_SIGMA_CELLS = 0.8;
 const WIDE_SIGMA_CELLS = 2.6;
 const COLOURED_IN_COVER = 0.6;

@@ -1,6 +1,13 @@
+import { rootOf } from '../raster/components';
 import { inChunks, type Task } from '../tasks/task';
 import { BARE, LISTED_PER_CHUNK, neighbourSteps, type LabelMap } from '../trace/label-map';
 import type { Strokes } from './select-strokes';
+
+export interface LineWidths {
+  widths: Float32Array;
+  /** Pairs of indices into `widths` that are neighbours on a line. */
+  links: number[];
+}
 
 const MOST_MEASURED_PX = 32;
 const SAMPLES = 3000;
@@ -36,7 +43,7 @@ export function findFinePens({ labels, pixels }: Strokes, widestPx: number): Set
 }
 
 /** The stroke's width at each pixel of its centre line, evened out along that line. */
-export function* evenWidths(labels: LabelMap, centres: number[]): Task<Float32Array> {
+export function* evenWidths(labels: LabelMap, centres: number[]): Task<LineWidths> {
   const widths = new Float32Array(centres.length);
   const indexOf = new Map<number, number>();
   const links: number[] = [];
@@ -56,7 +63,23 @@ export function* evenWidths(labels: LabelMap, centres: number[]): Task<Float32Ar
     shareAlong(links, widths);
     yield;
   }
-  return widths;
+  return { widths, links };
+}
+
+/** Which pixels are wider than `finePx`, leaving out the swellings of a fine line that are shorter than `leastPx`. */
+export function boldStretches({ widths, links }: LineWidths, finePx: number, leastPx: number): Uint8Array {
+  const parents = Int32Array.from(widths.keys());
+  const endsFine: number[] = [];
+  for (let i = 0; i < links.length; i += 2) {
+    const isOneBold = widths[links[i]] > finePx;
+    const isOtherBold = widths[links[i + 1]] > finePx;
+    if (isOneBold && isOtherBold) parents[rootOf(parents, links[i])] = rootOf(parents, links[i + 1]);
+    else if (isOneBold || isOtherBold) endsFine.push(links[isOneBold ? i : i + 1]);
+  }
+  const lengths = new Int32Array(widths.length);
+  parents.forEach((_, i) => lengths[rootOf(parents, i)]++);
+  const swellings = new Set(endsFine.map((i) => rootOf(parents, i)).filter((root) => lengths[root] < leastPx));
+  return Uint8Array.from(widths, (widthPx, i) => Number(widthPx > finePx && !swellings.has(rootOf(parents, i))));
 }
 
 function shareAlong(links: number[], widths: Float32Array): void {

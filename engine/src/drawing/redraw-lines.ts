@@ -3,11 +3,12 @@ import { LISTED_PER_CHUNK, MARGIN_PX, type LabelMap } from '../trace/label-map';
 import { DISSOLVED, refill } from '../trace/refill';
 import { flagThinPixels, THIN_FLAG } from '../trace/thin-pixels';
 import { centreLines } from './centre-lines';
-import { evenWidths, findFinePens } from './line-widths';
+import { boldStretches, evenWidths, findFinePens } from './line-widths';
 import type { Strokes } from './select-strokes';
 
 /** Lengths as shares of the drawing's. At the usual size, a fine nib becomes a bean stitch and any other a satin. */
 const FINE_LINE_SHARE = 0.0105;
+const SWELLING_SHARE = 0.14;
 const WIDEST_LINE_SHARE = 0.022;
 const FINE_NIB_SHARE = 0.0058;
 const SPUR_SHARE = 0.018;
@@ -23,14 +24,15 @@ export function* redrawLines(strokes: Strokes, crayons: Set<number>, drawingSide
   const drawn = { ...labels, values: values.slice() };
   const thin = yield* flagLines(labels, finePens, Math.min(WIDEST_NIB_PX, WIDEST_LINE_SHARE * drawingSidePx));
   const centres = yield* centreLines(labels, thin, SPUR_SHARE * drawingSidePx);
-  const widths = yield* evenWidths(drawn, centres);
+  const lines = yield* evenWidths(drawn, centres);
+  const isBold = boldStretches(lines, FINE_LINE_SHARE * drawingSidePx, SWELLING_SHARE * drawingSidePx);
   for (const at of centres) values[at] = DISSOLVED;
   yield* refill(labels, thin, { mayBeBare: true });
 
   const nibs = Array.from({ length: WIDEST_NIB_PX + 1 }, (_, diameterPx) => nibSteps(labels, Math.max(2, diameterPx)));
   yield* inChunks(centres.length, LISTED_PER_CHUNK / 8, (start, end) => {
     for (let i = start; i < end; i++) {
-      const diameterPx = widths[i] < FINE_LINE_SHARE * drawingSidePx ? FINE_NIB_SHARE * drawingSidePx : widths[i];
+      const diameterPx = isBold[i] ? lines.widths[i] : FINE_NIB_SHARE * drawingSidePx;
       stamp(values, centres[i], nibs[Math.min(WIDEST_NIB_PX, Math.round(diameterPx))], drawn.values[centres[i]]);
     }
   });
@@ -39,14 +41,14 @@ export function* redrawLines(strokes: Strokes, crayons: Set<number>, drawingSide
 function* flagLines(labels: LabelMap, pens: Set<number>, widestPx: number): Task<number[]> {
   const { values } = labels;
   const flagged = yield* flagThinPixels(labels, widestPx);
-  const lines: number[] = [];
+  const thin: number[] = [];
   yield* inChunks(flagged.length, 4 * LISTED_PER_CHUNK, (start, end) => {
     for (let i = start; i < end; i++) {
-      if (pens.has(values[flagged[i]] - THIN_FLAG)) lines.push(flagged[i]);
+      if (pens.has(values[flagged[i]] - THIN_FLAG)) thin.push(flagged[i]);
       else values[flagged[i]] -= THIN_FLAG;
     }
   });
-  return lines;
+  return thin;
 }
 
 /** Index steps to the pixels of a round nib. */
