@@ -176,6 +176,19 @@ describe('the plan', () => {
     expect(alongRowsShare(sewn.angleShares(0))).toBeGreaterThan(0.99);
   });
 
+  it('fills the disc behind a monogram, and sews the monogram on top', () => {
+    const letter = ring(-7, -7, -5, -7, -5, -1, 5, -1, 5, -7, 7, -7, 7, 7, 5, 7, 5, 1, -5, 1, -5, 7, -7, 7);
+    const sewn = sewOut(
+      artworkOf([
+        [4, disc(0, 0, 13), letter],
+        [1, letter],
+      ]),
+    );
+    expectSound(sewn);
+    expect(sewn.pattern.blockThreads).toEqual([4, 1]);
+    expect(alongRowsShare(sewn.angleShares(4))).toBeGreaterThan(0.98);
+  });
+
   it('sews a thread twice where it is both a background and an outline', () => {
     const panel = (left: number, ground: number, line: number) =>
       [
