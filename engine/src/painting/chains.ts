@@ -29,6 +29,7 @@ function* findLinks({ x, y, points }: Strokes, map: TravelMap): Task<number[][]>
     const endX = x[end];
     const endY = y[end];
     const endCell = map.cellOfPoint(points[end]);
+    // A key is the row in the high bits and the column in the low. These four cells hold every end within reach.
     const corner = ((endY / cellMm + 0.5) << 12) + ((endX / cellMm + 0.5) | 0);
     for (let quarter = 0; quarter < 4; quarter++) {
       const others = endsInCell.get(corner + ((quarter >> 1) << 12) + (quarter & 1));

@@ -12,11 +12,11 @@ const LEAST_GAIN = 0.04;
 /** An error this large counts double, so that a small accent is not given up for a finer gradient. */
 const GLARING_ERROR = 10;
 /** Streaks count for more here than in the table, because a real blend also shows its links. */
-const STREAK_WEIGHT = 1.5;
+const STREAK_WEIGHT = 1.2;
 const SWAP_ROUNDS = 2;
 const BLEND_ROUNDS = 3;
 /** Less of a thread than this would be a few lone strokes, which are not worth their links. */
-const LEAST_SHARE = 0.22;
+const LEAST_BLEND_SHARE = 0.1;
 
 interface Problem {
   table: BlendTable;
@@ -41,7 +41,7 @@ function errorWith({ table, weights }: Problem, blends: Blends, thread: number, 
     const moreStreak = values[from + 3] - blends[at + 3];
     const slope = x * dx + y * dy + z * dz + moreStreak / 2;
     const curve = dx * dx + dy * dy + dz * dz + 1e-9;
-    const share = -slope < LEAST_SHARE * curve ? 0 : -slope > curve ? 1 : -slope / curve;
+    const share = -slope < LEAST_BLEND_SHARE * curve ? 0 : -slope > curve ? 1 : -slope / curve;
     const error = sqrt(x * x + y * y + z * z + blends[at + 3] + share * (2 * slope + share * curve) + 1);
     total += weights[key] * error * (1 + error / GLARING_ERROR);
     if (out === undefined || share === 0) continue;

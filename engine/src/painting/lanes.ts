@@ -14,7 +14,7 @@ const LEAST_POINTS = 2;
 const MOST_POINTS = 250;
 /** The cosine of the sharpest turn in one step. */
 const SHARPEST_TURN = Math.cos(0.6);
-const POINTS_PER_CHUNK = 600;
+const POINTS_PER_CHUNK = 1000;
 
 /** Evenly spaced lines that follow the grain and fill the subject. Millimetres from the corner of the painting's grids. */
 export interface Lanes {
@@ -165,8 +165,9 @@ export function* traceLanes({ outline, grain }: PaintingArtwork, pixelMm: number
     tracer.seedRow(y);
     for (; lane < starts.length - 1; lane++) {
       tracer.flank(lane);
-      if (starts[lane] < pauseAt) continue;
-      pauseAt = starts[lane] + POINTS_PER_CHUNK;
+      const pointsHandled = starts[lane] + index.count;
+      if (pointsHandled < pauseAt) continue;
+      pauseAt = pointsHandled + POINTS_PER_CHUNK;
       yield { step: 'Laying out the stitches', fraction: Math.min(1, starts[lane] / expected) };
     }
     yield;

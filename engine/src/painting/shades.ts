@@ -17,7 +17,6 @@ const FEATURE_SHARPENING = 1.2;
 /** Contrast well under this is noise or smooth skin, and is left alone. */
 const FAINT_CONTRAST = 11;
 /** The shadows between stitches dull a colour, so its chroma is raised by up to this share. */
-
 const VIVIDNESS = 0.14;
 /** How many times more an error counts in the eyes, nose and mouth. */
 const EMPHASIS_OF_FOCUS = [1, 1.75, 3];
@@ -46,27 +45,29 @@ interface Tally {
   levels: Uint8Array;
   focus: Uint8Array;
   shadeOfBin: Uint16Array;
-  /** For each shade: the sums of L, a, b and emphasis, the pixel count and the weight. */
+  /** For each shade: the sums of L, a and b, its emphasis, its pixel count and its weight. */
   sums: number[];
   values: Uint16Array;
+}
+
+function sharpened(lightness: number, contrast: number, isFeature: boolean): number {
+  const isDark = lightness < 50;
+  // The same step is felt more on a dark coat.
+  const felt = isDark
+    ? (contrast * (50 + DARK_COAT_LIGHTNESS)) / (lightness - contrast + DARK_COAT_LIGHTNESS)
+    : contrast;
+  const share = isFeature && (isDark || contrast < 0) ? FEATURE_SHARPENING : SHARPENING;
+  const result = lightness + (share * contrast * felt * felt) / (felt * felt + FAINT_CONTRAST * FAINT_CONTRAST);
+  return result < 0 ? 0 : result > 100 ? 100 : result;
 }
 
 function tallyPixels({ lab, contrast }: Tones, tally: Tally, start: number, end: number): void {
   const { levels, focus, shadeOfBin, sums, values } = tally;
   const { sqrt } = Math;
-  const faintSquared = FAINT_CONTRAST * FAINT_CONTRAST;
-
   for (let i = start; i < end; i++) {
     if (levels[i] <= CLEAR_LEVEL) continue;
-    // The same step is felt more on a dark coat.
-    const felt = (contrast[i] * (50 + DARK_COAT_LIGHTNESS)) / (lab[3 * i] - contrast[i] + DARK_COAT_LIGHTNESS);
-    const squared = lab[3 * i] < 50 ? felt * felt : contrast[i] * contrast[i];
     const isFeature = focus[i] !== Focus.None;
-    let lightness =
-      lab[3 * i] +
-      ((isFeature && (contrast[i] < 0 || lab[3 * i] < 50) ? FEATURE_SHARPENING : SHARPENING) * contrast[i] * squared) /
-        (squared + faintSquared);
-    lightness = lightness < 0 ? 0 : lightness > 100 ? 100 : lightness;
+    const lightness = sharpened(lab[3 * i], contrast[i], isFeature);
     let a = lab[3 * i + 1];
     let b = lab[3 * i + 2];
     const gain = CHROMA_GAIN[sqrt(a * a + b * b) | 0];
@@ -81,9 +82,9 @@ function tallyPixels({ lab, contrast }: Tones, tally: Tally, start: number, end:
     sums[at + 1] += a;
     sums[at + 2] += b;
     sums[at + 4]++;
-    if (levels[i] >= EDGE_LEVEL)
-      sums[at + 5] +=
-        focus[i] === Focus.Spot && lightness < PUPIL_LIGHTNESS ? PUPIL_WEIGHT : isFeature ? FEATURE_WEIGHT : 1;
+    if (levels[i] < EDGE_LEVEL) continue;
+    const isPupil = focus[i] === Focus.Spot && lightness < PUPIL_LIGHTNESS;
+    sums[at + 5] += isPupil ? PUPIL_WEIGHT : isFeature ? FEATURE_WEIGHT : 1;
   }
 }
 

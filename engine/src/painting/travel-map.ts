@@ -40,6 +40,7 @@ export class TravelMap {
   private readonly groundCosts: Float32Array;
   /** Millimetres of thread that the later layers put in each cell, with an allowance for their holes. */
   private readonly loads: Float32Array;
+  /** For a cell on the silhouette, a lane point in it; else zero. */
   private readonly anchors: Int32Array;
   private readonly shades: Uint16Array;
   /** For each cell: how many lane points it has, how many are the open layer's, and how many a later layer's. */
