@@ -1,26 +1,23 @@
 import simplify from 'simplify-js';
+import type { Task } from '../tasks/task';
 import { findCorners } from './find-corners';
 import type { Border } from './follow-borders';
 
 export interface Fit {
   /** Wiggles shorter than about four times this are smoothed away. Zero keeps every pixel step. */
   smoothingPx: number;
-  /** The length over which a turn counts as a corner. Zero finds none. */
+  /** The length over which a turn counts as a corner.  */
   cornerReachPx: number;
   tolerancePx: number;
 }
 
 /** A border as a smooth line of few points, x0, y0, x1, y1, …, with its ends and its corners left in place. */
-export function fitBorder({ corners, isLoop }: Border, width: number, fit: Fit): number[] {
-  const xs = new Float32Array(corners.length);
-  const ys = new Float32Array(corners.length);
-  for (let i = 0; i < corners.length; i++) {
-    const x = corners[i] % width;
-    xs[i] = x;
-    ys[i] = (corners[i] - x) / width;
-  }
+export function* fitBorder(border: Border, width: number, fit: Fit): Task<number[]> {
+  const { isLoop } = border;
+  const { xs, ys } = placesOf(border, width);
   if (fit.smoothingPx === 0) return simplified(xs, ys, 1, 0.01);
-  const pins = fit.cornerReachPx ? findCorners(xs, ys, fit.cornerReachPx, isLoop) : [];
+  const pins = findCorners(xs, ys, fit.cornerReachPx, isLoop);
+  yield;
   if (isLoop && pins.length === 0) return fitSpan(xs, ys, fit, true);
   const last = xs.length - 1;
   const stops = isLoop ? [...pins, pins[0] + last] : [0, ...pins, last];
@@ -28,8 +25,20 @@ export function fitBorder({ corners, isLoop }: Border, width: number, fit: Fit):
   for (let i = 1; i < stops.length; i++) {
     const span = fitSpan(stretch(xs, stops[i - 1], stops[i]), stretch(ys, stops[i - 1], stops[i]), fit, false);
     for (let at = i > 1 ? 2 : 0; at < span.length; at++) line.push(span[at]);
+    yield;
   }
   return line;
+}
+
+function placesOf({ corners }: Border, width: number): { xs: Float32Array; ys: Float32Array } {
+  const xs = new Float32Array(corners.length);
+  const ys = new Float32Array(corners.length);
+  for (let i = 0; i < corners.length; i++) {
+    const x = corners[i] % width;
+    xs[i] = x;
+    ys[i] = (corners[i] - x) / width;
+  }
+  return { xs, ys };
 }
 
 /** The values from `from` to `to` inclusive, going on past a loop's end. */

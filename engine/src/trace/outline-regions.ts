@@ -23,27 +23,23 @@ const DRAWING_ROUGHNESS = 1.7;
 const TOLERANCE_MM = 0.03;
 /** A border that crosses another is fitted again with less of everything. Plain pixel steps never cross. */
 const RETREATS = [1, 0.5, 0.25, 0];
-const STEPS_PER_CHUNK = 3000;
 
 /** Smooth outlines that share their borders exactly and never cross. */
 export function* outlineRegions(labels: LabelMap, detail: Detail): Task<OutlinedRegion[]> {
   const { borders, outlines } = yield* followBorders(labels);
   const retreats = borders.map(() => 0);
   const lines: number[][] = [];
-  let steps = 0;
+
   for (let pending = borders.map((_, index) => index); pending.length > 0;) {
     for (const index of pending) {
       const border = borders[index];
-      lines[index] = fitBorder(border, labels.width, fitFor(border, detail, RETREATS[retreats[index]]));
-      steps += border.corners.length + 40;
-      if (steps < STEPS_PER_CHUNK) continue;
-      steps = 0;
-      yield;
+      lines[index] = yield* fitBorder(border, labels.width, fitFor(border, detail, RETREATS[retreats[index]]));
     }
     const faulty = yield* findCrossings(lines);
     lines.forEach((line, index) => isCollapsed(line) && faulty.add(index));
     pending = [...faulty].filter((index) => ++retreats[index] < RETREATS.length);
   }
+  yield;
   return outlines.map((outline) => {
     const rings = outline.rings.map((uses) => joinLines(uses, lines));
     return { label: outline.label, rings, areaPx: rings.reduce((sum, ring) => sum + signedRingArea(ring), 0) };
