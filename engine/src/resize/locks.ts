@@ -5,14 +5,16 @@ import { across, along, heading, scaledPoint } from './measure';
 export const MOST_LOCK_HOLES = 8;
 const LOCK_REACH_MM = 3.2;
 const LONGEST_LOCK_STITCH_MM = 2.6;
-const RETRACE_TOLERANCE_MM = 0.12;
+const RETRACE_TOLERANCE_MM = 0.15;
 /** Shrunk further, a lock is a pile of holes that holds nothing. */
 const SHORTEST_LOCK_STITCH_MM = 0.7;
 
-/** Whether the stitch after `turn` goes back along the one before it. */
+/** Whether the shorter of the two stitches at `turn` lies along the longer. */
 function retraces(before: Point, turn: Point, after: Point): boolean {
-  const back = heading(turn, before);
-  return along(back, turn, after) > 0 && Math.abs(across(back, turn, after)) < RETRACE_TOLERANCE_MM;
+  const [short, long] =
+    distanceBetween(before, turn) < distanceBetween(after, turn) ? [before, after] : [after, before];
+  const way = heading(turn, long);
+  return along(way, turn, short) > 0 && Math.abs(across(way, turn, short)) < RETRACE_TOLERANCE_MM;
 }
 
 /** How many of the stitches that open `holes` are a lock: they stay by the first hole and go back over themselves. */
