@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { BottomTabs } from '@/components/layout/bottom-tabs';
 import type { TabRoutes } from '@/constants/routes';
 import { AccountScreen } from './screens/account';
-import { HomeScreen } from './screens/home';
+import { ProjectsScreen } from './screens/projects';
 import { SettingsScreen } from './screens/settings';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -15,7 +15,7 @@ const ICONS = { Home: House, Account: UserRound, Settings: SlidersHorizontal };
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <BottomTabs {...props} icons={ICONS} />}>
-      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Home" component={ProjectsScreen} />
       <Tab.Screen name="Account" component={AccountScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

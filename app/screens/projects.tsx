@@ -6,7 +6,7 @@ import { CreditBalance } from '@/features/account/components/credit-balance';
 import { ProjectList } from '@/features/projects/components/project-list';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
-export function HomeScreen(): ReactElement {
+export function ProjectsScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Screen
