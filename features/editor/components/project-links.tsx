@@ -7,7 +7,7 @@ import { describeChoice } from '@/features/machines/catalogue';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useEditor } from '../stores/session-context';
 
-const PREPARE_DETAILS = { image: 'Size, background and style', text: 'Words, font and size' };
+const PREPARE_DETAILS = { image: 'Size, background and style', text: 'Letter height and thread' };
 
 export function ProjectLinks(): ReactElement {
   const navigation = useAppNavigation();
