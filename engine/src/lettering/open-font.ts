@@ -68,7 +68,8 @@ function drawsAnything(face: Face): boolean {
 function measureCapHeight(face: Face): number {
   const capitalH = face.glyphForCodePoint(0x48);
   const measured = capitalH.id === 0 ? 0 : capitalH.path.bbox.maxY;
-  return [measured, face.capHeight].find((height) => height > 0) ?? face.unitsPerEm * USUAL_CAP_HEIGHT_EM;
+  if (measured > 0) return measured;
+  return face.capHeight > 0 ? face.capHeight : face.unitsPerEm * USUAL_CAP_HEIGHT_EM;
 }
 
 function familyName(face: Face): string {

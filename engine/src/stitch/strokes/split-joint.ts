@@ -54,6 +54,17 @@ function chordAlongWallMm(joint: Joint, index: number, wall: Point, step: 1 | -1
   return Infinity;
 }
 
+/** Slides a chord's foot up the lobe while that shortens it. A chord from the side of a round lobe lands too low. */
+function squarestFoot(joint: Joint, index: number, foot: number, step: 1 | -1): number {
+  const chordMm = (at: number): number => distanceBetween(joint[index].from, joint[at].from);
+  for (let at = foot; ;) {
+    const next = (at + step + joint.length) % joint.length;
+    if (joint[at].corner || chordMm(next) >= chordMm(at)) return at;
+    if (next === index) return foot;
+    at = next;
+  }
+}
+
 /** Splits off the narrowest part that sticks out from a notch but has no core: a serif, a bar's stub, a star's point. */
 export function splitOffLobe(joint: Joint): [Joint, Joint] | undefined {
   const notches = findNotches(joint);
@@ -67,7 +78,8 @@ export function splitOffLobe(joint: Joint): [Joint, Joint] | undefined {
   for (const { index, wall, isAfter } of candidates) {
     const landing = landingOf(joint, index, inwardOf(wall), notches);
     if (!landing || landing.entersArm || landing.index === index) continue;
-    const [start, end] = isAfter ? [index, landing.index] : [landing.index, index];
+    const across = squarestFoot(joint, index, landing.index, isAfter ? -1 : 1);
+    const [start, end] = isAfter ? [index, across] : [across, index];
     if (isLobe(joint, start, end)) return splitAlong(joint, start, end);
   }
   return undefined;

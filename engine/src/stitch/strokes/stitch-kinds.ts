@@ -17,6 +17,9 @@ const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number }> 
 const HAIRLINE_SHARE = 0.55;
 const BLOT_MM = 1.25;
 const WIDEST_LINE_MM = 1.7;
+/** A line this wide with more blots than this, as in handwriting, is satin throughout. */
+const BLOTTED_LINE_MM = 0.55;
+const MOST_BLOT_SHARE = 0.08;
 /** Stitches are chosen for this many stations at a time, about 3 mm. */
 const STRETCH_STATIONS = 12;
 /** Anything shorter has no room for a run, and is sewn as a dot. */
@@ -47,7 +50,9 @@ export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle):
   const everyStation = strokes.flatMap(({ stations }) => stations);
   if (everyStation.every((station) => distanceBetween(station, everyStation[0]) < SPECK_MM)) return;
   const usualMm = medianWidthMm(everyStation);
-  const satinFromMm = usualMm >= limits.satin ? HAIRLINE_SHARE * limits.satin : BLOT_MM;
+  const blotShare = everyStation.filter(({ widthMm }) => widthMm >= BLOT_MM).length / everyStation.length;
+  const isSatin = usualMm >= limits.satin || (usualMm >= BLOTTED_LINE_MM && blotShare > MOST_BLOT_SHARE);
+  const satinFromMm = isSatin ? HAIRLINE_SHARE * limits.satin : BLOT_MM;
   const lineKind: Kind = usualMm >= limits.bean || fabric === 'towel' ? 'bean' : 'run';
   for (const stroke of strokes) {
     const stretches = stretchesOf(stroke);
@@ -55,7 +60,7 @@ export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle):
       (stretch) => medianWidthMm(stretch) < satinFromMm && stretch.every(({ widthMm }) => widthMm < WIDEST_LINE_MM),
     );
     stretches.forEach((stretch, n) => {
-      const isBriefNeck = usualMm >= limits.satin && !isLine[n - 1] && !isLine[n + 1];
+      const isBriefNeck = isSatin && !isLine[n - 1] && !isLine[n + 1];
       if (isLine[n] && !isBriefNeck) for (const station of stretch) station.kind = lineKind;
     });
     lengthenLineEnd(stroke.stations[0], -1);

@@ -19,6 +19,7 @@ export const PUSH_MM = 0.12;
 /** Stitches swing parallel to a flat end that is slanted by up to about 48°. */
 const LEAST_SWING_COSINE = 0.67;
 const FLAT_END_WIDTHS = 0.6;
+const END_CORNER_COSINE = 0.85;
 const FLATNESS_WIDTHS = 0.04;
 /** A dot that is less than this much longer one way is sewn level. */
 const ROUND_DOT_RATIO = 1.15;
@@ -38,13 +39,19 @@ export interface Sweep {
   faultMm: number;
 }
 
+interface LappedOutline {
+  outline: EdgePoint[];
+  /** The points that were moved. */
+  laps: Set<Point>;
+}
+
 interface Span extends Rung {
   /** How much of it lies outside the outline. */
   bridgedMm: number;
 }
 
 /** The joint's outline, with the sides that border other stitches moved under them. */
-function lappedOutline(joint: Joint): { outline: EdgePoint[]; laps: Set<Point> } {
+function lappedOutline(joint: Joint): LappedOutline {
   const outline: EdgePoint[] = [];
   const laps = new Set<Point>();
   joint.forEach(({ from, lapMm }, i) => {
@@ -156,9 +163,16 @@ function deepest(outline: Point[], heading: Point, origin: Point): number {
 }
 
 /** The way that a flat end faces, if the outline has one that the stitches can swing to. */
-function flatEndHeading(outline: EdgePoint[], laps: Set<Point>, { heading, widthMm }: Arm): Point | undefined {
+function flatEndHeading(joint: Joint, { outline, laps }: LappedOutline, { heading, widthMm }: Arm): Point | undefined {
   const toleranceMm = FLATNESS_WIDTHS * widthMm + 0.02;
   const corners = simplify([...outline.slice(1), outline[0]], toleranceMm, true) as EdgePoint[];
+  // A wall that only curves round is no end.
+  const turnsAt = (i: number): boolean => {
+    if (i === 0 || i === corners.length - 1) return joint[i === 0 ? 1 : 0].corner !== undefined;
+    const before = directionTo(corners[i - 1], corners[i]);
+    const after = directionTo(corners[i], corners[i + 1]);
+    return before.x * after.x + before.y * after.y < END_CORNER_COSINE;
+  };
   let best: Point | undefined;
   let bestMm = FLAT_END_WIDTHS * widthMm;
   for (let i = 1; i < corners.length; i++) {
@@ -166,7 +180,7 @@ function flatEndHeading(outline: EdgePoint[], laps: Set<Point>, { heading, width
     const facing = rungHeading(end);
     if (rungLength(end) < bestMm || (laps.has(end.left) && laps.has(end.right))) continue;
     if (facing.x * heading.x + facing.y * heading.y < LEAST_SWING_COSINE) continue;
-    if (deepest(outline, facing, end.left) > 2 * toleranceMm) continue;
+    if (deepest(outline, facing, end.left) > 2 * toleranceMm || !turnsAt(i - 1) || !turnsAt(i)) continue;
     best = facing;
     bestMm = rungLength(end);
   }
@@ -175,9 +189,10 @@ function flatEndHeading(outline: EdgePoint[], laps: Set<Point>, { heading, width
 
 /** Carries an arm to the end of a joint whose first side is its mouth. */
 export function sweepEnd(joint: Joint, arm: Arm): Sweep {
-  const { outline, laps } = lappedOutline(joint);
+  const lapped = lappedOutline(joint);
+  const { outline } = lapped;
   const { mouth, heading } = arm;
-  const facing = flatEndHeading(outline, laps, arm) ?? heading;
+  const facing = flatEndHeading(joint, lapped, arm) ?? heading;
   const cosine = facing.x * heading.x + facing.y * heading.y;
   const [leftMm, rightMm] = [mouth.left, mouth.right].map(
     (point) => (deepest(outline, facing, point) - PUSH_MM) / cosine,
