@@ -32,7 +32,6 @@ export async function listFolder(path: string): Promise<string[]> {
 }
 
 export async function deleteFile(path: string): Promise<void> {
-  URL.revokeObjectURL(objectUrls.get(path) ?? '');
   objectUrls.delete(path);
   await del(path, store);
 }
