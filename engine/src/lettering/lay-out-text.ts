@@ -1,6 +1,7 @@
 import type { Path } from 'fontkit';
 import { joinBounds, type Bounds } from '../geometry/bounds';
 import { InputError } from '../model/input-error';
+import type { Task } from '../tasks/task';
 import { checkText } from './check-text';
 import { MAX_CAP_HEIGHT_MM, MAX_TEXT_SIDE_MM, MIN_CAP_HEIGHT_MM } from './letter-size';
 import { readingFont, type Font } from './open-font';
@@ -29,17 +30,23 @@ interface ShapedGlyph {
   y: number;
 }
 
-function shapeLine(line: string, { face }: Font): ShapedGlyph[] {
+function* shapeLine(line: string, { face }: Font): Task<ShapedGlyph[]> {
   const shaped: ShapedGlyph[] = [];
+  const knownSpace = (space: string): string => (face.hasGlyphForCodePoint(space.charCodeAt(0)) ? space : ' ');
   let pen = 0;
   for (const { text, direction } of textRuns(line.trim())) {
-    const spaced = text.replace(/\s/g, (space) => (face.hasGlyphForCodePoint(space.charCodeAt(0)) ? space : ' '));
-    const { glyphs, positions } = face.layout(spaced, [], null, null, direction);
-    glyphs.forEach(({ id, path }, i) => {
-      const { xOffset, yOffset, xAdvance } = positions[i];
-      if (id !== 0 && path.commands.length > 1) shaped.push({ path, x: pen + xOffset, y: yOffset });
-      pen += xAdvance;
-    });
+    yield;
+    const { glyphs, positions } = readingFont(() =>
+      face.layout(text.replace(/\s/g, knownSpace), [], null, null, direction),
+    );
+    yield;
+    readingFont(() =>
+      glyphs.forEach(({ id, path }, i) => {
+        const { xOffset, yOffset, xAdvance } = positions[i];
+        if (id !== 0 && path.commands.length > 1) shaped.push({ path, x: pen + xOffset, y: yOffset });
+        pen += xAdvance;
+      }),
+    );
   }
   return shaped;
 }
@@ -63,12 +70,14 @@ function placeLines(lines: ShapedGlyph[][], capHeight: number, mmPerUnit: number
   });
 }
 
-export function layOutText(text: string, font: Font, capHeightMm: number): TextLayout {
+export function* layOutText(text: string, font: Font, capHeightMm: number): Task<TextLayout> {
   if (!(capHeightMm >= MIN_CAP_HEIGHT_MM && capHeightMm <= MAX_CAP_HEIGHT_MM)) {
     throw new InputError(`Letters can be from ${MIN_CAP_HEIGHT_MM} to ${MAX_CAP_HEIGHT_MM} mm tall.`);
   }
   const textLines = checkText(text, font).split('\n');
-  const shaped = readingFont(() => textLines.map((line) => shapeLine(line, font)));
+  const shaped: ShapedGlyph[][] = [];
+  for (const line of textLines) shaped.push(yield* shapeLine(line, font));
+  yield;
   const lines = placeLines(shaped, font.capHeight, capHeightMm / font.capHeight);
   const bounds = joinBounds(lines.flat().map((glyph) => glyph.bounds));
   if (!(bounds.maxX > bounds.minX)) throw new InputError(`${font.family} draws nothing for this text.`);

@@ -1,5 +1,6 @@
 import { designSizeMm, type SizeMm } from '../model/design-box';
 import { FABRIC_TRAITS, type Fabric } from '../model/fabric';
+import { finish } from '../tasks/task';
 import { layOutText } from './lay-out-text';
 import type { Font } from './open-font';
 
@@ -12,7 +13,7 @@ export interface TextPreview extends SizeMm {
 
 /** The text's outlines and size, cheap enough to make at every keystroke. Throws what `setText` would. */
 export function previewText(text: string, font: Font, options: { capHeightMm: number; fabric: Fabric }): TextPreview {
-  const { lines, bounds } = layOutText(text, font, options.capHeightMm);
+  const { lines, bounds } = finish(layOutText(text, font, options.capHeightMm));
   const marginMm = FABRIC_TRAITS[options.fabric].pullMm;
   const size = designSizeMm({ widthMm: bounds.maxX - bounds.minX, heightMm: bounds.maxY - bounds.minY, marginMm }, 100);
   return {

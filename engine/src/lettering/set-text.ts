@@ -44,7 +44,7 @@ function* linePieces(glyphs: PlacedGlyph[]): Task<Ring[][]> {
 /** Sets text as outlines in one thread. The result no longer needs the font. */
 export function* setText(text: string, font: Font, { capHeightMm, thread }: TextOptions): Task<ShapeArtwork> {
   yield* readShapingRules(font);
-  const { lines } = layOutText(text, font, capHeightMm);
+  const { lines } = yield* layOutText(text, font, capHeightMm);
   const pieces: Ring[][] = [];
   for (const [index, glyphs] of lines.entries()) {
     yield { step: 'Setting the letters', fraction: index / lines.length };

@@ -6,11 +6,12 @@ import { smallLetterWarning } from '../../src/lettering/letter-size';
 import { previewText } from '../../src/lettering/preview-text';
 import { textRuns } from '../../src/lettering/text-runs';
 import { designExtent, designSizeMm } from '../../src/model/design-box';
+import { finish } from '../../src/tasks/task';
 import { font, lettering, type FontName } from './fonts';
 
 const extentOf = (text: string, name?: FontName, capHeightMm?: number) =>
   designExtent(lettering(text, name, capHeightMm), { fabric: 'woven', droppedThreads: [] });
-const glyphsOf = (text: string, name: FontName) => layOutText(text, font(name), 15).lines[0];
+const glyphsOf = (text: string, name: FontName) => finish(layOutText(text, font(name), 15)).lines[0];
 
 describe('checking text', () => {
   it('counts characters as people do', () => {
@@ -83,7 +84,7 @@ describe('setting text', () => {
   });
 
   it('keeps tails clear of the line below', () => {
-    const [[tail], [accent]] = layOutText('g\nÅ', font('pacifico'), 15).lines;
+    const [[tail], [accent]] = finish(layOutText('g\nÅ', font('pacifico'), 15)).lines;
     expect(accent.bounds.minY).toBeGreaterThan(tail.bounds.maxY);
   });
 
