@@ -22,7 +22,7 @@ export interface Cloth {
 }
 
 /** Covers everything that the canvas shows. */
-export function fillWithShader(canvas: SkCanvas, shader: SkShader): void {
+function fillWithShader(canvas: SkCanvas, shader: SkShader): void {
   'worklet';
   const paint = Skia.Paint();
   paint.setShader(shader);

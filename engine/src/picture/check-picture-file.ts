@@ -3,7 +3,7 @@ import { InputError } from '../model/input-error';
 import type { SizePx } from '../raster/resample';
 import { isCutShort } from './is-cut-short';
 
-export const MAX_MEGAPIXELS = 120;
+const MAX_MEGAPIXELS = 120;
 
 export type PictureFormat = 'JPEG' | 'PNG' | 'WebP' | 'GIF' | 'BMP' | 'HEIC' | 'AVIF' | 'TIFF';
 

@@ -75,7 +75,7 @@ export function smallestHoopFor<Hoop extends HoopField>(
 }
 
 /** The largest upright box of this width-to-height ratio that the hoop holds. */
-export function largestSizeMm(aspect: number, hoop: HoopField): SizeMm {
+function largestSizeMm(aspect: number, hoop: HoopField): SizeMm {
   const heightMm = 1 / hoopReach(aspect / 2, 1 / 2, hoop);
   return { widthMm: heightMm * aspect, heightMm };
 }

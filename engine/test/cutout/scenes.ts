@@ -38,7 +38,7 @@ export const BIRD = [
   [disc(116, 72, 7), BLACK],
 ];
 
-export const noModel = () => Promise.reject(new Error('no WebAssembly'));
+const noModel = () => Promise.reject(new Error('no WebAssembly'));
 
 export function cut(picture, options = {}) {
   const run = async (task) => finish(task);

@@ -4,7 +4,7 @@ import { cutShort } from '../reading/unreadable';
 import type { ByteOrder } from './byte-writer';
 
 /** Each byte is its own character, which is Latin-1. Hermes has no TextDecoder for that. */
-export function textOfBytes(bytes: Uint8Array): string {
+function textOfBytes(bytes: Uint8Array): string {
   return Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
 }
 
