@@ -19,3 +19,4 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+globalThis.requestIdleCallback = (callback) => void Promise.resolve().then(callback);

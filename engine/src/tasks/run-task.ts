@@ -1,7 +1,5 @@
+import { createPause } from './pause';
 import type { Progress, Task } from './task';
-
-// Every host has timers, but the engine is compiled without any host's types.
-declare const setTimeout: (callback: () => void, delayMs: number) => unknown;
 
 const SLICE_MS = 16;
 
@@ -16,8 +14,9 @@ export interface RunOptions {
 
 /** Runs a task in slices of about one frame, so that the screen stays alive. Rejects with CancelledError on abort. */
 export async function runTask<Result>(task: Task<Result>, { onProgress, signal }: RunOptions = {}): Promise<Result> {
+  const pause = createPause();
   for (;;) {
-    await new Promise<void>((resume) => setTimeout(resume, 0));
+    await pause();
     if (signal?.aborted) throw new CancelledError('Cancelled');
     const deadline = Date.now() + SLICE_MS;
     let latest: Progress | undefined;
