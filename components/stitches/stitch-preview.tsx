@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import { makeCloth } from './cloth';
 import { defaultClothColour } from './cloth-colours';
+import { SHADER_COLOUR_SPACE } from './colour-space';
 import { drawSample } from './draw-sample';
 import { useStitchArt } from './use-stitch-art';
 
@@ -40,7 +41,9 @@ export function StitchPreview({ pattern, fabric, clothRgb }: Props): ReactElemen
       className="flex-1 items-center justify-center self-stretch overflow-hidden"
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
-      <Canvas style={StyleSheet.absoluteFill}>{picture && <Picture picture={picture} />}</Canvas>
+      <Canvas colorSpace={SHADER_COLOUR_SPACE} style={StyleSheet.absoluteFill}>
+        {picture && <Picture picture={picture} />}
+      </Canvas>
       {hasFailed && <Text className="text-muted">The preview could not be drawn</Text>}
     </View>
   );

@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { SHADER_COLOUR_SPACE } from '@/components/stitches/colour-space';
 import { Text } from '@/components/ui/text';
 import { formatCount } from '@/utils/format';
 import { describePose } from '../describe-pose';
@@ -84,7 +85,7 @@ export function HoopCanvas({ size, roomHeight, extent, sewnShare }: Props): Reac
           accessibilityHint="Move, turn and resize it with the fields below"
           style={StyleSheet.absoluteFill}
         >
-          <Canvas style={size}>
+          <Canvas colorSpace={SHADER_COLOUR_SPACE} style={size}>
             <Picture picture={picture} />
           </Canvas>
         </View>

@@ -52,7 +52,8 @@ export function SewingSlider({ pattern, sewnShare, restingShare, onRest }: Props
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS gives `role="slider"` no trait, so VoiceOver could not step it.
+        accessibilityRole="adjustable"
         aria-label="Stitching order"
         aria-valuemin={0}
         aria-valuemax={100}
