@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeWhole } from './write-whole';
 
 // Paths are relative to this folder, because iOS moves the app's own folder on every update.
 // plugins/without-cloud-backup.js names it too.
@@ -11,7 +12,7 @@ export async function writeNewFile(path: string, bytes: Uint8Array): Promise<voi
   const file = new File(userFolder(), path);
   const partial = new File(userFolder(), `${path}.partial`);
   partial.create({ intermediates: true, overwrite: true });
-  partial.write(bytes);
+  writeWhole(partial, bytes);
   await partial.move(file);
 }
 

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { MACHINE_FILE_TYPE, type OutgoingFile, type PickedFolder } from './outgoing-file';
+import { writeWhole } from './write-whole';
 
 export async function shareFile({ name, bytes }: OutgoingFile, mimeType = MACHINE_FILE_TYPE): Promise<void> {
   // The last file stays until the next share, since the app that receives it may read it late.
@@ -8,7 +9,7 @@ export async function shareFile({ name, bytes }: OutgoingFile, mimeType = MACHIN
   if (outbox.exists) outbox.delete();
   const file = new File(outbox, name);
   file.create({ intermediates: true });
-  file.write(bytes);
+  writeWhole(file, bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 

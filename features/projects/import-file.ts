@@ -29,12 +29,13 @@ export async function importMachineFile(documents: PickedDocument[]): Promise<Pr
   const inf = colours && (await readWithinLimit(colours));
   const pattern = await runTask(decodePattern(source, { fileName: design.name, inf }));
   const { fabric } = useSewingDefaults.getState();
+  const thumbnail = await renderThumbnail(pattern, fabric).catch(() => undefined);
   return createProject(
     {
       name: projectNameOfFile(design.name),
       sourceType: 'file',
       design: { id: newId(), threads: pattern.threads, stitchedWith: { scalePct: 100, fabric, droppedThreads: [] } },
     },
-    { source, pattern, artwork: artworkFromPattern(pattern), thumbnail: await renderThumbnail(pattern, fabric) },
+    { source, pattern, artwork: artworkFromPattern(pattern), thumbnail },
   );
 }
