@@ -15,6 +15,9 @@ jest.mock('@/features/account/hooks/use-account', () => ({
   ...jest.requireActual('@/features/account/hooks/use-account'),
   useIsSignedIn: () => true,
 }));
+jest.mock('fontkit', () => {
+  throw new Error('The font reader slows the start. Load it only with the screens that set text.');
+});
 
 const PATIENT = { timeout: 60_000 };
 const press = async (label) =>

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
-import { MotiView } from 'moti';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { MotionView } from '@/components/ui/motion-view';
 import { Text } from '@/components/ui/text';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -25,7 +25,7 @@ export function BottomTabs({ state, navigation, insets, icons }: Props): ReactEl
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setBarWidthPx(nativeEvent.layout.width)}
       >
         {barWidthPx > 0 && (
-          <MotiView
+          <MotionView
             animate={{ translateX: markLeftPx }}
             transition={{ type: 'timing', duration: 200 }}
             style={{ position: 'absolute', top: -1, width: MARK_WIDTH_PX, height: 2, backgroundColor: palette.ink }}

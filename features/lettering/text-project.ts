@@ -32,6 +32,8 @@ export async function openTextFields(projectId?: string): Promise<TextFields> {
   const recipe = projectId ? (await openProject(projectId)).project.recipe : undefined;
   if (recipe?.kind !== 'text') return blankTextFields();
   const { text, fontId, capHeightMm, fabric, thread, swaps } = recipe;
+  // The store is loaded with this screen, and may not have read its fonts yet.
+  if (!useUserFonts.persist.hasHydrated()) await useUserFonts.persist.rehydrate();
   const font =
     [...BUILT_IN_FONTS, ...useUserFonts.getState().fonts].find(({ id }) => id === fontId) ?? BUILT_IN_FONTS[0];
   return { text, font, capHeightMm, fabric, thread: Object.values(swaps)[0] ?? thread };
