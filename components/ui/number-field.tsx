@@ -1,6 +1,6 @@
 import { parseTypedNumber } from '@embroidery/engine/model/typed-number';
-import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { formatDecimal } from '@/utils/format';
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -38,6 +38,13 @@ export function NumberField({ value, least, most, onChange, isLive, ...props }: 
     if (!isValid) setError(`From ${formatDecimal(least)} to ${formatDecimal(most)}`);
     if (!Number.isNaN(number)) onChange(Math.min(most, Math.max(least, number)));
   }
+
+  // Android's back button hides the keyboard and leaves the field focused.
+  const onKeyboardHidden = useEffectEvent(commit);
+  useEffect(() => {
+    const hiding = Keyboard.addListener('keyboardDidHide', () => onKeyboardHidden());
+    return () => hiding.remove();
+  }, []);
 
   return (
     <TextField

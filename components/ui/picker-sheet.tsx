@@ -1,4 +1,3 @@
-import { Overlay } from '@gluestack-ui/core/overlay/creator';
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetFlatList,
@@ -10,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetStyles } from '@/hooks/use-sheet-styles';
 import { IconButton } from './button';
+import { Overlay } from './overlay';
 import { Text } from './text';
 import { TextField } from './text-field';
 
@@ -84,7 +84,7 @@ function SearchableSheet<Item>({ title, items, searchText, renderItem, onClose, 
 export function PickerSheet<Item>(props: Props<Item>): ReactElement {
   // An overlay gets its children a render late, so what is typed is kept inside it.
   return (
-    <Overlay isOpen isKeyboardDismissable onRequestClose={props.onClose}>
+    <Overlay onClose={props.onClose}>
       <SearchableSheet {...props} />
     </Overlay>
   );

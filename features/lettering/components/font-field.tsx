@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
@@ -91,16 +91,12 @@ function FontSheet({ font: chosen, onChange, onClose }: Props & { onClose: () =>
 
 export function FontField({ font, onChange }: Props): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
-  function open(): void {
-    Keyboard.dismiss();
-    setIsChoosing(true);
-  }
   return (
     <Section title="Font">
       <Pressable
         role="button"
         aria-label={`Font: ${font.family}`}
-        onPress={open}
+        onPress={() => setIsChoosing(true)}
         className="min-h-12 flex-row items-center rounded-xl bg-card px-3 active:opacity-60"
       >
         <FontName font={font} />

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { useIsPaid } from '@/features/account/hooks/use-account';
@@ -30,7 +30,8 @@ export function ContinueFooter({ project, recipe, preview }: Props): ReactElemen
 
   const keep = useAction(async () => {
     if (!preview) return;
-    Keyboard.dismiss();
+    // On a phone a tap does not leave the field, so a size that is being typed is not in this preview yet.
+    if (Keyboard.isVisible() && TextInput.State.currentlyFocusedInput()) return Keyboard.dismiss();
     const payment = await keepDesign(project, recipe, preview);
     if (!payment.paid) return setRefusal(payment);
     if (!navigation.isFocused()) return;

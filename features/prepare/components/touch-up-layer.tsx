@@ -1,7 +1,7 @@
 import type { SubjectEdits } from '@embroidery/engine/cutout/subject';
 import type { Point } from '@embroidery/engine/geometry/point';
 import type { SkRect } from '@shopify/react-native-skia';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 import { usePalette } from '@/hooks/use-palette';
@@ -66,11 +66,20 @@ export function TouchUpLayer(props: Props): ReactElement {
   const { frame, tool, edits, onEdit } = props;
   const palette = usePalette();
   const [touchesPx, setTouchesPx] = useState<Point[]>([]);
+  const corner = useRef<Point>({ x: 0, y: 0 });
   const isTouching = touchesPx.length > 0;
   const crop = (isTouching ? afterTouch(props, touchesPx) : edits).crop ?? WHOLE_PICTURE;
 
-  function follow({ nativeEvent: { locationX: x, locationY: y } }: GestureResponderEvent): void {
-    setTouchesPx((before) => [...before, { x, y }]);
+  // Android measures `locationX` from whichever view is under the finger, so it jumps when a stroke leaves this one.
+  function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    const touch = { x: pageX - corner.current.x, y: pageY - corner.current.y };
+    setTouchesPx((before) => [...before, touch]);
+  }
+
+  function begin(event: GestureResponderEvent): void {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    corner.current = { x: pageX - locationX, y: pageY - locationY };
+    follow(event);
   }
 
   function release(): void {
@@ -84,7 +93,7 @@ export function TouchUpLayer(props: Props): ReactElement {
       className="web:touch-none"
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={follow}
+      onResponderGrant={begin}
       onResponderMove={follow}
       onResponderRelease={release}
       onResponderTerminate={() => setTouchesPx([])}
