@@ -1,6 +1,14 @@
 import { expectBalance, signUp } from './support/account';
 import { button, chooseMachine, expect, shown, test } from './support/app';
-import { continueButton, continueToEditor, exportAs, readBack, SAMPLE_LOGO, startWith } from './support/designs';
+import {
+  continueButton,
+  continueToEditor,
+  exportAs,
+  readBack,
+  returnHome,
+  SAMPLE_LOGO,
+  startWith,
+} from './support/designs';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -26,8 +34,11 @@ test('a picture becomes a PES file, and its project outlasts a reload', async ({
   expect(design.x.length).toBeGreaterThan(4000);
   expect(design.threads.map(({ name }) => name)).toEqual(expect.arrayContaining(['Black', 'White']));
 
+  const card = button(page, /^Picture .* PES · .* Exported$/);
+  await returnHome(page);
+  await expect(card).toBeVisible();
   await page.reload();
-  await button(page, /^Picture .* PES · .* Exported$/).click();
+  await card.click();
   expect(readBack(await exportAs(page))).toEqual(design);
 });
 

@@ -70,11 +70,10 @@ export function TextForm({ initial, draftId }: Props): ReactElement {
     >
       <View className="gap-2">
         <TextSample preview={preview} threadRgb={fields.thread.rgb} />
-        {fit && (
-          <Text variant="hint" className={fit.isInside ? 'text-muted' : 'text-danger'}>
-            {fit.words}
-          </Text>
-        )}
+        {/* It keeps its line while a font loads, so the controls below do not jump from under a finger. */}
+        <Text variant="hint" className={`min-h-5 ${fit?.isInside ? 'text-muted' : 'text-danger'}`}>
+          {fit?.words}
+        </Text>
       </View>
       <TextField
         label="Your text"
