@@ -5,6 +5,7 @@ import {
   MIN_SIZE_MM,
   MIN_THREAD_COUNT,
 } from '@embroidery/engine/picture/digitize-limits';
+import { THREAD_CHARTS } from '@embroidery/engine/threads/charts';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -25,6 +26,7 @@ const STYLE_NAMES: Record<StyleChoice, string> = {
   photo: 'Photo',
 };
 const STYLES = STYLE_CHOICES.map((value) => ({ value, label: STYLE_NAMES[value] }));
+const SPOOLS_FOR_SMOOTH_BLENDS = 100;
 
 interface Props {
   recipe: PictureRecipe;
@@ -54,10 +56,19 @@ function ThreadCount({ count, onChange }: { count: number; onChange: (count: num
   );
 }
 
+function styleHint({ style, chartId }: PictureRecipe, preview?: Preview): string {
+  const hasFewSpools = THREAD_CHARTS[chartId].threads.length < SPOOLS_FOR_SMOOTH_BLENDS;
+  return [
+    style === 'auto' && preview?.style && `Treated as a ${preview.style}.`,
+    preview?.style === 'photo' && hasFewSpools && 'Fur and skin blend more smoothly with a larger thread chart.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function PictureControls({ recipe, preview, onChange }: Props): ReactElement {
   const sizeMm = recipe.sizeMm ?? preview?.sizeMm;
   const threadCount = recipe.threadCount ?? preview?.artwork.threads.length;
-  const styleHint = recipe.style === 'auto' && preview?.style ? `Treated as a ${preview.style}.` : undefined;
   return (
     <>
       <View className="flex-row gap-3">
@@ -78,7 +89,7 @@ export function PictureControls({ recipe, preview, onChange }: Props): ReactElem
           </View>
         )}
       </View>
-      <Section title="Style" hint={styleHint}>
+      <Section title="Style" hint={styleHint(recipe, preview)}>
         <Segments label="Style" options={STYLES} value={recipe.style} onChange={(style) => onChange({ style })} />
       </Section>
     </>
