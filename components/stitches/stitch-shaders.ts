@@ -76,7 +76,7 @@ half4 main(float2 point) {
   float2 fromAxis = float2(min(fromEnd - 0.05, 0.0), across);
   float thread = coverage(length(fromAxis), radius);
 
-  float2 fromShadow = float2(s.along + 0.1 * lit.x, across + 0.025 * lit.y);
+  float2 fromShadow = float2(s.along + 0.1 * lit.x, across);
   fromShadow.x = max(abs(fromShadow.x) - s.halfLength, 0.0);
   float shadow = 1.0 - smoothstep(0.06, 0.42, length(fromShadow));
   shadow *= shadow * (0.27 + 0.2 * sunk);
@@ -86,7 +86,8 @@ half4 main(float2 point) {
   float side = clamp(across / radius, -1.0, 1.0) * roundness;
   float top = sqrt(1.0 - 0.9 * side * side);
   float slope = -0.3 * place - 0.9 * sign(place) * sunk + 0.09 * chance + 0.07 * cos(plyPhase) * visibility(PLY_MM * 0.4);
-  float3 normal = normalize(float3(-slope * top, 0.55 * side, top));
+  // Each row of a fill hides one side of the row before. Unlike sides would shade a fill by the way it was sewn.
+  float3 normal = normalize(float3(-slope * top, 0.08 * side, top));
   float3 fibre = normalize(float3(1.0, -0.1 * top, slope));
   float3 toLight = float3(lit, sqrt(max(1.0 - dot(lit, lit), 0.05)));
   float3 halfway = normalize(toLight + float3(0, 0, 1));
