@@ -4,7 +4,7 @@ import { Keyboard, Platform } from 'react-native';
 import { formatDecimal } from '@/utils/format';
 import { TextField, type TextFieldProps } from './text-field';
 
-interface Props extends Pick<TextFieldProps, 'label' | 'unit' | 'hint' | 'className' | 'accessibilityHint'> {
+interface Props extends Pick<TextFieldProps, 'label' | 'unit' | 'className' | 'accessibilityHint'> {
   value: number;
   least: number;
   most: number;
@@ -19,11 +19,12 @@ const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 /** Takes a number as people type it, and holds it between `least` and `most` when the field is left. */
 export function NumberField({ value, least, most, onChange, isLive, ...props }: Props): ReactElement {
   const [typed, setTyped] = useState<string>();
-  const [error, setError] = useState<string>();
+  // Said after a value was put right, for as long as the field holds the value that it was put to.
+  const [correctedTo, setCorrectedTo] = useState<number>();
 
   function type(text: string): void {
     setTyped(text);
-    setError(undefined);
+    setCorrectedTo(undefined);
     const number = parseTypedNumber(text);
     if (isLive && number !== undefined && number >= least && number <= most) onChange(number);
   }
@@ -35,8 +36,9 @@ export function NumberField({ value, least, most, onChange, isLive, ...props }: 
     const isValid = number >= least && number <= most;
     // It was reported as it was typed; doing so again could undo a change made since.
     if (isValid && isLive) return;
-    if (!isValid) setError(`From ${formatDecimal(least)} to ${formatDecimal(most)}`);
-    if (!Number.isNaN(number)) onChange(Math.min(most, Math.max(least, number)));
+    const held = Number.isNaN(number) ? value : Math.min(most, Math.max(least, number));
+    if (!isValid) setCorrectedTo(held);
+    if (!Number.isNaN(number)) onChange(held);
   }
 
   // Android's back button hides the keyboard and leaves the field focused.
@@ -49,12 +51,11 @@ export function NumberField({ value, least, most, onChange, isLive, ...props }: 
   return (
     <TextField
       value={typed ?? formatDecimal(value)}
-      error={error}
+      hint={correctedTo === value ? `From ${formatDecimal(least)} to ${formatDecimal(most)}` : undefined}
       keyboardType={least < 0 ? SIGNED_KEYPAD : 'decimal-pad'}
       returnKeyType="done"
       selectTextOnFocus
       onChangeText={type}
-      onFocus={() => setError(undefined)}
       onBlur={commit}
       {...props}
     />
