@@ -29,12 +29,12 @@ test('a picture becomes a PES file, and its project outlasts a reload', async ({
   await continueToEditor(page);
   const file = await exportAs(page);
   const design = readBack(file);
-  expect(file.name).toMatch(/^\w{1,8}\.pes$/);
+  expect(file.name).toBe('logo-mon.pes');
   expect(design.heightMm).toBeCloseTo(90, 0);
   expect(design.x.length).toBeGreaterThan(4000);
   expect(design.threads.map(({ name }) => name)).toEqual(expect.arrayContaining(['Black', 'White']));
 
-  const card = button(page, /^Picture .* PES · .* Exported$/);
+  const card = button(page, /^logo-monkey.* PES · .* Exported$/);
   await returnHome(page);
   await expect(card).toBeVisible();
   await page.reload();
@@ -48,7 +48,7 @@ test('a draft keeps its size and dropped thread, reopens in Prepare and costs no
   await page.getByRole('checkbox', { name: /^White/ }).dispatchEvent('click');
   await button(page, 'Back').click();
   await expectBalance(page, 3);
-  await button(page, /^Picture .* Draft$/).click();
+  await button(page, /^logo-monkey.* Draft$/).click();
   await expect(page.getByLabel('Longest side')).toHaveValue('40.5');
   await expect(page.getByRole('checkbox', { name: /^White/ })).not.toBeChecked();
 });

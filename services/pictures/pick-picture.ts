@@ -3,7 +3,9 @@ import { chooseFromGallery, mayOpenGallery, workingCopy } from './gallery';
 
 export type PickOutcome =
   /** `png` is the upright picture at the working size, with none of the original's metadata. */
-  { status: 'picked'; png: Uint8Array<ArrayBuffer> } | { status: 'cancelled' } | { status: 'refused' };
+  | { status: 'picked'; png: Uint8Array<ArrayBuffer>; fileName?: string }
+  | { status: 'cancelled' }
+  | { status: 'refused' };
 
 /** Lets the user choose a picture. Throws an InputError for one that cannot be used. */
 export async function pickPicture(): Promise<PickOutcome> {
@@ -11,5 +13,5 @@ export async function pickPicture(): Promise<PickOutcome> {
   const asset = await chooseFromGallery();
   if (!asset) return { status: 'cancelled' };
   checkPictureSize(asset);
-  return { status: 'picked', png: await workingCopy(asset) };
+  return { status: 'picked', png: await workingCopy(asset), fileName: asset.fileName ?? undefined };
 }

@@ -29,7 +29,7 @@ export function useStart(): Start {
     const picked = await pickPicture();
     if (picked.status === 'refused') setProblem({ kind: 'photos-refused' });
     if (picked.status !== 'picked') return;
-    const { id } = await importPicture(picked.png);
+    const { id } = await importPicture(picked.png, picked.fileName);
     if (navigation.isFocused()) navigation.replace('Prepare', { projectId: id });
   }
 
