@@ -1,5 +1,6 @@
 import type { Task } from '../../tasks/task';
 import type { Border } from './borders';
+import { findInlays } from './inlays';
 import type { Piece } from './piece';
 import { BARE } from './piece-map';
 
@@ -23,8 +24,20 @@ export type Block = Piece[];
 /** For each piece and neighbour, what is gained by sewing the piece later than the neighbour: negative for a loss. */
 type Gains = Map<number, number>[];
 
-function gainOnTop(piece: Piece, other: Piece, lightness: number[]): number {
+interface Scene {
+  pieces: Piece[];
+  /** By thread. */
+  lightness: number[];
+  /** By piece: the thread that it is set in, if it is an inlay. */
+  groundThreads: (number | undefined)[];
+}
+
+function gainOnTop(piece: Piece, other: Piece, { lightness, groundThreads }: Scene): number {
   if (!piece.network && !other.network) return Math.sign(other.areaMm2 - piece.areaMm2) * SMALL_FILL_UNDER_LARGE;
+  // The gaps between small letters are as thin as the letters, and may be darker, but they are no outlines.
+  const inlaid =
+    Number(groundThreads[piece.index] === other.threadIndex) - Number(groundThreads[other.index] === piece.threadIndex);
+  if (inlaid !== 0 && piece.network && other.network) return inlaid * STROKE_UNDER_FILL;
   const widthMm = piece.network?.widthMm ?? Infinity;
   const otherWidthMm = other.network?.widthMm ?? Infinity;
   const thinner = Math.sign(otherWidthMm - widthMm);
@@ -34,12 +47,13 @@ function gainOnTop(piece: Piece, other: Piece, lightness: number[]): number {
   return (Math.abs(darkerBy) > OUTLINE_LIGHTNESS_GAP ? Math.sign(darkerBy) : thinner) * STROKE_UNDER_STROKE;
 }
 
-function gainsOf(piece: Piece, { sharedMm }: Border, pieces: Piece[], lightness: number[]): Map<number, number> {
+function gainsOf(piece: Piece, { sharedMm }: Border, scene: Scene): Map<number, number> {
+  const { pieces } = scene;
   const gains = new Map<number, number>();
   const trimCostPerMm = TRIM_COST / [...sharedMm.values()].reduce((sum, lengthMm) => sum + lengthMm, 0);
   for (const [neighbour, lengthMm] of sharedMm) {
     if (neighbour === BARE || pieces[neighbour].threadIndex === piece.threadIndex) continue;
-    gains.set(neighbour, lengthMm * (gainOnTop(piece, pieces[neighbour], lightness) - 2 * trimCostPerMm));
+    gains.set(neighbour, lengthMm * (gainOnTop(piece, pieces[neighbour], scene) - 2 * trimCostPerMm));
   }
   return gains;
 }
@@ -118,7 +132,9 @@ function blocksByThread(pieces: Piece[]): Block[] {
 
 /** Fills first and large before small, with outlines and details on top, in as few colour blocks as that allows. */
 export function* orderBlocks(pieces: Piece[], borders: Border[], lightness: number[]): Task<Block[]> {
-  const gains = pieces.map((piece) => gainsOf(piece, borders[piece.index], pieces, lightness));
+  const scene = { pieces, lightness, groundThreads: findInlays(pieces, borders) };
+  yield;
+  const gains = pieces.map((piece) => gainsOf(piece, borders[piece.index], scene));
   yield;
   const once = arrange(blocksByThread(pieces), gains);
   yield;
