@@ -30,10 +30,12 @@ interface Family {
   lightness: Range;
   chroma: Range;
   leavingCost: number;
+  /** Added for each degree of hue, or half unit of chroma, outside: scarlet can stand for red, but not orange or rose. */
+  costPerStep?: number;
 }
 
 const BROWN: Family = { hueDeg: [8, 46], lightness: [0, 56], chroma: [NEUTRAL_CHROMA, 58], leavingCost: 10 };
-const RED: Family = { hueDeg: [-12, 7], lightness: [22, 56], chroma: [55, 130], leavingCost: 5 };
+const RED: Family = { hueDeg: [-12, 7], lightness: [22, 56], chroma: [55, 130], leavingCost: 0.5, costPerStep: 0.7 };
 const GREEN: Family = { hueDeg: [70, 165], lightness: [0, 88], chroma: [15, 130], leavingCost: 5 };
 const BLUE: Family = { hueDeg: [-155, -115], lightness: [0, 50], chroma: [45, 140], leavingCost: 7 };
 
@@ -68,7 +70,7 @@ function familyCost(colour: NamedColour, spool: NamedColour): number {
   }
   const colourfulness = Math.min(1, colour.chroma / FULL_CHROMA);
   const left = [BROWN, RED, GREEN, BLUE].find((family) => belongsTo(family, colour) && !belongsTo(family, spool));
-  const leavingCost = colourfulness * (left?.leavingCost ?? 0);
+  const leavingCost = left ? colourfulness * costOfLeaving(left, spool) : 0;
   if (spool.chroma < NEUTRAL_CHROMA) return leavingCost + 0.6 * Math.min(FULL_CHROMA, colour.chroma - NEUTRAL_CHROMA);
 
   const { least, most } = CHROMA_RATIOS;
@@ -84,10 +86,21 @@ function familyCost(colour: NamedColour, spool: NamedColour): number {
   );
 }
 
+function costOfLeaving(family: Family, spool: NamedColour): number {
+  const outside = (value: number, [least, most]: Range): number => Math.max(0, least - value, value - most);
+  const steps = outside(signedHueDeg(spool), family.hueDeg) + 2 * outside(spool.chroma, family.chroma);
+  return family.leavingCost + (family.costPerStep ?? 0) * steps;
+}
+
+function signedHueDeg({ wheelHueDeg }: NamedColour): number {
+  return wheelHueDeg > 180 ? wheelHueDeg - 360 : wheelHueDeg;
+}
+
 function belongsTo(family: Family, colour: NamedColour): boolean {
   const within = (value: number, [least, most]: Range): boolean => value >= least && value <= most;
-  const hueDeg = colour.wheelHueDeg > 180 ? colour.wheelHueDeg - 360 : colour.wheelHueDeg;
   return (
-    within(hueDeg, family.hueDeg) && within(colour.lab[0], family.lightness) && within(colour.chroma, family.chroma)
+    within(signedHueDeg(colour), family.hueDeg) &&
+    within(colour.lab[0], family.lightness) &&
+    within(colour.chroma, family.chroma)
   );
 }

@@ -1,4 +1,4 @@
-import { joinBounds, type Bounds } from '../geometry/bounds';
+import { joinBounds, longestSide, type Bounds } from '../geometry/bounds';
 import { findComponents, paintComponents, type Component } from '../raster/components';
 import type { Task } from '../tasks/task';
 import { BARE, MARGIN_PX, type LabelMap } from '../trace/label-map';
@@ -28,7 +28,7 @@ export function* dropStrayMarks(labels: LabelMap, paper: Paper): Task<Bounds | u
   const largestPx = whole.reduce((most, { areaPx }) => Math.max(most, areaPx), 0);
   const leastPx = paper.isPerfect ? 0 : Math.min(largestPx / 4, SPECK_SHARE * inkPx);
   const body = joinBounds(whole.filter(({ areaPx }) => areaPx >= leastPx).map(({ bounds }) => bounds));
-  const reach = SPECK_DISTANCE * Math.max(body.maxX - body.minX, body.maxY - body.minY);
+  const reach = SPECK_DISTANCE * longestSide(body);
   const kept = new Set(
     whole.filter(
       ({ bounds }) =>

@@ -1,4 +1,5 @@
 import { labOfRgb, type Rgb } from '../colour/lab';
+import { longestSide } from '../geometry/bounds';
 import type { Picture } from '../model/picture';
 import { DEFAULT_SIZE_MM } from '../picture/digitize-limits';
 import { pictureWithin } from '../picture/subject-bounds';
@@ -18,11 +19,11 @@ import { penColour } from './pen-colour';
 import { redrawLines } from './redraw-lines';
 import { selectStrokes, type Strokes } from './select-strokes';
 
-/** Lines closer than this share of the drawing's length are one line. */
-const GAP_SHARE = 0.004;
 const GRAIN_GAP_PX = 1;
 /** A small patch of one pen in another's is more often the camera's slip than a detail. */
 const FLECK_STRICTNESS = 3;
+/** Anything smaller on real paper is dirt. */
+const LEAST_DOT_MM2 = 0.4;
 
 /** Takes a drawing off its paper. The result is framed alike, clear where there was paper and one flat colour a pen. */
 export function* liftInk(picture: Picture): Task<Picture> {
@@ -38,7 +39,7 @@ export function* liftInk(picture: Picture): Task<Picture> {
   const strokes = { labels, pixels: pixels.filter((at) => labels.values[at] !== BARE) };
   const colours = (yield* findPens(ink, strokes)).map((pen) => penColour(pen, paper));
   const isCleanLineArt = paper.isPerfect && colours.every((rgb) => Math.max(...rgb) === Math.min(...rgb));
-  if (!isCleanLineArt) yield* tidy(strokes, colours, Math.max(body.maxX - body.minX, body.maxY - body.minY));
+  if (!isCleanLineArt) yield* tidy(strokes, colours, longestSide(body));
   const painted = yield* paintPens(labels, colours);
   return pictureWithin(painted, {
     minX: MARGIN_PX,
@@ -55,10 +56,16 @@ function* tidy(strokes: Strokes, colours: Rgb[], sidePx: number): Task<void> {
   yield* closeGaps(labels, GRAIN_GAP_PX);
   yield* fillSlits(labels, crayons, sidePx);
   const labs = colours.map((rgb) => labOfRgb(...rgb));
-  const detail = { ...labelColours(labs), pxPerMm: sidePx / DEFAULT_SIZE_MM, sourcePixelPx: 1, isDrawing: true };
+  const detail = {
+    ...labelColours(labs),
+    pxPerMm: sidePx / DEFAULT_SIZE_MM,
+    sourcePixelPx: 1,
+    isDrawing: true,
+    leastIslandMm2: LEAST_DOT_MM2,
+  };
   yield* removeSpecks(labels, detail, FLECK_STRICTNESS);
   yield* redrawLines(strokes, crayons, sidePx);
-  yield* closeGaps(labels, Math.max(GRAIN_GAP_PX, Math.round(GAP_SHARE * sidePx)));
+  yield* closeGaps(labels, GRAIN_GAP_PX);
 }
 
 function* paintPens({ width, height, values }: LabelMap, colours: Rgb[]): Task<Picture> {

@@ -15,3 +15,7 @@ export function joinBounds(boxes: Bounds[]): Bounds {
   }
   return joined;
 }
+
+export function longestSide({ minX, minY, maxX, maxY }: Bounds): number {
+  return Math.max(maxX - minX, maxY - minY);
+}

@@ -50,8 +50,8 @@ export function* findColours(picture: Picture, { count, leastShare }: ColourLimi
 function gapToDiffer(one: PictureColour, other: PictureColour, isCountGiven: boolean): number {
   const minor = one.share < other.share ? one : other;
   if (isBlack(one.lab) && isBlack(other.lab)) return ALWAYS_DISTINCT;
+  if (minor.isFlat) return SAME_FLAT_COLOUR * Math.max(1, (MINOR_SHARE / 4 / minor.share) ** 0.35);
   const texture = 1 + TEXTURE_FACTOR * (1 - minor.evenShare / minor.share);
-  if (minor.isFlat) return texture * SAME_FLAT_COLOUR * Math.max(1, (MINOR_SHARE / 4 / minor.share) ** 0.35);
   const areDark = Math.max(one.lab[0], other.lab[0]) < DARK_LIGHTNESS;
   const band = SAME_BAND * (isCountGiven ? 0.6 : 1) * (areDark ? 1.5 : 1);
   return Math.min(ALWAYS_DISTINCT, texture * band * Math.max(0.8, (MINOR_SHARE / minor.share) ** 0.25));

@@ -4,9 +4,9 @@ import { labOfHex, type Lab } from '../colour/lab';
 import type { Thread } from '../model/thread';
 import type { Task } from '../tasks/task';
 import type { ThreadChart } from './charts';
-import type { PictureColour } from './picture-colour';
+import { isNarrow, type PictureColour } from './picture-colour';
 
-type Colour = Pick<PictureColour, 'lab' | 'share' | 'isFlat'>;
+type Colour = Pick<PictureColour, 'lab' | 'share' | 'evenShare' | 'isFlat'>;
 
 interface Choice {
   thread: Thread;
@@ -21,6 +21,11 @@ const DISTINCT = 10;
 const DISTINCT_BANDS = 24;
 const ALIKE_SPOOLS = 6;
 const FORBIDDEN = 1000;
+/** Close colours that differ mostly in lightness are shades of one. Swapping those is worse than joining them. */
+const MOST_SHADING_GAP = 17;
+const SHADING_PART = 0.5;
+const REVERSED_SHADING_COST = 25;
+const REVERSED_HUES_COST = 1.5;
 
 /** A spool for each colour. Colours that plainly differ get different spools; close bands may share one. */
 export function* matchSpools(colours: Colour[], chart: ThreadChart, { allDistinct = false } = {}): Task<Thread[]> {
@@ -36,20 +41,26 @@ export function* matchSpools(colours: Colour[], chart: ThreadChart, { allDistinc
   const clash: Clash = (i, mine, j, theirs) => {
     const [one, other] = [colours[i], colours[j]];
     const gap = gaps[i][j];
-    const weight = weightOf(one.share < other.share ? one : other);
+    const minor = one.share < other.share ? one : other;
+    const weight = weightOf(minor);
     const areFlat = one.isFlat && other.isFlat;
     if (mine.thread === theirs.thread && allDistinct) return FORBIDDEN;
     const spoolGap = Math.sqrt(quickDifferenceSquared(mine.lab, theirs.lab));
     // Two spools that look alike hide a difference as well as one does.
     if (spoolGap < Math.min(ALIKE_SPOOLS, gap / 3)) {
       if (gap >= (areFlat ? DISTINCT : DISTINCT_BANDS)) return FORBIDDEN;
-      return weight * (areFlat && gap >= DISTINCT_FLAT ? 2.5 * gap : 0.5 * Math.max(0, gap - DISTINCT));
+      // An outline draws a shape, however little it differs.
+      const isMeant = areFlat && (gap >= DISTINCT_FLAT || isNarrow(minor));
+      return weight * (isMeant ? 2.5 * Math.max(DISTINCT_FLAT, gap) : 0.5 * Math.max(0, gap - DISTINCT));
     }
     if (gap > DISTINCT_BANDS) return 0;
     // A shadow should not come out lighter than what it falls on, nor a soft gradient as a hard step.
-    const isReversed = (one.lab[0] - other.lab[0]) * (mine.lab[0] - theirs.lab[0]) < -8;
+    const lighter = one.lab[0] - other.lab[0];
+    const isReversed = lighter * (mine.lab[0] - theirs.lab[0]) < -8;
+    const isShading = gap <= MOST_SHADING_GAP && Math.abs(lighter) >= SHADING_PART * gap;
+    const reversal = isShading ? REVERSED_SHADING_COST : REVERSED_HUES_COST;
     const excess = areFlat ? 0 : spoolGap - 2 * gap;
-    return weight * ((isReversed ? 1.5 : 0) + 0.5 * Math.max(0, excess));
+    return weight * ((isReversed ? reversal : 0) + 0.5 * Math.max(0, excess));
   };
   return (yield* cheapestChoices(choices, clash)).map(({ thread }) => thread);
 }

@@ -11,6 +11,8 @@ export interface Detail {
   /** By label and label: the CIEDE2000 difference, with bare cloth far from everything. */
   contrasts: number[][];
   isDrawing: boolean;
+  /** The least area of a piece that stands alone on the cloth. */
+  leastIslandMm2: number;
 }
 
 const BARE_CONTRAST = 100;

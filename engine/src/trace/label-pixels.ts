@@ -5,13 +5,8 @@ import type { Task } from '../tasks/task';
 import { COLOUR_BIN_COUNT } from '../threads/colour-histogram';
 import { BARE, type LabelMap } from './label-map';
 
-export interface LabelledColour {
-  lab: Lab;
-  label: number;
-}
-
-/** Gives each pixel of a working picture the label of its nearest colour. */
-export function* labelPixels({ width, height, rgba }: Picture, colours: LabelledColour[]): Task<LabelMap> {
+/** Gives each pixel of a working picture the number of its nearest colour, from 1 up. */
+export function* labelPixels({ width, height, rgba }: Picture, colours: Lab[]): Task<LabelMap> {
   const values = new Uint8Array(width * height);
   const labelling = {
     pixels: new Int32Array(rgba.buffer),
@@ -30,7 +25,7 @@ interface Labelling {
   /** Little-endian, so alpha is the top byte and a subject pixel is negative. */
   pixels: Int32Array;
   labelOfBin: Uint8Array;
-  colours: LabelledColour[];
+  colours: Lab[];
   values: Uint8Array;
 }
 
@@ -59,14 +54,14 @@ function labelStretch({ pixels, labelOfBin, colours, values }: Labelling, start:
   return at;
 }
 
-function nearestLabel(lab: Lab, colours: LabelledColour[]): number {
+function nearestLabel(lab: Lab, colours: Lab[]): number {
   let label = BARE;
   let least = Infinity;
   for (let i = 0; i < colours.length; i++) {
-    const gap = quickDifferenceSquared(lab, colours[i].lab);
+    const gap = quickDifferenceSquared(lab, colours[i]);
     if (gap >= least) continue;
     least = gap;
-    label = colours[i].label;
+    label = i + 1;
   }
   return label;
 }

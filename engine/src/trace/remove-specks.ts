@@ -8,8 +8,6 @@ import { addBorder, findRegions } from './regions';
 const LEAST_BOLD_MM2 = 0.7;
 const LEAST_FAINT_MM2 = 12;
 const BOLD_CONTRAST = 50;
-/** A piece by itself costs a trim. A drawing's dots and dashes are thin, so they need less. */
-const LEAST_ISLAND_MM2 = { logo: 1.2, drawing: 0.4 };
 const LEAST_ISLAND_SOURCE_PIXELS = 3;
 const LEAST_HOLE_MM2 = 0.5;
 
@@ -53,7 +51,7 @@ export function* removeSpecks(labels: LabelMap, detail: Detail, strictness = 1):
 /** Where everything is tiny, nothing is a speck. */
 function leastIslandAreaPx(labelOf: number[], areasPx: number[], detail: Detail): number {
   const largestPx = areasPx.reduce((most, areaPx, region) => (labelOf[region] ? Math.max(most, areaPx) : most), 0);
-  const leastPx = LEAST_ISLAND_MM2[detail.isDrawing ? 'drawing' : 'logo'] * detail.pxPerMm ** 2;
+  const leastPx = detail.leastIslandMm2 * detail.pxPerMm ** 2;
   return Math.min(largestPx / 2, Math.max(leastPx, LEAST_ISLAND_SOURCE_PIXELS * detail.sourcePixelPx ** 2));
 }
 

@@ -8,13 +8,14 @@ import { findColours } from '../threads/find-colours';
 import { matchSpools } from '../threads/match-spools';
 import { labelColours, type Detail } from './detail';
 import { CROWD_LIMITS, dissolveSlivers, FRINGE_LIMITS } from './dissolve-slivers';
-import { dropLoneDashes } from './drop-lone-dashes';
+import { joinShades } from './join-shades';
 import { borderPixels, MARGIN_PX, type LabelMap } from './label-map';
 import { labelPixels } from './label-pixels';
 import { mendLines } from './mend-lines';
 import { outlineRegions, type OutlinedRegion } from './outline-regions';
 import { removeSpecks } from './remove-specks';
 import { edgeStepPx, settleEdges } from './settle-edges';
+import { settleLoneMarks } from './settle-lone-marks';
 import { workingPicture, workingSidePx } from './working-picture';
 
 export interface Tracing {
@@ -30,6 +31,8 @@ export interface Tracing {
  */
 const LEAST_COLOUR_MM2 = { logo: 0.4, drawing: 2 };
 const MOST_TRACE_SHARE = 0.02;
+/** A piece by itself costs a trim. A drawing's dots are judged later, by where they lie. */
+const LEAST_ISLAND_MM2 = { logo: 1.2, drawing: 0.1 };
 /** A crowd of small patches is texture, which would sew as lumps and trims, so it is simplified further. */
 const MOST_SMALL_REGIONS = 60;
 const CROWD_STRICTNESS = 2;
@@ -46,31 +49,36 @@ export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx
   const pxPerMm = workingPx / options.sizeMm;
   const subjectMm2 = (subjectShare(picture) * picture.width * picture.height) / pxPerMm ** 2;
   const isDrawing = options.style === 'drawing';
-  const leastMm2 = LEAST_COLOUR_MM2[isDrawing ? 'drawing' : 'logo'];
+  const kind = isDrawing ? 'drawing' : 'logo';
+  const leastMm2 = LEAST_COLOUR_MM2[kind];
   const limits = { count: options.threadCount, leastShare: Math.min(MOST_TRACE_SHARE, leastMm2 / subjectMm2) };
   const colours = yield* findColours(enlargement > 1 ? subject : picture, limits);
   const spools = yield* matchSpools(colours, options.chart, { allDistinct: options.threadCount !== undefined });
 
   yield { step: 'Finding shapes', fraction: 0.2 };
-  const labelled = colours.map(({ lab }, index) => ({ lab, label: spools.indexOf(spools[index]) + 1 }));
-  const labels = yield* labelPixels(picture, labelled);
+  const labs = colours.map(({ lab }) => lab);
+  const labels = yield* labelPixels(picture, labs);
   if (countColourChanges(labels) > MOST_COLOUR_CHANGES) return yield* traceRegions(subject, options, workingPx >> 1);
   const detail: Detail = {
-    ...labelColours(colours.map(({ lab }) => lab)),
+    ...labelColours(labs),
     pxPerMm,
     sourcePixelPx: Math.max(1, enlargement),
     isDrawing,
+    leastIslandMm2: LEAST_ISLAND_MM2[kind],
   };
+  yield* joinShades(labels, spools, detail);
   yield* simplify(labels, picture, detail);
 
   yield { step: 'Tracing outlines', fraction: 0.75 };
   const shift = -MARGIN_PX / enlargement;
   const outlined = yield* outlineRegions(labels, detail);
-  const regions = (isDrawing ? yield* dropLoneDashes(outlined, pxPerMm) : outlined).map(({ label, rings, areaPx }) => ({
-    label,
-    areaPx: areaPx / enlargement ** 2,
-    rings: rings.map((ring) => transformRing(ring, 1 / enlargement, shift, shift)),
-  }));
+  const regions = (isDrawing ? yield* settleLoneMarks(outlined, pxPerMm) : outlined).map(
+    ({ label, rings, areaPx }) => ({
+      label,
+      areaPx: areaPx / enlargement ** 2,
+      rings: rings.map((ring) => transformRing(ring, 1 / enlargement, shift, shift)),
+    }),
+  );
   return { regions, spools };
 }
 

@@ -1,5 +1,5 @@
-import { joinBounds, type Bounds } from '../geometry/bounds';
-import { ringBounds, transformRing } from '../geometry/rings';
+import { longestSide, type Bounds } from '../geometry/bounds';
+import { transformRing } from '../geometry/rings';
 import { outlineSizeMm } from '../model/design-box';
 import type { DigitizeOptions } from '../model/digitize-options';
 import { InputError } from '../model/input-error';
@@ -7,6 +7,7 @@ import type { Picture } from '../model/picture';
 import type { ShapeArtwork } from '../model/shape-artwork';
 import { pictureWithin } from '../picture/subject-bounds';
 import type { Task } from '../tasks/task';
+import { boundsOfRegions } from './mark-groups';
 import { traceRegions, type Tracing } from './trace-regions';
 
 /** When dropping specks leaves less of the picture's length than this, its detail was judged at the wrong scale. */
@@ -29,11 +30,7 @@ export function* traceShapes(subject: Picture, options: DigitizeOptions): Task<S
 
 function tracedBounds({ regions }: Tracing): Bounds {
   if (regions.length === 0) throw new InputError('Nothing to stitch: the subject is too fine to sew.');
-  return joinBounds(regions.map(({ rings }) => ringBounds(rings[0])));
-}
-
-function longestSide({ minX, minY, maxX, maxY }: Bounds): number {
-  return Math.max(maxX - minX, maxY - minY);
+  return boundsOfRegions(regions);
 }
 
 function artworkOf(tracing: Tracing, options: DigitizeOptions): ShapeArtwork {

@@ -12,7 +12,12 @@ const stripes = (colours: number[][]) =>
 
 describe.each(CHART_IDS)('the %s chart', (chartId) => {
   const match = (...hexes: string[]) => {
-    const colours = hexes.map((hex) => ({ lab: labOfHex(hex), share: 1 / hexes.length, isFlat: true }));
+    const colours = hexes.map((hex) => ({
+      lab: labOfHex(hex),
+      share: 1 / hexes.length,
+      evenShare: 1 / hexes.length,
+      isFlat: true,
+    }));
     return finish(matchSpools(colours, THREAD_CHARTS[chartId])).map(({ rgb }) => describeColour(labOfHex(rgb)));
   };
 
@@ -45,6 +50,15 @@ describe.each(CHART_IDS)('the %s chart', (chartId) => {
     const spools = match(one, other);
     expect(colourDifference(spools[0].lab, spools[1].lab)).toBeGreaterThan(3);
   });
+
+  test.each([
+    ['#e44d26', '#f16529'],
+    ['#dfdfdf', '#ffffff'],
+    ['#b5160b', '#fe0002'],
+  ])('does not sew %s lighter than %s', (darker, lighter) => {
+    const spools = match(darker, lighter);
+    expect(spools[0].lab[0]).toBeLessThanOrEqual(spools[1].lab[0]);
+  });
 });
 
 test('anti-aliasing and noise add no thread', () => {
@@ -74,4 +88,25 @@ test.each([1, 2, 4, 6])('asking for %i threads gives that many', (threadCount) =
 
 test('asking for more threads than there are colours invents none', () => {
   expect(threadNames(trace(stripes([BLACK, WHITE]), { threadCount: 8 }))).toEqual(['Black', 'White']);
+});
+
+test('a little dark red beside much bright red is sewn in neither orange nor rose', () => {
+  const picture = paint(420, (x) => rgbOfHex(x < 40 ? '#b5160b' : '#fe0002'), 1);
+  expect(threadNames(trace(picture))).toEqual(['Red', 'Vermilion']);
+});
+
+test('an outline a little darker than its fill keeps a thread when a lossy file has smeared its hue', () => {
+  const outline = (x: number) => mix([8, 93, 55], [26, 90, 62], (x % 40) / 40).map((value, i) => value - (i ? 0 : 8));
+  const picture = paint(420, (x, y) => (y % 105 > 98 ? outline(x + y) : [0, 113, 61]), 1);
+  expect(threadNames(trace(picture))).toEqual(['Deep Green', 'Emerald Green']);
+});
+
+test('a vein whose colour shares the spool of its wing takes the next darker spool', () => {
+  const [light, middle, dark] = ['#40d8ff', '#00b7ff', '#0a80d0'].map(rgbOfHex);
+  const isVein = (x: number, y: number) => Math.abs(x - 250 - y / 5) < 3 && y > 100 && y < 300;
+  const wing = (x: number) =>
+    mix(middle, light, Math.min(1, Math.max(0, (x - 60) / 150)) + (x > 210 ? (210 - x) / 700 : 0));
+  const { threads, shapes } = trace(paint(420, (x, y) => (x < 30 ? dark : isVein(x, y) ? middle : wing(x)), 1));
+  expect(threads).toHaveLength(2);
+  expect(shapes.map(({ threadIndex }) => threads[threadIndex].name)).toEqual(['Light Blue', 'Sky Blue', 'Sky Blue']);
 });
