@@ -15,6 +15,8 @@ const SAMPLES = 3000;
 const FINE_LENGTH_SHARE = 0.35;
 /** Each round spreads a width about a pixel further along its line. */
 const EVENING_ROUNDS = 120;
+const NEARLY_BOLD = 0.8;
+const PEN_LABELS = 256;
 
 function runLength(values: Uint8Array, at: number, step: number): number {
   let ahead = 1;
@@ -64,6 +66,16 @@ export function* evenWidths(labels: LabelMap, centres: number[]): Task<LineWidth
     yield;
   }
   return { widths, links };
+}
+
+/** Widens, in place, the slightly finer lines of each pen that mostly drew wider than `finePx`, so that it keeps one stitch. */
+export function matchBoldPens(widths: Float32Array, pens: number[], finePx: number): void {
+  const boldSurplus = new Int32Array(PEN_LABELS);
+  for (let i = 0; i < widths.length; i++) boldSurplus[pens[i]] += widths[i] > finePx ? 1 : -1;
+  for (let i = 0; i < widths.length; i++) {
+    if (boldSurplus[pens[i]] > 0 && widths[i] > NEARLY_BOLD * finePx)
+      widths[i] = Math.max(widths[i], finePx / NEARLY_BOLD);
+  }
 }
 
 /** Which pixels are wider than `finePx`, leaving out the swellings of a fine line that are shorter than `leastPx`. */

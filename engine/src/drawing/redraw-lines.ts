@@ -3,14 +3,15 @@ import { LISTED_PER_CHUNK, MARGIN_PX, type LabelMap } from '../trace/label-map';
 import { DISSOLVED, refill } from '../trace/refill';
 import { flagThinPixels, THIN_FLAG } from '../trace/thin-pixels';
 import { centreLines } from './centre-lines';
-import { boldStretches, evenWidths, findFinePens } from './line-widths';
+import { boldStretches, evenWidths, findFinePens, matchBoldPens } from './line-widths';
 import type { Strokes } from './select-strokes';
 
 /** Lengths as shares of the drawing's. At the usual size, a fine nib becomes a bean stitch and any other a satin. */
-const FINE_LINE_SHARE = 0.0105;
+const FINE_PEN_SHARE = 0.0105;
+const FINE_LINE_SHARE = 0.0068;
 const SWELLING_SHARE = 0.14;
-const WIDEST_LINE_SHARE = 0.022;
-const FINE_NIB_SHARE = 0.0058;
+const WIDEST_LINE_SHARE = 0.027;
+const FINE_NIB_SHARE = 0.0048;
 const SPUR_SHARE = 0.018;
 const WIDEST_NIB_PX = 2 * MARGIN_PX;
 
@@ -18,13 +19,19 @@ const WIDEST_NIB_PX = 2 * MARGIN_PX;
 export function* redrawLines(strokes: Strokes, crayons: Set<number>, drawingSidePx: number): Task<void> {
   const { labels } = strokes;
   const { values } = labels;
-  const finePens = findFinePens(strokes, FINE_LINE_SHARE * drawingSidePx);
+  const finePens = findFinePens(strokes, FINE_PEN_SHARE * drawingSidePx);
   crayons.forEach((pen) => finePens.delete(pen));
   if (finePens.size === 0) return;
   const drawn = { ...labels, values: values.slice() };
   const thin = yield* flagLines(labels, finePens, Math.min(WIDEST_NIB_PX, WIDEST_LINE_SHARE * drawingSidePx));
   const centres = yield* centreLines(labels, thin, SPUR_SHARE * drawingSidePx);
   const lines = yield* evenWidths(drawn, centres);
+  matchBoldPens(
+    lines.widths,
+    centres.map((at) => drawn.values[at]),
+    FINE_LINE_SHARE * drawingSidePx,
+  );
+  yield;
   const isBold = boldStretches(lines, FINE_LINE_SHARE * drawingSidePx, SWELLING_SHARE * drawingSidePx);
   for (const at of centres) values[at] = DISSOLVED;
   yield* refill(labels, thin, { mayBeBare: true });

@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
+import type { Ring } from '../../src/geometry/rings';
 import { FABRICS } from '../../src/model/fabric';
 import { InputError } from '../../src/model/input-error';
 import { patternBounds } from '../../src/model/pattern';
+import { planStitches } from '../../src/stitch/plan/stitch-plan';
+import { finish } from '../../src/tasks/task';
 import { arc, artworkOf, box, disc, ring } from './outlines';
 import { expectSound, sewOut } from './sew-out';
 
@@ -231,4 +234,35 @@ describe('the plan', () => {
   it('refuses when every thread is dropped', () => {
     expect(() => sewOut(outlinedPanes, { droppedThreads: [0, 1] })).toThrow(InputError);
   });
+});
+
+it('sews the gaps and counters of small light letters before the letters, though a rim of their thread comes last', () => {
+  const lefts = Array.from({ length: 10 }, (_, i) => -18 + 3.6 * i);
+  const [letters, counters] = [lefts.map((x) => box(x, -2, 3, 4)), lefts.map((x) => box(x + 1, -1, 1, 2))];
+  const artwork = artworkOf([
+    [1, disc(0, 0, 28), ...letters],
+    [2, disc(0, 0, 30), disc(0, 0, 28)],
+    [1, disc(0, 0, 31.5), disc(0, 0, 30)],
+    ...letters.map((letter, i): [number, ...Ring[]] => [4, letter, counters[i]]),
+    ...counters.map((counter): [number, Ring] => [1, counter]),
+  ]);
+  const { pieces, ranks } = finish(
+    planStitches(artwork, { scalePct: 100, fabric: 'woven', droppedThreads: [] }, { widthMm: 64, heightMm: 64 }),
+  );
+  const inner = pieces.filter(({ rings }) => Math.hypot(rings[0][0], rings[0][1]) < 29);
+  const ranksOf = (thread: number) =>
+    inner.filter(({ threadIndex }) => threadIndex === thread).map(({ index }) => ranks[index]);
+  expect(Math.max(...ranksOf(1))).toBeLessThan(Math.min(...ranksOf(4)));
+});
+
+it.each([
+  [0.5, false],
+  [0.7, true],
+])('sews a drawn line %f mm wide in satin: %s', (widthMm, isSatin) => {
+  const artwork = artworkOf([[0, disc(0, 0, 20), disc(0, 0, 20 - widthMm)]], 'drawing');
+  const { pieces } = finish(
+    planStitches(artwork, { scalePct: 100, fabric: 'woven', droppedThreads: [] }, { widthMm: 41, heightMm: 41 }),
+  );
+  const kinds = pieces[0].network!.strokes.flatMap(({ stations }) => stations.map(({ kind }) => kind));
+  expect([...new Set(kinds)]).toEqual([isSatin ? 'satin' : 'bean']);
 });

@@ -8,7 +8,7 @@ type Kind = Station['kind'];
 const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number }> = {
   lettering: { bean: 0, satin: 0 },
   logo: { bean: 0.3, satin: 0.55 },
-  drawing: { bean: 0.35, satin: 0.8 },
+  drawing: { bean: 0.35, satin: 0.62 },
 };
 /**
  * A line that keeps changing its stitch looks patched, so a stretch differs from its network only when it is far off:
