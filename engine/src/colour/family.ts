@@ -35,7 +35,7 @@ interface Family {
 }
 
 const BROWN: Family = { hueDeg: [8, 46], lightness: [0, 56], chroma: [NEUTRAL_CHROMA, 58], leavingCost: 10 };
-const RED: Family = { hueDeg: [-12, 7], lightness: [22, 56], chroma: [55, 130], leavingCost: 0.5, costPerStep: 0.7 };
+const RED: Family = { hueDeg: [-12, 7], lightness: [22, 56], chroma: [55, 130], leavingCost: 4, costPerStep: 0.7 };
 const GREEN: Family = { hueDeg: [70, 165], lightness: [0, 88], chroma: [15, 130], leavingCost: 5 };
 const BLUE: Family = { hueDeg: [-155, -115], lightness: [0, 50], chroma: [45, 140], leavingCost: 7 };
 

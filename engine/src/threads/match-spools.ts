@@ -14,6 +14,12 @@ interface Choice {
   cost: number;
 }
 
+interface Matching {
+  allDistinct?: boolean;
+  /** The share of one colour's border that it has with another, by their indices. Without it, all colours meet. */
+  borderShare?: (one: number, other: number) => number;
+}
+
 const CHOICES_PER_COLOUR = 6;
 /** Differences from which flat colours are worth a worse match to keep apart, are always kept apart, and so are bands. */
 const DISTINCT_FLAT = 6;
@@ -26,9 +32,13 @@ const MOST_SHADING_GAP = 17;
 const SHADING_PART = 0.5;
 const REVERSED_SHADING_COST = 25;
 const REVERSED_HUES_COST = 1.5;
+/** Shades that mostly lie apart lose little by sharing a spool, which is the last resort before a wrong hue. */
+const MEETING_SHARE = 0.5;
+const APART_SHARING_COST = 20;
 
 /** A spool for each colour. Colours that plainly differ get different spools; close bands may share one. */
-export function* matchSpools(colours: Colour[], chart: ThreadChart, { allDistinct = false } = {}): Task<Thread[]> {
+export function* matchSpools(colours: Colour[], chart: ThreadChart, matching: Matching = {}): Task<Thread[]> {
+  const { allDistinct = false, borderShare = () => 1 } = matching;
   const spools = chart.matchable.map((thread) => ({ thread, ...describeColour(labOfHex(thread.rgb)) }));
   const choices: Choice[][] = [];
   const wanted = colours.map(({ lab }) => describeColour(lab));
@@ -48,7 +58,8 @@ export function* matchSpools(colours: Colour[], chart: ThreadChart, { allDistinc
     const spoolGap = Math.sqrt(quickDifferenceSquared(mine.lab, theirs.lab));
     // Two spools that look alike hide a difference as well as one does.
     if (spoolGap < Math.min(ALIKE_SPOOLS, gap / 3)) {
-      if (gap >= (areFlat ? DISTINCT : DISTINCT_BANDS)) return FORBIDDEN;
+      const areApart = gap <= MOST_SHADING_GAP && Math.max(borderShare(i, j), borderShare(j, i)) < MEETING_SHARE;
+      if (gap >= (areFlat ? DISTINCT : DISTINCT_BANDS)) return areApart ? weight * APART_SHARING_COST : FORBIDDEN;
       // An outline draws a shape, however little it differs.
       const isMeant = areFlat && (gap >= DISTINCT_FLAT || isNarrow(minor));
       return weight * (isMeant ? 2.5 * Math.max(DISTINCT_FLAT, gap) : 0.5 * Math.max(0, gap - DISTINCT));

@@ -20,7 +20,7 @@ export interface SliverLimits {
 
 export const FRINGE_LIMITS: SliverLimits = { thinMm: 0.5, tipMm2: 0.25, darkness: 16, contrast: 35, widthMm: 0.25 };
 /** In a crowd of detail, hairline shading would pile up once each line is widened to a thread's width. */
-export const CROWD_LIMITS: SliverLimits = { thinMm: 0.8, tipMm2: 0.4, darkness: 22, contrast: 38, widthMm: 0.5 };
+export const CROWD_LIMITS: SliverLimits = { thinMm: 0.8, tipMm2: 0.4, darkness: 22, contrast: 33, widthMm: 0.5 };
 
 /** With this share of its border on bare cloth, it is a line of its own, not a rim. */
 const FREE_STANDING_SHARE = 0.7;

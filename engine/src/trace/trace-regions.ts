@@ -4,9 +4,10 @@ import type { DigitizeOptions } from '../model/digitize-options';
 import type { Picture } from '../model/picture';
 import type { Thread } from '../model/thread';
 import type { Task } from '../tasks/task';
+import type { ColourBin } from '../threads/colour-histogram';
 import { findColours } from '../threads/find-colours';
 import { matchSpools } from '../threads/match-spools';
-import { labelColours, type Detail } from './detail';
+import { calmedContrasts, labelColours, type Detail } from './detail';
 import { CROWD_LIMITS, dissolveSlivers, FRINGE_LIMITS } from './dissolve-slivers';
 import { joinShades } from './join-shades';
 import { borderPixels, MARGIN_PX, type LabelMap } from './label-map';
@@ -16,6 +17,7 @@ import { outlineRegions, type OutlinedRegion } from './outline-regions';
 import { removeSpecks } from './remove-specks';
 import { edgeStepPx, settleEdges } from './settle-edges';
 import { settleLoneMarks } from './settle-lone-marks';
+import { surveyContacts } from './survey-contacts';
 import { workingPicture, workingSidePx } from './working-picture';
 
 export interface Tracing {
@@ -53,12 +55,14 @@ export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx
   const leastMm2 = LEAST_COLOUR_MM2[kind];
   const limits = { count: options.threadCount, leastShare: Math.min(MOST_TRACE_SHARE, leastMm2 / subjectMm2) };
   const colours = yield* findColours(enlargement > 1 ? subject : picture, limits);
-  const spools = yield* matchSpools(colours, options.chart, { allDistinct: options.threadCount !== undefined });
 
   yield { step: 'Finding shapes', fraction: 0.2 };
   const labs = colours.map(({ lab }) => lab);
   const labels = yield* labelPixels(picture, labs);
-  if (countColourChanges(labels) > MOST_COLOUR_CHANGES) return yield* traceRegions(subject, options, workingPx >> 1);
+  const { changeCount, borderShare } = yield* surveyContacts(labels, colours.length, pxPerMm);
+  if (changeCount > MOST_COLOUR_CHANGES) return yield* traceRegions(subject, options, workingPx >> 1);
+  const allDistinct = options.threadCount !== undefined;
+  const spools = yield* matchSpools(colours, options.chart, { allDistinct, borderShare });
   const detail: Detail = {
     ...labelColours(labs),
     pxPerMm,
@@ -67,7 +71,7 @@ export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx
     leastIslandMm2: LEAST_ISLAND_MM2[kind],
   };
   yield* joinShades(labels, spools, detail);
-  yield* simplify(labels, picture, detail);
+  yield* simplify(labels, picture, detail, colours);
 
   yield { step: 'Tracing outlines', fraction: 0.75 };
   const shift = -MARGIN_PX / enlargement;
@@ -82,7 +86,7 @@ export function* traceRegions(subject: Picture, options: DigitizeOptions, sidePx
   return { regions, spools };
 }
 
-function* simplify(labels: LabelMap, picture: Picture, detail: Detail): Task<void> {
+function* simplify(labels: LabelMap, picture: Picture, detail: Detail, colours: ColourBin[]): Task<void> {
   const border = yield* borderPixels(labels, Math.min(4, 2 * edgeStepPx(detail)));
   yield* settleEdges(labels, picture, border, detail);
   yield* mendLines(labels, picture, border, detail);
@@ -90,16 +94,7 @@ function* simplify(labels: LabelMap, picture: Picture, detail: Detail): Task<voi
   yield* dissolveSlivers(labels, detail, FRINGE_LIMITS);
   const smallRegions = yield* removeSpecks(labels, detail);
   if (detail.isDrawing || smallRegions <= MOST_SMALL_REGIONS) return;
-  yield* dissolveSlivers(labels, detail, CROWD_LIMITS);
-  yield* removeSpecks(labels, detail, CROWD_STRICTNESS);
-}
-
-const SAMPLED_ROW_STEP = 23;
-
-function countColourChanges({ width, height, values }: LabelMap): number {
-  let changes = 0;
-  for (let y = 0; y < height; y += SAMPLED_ROW_STEP) {
-    for (let at = y * width + 1, end = (y + 1) * width; at < end; at++) if (values[at] !== values[at - 1]) changes++;
-  }
-  return changes * SAMPLED_ROW_STEP;
+  const calmed = { ...detail, contrasts: calmedContrasts(detail, colours) };
+  yield* dissolveSlivers(labels, calmed, CROWD_LIMITS);
+  yield* removeSpecks(labels, calmed, CROWD_STRICTNESS);
 }
