@@ -1,12 +1,25 @@
-import type { Bounds } from '../geometry/bounds';
+import { joinBounds, type Bounds } from '../geometry/bounds';
 import type { Point } from '../geometry/point';
 import { patternBounds, type Pattern } from '../model/pattern';
+import { inChunks, type Task } from '../tasks/task';
 
-function shifted(positions: Int32Array, shift: number): Int32Array {
+const HOLES_PER_CHUNK = 32_768;
+
+function shiftRange(from: Int32Array, to: Int32Array, shift: number, start: number, end: number): void {
+  for (let i = start; i < end; i++) to[i] = from[i] + shift;
+}
+
+function* shifted(positions: Int32Array, shift: number): Task<Int32Array> {
   if (shift === 0) return positions;
   const moved = new Int32Array(positions.length);
-  for (let i = 0, count = positions.length; i < count; i++) moved[i] = positions[i] + shift;
+  yield* inChunks(positions.length, HOLES_PER_CHUNK, (start, end) => shiftRange(positions, moved, shift, start, end));
   return moved;
+}
+
+export function* measureBounds(holes: Pick<Pattern, 'x' | 'y'>): Task<Bounds> {
+  const boxes: Bounds[] = [];
+  yield* inChunks(holes.x.length, HOLES_PER_CHUNK, (start, end) => boxes.push(patternBounds(holes, start, end)));
+  return joinBounds(boxes);
 }
 
 /** The middle of the extents, in whole units so that moving it to the origin changes no stitch. */
@@ -14,9 +27,9 @@ export function centreOf({ minX, minY, maxX, maxY }: Bounds): Point {
   return { x: (minX + maxX) >> 1, y: (minY + maxY) >> 1 };
 }
 
-export function centrePattern(pattern: Pattern, bounds = patternBounds(pattern)): Pattern {
+export function* centrePattern(pattern: Pattern, bounds: Bounds): Task<Pattern> {
   const { x, y } = centreOf(bounds);
-  return { ...pattern, x: shifted(pattern.x, -x), y: shifted(pattern.y, -y) };
+  return { ...pattern, x: yield* shifted(pattern.x, -x), y: yield* shifted(pattern.y, -y) };
 }
 
 export function centreBounds(bounds: Bounds): Bounds {

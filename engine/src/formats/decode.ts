@@ -1,7 +1,7 @@
 import type { Bounds } from '../geometry/bounds';
-import { patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
+import { UNITS_PER_MM, type Pattern } from '../model/pattern';
 import type { Task } from '../tasks/task';
-import { centrePattern } from './centre-pattern';
+import { centrePattern, measureBounds } from './centre-pattern';
 import { dstReader } from './dst/read-dst';
 import { expReader } from './exp/read-exp';
 import { jefReader } from './jef/read-jef';
@@ -47,8 +47,7 @@ export function* decodePattern(bytes: Uint8Array, { fileName = '', inf }: Decode
   const collector = new StitchCollector(bytes.length, reader.cuttingJumps);
   const colours = yield* reader.read(file, collector);
   const holes = collector.holes();
-  const bounds = patternBounds(holes);
+  const bounds = yield* measureBounds(holes);
   checkExtent(bounds);
-  yield;
-  return centrePattern({ ...holes, ...fileThreads(collector.blockSlots.map((slot) => colours[slot])) }, bounds);
+  return yield* centrePattern({ ...holes, ...fileThreads(collector.blockSlots.map((slot) => colours[slot])) }, bounds);
 }

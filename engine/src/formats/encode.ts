@@ -48,7 +48,7 @@ export function* encodePattern(placed: Pattern, { format, name, hoop }: EncodeOp
   yield { step: 'Writing the file', fraction: 0 };
   const writer = WRITERS[format];
   const offset = fileOffset(placed, format, hoop, bounds);
-  const positioned = offset.keepsOffset ? placed : centrePattern(placed, bounds);
+  const positioned = offset.keepsOffset ? placed : yield* centrePattern(placed, bounds);
   const pattern = yield* splitLongStitches(positioned, writer.longestStitch);
   const files = yield* writer.write({
     pattern,

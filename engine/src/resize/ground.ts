@@ -1,5 +1,6 @@
+import type { Bounds } from '../geometry/bounds';
 import type { Point } from '../geometry/point';
-import { Command, patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
+import { Command, UNITS_PER_MM, type Pattern } from '../model/pattern';
 import { inChunks, type Task } from '../tasks/task';
 
 /** A hole of the opened file, in millimetres from the design's centre. */
@@ -15,28 +16,37 @@ const HOLES_PER_CHUNK = 2048;
 
 /** For each patch of cloth, the last stitch of the opened file that passes over it. */
 export class Ground {
-  private readonly latest: Int32Array;
-  private readonly width: number;
+  readonly latest: Int32Array;
+  readonly width: number;
+  readonly height: number;
   private readonly cellMm: number;
   /** The cell coordinates of the design's centre. */
   private readonly middle: Point;
   /** In the pattern's units. */
   readonly centre: Point;
 
-  constructor(private readonly pattern: Pattern) {
-    const { minX, minY, maxX, maxY } = patternBounds(pattern);
+  constructor(
+    readonly pattern: Pattern,
+    { minX, minY, maxX, maxY }: Bounds,
+  ) {
     this.centre = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
     this.cellMm = Math.max(CELL_MM, Math.max(maxX - minX, maxY - minY) / UNITS_PER_MM / MOST_CELLS_A_SIDE);
     const [width, height] = [maxX - minX, maxY - minY].map(
       (units) => Math.ceil(units / UNITS_PER_MM / this.cellMm) + 2,
     );
     this.width = width;
+    this.height = height;
     this.middle = { x: width / 2, y: height / 2 };
     this.latest = new Int32Array(width * height);
   }
 
   survey(): Task<void> {
     return inChunks(this.pattern.x.length, HOLES_PER_CHUNK, (start, end) => this.mark(start, end));
+  }
+
+  /** The index of the cell under a place given in millimetres from the centre. */
+  cellAt(x: number, y: number): number {
+    return ((y / this.cellMm + this.middle.y) | 0) * this.width + ((x / this.cellMm + this.middle.x) | 0);
   }
 
   /** How much of a line, given at `scale`, is not under any stitch after the hole `order`: in all, and at most in one piece. */

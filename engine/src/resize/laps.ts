@@ -1,5 +1,7 @@
 import { distanceBetween, type Point } from '../geometry/point';
+import type { Hole } from './ground';
 import { pointBetween } from './measure';
+import type { Resizing } from './resize-zigzag';
 import { sewRun } from './sew-run';
 
 /** One figure sewn again and again, each time a little larger or smaller: a solid star, or rings. */
@@ -58,15 +60,18 @@ function relaid(holes: Point[], { start, holesPerLap, count }: Laps, scale: numb
   });
 }
 
-/** The holes after the first at a new size, for thread that holds no zigzag. */
-export function resizeLapsAndRuns(holes: Point[], scale: number): Point[] {
-  const parts: Point[][] = [];
+/** Sews the holes after the first at a new size, for thread that holds no zigzag. */
+export function resizeLapsAndRuns(holes: Hole[], { scale, sew, recognized }: Resizing): void {
+  const sewRunOf = (start: number, end?: number): void =>
+    sew(sewRun(holes.slice(Math.max(0, start - 1), end), scale), true);
   let done = 0;
   for (let at = 0; at < holes.length; at = Math.max(done, at + 2 * FEWEST_HOLES_PER_LAP)) {
     const laps = lapsAround(holes, at, done);
     if (!laps) continue;
-    parts.push(holes.slice(done, laps.start), relaid(holes, laps, scale));
+    sewRunOf(done, laps.start + 1);
+    sew(sewRun(relaid(holes, laps, scale), scale));
     done = laps.start + laps.holesPerLap * laps.count;
+    recognized.fill(1, holes[laps.start].order, holes[done - 1].order + 1);
   }
-  return sewRun(done === 0 ? holes : [...parts, holes.slice(done)].flat(), scale);
+  sewRunOf(done);
 }

@@ -30,10 +30,10 @@ export function lockLength(holes: Point[]): number {
 }
 
 /**
- * The opening `lock` at a new size, up to the hole where the run takes over. A lock holds by its own size, so it keeps
- * that and moves with the thread's end.
+ * The opening `lock` at a new size, and the `joint` after it where the run takes over. A lock holds by its own size and
+ * line, so it keeps those and moves with the thread's end.
  */
-export function resizeLock(lock: Point[], scale: number): Point[] {
+export function resizeLock(lock: Point[], scale: number): { holes: Point[]; joint: Point } {
   const end = lock[0];
   const shortest = Math.min(...lock.slice(1).map((hole, i) => distanceBetween(lock[i], hole)));
   const ownScale = Math.min(1, Math.max(scale, SHORTEST_LOCK_STITCH_MM / shortest));
@@ -42,6 +42,7 @@ export function resizeLock(lock: Point[], scale: number): Point[] {
     y: end.y * scale + (y - end.y) * ownScale,
   }));
   const joint = scaledPoint(lock[lock.length - 1], scale);
-  if (scale < 1 || distanceBetween(moved[moved.length - 1], joint) < SHORTEST_STITCH_MM) moved.pop();
-  return moved;
+  const last = moved[moved.length - 1];
+  if (distanceBetween(last, joint) < SHORTEST_STITCH_MM) return { holes: moved.slice(0, -1), joint: last };
+  return { holes: scale < 1 ? moved.slice(0, -1) : moved, joint };
 }

@@ -1,70 +1,60 @@
-import { centrePattern } from '../formats/centre-pattern';
-import { MAX_STITCHES } from '../formats/limits';
-import type { Point } from '../geometry/point';
+import { centrePattern, measureBounds } from '../formats/centre-pattern';
 import type { ImportedArtwork, StitchSettings } from '../model/artwork';
-import { InputError } from '../model/input-error';
-import { Command, patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
-import { PatternBuilder } from '../model/pattern-builder';
-import { inChunks, type Task } from '../tasks/task';
+import type { Pattern } from '../model/pattern';
+import { portion, type Task } from '../tasks/task';
+import { addPasses } from './add-passes';
+import { dropLoops } from './drop-loops';
 import { dropThreads } from './drop-threads';
-import { Ground, type Hole } from './ground';
+import { Ground } from './ground';
 import { withLongSatinSewn } from './long-satin';
 import { resizeThread } from './resize-thread';
+import { holesInMm, Rewrite } from './rewrite';
+import { findRunAreas, type RunAreas } from './run-areas';
+import { ThreadTally } from './thread-tally';
 
-const HOLES_PER_CHUNK = 8192;
+const RECOGNIZING_SHARE = 0.7;
+const HOLES_PER_STRETCH = 300;
 
-function threadEnd(commands: Uint8Array, start: number): number {
-  let end = start + 1;
-  while (commands[end] === Command.Stitch) end++;
-  return end;
-}
-
-function* holesInMm({ x, y }: Pattern, start: number, end: number, centre: Point): Task<Hole[]> {
-  const holes: Hole[] = [];
-  yield* inChunks(end - start, HOLES_PER_CHUNK, (from, to) => {
-    for (let i = start + from; i < start + to; i++) {
-      holes.push({ x: (x[i] - centre.x) / UNITS_PER_MM, y: (y[i] - centre.y) / UNITS_PER_MM, order: i });
+/** Sews the runs of a resized draft again, with as much thread added or left out as keeps `areas` at their density. */
+function* evenOutRuns(draft: Rewrite, areas: RunAreas, scale: number): Task<Pattern> {
+  const pattern = draft.build();
+  const isRun = draft.runFlags();
+  const tally = new ThreadTally(draft.reach, scale);
+  yield* tally.survey(pattern, areas);
+  const evenOut = scale > 1 ? addPasses : dropLoops;
+  const out = new Rewrite(pattern, draft.reach);
+  yield* out.eachThread(function* (start, end) {
+    const holes = yield* holesInMm(pattern, start, end);
+    out.sew([holes[0]]);
+    for (let from = 1, to = 1; from < holes.length; from = to) {
+      while (to < holes.length && to < from + HOLES_PER_STRETCH && isRun[start + to] === isRun[start + from]) to++;
+      out.sew(isRun[start + from] ? evenOut(holes.slice(from - 1, to), areas, tally) : holes.slice(from, to));
+      yield;
     }
   });
-  return holes;
-}
-
-/** Puts holes on the file's grid, inside the box that reaches so many units from the origin. */
-function addHoles(out: PatternBuilder, holes: Point[], reach: Point): void {
-  if (out.holeCount > MAX_STITCHES) throw new InputError('At this size the design has more than 2 million stitches.');
-  const { round } = Math;
-  for (let i = 0; i < holes.length; i++) {
-    const x = round(holes[i].x * UNITS_PER_MM);
-    const y = round(holes[i].y * UNITS_PER_MM);
-    out.hole(x > reach.x ? reach.x : x < -reach.x ? -reach.x : x, y > reach.y ? reach.y : y < -reach.y ? -reach.y : y);
-  }
+  return out.build();
 }
 
 /**
- * An opened file at a new size, centred. Satin and fill are stitched again at their own spacing, and every jump, trim
- * and stop stays as it was. At 100% no stitch changes.
+ * An opened file at a new size, centred. Satin, fill and areas of running stitch keep their thread per area, and every
+ * jump, trim and stop stays as it was. At 100% no stitch changes.
  */
 export function* resizeImport(artwork: ImportedArtwork, { scalePct, droppedThreads }: StitchSettings): Task<Pattern> {
   const kept = dropThreads(artwork, droppedThreads);
-  if (scalePct === 100) return centrePattern(kept);
+  const bounds = yield* measureBounds(kept);
+  if (scalePct === 100) return yield* centrePattern(kept, bounds);
   const source = { ...kept, commands: withLongSatinSewn(kept) };
   const scale = scalePct / 100;
-  const ground = new Ground(source);
+  const ground = new Ground(source, bounds);
   yield* ground.survey();
   const { centre } = ground;
-  const { maxX, maxY } = patternBounds(source);
-  const reach = { x: Math.floor((maxX - centre.x) * scale), y: Math.floor((maxY - centre.y) * scale) };
-  const { commands } = source;
-  const out = new PatternBuilder();
-  for (let start = 0, block = 0, end; start < commands.length; start = end) {
-    yield { step: 'Resizing', fraction: start / commands.length };
-    end = threadEnd(commands, start);
-    if (commands[start] === Command.ColourChange) out.startBlock(source.blockThreads[block++]);
-    else if (commands[start] === Command.Trim) out.trim();
-    else out.jump();
-    yield* resizeThread(yield* holesInMm(source, start, end, centre), { scale, ground }, (holes) =>
-      addHoles(out, holes, reach),
-    );
-  }
-  return out.build(source.threads);
+  const reach = { x: Math.floor((bounds.maxX - centre.x) * scale), y: Math.floor((bounds.maxY - centre.y) * scale) };
+  const draft = new Rewrite(source, reach);
+  const resizing = { scale, ground, recognized: new Uint8Array(source.x.length), sew: draft.sew };
+  const resizeThreads = draft.eachThread(function* (start, end) {
+    yield* resizeThread(yield* holesInMm(source, start, end, centre), resizing);
+  });
+  yield* portion(0, RECOGNIZING_SHARE, resizeThreads);
+  const areas = yield* findRunAreas(resizing);
+  return areas ? yield* portion(RECOGNIZING_SHARE, 1, evenOutRuns(draft, areas, scale)) : draft.build();
 }

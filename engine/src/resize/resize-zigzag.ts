@@ -9,6 +9,10 @@ import { sewZigzag } from './sew-zigzag';
 export interface Resizing {
   scale: number;
   ground: Ground;
+  /** 1 for each hole of the opened file that has proved to be part of satin, fill or laps. */
+  recognized: Uint8Array;
+  /** Takes the next new holes. `isRun` says that they were only scaled. */
+  sew: (holes: Point[], isRun?: boolean) => void;
 }
 
 /** Fewer rows than this could be chance turns of a run. */
@@ -48,12 +52,15 @@ function halves({ turns, spacingsMm }: Zigzag): Zigzag[] {
   ];
 }
 
-/** The holes after a zigzag's first, at the new size. Parts where new rows would stray into view are only scaled. */
-export function resizeZigzag(holes: Hole[], zigzag: Zigzag, resizing: Resizing): Point[] {
+/** Sews the holes after a zigzag's first, at the new size. Parts where new rows would stray into view are only scaled. */
+export function resizeZigzag(holes: Hole[], zigzag: Zigzag, resizing: Resizing): void {
+  const { scale, sew, recognized } = resizing;
   const { turns } = zigzag;
   const old = holes.slice(turns[0], turns[turns.length - 1] + 1);
-  if (turns.length <= FEWEST_ROWS) return sewRun(old, resizing.scale);
-  const sewn = sewZigzag(holes, turns, resizing.scale);
-  if (isSolid(zigzag) || canReplace(old, sewn, zigzag, resizing)) return sewn;
-  return halves(zigzag).flatMap((half) => resizeZigzag(holes, half, resizing));
+  if (turns.length <= FEWEST_ROWS) return sew(sewRun(old, scale), true);
+  const sewn = sewZigzag(holes, turns, scale);
+  if (isSolid(zigzag) || canReplace(old, sewn, zigzag, resizing)) {
+    if (turns.length > FEWEST_SURE_ROWS) recognized.fill(1, old[1].order, old[old.length - 1].order + 1);
+    sew(sewn);
+  } else for (const half of halves(zigzag)) resizeZigzag(holes, half, resizing);
 }

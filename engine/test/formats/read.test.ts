@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { checkFileSize } from '../../src/formats/decode';
+import { checkFileSize, decodePattern } from '../../src/formats/decode';
 import { MAX_DESIGN_MM, MAX_FILE_BYTES, MAX_STITCHES } from '../../src/formats/limits';
 import { MACHINE_FORMATS } from '../../src/formats/machine-format';
 import { InputError } from '../../src/model/input-error';
@@ -135,6 +135,19 @@ describe('a file that cannot be read', () => {
     const exp = (stitches: number) => Buffer.concat([hex('80040000'), Buffer.alloc(2 * stitches, hex('0500fb00'))]);
     expect(decode(exp(MAX_STITCHES)).x).toHaveLength(MAX_STITCHES);
     expect(() => decode(exp(MAX_STITCHES + 1))).toThrow('more than 2 million stitches');
+  });
+
+  it.each([
+    ['EXP', hex('80040000'), '0500fb00'],
+    ['DST', Buffer.from('LA:'.padEnd(512)), '010003020003'],
+  ])('is refused from its size as a %s far past 2 million stitches', (_, head, records) => {
+    const task = decodePattern(Buffer.concat([head, Buffer.alloc(7_500_000, hex(records))]));
+    task.next();
+    expect(() => task.next()).toThrow('more than 2 million stitches');
+  });
+
+  it.each(['8004', '800405', '8001', '808007'])('is refused as an EXP that ends in the part record %s', (part) => {
+    expect(() => decode(hex(`80040000 0a00 000a ${part}`))).toThrow('cut short');
   });
 
   it('is refused when it is nothing but colour changes', () => {

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { artworkFromPattern } from '../../src/model/artwork';
 import { designExtent, designSizeMm } from '../../src/model/design-box';
 import { Command, patternBounds, type Pattern } from '../../src/model/pattern';
+import { resizeImport } from '../../src/resize/resize-import';
 import { repeat } from '../formats/checkers/walk';
 import { anyDesign, design, holesOf, patch, pathOf, SAMPLE } from '../formats/designs';
 import {
@@ -185,6 +186,44 @@ it('leaves no seam where one section of a fill runs on as travel and another lie
   const holes = holesMm(resized(thread(upper, travel, lower.reverse()), 200));
   const rows = [...new Set(holes.filter(([x]) => Math.abs(x) < 10).map(([, y]) => y))].sort((a, b) => a - b);
   expect(Math.max(...rows.slice(1).map((y, i) => y - rows[i]))).toBeLessThan(0.45);
+});
+
+it('leaves no seam wherever in a long thread a fill begins', () => {
+  for (let lead = 660; lead < 800; lead += 7) {
+    const travel = repeat(lead, (i): Hole => [i - lead, -1]);
+    const holes = holesMm(resized(thread(travel, fill(6, rectangle(30))), 200));
+    const rows = [...new Set(holes.filter(([x]) => x > lead - 10 && x < lead + 10).map(([, y]) => y))].sort(
+      (a, b) => a - b,
+    );
+    expect(rows.length).toBeGreaterThan(55);
+    expect(Math.max(...rows.slice(1).map((y, i) => y - rows[i]))).toBeLessThan(0.35);
+  }
+});
+
+it('keeps a lock that ends just beside its first hole', () => {
+  const lock: Hole[] = [
+    [0, 0],
+    [0.5, -1.1],
+    [-0.1, 0],
+  ];
+  const holes = holesMm(
+    resized(
+      thread(
+        lock,
+        run([
+          [2, -2],
+          [20, -14],
+        ]),
+      ),
+      200,
+    ),
+  );
+  expect(onGrid(holes.slice(0, 3).map(([x, y]) => [x - holes[0][0], y - holes[0][1]]))).toEqual(onGrid(lock));
+});
+
+it('pauses often in a long design', () => {
+  const artwork = artworkFromPattern(thread(satin(4000, 2)));
+  expect([...resizeImport(artwork, { scalePct: 120, fabric: 'woven', droppedThreads: [] })].length).toBeGreaterThan(30);
 });
 
 it('does not shrink satin or running stitches until they cut the cloth', () => {

@@ -57,7 +57,12 @@ export const dstReader: FormatReader = {
     startsWithText(bytes, 'LA:') || (namedFormat === 'DST' && opensWithRecords(bytes)),
   *read({ bytes }, out) {
     const header = new ByteReader(bytes).text(HEADER_BYTES);
-    const hasEnd = yield* readRecords(HEADER_BYTES, bytes.length - 2, (at, limit) => readChunk(bytes, at, limit, out));
+    const hasEnd = yield* readRecords(
+      HEADER_BYTES,
+      bytes.length - 2,
+      (at, limit) => readChunk(bytes, at, limit, out),
+      3,
+    );
     const promised = Number(/ST: *(\d+)/.exec(header)?.[1] ?? 0);
     if (!hasEnd && fallsShortOf(promised, (bytes.length - HEADER_BYTES) / 3)) throw cutShort();
     return headerColours(header);

@@ -1,7 +1,9 @@
 import type { Thread } from '../../model/thread';
 import type { Task } from '../../tasks/task';
+import { MAX_STITCHES } from '../limits';
 import type { MachineFormat } from '../machine-format';
 import type { StitchCollector } from './stitch-collector';
+import { tooManyStitches } from './unreadable';
 
 export interface SourceFile {
   bytes: Uint8Array;
@@ -25,6 +27,13 @@ export interface FormatReader {
 /** What a record reader returns on meeting the end marker. */
 export const ENDED = -1;
 const BYTES_PER_CHUNK = 16_384;
+/** Leaves room for the jumps, trims and long records of a design at the limit. */
+const MOST_RECORDS = 1.1 * MAX_STITCHES;
+
+/** Refuses from the size alone what would take seconds to count. */
+export function checkRecordCount(byteCount: number, bytesPerRecord = 2): void {
+  if (byteCount / bytesPerRecord > MOST_RECORDS) throw tooManyStitches();
+}
 
 /**
  * Calls `readChunk` on consecutive stretches of records. It reads those that begin before `limit` and returns where
@@ -34,10 +43,13 @@ export function* readRecords(
   start: number,
   end: number,
   readChunk: (at: number, limit: number) => number,
+  bytesPerRecord?: number,
 ): Task<boolean> {
   for (let at = start; at < end; yield) {
     at = readChunk(at, Math.min(end, at + BYTES_PER_CHUNK));
     if (at === ENDED) return true;
+    // Only now, so that a large file of another kind is refused as that.
+    checkRecordCount(end - start, bytesPerRecord);
   }
   return false;
 }

@@ -1,6 +1,6 @@
 import { Command, type Pattern } from '../../model/pattern';
 import { MAX_STITCHES } from '../limits';
-import { damaged, unreadable } from './unreadable';
+import { damaged, tooManyStitches, unreadable } from './unreadable';
 
 /** Twice what DST can count, and far more than anyone would thread. */
 export const MAX_BLOCKS = 2000;
@@ -39,7 +39,7 @@ export class StitchCollector {
     this.holesX[index] = this.x += dx;
     this.holesY[index] = this.y += dy;
     if (this.pending) this.startRun(index);
-    if (index === MAX_STITCHES) throw unreadable('it has more than 2 million stitches');
+    if (index === MAX_STITCHES) throw tooManyStitches();
   }
 
   jump(dx: number, dy: number): void {

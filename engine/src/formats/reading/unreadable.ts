@@ -5,5 +5,6 @@ export function unreadable(cause: string): InputError {
 }
 
 export const cutShort = (): InputError => unreadable('it is cut short, so copy or download it again');
+export const tooManyStitches = (): InputError => unreadable('it has more than 2 million stitches');
 export const damaged = (): InputError => unreadable('it is damaged');
 export const unknownFormat = (): InputError => unreadable('it is not a PES, JEF, EXP, VP3, XXX, ZHS or DST design');

@@ -1,6 +1,7 @@
 import type { Task } from '../../tasks/task';
 import { ByteReader, startsWithText } from '../bytes/byte-reader';
 import {
+  checkRecordCount,
   readRecords,
   signedView,
   type FileColour,
@@ -84,6 +85,7 @@ function* readDesign(reader: ByteReader, colours: FileColours, out: StitchCollec
 export const vp3Reader: FormatReader = {
   recognises: ({ bytes }) => startsWithText(bytes, SIGNATURE),
   *read({ bytes }, out) {
+    checkRecordCount(bytes.length);
     const reader = new ByteReader(bytes, 'big-endian').seek(SIGNATURE.length);
     string(reader);
     openSection(reader, Tag.File);

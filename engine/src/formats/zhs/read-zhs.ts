@@ -51,8 +51,11 @@ export const zhsReader: FormatReader = {
     const start = file.seek(Offset.RecordsPointer).uint32();
     // Only this variant's checksums have been seen in real files.
     const checksum = { sum: 0, isEnforced: startsWithText(bytes, 'HSING11') };
-    const hasEnd = yield* readRecords(start, bytes.length - 2, (at, limit) =>
-      readChunk(bytes, at, limit, checksum, out),
+    const hasEnd = yield* readRecords(
+      start,
+      bytes.length - 2,
+      (at, limit) => readChunk(bytes, at, limit, checksum, out),
+      3,
     );
     if (!hasEnd && fallsShortOf(file.seek(Offset.StitchCount).uint32(), out.holeCount)) throw cutShort();
     return colours;
