@@ -68,7 +68,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
     <WorkScreen
       title="Prepare"
       subtitle={size ? `${formatSizeMm(size.widthMm, size.heightMm)} · ${counts}` : project.name}
-      restingHeightPx={210}
+      restingHeightPx={244}
       onSheetMove={setRoomPx}
       canvas={
         <PreviewCanvas
