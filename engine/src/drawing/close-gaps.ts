@@ -1,12 +1,12 @@
 import { inChunks, type Task } from '../tasks/task';
-import { BARE, borderPixels, LISTED_PER_CHUNK, MARGIN_PX, type LabelMap } from '../trace/label-map';
+import { BARE, borderPixels, labelledOf, LISTED_PER_CHUNK, MARGIN_PX, type LabelMap } from '../trace/label-map';
 import { bridgeCorners } from '../trace/mend-lines';
 
 /** Fills bare stretches of up to `gapPx` between drawn pixels, which joins broken and sketchy lines into one. */
 export function* closeGaps(labels: LabelMap, gapPx: number): Task<void> {
   const { width, values } = labels;
   const before = values.slice();
-  const edge = (yield* borderPixels(labels, 1)).filter((at) => values[at] !== BARE);
+  const edge = yield* labelledOf(labels, yield* borderPixels(labels, 1));
   const reach = Math.min(MARGIN_PX - 1, gapPx);
   const diagonalReach = Math.round(reach * Math.SQRT1_2);
   const sweeps = [

@@ -5,7 +5,7 @@ import { DEFAULT_SIZE_MM } from '../picture/digitize-limits';
 import { pictureWithin } from '../picture/subject-bounds';
 import { inChunks, type Task } from '../tasks/task';
 import { labelColours } from '../trace/detail';
-import { BARE, MARGIN_PX, type LabelMap } from '../trace/label-map';
+import { labelledOf, MARGIN_PX, type LabelMap } from '../trace/label-map';
 import { removeSpecks } from '../trace/remove-specks';
 import { closeGaps } from './close-gaps';
 import { dropStrayMarks } from './drop-stray-marks';
@@ -36,7 +36,7 @@ export function* liftInk(picture: Picture): Task<Picture> {
   if (!body) return { ...picture, rgba: new Uint8Array(picture.rgba.length) };
 
   yield { step: 'Telling the pens apart', fraction: 0.6 };
-  const strokes = { labels, pixels: pixels.filter((at) => labels.values[at] !== BARE) };
+  const strokes = { labels, pixels: yield* labelledOf(labels, pixels) };
   const colours = (yield* findPens(ink, strokes)).map((pen) => penColour(pen, paper));
   const isCleanLineArt = paper.isPerfect && colours.every((rgb) => Math.max(...rgb) === Math.min(...rgb));
   if (!isCleanLineArt) yield* tidy(strokes, colours, longestSide(body));

@@ -29,9 +29,10 @@ export function* settleLoneMarks(regions: OutlinedRegion[], pxPerMm: number): Ta
   const wanted = new Set(wantedMarks(groups, pxPerMm));
   yield;
   for (const region of outermostMarks(regions, wanted, pxPerMm)) wanted.add(region);
+  const hasFewDots = groups.filter(({ areaMm2 }) => areaMm2 < DASH_MM2).length <= MOST_LONE_FLECKS;
   return groups.flatMap((group) => {
     const kept = group.regions.filter((region) => wanted.has(region));
-    return kept.length > 0 && isDot(group, pxPerMm) ? [dotFor(group, pxPerMm)] : kept;
+    return hasFewDots && kept.length > 0 && isDot(group, pxPerMm) ? [dotFor(group, pxPerMm)] : kept;
   });
 }
 
