@@ -6,6 +6,7 @@ import { formatOfFileName, MACHINE_FORMATS, type MachineFormat } from '@embroide
 import { InputError } from '@embroidery/engine/model/input-error';
 import type { Pattern } from '@embroidery/engine/model/pattern';
 
+import { fileError } from './file-error';
 import { runWithProgress } from './progress';
 
 export function outputFormat(outputPath: string): MachineFormat {
@@ -31,6 +32,6 @@ export async function writeDesign(pattern: Pattern, outputPath: string): Promise
     }
   } catch (error) {
     await Promise.allSettled(written.map((path) => rm(path)));
-    throw new InputError(`Could not write ${outputPath} (${(error as NodeJS.ErrnoException).code}).`);
+    throw fileError('write', outputPath, error);
   }
 }
