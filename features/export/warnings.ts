@@ -1,10 +1,19 @@
-import { fileOffset } from '@embroidery/engine/formats/file-offset';
+import { fileOffset, liesInHoop } from '@embroidery/engine/formats/file-offset';
 import { exceededLimits, type ExceededLimit } from '@embroidery/engine/formats/limits';
 import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
 import type { HoopField } from '@embroidery/engine/model/hoop';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import type { Machine } from '@/features/machines/types';
+import { patternBounds, type Pattern } from '@embroidery/engine/model/pattern';
+import { machineById } from '@/features/machines/catalogue';
+import type { Machine, MachineChoice } from '@/features/machines/types';
 import { formatCount, formatDecimal } from '@/utils/format';
+
+/** Less than this is rounding, and finer than anyone hoops a cloth. */
+const LEAST_OFFSET_MM = 0.5;
+
+const OUTSIDE_HOOP: ExceededLimit = {
+  preventsExport: false,
+  message: 'The design reaches outside the hoop. The machine may refuse the file, or the needle may strike the frame.',
+};
 
 function modelLimits(pattern: Pattern, { brand, limits }: Machine): ExceededLimit[] {
   const stitches = pattern.x.length;
@@ -19,17 +28,27 @@ function modelLimits(pattern: Pattern, { brand, limits }: Machine): ExceededLimi
   });
 }
 
-/** The limits of the format, then those of the brand's models, that the design is past. */
-export function limitsPassed(placed: Pattern, format: MachineFormat, machine: Machine): ExceededLimit[] {
-  return [...exceededLimits(placed, format), ...modelLimits(placed, machine)];
+/** The limits of the hoop, the format and the brand's models that the design is past. */
+export function limitsPassed(
+  placed: Pattern,
+  format: MachineFormat,
+  { machineId, hoop }: MachineChoice,
+): ExceededLimit[] {
+  return [
+    ...(liesInHoop(placed, patternBounds(placed), hoop) ? [] : [OUTSIDE_HOOP]),
+    ...exceededLimits(placed, format),
+    ...modelLimits(placed, machineById(machineId)),
+  ];
 }
 
 /** Where the design lies in the hoop, in words, since many machines re-centre a file. Undefined when it is centred. */
 export function offsetAdvice(placed: Pattern, format: MachineFormat, hoop: HoopField): string | undefined {
   const { offsetMm, keepsOffset } = fileOffset(placed, format, hoop);
   const parts = [
-    offsetMm.x !== 0 && `${formatDecimal(Math.abs(offsetMm.x))} mm ${offsetMm.x < 0 ? 'left' : 'right'}`,
-    offsetMm.y !== 0 && `${formatDecimal(Math.abs(offsetMm.y))} mm ${offsetMm.y < 0 ? 'up' : 'down'}`,
+    Math.abs(offsetMm.x) >= LEAST_OFFSET_MM &&
+      `${formatDecimal(Math.abs(offsetMm.x))} mm ${offsetMm.x < 0 ? 'left' : 'right'}`,
+    Math.abs(offsetMm.y) >= LEAST_OFFSET_MM &&
+      `${formatDecimal(Math.abs(offsetMm.y))} mm ${offsetMm.y < 0 ? 'up' : 'down'}`,
   ].filter(Boolean);
   if (parts.length === 0) return undefined;
   const move = parts.join(' and ');

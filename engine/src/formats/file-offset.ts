@@ -11,7 +11,7 @@ export interface FileOffset {
   keepsOffset: boolean;
 }
 
-function liesInHoop({ x, y }: Pattern, { minX, minY, maxX, maxY }: Bounds, hoop: HoopField): boolean {
+export function liesInHoop({ x, y }: Pattern, { minX, minY, maxX, maxY }: Bounds, hoop: HoopField): boolean {
   const holds = (xUnits: number, yUnits: number): boolean =>
     hoopReach(xUnits / UNITS_PER_MM, yUnits / UNITS_PER_MM, hoop) <= 1;
   if (holds(Math.max(-minX, maxX), Math.max(-minY, maxY))) return true;

@@ -20,7 +20,7 @@ export function ExportForm({ project, pattern }: StitchedProject): ReactElement 
   const [format, setFormat] = useState(formatFor(placement));
   const placed = useMemo(() => placePattern(pattern, placement), [pattern, placement]);
   const facts = useMemo(() => [describeStitchCounts(placed), describeStitchedSize(placed)], [placed]);
-  const limits = useMemo(() => limitsPassed(placed, format, machine), [placed, format, machine]);
+  const limits = useMemo(() => limitsPassed(placed, format, placement), [placed, format, placement]);
   const offset = useMemo(() => offsetAdvice(placed, format, placement.hoop), [placed, format, placement.hoop]);
   const isRefused = limits.some(({ preventsExport }) => preventsExport);
 
