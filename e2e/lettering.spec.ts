@@ -67,3 +67,22 @@ test('Text entry says what cannot be sewn, before any charge', async ({ page }) 
   await button(page, 'Keep editing').click();
   await expect(text).toHaveValue('Happy birthday');
 });
+
+test('Prepare tells of the editor’s scale, and rewording a finished design makes a new one', async ({ page }) => {
+  await page.getByLabel('Your text').fill('Ana');
+  await page.getByLabel('Height of a capital').fill('8');
+  await button(page, 'Preview stitches').click();
+  await continueToEditor(page);
+  await page.getByLabel('Scale (%)').fill('50');
+  await button(page, /^Back to Prepare/).dispatchEvent('click');
+  await expect(shown(page, 'The hoop editor scales this to 50%')).toBeVisible();
+  await expect(shown(page, 'at least 5 mm')).toBeVisible();
+
+  await button(page, /^Edit text and font/).dispatchEvent('click');
+  await expect(page.getByLabel('Your text')).toHaveValue('Ana');
+  await page.getByLabel('Your text').fill('Anna');
+  await button(page, 'Preview stitches').click();
+  await continueToEditor(page);
+  await button(page, 'Back').click();
+  await expect(button(page, /^Ann?a /)).toHaveCount(2);
+});

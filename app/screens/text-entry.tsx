@@ -2,11 +2,11 @@ import { useCallback, type ReactElement } from 'react';
 import { WaitingScreen } from '@/components/layout/waiting-screen';
 import type { ScreenProps } from '@/constants/routes';
 import { TextForm } from '@/features/lettering/components/text-form';
-import { openTextFields } from '@/features/lettering/text-project';
+import { openTextEntry } from '@/features/lettering/text-project';
 import { useJob } from '@/hooks/use-job';
 
 export function TextEntryScreen({ route: { params } }: ScreenProps<'TextEntry'>): ReactElement {
-  const opening = useJob(useCallback(() => openTextFields(params?.projectId), [params]));
+  const opening = useJob(useCallback(() => openTextEntry(params?.projectId), [params]));
   if (opening.status !== 'done' || !opening.result) return <WaitingScreen title="Text" job={opening} />;
-  return <TextForm initial={opening.result} draftId={params?.projectId} />;
+  return <TextForm {...opening.result} />;
 }

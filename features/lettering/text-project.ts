@@ -27,16 +27,18 @@ function blankTextFields(): TextFields {
   return { text: '', font: BUILT_IN_FONTS[0], capHeightMm: DEFAULT_CAP_HEIGHT_MM, fabric, thread: black };
 }
 
-/** The fields of a text draft, or of a new text. */
-export async function openTextFields(projectId?: string): Promise<TextFields> {
-  const recipe = projectId ? (await openProject(projectId)).project.recipe : undefined;
-  if (recipe?.kind !== 'text') return blankTextFields();
+/** What Text entry starts with. A draft is edited in place; a finished design only lends its fields to a new one. */
+export async function openTextEntry(projectId?: string): Promise<{ initial: TextFields; draftId?: string }> {
+  const project = projectId ? (await openProject(projectId)).project : undefined;
+  const recipe = project?.recipe;
+  if (recipe?.kind !== 'text') return { initial: blankTextFields() };
   const { text, fontId, capHeightMm, fabric, thread, swaps } = recipe;
   // The store is loaded with this screen, and may not have read its fonts yet.
   if (!useUserFonts.persist.hasHydrated()) await useUserFonts.persist.rehydrate();
   const font =
     [...BUILT_IN_FONTS, ...useUserFonts.getState().fonts].find(({ id }) => id === fontId) ?? BUILT_IN_FONTS[0];
-  return { text, font, capHeightMm, fabric, thread: Object.values(swaps)[0] ?? thread };
+  const initial = { text, font, capHeightMm, fabric, thread: Object.values(swaps)[0] ?? thread };
+  return { initial, draftId: project?.design ? undefined : projectId };
 }
 
 /** Saves the text as a draft with its own copy of the font: a new draft, or the one given. */

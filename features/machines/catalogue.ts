@@ -27,5 +27,6 @@ export function describeChoice({ machineId, hoop }: MachineChoice): string {
 
 export function describeHoop({ shape, stitchWMm, stitchHMm, outerWMm, outerHMm }: Hoop): string {
   const outer = outerWMm && outerHMm ? ` · outer ${formatSizeMm(outerWMm, outerHMm)}` : '';
-  return `${HOOP_SHAPE_NAMES[shape]} · stitches ${formatSizeMm(stitchWMm, stitchHMm)}${outer}`;
+  const shapeName = shape === 'rect' && stitchWMm === stitchHMm ? 'Square' : HOOP_SHAPE_NAMES[shape];
+  return `${shapeName} · stitches ${formatSizeMm(stitchWMm, stitchHMm)}${outer}`;
 }

@@ -7,6 +7,7 @@ import { runTask, type RunOptions } from '@embroidery/engine/tasks/run-task';
 import { openProject } from '@/features/projects/repository';
 import type { Project, Recipe, TextRecipe } from '@/features/projects/types';
 import { decodePicture } from '@/services/pictures';
+import { formatDecimal } from '@/utils/format';
 import { rememberLast } from '@/utils/remember-last';
 import { pictureHash, textHash } from './content-hash';
 import { inPortion } from './in-portion';
@@ -43,11 +44,14 @@ function currentRecipe(saved: Recipe, { design, placement }: Project, artwork?: 
 }
 
 async function digitizeText(recipe: TextRecipe, fontBytes: Uint8Array, options: RunOptions): Promise<Digitized> {
-  const warning = smallLetterWarning(recipe.capHeightMm, recipe.fabric);
-  return {
-    artwork: await runTask(setText(recipe.text, openFont(fontBytes), recipe), options),
-    notes: warning ? [warning] : [],
-  };
+  return { artwork: await runTask(setText(recipe.text, openFont(fontBytes), recipe), options), notes: [] };
+}
+
+function sizeNotes(recipe: Recipe, scalePct: number): string[] {
+  return [
+    scalePct !== 100 && `The hoop editor scales this to ${formatDecimal(scalePct)}%. A new size here resets that.`,
+    recipe.kind === 'text' && smallLetterWarning((recipe.capHeightMm * scalePct) / 100, recipe.fabric),
+  ].filter((note) => typeof note === 'string');
 }
 
 /** Undefined for a draft, and for a damaged file, which Prepare then makes again. */
@@ -81,7 +85,8 @@ export async function openPreparation(projectId: string): Promise<Preparation> {
     const contentHash = await (recipe.kind === 'text'
       ? textHash(recipe.text, source)
       : pictureHash(picture!.source, recipe.removeBackground));
-    return { ...digitized, pattern, settings, contentHash };
+    const notes = [...digitized.notes, ...sizeNotes(recipe, settings.scalePct)];
+    return { ...digitized, notes, pattern, settings, contentHash };
   }
 
   return { project, recipe: opened, picture, preview };

@@ -67,7 +67,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
   return (
     <WorkScreen
       title="Prepare"
-      subtitle={size ? `${formatSizeMm(size.widthMm, size.heightMm)} · ${counts}` : project.name}
+      subtitle={size ? `${formatSizeMm(size.widthMm, size.heightMm)} · ${recipe.fabric} · ${counts}` : project.name}
       restingHeightPx={244}
       onSheetMove={setRoomPx}
       canvas={
@@ -103,10 +103,11 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
           <Row icon={Brush} label="Touch up and crop" onPress={() => setIsTouchingUp(true)} />
         </View>
       )}
-      {recipe.kind === 'text' && !project.design && (
+      {recipe.kind === 'text' && (
         <Row
           icon={Type}
           label="Edit text and font"
+          detail={project.design && 'Makes a new design, and leaves this one as it is'}
           onPress={() => navigation.popTo('TextEntry', { projectId: project.id })}
         />
       )}
@@ -115,6 +116,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
       ) : (
         <LetterSizeField capHeightMm={recipe.capHeightMm} onChange={(capHeightMm) => change({ capHeightMm })} />
       )}
+      <FabricPicker fabric={recipe.fabric} onChange={(fabric) => change({ fabric })} />
       {preview && pattern && (
         <ThreadList
           pattern={pattern}
@@ -126,7 +128,6 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
           onSwap={(index, spool) => change({ swaps: { ...swaps, [spoolKey(preview.artwork.threads[index])]: spool } })}
         />
       )}
-      <FabricPicker fabric={recipe.fabric} onChange={(fabric) => change({ fabric })} />
       <ChartRow chartId={recipe.chartId} onChange={(chartId) => change({ chartId })} />
       <LeaveGuard hasUnsaved={hasUnsaved} title="Discard these changes?" />
     </WorkScreen>

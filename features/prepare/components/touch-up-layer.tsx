@@ -22,6 +22,7 @@ interface Props {
 }
 
 const GRIP_REACH_PX = 32;
+const TAP_SLOP_PX = 12;
 
 function afterTouch({ frame, tool, edits }: Props, touchesPx: Point[]): SubjectEdits {
   const points = touchesPx.map(({ x, y }) => ({ x: (x - frame.x) / frame.width, y: (y - frame.y) / frame.height }));
@@ -37,7 +38,8 @@ function afterTouch({ frame, tool, edits }: Props, touchesPx: Point[]): SubjectE
     return { ...edits, touchUps: [...touchUps, { kind: 'brush', keep, points, radius }] };
   }
   const isOnPicture = Math.min(first.x, first.y) >= 0 && Math.max(first.x, first.y) < 1;
-  return isOnPicture ? { ...edits, touchUps: [...touchUps, { kind: 'tap', keep, point: first }] } : edits;
+  const isStill = touchesPx.every(({ x, y }) => Math.hypot(x - touchesPx[0].x, y - touchesPx[0].y) < TAP_SLOP_PX);
+  return isOnPicture && isStill ? { ...edits, touchUps: [...touchUps, { kind: 'tap', keep, point: first }] } : edits;
 }
 
 function CropFrame({ x, y, width, height }: SkRect): ReactElement {
