@@ -1,5 +1,6 @@
 import type { Bounds } from '@embroidery/engine/geometry/bounds';
 import type { Point } from '@embroidery/engine/geometry/point';
+import { clamp } from '@/utils/clamp';
 
 export const WHOLE_PICTURE: Bounds = { minX: 0, minY: 0, maxX: 1, maxY: 1 };
 
@@ -12,10 +13,6 @@ function gripOf([least, most]: Span, at: number, reach: number): Grip {
   const [toLeast, toMost] = [Math.abs(at - least), Math.abs(at - most)];
   if (Math.min(toLeast, toMost) > reach && at > least && at < most) return undefined;
   return toLeast < toMost ? 'least' : 'most';
-}
-
-function clamp(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
 }
 
 function dragSpan([least, most]: Span, grip: Grip | 'both', by: number): Span {

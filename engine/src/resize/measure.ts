@@ -42,11 +42,6 @@ export function distanceToPath({ x, y }: Point, holes: Point[], start: number, e
   return Math.sqrt(least);
 }
 
-/** The value that the given share of the others lie below. */
-export function quantile(values: number[], share: number): number {
-  return Float64Array.from(values).sort()[Math.round(share * (values.length - 1))];
-}
-
 export function sumOf(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

@@ -1,7 +1,8 @@
 import type { Point } from '../geometry/point';
+import { quantile } from '../raster/quantile';
 import { FEWEST_ROWS, type Zigzag } from './find-zigzags';
 import type { Ground, Hole } from './ground';
-import { quantile, scaledPoint } from './measure';
+import { scaledPoint } from './measure';
 import { OPEN_SPACING_MM } from './row-spacing';
 import { sewRun } from './sew-run';
 import { sewZigzag } from './sew-zigzag';

@@ -1,6 +1,7 @@
 import { distanceBetween, type Point } from '../geometry/point';
+import { quantile } from '../raster/quantile';
 import type { Hole } from './ground';
-import { across, along, heading, quantile, sumOf } from './measure';
+import { across, along, heading, sumOf } from './measure';
 
 /** How the holes lie along a zigzag's rows. */
 export type RowTexture =

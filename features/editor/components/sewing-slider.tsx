@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from '@/hooks/use-palette';
-import { clamp } from '../gestures/grip';
+import { clamp } from '@/utils/clamp';
 
 const THUMB = 22;
 const SPOKEN_STEP = 0.05;

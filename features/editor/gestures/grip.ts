@@ -24,8 +24,3 @@ export function gripOf(touches: (Point & { id: number })[]): Grip {
     angleDeg: (Math.atan2(second.y - first.y, second.x - first.x) * 180) / Math.PI,
   };
 }
-
-export function clamp(value: number, least: number, most: number): number {
-  'worklet';
-  return Math.min(most, Math.max(least, value));
-}

@@ -2,8 +2,9 @@ import { MAX_SCALE_PCT, MIN_SCALE_PCT } from '@embroidery/engine/model/artwork';
 import type { HoopField } from '@embroidery/engine/model/hoop';
 import type { Pose } from '@embroidery/engine/placement/fit';
 import { normalAngleDeg, turnOf } from '@embroidery/engine/placement/turn';
+import { clamp } from '@/utils/clamp';
 import type { Camera, Point } from '../types';
-import { clamp, type Grip } from './grip';
+import type { Grip } from './grip';
 
 const SNAP_POINTS = 5;
 const SNAP_DEG = 3;

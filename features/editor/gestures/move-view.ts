@@ -1,5 +1,6 @@
+import { clamp } from '@/utils/clamp';
 import type { Camera, Point, Tilt } from '../types';
-import { clamp, type Grip } from './grip';
+import type { Grip } from './grip';
 import { hoopPointAt } from './move-design';
 
 /** A thread is then about ten points wide. */
