@@ -66,6 +66,13 @@ export async function openPreparation(projectId: string): Promise<Preparation> {
   const opened = currentRecipe(project.recipe, project, artwork);
   const picture = opened.kind === 'picture' ? pictureSteps(decodePicture(source), project.placement.hoop) : undefined;
   const lastDigitized = rememberLast<Digitized>();
+  const lastHash = rememberLast<string>();
+
+  function contentHashOf(recipe: Recipe): Promise<string> {
+    return recipe.kind === 'text'
+      ? lastHash(recipe.text, () => textHash(recipe.text, source))
+      : lastHash(recipe.removeBackground, () => pictureHash(picture!.source, recipe.removeBackground));
+  }
 
   async function digitize(recipe: Recipe, options: RunOptions): Promise<Digitized> {
     if (artwork && artworkInputs(recipe) === artworkInputs(opened)) return { artwork, notes: [] };
@@ -82,9 +89,7 @@ export async function openPreparation(projectId: string): Promise<Preparation> {
       droppedThreads: droppedIndices(digitized.artwork.threads, recipe),
     };
     const pattern = await runTask(stitchArtwork(digitized.artwork, settings), inPortion(DIGITIZING_SHARE, 1, options));
-    const contentHash = await (recipe.kind === 'text'
-      ? textHash(recipe.text, source)
-      : pictureHash(picture!.source, recipe.removeBackground));
+    const contentHash = await contentHashOf(recipe);
     const notes = [...digitized.notes, ...sizeNotes(recipe, settings.scalePct)];
     return { ...digitized, notes, pattern, settings, contentHash };
   }
