@@ -1,6 +1,6 @@
-import { encodePattern } from '@embroidery/engine/formats/encode';
-import { PatternBuilder } from '@embroidery/engine/model/pattern-builder';
-import { finish } from '@embroidery/engine/tasks/task';
+import { PatternBuilder } from '@embroidery/engine/design';
+import { encodePattern } from '@embroidery/engine/jobs';
+import { finish } from '@embroidery/engine/lib';
 import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Linking } from 'react-native';

@@ -1,13 +1,12 @@
-import { colourBlocks } from '@embroidery/engine/model/pattern';
+import { colourBlocks } from '@embroidery/engine/design';
 import { Command } from 'commander';
-
 import { readDesign } from './read-design';
 
 export const dumpCommand = new Command('dump')
   .description("prints a machine file's stitches as JSON, centred, in 0.1 mm with y down")
   .argument('<file>', 'a file in any of the seven formats')
   .action(async (path: string) => {
-    const pattern = await readDesign(path);
+    const pattern = (await readDesign(path)).stitches;
     const blocks = colourBlocks(pattern).map(({ thread, start, end }) => ({
       rgb: thread.isStandIn ? null : thread.rgb,
       points: Array.from(pattern.x.subarray(start, end), (x, hole) => [x, pattern.y[start + hole]]),

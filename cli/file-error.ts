@@ -1,6 +1,5 @@
 import { getSystemErrorMap } from 'node:util';
-
-import { InputError } from '@embroidery/engine/model/input-error';
+import { InputError } from '@embroidery/engine/lib';
 
 /** The system's reason in words, such as "no such file or directory". */
 export function fileError(verb: 'read' | 'write', path: string, error: unknown): InputError {

@@ -1,39 +1,28 @@
 import { rm } from 'node:fs/promises';
-
-import { cutOut, STYLE_CHOICES, type StyleChoice } from '@embroidery/engine/cutout/cut-out';
-import { makeSubject } from '@embroidery/engine/cutout/subject';
-import { subjectNotes } from '@embroidery/engine/cutout/subject-notes';
-import { digitizePicture } from '@embroidery/engine/digitize-picture';
-import type { Fabric } from '@embroidery/engine/model/fabric';
 import {
   DEFAULT_SIZE_MM,
   MAX_SIZE_MM,
   MAX_THREAD_COUNT,
   MIN_SIZE_MM,
   MIN_THREAD_COUNT,
-} from '@embroidery/engine/picture/digitize-limits';
-import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
-import { DEFAULT_CHART_ID, THREAD_CHARTS } from '@embroidery/engine/threads/charts';
+  STYLE_CHOICES,
+  type PictureRecipe,
+  type StyleChoice,
+} from '@embroidery/engine/design';
 import { Command, InvalidArgumentError, Option } from 'commander';
-
-import { cutoutModel } from './cutout-model';
 import { fabricOption, numberBetween, outputOption } from './options';
-import { runWithProgress } from './progress';
 import { readPicture } from './read-picture';
-import { writeDesign } from './write-design';
+import { runJob } from './run-job';
+import { sewDesign, type SewOptions } from './sew-design';
 import { writeMask } from './write-mask';
 
-interface ImageOptions {
-  output: string;
+interface ImageOptions extends SewOptions {
   size: number;
   keepBackground?: boolean;
   style: StyleChoice;
   colours?: number;
-  fabric: Fabric;
   maskOut?: string;
 }
-
-const PLAIN_CUT_NOTE = 'The cut-out model could not run, so the background was removed more roughly.';
 
 function threadCountOf(text: string): number {
   const count = numberBetween(MIN_THREAD_COUNT, MAX_THREAD_COUNT)(text);
@@ -42,23 +31,15 @@ function threadCountOf(text: string): number {
 }
 
 async function digitizeFile(path: string, options: ImageOptions): Promise<void> {
-  const { output, size: sizeMm, colours: threadCount, fabric, maskOut } = options;
-  const run = runWithProgress;
-  const source = await readPicture(path);
-  const removeBackground = !options.keepBackground;
-  const cut = await cutOut(source, { style: options.style, removeBackground, model: cutoutModel, run });
-  const subject = await run(makeSubject(source, cut));
-  const chart = THREAD_CHARTS[DEFAULT_CHART_ID];
-  const artwork = await run(digitizePicture(subject, { style: cut.style, sizeMm, fabric, chart, threadCount }));
-  const pattern = await run(stitchArtwork(artwork, { scalePct: 100, fabric, droppedThreads: [] }));
-
-  if (maskOut) await writeMask(cut.picture, maskOut);
-  await writeDesign(pattern, output).catch(async (error: unknown) => {
+  const { size: sizeMm, colours: threadCount, style, keepBackground, maskOut } = options;
+  const recipe: PictureRecipe = { kind: 'picture', removeBackground: !keepBackground, style, sizeMm, threadCount };
+  const picture = await readPicture(path);
+  const { artwork, cutOut } = await runJob('digitize', { picture, recipe });
+  if (maskOut) await writeMask((await runJob('subject', { picture, recipe, cutOut })).picture, maskOut);
+  await sewDesign(artwork, recipe, options).catch(async (error: unknown) => {
     if (maskOut) await rm(maskOut);
     throw error;
   });
-  const notes = [...(cut.method === 'plain' ? [PLAIN_CUT_NOTE] : []), ...subjectNotes(subject, sizeMm)];
-  for (const note of notes) console.error(`note: ${note}`);
 }
 
 export const imageCommand = new Command('image')

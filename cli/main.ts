@@ -1,5 +1,4 @@
 import { Command } from 'commander';
-
 import { convertCommand } from './convert-command';
 import { dumpCommand } from './dump-command';
 import { imageCommand } from './image-command';

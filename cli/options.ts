@@ -1,7 +1,6 @@
-import { DEFAULT_FABRIC, FABRICS } from '@embroidery/engine/model/fabric';
-import { parseTypedNumber } from '@embroidery/engine/model/typed-number';
+import { DEFAULT_FABRIC, FABRICS } from '@embroidery/engine/design';
+import { parseTypedNumber } from '@embroidery/engine/lib';
 import { InvalidArgumentError, Option } from 'commander';
-
 import { outputFormat } from './write-design';
 
 export function numberBetween(least: number, most: number): (text: string) => number {

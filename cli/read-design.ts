@@ -1,11 +1,9 @@
 import { readdir } from 'node:fs/promises';
 import { join, parse } from 'node:path';
-
-import { checkFileSize, decodePattern } from '@embroidery/engine/formats/decode';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-
-import { runWithProgress } from './progress';
+import type { ImportedArtwork } from '@embroidery/engine/design';
+import { checkFileSize } from '@embroidery/engine/formats';
 import { readInput } from './read-input';
+import { runJob } from './run-job';
 
 /** The `.inf` of the same base name in any case, which holds an EXP's colours. */
 async function readInfBeside(path: string): Promise<Uint8Array | undefined> {
@@ -14,7 +12,7 @@ async function readInfBeside(path: string): Promise<Uint8Array | undefined> {
   return inf ? readInput(join(dir, inf), checkFileSize) : undefined;
 }
 
-export async function readDesign(path: string): Promise<Pattern> {
+export async function readDesign(path: string): Promise<ImportedArtwork> {
   const bytes = await readInput(path, checkFileSize);
-  return runWithProgress(decodePattern(bytes, { fileName: path, inf: await readInfBeside(path) }));
+  return (await runJob('read', { bytes, fileName: path, inf: await readInfBeside(path) })).artwork;
 }

@@ -1,5 +1,4 @@
 import { readFile, stat } from 'node:fs/promises';
-
 import { fileError } from './file-error';
 
 /** Reads a file that the user named. `checkSize` may refuse it before it is read. */

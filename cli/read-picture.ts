@@ -1,8 +1,5 @@
-import { WORKING_SIDE_PX, type Picture } from '@embroidery/engine/model/picture';
-import { checkPictureFile, undecodablePictureError } from '@embroidery/engine/picture/check-picture-file';
-import { resamplePicture, sizeWithin } from '@embroidery/engine/raster/resample';
-import { finish } from '@embroidery/engine/tasks/task';
-
+import { checkPictureFile, undecodablePictureError } from '@embroidery/engine/formats';
+import { finish, resamplePicture, sizeWithin, WORKING_SIDE_PX, type Picture } from '@embroidery/engine/lib';
 import { readInput } from './read-input';
 import { loadSkia, pictureInfo } from './skia';
 

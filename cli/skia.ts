@@ -1,5 +1,5 @@
+import type { SizePx } from '@embroidery/engine/lib';
 import type { CanvasKit, ImageInfo } from 'canvaskit-wasm';
-import type { SizePx } from '@embroidery/engine/raster/resample';
 
 let loading: Promise<CanvasKit> | undefined;
 

@@ -1,13 +1,10 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { parse } from 'node:path';
-
-import { encodePattern } from '@embroidery/engine/formats/encode';
-import { formatOfFileName, MACHINE_FORMATS, type MachineFormat } from '@embroidery/engine/formats/machine-format';
-import { InputError } from '@embroidery/engine/model/input-error';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-
+import type { PlacedPattern } from '@embroidery/engine/design';
+import { formatOfFileName, MACHINE_FORMATS, type MachineFormat } from '@embroidery/engine/formats';
+import { InputError } from '@embroidery/engine/lib';
 import { fileError } from './file-error';
-import { runWithProgress } from './progress';
+import { runJob } from './run-job';
 
 export function outputFormat(outputPath: string): MachineFormat {
   const format = formatOfFileName(outputPath);
@@ -16,9 +13,9 @@ export function outputFormat(outputPath: string): MachineFormat {
 }
 
 /** Writes the design centred, with any companion files beside it. A failure leaves none of them behind. */
-export async function writeDesign(pattern: Pattern, outputPath: string): Promise<void> {
+export async function writeDesign(elements: PlacedPattern[], outputPath: string): Promise<void> {
   const { name, ext } = parse(outputPath);
-  const { files } = await runWithProgress(encodePattern(pattern, { format: outputFormat(outputPath), name }));
+  const { files } = await runJob('write', { elements, format: outputFormat(outputPath), name });
   const paths = files.map(({ extension }, index) =>
     index === 0 ? outputPath : `${outputPath.slice(0, -ext.length)}.${extension}`,
   );

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import type { Picture } from '@embroidery/engine/model/picture';
+import type { Picture } from '@embroidery/engine/lib';
 import { loadSkia, pictureInfo } from './skia';
 
 /** Writes a PNG that is white where the picture is opaque, and black where it is clear. */

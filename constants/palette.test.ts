@@ -1,4 +1,4 @@
-import { LINEAR_OF_BYTE, rgbOfHex } from '@embroidery/engine/colour/lab';
+import { LINEAR_OF_BYTE, rgbOfHex } from '@embroidery/engine/lib';
 import palettes from './palette.json';
 
 const luminance = (hex) =>

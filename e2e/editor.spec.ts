@@ -1,6 +1,6 @@
 import { encodePattern } from '../engine/src/formats/encode';
-import { PatternBuilder } from '../engine/src/model/pattern-builder';
-import { finish } from '../engine/src/tasks/task';
+import { PatternBuilder } from '../engine/src/design/pattern-builder';
+import { finish } from '../engine/src/lib/tasks/task';
 import { button, chooseMachine, download, expect, shown, test } from './support/app';
 import { exportAs, readBack, startWith } from './support/designs';
 import { dragFingers } from './support/fingers';

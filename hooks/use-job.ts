@@ -1,5 +1,4 @@
-import type { RunOptions } from '@embroidery/engine/tasks/run-task';
-import type { Progress } from '@embroidery/engine/tasks/task';
+import type { Progress, RunOptions } from '@embroidery/engine/lib';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 export type Job<Result> = (options: RunOptions) => Promise<Result>;

@@ -47,7 +47,7 @@ const EMBEDDED: Notice[] = [
   {
     name: 'Sulky and Robison-Anton thread charts, converted from libembroidery',
     licence: 'Zlib',
-    text: read('engine/src/threads/charts/libembroidery-licence.txt'),
+    text: read('engine/src/spools/charts/libembroidery-licence.txt'),
   },
 ];
 

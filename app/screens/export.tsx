@@ -1,4 +1,4 @@
-import type { RunOptions } from '@embroidery/engine/tasks/run-task';
+import type { RunOptions } from '@embroidery/engine/lib';
 import { useCallback, type ReactElement } from 'react';
 import { WaitingScreen } from '@/components/layout/waiting-screen';
 import type { ScreenProps } from '@/constants/routes';

@@ -1,4 +1,4 @@
-import type { ChartId } from '@embroidery/engine/threads/charts';
+import type { ChartId } from '@embroidery/engine/spools';
 import { useCallback, type ReactElement } from 'react';
 import { WaitingScreen } from '@/components/layout/waiting-screen';
 import type { ScreenProps } from '@/constants/routes';

@@ -1,10 +1,8 @@
 import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-import { patternBounds } from '@embroidery/engine/model/pattern';
+import { patternBounds } from '@embroidery/engine/design';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-
 import { awkwardPictures } from '../../test/awkward-pictures';
 import { imageCommand } from '../image-command';
 import { readDesign } from '../read-design';
@@ -23,7 +21,7 @@ async function digitize(name, ...words) {
   notes.mockClear();
   const output = inFolder(`${name.replace(/\W/g, '-')}.pes`);
   await imageCommand.parseAsync([existsSync(name) ? name : inFolder(name), '-o', output, ...words], { from: 'user' });
-  const pattern = await readDesign(output);
+  const pattern = (await readDesign(output)).stitches;
   const { minX, minY, maxX, maxY } = patternBounds(pattern);
   return { threads: pattern.threads, widthMm: (maxX - minX) / 10, heightMm: (maxY - minY) / 10 };
 }

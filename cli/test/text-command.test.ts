@@ -1,10 +1,8 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
-import { patternBounds } from '@embroidery/engine/model/pattern';
+import { patternBounds } from '@embroidery/engine/design';
 import { afterAll, expect, test } from 'vitest';
-
 import { readDesign } from '../read-design';
 import { textCommand } from '../text-command';
 
@@ -19,7 +17,7 @@ test.each([
 ])('writes black capitals with %j', async (words, heightMm) => {
   const output = join(folder, 'name.pes');
   await stitch('HE', output, ...words);
-  const pattern = await readDesign(output);
+  const pattern = (await readDesign(output)).stitches;
   const { minY, maxY } = patternBounds(pattern);
   expect(Math.abs((maxY - minY) / 10 - heightMm)).toBeLessThanOrEqual(0.5);
   expect(pattern.threads.map(({ rgb }) => rgb)).toEqual(['#000000']);

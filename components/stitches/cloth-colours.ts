@@ -1,6 +1,5 @@
-import { labOfHex } from '@embroidery/engine/colour/lab';
-import type { Fabric } from '@embroidery/engine/model/fabric';
-import { colourBlocks, type Pattern } from '@embroidery/engine/model/pattern';
+import { colourBlocks, type Fabric, type Pattern } from '@embroidery/engine/design';
+import { labOfHex } from '@embroidery/engine/lib';
 
 export const CLOTH_COLOURS = {
   White: '#f6f5f1',

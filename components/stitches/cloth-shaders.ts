@@ -1,4 +1,4 @@
-import type { Fabric } from '@embroidery/engine/model/fabric';
+import type { Fabric } from '@embroidery/engine/design';
 
 /** The side of the square that repeats. */
 export const CLOTH_TILE_MM = 28;

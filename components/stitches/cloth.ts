@@ -1,4 +1,4 @@
-import type { Fabric } from '@embroidery/engine/model/fabric';
+import type { Fabric } from '@embroidery/engine/design';
 import {
   FilterMode,
   MipmapMode,

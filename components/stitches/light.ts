@@ -1,4 +1,4 @@
-import { turnOf } from '@embroidery/engine/placement/turn';
+import { turnOf } from '@embroidery/engine/design';
 
 /** The part of the unit vector towards the light that lies in the cloth's plane, with y down. */
 export interface Light {

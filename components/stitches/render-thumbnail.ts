@@ -1,6 +1,5 @@
-import type { Fabric } from '@embroidery/engine/model/fabric';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import { runTask } from '@embroidery/engine/tasks/run-task';
+import type { Fabric, Pattern } from '@embroidery/engine/design';
+import { runTask } from '@embroidery/engine/lib';
 import { makeCloth } from './cloth';
 import { defaultClothColour } from './cloth-colours';
 import { drawSample } from './draw-sample';

@@ -1,6 +1,5 @@
-import type { SizeMm } from '@embroidery/engine/model/design-box';
-import { patternBounds, UNITS_PER_MM, type Pattern } from '@embroidery/engine/model/pattern';
-import type { Task } from '@embroidery/engine/tasks/task';
+import { patternBounds, UNITS_PER_MM, type Pattern, type SizeMm } from '@embroidery/engine/design';
+import type { Task } from '@embroidery/engine/lib';
 import { BlendMode, Skia, TileMode, VertexMode, type SkCanvas, type SkVertices } from '@shopify/react-native-skia';
 import { drawLiveStitches, drawSnapshot, type Snapshot, type StitchArt } from './draw-stitches';
 import { RESTING_LIGHT } from './light';

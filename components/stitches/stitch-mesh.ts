@@ -1,6 +1,5 @@
-import { rgbOfHex } from '@embroidery/engine/colour/lab';
-import { colourBlocks, type Pattern } from '@embroidery/engine/model/pattern';
-import type { Task } from '@embroidery/engine/tasks/task';
+import { colourBlocks, type Pattern } from '@embroidery/engine/design';
+import { rgbOfHex, type Task } from '@embroidery/engine/lib';
 import { HOLES_PER_BATCH, stitchQuads, type Quads } from './stitch-quads';
 
 /** Consecutive stitches of one thread, drawn with one call. */

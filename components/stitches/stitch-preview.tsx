@@ -1,5 +1,4 @@
-import type { Fabric } from '@embroidery/engine/model/fabric';
-import type { Pattern } from '@embroidery/engine/model/pattern';
+import type { Fabric, Pattern } from '@embroidery/engine/design';
 import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
 import { useMemo, useState, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';

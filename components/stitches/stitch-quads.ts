@@ -1,4 +1,4 @@
-import { Command, UNITS_PER_MM, type Pattern } from '@embroidery/engine/model/pattern';
+import { Command, UNITS_PER_MM, type Pattern } from '@embroidery/engine/design';
 
 export interface Point {
   x: number;

@@ -1,7 +1,5 @@
-import { labOfHex, labOfRgb } from '@embroidery/engine/colour/lab';
-import { FABRICS } from '@embroidery/engine/model/fabric';
-import { PatternBuilder } from '@embroidery/engine/model/pattern-builder';
-import { finish } from '@embroidery/engine/tasks/task';
+import { FABRICS, PatternBuilder } from '@embroidery/engine/design';
+import { finish, labOfHex, labOfRgb } from '@embroidery/engine/lib';
 import { Skia } from '@shopify/react-native-skia';
 import { BLUE, pixelsOf, RED } from '@/test/designs';
 import { CLOTH_COLOURS, defaultClothColour } from './cloth-colours';

@@ -1,5 +1,5 @@
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import { CancelledError, runTask } from '@embroidery/engine/tasks/run-task';
+import type { Pattern } from '@embroidery/engine/design';
+import { CancelledError, runTask } from '@embroidery/engine/lib';
 import { useEffect, useState } from 'react';
 import type { StitchArt } from './draw-stitches';
 import { makeStitchArt, type StitchLook } from './stitch-art';

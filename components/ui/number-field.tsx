@@ -1,4 +1,4 @@
-import { parseTypedNumber } from '@embroidery/engine/model/typed-number';
+import { parseTypedNumber } from '@embroidery/engine/lib';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { formatDecimal } from '@/utils/format';

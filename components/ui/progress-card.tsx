@@ -1,4 +1,4 @@
-import type { Progress } from '@embroidery/engine/tasks/task';
+import type { Progress } from '@embroidery/engine/lib';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -3,8 +3,8 @@ import { mkdtempSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { decodePattern } from '../../engine/src/formats/decode';
-import { patternBounds } from '../../engine/src/model/pattern';
-import { finish } from '../../engine/src/tasks/task';
+import { patternBounds } from '../../engine/src/design/pattern';
+import { finish } from '../../engine/src/lib/tasks/task';
 import { button, download, expect, pickFiles } from './app';
 
 export const SAMPLE_LOGO = 'samples/logo-monkey.png';

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { createPause } from '../src/tasks/pause.native';
+import { createPause } from '../src/lib/tasks/pause.native';
 
 afterEach(() => vi.unstubAllGlobals());
 

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { designSizeMm } from '../src/model/design-box';
-import { FABRIC_TRAITS, FABRICS } from '../src/model/fabric';
-import { PatternBuilder } from '../src/model/pattern-builder';
+import { designSizeMm } from '../src/design/design-box';
+import { FABRIC_TRAITS, FABRICS } from '../src/design/fabric';
 import {
   CENTRED,
   fitsHoop,
@@ -11,9 +10,10 @@ import {
   sizeKeepingFit,
   smallestHoopFor,
   startingSizeMm,
-} from '../src/placement/fit';
-import { placePattern } from '../src/placement/place-pattern';
-import { normalAngleDeg } from '../src/placement/turn';
+} from '../src/design/fit';
+import { PatternBuilder } from '../src/design/pattern-builder';
+import { placePattern } from '../src/design/place-pattern';
+import { normalAngleDeg } from '../src/design/turn';
 
 const field = (shape, stitchWMm, stitchHMm) => ({ shape, stitchWMm, stitchHMm });
 const SQUARE = field('rect', 100, 100);

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { signedRingArea } from '../src/geometry/rings';
-import { componentIds, findComponents } from '../src/raster/components';
-import { traceContours } from '../src/raster/trace-contours';
-import { finish } from '../src/tasks/task';
+import { signedRingArea } from '../src/lib/geometry/rings';
+import { componentIds, findComponents } from '../src/lib/raster/components';
+import { traceContours } from '../src/lib/raster/trace-contours';
+import { finish } from '../src/lib/tasks/task';
 
 function gridOf(...rows: string[]) {
   return { width: rows[0].length, height: rows.length, values: Uint8Array.from(rows.join(''), Number) };

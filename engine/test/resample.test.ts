@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { blur } from '../src/raster/blur';
-import { resampleGrid, resamplePicture, sizeWithin } from '../src/raster/resample';
-import { finish } from '../src/tasks/task';
+import { blur } from '../src/lib/raster/blur';
+import { resampleGrid, resamplePicture, sizeWithin } from '../src/lib/raster/resample';
+import { finish } from '../src/lib/tasks/task';
 
 const side = fc.integer({ min: 1, max: 40 });
 const size = fc.record({ width: side, height: side });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { CancelledError, runTask } from '../src/tasks/run-task';
-import { finish, inChunks, portion } from '../src/tasks/task';
+import { CancelledError, runTask } from '../src/lib/tasks/run-task';
+import { finish, inChunks, portion } from '../src/lib/tasks/task';
 
 function* endless() {
   for (;;) yield { step: 'Working', fraction: 0.5 };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseTypedNumber } from '../src/model/typed-number';
+import { parseTypedNumber } from '../src/lib/typed-number';
 
 test.each([
   ['12,5', 12.5],

@@ -1,5 +1,4 @@
-import { designSizeMm, type DesignExtent } from '@embroidery/engine/model/design-box';
-import type { Pose } from '@embroidery/engine/placement/fit';
+import { designSizeMm, type DesignExtent, type Pose } from '@embroidery/engine/design';
 import { formatDecimal, formatSizeMm } from '@/utils/format';
 
 /** The design's size, then its scale and angle where they have been changed. */

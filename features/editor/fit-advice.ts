@@ -1,6 +1,12 @@
-import { MIN_SCALE_PCT } from '@embroidery/engine/model/artwork';
-import type { DesignExtent } from '@embroidery/engine/model/design-box';
-import { fitsHoop, fitToHoop, sizeKeepingFit, smallestHoopFor, type Pose } from '@embroidery/engine/placement/fit';
+import {
+  fitsHoop,
+  fitToHoop,
+  MIN_SCALE_PCT,
+  sizeKeepingFit,
+  smallestHoopFor,
+  type DesignExtent,
+  type Pose,
+} from '@embroidery/engine/design';
 import { machineById } from '@/features/machines/catalogue';
 import type { MachineChoice } from '@/features/machines/types';
 

@@ -1,13 +1,18 @@
-import { decodePattern } from '@embroidery/engine/formats/decode';
-import { encodePattern } from '@embroidery/engine/formats/encode';
-import { MACHINE_FORMATS } from '@embroidery/engine/formats/machine-format';
-import { designExtent, outlineSizeMm } from '@embroidery/engine/model/design-box';
-import { FABRICS } from '@embroidery/engine/model/fabric';
-import { patternBounds } from '@embroidery/engine/model/pattern';
-import { CENTRED, fitsHoop, fitToHoop, hoopReach, startingSizeMm } from '@embroidery/engine/placement/fit';
-import { placePattern } from '@embroidery/engine/placement/place-pattern';
-import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
-import { finish } from '@embroidery/engine/tasks/task';
+import {
+  CENTRED,
+  designExtent,
+  FABRICS,
+  fitsHoop,
+  fitToHoop,
+  hoopReach,
+  outlineSizeMm,
+  patternBounds,
+  placePattern,
+  startingSizeMm,
+} from '@embroidery/engine/design';
+import { MACHINE_FORMATS } from '@embroidery/engine/formats';
+import { decodePattern, encodePattern, stitchArtwork } from '@embroidery/engine/jobs';
+import { finish } from '@embroidery/engine/lib';
 import fc from 'fast-check';
 import { MACHINES, usualChoice } from '@/features/machines/catalogue';
 import { cornerArtwork } from '@/test/designs';

@@ -1,6 +1,4 @@
-import { designSizeMm, type DesignExtent } from '@embroidery/engine/model/design-box';
-import type { Pose } from '@embroidery/engine/placement/fit';
-import { turnOf } from '@embroidery/engine/placement/turn';
+import { designSizeMm, turnOf, type DesignExtent, type Pose } from '@embroidery/engine/design';
 import type { SkRect } from '@shopify/react-native-skia';
 import type { Hoop } from '@/features/machines/types';
 import { hoopShape, SCREW_HEIGHT_MM } from './drawing/hoop-shape';

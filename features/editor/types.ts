@@ -1,7 +1,4 @@
-import type { StitchSettings } from '@embroidery/engine/model/artwork';
-import type { Position } from '@embroidery/engine/model/hoop';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import type { Thread } from '@embroidery/engine/model/thread';
+import type { Pattern, Position, StitchSettings, Thread } from '@embroidery/engine/design';
 
 /** Everything that undo brings back. */
 export interface Edit extends Position, StitchSettings {

@@ -1,11 +1,10 @@
-import { encodePattern } from '@embroidery/engine/formats/encode';
-import { machineSafeName } from '@embroidery/engine/formats/file-name';
-import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
-import { colourBlocks, type Pattern } from '@embroidery/engine/model/pattern';
-import { runTask } from '@embroidery/engine/tasks/run-task';
+import { colourBlocks, type Pattern } from '@embroidery/engine/design';
+import { machineSafeName, type MachineFormat } from '@embroidery/engine/formats';
+import { encodePattern } from '@embroidery/engine/jobs';
+import { runTask } from '@embroidery/engine/lib';
 import { strToU8, zipSync } from 'fflate';
-import { openProject, updateProject } from '@/features/projects/repository';
 import type { DigitizedProject } from '@/features/projects/design';
+import { openProject, updateProject } from '@/features/projects/repository';
 import { spoolNumber, threadName } from '@/features/threads/spool-words';
 import { newId } from '@/services/crypto';
 import type { OutgoingFile, PickedFolder } from '@/services/outgoing-file';

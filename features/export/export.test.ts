@@ -1,4 +1,4 @@
-import { PatternBuilder } from '@embroidery/engine/model/pattern-builder';
+import { PatternBuilder } from '@embroidery/engine/design';
 import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { formatFor, machineById, usualChoice } from '@/features/machines/catalogue';

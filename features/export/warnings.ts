@@ -1,8 +1,11 @@
-import { fileOffset, liesInHoop } from '@embroidery/engine/formats/file-offset';
-import { exceededLimits, type ExceededLimit } from '@embroidery/engine/formats/limits';
-import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
-import type { HoopField } from '@embroidery/engine/model/hoop';
-import { patternBounds, type Pattern } from '@embroidery/engine/model/pattern';
+import { patternBounds, type HoopField, type Pattern } from '@embroidery/engine/design';
+import {
+  exceededLimits,
+  fileOffset,
+  liesInHoop,
+  type ExceededLimit,
+  type MachineFormat,
+} from '@embroidery/engine/formats';
 import { machineById } from '@/features/machines/catalogue';
 import type { Machine, MachineChoice } from '@/features/machines/types';
 import { formatCount, formatDecimal } from '@/utils/format';

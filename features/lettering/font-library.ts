@@ -1,4 +1,4 @@
-import { checkFontSize, openFont } from '@embroidery/engine/lettering/open-font';
+import { checkFontSize, openFont } from '@embroidery/engine/text';
 import { loadAsync } from 'expo-font';
 import { SaveFailedError } from '@/features/projects/storage/errors';
 import { readAsset } from '@/services/assets';

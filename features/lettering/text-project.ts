@@ -1,8 +1,6 @@
-import { normalizeText } from '@embroidery/engine/lettering/check-text';
-import { DEFAULT_CAP_HEIGHT_MM } from '@embroidery/engine/lettering/letter-size';
-import type { Fabric } from '@embroidery/engine/model/fabric';
-import type { Thread } from '@embroidery/engine/model/thread';
-import { THREAD_CHARTS } from '@embroidery/engine/threads/charts';
+import { DEFAULT_CAP_HEIGHT_MM, type Fabric, type Thread } from '@embroidery/engine/design';
+import { THREAD_CHARTS } from '@embroidery/engine/spools';
+import { normalizeText } from '@embroidery/engine/text';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { tidyProjectName } from '@/features/projects/project-name';
 import { createProject, openProject, updateProject } from '@/features/projects/repository';

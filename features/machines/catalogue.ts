@@ -1,4 +1,4 @@
-import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
+import type { MachineFormat } from '@embroidery/engine/formats';
 import { formatSizeMm } from '@/utils/format';
 import machines from './machines.json';
 import type { Hoop, Machine, MachineChoice } from './types';

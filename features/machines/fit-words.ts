@@ -1,5 +1,4 @@
-import type { SizeMm } from '@embroidery/engine/model/design-box';
-import { CENTRED, fitsHoop, sizeKeepingFit } from '@embroidery/engine/placement/fit';
+import { CENTRED, fitsHoop, sizeKeepingFit, type SizeMm } from '@embroidery/engine/design';
 import { formatSizeMm } from '@/utils/format';
 import type { Hoop } from './types';
 

@@ -1,5 +1,5 @@
-import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
-import type { HoopField } from '@embroidery/engine/model/hoop';
+import type { HoopField } from '@embroidery/engine/design';
+import type { MachineFormat } from '@embroidery/engine/formats';
 
 export interface Hoop extends HoopField {
   id: string;

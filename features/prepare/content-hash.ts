@@ -1,5 +1,5 @@
-import { normalizeText } from '@embroidery/engine/lettering/check-text';
-import type { Picture } from '@embroidery/engine/model/picture';
+import type { Picture } from '@embroidery/engine/lib';
+import { normalizeText } from '@embroidery/engine/text';
 import { strToU8 } from 'fflate';
 import { sha256Hex } from '@/services/crypto';
 

@@ -1,5 +1,4 @@
-import type { Bounds } from '@embroidery/engine/geometry/bounds';
-import type { Point } from '@embroidery/engine/geometry/point';
+import type { Bounds, Point } from '@embroidery/engine/lib';
 import { clamp } from '@/utils/clamp';
 
 export const WHOLE_PICTURE: Bounds = { minX: 0, minY: 0, maxX: 1, maxY: 1 };

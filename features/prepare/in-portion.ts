@@ -1,4 +1,4 @@
-import type { RunOptions } from '@embroidery/engine/tasks/run-task';
+import type { RunOptions } from '@embroidery/engine/lib';
 
 /** Options under which a run reports as the share `from` to `to` of a longer one. */
 export function inPortion(from: number, to: number, { signal, onProgress }: RunOptions): RunOptions {

@@ -1,13 +1,14 @@
-import { cutOut, type CutOut } from '@embroidery/engine/cutout/cut-out';
-import { makeSubject } from '@embroidery/engine/cutout/subject';
-import { subjectNotes } from '@embroidery/engine/cutout/subject-notes';
-import { applyTouchUps } from '@embroidery/engine/cutout/touch-ups';
-import { digitizePicture } from '@embroidery/engine/digitize-picture';
-import type { HoopField } from '@embroidery/engine/model/hoop';
-import type { Picture } from '@embroidery/engine/model/picture';
-import { startingSizeMm } from '@embroidery/engine/placement/fit';
-import { runTask, type RunOptions } from '@embroidery/engine/tasks/run-task';
-import { THREAD_CHARTS } from '@embroidery/engine/threads/charts';
+import { startingSizeMm, type HoopField } from '@embroidery/engine/design';
+import {
+  applyTouchUps,
+  cutOut,
+  digitizePicture,
+  makeSubject,
+  subjectNotes,
+  type CutOut,
+} from '@embroidery/engine/jobs';
+import { runTask, type Picture, type RunOptions } from '@embroidery/engine/lib';
+import { THREAD_CHARTS } from '@embroidery/engine/spools';
 import type { PictureRecipe } from '@/features/projects/types';
 import { cutoutModel } from '@/services/cutout-model';
 import { rememberLast } from '@/utils/remember-last';

@@ -1,9 +1,7 @@
-import { openFont } from '@embroidery/engine/lettering/open-font';
-import { smallLetterWarning } from '@embroidery/engine/lettering/letter-size';
-import { setText } from '@embroidery/engine/lettering/set-text';
-import type { Artwork } from '@embroidery/engine/model/artwork';
-import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
-import { runTask, type RunOptions } from '@embroidery/engine/tasks/run-task';
+import { smallLetterWarning, type Artwork } from '@embroidery/engine/design';
+import { stitchArtwork } from '@embroidery/engine/jobs';
+import { runTask, type RunOptions } from '@embroidery/engine/lib';
+import { openFont, setText } from '@embroidery/engine/text';
 import { openProject } from '@/features/projects/repository';
 import type { Project, Recipe, TextRecipe } from '@/features/projects/types';
 import { decodePicture } from '@/services/pictures';

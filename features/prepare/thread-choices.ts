@@ -1,4 +1,4 @@
-import type { Thread } from '@embroidery/engine/model/thread';
+import type { Thread } from '@embroidery/engine/design';
 import type { Recipe } from '@/features/projects/types';
 
 type ThreadChoices = Pick<Recipe, 'droppedSpools' | 'swaps'>;

@@ -1,6 +1,5 @@
-import type { Artwork, StitchSettings } from '@embroidery/engine/model/artwork';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import type { PictureStyle } from '@embroidery/engine/model/picture';
+import type { Artwork, Pattern, StitchSettings } from '@embroidery/engine/design';
+import type { PictureStyle } from '@embroidery/engine/lib';
 
 export interface Digitized {
   artwork: Artwork;

@@ -1,7 +1,6 @@
-import type { Artwork, StitchSettings } from '@embroidery/engine/model/artwork';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
-import { CancelledError, runTask, type RunOptions } from '@embroidery/engine/tasks/run-task';
+import type { Artwork, Pattern, StitchSettings } from '@embroidery/engine/design';
+import { stitchArtwork } from '@embroidery/engine/jobs';
+import { CancelledError, runTask, type RunOptions } from '@embroidery/engine/lib';
 import { renderThumbnail } from '@/components/stitches/render-thumbnail';
 import { openProject, updateProject } from './repository';
 import { DamagedProjectError } from './storage/errors';

@@ -1,8 +1,6 @@
-import { checkFileSize, decodePattern } from '@embroidery/engine/formats/decode';
-
-import { artworkFromPattern } from '@embroidery/engine/model/artwork';
-import { InputError } from '@embroidery/engine/model/input-error';
-import { runTask } from '@embroidery/engine/tasks/run-task';
+import { artworkFromPattern } from '@embroidery/engine/design';
+import { checkFileSize, decodePattern } from '@embroidery/engine/jobs';
+import { InputError, runTask } from '@embroidery/engine/lib';
 import { renderThumbnail } from '@/components/stitches/render-thumbnail';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { newId } from '@/services/crypto';

@@ -1,5 +1,4 @@
-import { patternBounds, UNITS_PER_MM, type Pattern } from '@embroidery/engine/model/pattern';
-import { patternFacts } from '@embroidery/engine/model/pattern-facts';
+import { patternBounds, patternFacts, UNITS_PER_MM, type Pattern } from '@embroidery/engine/design';
 import { formatCount, formatSizeMm } from '@/utils/format';
 
 export function describeStitchCounts(pattern: Pattern): string {

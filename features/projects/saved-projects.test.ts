@@ -1,8 +1,8 @@
-import { encodePattern } from '@embroidery/engine/formats/encode';
-import { patternBounds } from '@embroidery/engine/model/pattern';
-import { finish } from '@embroidery/engine/tasks/task';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { patternBounds } from '@embroidery/engine/design';
+import { encodePattern } from '@embroidery/engine/jobs';
+import { finish } from '@embroidery/engine/lib';
 import { openPreparation } from '@/features/prepare/preparation';
 import { disk } from '@/test/phone-disk';
 import { openStitched } from './design';

@@ -1,12 +1,7 @@
-import type { StyleChoice } from '@embroidery/engine/cutout/cut-out';
-import type { SubjectEdits } from '@embroidery/engine/cutout/subject';
-import type { MachineFormat } from '@embroidery/engine/formats/machine-format';
-import type { Artwork, StitchSettings } from '@embroidery/engine/model/artwork';
-import type { Fabric } from '@embroidery/engine/model/fabric';
-import type { Position } from '@embroidery/engine/model/hoop';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import type { Thread } from '@embroidery/engine/model/thread';
-import type { ChartId } from '@embroidery/engine/threads/charts';
+import type { Artwork, Fabric, Pattern, Position, StitchSettings, Thread } from '@embroidery/engine/design';
+import type { MachineFormat } from '@embroidery/engine/formats';
+import type { StyleChoice, SubjectEdits } from '@embroidery/engine/jobs';
+import type { ChartId } from '@embroidery/engine/spools';
 import type { SourceType } from '@/constants/routes';
 import type { MachineChoice } from '@/features/machines/types';
 

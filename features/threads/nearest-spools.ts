@@ -1,6 +1,5 @@
-import { colourDifference } from '@embroidery/engine/colour/difference';
-import { labOfHex } from '@embroidery/engine/colour/lab';
-import type { Thread } from '@embroidery/engine/model/thread';
+import type { Thread } from '@embroidery/engine/design';
+import { colourDifference, labOfHex } from '@embroidery/engine/lib';
 
 export function nearestSpoolsFirst(spools: Thread[], rgb: string): Thread[] {
   const wanted = labOfHex(rgb);

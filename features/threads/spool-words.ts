@@ -1,4 +1,4 @@
-import type { Thread } from '@embroidery/engine/model/thread';
+import type { Thread } from '@embroidery/engine/design';
 
 /** What is printed on the spool, or as much of it as is known. */
 export function spoolNumber({ brand, code, rgb, isStandIn }: Thread): string {

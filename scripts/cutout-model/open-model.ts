@@ -1,4 +1,4 @@
-import { openSaliencyModel, type SaliencyModel } from '@embroidery/engine/cutout/saliency-model';
+import { openSaliencyModel, type SaliencyModel } from '@embroidery/engine/lib';
 import * as runtime from 'onnxruntime-web/wasm';
 
 async function gunzip(packed: Blob): Promise<Uint8Array> {

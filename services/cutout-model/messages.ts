@@ -1,4 +1,4 @@
-import { MODEL_SIDE_PX } from '@embroidery/engine/cutout/saliency-model';
+import { MODEL_SIDE_PX } from '@embroidery/engine/lib';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 /** One run of the model, in a web view or a worker that lives until `close`. */

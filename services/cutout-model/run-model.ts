@@ -1,4 +1,4 @@
-import type { SaliencyModel } from '@embroidery/engine/cutout/saliency-model';
+import type { SaliencyModel } from '@embroidery/engine/lib';
 import { createTurns } from '@/utils/in-turn';
 import { askModel } from './host';
 

@@ -1,10 +1,5 @@
-import { WORKING_SIDE_PX } from '@embroidery/engine/model/picture';
-import {
-  checkPictureFile,
-  undecodablePictureError,
-  type PictureFile,
-} from '@embroidery/engine/picture/check-picture-file';
-import { sizeWithin } from '@embroidery/engine/raster/resample';
+import { checkPictureFile, undecodablePictureError, type PictureFile } from '@embroidery/engine/formats';
+import { sizeWithin, WORKING_SIDE_PX } from '@embroidery/engine/lib';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';

@@ -1,10 +1,5 @@
-import { WORKING_SIDE_PX } from '@embroidery/engine/model/picture';
-import {
-  checkPictureFile,
-  notAPictureError,
-  undecodablePictureError,
-} from '@embroidery/engine/picture/check-picture-file';
-import { sizeWithin } from '@embroidery/engine/raster/resample';
+import { checkPictureFile, notAPictureError, undecodablePictureError } from '@embroidery/engine/formats';
+import { sizeWithin, WORKING_SIDE_PX } from '@embroidery/engine/lib';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
 export async function mayOpenGallery(): Promise<boolean> {

@@ -1,4 +1,4 @@
-import { checkPictureSize } from '@embroidery/engine/picture/check-picture-file';
+import { checkPictureSize } from '@embroidery/engine/formats';
 import { chooseFromGallery, mayOpenGallery, workingCopy } from './gallery';
 
 export type PickOutcome =

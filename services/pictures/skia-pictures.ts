@@ -1,4 +1,4 @@
-import type { Picture } from '@embroidery/engine/model/picture';
+import type { Picture } from '@embroidery/engine/lib';
 import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
 
 const PIXEL_LAYOUT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };

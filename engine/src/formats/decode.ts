@@ -1,11 +1,11 @@
-import type { Bounds } from '../geometry/bounds';
-import { UNITS_PER_MM, type Pattern } from '../model/pattern';
-import type { Task } from '../tasks/task';
-import { centrePattern, measureBounds } from './centre-pattern';
+import { centrePattern, measureBounds } from '../design/centre-pattern';
+import { UNITS_PER_MM, type Pattern } from '../design/pattern';
+import type { Bounds } from '../lib/geometry/bounds';
+import type { Task } from '../lib/tasks/task';
 import { dstReader } from './dst/read-dst';
 import { expReader } from './exp/read-exp';
 import { jefReader } from './jef/read-jef';
-import { MAX_DESIGN_MM, MAX_FILE_BYTES } from './limits';
+import { checkFileSize, MAX_DESIGN_MM } from './limits';
 import { formatOfFileName } from './machine-format';
 import { pesReader } from './pes/read-pes';
 import { fileThreads } from './reading/file-threads';
@@ -23,11 +23,6 @@ export interface DecodeOptions {
   fileName?: string;
   /** The colours that Bernina keeps beside an EXP. */
   inf?: Uint8Array;
-}
-
-/** Lets a caller refuse an oversized file before loading it. */
-export function checkFileSize(byteCount: number): void {
-  if (byteCount > MAX_FILE_BYTES) throw unreadable(`it is larger than ${MAX_FILE_BYTES / 2 ** 20} MB`);
 }
 
 function checkExtent({ minX, minY, maxX, maxY }: Bounds): void {

@@ -1,8 +1,8 @@
-import type { HoopField } from '../model/hoop';
-import { InputError } from '../model/input-error';
-import { colourBlocks, patternBounds, type Pattern } from '../model/pattern';
-import type { Task } from '../tasks/task';
-import { centreBounds, centrePattern } from './centre-pattern';
+import { centreBounds, centrePattern } from '../design/centre-pattern';
+import type { HoopField } from '../design/design';
+import { colourBlocks, patternBounds, type Pattern } from '../design/pattern';
+import { InputError } from '../lib/input-error';
+import type { Task } from '../lib/tasks/task';
 import { dstWriter } from './dst/write-dst';
 import { expWriter } from './exp/write-exp';
 import { printableAscii } from './file-name';

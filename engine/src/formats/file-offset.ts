@@ -1,7 +1,7 @@
-import type { Bounds } from '../geometry/bounds';
-import type { HoopField } from '../model/hoop';
-import { patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
-import { hoopReach } from '../placement/fit';
+import type { HoopField } from '../design/design';
+import { hoopReach } from '../design/fit';
+import { patternBounds, UNITS_PER_MM, type Pattern } from '../design/pattern';
+import type { Bounds } from '../lib/geometry/bounds';
 import type { MachineFormat } from './machine-format';
 
 export interface FileOffset {

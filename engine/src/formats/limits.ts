@@ -1,11 +1,16 @@
-import type { Bounds } from '../geometry/bounds';
-import { colourBlocks, patternBounds, UNITS_PER_MM, type Pattern } from '../model/pattern';
+import { colourBlocks, MAX_STITCHES, patternBounds, UNITS_PER_MM, type Pattern } from '../design/pattern';
+import type { Bounds } from '../lib/geometry/bounds';
 import type { MachineFormat } from './machine-format';
+import { unreadable } from './reading/unreadable';
 
 export const MAX_FILE_BYTES = 32 * 1024 * 1024;
-export const MAX_STITCHES = 2_000_000;
 /** No frame is this large, so a design past it is a damaged file. It also keeps positions within 16 bits. */
 export const MAX_DESIGN_MM = 2000;
+
+/** Lets a caller refuse an oversized file before loading it. */
+export function checkFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_BYTES) throw unreadable(`it is larger than ${MAX_FILE_BYTES / 2 ** 20} MB`);
+}
 
 export interface ExceededLimit {
   /** True where the format cannot hold the design, so that encoding is refused; otherwise some machines may balk. */

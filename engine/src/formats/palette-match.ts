@@ -1,6 +1,6 @@
-import { quickDifferenceSquared } from '../colour/difference';
-import { labOfHex, type Lab } from '../colour/lab';
-import type { Thread } from '../model/thread';
+import type { Thread } from '../design/thread';
+import { quickDifferenceSquared } from '../lib/colour/difference';
+import { labOfHex, type Lab } from '../lib/colour/lab';
 
 export interface PaletteMatch {
   /** Counted from 1, as both palette formats do. */

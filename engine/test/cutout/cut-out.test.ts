@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { MODEL_SIDE_PX } from '../../src/cutout/saliency-model';
+import { MODEL_SIDE_PX } from '../../src/lib/saliency-model';
 import {
   anyOf,
   BIRD,

@@ -1,5 +1,5 @@
-import { cutOut } from '../../src/cutout/cut-out';
-import { finish } from '../../src/tasks/task';
+import { cutOut } from '../../src/digitize/subject/cut-out';
+import { finish } from '../../src/lib/tasks/task';
 
 export const WHITE = [255, 255, 255];
 export const BLACK = [20, 20, 20];

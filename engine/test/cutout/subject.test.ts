@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { makeSubject } from '../../src/cutout/subject';
-import { subjectNotes } from '../../src/cutout/subject-notes';
-import { applyTouchUps } from '../../src/cutout/touch-ups';
-import { finish } from '../../src/tasks/task';
+import { makeSubject } from '../../src/digitize/subject/subject';
+import { subjectNotes } from '../../src/digitize/subject/subject-notes';
+import { applyTouchUps } from '../../src/digitize/subject/touch-ups';
+import { finish } from '../../src/lib/tasks/task';
 import { BIRD, box, cut, disc, grass, isSubject, overlap, RED, ring, scene, WHITE } from './scenes';
 
 const at = (x, y) => ({ x: x / 240, y: y / 200 });

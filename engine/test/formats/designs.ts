@@ -1,11 +1,11 @@
 import fc from 'fast-check';
+import type { Pattern } from '../../src/design/pattern';
+import { PatternBuilder } from '../../src/design/pattern-builder';
+import type { Thread } from '../../src/design/thread';
 import { decodePattern, type DecodeOptions } from '../../src/formats/decode';
 import { encodePattern, type EncodeOptions } from '../../src/formats/encode';
 import type { MachineFormat } from '../../src/formats/machine-format';
-import type { Pattern } from '../../src/model/pattern';
-import { PatternBuilder } from '../../src/model/pattern-builder';
-import type { Thread } from '../../src/model/thread';
-import { finish } from '../../src/tasks/task';
+import { finish } from '../../src/lib/tasks/task';
 import { checkDst } from './checkers/dst';
 import { checkExp } from './checkers/exp';
 import { checkJef } from './checkers/jef';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { checkFileSize, decodePattern } from '../../src/formats/decode';
-import { MAX_DESIGN_MM, MAX_FILE_BYTES, MAX_STITCHES } from '../../src/formats/limits';
+import { Command, MAX_STITCHES, patternBounds } from '../../src/design/pattern';
+import { decodePattern } from '../../src/formats/decode';
+import { checkFileSize, MAX_DESIGN_MM, MAX_FILE_BYTES } from '../../src/formats/limits';
 import { MACHINE_FORMATS } from '../../src/formats/machine-format';
-import { InputError } from '../../src/model/input-error';
-import { Command, patternBounds } from '../../src/model/pattern';
+import { InputError } from '../../src/lib/input-error';
 import { repeat } from './checkers/walk';
 import {
   blockColours,

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openFont } from '../../src/lettering/open-font';
-import { setText } from '../../src/lettering/set-text';
-import { finish } from '../../src/tasks/task';
+import { openFont } from '../../src/digitize/text/open-font';
+import { setText } from '../../src/digitize/text/set-text';
+import { finish } from '../../src/lib/tasks/task';
 
 const PATHS = {
   montserrat: '@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf',

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { missingCharacters } from '../../src/lettering/check-text';
-import { MAX_FONT_BYTES, openFont } from '../../src/lettering/open-font';
-import { setText } from '../../src/lettering/set-text';
-import { InputError } from '../../src/model/input-error';
-import { finish } from '../../src/tasks/task';
+import { missingCharacters } from '../../src/digitize/text/check-text';
+import { MAX_FONT_BYTES, openFont } from '../../src/digitize/text/open-font';
+import { setText } from '../../src/digitize/text/set-text';
+import { InputError } from '../../src/lib/input-error';
+import { finish } from '../../src/lib/tasks/task';
 import { BLACK, font, fontBytes } from './fonts';
 
 /** The offset of a table's record in the font's directory. */

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { ringBounds } from '../../src/geometry/rings';
-import { checkText, countCharacters, missingCharacters } from '../../src/lettering/check-text';
-import { layOutText } from '../../src/lettering/lay-out-text';
-import { smallLetterWarning } from '../../src/lettering/letter-size';
-import { previewText } from '../../src/lettering/preview-text';
-import { textRuns } from '../../src/lettering/text-runs';
-import { designExtent, designSizeMm } from '../../src/model/design-box';
-import { finish } from '../../src/tasks/task';
+import { designExtent, designSizeMm } from '../../src/design/design-box';
+import { smallLetterWarning } from '../../src/design/letter-size';
+import { checkText, countCharacters, missingCharacters } from '../../src/digitize/text/check-text';
+import { layOutText } from '../../src/digitize/text/lay-out-text';
+import { previewText } from '../../src/digitize/text/preview-text';
+import { textRuns } from '../../src/digitize/text/text-runs';
+import { ringBounds } from '../../src/lib/geometry/rings';
+import { finish } from '../../src/lib/tasks/task';
 import { font, lettering, type FontName } from './fonts';
 
 const extentOf = (text: string, name?: FontName, capHeightMm?: number) =>

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { mergeRings } from '../../src/geometry/merge-rings';
-import { FABRICS } from '../../src/model/fabric';
+import { FABRICS } from '../../src/design/fabric';
+import { mergeRings } from '../../src/lib/geometry/merge-rings';
 import { artworkOf } from '../stitch/outlines';
 import { expectSound, sewOut } from '../stitch/sew-out';
 import { measureStrokes } from '../strokes/measure-strokes';

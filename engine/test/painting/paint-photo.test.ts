@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { colourDifference } from '../../src/colour/difference';
-import { labOfHex, labOfRgb, type Rgb } from '../../src/colour/lab';
-import { InputError } from '../../src/model/input-error';
-import { patternBounds } from '../../src/model/pattern';
-import { patternFacts } from '../../src/model/pattern-facts';
-import { CHART_IDS, THREAD_CHARTS } from '../../src/threads/charts';
+import { patternBounds } from '../../src/design/pattern';
+import { patternFacts } from '../../src/design/pattern-facts';
+import { colourDifference } from '../../src/lib/colour/difference';
+import { labOfHex, labOfRgb, type Rgb } from '../../src/lib/colour/lab';
+import { InputError } from '../../src/lib/input-error';
+import { CHART_IDS, THREAD_CHARTS } from '../../src/spools/charts';
 import { runsOf } from '../stitch/sew-out';
 import { chartOf, EYE, lookAt, paint, petAt, photoOf, stitch, stitchesOf, threadMm } from './photos';
 

@@ -1,12 +1,11 @@
-import { hexOfRgb, LINEAR_OF_BYTE, rgbOfHex, writeLab, type Lab, type Rgb } from '../../src/colour/lab';
-import type { StitchSettings } from '../../src/model/artwork';
-import type { PaintingArtwork } from '../../src/model/painting-artwork';
-import type { Pattern } from '../../src/model/pattern';
-import type { Picture } from '../../src/model/picture';
-import { paintPhoto } from '../../src/painting/paint-photo';
-import { stitchArtwork } from '../../src/stitch-artwork';
-import { finish } from '../../src/tasks/task';
-import { THREAD_CHARTS } from '../../src/threads/charts';
+import type { PaintingArtwork, StitchSettings } from '../../src/design/artwork';
+import type { Pattern } from '../../src/design/pattern';
+import { paintPhoto } from '../../src/digitize/photo/paint-photo';
+import { hexOfRgb, LINEAR_OF_BYTE, rgbOfHex, writeLab, type Lab, type Rgb } from '../../src/lib/colour/lab';
+import type { Picture } from '../../src/lib/raster/picture';
+import { finish } from '../../src/lib/tasks/task';
+import { stitchArtwork } from '../../src/sew/stitch-artwork';
+import { THREAD_CHARTS } from '../../src/spools/charts';
 import { runsOf } from '../stitch/sew-out';
 
 /** `colourAt` takes x and y from -1 to 1, and gives nothing where the picture is clear. */

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { seededRandom } from '../../src/geometry/random';
-import { designExtent, designSizeMm } from '../../src/model/design-box';
-import { FABRICS } from '../../src/model/fabric';
-import { InputError } from '../../src/model/input-error';
-import { patternBounds } from '../../src/model/pattern';
+import { designExtent, designSizeMm } from '../../src/design/design-box';
+import { FABRICS } from '../../src/design/fabric';
+import { patternBounds } from '../../src/design/pattern';
+import { seededRandom } from '../../src/lib/geometry/random';
+import { InputError } from '../../src/lib/input-error';
 import { lookAt, paint, photoOf, stitch, stitchesOf } from './photos';
 
 /** Waves of colour and noise, inside a lobed outline. */

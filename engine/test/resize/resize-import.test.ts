@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { artworkFromPattern } from '../../src/model/artwork';
-import { designExtent, designSizeMm } from '../../src/model/design-box';
-import { Command, patternBounds, type Pattern } from '../../src/model/pattern';
-import { resizeImport } from '../../src/resize/resize-import';
+import { artworkFromPattern } from '../../src/design/artwork';
+import { designExtent, designSizeMm } from '../../src/design/design-box';
+import { Command, patternBounds, type Pattern } from '../../src/design/pattern';
+import { resizeImport } from '../../src/sew/imported/resize-import';
 import { repeat } from '../formats/checkers/walk';
 import { anyDesign, design, holesOf, patch, pathOf, SAMPLE } from '../formats/designs';
 import {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { Command, type Pattern } from '../../src/model/pattern';
+import { Command, type Pattern } from '../../src/design/pattern';
 import { repeat } from '../formats/checkers/walk';
 import { design } from '../formats/designs';
 import { densityRatio, fill, holesMm, onGrid, rectangle, resized, run, thread, turned, type Hole } from './sections';

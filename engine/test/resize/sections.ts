@@ -1,7 +1,7 @@
-import { artworkFromPattern } from '../../src/model/artwork';
-import { Command, type Pattern } from '../../src/model/pattern';
-import { resizeImport } from '../../src/resize/resize-import';
-import { finish } from '../../src/tasks/task';
+import { artworkFromPattern } from '../../src/design/artwork';
+import { Command, type Pattern } from '../../src/design/pattern';
+import { finish } from '../../src/lib/tasks/task';
+import { resizeImport } from '../../src/sew/imported/resize-import';
 import { repeat } from '../formats/checkers/walk';
 import { design, type Step } from '../formats/designs';
 

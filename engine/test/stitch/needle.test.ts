@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { distanceTransform } from '../../src/raster/distance-transform';
-import { Needle } from '../../src/stitch/needle';
-import { runHoles, tripled } from '../../src/stitch/run';
-import { finish } from '../../src/tasks/task';
+import { distanceTransform } from '../../src/lib/raster/distance-transform';
+import { finish } from '../../src/lib/tasks/task';
+import { Needle } from '../../src/stitches/needle';
+import { runHoles, tripled } from '../../src/stitches/run';
 import { runsOf } from './sew-out';
 
 it('keeps any holes inside the box, locked, and between 0.5 and 7 mm apart', () => {

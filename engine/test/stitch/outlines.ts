@@ -1,5 +1,9 @@
-import type { Ring } from '../../src/geometry/rings';
-import type { ShapeArtwork } from '../../src/model/shape-artwork';
+import type { ShapeArtwork } from '../../src/design/artwork';
+import { designSizeMm } from '../../src/design/design-box';
+import { FABRIC_TRAITS } from '../../src/design/fabric';
+import { boundsOfParts, shapeParts } from '../../src/design/parts';
+import { centreOf, joinBounds } from '../../src/lib/geometry/bounds';
+import { ringBounds, type Ring } from '../../src/lib/geometry/rings';
 
 const COLOURS = ['#ed171f', '#0a55a3', '#ffff00', '#00673e', '#ffffff', '#000000'];
 
@@ -19,11 +23,25 @@ export const disc = (x: number, y: number, radius: number) => ring(...arc(x, y, 
 
 /** Each shape is its thread and then its rings. */
 export function artworkOf(shapes: [number, ...Ring[]][], source: ShapeArtwork['source'] = 'logo'): ShapeArtwork {
-  const count = Math.max(...shapes.map(([threadIndex]) => threadIndex)) + 1;
+  const parts = shapes.map(([threadIndex, ...rings]) => ({ rgb: COLOURS[threadIndex], rings }));
   return {
     kind: 'shapes',
     source,
-    threads: COLOURS.slice(0, count).map((rgb) => ({ rgb, name: rgb, code: '', brand: '' })),
-    shapes: shapes.map(([threadIndex, ...rings]) => ({ threadIndex, rings })),
+    parts,
+    frameMm: joinBounds(parts.map(({ rings }) => ringBounds(rings[0]))),
+    notes: [],
   };
+}
+
+/** Asks the stitcher for each Part in the thread that `artworkOf` gave it, centred on those that are kept. */
+export function orderOf(artwork: ShapeArtwork, { scalePct = 100, fabric = 'woven', droppedThreads = [] } = {}) {
+  const parts = artwork.parts.map(({ rgb }) => {
+    const threadIndex = COLOURS.indexOf(rgb);
+    return { rgb, threadIndex, isSewn: !droppedThreads.includes(threadIndex) };
+  });
+  const kept = boundsOfParts(shapeParts(artwork).filter((_, index) => parts[index].isSewn));
+  const [widthMm, heightMm] = [kept.maxX - kept.minX, kept.maxY - kept.minY];
+  const size = designSizeMm({ widthMm, heightMm, marginMm: FABRIC_TRAITS[fabric].pullMm }, scalePct);
+  const threads = COLOURS.map((rgb) => ({ rgb, name: rgb, code: '', brand: '' }));
+  return { parts, threads, fabric, scale: scalePct / 100, centreMm: centreOf(kept), size };
 }

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { transformRing } from '../../src/geometry/rings';
-import { FABRICS } from '../../src/model/fabric';
-import { traceContours } from '../../src/raster/trace-contours';
-import { finish } from '../../src/tasks/task';
+import { FABRICS } from '../../src/design/fabric';
+import { transformRing } from '../../src/lib/geometry/rings';
+import { traceContours } from '../../src/lib/raster/trace-contours';
+import { finish } from '../../src/lib/tasks/task';
 import { artworkOf, ring } from './outlines';
 import { expectSound, sewOut } from './sew-out';
 

@@ -1,15 +1,14 @@
 import { expect } from 'vitest';
-import { divideRing } from '../../src/geometry/polyline';
-import { transformRing } from '../../src/geometry/rings';
-import type { StitchSettings } from '../../src/model/artwork';
-import { designExtent, designSizeMm, keptBoundsMm } from '../../src/model/design-box';
-import { FABRIC_TRAITS } from '../../src/model/fabric';
-import { colourBlocks, Command, patternBounds, type Pattern } from '../../src/model/pattern';
-import type { ShapeArtwork } from '../../src/model/shape-artwork';
-import { distanceTransform } from '../../src/raster/distance-transform';
-import { frameAround, paintRings, type Frame } from '../../src/raster/rasterize';
-import { stitchArtwork } from '../../src/stitch-artwork';
-import { finish } from '../../src/tasks/task';
+import type { ShapeArtwork } from '../../src/design/artwork';
+import { FABRIC_TRAITS } from '../../src/design/fabric';
+import { colourBlocks, Command, patternBounds, type Pattern } from '../../src/design/pattern';
+import { divideRing } from '../../src/lib/geometry/polyline';
+import { transformRing } from '../../src/lib/geometry/rings';
+import { distanceTransform } from '../../src/lib/raster/distance-transform';
+import { frameAround, paintRings, type Frame } from '../../src/lib/raster/rasterize';
+import { finish } from '../../src/lib/tasks/task';
+import { stitchShapes } from '../../src/sew/shapes/stitch-shapes';
+import { orderOf } from './outlines';
 
 const PIXEL_MM = 0.125;
 const THREAD_MM = 0.42;
@@ -87,15 +86,13 @@ function threadBits(stitches: { from: Hole; to: Hole }[]) {
   });
 }
 
-function wantedThreads(artwork: ShapeArtwork, { scalePct, droppedThreads }: StitchSettings, frame: Frame) {
-  const scale = scalePct / 100;
-  const { minX, minY, maxX, maxY } = keptBoundsMm(artwork, droppedThreads);
+function wantedThreads(artwork: ShapeArtwork, { parts, scale, centreMm }, frame: Frame) {
   const wanted = { ...frame, values: new Uint8Array(frame.width * frame.height) };
-  for (const { threadIndex, rings } of artwork.shapes) {
-    const placed = rings.map((ring) =>
-      transformRing(ring, scale, (-scale * (minX + maxX)) / 2, (-scale * (minY + maxY)) / 2),
+  for (const [index, { threadIndex, isSewn }] of parts.entries()) {
+    if (!isSewn) continue;
+    const placed = artwork.parts[index].rings.map((ring) =>
+      transformRing(ring, scale, -scale * centreMm.x, -scale * centreMm.y),
     );
-    if (droppedThreads.includes(threadIndex)) continue;
     paintRings(wanted, placed, threadIndex + 1);
     // A sliver may fall between the pixels, and still belongs to its shape.
     for (const outline of placed.map((ring) => divideRing(ring, 0.5))) {
@@ -107,10 +104,10 @@ function wantedThreads(artwork: ShapeArtwork, { scalePct, droppedThreads }: Stit
 }
 
 /** Stitches an artwork, lays the thread on simulated cloth, and measures the result. */
-export function sewOut(artwork: ShapeArtwork, changes: Partial<StitchSettings> = {}) {
-  const settings: StitchSettings = { scalePct: 100, fabric: 'woven', droppedThreads: [], ...changes };
-  const pattern = finish(stitchArtwork(artwork, settings));
-  const size = designSizeMm(designExtent(artwork, settings), settings.scalePct);
+export function sewOut(artwork: ShapeArtwork, changes = {}) {
+  const settings = orderOf(artwork, changes);
+  const { size } = settings;
+  const pattern = finish(stitchShapes(artwork, settings));
   const [maxX, maxY] = [size.widthMm / 2, size.heightMm / 2];
   const frame = frameAround({ minX: -maxX, minY: -maxY, maxX, maxY }, PIXEL_MM, 16);
   const wanted = wantedThreads(artwork, settings, frame);

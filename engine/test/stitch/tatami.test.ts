@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { scanRings } from '../../src/raster/scanlines';
-import { sewFill } from '../../src/stitch/fill/sew-fill';
-import { finish } from '../../src/tasks/task';
+import { scanRings } from '../../src/lib/geometry/scanlines';
+import { finish } from '../../src/lib/tasks/task';
+import { sewFill } from '../../src/stitches/fill/sew-fill';
 import { box, disc } from './outlines';
 
 const place = fc.record({ x: fc.integer({ min: 0, max: 40 }), y: fc.integer({ min: 0, max: 30 }) });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { thinOut } from '../../src/stitch/density/thin-out';
-import { Needle } from '../../src/stitch/needle';
-import { finish } from '../../src/tasks/task';
+import { finish } from '../../src/lib/tasks/task';
+import { thinOut } from '../../src/stitches/density/thin-out';
+import { Needle } from '../../src/stitches/needle';
 import { runsOf } from './sew-out';
 
 /** Satin columns 20 mm long and 3 mm wide, each in its own thread, all crossing at the origin. */

@@ -1,9 +1,9 @@
-import { ringBounds, type Ring } from '../../src/geometry/rings';
-import { frameAround, paintRings, rasterize } from '../../src/raster/rasterize';
-import { sewNetwork } from '../../src/stitch/strokes/sew-network';
-import { splitByWidth } from '../../src/stitch/strokes/split-by-width';
-import type { StrokeStyle } from '../../src/stitch/strokes/stroke-network';
-import { finish } from '../../src/tasks/task';
+import { ringBounds, type Ring } from '../../src/lib/geometry/rings';
+import { frameAround, paintRings, rasterize } from '../../src/lib/raster/rasterize';
+import { finish } from '../../src/lib/tasks/task';
+import { sewNetwork } from '../../src/stitches/strokes/sew-network';
+import { splitByWidth } from '../../src/stitches/strokes/split-by-width';
+import type { StrokeStyle } from '../../src/stitches/strokes/stroke-network';
 
 const PIXEL_MM = 0.2;
 const MARGIN_PX = 20;

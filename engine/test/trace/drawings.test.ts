@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 import { readPicture } from '../../../cli/read-picture';
-import { liftInk } from '../../src/drawing/lift-ink';
-import { longestSide } from '../../src/geometry/bounds';
-import { ringBounds } from '../../src/geometry/rings';
-import type { Picture } from '../../src/model/picture';
-import { detectStyle } from '../../src/picture/detect-style';
-import { subjectBounds } from '../../src/picture/subject-bounds';
-import { finish } from '../../src/tasks/task';
+import { liftInk } from '../../src/digitize/ink/lift-ink';
+import { detectStyle } from '../../src/digitize/subject/detect-style';
+import { longestSide } from '../../src/lib/geometry/bounds';
+import { ringBounds } from '../../src/lib/geometry/rings';
+import type { Picture } from '../../src/lib/raster/picture';
+import { subjectBounds } from '../../src/lib/raster/subject-bounds';
+import { finish } from '../../src/lib/tasks/task';
 import {
   areaOf,
   BLACK,

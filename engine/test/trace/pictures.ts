@@ -1,12 +1,12 @@
-import { rgbOfHex } from '../../src/colour/lab';
-import { digitizePicture } from '../../src/digitize-picture';
-import { seededRandom } from '../../src/geometry/random';
-import { signedRingArea } from '../../src/geometry/rings';
-import type { DigitizeOptions } from '../../src/model/digitize-options';
-import type { Picture } from '../../src/model/picture';
-import type { Shape, ShapeArtwork } from '../../src/model/shape-artwork';
-import { finish } from '../../src/tasks/task';
-import { THREAD_CHARTS } from '../../src/threads/charts';
+import type { Shape, ShapeArtwork } from '../../src/design/artwork';
+import { digitizePicture } from '../../src/digitize/digitize-picture';
+import type { DigitizeOptions } from '../../src/digitize/picture/digitize-options';
+import { rgbOfHex } from '../../src/lib/colour/lab';
+import { seededRandom } from '../../src/lib/geometry/random';
+import { signedRingArea } from '../../src/lib/geometry/rings';
+import type { Picture } from '../../src/lib/raster/picture';
+import { finish } from '../../src/lib/tasks/task';
+import { THREAD_CHARTS } from '../../src/spools/charts';
 
 export const [BLACK, WHITE, RED, BLUE, YELLOW, GREEN, GREY] = [
   '#000000',

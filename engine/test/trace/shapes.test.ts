@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { digitizePicture } from '../../src/digitize-picture';
-import { seededRandom } from '../../src/geometry/random';
-import { signedRingArea } from '../../src/geometry/rings';
-import { designExtent, designSizeMm } from '../../src/model/design-box';
-import { FABRICS } from '../../src/model/fabric';
-import { InputError } from '../../src/model/input-error';
-import { CancelledError, runTask } from '../../src/tasks/run-task';
+import { designExtent, designSizeMm } from '../../src/design/design-box';
+import { FABRICS } from '../../src/design/fabric';
+import { digitizePicture } from '../../src/digitize/digitize-picture';
+import { seededRandom } from '../../src/lib/geometry/random';
+import { signedRingArea } from '../../src/lib/geometry/rings';
+import { InputError } from '../../src/lib/input-error';
+import { CancelledError, runTask } from '../../src/lib/tasks/run-task';
 import {
   areaOf,
   BLACK,

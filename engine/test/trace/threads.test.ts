@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { chroma, colourDifference } from '../../src/colour/difference';
-import { describeColour } from '../../src/colour/family';
-import { labOfHex, rgbOfHex } from '../../src/colour/lab';
-import { finish } from '../../src/tasks/task';
-import { CHART_IDS, THREAD_CHARTS } from '../../src/threads/charts';
-import { matchSpools } from '../../src/threads/match-spools';
+import { chroma, colourDifference } from '../../src/lib/colour/difference';
+import { describeColour } from '../../src/lib/colour/family';
+import { labOfHex, rgbOfHex } from '../../src/lib/colour/lab';
+import { finish } from '../../src/lib/tasks/task';
+import { CHART_IDS, THREAD_CHARTS } from '../../src/spools/charts';
+import { matchSpools } from '../../src/spools/match-spools';
 import { BLACK, BLUE, GREEN, mix, paint, RED, threadNames, trace, WHITE, withNoise, YELLOW } from './pictures';
 
 const stripes = (colours: number[][]) =>

@@ -1,5 +1,4 @@
-import { smallLetterWarning } from '@embroidery/engine/lettering/letter-size';
-import type { DesignExtent } from '@embroidery/engine/model/design-box';
+import { smallLetterWarning, type DesignExtent } from '@embroidery/engine/design';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Banner } from '@/components/ui/banner';

@@ -1,4 +1,4 @@
-import type { Thread } from '@embroidery/engine/model/thread';
+import type { Thread } from '@embroidery/engine/design';
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';

@@ -1,5 +1,4 @@
-import type { DesignExtent } from '@embroidery/engine/model/design-box';
-import type { Pose } from '@embroidery/engine/placement/fit';
+import type { DesignExtent, Pose } from '@embroidery/engine/design';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';

@@ -1,5 +1,4 @@
-import type { DesignExtent } from '@embroidery/engine/model/design-box';
-import { fitsHoop } from '@embroidery/engine/placement/fit';
+import { fitsHoop, type DesignExtent } from '@embroidery/engine/design';
 import { Canvas, Picture, type SkSize } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,4 @@
-import { MAX_SCALE_PCT, MIN_SCALE_PCT } from '@embroidery/engine/model/artwork';
-import type { Pose } from '@embroidery/engine/placement/fit';
+import { MAX_SCALE_PCT, MIN_SCALE_PCT, type Pose } from '@embroidery/engine/design';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { NumberField } from '@/components/ui/number-field';

@@ -1,5 +1,4 @@
-import type { DesignExtent } from '@embroidery/engine/model/design-box';
-import { fitToHoop } from '@embroidery/engine/placement/fit';
+import { fitToHoop, type DesignExtent } from '@embroidery/engine/design';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';

@@ -1,4 +1,4 @@
-import { patternFacts } from '@embroidery/engine/model/pattern-facts';
+import { patternFacts } from '@embroidery/engine/design';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { colourBlocks, type Pattern } from '@embroidery/engine/model/pattern';
+import { colourBlocks, type Pattern } from '@embroidery/engine/design';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

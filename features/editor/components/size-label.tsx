@@ -1,5 +1,4 @@
-import type { DesignExtent } from '@embroidery/engine/model/design-box';
-import type { Pose } from '@embroidery/engine/placement/fit';
+import type { DesignExtent, Pose } from '@embroidery/engine/design';
 import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';

@@ -1,5 +1,5 @@
-import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
-import { finish } from '@embroidery/engine/tasks/task';
+import { stitchArtwork } from '@embroidery/engine/jobs';
+import { finish } from '@embroidery/engine/lib';
 import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { hasMatchingStitches, openSavedStitches } from '@/features/projects/design';

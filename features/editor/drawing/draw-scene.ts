@@ -1,6 +1,4 @@
-import { designSizeMm, type DesignExtent } from '@embroidery/engine/model/design-box';
-import type { HoopField } from '@embroidery/engine/model/hoop';
-import { fitsHoop, type Pose } from '@embroidery/engine/placement/fit';
+import { designSizeMm, fitsHoop, type DesignExtent, type HoopField, type Pose } from '@embroidery/engine/design';
 import { Skia, type SkCanvas, type SkPath } from '@shopify/react-native-skia';
 import { drawCloth, type Cloth } from '@/components/stitches/cloth';
 import { drawStitches, type StitchArt } from '@/components/stitches/draw-stitches';

@@ -1,6 +1,5 @@
-import { PatternBuilder } from '@embroidery/engine/model/pattern-builder';
-import { CENTRED } from '@embroidery/engine/placement/fit';
-import { finish } from '@embroidery/engine/tasks/task';
+import { CENTRED, PatternBuilder } from '@embroidery/engine/design';
+import { finish } from '@embroidery/engine/lib';
 import { Skia } from '@shopify/react-native-skia';
 import { makeCloth } from '@/components/stitches/cloth';
 import { drawOffscreen } from '@/components/stitches/offscreen';

@@ -1,4 +1,4 @@
-import { Command, UNITS_PER_MM, type Pattern } from '@embroidery/engine/model/pattern';
+import { Command, UNITS_PER_MM, type Pattern } from '@embroidery/engine/design';
 
 /** SVG path data in millimetres: a line for each jump, and a dot at both ends of each trim inside a colour. */
 export interface TravelMarks {

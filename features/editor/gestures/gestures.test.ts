@@ -1,4 +1,4 @@
-import { CENTRED } from '@embroidery/engine/placement/fit';
+import { CENTRED } from '@embroidery/engine/design';
 import fc from 'fast-check';
 import { projection } from '../drawing/projection';
 import { gripOf } from './grip';

@@ -1,7 +1,11 @@
-import { MAX_SCALE_PCT, MIN_SCALE_PCT } from '@embroidery/engine/model/artwork';
-import type { HoopField } from '@embroidery/engine/model/hoop';
-import type { Pose } from '@embroidery/engine/placement/fit';
-import { normalAngleDeg, turnOf } from '@embroidery/engine/placement/turn';
+import {
+  MAX_SCALE_PCT,
+  MIN_SCALE_PCT,
+  normalAngleDeg,
+  turnOf,
+  type HoopField,
+  type Pose,
+} from '@embroidery/engine/design';
 import { clamp } from '@/utils/clamp';
 import type { Camera, Point } from '../types';
 import type { Grip } from './grip';

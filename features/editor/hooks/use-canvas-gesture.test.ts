@@ -1,4 +1,4 @@
-import { CENTRED } from '@embroidery/engine/placement/fit';
+import { CENTRED } from '@embroidery/engine/design';
 import { renderHook } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { makeMutable } from 'react-native-reanimated';

@@ -1,5 +1,4 @@
-import type { HoopField } from '@embroidery/engine/model/hoop';
-import type { Pose } from '@embroidery/engine/placement/fit';
+import type { HoopField, Pose } from '@embroidery/engine/design';
 import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { Gesture, type PanGesture, type TouchData } from 'react-native-gesture-handler';

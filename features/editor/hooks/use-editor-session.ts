@@ -1,4 +1,4 @@
-import type { RunOptions } from '@embroidery/engine/tasks/run-task';
+import type { RunOptions } from '@embroidery/engine/lib';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { showError } from '@/components/ui/toast';

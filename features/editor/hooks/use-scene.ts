@@ -1,4 +1,4 @@
-import type { DesignExtent } from '@embroidery/engine/model/design-box';
+import type { DesignExtent } from '@embroidery/engine/design';
 import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
 import { makeCloth } from '@/components/stitches/cloth';

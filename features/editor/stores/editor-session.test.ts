@@ -1,7 +1,6 @@
-import { artworkFromPattern } from '@embroidery/engine/model/artwork';
-import { patternBounds } from '@embroidery/engine/model/pattern';
-import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
-import { finish } from '@embroidery/engine/tasks/task';
+import { artworkFromPattern, patternBounds } from '@embroidery/engine/design';
+import { stitchArtwork } from '@embroidery/engine/jobs';
+import { finish } from '@embroidery/engine/lib';
 import { strFromU8 } from 'fflate';
 import { hasMatchingStitches, openSavedStitches } from '@/features/projects/design';
 import { createProject, openProject, updateProject } from '@/features/projects/repository';

@@ -1,6 +1,5 @@
-import type { Artwork } from '@embroidery/engine/model/artwork';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import type { Progress } from '@embroidery/engine/tasks/task';
+import type { Artwork, Pattern } from '@embroidery/engine/design';
+import type { Progress } from '@embroidery/engine/lib';
 import { createStore, type StoreApi } from 'zustand';
 import {
   hasMatchingStitches,

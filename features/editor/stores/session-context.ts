@@ -1,4 +1,4 @@
-import { designExtent, type DesignExtent } from '@embroidery/engine/model/design-box';
+import { designExtent, type DesignExtent } from '@embroidery/engine/design';
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Edit } from '../types';

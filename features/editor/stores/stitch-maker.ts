@@ -1,7 +1,6 @@
-import type { Artwork, StitchSettings } from '@embroidery/engine/model/artwork';
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import { stitchArtwork } from '@embroidery/engine/stitch-artwork';
-import { runTask, type RunOptions } from '@embroidery/engine/tasks/run-task';
+import type { Artwork, Pattern, StitchSettings } from '@embroidery/engine/design';
+import { stitchArtwork } from '@embroidery/engine/jobs';
+import { runTask, type RunOptions } from '@embroidery/engine/lib';
 import { stitchingKey, stitchSettingsOf, type StitchedProject } from '@/features/projects/design';
 
 /** Enough for undo and redo to be instant, and few enough to hold at the largest size. */

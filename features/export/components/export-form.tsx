@@ -1,4 +1,4 @@
-import { placePattern } from '@embroidery/engine/placement/place-pattern';
+import { placePattern } from '@embroidery/engine/design';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/screen';

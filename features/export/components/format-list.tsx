@@ -1,4 +1,4 @@
-import { MACHINE_FORMATS, type MachineFormat } from '@embroidery/engine/formats/machine-format';
+import { MACHINE_FORMATS, type MachineFormat } from '@embroidery/engine/formats';
 import type { ReactElement } from 'react';
 import { Chips } from '@/components/ui/chips';
 import { Section } from '@/components/ui/section';

@@ -1,4 +1,4 @@
-import { colourBlocks, type Pattern } from '@embroidery/engine/model/pattern';
+import { colourBlocks, type Pattern } from '@embroidery/engine/design';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';

@@ -1,4 +1,4 @@
-import { MAX_CAP_HEIGHT_MM, MIN_CAP_HEIGHT_MM } from '@embroidery/engine/lettering/letter-size';
+import { MAX_CAP_HEIGHT_MM, MIN_CAP_HEIGHT_MM } from '@embroidery/engine/design';
 import type { ReactElement } from 'react';
 import { NumberField } from '@/components/ui/number-field';
 

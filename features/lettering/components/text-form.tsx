@@ -1,7 +1,12 @@
-import { countCharacters, MAX_CHARACTERS } from '@embroidery/engine/lettering/check-text';
-import { smallLetterWarning } from '@embroidery/engine/lettering/letter-size';
-import { openFont, type Font } from '@embroidery/engine/lettering/open-font';
-import { previewText, type TextPreview } from '@embroidery/engine/lettering/preview-text';
+import { smallLetterWarning } from '@embroidery/engine/design';
+import {
+  countCharacters,
+  MAX_CHARACTERS,
+  openFont,
+  previewText,
+  type Font,
+  type TextPreview,
+} from '@embroidery/engine/text';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/screen';

@@ -1,5 +1,5 @@
-import { labOfHex } from '@embroidery/engine/colour/lab';
-import type { TextPreview } from '@embroidery/engine/lettering/preview-text';
+import { labOfHex } from '@embroidery/engine/lib';
+import type { TextPreview } from '@embroidery/engine/text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';

@@ -1,4 +1,4 @@
-import { FABRICS, type Fabric } from '@embroidery/engine/model/fabric';
+import { FABRICS, type Fabric } from '@embroidery/engine/design';
 import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';

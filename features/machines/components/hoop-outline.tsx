@@ -1,4 +1,4 @@
-import type { HoopField } from '@embroidery/engine/model/hoop';
+import type { HoopField } from '@embroidery/engine/design';
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 import { usePalette } from '@/hooks/use-palette';

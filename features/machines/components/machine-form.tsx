@@ -1,4 +1,4 @@
-import type { ChartId } from '@embroidery/engine/threads/charts';
+import type { ChartId } from '@embroidery/engine/spools';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';

@@ -1,5 +1,5 @@
-import { DEFAULT_FABRIC, type Fabric } from '@embroidery/engine/model/fabric';
-import { DEFAULT_CHART_ID, type ChartId } from '@embroidery/engine/threads/charts';
+import { DEFAULT_FABRIC, type Fabric } from '@embroidery/engine/design';
+import { DEFAULT_CHART_ID, type ChartId } from '@embroidery/engine/spools';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { savedAs } from '@/services/saved-state';

@@ -1,11 +1,6 @@
-import { STYLE_CHOICES, type StyleChoice } from '@embroidery/engine/cutout/cut-out';
-import {
-  MAX_SIZE_MM,
-  MAX_THREAD_COUNT,
-  MIN_SIZE_MM,
-  MIN_THREAD_COUNT,
-} from '@embroidery/engine/picture/digitize-limits';
-import { THREAD_CHARTS } from '@embroidery/engine/threads/charts';
+import { MAX_SIZE_MM, MAX_THREAD_COUNT, MIN_SIZE_MM, MIN_THREAD_COUNT } from '@embroidery/engine/design';
+import { STYLE_CHOICES, type StyleChoice } from '@embroidery/engine/jobs';
+import { THREAD_CHARTS } from '@embroidery/engine/spools';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import { designExtent, designSizeMm } from '@embroidery/engine/model/design-box';
+import { designExtent, designSizeMm } from '@embroidery/engine/design';
 import Brush from 'lucide-react-native/icons/brush';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Type from 'lucide-react-native/icons/type';

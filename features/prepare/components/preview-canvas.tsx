@@ -1,4 +1,4 @@
-import type { Pattern } from '@embroidery/engine/model/pattern';
+import type { Pattern } from '@embroidery/engine/design';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StitchPreview } from '@/components/stitches/stitch-preview';

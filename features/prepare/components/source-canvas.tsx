@@ -1,5 +1,4 @@
-import type { Bounds } from '@embroidery/engine/geometry/bounds';
-import type { Picture } from '@embroidery/engine/model/picture';
+import type { Bounds, Picture } from '@embroidery/engine/lib';
 import {
   Canvas,
   FilterMode,

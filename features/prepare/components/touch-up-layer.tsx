@@ -1,5 +1,5 @@
-import type { SubjectEdits } from '@embroidery/engine/cutout/subject';
-import type { Point } from '@embroidery/engine/geometry/point';
+import type { SubjectEdits } from '@embroidery/engine/jobs';
+import type { Point } from '@embroidery/engine/lib';
 import type { SkRect } from '@shopify/react-native-skia';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';

@@ -1,4 +1,4 @@
-import type { SubjectEdits } from '@embroidery/engine/cutout/subject';
+import type { SubjectEdits } from '@embroidery/engine/jobs';
 import { usePreventRemove } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Undo2 from 'lucide-react-native/icons/undo-2';

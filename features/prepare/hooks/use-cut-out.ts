@@ -1,5 +1,5 @@
-import type { CutOut } from '@embroidery/engine/cutout/cut-out';
-import type { RunOptions } from '@embroidery/engine/tasks/run-task';
+import type { CutOut } from '@embroidery/engine/jobs';
+import type { RunOptions } from '@embroidery/engine/lib';
 import { useCallback } from 'react';
 import { useJob, type JobState } from '@/hooks/use-job';
 import type { CutChoices, PictureSteps } from '../picture-steps';

@@ -1,4 +1,4 @@
-import type { Picture } from '@embroidery/engine/model/picture';
+import type { Picture } from '@embroidery/engine/lib';
 import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 import { pictureImage } from '@/services/pictures';

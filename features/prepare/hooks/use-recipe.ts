@@ -1,4 +1,4 @@
-import type { RunOptions } from '@embroidery/engine/tasks/run-task';
+import type { RunOptions } from '@embroidery/engine/lib';
 import { useCallback, useMemo, useState } from 'react';
 import { showError } from '@/components/ui/toast';
 import { updateProject } from '@/features/projects/repository';

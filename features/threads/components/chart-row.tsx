@@ -1,4 +1,4 @@
-import { CHART_IDS, THREAD_CHARTS, type ChartId } from '@embroidery/engine/threads/charts';
+import { CHART_IDS, THREAD_CHARTS, type ChartId } from '@embroidery/engine/spools';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,7 +1,5 @@
-import type { Pattern } from '@embroidery/engine/model/pattern';
-import { patternFacts } from '@embroidery/engine/model/pattern-facts';
-import type { Thread } from '@embroidery/engine/model/thread';
-import type { ChartId } from '@embroidery/engine/threads/charts';
+import { patternFacts, type Pattern, type Thread } from '@embroidery/engine/design';
+import type { ChartId } from '@embroidery/engine/spools';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';

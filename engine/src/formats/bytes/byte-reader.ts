@@ -1,5 +1,5 @@
-import { hexOfRgb } from '../../colour/lab';
-import { InputError } from '../../model/input-error';
+import { hexOfRgb } from '../../lib/colour/lab';
+import { InputError } from '../../lib/input-error';
 import { cutShort } from '../reading/unreadable';
 import type { ByteOrder } from './byte-writer';
 

@@ -1,4 +1,4 @@
-import { InputError } from '../../model/input-error';
+import { InputError } from '../../lib/input-error';
 
 export type ByteOrder = 'little-endian' | 'big-endian';
 

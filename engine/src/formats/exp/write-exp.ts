@@ -1,5 +1,5 @@
-import { rgbOfHex } from '../../colour/lab';
-import type { ColourBlock } from '../../model/pattern';
+import type { ColourBlock } from '../../design/pattern';
+import { rgbOfHex } from '../../lib/colour/lab';
 import { ByteWriter } from '../bytes/byte-writer';
 import { ESCAPE, LONGEST_BYTE_MOVE } from '../signed-bytes';
 import { LONGEST_STITCH, type FormatWriter } from '../writing/format-writer';

@@ -1,4 +1,4 @@
-import { THREAD_CHARTS } from '../../threads/charts';
+import { THREAD_CHARTS } from '../../spools/charts';
 
 /** Janome's chart is in the order of the JEF palette: entry 0 is index 1. */
 export const JEF_PALETTE = THREAD_CHARTS.janome.threads;

@@ -1,6 +1,6 @@
-import { InputError } from '../../model/input-error';
-import { Command, type Pattern } from '../../model/pattern';
-import type { Task } from '../../tasks/task';
+import { Command, type Pattern } from '../../design/pattern';
+import { InputError } from '../../lib/input-error';
+import type { Task } from '../../lib/tasks/task';
 import { ByteWriter } from '../bytes/byte-writer';
 import type { PreparedDesign } from '../writing/format-writer';
 import { HOLES_PER_CHUNK } from '../writing/records';

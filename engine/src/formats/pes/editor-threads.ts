@@ -1,4 +1,4 @@
-import type { Thread } from '../../model/thread';
+import type { Thread } from '../../design/thread';
 import { ByteReader } from '../bytes/byte-reader';
 
 const DESCRIPTION_AT = 16;

@@ -1,4 +1,4 @@
-import type { Thread } from '../../model/thread';
+import type { Thread } from '../../design/thread';
 import palette from './pec-palette.json';
 
 /** Entry 0 is palette index 1. */

@@ -1,4 +1,4 @@
-import type { Task } from '../../tasks/task';
+import type { Task } from '../../lib/tasks/task';
 import type { PreparedDesign } from '../writing/format-writer';
 import { Preview, type PreviewSize } from '../writing/preview';
 

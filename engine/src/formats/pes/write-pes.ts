@@ -1,4 +1,4 @@
-import type { Bounds } from '../../geometry/bounds';
+import type { Bounds } from '../../lib/geometry/bounds';
 import { ByteWriter } from '../bytes/byte-writer';
 import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
 import { paletteIndices } from '../writing/palette-indices';

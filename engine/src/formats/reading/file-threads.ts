@@ -1,6 +1,6 @@
-import { labOfHex } from '../../colour/lab';
-import type { Pattern } from '../../model/pattern';
-import type { Thread } from '../../model/thread';
+import type { Pattern } from '../../design/pattern';
+import type { Thread } from '../../design/thread';
+import { labOfHex } from '../../lib/colour/lab';
 import { rankEntries } from '../palette-match';
 import { PEC_THREADS } from '../pes/pes-layout';
 import type { FileColour } from './format-reader';

@@ -1,6 +1,6 @@
-import type { Thread } from '../../model/thread';
-import type { Task } from '../../tasks/task';
-import { MAX_STITCHES } from '../limits';
+import { MAX_STITCHES } from '../../design/pattern';
+import type { Thread } from '../../design/thread';
+import type { Task } from '../../lib/tasks/task';
 import type { MachineFormat } from '../machine-format';
 import type { StitchCollector } from './stitch-collector';
 import { tooManyStitches } from './unreadable';

@@ -1,5 +1,4 @@
-import { Command, type Pattern } from '../../model/pattern';
-import { MAX_STITCHES } from '../limits';
+import { Command, MAX_STITCHES, type Pattern } from '../../design/pattern';
 import { damaged, tooManyStitches, unreadable } from './unreadable';
 
 /** Twice what DST can count, and far more than anyone would thread. */

@@ -1,4 +1,4 @@
-import { InputError } from '../../model/input-error';
+import { InputError } from '../../lib/input-error';
 
 export function unreadable(cause: string): InputError {
   return new InputError(`This file could not be read: ${cause}.`);

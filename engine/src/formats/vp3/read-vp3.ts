@@ -1,4 +1,4 @@
-import type { Task } from '../../tasks/task';
+import type { Task } from '../../lib/tasks/task';
 import { ByteReader, startsWithText } from '../bytes/byte-reader';
 import {
   checkRecordCount,

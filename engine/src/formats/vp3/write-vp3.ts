@@ -1,8 +1,8 @@
-import { rgbOfHex } from '../../colour/lab';
-import type { Point } from '../../geometry/point';
-import type { Thread } from '../../model/thread';
+import { centreOf } from '../../design/centre-pattern';
+import type { Thread } from '../../design/thread';
+import { rgbOfHex } from '../../lib/colour/lab';
+import type { Point } from '../../lib/geometry/point';
 import { ByteWriter } from '../bytes/byte-writer';
-import { centreOf } from '../centre-pattern';
 import { ESCAPE } from '../signed-bytes';
 import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
 import { writeRecords, type RecordWriter } from '../writing/records';

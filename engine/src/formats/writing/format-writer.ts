@@ -1,7 +1,7 @@
-import type { Bounds } from '../../geometry/bounds';
-import type { HoopField } from '../../model/hoop';
-import type { ColourBlock, Pattern } from '../../model/pattern';
-import type { Task } from '../../tasks/task';
+import type { HoopField } from '../../design/design';
+import type { ColourBlock, Pattern } from '../../design/pattern';
+import type { Bounds } from '../../lib/geometry/bounds';
+import type { Task } from '../../lib/tasks/task';
 
 /** A design that is ready to write: in its final position, with no stitch longer than the format allows. */
 export interface PreparedDesign {

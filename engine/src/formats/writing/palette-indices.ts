@@ -1,5 +1,5 @@
-import type { ColourBlock } from '../../model/pattern';
-import type { Thread } from '../../model/thread';
+import type { ColourBlock } from '../../design/pattern';
+import type { Thread } from '../../design/thread';
 import { rankEntries } from '../palette-match';
 
 /** How much further off in colour a thread's entry may be for the sake of having that entry to itself. */

@@ -1,7 +1,7 @@
-import { rgbOfHex } from '../../colour/lab';
-import type { Bounds } from '../../geometry/bounds';
-import { Command, type ColourBlock, type Pattern } from '../../model/pattern';
-import { inChunks, type Task } from '../../tasks/task';
+import { Command, type ColourBlock, type Pattern } from '../../design/pattern';
+import { rgbOfHex } from '../../lib/colour/lab';
+import type { Bounds } from '../../lib/geometry/bounds';
+import { inChunks, type Task } from '../../lib/tasks/task';
 import { ByteWriter } from '../bytes/byte-writer';
 import type { PreparedDesign } from './format-writer';
 import { HOLES_PER_CHUNK } from './records';

@@ -1,5 +1,5 @@
-import { Command, type Pattern } from '../../model/pattern';
-import { inChunks, type Task } from '../../tasks/task';
+import { Command, type Pattern } from '../../design/pattern';
+import { inChunks, type Task } from '../../lib/tasks/task';
 
 export const HOLES_PER_CHUNK = 8192;
 

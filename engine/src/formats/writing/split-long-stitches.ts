@@ -1,8 +1,7 @@
-import { copyHoles } from '../../model/copy-holes';
-import { InputError } from '../../model/input-error';
-import { Command, type Pattern } from '../../model/pattern';
-import { inChunks, type Task } from '../../tasks/task';
-import { MAX_STITCHES } from '../limits';
+import { copyHoles } from '../../design/copy-holes';
+import { Command, MAX_STITCHES, type Pattern } from '../../design/pattern';
+import { InputError } from '../../lib/input-error';
+import { inChunks, type Task } from '../../lib/tasks/task';
 import { HOLES_PER_CHUNK, stepCount } from './records';
 
 /** Adds to `found` the holes from `start` up to `end` that end a stitch too long for one record. */

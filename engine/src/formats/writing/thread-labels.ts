@@ -1,5 +1,5 @@
-import { rgbOfHex } from '../../colour/lab';
-import type { Thread } from '../../model/thread';
+import type { Thread } from '../../design/thread';
+import { rgbOfHex } from '../../lib/colour/lab';
 import { printableAscii } from '../file-name';
 
 const LONGEST_LABEL = 40;

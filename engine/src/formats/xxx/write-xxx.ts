@@ -1,5 +1,5 @@
-import { rgbOfHex } from '../../colour/lab';
-import type { ColourBlock } from '../../model/pattern';
+import type { ColourBlock } from '../../design/pattern';
+import { rgbOfHex } from '../../lib/colour/lab';
 import { ByteWriter } from '../bytes/byte-writer';
 import type { FormatWriter, PreparedDesign } from '../writing/format-writer';
 import { writeRecords, type RecordWriter } from '../writing/records';

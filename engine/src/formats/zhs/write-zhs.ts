@@ -1,5 +1,5 @@
-import { rgbOfHex } from '../../colour/lab';
-import { UNITS_PER_MM } from '../../model/pattern';
+import { UNITS_PER_MM } from '../../design/pattern';
+import { rgbOfHex } from '../../lib/colour/lab';
 import { ByteWriter } from '../bytes/byte-writer';
 import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
 import { previewBitmap } from '../writing/preview';

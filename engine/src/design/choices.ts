@@ -1,0 +1,18 @@
+export const PICTURE_STYLES = ['logo', 'drawing', 'photo'] as const;
+export type PictureStyle = (typeof PICTURE_STYLES)[number];
+
+export const STYLE_CHOICES = ['auto', ...PICTURE_STYLES] as const;
+export type StyleChoice = (typeof STYLE_CHOICES)[number];
+
+export const CHART_IDS = ['brother', 'janome', 'sulky', 'robison-anton'] as const;
+export type ChartId = (typeof CHART_IDS)[number];
+export const DEFAULT_CHART_ID: ChartId = 'brother';
+
+export const STITCH_TYPES = ['satin', 'fill', 'outline'] as const;
+export type StitchType = (typeof STITCH_TYPES)[number];
+
+export const LEFT_OUT_REASONS = ['ground', 'paper', 'ruling', 'shadow', 'speck', 'too-small'] as const;
+export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
+
+/** Text has no colour of its own. Its Parts have this one, and the user's thread is an edit like any other. */
+export const LETTER_RGB = '#000000';

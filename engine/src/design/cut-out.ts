@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { PICTURE_STYLES } from './choices';
+import { bytes, gridOf } from './schema-parts';
+
+/** What was decided about a cropped picture. It is saved, so that every later change gives the same outline. */
+export const cutOutSchema = z.object({
+  /** The choices that it answers. Under others the picture is cut out anew. */
+  madeFor: z.string(),
+  style: z.enum(PICTURE_STYLES),
+  /** `plain` is the stand-in for a model that could not run. */
+  method: z.enum(['untouched', 'transparency', 'colour', 'ink', 'model', 'plain']),
+  /** Why the model could not run. */
+  modelFailure: z.string().optional(),
+  /** The subject's alpha, for `model` and `plain`. The other methods follow from the picture alone. */
+  mask: gridOf(bytes).optional(),
+});
+export type CutOut = z.infer<typeof cutOutSchema>;

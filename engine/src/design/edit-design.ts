@@ -1,0 +1,31 @@
+import type { Design, Element } from './design';
+import type { EditTarget, PartChoice, PartEdit } from './part-edit';
+import type { SewSettings } from './sewn-element';
+
+export function withElement<Whole extends Pick<Design, 'elements'>>(design: Whole, element: Element): Whole {
+  const { elements } = design;
+  const isKnown = elements.some(({ id }) => id === element.id);
+  return {
+    ...design,
+    elements: isKnown ? elements.map((other) => (other.id === element.id ? element : other)) : [...elements, element],
+  };
+}
+
+function subjectOf({ target: { place, rgb, reach }, choice }: PartEdit): string {
+  return [place.x, place.y, rgb, reach, ...Object.keys(choice).sort()].join();
+}
+
+/** Adds a choice for each target, in place of the earlier ones that it overrules. */
+export function withChoice(edits: PartEdit[], targets: EditTarget[], choice: PartChoice): PartEdit[] {
+  const added = targets.map((target) => ({ target, choice }));
+  const subjects = new Set(added.map(subjectOf));
+  return [...edits.filter((edit) => !subjects.has(subjectOf(edit))), ...added];
+}
+
+export function sewSettings(design: Omit<Design, 'hoop' | 'elements'>, element: Omit<Element, 'id'>): SewSettings {
+  const { recipe, edits, pose } = element;
+  const own = { scalePct: pose.scalePct, edits };
+  if (recipe.kind === 'file') return own;
+  const threadCount = recipe.kind === 'picture' ? recipe.threadCount : undefined;
+  return { ...own, fabric: design.fabric, threadSet: design.threadSet, threadCount };
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { STYLE_CHOICES } from './choices';
+import { boundsSchema, pointSchema } from './schema-parts';
+
+/** One correction to a cut-out. Points run from 0 to 1 across and down the whole source picture. */
+const touchUpSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('tap'), keep: z.boolean(), point: pointSchema }),
+  /** `radius` is a share of the picture's longest side. */
+  z.object({ kind: z.literal('brush'), keep: z.boolean(), points: z.array(pointSchema), radius: z.number() }),
+]);
+export type TouchUp = z.infer<typeof touchUpSchema>;
+
+export const pictureRecipeSchema = z.object({
+  kind: z.literal('picture'),
+  removeBackground: z.boolean(),
+  style: z.enum(STYLE_CHOICES),
+  /** From 0 to 1 across and down the whole source picture. */
+  crop: boundsSchema.optional(),
+  touchUps: z.array(touchUpSchema).optional(),
+  /** The longest side of the stitches, before any edit. Until it is set, the hoop decides. */
+  sizeMm: z.number().positive().optional(),
+  /** The most threads to use. Without it, the picture decides. */
+  threadCount: z.int().positive().optional(),
+});
+export type PictureRecipe = z.infer<typeof pictureRecipeSchema>;
+
+export const textRecipeSchema = z.object({
+  kind: z.literal('text'),
+  text: z.string(),
+  fontId: z.string(),
+  capHeightMm: z.number().positive(),
+});
+export type TextRecipe = z.infer<typeof textRecipeSchema>;
+
+const fileRecipeSchema = z.object({ kind: z.literal('file') });
+
+/** How a source becomes Parts. */
+export const recipeSchema = z.discriminatedUnion('kind', [pictureRecipeSchema, textRecipeSchema, fileRecipeSchema]);
+export type Recipe = z.infer<typeof recipeSchema>;

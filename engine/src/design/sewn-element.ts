@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { FABRICS } from './fabric';
+import { noteSchema } from './note';
+import { editTargetSchema, partEditSchema } from './part-edit';
+import { patternSchema } from './pattern-schema';
+import { boundsSchema } from './schema-parts';
+import { threadSchema, threadSetSchema } from './thread';
+
+/** Everything besides its Artwork that an Element's stitches depend on. `sewSettings` gathers it. */
+export const sewSettingsSchema = z.object({
+  scalePct: z.number(),
+  edits: z.array(partEditSchema),
+  /** An opened file has neither: it keeps its own stitches and colours. */
+  fabric: z.enum(FABRICS).optional(),
+  threadSet: threadSetSchema.optional(),
+  threadCount: z.int().optional(),
+});
+export type SewSettings = z.infer<typeof sewSettingsSchema>;
+
+/** A line of the thread list. Rows keep their order through drops and swaps. */
+const threadRowSchema = z.object({
+  thread: threadSchema,
+  isSewn: z.boolean(),
+  /** What an edit of this row is aimed at. */
+  targets: z.array(editTargetSchema),
+});
+export type ThreadRow = z.infer<typeof threadRowSchema>;
+
+/** A design's size at 100% without compensation, and the compensation on each side, which does not scale. */
+const extentSchema = z.object({ widthMm: z.number(), heightMm: z.number(), marginMm: z.number() });
+export type DesignExtent = z.infer<typeof extentSchema>;
+
+/** An Element's stitches, centred and upright, so that moving and turning never stitch again. */
+export const sewnElementSchema = z.object({
+  settings: sewSettingsSchema,
+  pattern: patternSchema,
+  extent: extentSchema,
+  /** Where the whole source lies, in millimetres from the pattern's origin. */
+  frameMm: boundsSchema,
+  rows: z.array(threadRowSchema),
+  /** The edits that find nothing to apply to. */
+  unapplied: z.array(partEditSchema),
+  notes: z.array(noteSchema),
+});
+export type SewnElement = z.infer<typeof sewnElementSchema>;

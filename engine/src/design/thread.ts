@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { CHART_IDS } from './choices';
+import { rgbSchema } from './schema-parts';
+
+/** A spool of thread, or the colour that an imported file asks for. */
+export const threadSchema = z.object({
+  rgb: rgbSchema,
+  name: z.string(),
+  /** The number on the spool; empty where unknown. */
+  code: z.string(),
+  /** The maker; empty where unknown. */
+  brand: z.string(),
+  /** The file held no colour, so this one only tells the blocks apart. */
+  isStandIn: z.boolean().optional(),
+});
+export type Thread = z.infer<typeof threadSchema>;
+
+/** What the user sews from. */
+export const threadSetSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('chart'), chartId: z.enum(CHART_IDS) }),
+]);
+export type ThreadSet = z.infer<typeof threadSetSchema>;

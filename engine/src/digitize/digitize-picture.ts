@@ -1,0 +1,44 @@
+import type { Artwork } from '../design/artwork';
+import type { CutOut } from '../design/cut-out';
+import type { HoopField } from '../design/design';
+import { DEFAULT_SIZE_MM } from '../design/digitize-limits';
+import { startingSizeMm } from '../design/fit';
+import type { PictureRecipe } from '../design/recipe';
+import { reframed } from '../design/source-place';
+import { boundsOfPicture, type Picture } from '../lib/raster/picture';
+import { portion, type Task } from '../lib/tasks/task';
+import { traceShapes } from './logo/trace-shapes';
+import { paintPhoto } from './photo/paint-photo';
+import { findSubject, trimSubject } from './subject/subject';
+import { subjectNotes } from './subject/subject-notes';
+
+const SUBJECT_SHARE = 0.4;
+
+export interface PictureRequest {
+  picture: Picture;
+  recipe: PictureRecipe;
+  /** The last one. It is used again if it was made for the same choices. */
+  cutOut?: CutOut;
+  /** Sizes a picture whose recipe has no size. */
+  hoop?: HoopField;
+}
+
+/** Crops a picture, finds its subject and turns that into Parts. */
+export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwork; cutOut: CutOut }> {
+  const { picture, recipe, hoop } = request;
+  const found = yield* portion(0, SUBJECT_SHARE, findSubject(request));
+  const { cutOut } = found;
+  const { subject, boundsPx } = yield* trimSubject(found, recipe);
+  const sizeMm = recipe.sizeMm ?? (hoop ? startingSizeMm(subject.width / subject.height, hoop) : DEFAULT_SIZE_MM);
+  const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount };
+  const digitizing: Task<Artwork> =
+    cutOut.style === 'photo' ? paintPhoto(subject, options) : traceShapes(subject, options);
+  const made = yield* portion(SUBJECT_SHARE, 1, digitizing);
+  const artwork = {
+    ...made,
+    frameMm: reframed(boundsOfPicture(picture), boundsPx, made.frameMm),
+    finishedSideMm: sizeMm,
+    notes: [...subjectNotes(subject, cutOut, sizeMm), ...made.notes],
+  };
+  return { artwork, cutOut };
+}

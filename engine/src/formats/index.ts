@@ -1,0 +1,6 @@
+// What a screen needs to know of files without reading or writing one. That is a job.
+export * from './file-name';
+export * from './file-offset';
+export * from './limits';
+export * from './machine-format';
+export * from './pictures/check-picture-file';

@@ -1,0 +1,51 @@
+import type { Artwork } from '../design/artwork';
+import { blockParts, layerParts, shapeParts, type Part } from '../design/parts';
+import { colourBlocks } from '../design/pattern';
+import type { SewSettings } from '../design/sewn-element';
+import type { Thread } from '../design/thread';
+import { rememberEach } from '../lib/tasks/remember';
+import type { Task } from '../lib/tasks/task';
+import { chooseThreads } from '../spools/blends/choose-threads';
+import { matchShapes } from '../spools/match-shapes';
+import { DEFAULT_THREAD_SET, matchableSpools } from '../spools/thread-set';
+
+const PAINTING_THREAD_COUNT = 12;
+
+export interface MatchedParts {
+  parts: Part[];
+  /** The engine's choice for each Part. Edits have no say in it, so a drop never changes the other threads. */
+  spools: Thread[];
+}
+
+function* matchAnew(
+  artwork: Artwork,
+  { threadSet = DEFAULT_THREAD_SET, threadCount }: SewSettings,
+): Task<MatchedParts> {
+  yield { step: 'Choosing threads', fraction: 0 };
+  const offered = matchableSpools(threadSet);
+  switch (artwork.kind) {
+    case 'shapes':
+      return {
+        parts: shapeParts(artwork),
+        spools: yield* matchShapes(artwork.parts, offered, threadCount !== undefined),
+      };
+    case 'painting': {
+      const spools = yield* chooseThreads(artwork.keyColours, offered, threadCount ?? PAINTING_THREAD_COUNT);
+      return {
+        parts: layerParts(
+          artwork,
+          spools.map(({ rgb }) => rgb),
+        ),
+        spools,
+      };
+    }
+    case 'imported':
+      return { parts: blockParts(artwork), spools: colourBlocks(artwork.stitches).map(({ thread }) => thread) };
+  }
+}
+
+const lastMatch = rememberEach<MatchedParts>();
+
+export function matchParts(artwork: Artwork, settings: SewSettings): Task<MatchedParts> {
+  return lastMatch(artwork, [settings.threadSet, settings.threadCount], () => matchAnew(artwork, settings));
+}

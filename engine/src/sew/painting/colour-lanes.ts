@@ -1,0 +1,155 @@
+import type { Task } from '../../lib/tasks/task';
+import type { BlendTable } from '../../spools/blends/blend-table';
+import type { Lanes } from './lanes';
+
+/** How much the eye mixes a lane with each of the next few on either side. */
+const MIXING = Float32Array.of(0.9, 0.68, 0.42, 0.2);
+const MIXING_TOTAL = 1 + 2 * MIXING.reduce((sum, weight) => sum + weight);
+/** Thread is wider than a lane, so it hides this share of a neighbour that was sewn before it. */
+const OVERHANG = 0.3;
+/** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
+const CHANGE_COST = 100;
+/** Each end of a stroke needs a link to the next, which shows about as much as this many steps of its thread. */
+const LINK_STEPS = 3;
+/** A thread that streaks this much more than the plainest one cannot help a blend, so its errors are not worked out. */
+const HOPELESS_STREAK = 160;
+const PASSES = 2;
+const POINTS_PER_CHUNK = 800;
+const UNPAINTED = 255;
+
+/** Chooses the threads along one lane at a time, to make up for the errors of the lanes on either side. */
+class LanePainter {
+  readonly layers: Uint8Array;
+  /** For each point of the lane, three numbers: the error that the eye mixes in from its neighbours. */
+  private readonly around: number[] = [];
+  /** For each point of the lane: the cheapest layer to end on, and a bit for each layer that is best carried on. */
+  private readonly cheapest: number[] = [];
+  private readonly carriedOn: number[] = [];
+  private readonly costs: Float64Array;
+
+  constructor(
+    private readonly lanes: Lanes,
+    private readonly shades: Uint16Array,
+    private readonly table: BlendTable,
+  ) {
+    this.layers = new Uint8Array(shades.length).fill(UNPAINTED);
+    this.costs = new Float64Array(table.threadCount);
+  }
+
+  paint(lane: number): void {
+    const { cheapest, carriedOn, layers } = this;
+    const first = this.lanes.starts[lane];
+    const count = this.lanes.starts[lane + 1] - first;
+    this.sumNeighbours(first, count);
+    this.priceChoices(first, count);
+    for (let step = count - 1, layer = cheapest[step]; step >= 0; step--) {
+      layers[first + step] = layer;
+      if (step > 0 && (carriedOn[step] & (1 << layer)) === 0) layer = cheapest[step - 1];
+    }
+  }
+
+  private sumNeighbours(first: number, count: number): void {
+    const { layers, shades, around } = this;
+    const { sides } = this.lanes;
+    const { values, threadCount } = this.table;
+    const mixing = MIXING;
+    const reach = mixing.length;
+    const overhang = OVERHANG;
+    const unpainted = UNPAINTED;
+    for (let step = 0; step < count; step++) {
+      let x = 0;
+      let y = 0;
+      let z = 0;
+      for (let side = 0; side < 2; side++) {
+        let point = sides[2 * (first + step) + side];
+        let layer = point < 0 ? unpainted : layers[point];
+        for (let rank = 0, width = 1; rank < reach && layer !== unpainted; rank++) {
+          const next = sides[2 * point + side];
+          const outer = next < 0 ? unpainted : layers[next];
+          const gained = outer === layer || outer === unpainted ? 0 : layer > outer ? overhang : -overhang;
+          const from = 4 * (shades[point] * threadCount + layer);
+          const weight = mixing[rank] * (width + gained);
+          x += weight * values[from];
+          y += weight * values[from + 1];
+          z += weight * values[from + 2];
+          width = 1 - gained;
+          point = next;
+          layer = outer;
+        }
+      }
+      around[3 * step] = 2 * x;
+      around[3 * step + 1] = 2 * y;
+      around[3 * step + 2] = 2 * z;
+    }
+  }
+
+  /** Viterbi's method: for each layer, the cost of the cheapest way to paint the lane so far that ends in it. */
+  private priceChoices(first: number, count: number): void {
+    const { layers, shades, around, costs, cheapest, carriedOn } = this;
+    const { sides } = this.lanes;
+    const { values, threadCount, leastStreaks } = this.table;
+    const overhang = OVERHANG;
+    const linkSteps = LINK_STEPS;
+    const mixingTotal = MIXING_TOTAL;
+    const unpainted = UNPAINTED;
+    costs.fill(Infinity);
+    for (let step = 0, point = first, costOfChange = 0; step < count; step++, point++) {
+      const row = 4 * shades[point] * threadCount;
+      const hopeless = leastStreaks[shades[point]] + HOPELESS_STREAK;
+      const left = sides[2 * point] < 0 ? unpainted : layers[sides[2 * point]];
+      const right = sides[2 * point + 1] < 0 ? unpainted : layers[sides[2 * point + 1]];
+      const aroundX = around[3 * step];
+      const aroundY = around[3 * step + 1];
+      const aroundZ = around[3 * step + 2];
+      let least = Infinity;
+      let carried = 0;
+      for (let layer = 0, from = row; layer < threadCount; layer++, from += 4) {
+        const streak = values[from + 3];
+        const link = linkSteps * streak;
+        let cost = costs[layer];
+        if (cost <= costOfChange + link) carried |= 1 << layer;
+        else cost = costOfChange + link;
+        if (streak > hopeless) {
+          costs[layer] = cost + 2 * streak;
+          continue;
+        }
+        let x = values[from];
+        let y = values[from + 1];
+        let z = values[from + 2];
+        // The strip that it shares with a neighbour shows whichever of the two is sewn later.
+        const overLeft = left === layer || left === unpainted ? 0 : layer > left ? overhang : -overhang;
+        const overRight = right === layer || right === unpainted ? 0 : layer > right ? overhang : -overhang;
+        if (overLeft !== 0 || overRight !== 0) {
+          const width = 1 + overLeft + overRight;
+          const atLeft = overLeft === 0 ? from : row + 4 * left;
+          const atRight = overRight === 0 ? from : row + 4 * right;
+          x = width * x - overLeft * values[atLeft] - overRight * values[atRight];
+          y = width * y - overLeft * values[atLeft + 1] - overRight * values[atRight + 1];
+          z = width * z - overLeft * values[atLeft + 2] - overRight * values[atRight + 2];
+        }
+        cost += (x * (x + aroundX) + y * (y + aroundY) + z * (z + aroundZ)) / mixingTotal + streak;
+        costs[layer] = cost;
+        if (cost + link >= least) continue;
+        least = cost + link;
+        cheapest[step] = layer;
+      }
+      carriedOn[step] = carried;
+      costOfChange = least + CHANGE_COST;
+    }
+  }
+}
+
+/** For each point of the lanes, the layer that shows there. `shades` is the colour wanted at each point. */
+export function* colourLanes(lanes: Lanes, shades: Uint16Array, table: BlendTable): Task<Uint8Array> {
+  const painter = new LanePainter(lanes, shades, table);
+  const { starts } = lanes;
+  for (let pass = 0; pass < PASSES; pass++) {
+    for (let lane = 0, pauseAt = 0; lane < starts.length - 1; lane++) {
+      painter.paint(lane);
+      if (starts[lane] < pauseAt) continue;
+      pauseAt = starts[lane] + POINTS_PER_CHUNK;
+      yield { step: 'Blending the threads', fraction: (pass + starts[lane] / shades.length) / PASSES };
+    }
+  }
+  return painter.layers;
+}

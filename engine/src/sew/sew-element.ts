@@ -1,0 +1,77 @@
+import type { Artwork } from '../design/artwork';
+import { designSizeMm, outlineSizeMm } from '../design/design-box';
+import { DEFAULT_FABRIC, FABRIC_TRAITS } from '../design/fabric';
+import { smallLetterWarning } from '../design/letter-size';
+import type { Note } from '../design/note';
+import { boundsOfParts } from '../design/parts';
+import type { Pattern } from '../design/pattern';
+import { resolveEdits } from '../design/resolve-edits';
+import { spoolIndices } from '../design/same-spool';
+import type { SewnElement, SewSettings } from '../design/sewn-element';
+import { centreOf, transformBounds } from '../lib/geometry/bounds';
+import { portion, type Task } from '../lib/tasks/task';
+import { resizeImport } from './imported/resize-import';
+import { matchParts } from './match-parts';
+import { stitchPainting } from './painting/stitch-painting';
+import type { SewOrder } from './sewing';
+import { stitchShapes } from './shapes/stitch-shapes';
+import { threadRows } from './thread-rows';
+
+const MATCHING_SHARE = 0.1;
+
+function stitch(artwork: Artwork, order: SewOrder): Task<Pattern> {
+  switch (artwork.kind) {
+    case 'imported':
+      return resizeImport(artwork, order);
+    case 'shapes':
+      return stitchShapes(artwork, order);
+    case 'painting':
+      return stitchPainting(artwork, order);
+  }
+}
+
+function sewingNotes(artwork: Artwork, { scale, fabric }: SewOrder): Note[] {
+  const capHeightMm = artwork.kind === 'shapes' ? artwork.capHeightMm : undefined;
+  const message = capHeightMm && smallLetterWarning(capHeightMm * scale, fabric);
+  return message ? [{ message }] : [];
+}
+
+/** Matches spools, applies the user's edits and makes the stitches, for a scale and a fabric. */
+export function* sewElement(artwork: Artwork, settings: SewSettings): Task<SewnElement> {
+  const { scalePct, edits, fabric = DEFAULT_FABRIC } = settings;
+  const { frameMm, finishedSideMm } = artwork;
+  const matched = yield* portion(0, MATCHING_SHARE, matchParts(artwork, settings));
+  const { parts, spools } = matched;
+  const { choices, unapplied } = resolveEdits(parts, edits, frameMm);
+  yield;
+  const { threads, indices } = spoolIndices(choices.map(({ spool }, index) => spool ?? spools[index]));
+
+  const kept = boundsOfParts(parts.filter((_, index) => choices[index].isSewn));
+  const forFabric = finishedSideMm ? outlineSizeMm(finishedSideMm, fabric) / outlineSizeMm(finishedSideMm) : 1;
+  const extent = {
+    widthMm: forFabric * (kept.maxX - kept.minX),
+    heightMm: forFabric * (kept.maxY - kept.minY),
+    marginMm: artwork.kind === 'imported' ? 0 : FABRIC_TRAITS[fabric].pullMm,
+  };
+  const order: SewOrder = {
+    parts: choices.map(({ spool, ...choice }, index) => ({
+      ...choice,
+      threadIndex: indices[index],
+      rgb: parts[index].rgb,
+    })),
+    threads,
+    fabric,
+    scale: (forFabric * scalePct) / 100,
+    centreMm: centreOf(kept),
+    size: designSizeMm(extent, scalePct),
+  };
+  return {
+    settings,
+    pattern: yield* portion(MATCHING_SHARE, 1, stitch(artwork, order)),
+    extent,
+    frameMm: transformBounds(frameMm, order.centreMm, order.scale),
+    rows: threadRows(matched, choices, frameMm),
+    unapplied,
+    notes: [...artwork.notes, ...sewingNotes(artwork, order)],
+  };
+}

@@ -1,0 +1,60 @@
+import type { Task } from '../../../lib/tasks/task';
+import type { Border, Edge } from './borders';
+import { joinAreas } from './join-areas';
+import { pieceOf, type Piece } from './piece';
+import { BARE } from './piece-map';
+
+/** An arm with this much of its sides under later colours is background showing between details, not a stroke. */
+const GROUND_SHARE = 0.65;
+/** A broad band is a backdrop when this much of its outline goes round much thinner strokes inside it. */
+const BACKDROP_SHARE = 0.3;
+const NARROWEST_BACKDROP_MM = 3.5;
+const DETAIL_WIDTH_SHARE = 0.6;
+
+function isBackdrop(widthMm: number, pieces: Piece[], { edges }: Border): boolean {
+  if (widthMm < NARROWEST_BACKDROP_MM) return false;
+  const lengthOf = (some: Edge[]): number => some.reduce((sum, { lengthMm }) => sum + lengthMm, 0);
+  const isByDetail = ({ neighbour }: Edge): boolean =>
+    neighbour !== BARE && (pieces[neighbour].network?.widthMm ?? Infinity) < DETAIL_WIDTH_SHARE * widthMm;
+  return lengthOf(edges.slice(1).flat().filter(isByDetail)) >= BACKDROP_SHARE * lengthOf(edges.flat());
+}
+
+function isCoveredArm(piece: Piece, pieces: Piece[], { sharedMm }: Border, ranks: Int32Array): boolean {
+  let [mouthMm, sidesMm, coveredMm] = [0, 0, 0];
+  for (const [neighbour, lengthMm] of sharedMm) {
+    if (neighbour !== BARE && pieces[neighbour].shapeIndex === piece.shapeIndex) mouthMm += lengthMm;
+    else sidesMm += lengthMm;
+    if (neighbour !== BARE && ranks[neighbour] > ranks[piece.index]) coveredMm += lengthMm;
+  }
+  return mouthMm > 0 && coveredMm >= GROUND_SHARE * sidesMm;
+}
+
+/**
+ * Turns into fill the strokes that are really background, such as a cheek between a nose and an outline or the disc
+ * behind a monogram, so that each reads as one surface. Returns nothing if there are none.
+ */
+export function* joinGrounds(pieces: Piece[], borders: Border[], ranks: Int32Array): Task<Piece[] | undefined> {
+  const isGround = (piece: Piece): boolean => {
+    const { network, index } = piece;
+    return (
+      !!network &&
+      (isCoveredArm(piece, pieces, borders[index], ranks) || isBackdrop(network.widthMm, pieces, borders[index]))
+    );
+  };
+  const grounds = new Set(pieces.filter(isGround));
+  if (grounds.size === 0) return undefined;
+  const partsByShape = new Map([...grounds].map(({ shapeIndex }) => [shapeIndex, [] as Piece[]]));
+  const kept: Piece[] = [];
+  for (const piece of pieces) {
+    const parts = !piece.network || grounds.has(piece) ? partsByShape.get(piece.shapeIndex) : undefined;
+    (parts ?? kept).push(piece);
+  }
+  const joined = kept.map((piece, index) => ({ ...piece, index }));
+  for (const parts of partsByShape.values()) {
+    const { threadIndex, shapeIndex } = parts[0];
+    for (const area of yield* joinAreas(parts.map(({ outline }) => outline))) {
+      joined.push(pieceOf(area, { index: joined.length, threadIndex, shapeIndex }));
+    }
+  }
+  return joined;
+}

@@ -1,0 +1,50 @@
+import type { Task } from '../../../lib/tasks/task';
+import { BARE, pieceAt } from '../plan/piece-map';
+import type { StitchPlan } from '../plan/stitch-plan';
+import type { CoverGrid } from './cover-grid';
+import { addHiddenLinks } from './hidden-links';
+import { LinkForest } from './link-forest';
+import { nearPairs, type NearPair } from './near-pairs';
+
+/** Outlines this close touch, given how far apart their points are. */
+const TOUCHING_MM = 0.45;
+/** The longest link that may lie in plain sight. Compensation covers its ends; in a pen line it only closes a gap. */
+const PLAIN_HOP_MM: Record<StitchPlan['source'], number> = { logo: 0.8, drawing: 1.2, lettering: 1.2 };
+/** A link may be longer over a later colour, or an earlier one of about its own lightness. */
+const FAINT_HOP_MM = 2;
+const FAINT_LIGHTNESS_GAP = 15;
+const HOP_SAMPLES = [0.25, 0.5, 0.75];
+
+function isFaint(
+  { map, pieces, ranks, threadLightness }: StitchPlan,
+  { from, holes: [x, y, toX, toY] }: NearPair,
+): boolean {
+  const lightnessOf = (piece: number): number => threadLightness[pieces[piece].threadIndex];
+  return HOP_SAMPLES.every((share) => {
+    const under = pieceAt(map, x + (toX - x) * share, y + (toY - y) * share);
+    if (under === BARE) return false;
+    return ranks[under] > ranks[from] || Math.abs(lightnessOf(under) - lightnessOf(from)) < FAINT_LIGHTNESS_GAP;
+  });
+}
+
+function joinPairs(forest: LinkForest, pairs: NearPair[], canJoin: (pair: NearPair) => boolean): void {
+  for (const pair of pairs) {
+    if (!forest.areJoined(pair.from, pair.to) && canJoin(pair)) forest.join(pair.from, pair.to, pair.holes);
+  }
+}
+
+/** Joins the pieces of each block: where they touch, then under later stitching, then by hops too short to see. */
+export function* linkPieces(plan: StitchPlan, cover?: CoverGrid): Task<LinkForest> {
+  const { pieces, blocks } = plan;
+  const plainHopMm = PLAIN_HOP_MM[plan.source];
+  const forest = new LinkForest(pieces.length);
+  for (const [rank, block] of blocks.entries()) {
+    const wantedSize = forest.size + block.length - 1;
+    const pairs = yield* nearPairs(block, blocks.length > 1 ? FAINT_HOP_MM : plainHopMm);
+    joinPairs(forest, pairs, ({ gapMm }) => gapMm <= TOUCHING_MM);
+    const canHide = cover && rank < blocks.length - 1;
+    if (canHide && forest.size < wantedSize) yield* addHiddenLinks(forest, plan, cover, { rank, wantedSize });
+    joinPairs(forest, pairs, (pair) => pair.gapMm <= plainHopMm || isFaint(plan, pair));
+  }
+  return forest;
+}

@@ -1,0 +1,95 @@
+import type { Lab } from '../../lib/colour/lab';
+import { inChunks, type Task } from '../../lib/tasks/task';
+import { streakOf, streakRules } from './streak';
+
+/** How each thread looks where each shade is wanted. */
+export interface BlendTable {
+  threadCount: number;
+  /**
+   * Four numbers at `4 * (shade * threadCount + thread)`. The first three are the thread's error as a vector in
+   * CIEDE2000-like units, linear in light, so that the errors of threads side by side add up to that of their blend.
+   * The fourth is the cost of seeing it as a streak, in those units squared.
+   */
+  values: Float32Array;
+  /** For each shade: the streak cost of its plainest thread, and how many times an error counts there. */
+  leastStreaks: Float32Array;
+  emphases: Float32Array;
+}
+
+/** In a feature, streaks count for more than errors do, so that an eye gets flat, crisp colours. */
+const FEATURE_FLATNESS = 1.2;
+/** How much of its squared error is left of a single line once the eye has blurred it. */
+const LINE_SHARE = 0.2;
+/** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */
+const DEAREST_LINE = 1200;
+
+function linearOfCurve(curved: number): number {
+  return curved > 0.2069 ? curved ** 3 : (curved - 16 / 116) / 7.787;
+}
+
+function slopeOfCurve(curved: number): number {
+  return curved > 0.2069 ? 1 / (3 * curved * curved) : 7.787;
+}
+
+/** CIELAB's three cube roots, of X, Y and Z. */
+function curvesOf(lightness: number, a: number, b: number): number[] {
+  const y = (lightness + 16) / 116;
+  return [y + a / 500, y, y - b / 200];
+}
+
+/** `threads` holds six numbers a thread: its CIELAB and its XYZ. */
+function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Float32Array): void {
+  const { values, leastStreaks, emphases } = table;
+  const curves = curvesOf(lab[0], lab[1], lab[2]);
+  const linear = curves.map(linearOfCurve);
+  const slopes = curves.map(slopeOfCurve);
+  const rules = streakRules(lab);
+  const { hueA, hueB, chromaScale, hueScale, chroma } = rules;
+  // As in CIEDE2000, a tinge of red or green tells more in a neutral colour.
+  const redScale = 1 + 0.5 / (1 + (chroma / 25) ** 4);
+  const errorScale = Math.sqrt(emphases[shade]);
+  const streakScale = emphases[shade] ** FEATURE_FLATNESS;
+  for (let at = 0, to = 4 * shade * table.threadCount; at < threads.length; at += 6, to += 4) {
+    const curveY = (threads[at + 4] - linear[1]) * slopes[1];
+    const errorA = 500 * redScale * ((threads[at + 3] - linear[0]) * slopes[0] - curveY);
+    const errorB = 200 * (curveY - (threads[at + 5] - linear[2]) * slopes[2]);
+    const along = (errorA * hueA + errorB * hueB) * chromaScale;
+    const across = (errorB * hueA - errorA * hueB) * hueScale;
+    values[to] = 116 * curveY * errorScale;
+    values[to + 1] = (along * hueA - across * hueB) * errorScale;
+    values[to + 2] = (along * hueB + across * hueA) * errorScale;
+    values[to + 3] = streakOf(rules, threads[at], threads[at + 1], threads[at + 2]) * streakScale;
+    if (values[to + 3] < leastStreaks[shade]) leastStreaks[shade] = values[to + 3];
+  }
+}
+
+/** `shadeTable` is laid out as in a PaintingArtwork. */
+export function* tabulateBlends(shadeTable: Float32Array, threadLabs: Lab[]): Task<BlendTable> {
+  const [shadeCount, threadCount] = [shadeTable.length / 4, threadLabs.length];
+  const threads = Float32Array.from(threadLabs.flatMap((lab) => [...lab, ...curvesOf(...lab).map(linearOfCurve)]));
+  const table = {
+    threadCount,
+    values: new Float32Array(4 * shadeCount * threadCount),
+    leastStreaks: new Float32Array(shadeCount).fill(Infinity),
+    emphases: new Float32Array(shadeCount),
+  };
+  yield* inChunks(shadeCount, Math.ceil(4096 / (threadCount + 8)), (start, end) => {
+    for (let shade = start, at = 4 * start; shade < end; shade++, at += 4) {
+      table.emphases[shade] = shadeTable[at + 3];
+      writeShade(table, shade, [shadeTable[at], shadeTable[at + 1], shadeTable[at + 2]], threads);
+    }
+  });
+  return table;
+}
+
+export function streakCost({ values, threadCount }: BlendTable, shade: number, thread: number): number {
+  return values[4 * (shade * threadCount + thread) + 3];
+}
+
+/** What it costs to see one step of a lone line of `thread` on `shade`. */
+export function lineCost({ values, threadCount, emphases }: BlendTable, shade: number, thread: number): number {
+  const at = 4 * (shade * threadCount + thread);
+  const error = values[at] * values[at] + values[at + 1] * values[at + 1] + values[at + 2] * values[at + 2];
+  const cost = LINE_SHARE * error + values[at + 3];
+  return (emphases[shade] * cost) / (1 + cost / (emphases[shade] * DEAREST_LINE));
+}

@@ -1,0 +1,100 @@
+import type { ShapePart } from '../design/artwork';
+import type { Thread } from '../design/thread';
+import { colourDifference } from '../lib/colour/difference';
+import { labOfHex } from '../lib/colour/lab';
+import type { Task } from '../lib/tasks/task';
+import { matchSpools } from './match-spools';
+import { surveyContacts, type Contacts } from './part-contacts';
+
+/** The strip along a Part's edge in which its colour is not seen as an even area. */
+const EDGE_STRIP_MM = 0.25;
+const LINE = { leastLengthMm: 6, leastWidthMm: 0.4, mostWidthMm: 2.5, leastSlenderness: 7 };
+/** A band of a gradient has another shade on each side. A line has this much of its border on one. */
+const LEAST_GROUND_SHARE = 0.75;
+/** In CIEDE2000. A spool further than this from a line's colour would make it another thing. */
+const MOST_STAND_IN_DIFFERENCE = 22;
+
+function sum(values: number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+function borderByColour(
+  { sharedMm }: Contacts,
+  parts: ShapePart[],
+  into = new Map<string, number>(),
+): Map<string, number> {
+  sharedMm.forEach((lengthMm, other) => into.set(parts[other].rgb, (into.get(parts[other].rgb) ?? 0) + lengthMm));
+  return into;
+}
+
+function* matchColours(
+  parts: ShapePart[],
+  contacts: Contacts[],
+  spools: Thread[],
+  allDistinct: boolean,
+): Task<Map<string, Thread>> {
+  const totalMm2 = sum(contacts.map(({ areaMm2 }) => areaMm2));
+  const colours = [...new Set(parts.map(({ rgb }) => rgb))]
+    .map((rgb) => {
+      const own = contacts.filter((_, index) => parts[index].rgb === rgb);
+      const sharedMm = new Map<string, number>();
+      for (const contact of own) borderByColour(contact, parts, sharedMm);
+      return {
+        rgb,
+        lab: labOfHex(rgb),
+        share: sum(own.map(({ areaMm2 }) => areaMm2)) / totalMm2,
+        evenShare: sum(own.map(({ areaMm2, borderMm }) => Math.max(0, areaMm2 - EDGE_STRIP_MM * borderMm))) / totalMm2,
+        isFlat: !parts.some((part) => part.rgb === rgb && part.isShading),
+        borderMm: sum(own.map(({ borderMm }) => borderMm)),
+        sharedMm,
+      };
+    })
+    .sort((one, other) => other.share - one.share);
+  const borderShare = (one: number, other: number): number =>
+    (colours[one].sharedMm.get(colours[other].rgb) ?? 0) / colours[one].borderMm;
+  const matched = yield* matchSpools(colours, spools, { allDistinct, borderShare });
+  return new Map(colours.map(({ rgb }, index) => [rgb, matched[index]]));
+}
+
+/** The colour that a Part lies on, if it is a line. */
+function groundOfLine(contact: Contacts, parts: ShapePart[]): string | undefined {
+  const lengthMm = contact.borderMm / 2;
+  const widthMm = contact.areaMm2 / lengthMm;
+  const mostWidthMm = Math.min(LINE.mostWidthMm, lengthMm / LINE.leastSlenderness);
+  if (lengthMm < LINE.leastLengthMm || widthMm < LINE.leastWidthMm || widthMm > mostWidthMm) return undefined;
+  return [...borderByColour(contact, parts)].find(([, mm]) => mm >= LEAST_GROUND_SHARE * contact.borderMm)?.[0];
+}
+
+/** Of the spools in use, the nearest to a line's colour that differs from its ground's the way that the line does. */
+function standInFor(lineRgb: string, groundRgb: string, spoolOf: Map<string, Thread>): Thread | undefined {
+  const line = labOfHex(lineRgb);
+  const lighter = line[0] - labOfHex(groundRgb)[0];
+  const [groundLightness] = labOfHex(spoolOf.get(groundRgb)!.rgb);
+  return [...spoolOf.values()]
+    .filter(({ rgb }) => lighter * (labOfHex(rgb)[0] - groundLightness) > 0)
+    .map((spool) => ({ spool, difference: colourDifference(line, labOfHex(spool.rgb)) }))
+    .filter(({ difference }) => difference <= MOST_STAND_IN_DIFFERENCE)
+    .sort((one, other) => one.difference - other.difference)[0]?.spool;
+}
+
+/**
+ * A spool for each Part. What is left out has no say in the choice for the rest. A line that would vanish into its
+ * ground, such as a vein on a wing, takes the design's next darker or lighter spool.
+ */
+export function* matchShapes(all: ShapePart[], spools: Thread[], allDistinct: boolean): Task<Thread[]> {
+  const parts = all.filter(({ leftOut }) => !leftOut);
+  const contacts = yield* surveyContacts(parts.map(({ rings }) => rings));
+  const spoolOf = yield* matchColours(parts, contacts, spools, allDistinct);
+  const standIns = new Map<ShapePart, Thread | undefined>();
+  parts.forEach((part, index) => {
+    const ground = groundOfLine(contacts[index], parts);
+    if (ground && spoolOf.get(ground) === spoolOf.get(part.rgb))
+      standIns.set(part, standInFor(part.rgb, ground, spoolOf));
+  });
+  for (const { rgb } of all) {
+    if (spoolOf.has(rgb)) continue;
+    const [spool] = yield* matchSpools([{ lab: labOfHex(rgb), share: 1, evenShare: 1, isFlat: true }], spools);
+    spoolOf.set(rgb, spool);
+  }
+  return all.map((part) => standIns.get(part) ?? spoolOf.get(part.rgb)!);
+}
