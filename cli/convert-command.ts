@@ -1,5 +1,6 @@
 import { MAX_SCALE_PCT, MIN_SCALE_PCT } from '@embroidery/engine/design';
 import { Command } from 'commander';
+import { chartOption } from './chart-option';
 import { numberBetween, outputOption } from './options';
 import { readDesign } from './read-design';
 import { sewDesign, type SewOptions } from './sew-design';
@@ -10,4 +11,7 @@ export const convertCommand = new Command('convert')
   .addOption(outputOption())
   .option('--scale <percent>', 'the new size', numberBetween(MIN_SCALE_PCT, MAX_SCALE_PCT), 100)
   .option('--angle <degrees>', 'a clockwise turn', numberBetween(-360, 360), 0)
-  .action(async (path: string, options: SewOptions) => sewDesign(await readDesign(path), { kind: 'file' }, options));
+  .addOption(chartOption('change the colours to these threads'))
+  .action(async (path: string, options: SewOptions) =>
+    sewDesign(await readDesign(path), { kind: 'file', matchesThreads: !!options.chart }, options),
+  );

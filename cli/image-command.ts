@@ -10,6 +10,7 @@ import {
   type StyleChoice,
 } from '@embroidery/engine/design';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { chartOption } from './chart-option';
 import { fabricOption, numberBetween, outputOption } from './options';
 import { readPicture } from './read-picture';
 import { runJob } from './run-job';
@@ -51,5 +52,6 @@ export const imageCommand = new Command('image')
   .addOption(new Option('--style <style>', 'what kind of picture it is').choices(STYLE_CHOICES).default('auto'))
   .option('--colours <count>', 'the most threads to use', threadCountOf)
   .addOption(fabricOption())
+  .addOption(chartOption('the threads to sew from (default: brother)'))
   .option('--mask-out <png>', 'also write the subject in white on black')
   .action(digitizeFile);

@@ -5,6 +5,7 @@ import {
   type Artwork,
   type Fabric,
   type Recipe,
+  type ThreadSet,
 } from '@embroidery/engine/design';
 import { DEFAULT_THREAD_SET } from '@embroidery/engine/spools';
 import { runJob } from './run-job';
@@ -13,6 +14,7 @@ import { writeDesign } from './write-design';
 export interface SewOptions {
   output: string;
   fabric?: Fabric;
+  chart?: ThreadSet;
   scale?: number;
   angle?: number;
 }
@@ -21,7 +23,7 @@ export interface SewOptions {
 export async function sewDesign(artwork: Artwork, recipe: Recipe, options: SewOptions): Promise<void> {
   const { output, fabric = DEFAULT_FABRIC, scale: scalePct = 100, angle: angleDeg = 0 } = options;
   const pose = { ...CENTRED, scalePct, angleDeg };
-  const settings = sewSettings({ fabric, threadSet: DEFAULT_THREAD_SET }, { recipe, edits: [], pose });
+  const settings = sewSettings({ fabric, threadSet: options.chart ?? DEFAULT_THREAD_SET }, { recipe, edits: [], pose });
   const { pattern, notes } = await runJob('sew', { artwork, settings });
   await writeDesign([{ pattern, position: pose }], output);
   for (const { message } of notes) console.error(`note: ${message}`);

@@ -25,7 +25,7 @@ export function withChoice(edits: PartEdit[], targets: EditTarget[], choice: Par
 export function sewSettings(design: Omit<Design, 'hoop' | 'elements'>, element: Omit<Element, 'id'>): SewSettings {
   const { recipe, edits, pose } = element;
   const own = { scalePct: pose.scalePct, edits };
-  if (recipe.kind === 'file') return own;
+  if (recipe.kind === 'file') return recipe.matchesThreads ? { ...own, threadSet: design.threadSet } : own;
   const threadCount = recipe.kind === 'picture' ? recipe.threadCount : undefined;
   return { ...own, fabric: design.fabric, threadSet: design.threadSet, threadCount };
 }

@@ -32,7 +32,11 @@ export const textRecipeSchema = z.object({
 });
 export type TextRecipe = z.infer<typeof textRecipeSchema>;
 
-const fileRecipeSchema = z.object({ kind: z.literal('file') });
+const fileRecipeSchema = z.object({
+  kind: z.literal('file'),
+  /** Sewn from the design's threads. Without it, a file keeps its own colours. */
+  matchesThreads: z.boolean().optional(),
+});
 
 /** How a source becomes Parts. */
 export const recipeSchema = z.discriminatedUnion('kind', [pictureRecipeSchema, textRecipeSchema, fileRecipeSchema]);

@@ -10,7 +10,7 @@ import { threadSchema, threadSetSchema } from './thread';
 export const sewSettingsSchema = z.object({
   scalePct: z.number(),
   edits: z.array(partEditSchema),
-  /** An opened file has neither: it keeps its own stitches and colours. */
+  /** An opened file has no fabric, and no set unless the user matched it: it keeps its own stitches and colours. */
   fabric: z.enum(FABRICS).optional(),
   threadSet: threadSetSchema.optional(),
   threadCount: z.int().optional(),

@@ -18,5 +18,9 @@ export type Thread = z.infer<typeof threadSchema>;
 /** What the user sews from. */
 export const threadSetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('chart'), chartId: z.enum(CHART_IDS) }),
+  /** The engine picks free colours. */
+  z.object({ kind: z.literal('true') }),
+  /** A copy of the user's list, so that a design keeps its spools when the list changes. */
+  z.object({ kind: z.literal('own'), spools: z.array(threadSchema).min(1) }),
 ]);
 export type ThreadSet = z.infer<typeof threadSetSchema>;

@@ -1,13 +1,15 @@
 import type { Artwork } from '../design/artwork';
 import { blockParts, layerParts, shapeParts, type Part } from '../design/parts';
-import { colourBlocks } from '../design/pattern';
 import type { SewSettings } from '../design/sewn-element';
 import type { Thread } from '../design/thread';
 import { rememberEach } from '../lib/tasks/remember';
 import type { Task } from '../lib/tasks/task';
 import { chooseThreads } from '../spools/blends/choose-threads';
+import { CHART_SPOOLS } from '../spools/charts';
+import { matchBlocks } from '../spools/match-blocks';
 import { matchShapes } from '../spools/match-shapes';
 import { DEFAULT_THREAD_SET, matchableSpools } from '../spools/thread-set';
+import { trueColourThread } from '../spools/true-colour';
 
 const PAINTING_THREAD_COUNT = 12;
 
@@ -17,12 +19,9 @@ export interface MatchedParts {
   spools: Thread[];
 }
 
-function* matchAnew(
-  artwork: Artwork,
-  { threadSet = DEFAULT_THREAD_SET, threadCount }: SewSettings,
-): Task<MatchedParts> {
+function* matchAnew(artwork: Artwork, { threadSet, threadCount }: SewSettings): Task<MatchedParts> {
   yield { step: 'Choosing threads', fraction: 0 };
-  const offered = matchableSpools(threadSet);
+  const offered = matchableSpools(threadSet ?? DEFAULT_THREAD_SET);
   switch (artwork.kind) {
     case 'shapes':
       return {
@@ -30,7 +29,8 @@ function* matchAnew(
         spools: yield* matchShapes(artwork.parts, offered, threadCount !== undefined),
       };
     case 'painting': {
-      const spools = yield* chooseThreads(artwork.keyColours, offered, threadCount ?? PAINTING_THREAD_COUNT);
+      const free = (): Thread[] => CHART_SPOOLS.map(({ rgb }) => trueColourThread(rgb));
+      const spools = yield* chooseThreads(artwork.keyColours, offered ?? free(), threadCount ?? PAINTING_THREAD_COUNT);
       return {
         parts: layerParts(
           artwork,
@@ -40,7 +40,7 @@ function* matchAnew(
       };
     }
     case 'imported':
-      return { parts: blockParts(artwork), spools: colourBlocks(artwork.stitches).map(({ thread }) => thread) };
+      return { parts: blockParts(artwork), spools: yield* matchBlocks(artwork.stitches, threadSet && offered) };
   }
 }
 

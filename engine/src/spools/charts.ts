@@ -31,3 +31,6 @@ export const THREAD_CHARTS = {
   sulky: chartOf('Sulky rayon', 'Sulky', sulky),
   'robison-anton': chartOf('Robison-Anton rayon', 'Robison-Anton', robisonAnton),
 } satisfies Record<ChartId, ThreadChart>;
+
+/** The matchable spools of every chart. */
+export const CHART_SPOOLS = Object.values(THREAD_CHARTS).flatMap(({ matchable }) => matchable);

@@ -1,2 +1,4 @@
 export * from './charts';
+export * from './read-palette';
 export * from './thread-set';
+export * from './true-colour';

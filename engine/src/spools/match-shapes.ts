@@ -5,6 +5,7 @@ import { labOfHex } from '../lib/colour/lab';
 import type { Task } from '../lib/tasks/task';
 import { matchSpools } from './match-spools';
 import { surveyContacts, type Contacts } from './part-contacts';
+import { trueColourThread } from './true-colour';
 
 /** The strip along a Part's edge in which its colour is not seen as an even area. */
 const EDGE_STRIP_MM = 0.25;
@@ -78,10 +79,11 @@ function standInFor(lineRgb: string, groundRgb: string, spoolOf: Map<string, Thr
 }
 
 /**
- * A spool for each Part. What is left out has no say in the choice for the rest. A line that would vanish into its
+ * A spool for each Part, or its own colour where no spools are given. What is left out has no say in the choice for the rest. A line that would vanish into its
  * ground, such as a vein on a wing, takes the design's next darker or lighter spool.
  */
-export function* matchShapes(all: ShapePart[], spools: Thread[], allDistinct: boolean): Task<Thread[]> {
+export function* matchShapes(all: ShapePart[], spools: Thread[] | undefined, allDistinct: boolean): Task<Thread[]> {
+  if (!spools) return all.map(({ rgb }) => trueColourThread(rgb));
   const parts = all.filter(({ leftOut }) => !leftOut);
   const contacts = yield* surveyContacts(parts.map(({ rings }) => rings));
   const spoolOf = yield* matchColours(parts, contacts, spools, allDistinct);

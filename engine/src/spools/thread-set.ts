@@ -4,7 +4,8 @@ import { THREAD_CHARTS } from './charts';
 
 export const DEFAULT_THREAD_SET: ThreadSet = { kind: 'chart', chartId: DEFAULT_CHART_ID };
 
-/** The spools of a set that the engine may choose from. */
-export function matchableSpools({ chartId }: ThreadSet): Thread[] {
-  return THREAD_CHARTS[chartId].matchable;
+/** The spools of a set that the engine may choose from. With true colours it is free to take any colour. */
+export function matchableSpools(set: ThreadSet): Thread[] | undefined {
+  if (set.kind === 'true') return undefined;
+  return set.kind === 'own' ? set.spools : THREAD_CHARTS[set.chartId].matchable;
 }
