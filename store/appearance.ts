@@ -1,8 +1,11 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { savedAs } from '@/services/saved-state';
 
-export type AppearanceChoice = 'light' | 'dark' | 'system';
+const savedSchema = z.object({ choice: z.enum(['light', 'dark', 'system']) });
+
+export type AppearanceChoice = z.infer<typeof savedSchema>['choice'];
 
 interface AppearanceStore {
   choice: AppearanceChoice;
@@ -10,5 +13,5 @@ interface AppearanceStore {
 }
 
 export const useAppearance = create<AppearanceStore>()(
-  persist((set) => ({ choice: 'system', choose: (choice) => set({ choice }) }), savedAs('appearance')),
+  persist((set) => ({ choice: 'system', choose: (choice) => set({ choice }) }), savedAs('appearance', savedSchema)),
 );

@@ -1,15 +1,18 @@
-import type { HoopField } from '@embroidery/engine/design';
-import type { MachineFormat } from '@embroidery/engine/formats';
+import { hoopFieldSchema } from '@embroidery/engine/design';
+import { MACHINE_FORMATS, type MachineFormat } from '@embroidery/engine/formats';
+import { z } from 'zod';
 
-export interface Hoop extends HoopField {
-  id: string;
-  name: string;
+const hoopSchema = hoopFieldSchema.extend({
+  id: z.string(),
+  name: z.string(),
   /** The frame's outer size, where a maker gives it. */
-  outerWMm?: number;
-  outerHMm?: number;
+  outerWMm: z.number().optional(),
+  outerHMm: z.number().optional(),
   /** The machines that take this hoop read this format, not the brand's. */
-  formatOverride?: MachineFormat;
-}
+  formatOverride: z.enum(MACHINE_FORMATS).optional(),
+});
+
+export type Hoop = z.infer<typeof hoopSchema>;
 
 export interface ModelLimit {
   models: string;
@@ -28,7 +31,6 @@ export interface Machine {
 }
 
 /** The hoop is held whole, because a custom one is in no list. */
-export interface MachineChoice {
-  machineId: string;
-  hoop: Hoop;
-}
+export const machineChoiceSchema = z.object({ machineId: z.string(), hoop: hoopSchema });
+
+export type MachineChoice = z.infer<typeof machineChoiceSchema>;

@@ -1,9 +1,11 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { migrate, versionAfter, type Migration } from '@/services/saved-state';
 import { createTurns } from '@/utils/in-turn';
 
 interface Options<State> {
   schema: z.ZodType<State>;
+  migrations?: Migration[];
   empty: State;
   read(): Promise<string | null>;
   write(json: string): Promise<void>;
@@ -11,6 +13,7 @@ interface Options<State> {
 
 interface DurableStore<State> {
   use: UseBoundStore<StoreApi<State>>;
+  /** Never rejects. If the disk cannot be read now, the next change reads it again. */
   load(): Promise<void>;
   /** Takes effect only once it is on disk, and rejects if it cannot be written. */
   commit(change: (state: State) => State): Promise<void>;
@@ -18,30 +21,46 @@ interface DurableStore<State> {
   cache(change: (state: State) => State): Promise<void>;
 }
 
+/** The first release wrote the state alone, with no version. */
+const saveSchema = z.union([
+  z.strictObject({ version: z.int().positive(), state: z.unknown() }),
+  z.unknown().transform((state) => ({ version: 1, state })),
+]);
+
 /** Unlike zustand's `persist`, it writes before it changes, and one change at a time. */
-export function createDurableStore<State>({ schema, empty, read, write }: Options<State>): DurableStore<State> {
+export function createDurableStore<State>(options: Options<State>): DurableStore<State> {
+  const { schema, migrations = [], empty, read, write } = options;
   const use = create<State>(() => empty);
   const inTurn = createTurns();
+  let isRead = false;
 
-  async function readSaved(): Promise<State> {
+  function parse(json: string | null): State {
     try {
-      return schema.parse(JSON.parse((await read()) ?? ''));
+      const { version, state } = saveSchema.parse(JSON.parse(json ?? ''));
+      return schema.parse(migrate(state, version, migrations));
     } catch {
       return empty;
     }
   }
 
+  async function readSaved(): Promise<void> {
+    use.setState(parse(await read()), true);
+    isRead = true;
+  }
+
   function update(change: (state: State) => State, save: Options<State>['write']): Promise<void> {
     return inTurn(async () => {
-      const next = change(use.getState());
-      await save(JSON.stringify(next));
-      use.setState(next, true);
+      // A save that could not be read, as from a locked keychain, must not be written over.
+      if (!isRead) await readSaved();
+      const state = change(use.getState());
+      await save(JSON.stringify({ version: versionAfter(migrations), state }));
+      use.setState(state, true);
     });
   }
 
   return {
     use,
-    load: () => inTurn(async () => use.setState(await readSaved(), true)),
+    load: () => inTurn(readSaved).catch(() => {}),
     commit: (change) => update(change, write),
     cache: (change) => update(change, (json) => write(json).catch(() => {})),
   };

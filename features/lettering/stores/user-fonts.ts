@@ -1,7 +1,8 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { savedAs } from '@/services/saved-state';
-import type { UserFont } from '../types';
+import { savedAs, savedList } from '@/services/saved-state';
+import { userFontSchema, type UserFont } from '../types';
 
 interface UserFonts {
   fonts: UserFont[];
@@ -16,6 +17,6 @@ export const useUserFonts = create<UserFonts>()(
       list: (font) => set(({ fonts }) => ({ fonts: [font, ...fonts.filter(({ id }) => id !== font.id)] })),
       unlist: (fontId) => set(({ fonts }) => ({ fonts: fonts.filter(({ id }) => id !== fontId) })),
     }),
-    savedAs('user-fonts'),
+    savedAs('user-fonts', z.object({ fonts: savedList(userFontSchema) })),
   ),
 );

@@ -1,17 +1,27 @@
-import { DEFAULT_FABRIC, type Fabric } from '@embroidery/engine/design';
-import { DEFAULT_CHART_ID, type ChartId } from '@embroidery/engine/spools';
+import {
+  CHART_IDS,
+  DEFAULT_CHART_ID,
+  DEFAULT_FABRIC,
+  FABRICS,
+  type ChartId,
+  type Fabric,
+} from '@embroidery/engine/design';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { savedAs } from '@/services/saved-state';
 import { MACHINES, usualChoice } from '../catalogue';
-import type { MachineChoice } from '../types';
+import { machineChoiceSchema, type MachineChoice } from '../types';
 
-interface SewingDefaults {
+const savedSchema = z.object({
   /** False until the user has answered the question about their machine. */
-  isMachineChosen: boolean;
-  machine: MachineChoice;
-  chartId: ChartId;
-  fabric: Fabric;
+  isMachineChosen: z.boolean(),
+  machine: machineChoiceSchema,
+  chartId: z.enum(CHART_IDS),
+  fabric: z.enum(FABRICS),
+});
+
+interface SewingDefaults extends z.infer<typeof savedSchema> {
   chooseMachine: (machine: MachineChoice, chartId: ChartId) => void;
   rememberFabric: (fabric: Fabric) => void;
 }
@@ -27,6 +37,6 @@ export const useSewingDefaults = create<SewingDefaults>()(
       chooseMachine: (machine, chartId) => set({ machine, chartId, isMachineChosen: true }),
       rememberFabric: (fabric) => set({ fabric }),
     }),
-    savedAs('sewing-defaults'),
+    savedAs('sewing-defaults', savedSchema),
   ),
 );
