@@ -1,8 +1,18 @@
 export const PICTURE_STYLES = ['logo', 'drawing', 'photo'] as const;
 export type PictureStyle = (typeof PICTURE_STYLES)[number];
 
-export const STYLE_CHOICES = ['auto', ...PICTURE_STYLES] as const;
+/** Other ways to sew a photo. They share its cut-out. */
+export const PHOTO_TREATMENTS = ['outline'] as const;
+
+export const STYLE_CHOICES = ['auto', ...PICTURE_STYLES, ...PHOTO_TREATMENTS] as const;
 export type StyleChoice = (typeof STYLE_CHOICES)[number];
+
+/** The kind of picture that a choice stands for. */
+export function kindOfChoice(choice: StyleChoice): PictureStyle | 'auto' {
+  return choice === 'auto' ? choice : (PICTURE_STYLES.find((style) => style === choice) ?? 'photo');
+}
+
+export const DEFAULT_DETAIL_PCT = 50;
 
 export const CHART_IDS = ['brother', 'janome', 'sulky', 'robison-anton'] as const;
 export type ChartId = (typeof CHART_IDS)[number];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PICTURE_STYLES } from './choices';
+import { faceSchema } from './face';
 import { bytes, gridOf } from './schema-parts';
 
 /** What was decided about a cropped picture. It is saved, so that every later change gives the same outline. */
@@ -13,5 +14,7 @@ export const cutOutSchema = z.object({
   modelFailure: z.string().optional(),
   /** The subject's alpha, for `model` and `plain`. The other methods follow from the picture alone. */
   mask: gridOf(bytes).optional(),
+  /** The people in a photo, largest first. */
+  faces: z.array(faceSchema).optional(),
 });
 export type CutOut = z.infer<typeof cutOutSchema>;

@@ -17,6 +17,10 @@ export const pictureRecipeSchema = z.object({
   /** From 0 to 1 across and down the whole source picture. */
   crop: boundsSchema.optional(),
   touchUps: z.array(touchUpSchema).optional(),
+  /** The eyes that the user marked, from 0 to 1 across and down the source. They overrule the faces that were found. */
+  eyes: z.array(pointSchema).optional(),
+  /** How much an outline shows, from 0 for the silhouette and face to 100. */
+  detailPct: z.number().min(0).max(100).optional(),
   /** The longest side of the stitches, before any edit. Until it is set, the hoop decides. */
   sizeMm: z.number().positive().optional(),
   /** The most threads to use. Without it, the picture decides. */

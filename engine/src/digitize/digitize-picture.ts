@@ -5,11 +5,13 @@ import { DEFAULT_SIZE_MM } from '../design/digitize-limits';
 import { startingSizeMm } from '../design/fit';
 import type { PictureRecipe } from '../design/recipe';
 import { reframed } from '../design/source-place';
+import { longestSide, transformBounds } from '../lib/geometry/bounds';
 import { boundsOfPicture, type Picture } from '../lib/raster/picture';
 import { portion, type Task } from '../lib/tasks/task';
 import { traceShapes } from './logo/trace-shapes';
 import { paintPhoto } from './photo/paint-photo';
 import { findSubject, trimSubject } from './subject/subject';
+import { smallFaceNotes, subjectFaces } from './subject/subject-faces';
 import { subjectNotes } from './subject/subject-notes';
 
 const SUBJECT_SHARE = 0.4;
@@ -30,7 +32,9 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
   const { cutOut } = found;
   const { subject, boundsPx } = yield* trimSubject(found, recipe);
   const sizeMm = recipe.sizeMm ?? (hoop ? startingSizeMm(subject.width / subject.height, hoop) : DEFAULT_SIZE_MM);
-  const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount };
+  const sourcePx = transformBounds(boundsOfPicture(picture), { x: boundsPx.minX, y: boundsPx.minY }, 1);
+  const marks = subjectFaces(subject, sourcePx, cutOut, recipe);
+  const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount, marks };
   const digitizing: Task<Artwork> =
     cutOut.style === 'photo' ? paintPhoto(subject, options) : traceShapes(subject, options);
   const made = yield* portion(SUBJECT_SHARE, 1, digitizing);
@@ -38,7 +42,11 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
     ...made,
     frameMm: reframed(boundsOfPicture(picture), boundsPx, made.frameMm),
     finishedSideMm: sizeMm,
-    notes: [...subjectNotes(subject, cutOut, sizeMm), ...made.notes],
+    notes: [
+      ...subjectNotes(subject, cutOut, sizeMm),
+      ...smallFaceNotes(marks, sourcePx, sizeMm / longestSide(boundsPx)),
+      ...made.notes,
+    ],
   };
   return { artwork, cutOut };
 }

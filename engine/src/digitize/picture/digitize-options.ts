@@ -1,4 +1,5 @@
 import type { PictureStyle } from '../../design/choices';
+import type { FaceMarks } from '../../design/face-marks';
 
 export interface DigitizeOptions {
   style: PictureStyle;
@@ -6,4 +7,6 @@ export interface DigitizeOptions {
   sizeMm: number;
   /** The most threads to use. Without it, the picture decides. */
   threadCount?: number;
+  /** The faces and eyes on a photo's subject, in its pixels. */
+  marks?: FaceMarks;
 }

@@ -1,3 +1,4 @@
+import { kindOfChoice } from '../../design/choices';
 import type { CutOut } from '../../design/cut-out';
 import type { PictureRecipe } from '../../design/recipe';
 import { boundsOfPicture, type Picture } from '../../lib/raster/picture';
@@ -38,7 +39,8 @@ function* contentOf(picture: Picture): Task<Content> {
 export function* decideCutOut(picture: Picture, recipe: PictureRecipe): Task<Omit<CutOut, 'madeFor'>> {
   yield { step: STEP, fraction: 0 };
   const content = recipe.removeBackground ? yield* contentOf(picture) : undefined;
-  const style = recipe.style === 'auto' ? yield* detectStyle(content?.seen ?? picture) : recipe.style;
+  const kind = kindOfChoice(recipe.style);
+  const style = kind === 'auto' ? yield* detectStyle(content?.seen ?? picture) : kind;
   if (!content) return { style, method: 'untouched' };
   const { seen, isTransparent, backdrop } = content;
   yield { step: STEP, fraction: 0.3 };

@@ -1,3 +1,4 @@
+import { kindOfChoice } from '../../design/choices';
 import type { CutOut } from '../../design/cut-out';
 import type { PictureRecipe } from '../../design/recipe';
 import type { Bounds } from '../../lib/geometry/bounds';
@@ -51,8 +52,12 @@ export function* findSubject({ picture: source, recipe, cutOut: last }: SubjectR
   const { style, removeBackground, touchUps = [] } = recipe;
   const box = cropPx(source, recipe.crop);
   const cropped = pictureWithin(source, box);
-  const madeFor = JSON.stringify([style, removeBackground, box.minX, box.minY, box.maxX, box.maxY]);
-  const cutOut = last?.madeFor === madeFor ? last : { ...(yield* decideCutOut(cropped, recipe)), madeFor };
+  const keyOf = (choice: string): string =>
+    JSON.stringify([choice, removeBackground, box.minX, box.minY, box.maxX, box.maxY]);
+  const kind = kindOfChoice(style);
+  const madeFor = keyOf(kind);
+  const isStillRight = last?.madeFor === madeFor || (last?.madeFor === keyOf('auto') && last.style === kind);
+  const cutOut = isStillRight ? last : { ...(yield* decideCutOut(cropped, recipe)), madeFor };
   const lifted = yield* lastLifted(cutOut, [], () => liftSubject(cropped, cutOut));
   const touchedUp = yield* applyTouchUps(source, { ...cutOut, picture: framedLike(source, lifted, box) }, touchUps);
   return { cutOut, picture: touchUps.length > 0 ? framedLike(source, pictureWithin(touchedUp, box), box) : touchedUp };

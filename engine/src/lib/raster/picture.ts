@@ -10,6 +10,6 @@ export interface Picture {
 /** The app and the command scale a picture down to this longest side before the engine sees it. */
 export const WORKING_SIDE_PX = 1024;
 
-export function boundsOfPicture({ width, height }: Picture): Bounds {
+export function boundsOfPicture({ width, height }: Pick<Picture, 'width' | 'height'>): Bounds {
   return { minX: 0, minY: 0, maxX: width, maxY: height };
 }
