@@ -32,7 +32,7 @@ export function colourBlocks(pattern: Pattern): ColourBlock[] {
 }
 
 /** The box around a range of holes, in the pattern's own units. */
-export function patternBounds({ x, y }: Pick<Pattern, 'x' | 'y'>, start = 0, end = x.length): Bounds {
+export function patternBounds({ x, y }: Record<'x' | 'y', ArrayLike<number>>, start = 0, end = x.length): Bounds {
   let minX = Infinity;
   let minY = Infinity;
   let maxX = -Infinity;

@@ -12,6 +12,8 @@ export const threadSchema = z.object({
   brand: z.string(),
   /** The file held no colour, so this one only tells the blocks apart. */
   isStandIn: z.boolean().optional(),
+  /** Not a colour but a step of an appliqué, as Brother's machines know them. It is never matched to a spool. */
+  appliqueStep: z.enum(['material', 'position', 'finish']).optional(),
 });
 export type Thread = z.infer<typeof threadSchema>;
 

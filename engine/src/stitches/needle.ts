@@ -3,6 +3,7 @@ import { UNITS_PER_MM, type Pattern } from '../design/pattern';
 import { PatternBuilder } from '../design/pattern-builder';
 import type { Thread } from '../design/thread';
 import type { Point } from '../lib/geometry/point';
+import { addPointsTowards } from '../lib/geometry/polyline';
 import { inChunks, type Task } from '../lib/tasks/task';
 
 /** Shorter stitches cut the cloth and break the thread. */
@@ -109,11 +110,10 @@ export class Needle {
   }
 
   private splitStitch(dx: number, dy: number): void {
-    const { x, y } = this;
+    const line = [this.x, this.y];
     // Rounding can lengthen a part by up to two units.
-    const parts = Math.ceil(Math.hypot(dx, dy) / (LONGEST_UNITS - 2));
-    for (let part = 1; part < parts; part++)
-      this.addHole(x + Math.round((dx * part) / parts), y + Math.round((dy * part) / parts));
+    addPointsTowards(line, this.x + dx, this.y + dy, Math.ceil(Math.hypot(dx, dy) / (LONGEST_UNITS - 2)));
+    for (let i = 2; i < line.length; i += 2) this.addHole(Math.round(line[i]), Math.round(line[i + 1]));
   }
 
   /** Goes to and fro between the last hole and a point on the stitch beside it, where that stitch hides the lock. */

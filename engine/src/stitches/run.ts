@@ -1,3 +1,4 @@
+import { addPointsTowards } from '../lib/geometry/polyline';
 import { SHORTEST_STITCH_MM } from './needle';
 
 export interface RunStyle {
@@ -50,13 +51,8 @@ export function runHoles(line: ArrayLike<number>, style: RunStyle = {}): number[
   for (let from = 0; from < line.length - 2;) {
     const to = nextCorner(line, from, stitchMm, toleranceMm);
     const parts = Math.ceil(lengthBetween(line, from, to) / stitchMm - 1e-6);
-    for (let part = 1; part <= parts; part++) {
-      const share = part / parts;
-      holes.push(
-        line[from] + (line[to] - line[from]) * share,
-        line[from + 1] + (line[to + 1] - line[from + 1]) * share,
-      );
-    }
+    addPointsTowards(holes, line[to], line[to + 1], parts);
+    if (parts > 0) holes.push(line[to], line[to + 1]);
     from = to;
   }
   return holes;

@@ -37,16 +37,25 @@ export function nearestPointIndex(points: ArrayLike<number>, x: number, y: numbe
   return nearest;
 }
 
+/** Adds the points that cut the way from a line's last point to (x, y) into equal parts, but not (x, y) itself. */
+export function addPointsTowards(line: number[], x: number, y: number, parts: number): void {
+  const fromX = line[line.length - 2];
+  const fromY = line[line.length - 1];
+  for (let part = 1; part < parts; part++)
+    line.push(fromX + ((x - fromX) * part) / parts, fromY + ((y - fromY) * part) / parts);
+}
+
 /** Cuts a ring's long edges into equal parts no longer than `longest`. */
 export function divideRing(ring: ArrayLike<number>, longest: number): Float32Array {
   const divided: number[] = [];
   for (let i = 0; i < ring.length; i += 2) {
-    const x = ring[i];
-    const y = ring[i + 1];
-    const dx = ring[(i + 2) % ring.length] - x;
-    const dy = ring[(i + 3) % ring.length] - y;
-    const parts = Math.ceil(Math.sqrt(dx * dx + dy * dy) / longest);
-    for (let part = 0; part < parts; part++) divided.push(x + (dx * part) / parts, y + (dy * part) / parts);
+    const nextX = ring[(i + 2) % ring.length];
+    const nextY = ring[(i + 3) % ring.length];
+    const dx = nextX - ring[i];
+    const dy = nextY - ring[i + 1];
+    if (dx === 0 && dy === 0) continue;
+    divided.push(ring[i], ring[i + 1]);
+    addPointsTowards(divided, nextX, nextY, Math.ceil(Math.sqrt(dx * dx + dy * dy) / longest));
   }
   return new Float32Array(divided);
 }

@@ -1,5 +1,5 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
-import { along, heading, pointBetween } from './measure';
+import { along, heading, pointBetween } from '../../lib/geometry/vectors';
 import type { RunAreas } from './run-areas';
 import type { ThreadTally } from './thread-tally';
 

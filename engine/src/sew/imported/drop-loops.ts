@@ -1,6 +1,6 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
+import { distanceToPath } from '../../lib/geometry/vectors';
 import { SHORTEST_STITCH_MM } from '../../stitches/needle';
-import { distanceToPath } from './measure';
 import type { RunAreas } from './run-areas';
 import type { ThreadTally } from './thread-tally';
 

@@ -1,5 +1,5 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
-import { across, along, heading, pointBetween } from './measure';
+import { across, along, heading, pointBetween } from '../../lib/geometry/vectors';
 
 /** A stitch that ends this far short of both its neighbours was shortened on purpose. */
 const LEAST_SHORTENING_MM = 0.25;

@@ -1,5 +1,5 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
-import { along, heading } from './measure';
+import { along, heading } from '../../lib/geometry/vectors';
 
 /** Cosines: a single hole turns back past 120°; a turn by way of the shape's edge ends up past 148°. */
 const SHARP_TURN = -0.5;

@@ -1,6 +1,7 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
+import { across, along, heading } from '../../lib/geometry/vectors';
+import { sumOf } from '../../lib/sum';
 import { findTurns } from './find-turns';
-import { across, along, heading, sumOf } from './measure';
 import { rowSpacings, SLACK_MM, spacingAt, widensSuddenly } from './row-spacing';
 
 /** Rows that go to and fro while the work moves sideways: satin, fill, and the underlay of both. */

@@ -1,6 +1,6 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
+import { pointBetween } from '../../lib/geometry/vectors';
 import type { Hole } from './ground';
-import { pointBetween } from './measure';
 import type { Resizing } from './resize-zigzag';
 import { sewRun } from './sew-run';
 

@@ -1,6 +1,6 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
+import { across, along, heading, scaledPoint } from '../../lib/geometry/vectors';
 import { SHORTEST_STITCH_MM } from '../../stitches/needle';
-import { across, along, heading, scaledPoint } from './measure';
 
 export const MOST_LOCK_HOLES = 8;
 const LOCK_REACH_MM = 3.2;

@@ -1,11 +1,11 @@
 import type { Point } from '../../lib/geometry/point';
+import { scaledPoint } from '../../lib/geometry/vectors';
 import type { Task } from '../../lib/tasks/task';
 import { findTurns } from './find-turns';
 import { findZigzags, type Zigzag } from './find-zigzags';
 import type { Hole } from './ground';
 import { resizeLapsAndRuns } from './laps';
 import { lockLength, MOST_LOCK_HOLES, resizeLock } from './locks';
-import { scaledPoint } from './measure';
 import { resizeZigzag, type Resizing } from './resize-zigzag';
 import { mergeTinyStitches } from './tiny-stitches';
 import { findWideZigzags } from './wide-zigzags';

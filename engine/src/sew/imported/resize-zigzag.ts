@@ -1,8 +1,8 @@
 import type { Point } from '../../lib/geometry/point';
+import { scaledPoint } from '../../lib/geometry/vectors';
 import { quantile } from '../../lib/raster/quantile';
 import { FEWEST_ROWS, type Zigzag } from './find-zigzags';
 import type { Ground, Hole } from './ground';
-import { scaledPoint } from './measure';
 import { OPEN_SPACING_MM } from './row-spacing';
 import { sewRun } from './sew-run';
 import { sewZigzag } from './sew-zigzag';

@@ -1,5 +1,5 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
-import { across, along, distanceToPath, heading } from './measure';
+import { across, along, distanceToPath, heading } from '../../lib/geometry/vectors';
 
 /** Same edge to same edge. Beyond this the cloth is meant to show, and a few chance turns of a run look much the same. */
 export const OPEN_SPACING_MM = 0.9;

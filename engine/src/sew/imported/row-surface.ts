@@ -1,5 +1,5 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
-import { along, heading } from './measure';
+import { along, heading } from '../../lib/geometry/vectors';
 
 const SAMPLE_MM = 2.5;
 const FEWEST_STEPS = 4;

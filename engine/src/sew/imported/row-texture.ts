@@ -1,7 +1,8 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
+import { across, along, heading } from '../../lib/geometry/vectors';
 import { quantile } from '../../lib/raster/quantile';
+import { sumOf } from '../../lib/sum';
 import type { Hole } from './ground';
-import { across, along, heading, sumOf } from './measure';
 
 /** How the holes lie along a zigzag's rows. */
 export type RowTexture =

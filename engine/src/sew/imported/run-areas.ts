@@ -1,6 +1,6 @@
 import type { Point } from '../../lib/geometry/point';
+import { heading, pointBetween } from '../../lib/geometry/vectors';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { heading, pointBetween } from './measure';
 import type { Resizing } from './resize-zigzag';
 
 /** In the ground's cells: an area is judged in squares of about 4 mm, placed every third of that. */

@@ -1,6 +1,6 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
+import { along, distanceToPath, heading, pointBetween, scaledPoint } from '../../lib/geometry/vectors';
 import { LONGEST_STITCH_MM, SHORTEST_STITCH_MM } from '../../stitches/needle';
-import { along, distanceToPath, heading, pointBetween, scaledPoint } from './measure';
 
 /** A running stitch may grow to this before it is split, or to a little over its old length if that is more. */
 const LONGEST_RUN_MM = 3.5;

@@ -1,8 +1,8 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
+import { across, along, heading, pointBetween, scaledPoint } from '../../lib/geometry/vectors';
 import { LONGEST_STITCH_MM } from '../../stitches/needle';
 import { parallelEnd, respaced, widened, withoutShortening, withShortening } from './edges';
 import type { Hole } from './ground';
-import { across, along, heading, pointBetween, scaledPoint } from './measure';
 import { RowSurface } from './row-surface';
 import { rowTexture, turnsSquarely } from './row-texture';
 

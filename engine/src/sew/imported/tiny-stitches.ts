@@ -1,6 +1,6 @@
 import { distanceBetween } from '../../lib/geometry/point';
+import { along, heading, pointBetween } from '../../lib/geometry/vectors';
 import type { Hole } from './ground';
-import { along, heading, pointBetween } from './measure';
 
 /** A stitch this short has no heading that the 0.1 mm grid can show, and would hide the turn that it is part of. */
 const TINY_STITCH_MM = 0.29;

@@ -1,7 +1,7 @@
 import { distanceBetween } from '../../lib/geometry/point';
+import { across, along, heading } from '../../lib/geometry/vectors';
 import type { Zigzag } from './find-zigzags';
 import type { Ground, Hole } from './ground';
-import { across, along, heading } from './measure';
 
 /** The cosine of the least turn: a little under a right angle. */
 const LEAST_TURN = 0.2;

@@ -1,3 +1,5 @@
+import { patternBounds } from '../../design/pattern';
+import { PointGrid } from '../../lib/geometry/point-grid';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import type { Strokes } from './strokes';
 import type { TravelMap } from './travel-map';
@@ -22,33 +24,24 @@ export interface Chains {
 /** Pairs of ends, listed by class of cost. */
 function* findLinks({ x, y, points }: Strokes, map: TravelMap): Task<number[][]> {
   const links: number[][] = Array.from({ length: COST_CLASSES }, () => []);
-  const endsInCell = new Map<number, number[]>();
-  const cellMm = 2 * LONGEST_LINK_MM;
+  const grid = new PointGrid(patternBounds({ x, y }), LONGEST_LINK_MM, x.length);
   const { sqrt } = Math;
   function addEnd(end: number): void {
     const endX = x[end];
     const endY = y[end];
     const endCell = map.cellOfPoint(points[end]);
-    // A key is the row in the high bits and the column in the low. These four cells hold every end within reach.
-    const corner = ((endY / cellMm + 0.5) << 12) + ((endX / cellMm + 0.5) | 0);
-    for (let quarter = 0; quarter < 4; quarter++) {
-      const others = endsInCell.get(corner + ((quarter >> 1) << 12) + (quarter & 1));
-      for (let i = 0; others !== undefined && i < others.length; i++) {
-        const other = others[i];
-        const dx = x[other] - endX;
-        const dy = y[other] - endY;
-        const squared = dx * dx + dy * dy;
-        if (squared > LONGEST_LINK_MM * LONGEST_LINK_MM || other >> 1 === end >> 1) continue;
-        const lengthMm = sqrt(squared) + 1e-6;
-        const cell = lengthMm < 1 ? endCell : map.cellAt(endX + dx / 2, endY + dy / 2);
-        const cost = map.moveCost(cell, dx, dy, lengthMm) + LINK_COST * lengthMm;
-        if (cost < DEAREST_LINK) links[(COST_CLASSES * sqrt(cost / DEAREST_LINK)) | 0].push(end, other);
-      }
+    for (let i = 0, count = grid.gather(endX, endY); i < count; i++) {
+      const other = grid.near[i];
+      const dx = x[other] - endX;
+      const dy = y[other] - endY;
+      const squared = dx * dx + dy * dy;
+      if (squared > LONGEST_LINK_MM * LONGEST_LINK_MM || other >> 1 === end >> 1) continue;
+      const lengthMm = sqrt(squared) + 1e-6;
+      const cell = lengthMm < 1 ? endCell : map.cellAt(endX + dx / 2, endY + dy / 2);
+      const cost = map.moveCost(cell, dx, dy, lengthMm) + LINK_COST * lengthMm;
+      if (cost < DEAREST_LINK) links[(COST_CLASSES * sqrt(cost / DEAREST_LINK)) | 0].push(end, other);
     }
-    const cell = ((endY / cellMm + 1) << 12) + ((endX / cellMm + 1) | 0);
-    const own = endsInCell.get(cell);
-    if (own) own.push(end);
-    else endsInCell.set(cell, [end]);
+    grid.add(endX, endY);
   }
   yield* inChunks(x.length, 512, (start, stop) => {
     for (let end = start; end < stop; end++) addEnd(end);

@@ -1,7 +1,7 @@
+import { measureBounds } from '../../design/centre-pattern';
 import type { SizeMm } from '../../design/design-box';
 import type { Pattern } from '../../design/pattern';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { measurePattern } from '../../stitches/measure-pattern';
 import { reachUnits } from '../../stitches/needle';
 
 /** Less is not worth moving holes off the places chosen for them. */
@@ -23,7 +23,7 @@ function stretchAxis(values: Int32Array, low: number, high: number, reach: numbe
  * its box. This stretches it, in place, to the size that the user asked for.
  */
 export function* stretchToSize(pattern: Pattern, { widthMm, heightMm }: SizeMm): Task<void> {
-  const { minX, minY, maxX, maxY } = yield* measurePattern(pattern);
+  const { minX, minY, maxX, maxY } = yield* measureBounds(pattern);
   const sewn = widthMm > heightMm ? maxX - minX : maxY - minY;
   const wanted = 2 * reachUnits(Math.max(widthMm, heightMm));
   if (wanted - sewn < LEAST_SHORTFALL_UNITS) return;

@@ -1,5 +1,6 @@
 import { UNITS_PER_MM, type Pattern } from '../../design/pattern';
 import type { Bounds } from '../../lib/geometry/bounds';
+import { StitchGrid } from './stitch-grid';
 
 /** Past these, over a 2 x 2 mm patch, needles bend and thread frays. Three full layers are 15 mm of thread. */
 const MOST_THREAD_PER_MM2 = 18.5;
@@ -15,20 +16,18 @@ const MOST_PATCH_HOLES = MOST_HOLES_PER_MM2 * PATCH_MM2;
 export class Crowding {
   readonly cellCount: number;
   private readonly pattern: Pattern;
+  private readonly grid: StitchGrid;
   private readonly width: number;
-  private readonly left: number;
-  private readonly top: number;
   private readonly thread: Float32Array;
   private readonly holes: Int16Array;
   /** For each cell, the most crowded patch over it when last marked; zero where none was over the limit. */
   private readonly worstPatch: Int32Array;
 
-  constructor(pattern: Pattern, { minX, minY, maxX, maxY }: Bounds) {
+  constructor(pattern: Pattern, bounds: Bounds) {
     this.pattern = pattern;
-    this.left = minX - PATCH_CELLS * CELL_UNITS;
-    this.top = minY - PATCH_CELLS * CELL_UNITS;
-    this.width = Math.ceil((maxX - this.left) / CELL_UNITS) + PATCH_CELLS + 1;
-    this.cellCount = this.width * (Math.ceil((maxY - this.top) / CELL_UNITS) + PATCH_CELLS + 1);
+    this.grid = new StitchGrid(bounds, CELL_UNITS, PATCH_CELLS);
+    this.width = this.grid.width;
+    this.cellCount = this.grid.cellCount;
     this.thread = new Float32Array(this.cellCount);
     this.holes = new Int16Array(this.cellCount);
     this.worstPatch = new Int32Array(this.cellCount);
@@ -36,18 +35,16 @@ export class Crowding {
 
   /** Adds, or with a sign of -1 takes away, the stitch between two of the pattern's holes and the hole where it ends. */
   count(from: number, to: number, sign: number): void {
-    const { pattern, thread, width } = this;
-    const dx = (pattern.x[to] - pattern.x[from]) / CELL_UNITS;
-    const dy = (pattern.y[to] - pattern.y[from]) / CELL_UNITS;
-    const cells = Math.sqrt(dx * dx + dy * dy);
-    const parts = (cells | 0) + 1;
-    const amount = (sign * cells * CELL_UNITS) / parts;
-    const stepX = dx / parts;
-    const stepY = dy / parts;
-    let x = (pattern.x[from] - this.left) / CELL_UNITS + stepX / 2;
-    let y = (pattern.y[from] - this.top) / CELL_UNITS + stepY / 2;
-    for (let part = 0; part < parts; part++, x += stepX, y += stepY) thread[(y | 0) * width + (x | 0)] += amount;
-    this.holes[this.cellAt(pattern.x[to], pattern.y[to])] += sign;
+    const { grid, thread } = this;
+    const { x, y } = this.pattern;
+    const dx = x[to] - x[from];
+    const dy = y[to] - y[from];
+    const units = Math.sqrt(dx * dx + dy * dy);
+    const parts = ((units / CELL_UNITS) | 0) + 1;
+    const amount = (sign * units) / parts;
+    grid.trace(x[from], y[from], x[to], y[to], parts);
+    for (let part = 0, { traced } = grid; part < parts; part++) thread[traced[part]] += amount;
+    this.holes[grid.cellAt(x[to], y[to])] += sign;
   }
 
   /** Finds the patches over the limit that hold any of these cells, and says whether there were any. */
@@ -69,12 +66,8 @@ export class Crowding {
 
   /** Whether a point lies in a marked patch that is still over the limit. */
   isCrowded(x: number, y: number): boolean {
-    const patch = this.worstPatch[this.cellAt(x, y)];
+    const patch = this.worstPatch[this.grid.cellAt(x, y)];
     return patch !== 0 && this.load(patch) > 1;
-  }
-
-  private cellAt(x: number, y: number): number {
-    return (((y - this.top) / CELL_UNITS) | 0) * this.width + (((x - this.left) / CELL_UNITS) | 0);
   }
 
   /** One at the limit of thread or of holes. */

@@ -1,6 +1,6 @@
+import { measureBounds } from '../../design/centre-pattern';
 import { Command, UNITS_PER_MM, type Pattern } from '../../design/pattern';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { measurePattern } from '../measure-pattern';
 import { LONGEST_STITCH_MM, SHORTEST_STITCH_MM } from '../needle';
 import { Crowding } from './crowding';
 
@@ -92,7 +92,7 @@ function* keptHoles({ pattern, next }: Thinning): Task<Pattern> {
 export function* thinOut(pattern: Pattern): Task<Pattern> {
   const { commands } = pattern;
   if (commands.length === 0) return pattern;
-  const crowding = new Crowding(pattern, yield* measurePattern(pattern));
+  const crowding = new Crowding(pattern, yield* measureBounds(pattern));
   const next = new Int32Array(commands.length);
   yield* inChunks(commands.length, HOLES_PER_CHUNK, (start, end) => {
     for (let hole = start; hole < end; hole++) {

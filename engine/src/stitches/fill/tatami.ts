@@ -4,12 +4,9 @@ import { leavesFirst } from '../leaves-first';
 import { runHoles } from '../run';
 import { rowY, splitSection, type RowMap, type RowPlace, type Section } from './row-map';
 import { travelLine } from './row-travel';
+import { firstHoleMm, STAGGER_ROWS, TURN_CLEARANCE_MM } from './stagger';
 
 const TATAMI_STITCH_MM = 4.4;
-/** Each row's holes move on by one part in this many of a stitch, so that they form no groove. */
-const STAGGER_ROWS = 4;
-/** No hole goes nearer than this to the turn at a row's end. */
-const TURN_CLEARANCE_MM = 0.8;
 /** A row's first stitch slants across from the row before. A long one would leave a wedge of cloth, so it gets a hole part way. */
 const LONGEST_LEAD_MM = 1.4;
 const LEAD_PARTS = 5;
@@ -82,7 +79,7 @@ function addRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: bo
   const start = holes[holes.length - 2] * way + TURN_CLEARANCE_MM;
   const end = (goesRight ? right : -left) - TURN_CLEARANCE_MM;
   const shift = ((Math.floor(y / map.pitch) % STAGGER_ROWS) / STAGGER_ROWS) * TATAMI_STITCH_MM * way;
-  const first = Math.ceil((start - shift) / TATAMI_STITCH_MM) * TATAMI_STITCH_MM + shift;
+  const first = firstHoleMm(start, shift, TATAMI_STITCH_MM);
   const lead = Math.min(first, end + TURN_CLEARANCE_MM) - start;
   if (lead > LONGEST_LEAD_MM) holes.push((start + lead / LEAD_PARTS) * way, y);
   for (let along = first; along <= end; along += TATAMI_STITCH_MM) holes.push(along * way, y);

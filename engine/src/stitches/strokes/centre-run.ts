@@ -1,3 +1,4 @@
+import { appendPoints, reversePoints } from '../../lib/geometry/polyline';
 import { runHoles } from '../run';
 import type { Stroke } from './stroke-network';
 
@@ -5,18 +6,10 @@ const LINE_RUN = { stitchMm: 2.2, toleranceMm: 0.09 };
 /** Under satin a run may cut bends a little more. */
 const HIDDEN_RUN = { stitchMm: 2.5, toleranceMm: 0.15 };
 
-export function append(holes: number[], more: number[]): void {
-  for (let i = 0; i < more.length; i++) holes.push(more[i]);
-}
-
 function runUp({ stations }: Stroke, low: number, high: number): number[] {
   const line: number[] = [];
   for (let i = low; i <= high; i++) line.push(stations[i].x, stations[i].y);
   return runHoles(line, stations[(low + high) >> 1].kind === 'satin' ? HIDDEN_RUN : LINE_RUN);
-}
-
-function reversed(holes: number[]): number[] {
-  return holes.map((_, i) => holes[holes.length - 2 - i + 2 * (i % 2)]);
 }
 
 /**
@@ -31,8 +24,8 @@ export function centreRun(stroke: Stroke, from: number, to: number): number[] {
   const holes = [stations[low].x, stations[low].y];
   for (let start = low, i = low + 1; i <= high; i++) {
     if (i < high && !stops.has(i) && stations[i - 1].kind === stations[i + 1].kind) continue;
-    append(holes, runUp(stroke, start, i).slice(2));
+    appendPoints(holes, runUp(stroke, start, i).slice(2));
     start = i;
   }
-  return from <= to ? holes : reversed(holes);
+  return from <= to ? holes : reversePoints(holes);
 }

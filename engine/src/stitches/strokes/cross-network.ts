@@ -1,5 +1,6 @@
 import type { Point } from '../../lib/geometry/point';
-import { append, centreRun } from './centre-run';
+import { appendPoints } from '../../lib/geometry/polyline';
+import { centreRun } from './centre-run';
 import type { StrokeNetwork } from './stroke-network';
 import { growTree, linksTo, nearestPlace } from './stroke-tree';
 
@@ -9,10 +10,10 @@ export function crossNetwork(network: StrokeNetwork, from: Point, to: Point): nu
   const end = nearestPlace(network, to);
   const holes: number[] = [];
   for (const link of linksTo(growTree(stroke), end.stroke)) {
-    append(holes, centreRun(stroke, station, link.station));
+    appendPoints(holes, centreRun(stroke, station, link.station));
     stroke = link.other;
     station = link.otherStation;
   }
-  append(holes, centreRun(stroke, station, end.station));
+  appendPoints(holes, centreRun(stroke, station, end.station));
   return holes;
 }

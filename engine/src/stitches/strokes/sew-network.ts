@@ -1,6 +1,7 @@
 import type { Point } from '../../lib/geometry/point';
+import { appendPoints } from '../../lib/geometry/polyline';
 import type { Task } from '../../lib/tasks/task';
-import { append, centreRun } from './centre-run';
+import { centreRun } from './centre-run';
 import type { Link, Station, Stroke, StrokeNetwork, StrokeStyle } from './stroke-network';
 import { growTree, linksTo, nearestPlace, type Place, type StrokeTree } from './stroke-tree';
 import { addTopStitches, finishTowards, spansByKind } from './top-stitches';
@@ -61,7 +62,7 @@ function satinEnd({ finished }: Walk, { stations, links }: Stroke, station: numb
 }
 
 function travel({ holes }: Walk, stroke: Stroke, from: number, to: number): void {
-  append(holes, centreRun(stroke, hiddenStation(stroke, from), hiddenStation(stroke, to)));
+  appendPoints(holes, centreRun(stroke, hiddenStation(stroke, from), hiddenStation(stroke, to)));
 }
 
 /** Runs out from `near` to one end, sewing the side strokes on the way, and covers that part coming back. */

@@ -1,7 +1,9 @@
 import type { Point } from '../../lib/geometry/point';
-import { LONGEST_STITCH_MM } from '../needle';
+import { appendPoints } from '../../lib/geometry/polyline';
 import { tripled } from '../run';
-import { append, centreRun } from './centre-run';
+import { NARROWEST_SHORTENED_MM, shortenedShare } from '../satin/shortening';
+import { addLongStitch } from '../satin/split-stitch';
+import { centreRun } from './centre-run';
 import type { Station, Stroke, StrokeStyle } from './stroke-network';
 
 const THINNEST_SATIN_MM = 1;
@@ -10,40 +12,10 @@ const THINNEST_LETTER_MM = 1.15;
 const SMALL_LETTER_MM = 10;
 /** Towel loops swallow anything thinner. */
 const THINNEST_ON_TOWEL_MM = 1.5;
-/** Leaves room for rounding. */
-const LONGEST_SATIN_MM = LONGEST_STITCH_MM - 0.15;
-/** Inside a bend, stitches stop where they come this close to their neighbours. Their ends vary, or they would draw a line. */
-const CROWDED_MM = 0.22;
-const SHORTENING_JITTER = [0.03, 0.12, 0, 0.08, 0.15];
-const LEAST_SHORTENING = 0.12;
-const MOST_SHORTENING = 0.6;
-const LEAST_SHORTENED_MM = 1.4;
-/** Even round a sharp corner, one stitch in this many reaches the edge. */
-const FULL_STITCH_EVERY = 8;
-/** Where a long stitch is split, from -1 to 1 of the room that it has. Neighbours differ, or they would draw a groove. */
-const STAGGER = [0, 0.9, -0.6, 0.35, -1, 0.65, -0.3];
-const STAGGER_SHARE = 0.45;
 
 function thinnestSatinMm({ fabric, letterHeightMm = 0 }: StrokeStyle): number {
   if (fabric === 'towel') return THINNEST_ON_TOWEL_MM;
   return letterHeightMm >= SMALL_LETTER_MM ? THINNEST_LETTER_MM : THINNEST_SATIN_MM;
-}
-
-/** Stitches to a hole, in staggered parts if it is too far for one. */
-export function addLongStitch(holes: number[], x: number, y: number, row: number): void {
-  const fromX = holes[holes.length - 2];
-  const fromY = holes[holes.length - 1];
-  const lengthMm = Math.sqrt((x - fromX) * (x - fromX) + (y - fromY) * (y - fromY));
-  if (lengthMm > LONGEST_SATIN_MM) {
-    const parts = Math.ceil(lengthMm / (LONGEST_SATIN_MM - 0.7));
-    const partMm = lengthMm / parts;
-    const staggerMm = STAGGER[row % STAGGER.length] * Math.min(LONGEST_SATIN_MM - partMm, STAGGER_SHARE * partMm);
-    for (let part = 1; part < parts; part++) {
-      const share = (part * partMm + (row % 2 === 0 ? staggerMm : -staggerMm)) / lengthMm;
-      holes.push(fromX + (x - fromX) * share, fromY + (y - fromY) * share);
-    }
-  }
-  holes.push(x, y);
 }
 
 /** The signed distance from the centre to the hole on one side: 1 is right and -1 is left. */
@@ -55,28 +27,16 @@ function reachMm({ widthMm, leftPullMm, rightPullMm }: Station, side: number, th
   return side * (widthMm / 2 + pullMm + widening * share);
 }
 
-/**
- * The share of the width by which a hole on one side stays in from the edge. As on a ruler's scale, every second
- * stitch is shortened first, then every fourth, so that thread lies about evenly in a fan of any tightness.
- */
+/** The share of the width by which a hole on one side stays in from the edge. */
 function shortening(stations: Station[], index: number, side: number): number {
   const { acrossX, acrossY, widthMm } = stations[index];
-  if (widthMm < LEAST_SHORTENED_MM || index === 0 || index === stations.length - 1) return 0;
+  if (widthMm < NARROWEST_SHORTENED_MM || index === 0 || index === stations.length - 1) return 0;
   const before = stations[index - 1];
   const after = stations[index + 1];
   const middleMm = (after.x - before.x) * acrossY - (after.y - before.y) * acrossX;
   const turnRad = (after.acrossX - before.acrossX) * acrossY - (after.acrossY - before.acrossY) * acrossX;
   const squeezeMm = -side * turnRad * widthMm;
-  const edgeMm = middleMm - squeezeMm / 2;
-  if (edgeMm >= CROWDED_MM || squeezeMm <= 0) return 0;
-  const row = index >> 1;
-  if (row % FULL_STITCH_EVERY === 0) return 0;
-  const share = (CROWDED_MM / (row & -row) - edgeMm) / squeezeMm;
-  if (share <= 0) return 0;
-  return Math.min(
-    MOST_SHORTENING,
-    Math.max(LEAST_SHORTENING, share) + SHORTENING_JITTER[row % SHORTENING_JITTER.length],
-  );
+  return shortenedShare(index >> 1, middleMm - squeezeMm / 2, squeezeMm);
 }
 
 function addSatin(holes: number[], stations: Station[], { from, to }: Span, thinnestMm: number): void {
@@ -116,7 +76,7 @@ export function addTopStitches(holes: number[], stroke: Stroke, span: Span, styl
   const { kind } = stroke.stations[span.from];
   if (kind === 'satin') return addSatin(holes, stroke.stations, span, thinnestSatinMm(style));
   const run = centreRun(stroke, span.from, span.to);
-  append(holes, kind === 'bean' ? tripled(run) : run);
+  appendPoints(holes, kind === 'bean' ? tripled(run) : run);
 }
 
 /** Ends a satin on the edge that faces `onwards`, so that the next stitch does not slant across it. */

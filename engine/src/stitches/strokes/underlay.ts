@@ -1,7 +1,8 @@
+import { appendPoints } from '../../lib/geometry/polyline';
 import { runHoles } from '../run';
-import { append } from './centre-run';
+import { addLongStitch } from '../satin/split-stitch';
 import type { Station, StrokeStyle } from './stroke-network';
-import { addLongStitch, type Span } from './top-stitches';
+import type { Span } from './top-stitches';
 
 /** Each width passed adds a layer to the centre run: edge runs, then a double zigzag. */
 const EDGE_RUN_FROM_MM = 2.5;
@@ -36,7 +37,7 @@ function addEdgeRun(holes: number[], stations: Station[], { from, to }: Span, si
     const reach = side * safeReachMm(stations, index);
     line.push(x + acrossX * reach, y + acrossY * reach);
   }
-  append(holes, runHoles(line, EDGE_RUN));
+  appendPoints(holes, runHoles(line, EDGE_RUN));
 }
 
 function addZigzag(holes: number[], stations: Station[], { from, to }: Span): void {

@@ -1,3 +1,7 @@
+import { joinBounds } from '../../../lib/geometry/bounds';
+import { PointGrid } from '../../../lib/geometry/point-grid';
+import { ringBounds } from '../../../lib/geometry/rings';
+import { sumOf } from '../../../lib/sum';
 import { inChunks, type Task } from '../../../lib/tasks/task';
 import type { Piece } from '../plan/piece';
 
@@ -9,52 +13,40 @@ export interface NearPair {
   gapMm: number;
 }
 
-/** Outline points in square cells twice as wide as the reach, each cell's points chained through `next`. */
-interface PointGrid {
+/** The outline points met so far, and the piece of each. */
+interface Outlines {
   reachMm: number;
-  heads: Map<number, number>;
-  next: number[];
-  x: number[];
-  y: number[];
+  grid: PointGrid;
   piece: number[];
 }
 
-const CELLS_PER_ROW = 8192;
 const POINTS_PER_CHUNK = 1024;
 
-function cellOf(x: number, y: number, reachMm: number): number {
-  return Math.floor(y / reachMm) * CELLS_PER_ROW + Math.floor(x / reachMm);
-}
-
-function findNear(grid: PointGrid, from: number, ring: Float32Array, pairs: Map<number, NearPair>): void {
-  const { reachMm, heads, next } = grid;
+function findNear(
+  { reachMm, grid, piece }: Outlines,
+  from: number,
+  ring: Float32Array,
+  pairs: Map<number, NearPair>,
+): void {
   for (let i = 0; i < ring.length; i += 2) {
     const x = ring[i];
     const y = ring[i + 1];
-    // A point's reach overlaps at most two cells each way.
-    const corner = cellOf(x - reachMm, y - reachMm, 2 * reachMm);
-    for (let quarter = 0; quarter < 4; quarter++) {
-      for (let at = heads.get(corner + (quarter & 1) + (quarter >> 1) * CELLS_PER_ROW) ?? -1; at >= 0; at = next[at]) {
-        const dx = grid.x[at] - x;
-        const dy = grid.y[at] - y;
-        if (dx * dx + dy * dy > reachMm * reachMm) continue;
-        const to = grid.piece[at];
-        const gapMm = Math.sqrt(dx * dx + dy * dy);
-        if (gapMm < (pairs.get(to)?.gapMm ?? Infinity))
-          pairs.set(to, { from, to, holes: [x, y, x + dx, y + dy], gapMm });
-      }
+    for (let k = 0, count = grid.gather(x, y); k < count; k++) {
+      const at = grid.near[k];
+      const dx = grid.x[at] - x;
+      const dy = grid.y[at] - y;
+      if (dx * dx + dy * dy > reachMm * reachMm) continue;
+      const to = piece[at];
+      const gapMm = Math.sqrt(dx * dx + dy * dy);
+      if (gapMm < (pairs.get(to)?.gapMm ?? Infinity)) pairs.set(to, { from, to, holes: [x, y, x + dx, y + dy], gapMm });
     }
   }
 }
 
-function addPoints(grid: PointGrid, piece: number, ring: Float32Array): void {
+function addPoints(outlines: Outlines, piece: number, ring: Float32Array): void {
   for (let i = 0; i < ring.length; i += 2) {
-    const cell = cellOf(ring[i], ring[i + 1], 2 * grid.reachMm);
-    grid.next.push(grid.heads.get(cell) ?? -1);
-    grid.heads.set(cell, grid.x.length);
-    grid.x.push(ring[i]);
-    grid.y.push(ring[i + 1]);
-    grid.piece.push(piece);
+    outlines.grid.add(ring[i], ring[i + 1]);
+    outlines.piece.push(piece);
   }
 }
 
@@ -65,12 +57,15 @@ function* inStretches(rings: Float32Array[], work: (points: Float32Array) => voi
 
 /** Every two pieces whose outlines come within reach of each other, nearest first. */
 export function* nearPairs(pieces: Piece[], reachMm: number): Task<NearPair[]> {
-  const grid: PointGrid = { reachMm, heads: new Map(), next: [], x: [], y: [], piece: [] };
+  const allRings = pieces.flatMap(({ rings }) => rings);
+  const pointCount = sumOf(allRings.map(({ length }) => length / 2));
+  const grid = new PointGrid(joinBounds(allRings.map(ringBounds)), reachMm, pointCount);
+  const outlines: Outlines = { reachMm, grid, piece: [] };
   const found: NearPair[] = [];
   for (const [place, { index, rings }] of pieces.entries()) {
     const pairs = new Map<number, NearPair>();
-    if (place > 0) yield* inStretches(rings, (points) => findNear(grid, index, points, pairs));
-    if (place < pieces.length - 1) yield* inStretches(rings, (points) => addPoints(grid, index, points));
+    if (place > 0) yield* inStretches(rings, (points) => findNear(outlines, index, points, pairs));
+    if (place < pieces.length - 1) yield* inStretches(rings, (points) => addPoints(outlines, index, points));
     found.push(...pairs.values());
   }
   return found.sort((a, b) => a.gapMm - b.gapMm);

@@ -1,4 +1,4 @@
-import type { Point } from '../../lib/geometry/point';
+import type { Point } from './point';
 
 export function pointBetween(from: Point, to: Point, share: number): Point {
   return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
@@ -40,8 +40,4 @@ export function distanceToPath({ x, y }: Point, holes: Point[], start: number, e
     if (offX * offX + offY * offY < least) least = offX * offX + offY * offY;
   }
   return Math.sqrt(least);
-}
-
-export function sumOf(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
