@@ -1,7 +1,19 @@
-import { booleanOpWithPolyTree, ClipType, FillRule, PolyTree64, type Path64, type PolyPath64 } from 'clipper2-ts';
+import {
+  booleanOpWithPolyTree,
+  ClipType,
+  EndType,
+  FillRule,
+  inflatePaths,
+  JoinType,
+  PolyTree64,
+  type Path64,
+  type PolyPath64,
+} from 'clipper2-ts';
 import type { Ring } from './rings';
 
 const UNITS_PER_MM = 1000;
+/** How far a rounded corner may stray from its arc. */
+const ARC_TOLERANCE_MM = 0.02;
 
 /** Turned a quarter, so that Clipper's sweep runs along a line of text and meets few edges at a time. */
 function toPath(ring: Ring): Path64 {
@@ -32,12 +44,32 @@ function piecesWithin(node: PolyPath64): Ring[][] {
   });
 }
 
+function clip(type: ClipType, subject: Path64[], other: Path64[] | null): Ring[][] {
+  const tree = new PolyTree64();
+  booleanOpWithPolyTree(type, subject, other, tree, FillRule.NonZero);
+  return piecesWithin(tree);
+}
+
 /**
  * The connected pieces that rings cover by the non-zero rule, each as its outer ring and then its holes.
  * Outer rings come back with a positive area and holes with a negative one, so pieces can be merged again.
  */
 export function mergeRings(ringsMm: Ring[]): Ring[][] {
-  const tree = new PolyTree64();
-  booleanOpWithPolyTree(ClipType.Union, ringsMm.map(toPath), null, tree, FillRule.NonZero);
-  return piecesWithin(tree);
+  return clip(ClipType.Union, ringsMm.map(toPath), null);
+}
+
+/** The pieces that are left of oriented rings once `takenMm` is cut away. */
+export function subtractRings(ringsMm: Ring[], takenMm: Ring[]): Ring[][] {
+  return clip(ClipType.Difference, ringsMm.map(toPath), takenMm.map(toPath));
+}
+
+/** The pieces of oriented rings grown by a distance, with round corners, or shrunk by a negative one. */
+export function growRings(ringsMm: Ring[], byMm: number): Ring[][] {
+  const paths = ringsMm.map(toPath);
+  const arcTolerance = ARC_TOLERANCE_MM * UNITS_PER_MM;
+  return clip(
+    ClipType.Union,
+    inflatePaths(paths, byMm * UNITS_PER_MM, JoinType.Round, EndType.Polygon, 2, arcTolerance),
+    null,
+  );
 }

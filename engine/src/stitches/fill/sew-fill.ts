@@ -23,6 +23,8 @@ export interface FillOptions {
   /** Added to both ends of every row. */
   pullMm: number;
   rowPitchMm?: number;
+  /** Each row is one stitch from edge to edge, split only where it would snag. */
+  isSatin?: boolean;
   underlay?: Underlay;
   /** The outline grown under its neighbours, by `offsetRing`. The top stitching fills it; the underlay does not. */
   lappedRings?: number[][];
@@ -120,7 +122,13 @@ function* sewPart(
     const levelRings = yield* mapInTurns(rings, (ring) => new Float32Array(turnPoints(ring, -angleRad)));
     yield* addUnderlay(level, map, levelRings, underlay);
   }
-  yield* addTatami(level, map, locate(map, { x: level[level.length - 2], y: level[level.length - 1] }), exit);
+  yield* addTatami(
+    level,
+    map,
+    locate(map, { x: level[level.length - 2], y: level[level.length - 1] }),
+    exit,
+    options.isSatin,
+  );
   return yield* placeHoles(level, angleRad);
 }
 

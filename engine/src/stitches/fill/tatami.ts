@@ -2,6 +2,7 @@ import { appendPoints } from '../../lib/geometry/polyline';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { leavesFirst } from '../leaves-first';
 import { runHoles } from '../run';
+import { addLongStitch } from '../strokes/top-stitches';
 import { rowY, splitSection, type RowMap, type RowPlace, type Section } from './row-map';
 import { travelLine } from './row-travel';
 import { firstHoleMm, STAGGER_ROWS, TURN_CLEARANCE_MM } from './stagger';
@@ -69,21 +70,29 @@ function rowsOf(map: RowMap, section: Section, parent: Section | undefined, sewn
   return rows;
 }
 
+/** Where the next row starts much farther out, this one goes on to meet it. */
+function rowEnd(row: Row, next: Row, goesRight: boolean): number {
+  if (goesRight) return next.right - row.right > STEP_MM ? next.right : row.right;
+  return row.left - next.left > STEP_MM ? next.left : row.left;
+}
+
 /** Sews a row from the last hole, where the row before it ended: the turn takes one hole, right on the edge. */
-function addRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: boolean): void {
+function addTatamiRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: boolean): void {
   const y = rowY(map, row.row);
-  // Where the next row starts much farther out, this one goes on to meet it.
-  const left = row.left - next.left > STEP_MM ? next.left : row.left;
-  const right = next.right - row.right > STEP_MM ? next.right : row.right;
+  const endX = rowEnd(row, next, goesRight);
   const way = goesRight ? 1 : -1;
   const start = holes[holes.length - 2] * way + TURN_CLEARANCE_MM;
-  const end = (goesRight ? right : -left) - TURN_CLEARANCE_MM;
+  const end = endX * way - TURN_CLEARANCE_MM;
   const shift = ((Math.floor(y / map.pitch) % STAGGER_ROWS) / STAGGER_ROWS) * TATAMI_STITCH_MM * way;
   const first = firstHoleMm(start, shift, TATAMI_STITCH_MM);
   const lead = Math.min(first, end + TURN_CLEARANCE_MM) - start;
   if (lead > LONGEST_LEAD_MM) holes.push((start + lead / LEAD_PARTS) * way, y);
   for (let along = first; along <= end; along += TATAMI_STITCH_MM) holes.push(along * way, y);
-  holes.push(goesRight ? right : left, y);
+  holes.push(endX, y);
+}
+
+function addSatinRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: boolean): void {
+  addLongStitch(holes, rowEnd(row, next, goesRight), rowY(map, row.row), row.row);
 }
 
 function endOf({ row, span, left, right }: Row, isRight: boolean): RowPlace {
@@ -95,7 +104,8 @@ function isNearerRight({ left, right }: Row, x: number): boolean {
 }
 
 /** Adds the top stitching of the sections that are connected to `exit`, as one thread from `start` to there. */
-export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: RowPlace): Task<void> {
+export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: RowPlace, isSatin = false): Task<void> {
+  const addRow = isSatin ? addSatinRow : addTatamiRow;
   const root = splitSection(map, map.sectionOfSpan[exit.span], exit.row);
   const fedBy = feeders(root);
   const sewn = new Set<Section>();

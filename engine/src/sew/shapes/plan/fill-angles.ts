@@ -1,7 +1,7 @@
 import type { Task } from '../../../lib/tasks/task';
 import type { Border, Edge } from './borders';
 import type { Piece } from './piece';
-import { BARE, pieceAt, type PieceMap } from './piece-map';
+import { NO_PIECE, pieceAt, type PieceMap } from './piece-map';
 
 /** Angles are tried 15° apart, and counted in those steps here. */
 const STEPS = 12;
@@ -50,7 +50,7 @@ function facingLengths({ edges }: Border, pieces: Piece[], map: PieceMap): Map<n
   const facingMm = new Map<number, number>();
   for (const ring of edges) {
     for (const { x, y, outX, outY, lengthMm, neighbour } of ring) {
-      if (neighbour === BARE) continue;
+      if (neighbour === NO_PIECE) continue;
       const isOutline = pieces[neighbour].network !== undefined;
       const faced = isOutline ? pieceAt(map, x + outX * ACROSS_OUTLINE_MM, y + outY * ACROSS_OUTLINE_MM) : neighbour;
       facingMm.set(faced, (facingMm.get(faced) ?? 0) + lengthMm);
@@ -77,13 +77,24 @@ function bestStep(border: Border, facingMm: Map<number, number>, chosen: Map<num
   return costs.indexOf(Math.min(...costs));
 }
 
-/** For each fill, largest first, the angle that suits its outline and differs from its neighbours'. Zero for strokes. */
+/**
+ * For each fill, the angle that was asked for or else, largest first, the one that suits its outline and differs from
+ * its neighbours'. Zero for strokes.
+ */
 export function* chooseAngles(pieces: Piece[], borders: Border[], map: PieceMap): Task<number[]> {
+  const fills = pieces.filter(({ network }) => !network).sort((a, b) => b.areaMm2 - a.areaMm2);
+  const anglesRad = pieces.map(() => 0);
   const chosen = new Map<number, number>();
-  for (const { index } of pieces.filter(({ network }) => !network).sort((a, b) => b.areaMm2 - a.areaMm2)) {
+  for (const { index, directionDeg } of fills) {
+    if (directionDeg === undefined) continue;
+    anglesRad[index] = ((((directionDeg % 180) + 180) % 180) * Math.PI) / 180;
+    chosen.set(index, Math.round(anglesRad[index] / STEP_RAD) % STEPS);
+  }
+  for (const { index } of fills.filter((fill) => !chosen.has(fill.index))) {
     const facingMm = facingLengths(borders[index], pieces, map);
     yield;
     chosen.set(index, bestStep(borders[index], facingMm, chosen));
+    anglesRad[index] = chosen.get(index)! * STEP_RAD;
   }
-  return pieces.map(({ index }) => (chosen.get(index) ?? 0) * STEP_RAD);
+  return anglesRad;
 }

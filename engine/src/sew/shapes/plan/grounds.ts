@@ -2,7 +2,7 @@ import type { Task } from '../../../lib/tasks/task';
 import type { Border, Edge } from './borders';
 import { joinAreas } from './join-areas';
 import { pieceOf, type Piece } from './piece';
-import { BARE } from './piece-map';
+import { NO_PIECE } from './piece-map';
 
 /** An arm with this much of its sides under later colours is background showing between details, not a stroke. */
 const GROUND_SHARE = 0.65;
@@ -15,16 +15,16 @@ function isBackdrop(widthMm: number, pieces: Piece[], { edges }: Border): boolea
   if (widthMm < NARROWEST_BACKDROP_MM) return false;
   const lengthOf = (some: Edge[]): number => some.reduce((sum, { lengthMm }) => sum + lengthMm, 0);
   const isByDetail = ({ neighbour }: Edge): boolean =>
-    neighbour !== BARE && (pieces[neighbour].network?.widthMm ?? Infinity) < DETAIL_WIDTH_SHARE * widthMm;
+    neighbour !== NO_PIECE && (pieces[neighbour].network?.widthMm ?? Infinity) < DETAIL_WIDTH_SHARE * widthMm;
   return lengthOf(edges.slice(1).flat().filter(isByDetail)) >= BACKDROP_SHARE * lengthOf(edges.flat());
 }
 
 function isCoveredArm(piece: Piece, pieces: Piece[], { sharedMm }: Border, ranks: Int32Array): boolean {
   let [mouthMm, sidesMm, coveredMm] = [0, 0, 0];
   for (const [neighbour, lengthMm] of sharedMm) {
-    if (neighbour !== BARE && pieces[neighbour].shapeIndex === piece.shapeIndex) mouthMm += lengthMm;
+    if (neighbour !== NO_PIECE && pieces[neighbour].shapeIndex === piece.shapeIndex) mouthMm += lengthMm;
     else sidesMm += lengthMm;
-    if (neighbour !== BARE && ranks[neighbour] > ranks[piece.index]) coveredMm += lengthMm;
+    if (neighbour !== NO_PIECE && ranks[neighbour] > ranks[piece.index]) coveredMm += lengthMm;
   }
   return mouthMm > 0 && coveredMm >= GROUND_SHARE * sidesMm;
 }
@@ -35,9 +35,10 @@ function isCoveredArm(piece: Piece, pieces: Piece[], { sharedMm }: Border, ranks
  */
 export function* joinGrounds(pieces: Piece[], borders: Border[], ranks: Int32Array): Task<Piece[] | undefined> {
   const isGround = (piece: Piece): boolean => {
-    const { network, index } = piece;
+    const { network, index, stitchType } = piece;
     return (
       !!network &&
+      !stitchType &&
       (isCoveredArm(piece, pieces, borders[index], ranks) || isBackdrop(network.widthMm, pieces, borders[index]))
     );
   };
@@ -51,9 +52,8 @@ export function* joinGrounds(pieces: Piece[], borders: Border[], ranks: Int32Arr
   }
   const joined = kept.map((piece, index) => ({ ...piece, index }));
   for (const parts of partsByShape.values()) {
-    const { threadIndex, shapeIndex } = parts[0];
     for (const area of yield* joinAreas(parts.map(({ outline }) => outline))) {
-      joined.push(pieceOf(area, { index: joined.length, threadIndex, shapeIndex }));
+      joined.push(pieceOf(area, { ...parts[0], index: joined.length, network: undefined }));
     }
   }
   return joined;

@@ -1,6 +1,6 @@
 import type { Border } from './borders';
 import type { Piece } from './piece';
-import { BARE } from './piece-map';
+import { NO_PIECE } from './piece-map';
 
 const WIDEST_INLAY_MM = 3;
 /** A shape with this much of its area in fills is a field, though it narrows to strokes between letters. */
@@ -24,10 +24,13 @@ export function findInlays(pieces: Piece[], borders: Border[]): (number | undefi
     if (!network || network.widthMm > WIDEST_INLAY_MM) return undefined;
     const sides = [...borders[index].sharedMm];
     const lengthBeside = (isCounted: (other: Piece) => boolean): number =>
-      sides.reduce((sum, [other, lengthMm]) => sum + (other !== BARE && isCounted(pieces[other]) ? lengthMm : 0), 0);
+      sides.reduce(
+        (sum, [other, lengthMm]) => sum + (other !== NO_PIECE && isCounted(pieces[other]) ? lengthMm : 0),
+        0,
+      );
     const borderMm = sides.reduce((sum, [, lengthMm]) => sum + lengthMm, 0);
     if (lengthBeside(({ shapeIndex }) => fields.has(shapeIndex)) < ON_FIELD_SHARE * borderMm) return undefined;
-    const threads = new Set(sides.flatMap(([other]) => (other === BARE ? [] : [pieces[other].threadIndex])));
+    const threads = new Set(sides.flatMap(([other]) => (other === NO_PIECE ? [] : [pieces[other].threadIndex])));
     return [...threads].find(
       (thread) => lengthBeside(({ threadIndex }) => threadIndex === thread) >= IN_THREAD_SHARE * borderMm,
     );

@@ -5,7 +5,7 @@ import type { Task } from '../../../lib/tasks/task';
 import { LONGEST_STITCH_MM } from '../../../stitches/needle';
 import type { Edge } from './borders';
 import type { Piece } from './piece';
-import { BARE, pieceAt } from './piece-map';
+import { NO_PIECE, pieceAt } from './piece-map';
 import type { StitchPlan } from './stitch-plan';
 
 /** How far a fill reaches under a later piece where its rows end at the border, and where they run along it. */
@@ -27,7 +27,7 @@ interface Sounding {
 }
 
 function isLater({ ranks }: StitchPlan, other: number, own: number): boolean {
-  return other !== BARE && ranks[other] > ranks[own];
+  return other !== NO_PIECE && ranks[other] > ranks[own];
 }
 
 function sound(plan: StitchPlan, own: number, { x, y, outX, outY, neighbour }: Edge, reachMm: number): Sounding {
@@ -54,7 +54,8 @@ function lapDepths(plan: StitchPlan, own: number, edges: Edge[]): number[] {
     const wantedMm = scale * (SIDE_LAP_MM + (END_LAP_MM - SIDE_LAP_MM) * endOn);
     const { roomMm, beyond } = sound(plan, own, edge, Math.max(NARROW_DETAIL_MM, 2 * wantedMm));
     if (beyond === own) return roomMm / 2 + 2 * PAST_MIDDLE_MM;
-    if (beyond === BARE) return Math.max(0, Math.min(wantedMm, roomMm / 2, roomMm - pullMm * endOn - PAST_MIDDLE_MM));
+    if (beyond === NO_PIECE)
+      return Math.max(0, Math.min(wantedMm, roomMm / 2, roomMm - pullMm * endOn - PAST_MIDDLE_MM));
     return Math.min(wantedMm, roomMm / 2 + PAST_MIDDLE_MM);
   });
 }
@@ -63,7 +64,7 @@ function lapDepths(plan: StitchPlan, own: number, edges: Edge[]): number[] {
 function isSewnUnder(plan: StitchPlan, own: number, hole: Ring, edges: Edge[]): boolean {
   const areaMm2 = -signedRingArea(hole);
   if (areaMm2 <= 0 || areaMm2 > SMALL_DETAIL_MM2) return false;
-  const detail = edges.find(({ neighbour }) => neighbour !== own)?.neighbour ?? BARE;
+  const detail = edges.find(({ neighbour }) => neighbour !== own)?.neighbour ?? NO_PIECE;
   return isLater(plan, detail, own) && plan.pieces[detail].areaMm2 > 0.95 * areaMm2;
 }
 

@@ -8,7 +8,7 @@ const MOST_PIXELS = 3e6;
 const MARGIN_PX = 8;
 
 /** Stands for bare cloth wherever a piece's index is expected. */
-export const BARE = -1;
+export const NO_PIECE = -1;
 
 /** Which piece shows at each pixel: its index plus one. */
 export type PieceMap = FramedGrid<Int32Array>;
@@ -31,6 +31,6 @@ export function pieceAt(
 ): number {
   const column = (x - originX) / pixelSize;
   const row = (y - originY) / pixelSize;
-  if (column < 0 || row < 0 || column >= width || row >= height) return BARE;
+  if (column < 0 || row < 0 || column >= width || row >= height) return NO_PIECE;
   return values[(row | 0) * width + (column | 0)] - 1;
 }

@@ -3,19 +3,18 @@ import { orientRings } from '../../../lib/geometry/offset-ring';
 import { divideRing } from '../../../lib/geometry/polyline';
 import { signedRingArea, transformRing, type Ring } from '../../../lib/geometry/rings';
 import type { Task } from '../../../lib/tasks/task';
-import { splitByWidth } from '../../../stitches/strokes/split-by-width';
 import type { StrokeNetwork } from '../../../stitches/strokes/stroke-network';
 import type { SewOrder } from '../../sewing';
-import { shapesToSew } from './shapes-to-sew';
+import { shapesToSew, type Shape } from './shapes-to-sew';
+import { splitShape } from './split-shape';
 
 /** Short enough that one look across an edge tells what lies beside all of it. */
 const LONGEST_EDGE_MM = 0.8;
 
 /** What is sewn in one go: an area of tatami, or a network of strokes. */
-export interface Piece {
+export interface Piece extends Omit<Shape, 'rings'> {
   /** Its place in the list of pieces. */
   index: number;
-  threadIndex: number;
   shapeIndex: number;
   /** At the final size, and oriented. */
   outline: Ring[];
@@ -39,12 +38,12 @@ export function* cutPieces(artwork: ShapeArtwork, order: SewOrder): Task<Piece[]
   const place = (ring: Ring): Ring => transformRing(ring, scale, -scale * centreMm.x, -scale * centreMm.y);
   const style = { fabric, source, letterHeightMm: capHeightMm && capHeightMm * scale };
   const pieces: Piece[] = [];
-  for (const [shapeIndex, { threadIndex, rings }] of shapes.entries()) {
+  for (const [shapeIndex, { rings, ...labels }] of shapes.entries()) {
     yield { step: 'Choosing stitches', fraction: shapeIndex / shapes.length };
-    const { wide, networks } = yield* splitByWidth(rings.map(place), style);
+    const { wide, networks } = yield* splitShape({ ...labels, rings: rings.map(place) }, style);
     yield;
     const add = (area: Ring[], network?: StrokeNetwork): void => {
-      const piece = pieceOf(area, { index: pieces.length, threadIndex, shapeIndex, network });
+      const piece = pieceOf(area, { ...labels, index: pieces.length, shapeIndex, network });
       if (piece.rings.length > 0) pieces.push(piece);
     };
     for (const area of wide) add(area);

@@ -2,7 +2,7 @@ import type { Task } from '../../../lib/tasks/task';
 import type { Border } from './borders';
 import { findInlays } from './inlays';
 import type { Piece } from './piece';
-import { BARE } from './piece-map';
+import { NO_PIECE } from './piece-map';
 
 // What it costs, for each millimetre of their border, to sew a piece before the neighbour that belongs under it.
 const STROKE_UNDER_FILL = 1;
@@ -11,6 +11,8 @@ const STROKE_UNDER_STROKE = 0.3;
 const SMALL_FILL_UNDER_LARGE = 0.1;
 /** In the same units: a thread is sewn a second time only to save more than this. */
 const COLOUR_CHANGE_COST = 90;
+/** In the same units, for a whole border however short: what must lie on top is worth a colour change. */
+const BURIED_COST = 2 * COLOUR_CHANGE_COST;
 /** In the same units: a piece with nothing later around it cannot be reached without a trim. */
 const TRIM_COST = 6;
 /** A stroke this thin would be buried by a neighbour's compensation. */
@@ -50,10 +52,13 @@ function gainOnTop(piece: Piece, other: Piece, { lightness, groundThreads }: Sce
 function gainsOf(piece: Piece, { sharedMm }: Border, scene: Scene): Map<number, number> {
   const { pieces } = scene;
   const gains = new Map<number, number>();
-  const trimCostPerMm = TRIM_COST / [...sharedMm.values()].reduce((sum, lengthMm) => sum + lengthMm, 0);
+  const borderMm = [...sharedMm.values()].reduce((sum, lengthMm) => sum + lengthMm, 0);
   for (const [neighbour, lengthMm] of sharedMm) {
-    if (neighbour === BARE || pieces[neighbour].threadIndex === piece.threadIndex) continue;
-    gains.set(neighbour, lengthMm * (gainOnTop(piece, pieces[neighbour], scene) - 2 * trimCostPerMm));
+    if (neighbour === NO_PIECE || pieces[neighbour].threadIndex === piece.threadIndex) continue;
+    const other = pieces[neighbour];
+    const layer = Number(!!piece.isOnTop) - Number(!!other.isOnTop);
+    const gain = lengthMm * (gainOnTop(piece, other, scene) - (2 * TRIM_COST) / borderMm);
+    gains.set(neighbour, layer === 0 ? gain : layer * (BURIED_COST + lengthMm));
   }
   return gains;
 }
@@ -105,7 +110,7 @@ function raiseBuriedStrokes(blocks: Block[], gains: Gains): Block[] {
     [...gains[index]].reduce((sum, [neighbour, gain]) => sum + (ranks[neighbour] > ranks[index] ? gain : 0), 0);
   const raised: Block[] = [];
   const kept = blocks.map((block) => {
-    const buried = new Set(block.filter((piece) => piece.network && gainAtEnd(piece) > 0));
+    const buried = new Set(block.filter((piece) => (piece.network || piece.isOnTop) && gainAtEnd(piece) > 0));
     const gain = [...buried].reduce((sum, piece) => sum + gainAtEnd(piece), 0);
     if (gain < COLOUR_CHANGE_COST || buried.size === block.length) return block;
     raised.push([...buried]);

@@ -1,6 +1,6 @@
 import type { Task } from '../../../lib/tasks/task';
 import type { Edge } from '../plan/borders';
-import { BARE, pieceAt } from '../plan/piece-map';
+import { NO_PIECE, pieceAt } from '../plan/piece-map';
 import type { StitchPlan } from '../plan/stitch-plan';
 import { hidingLevel, type CoverGrid } from './cover-grid';
 import type { LinkForest } from './link-forest';
@@ -37,7 +37,7 @@ function seed(flood: Flood, piece: number): void {
   const { values, pixelSize } = cover;
   for (const ring of borders[piece].edges) {
     for (const edge of ring) {
-      if (edge.neighbour === BARE || ranks[edge.neighbour] <= ranks[piece]) continue;
+      if (edge.neighbour === NO_PIECE || ranks[edge.neighbour] <= ranks[piece]) continue;
       const cell = cellAt(cover, edge.x + edge.outX * 0.75 * pixelSize, edge.y + edge.outY * 0.75 * pixelSize);
       if (values[cell] < level) continue;
       if (source[cell] === 0) {
@@ -78,7 +78,7 @@ function stitchAcrossRows({ plan, cover, level }: Flood, holes: number[], x: num
   const dy = y - holes[holes.length - 1];
   const over = pieceAt(plan.map, x - dx / 2, y - dy / 2);
   const lengthMm = Math.hypot(dx, dy);
-  const isUnderFill = over !== BARE && !plan.pieces[over].network && lengthMm > 2 * SIDESTEP_MM;
+  const isUnderFill = over !== NO_PIECE && !plan.pieces[over].network && lengthMm > 2 * SIDESTEP_MM;
   if (isUnderFill && Math.abs(Math.sin(Math.atan2(dy, dx) - plan.anglesRad[over])) < ALONG_ROWS_SINE) {
     const aside = [SIDESTEP_MM / lengthMm, -SIDESTEP_MM / lengthMm]
       .map((share) => [x - dx / 2 - dy * share, y - dy / 2 + dx * share])

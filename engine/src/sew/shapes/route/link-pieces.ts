@@ -1,5 +1,5 @@
 import type { Task } from '../../../lib/tasks/task';
-import { BARE, pieceAt } from '../plan/piece-map';
+import { NO_PIECE, pieceAt } from '../plan/piece-map';
 import type { StitchPlan } from '../plan/stitch-plan';
 import type { CoverGrid } from './cover-grid';
 import { addHiddenLinks } from './hidden-links';
@@ -22,7 +22,7 @@ function isFaint(
   const lightnessOf = (piece: number): number => threadLightness[pieces[piece].threadIndex];
   return HOP_SAMPLES.every((share) => {
     const under = pieceAt(map, x + (toX - x) * share, y + (toY - y) * share);
-    if (under === BARE) return false;
+    if (under === NO_PIECE) return false;
     return ranks[under] > ranks[from] || Math.abs(lightnessOf(under) - lightnessOf(from)) < FAINT_LIGHTNESS_GAP;
   });
 }

@@ -30,6 +30,7 @@ export function* sewerOf(plan: StitchPlan, piece: Piece): Task<Sewer> {
   return yield* prepareFill(rings, {
     angleRad: plan.anglesRad[piece.index],
     pullMm,
+    isSatin: piece.stitchType === 'satin',
     underlay: FILL_UNDERLAY[plan.fabric],
     lappedRings,
   });
