@@ -3,10 +3,18 @@ export interface OutgoingFile {
   bytes: Uint8Array;
 }
 
+/**
+ * All that is known of a file that left the app.
+ * - `saved`: written, and read back the same. A stick must still be ejected.
+ * - `shared`: the share sheet has closed. Neither phone says whether the user sent the file or backed out.
+ * - `downloaded`: the browser has taken it.
+ */
+export type Delivery = 'saved' | 'shared' | 'downloaded';
+
 export interface PickedFolder {
   fileNames: string[];
-  /** Writes all of the files or, on a failure, none. */
-  write: (files: OutgoingFile[]) => void;
+  /** Writes all of the files and reads them back or, on a failure, leaves none and throws. */
+  write: (files: OutgoingFile[]) => Delivery;
 }
 
 // With any other type, Android adds an extension of its own to the name.

@@ -1,9 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { MACHINE_FILE_TYPE, type OutgoingFile, type PickedFolder } from './outgoing-file';
+import { Platform } from 'react-native';
+import { MACHINE_FILE_TYPE, type Delivery, type OutgoingFile, type PickedFolder } from './outgoing-file';
 import { writeWhole } from './write-whole';
 
-export async function shareFile({ name, bytes }: OutgoingFile, mimeType = MACHINE_FILE_TYPE): Promise<void> {
+/** An iPhone's share sheet has "Save to Files". Android's lists only apps, so there a save needs `pickFolder`. */
+export const CAN_SAVE_BY_SHARING = Platform.OS === 'ios';
+
+export async function shareFile({ name, bytes }: OutgoingFile, mimeType = MACHINE_FILE_TYPE): Promise<Delivery> {
   // The last file stays until the next share, since the app that receives it may read it late.
   const outbox = new Directory(Paths.cache, 'outbox');
   if (outbox.exists) outbox.delete();
@@ -11,18 +15,34 @@ export async function shareFile({ name, bytes }: OutgoingFile, mimeType = MACHIN
   file.create({ intermediates: true });
   writeWhole(file, bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  return 'shared';
 }
 
-function writeAll(folder: Directory, files: OutgoingFile[]): void {
+function holds(file: File, bytes: Uint8Array): boolean {
+  const readBack = file.bytesSync();
+  return readBack.length === bytes.length && readBack.every((byte, index) => byte === bytes[index]);
+}
+
+function discard(file: File): void {
+  try {
+    file.delete();
+  } catch {
+    // The stick is gone, and the failed write is the error to show.
+  }
+}
+
+function writeAll(folder: Directory, files: OutgoingFile[]): Delivery {
   const created: File[] = [];
   try {
     for (const { name, bytes } of files) {
       const file = folder.createFile(name, MACHINE_FILE_TYPE);
       created.push(file);
       file.write(bytes);
+      if (!holds(file, bytes)) throw new Error(`${name} did not read back as it was written`);
     }
+    return 'saved';
   } catch (cause) {
-    for (const file of created) if (file.exists) file.delete();
+    created.forEach(discard);
     throw new Error('The file could not be written there. The stick may be full, locked or unplugged.', { cause });
   }
 }

@@ -41,6 +41,9 @@ export class File extends Entry {
     disk.files.set(this.uri, bytes);
   }
   async bytes() {
+    return this.bytesSync();
+  }
+  bytesSync() {
     if (!this.exists) throw new Error('No such file');
     return disk.files.get(this.uri).slice();
   }
