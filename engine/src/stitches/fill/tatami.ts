@@ -2,7 +2,7 @@ import { appendPoints } from '../../lib/geometry/polyline';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { leavesFirst } from '../leaves-first';
 import { runHoles } from '../run';
-import { addLongStitch } from '../strokes/top-stitches';
+import { addLongStitch } from '../satin/split-stitch';
 import { rowY, splitSection, type RowMap, type RowPlace, type Section } from './row-map';
 import { travelLine } from './row-travel';
 import { firstHoleMm, STAGGER_ROWS, TURN_CLEARANCE_MM } from './stagger';
