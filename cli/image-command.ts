@@ -11,7 +11,8 @@ import {
 } from '@embroidery/engine/design';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { chartOption } from './chart-option';
-import { fabricOption, numberBetween, outputOption } from './options';
+import { sizeInsideEdgeMm } from './edge-size';
+import { edgeOption, fabricOption, numberBetween, outputOption } from './options';
 import { readPicture } from './read-picture';
 import { runJob } from './run-job';
 import { sewDesign, type SewOptions } from './sew-design';
@@ -32,7 +33,8 @@ function threadCountOf(text: string): number {
 }
 
 async function digitizeFile(path: string, options: ImageOptions): Promise<void> {
-  const { size: sizeMm, colours: threadCount, style, keepBackground, maskOut } = options;
+  const { colours: threadCount, style, keepBackground, maskOut } = options;
+  const sizeMm = sizeInsideEdgeMm(options);
   const recipe: PictureRecipe = { kind: 'picture', removeBackground: !keepBackground, style, sizeMm, threadCount };
   const picture = await readPicture(path);
   const { artwork, cutOut } = await runJob('digitize', { picture, recipe });
@@ -53,5 +55,6 @@ export const imageCommand = new Command('image')
   .option('--colours <count>', 'the most threads to use', threadCountOf)
   .addOption(fabricOption())
   .addOption(chartOption('the threads to sew from (default: brother)'))
+  .addOption(edgeOption())
   .option('--mask-out <png>', 'also write the subject in white on black')
   .action(digitizeFile);

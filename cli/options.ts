@@ -1,4 +1,4 @@
-import { DEFAULT_FABRIC, FABRICS } from '@embroidery/engine/design';
+import { DEFAULT_FABRIC, EDGE_KINDS, FABRICS } from '@embroidery/engine/design';
 import { parseTypedNumber } from '@embroidery/engine/lib';
 import { InvalidArgumentError, Option } from 'commander';
 import { outputFormat } from './write-design';
@@ -15,6 +15,10 @@ export function numberBetween(least: number, most: number): (text: string) => nu
 
 export function fabricOption(): Option {
   return new Option('--fabric <fabric>', 'the cloth it will be sewn on').choices(FABRICS).default(DEFAULT_FABRIC);
+}
+
+export function edgeOption(): Option {
+  return new Option('--edge <edge>', 'a satin border, a patch, or a knockdown fill for towels').choices(EDGE_KINDS);
 }
 
 export function outputOption(): Option {

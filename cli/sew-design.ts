@@ -3,6 +3,7 @@ import {
   DEFAULT_FABRIC,
   sewSettings,
   type Artwork,
+  type EdgeKind,
   type Fabric,
   type Recipe,
   type ThreadSet,
@@ -15,6 +16,7 @@ export interface SewOptions {
   output: string;
   fabric?: Fabric;
   chart?: ThreadSet;
+  edge?: EdgeKind;
   scale?: number;
   angle?: number;
 }
@@ -23,7 +25,9 @@ export interface SewOptions {
 export async function sewDesign(artwork: Artwork, recipe: Recipe, options: SewOptions): Promise<void> {
   const { output, fabric = DEFAULT_FABRIC, scale: scalePct = 100, angle: angleDeg = 0 } = options;
   const pose = { ...CENTRED, scalePct, angleDeg };
-  const settings = sewSettings({ fabric, threadSet: options.chart ?? DEFAULT_THREAD_SET }, { recipe, edits: [], pose });
+  const edge = options.edge && { kind: options.edge };
+  const design = { fabric, threadSet: options.chart ?? DEFAULT_THREAD_SET };
+  const settings = sewSettings(design, { recipe, edits: [], pose, edge });
   const { pattern, notes } = await runJob('sew', { artwork, settings });
   await writeDesign([{ pattern, position: pose }], output);
   for (const { message } of notes) console.error(`note: ${message}`);

@@ -7,7 +7,7 @@ import {
 } from '@embroidery/engine/design';
 import { checkFontSize } from '@embroidery/engine/text';
 import { Command } from 'commander';
-import { fabricOption, numberBetween, outputOption } from './options';
+import { edgeOption, fabricOption, numberBetween, outputOption } from './options';
 import { readInput } from './read-input';
 import { runJob } from './run-job';
 import { sewDesign, type SewOptions } from './sew-design';
@@ -38,4 +38,5 @@ export const textCommand = new Command('text')
     DEFAULT_CAP_HEIGHT_MM,
   )
   .addOption(fabricOption())
+  .addOption(edgeOption())
   .action(digitizeText);

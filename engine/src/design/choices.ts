@@ -21,6 +21,12 @@ export const DEFAULT_CHART_ID: ChartId = 'brother';
 export const STITCH_TYPES = ['satin', 'fill', 'outline'] as const;
 export type StitchType = (typeof STITCH_TYPES)[number];
 
+export const EDGE_KINDS = ['satin', 'patch', 'knockdown'] as const;
+export type EdgeKind = (typeof EDGE_KINDS)[number];
+
+/** How far each edge lies beyond the design's own stitches. It does not scale with them. */
+export const EDGE_REACH_MM: Record<EdgeKind, number> = { satin: 3, patch: 6, knockdown: 3 };
+
 export const LEFT_OUT_REASONS = ['ground', 'paper', 'ruling', 'shadow', 'speck', 'too-small'] as const;
 export type LeftOutReason = (typeof LEFT_OUT_REASONS)[number];
 

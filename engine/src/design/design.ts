@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { edgeSchema } from './edge';
 import { FABRICS } from './fabric';
 import { partEditSchema } from './part-edit';
 import { recipeSchema } from './recipe';
@@ -31,6 +32,7 @@ export const elementSchema = z.object({
   recipe: recipeSchema,
   edits: z.array(partEditSchema),
   pose: poseSchema,
+  edge: edgeSchema.optional(),
 });
 export type Element = z.infer<typeof elementSchema>;
 

@@ -6,6 +6,7 @@ export * from './cut-out';
 export * from './design';
 export * from './design-box';
 export * from './digitize-limits';
+export * from './edge';
 export * from './edit-design';
 export * from './fabric';
 export * from './face';

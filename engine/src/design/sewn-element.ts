@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { edgeSettingsSchema } from './edge';
 import { FABRICS } from './fabric';
 import { noteSchema } from './note';
 import { editTargetSchema, partEditSchema } from './part-edit';
@@ -14,6 +15,7 @@ export const sewSettingsSchema = z.object({
   fabric: z.enum(FABRICS).optional(),
   threadSet: threadSetSchema.optional(),
   threadCount: z.int().optional(),
+  edge: edgeSettingsSchema.optional(),
 });
 export type SewSettings = z.infer<typeof sewSettingsSchema>;
 
@@ -23,10 +25,12 @@ const threadRowSchema = z.object({
   isSewn: z.boolean(),
   /** What an edit of this row is aimed at. */
   targets: z.array(editTargetSchema),
+  /** The edge's row has no targets: `withRowChoice` changes the edge itself. */
+  isEdge: z.boolean().optional(),
 });
 export type ThreadRow = z.infer<typeof threadRowSchema>;
 
-/** A design's size at 100% without compensation, and the compensation on each side, which does not scale. */
+/** A design's size at 100% without compensation or edge, and what those add on each side, which does not scale. */
 const extentSchema = z.object({ widthMm: z.number(), heightMm: z.number(), marginMm: z.number() });
 export type DesignExtent = z.infer<typeof extentSchema>;
 

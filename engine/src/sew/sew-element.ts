@@ -9,7 +9,9 @@ import { resolveEdits } from '../design/resolve-edits';
 import { spoolIndices } from '../design/same-spool';
 import type { SewnElement, SewSettings } from '../design/sewn-element';
 import { centreOf, transformBounds } from '../lib/geometry/bounds';
+import { rememberEach } from '../lib/tasks/remember';
 import { portion, type Task } from '../lib/tasks/task';
+import { addEdge } from './edge/add-edge';
 import { resizeImport } from './imported/resize-import';
 import { matchParts } from './match-parts';
 import { stitchPainting } from './painting/stitch-painting';
@@ -18,6 +20,7 @@ import { stitchShapes } from './shapes/stitch-shapes';
 import { threadRows } from './thread-rows';
 
 const MATCHING_SHARE = 0.1;
+const PARTS_SHARE = 0.85;
 
 function stitch(artwork: Artwork, order: SewOrder): Task<Pattern> {
   switch (artwork.kind) {
@@ -36,8 +39,7 @@ function sewingNotes(artwork: Artwork, { scale, fabric }: SewOrder): Note[] {
   return message ? [{ message }] : [];
 }
 
-/** Matches spools, applies the user's edits and makes the stitches, for a scale and a fabric. */
-export function* sewElement(artwork: Artwork, settings: SewSettings): Task<SewnElement> {
+function* sewParts(artwork: Artwork, settings: SewSettings): Task<SewnElement> {
   const { scalePct, edits, fabric = DEFAULT_FABRIC } = settings;
   const { frameMm, finishedSideMm } = artwork;
   const matched = yield* portion(0, MATCHING_SHARE, matchParts(artwork, settings));
@@ -74,4 +76,15 @@ export function* sewElement(artwork: Artwork, settings: SewSettings): Task<SewnE
     unapplied,
     notes: [...artwork.notes, ...sewingNotes(artwork, order)],
   };
+}
+
+const lastSewing = rememberEach<SewnElement>();
+
+/** Matches spools, applies the user's edits and makes the stitches, for a scale and a fabric. Then adds the edge. */
+export function* sewElement(artwork: Artwork, settings: SewSettings): Task<SewnElement> {
+  const { edge, ...own } = settings;
+  const sewing = lastSewing(artwork, own, () => sewParts(artwork, own));
+  if (!edge) return yield* sewing;
+  const sewn = yield* portion(0, PARTS_SHARE, sewing);
+  return { ...(yield* portion(PARTS_SHARE, 1, addEdge(sewn, edge))), settings };
 }
