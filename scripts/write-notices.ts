@@ -41,6 +41,7 @@ function packageNotice(folder: string): Notice {
 /** What ships inside other files, and so is in no source map. */
 const EMBEDDED: Notice[] = [
   { name: 'U2-Netp cut-out model, by Xuebin Qin and others', licence: 'Apache-2.0', text: read(APACHE_TEXT) },
+  { name: 'MediaPipe BlazeFace and Face Mesh models, by Google', licence: 'Apache-2.0', text: read(APACHE_TEXT) },
   { name: 'ONNX Runtime', licence: 'MIT', text: mitTerms('Microsoft Corporation') },
   { name: 'Skia', licence: 'BSD-3-Clause', text: read('node_modules/canvaskit-wasm/LICENSE') },
   { name: 'Brother and Janome thread charts, from pyembroidery', licence: 'MIT', text: mitTerms('2018') },

@@ -1,7 +1,7 @@
 // The script of the phone's hidden page.
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { PageMessage } from '../../services/cutout-model/messages';
-import { openModel } from './open-model';
+import { openBrowserModels } from './browser-models';
 
 declare global {
   interface Window {
@@ -20,7 +20,7 @@ async function embeddedFile(name: string): Promise<Blob> {
 
 window.findSubject = async (rgbaBase64) => {
   try {
-    const model = await openModel(embeddedFile);
+    const model = (rgba: Uint8Array) => openBrowserModels(embeddedFile)('saliency', rgba);
     tellApp({ kind: 'answer', saliency: fromByteArray(await model(toByteArray(rgbaBase64))) });
   } catch (error) {
     tellApp({ kind: 'failed', reason: String(error) });

@@ -1,4 +1,3 @@
-import { MODEL_SIDE_PX } from '@embroidery/engine/lib';
 import { fromByteArray, toByteArray } from 'base64-js';
 
 /** One run of the model, in a web view or a worker that lives until `close`. */
@@ -21,6 +20,6 @@ export function readPageMessage(text: string): Uint8Array | 'ready' {
   if (message.kind === 'ready') return 'ready';
   if (message.kind === 'failed') throw new Error(message.reason);
   const saliency = toByteArray(message.saliency);
-  if (saliency.length !== MODEL_SIDE_PX ** 2) throw new Error('The cut-out model gave a garbled answer.');
+  if (saliency.length !== 256 ** 2) throw new Error('The cut-out model gave a garbled answer.');
   return saliency;
 }

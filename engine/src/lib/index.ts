@@ -5,7 +5,7 @@ export * from './geometry/point';
 export * from './input-error';
 export * from './raster/picture';
 export * from './raster/resample';
-export * from './saliency-model';
+export * from './open-models';
 export * from './tasks/model-question';
 export * from './tasks/run-task';
 export * from './tasks/task';

@@ -2,13 +2,13 @@ import type { CutOut } from '../../design/cut-out';
 import type { Grid } from '../../lib/raster/grid';
 import type { Picture } from '../../lib/raster/picture';
 import { resamplePicture } from '../../lib/raster/resample';
-import { MODEL_SIDE_PX } from '../../lib/saliency-model';
 import { askModel } from '../../lib/tasks/ask-model';
 import { inBands, type Task } from '../../lib/tasks/task';
 import { cutBySaliency } from './cut-by-saliency';
 import { plainSaliency } from './plain-saliency';
 
 const STEP = 'Finding the subject';
+const MODEL_SIDE_PX = 256;
 
 function* alphaOf({ width, height, rgba }: Picture): Task<Grid<Uint8Array>> {
   const values = new Uint8Array(width * height);

@@ -1,15 +1,27 @@
 import type { CutOut } from '../../design/cut-out';
-import { faceMarks, mapMarks, type FaceMarks } from '../../design/face-marks';
+import { faceMarks, mapFace, mapMarks, type FaceMarks } from '../../design/face-marks';
 import type { Note } from '../../design/note';
 import type { PictureRecipe } from '../../design/recipe';
-import { pointOfPlace, reframed, WHOLE_SOURCE } from '../../design/source-place';
+import { placeOfPoint, pointOfPlace, reframed, WHOLE_SOURCE } from '../../design/source-place';
 import { longestSide, type Bounds } from '../../lib/geometry/bounds';
 import type { Point } from '../../lib/geometry/point';
-import type { Picture } from '../../lib/raster/picture';
-import { SUBJECT_ALPHA } from '../../lib/raster/subject-bounds';
+import { boundsOfPicture, type Picture } from '../../lib/raster/picture';
+import { pictureWithin, SUBJECT_ALPHA } from '../../lib/raster/subject-bounds';
+import type { Task } from '../../lib/tasks/task';
+import { findFaces } from './find-faces';
 
 /** Under this, from forehead to chin, an eye is a stitch or two and the likeness is gone. */
 const LEAST_FACE_MM = 25;
+
+/** Adds the faces of a photo's people, looking only within the crop. */
+export function* withFaces(cutOut: CutOut, source: Picture, cropPx: Bounds): Task<CutOut> {
+  // A model that has just stalled would keep the user waiting a second time.
+  if (cutOut.style !== 'photo' || cutOut.modelFailure) return cutOut;
+  const toPlace = ({ x, y }: Point): Point =>
+    placeOfPoint({ x: x + cropPx.minX, y: y + cropPx.minY }, boundsOfPicture(source));
+  const faces = yield* findFaces(pictureWithin(source, cropPx));
+  return { ...cutOut, faces: faces.map((face) => mapFace(face, toPlace)) };
+}
 
 /** The faces and eyes that lie on the subject, in its pixels. `sourcePx` is where the whole source lies in those. */
 export function subjectFaces(subject: Picture, sourcePx: Bounds, cutOut: CutOut, recipe: PictureRecipe): FaceMarks {

@@ -8,6 +8,7 @@ import { framedLike, pictureWithin, subjectBounds } from '../../lib/raster/subje
 import { rememberEach } from '../../lib/tasks/remember';
 import type { Task } from '../../lib/tasks/task';
 import { decideCutOut, liftSubject } from './cut-out';
+import { withFaces } from './subject-faces';
 import { applyTouchUps } from './touch-ups';
 
 export interface SubjectRequest {
@@ -57,7 +58,9 @@ export function* findSubject({ picture: source, recipe, cutOut: last }: SubjectR
   const kind = kindOfChoice(style);
   const madeFor = keyOf(kind);
   const isStillRight = last?.madeFor === madeFor || (last?.madeFor === keyOf('auto') && last.style === kind);
-  const cutOut = isStillRight ? last : { ...(yield* decideCutOut(cropped, recipe)), madeFor };
+  const cutOut = isStillRight
+    ? last
+    : yield* withFaces({ ...(yield* decideCutOut(cropped, recipe)), madeFor }, source, box);
   const lifted = yield* lastLifted(cutOut, [], () => liftSubject(cropped, cutOut));
   const touchedUp = yield* applyTouchUps(source, { ...cutOut, picture: framedLike(source, lifted, box) }, touchUps);
   return { cutOut, picture: touchUps.length > 0 ? framedLike(source, pictureWithin(touchedUp, box), box) : touchedUp };

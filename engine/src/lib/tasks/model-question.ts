@@ -1,7 +1,8 @@
 /** The neural models, which need WebAssembly and so run outside the engine. */
-export type ModelName = 'saliency';
+export const MODEL_NAMES = ['saliency', 'faces', 'face-mesh'] as const;
+export type ModelName = (typeof MODEL_NAMES)[number];
 
-/** Answers in the bytes that the model's own file describes, or rejects with the reason why it cannot run. */
+/** Takes the RGBA bytes of a square picture. Answers as open-models.ts describes, or rejects with the reason. */
 export type AskModel = (model: ModelName, input: Uint8Array) => Promise<Uint8Array>;
 
 /** What a task yields to have its runner fill in the reply. */
