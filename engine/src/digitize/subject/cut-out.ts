@@ -8,7 +8,7 @@ import { liftInk } from '../ink/lift-ink';
 import { subjectShare } from '../picture/pixels';
 import { cutByColour } from './cut-by-colour';
 import { cutWithModel, withAlpha } from './cut-with-model';
-import { detectStyle } from './detect-style';
+import { detectStyle } from '../kind/detect-style';
 import { findBackdrop, type Backdrop } from './find-backdrop';
 import { contentBounds } from './screenshot-bars';
 

@@ -1,0 +1,137 @@
+import type { Rgb } from '../../lib/colour/lab';
+import { rootOf } from '../../lib/raster/components';
+import type { Picture } from '../../lib/raster/picture';
+import { quantile } from '../../lib/raster/quantile';
+import { inChunks, type Task } from '../../lib/tasks/task';
+import { fillUnknown, lightCells, type Cells } from './cells';
+import { findSheet } from './find-sheet';
+import { litPaperColour, TINT_TOLERANCE, tintGap } from './paper-tint';
+
+/** What the paper would look like in each cell if nothing were drawn on it. */
+export interface Paper extends Cells {
+  /** Its colour where it is well lit. */
+  litRgb: Rgb;
+  /** For each cell, whether it shows bare paper, and whether it lies on the sheet and not on the table around it. */
+  isBlank: Uint8Array;
+  isOnSheet: Uint8Array;
+}
+
+/** Light falls off by no more than this share from one cell to the next, where a hundred span the picture. */
+const MOST_LIGHT_STEP = 0.035;
+const MOST_TINT_STEP = 0.03;
+/** Paper is up to this much rougher than its usual self. */
+const ROUGHNESS = { factor: 2.5, extra: 0.015 };
+/** Darker than this share of the lit paper, it is ink or a table, not a shadow. */
+const DEEPEST_SHADOW = 0.3;
+/** Shadows are lit by other light, so the tint strays this much further in full darkness. */
+const SHADOW_TINT_GAP = 0.3;
+/** A shadow falls from outside, so it lies along at least this share of the picture's edge. */
+const LEAST_SHADOW_EDGE_SHARE = 0.02;
+/** Paper inside an outline is as light as this share of the paper outside it. */
+const LEAST_ENCLOSED_LIGHT = 0.93;
+const ENCLOSED_TINT_GAP = 0.055;
+const ROUNDS = 2;
+
+/** Cells that run into each other with no step between them, as the light on a sheet does. */
+interface Patches {
+  /** For each cell its patch, or -1 where it cannot be paper. */
+  patchOf: Int32Array;
+  sizes: Int32Array;
+}
+
+const lightOf = (rgb: ArrayLike<number>, cell: number): number => rgb[3 * cell] + rgb[3 * cell + 1] + rgb[3 * cell + 2];
+
+export function* findPaper(picture: Picture, cellsPerSide: number): Task<Paper> {
+  const cells = yield* lightCells(picture, cellsPerSide);
+  const litRgb = litPaperColour(cells);
+  yield;
+  const patches = yield* smoothPatches(cells, litRgb);
+  const isBlank = openPaper(cells, patches, litRgb);
+  const isOnSheet = yield* findSheet(cells, isBlank, litRgb);
+  for (let cell = 0; cell < isBlank.length; cell++) isBlank[cell] &= isOnSheet[cell];
+  let rgb = yield* fillUnknown(cells, isBlank);
+  for (let round = 0; round < ROUNDS; round++) {
+    if (!addEnclosedPaper(cells, patches, rgb, { isBlank, isOnSheet })) break;
+    yield;
+    rgb = yield* fillUnknown(cells, isBlank);
+  }
+  if (!isBlank.includes(1)) rgb = rgb.map((_, at) => litRgb[at % 3]);
+  return { ...cells, rgb, litRgb, isBlank, isOnSheet };
+}
+
+function* smoothPatches({ width, height, rgb, roughness }: Cells, litRgb: Rgb): Task<Patches> {
+  const patchOf = new Int32Array(width * height).fill(-1);
+  const lit = lightOf(litRgb, 0);
+  const usual: number[] = [];
+  for (let cell = 0; cell < patchOf.length; cell += 7)
+    if (tintGap(rgb, 3 * cell, litRgb, 0) < TINT_TOLERANCE) usual.push(roughness[cell]);
+  const grain = quantile(usual, 0.4);
+  const roughest = ROUGHNESS.factor * grain + ROUGHNESS.extra;
+  const coarseness = Math.sqrt(100 / Math.max(width, height));
+  const join = (cell: number, other: number): void => {
+    if (patchOf[other] < 0) return;
+    const ratio = lightOf(rgb, cell) / lightOf(rgb, other);
+    if (Math.abs(ratio - 1) > MOST_LIGHT_STEP * coarseness + grain / 2) return;
+    if (tintGap(rgb, 3 * cell, rgb, 3 * other) > MOST_TINT_STEP * coarseness) return;
+    patchOf[rootOf(patchOf, cell)] = rootOf(patchOf, other);
+  };
+  yield* inChunks(patchOf.length, 1024, (start, end) => {
+    for (let cell = start; cell < end; cell++) {
+      const shade = Math.min(1, lightOf(rgb, cell) / lit);
+      if (shade < DEEPEST_SHADOW || roughness[cell] * shade > roughest) continue;
+      if (tintGap(rgb, 3 * cell, litRgb, 0) > TINT_TOLERANCE + SHADOW_TINT_GAP * (1 - shade)) continue;
+      patchOf[cell] = cell;
+      if (cell % width > 0) join(cell, cell - 1);
+      if (cell >= width) join(cell, cell - width);
+    }
+  });
+  const sizes = new Int32Array(patchOf.length);
+  for (let cell = 0; cell < patchOf.length; cell++)
+    if (patchOf[cell] >= 0) sizes[(patchOf[cell] = rootOf(patchOf, cell))]++;
+  return { patchOf, sizes };
+}
+
+/** The patches that are paper whatever lies around them: the largest, the fully lit, and shadows from outside. */
+function openPaper({ width, height, rgb }: Cells, { patchOf, sizes }: Patches, litRgb: Rgb): Uint8Array {
+  const edgeCells = new Int32Array(sizes.length);
+  const litCells = new Int32Array(sizes.length);
+  const leastLit = LEAST_ENCLOSED_LIGHT * lightOf(litRgb, 0);
+  let largest = 0;
+  for (let cell = 0; cell < sizes.length; cell++) {
+    const patch = patchOf[cell];
+    if (patch < 0) continue;
+    if (sizes[patch] > sizes[largest]) largest = patch;
+    if (cell < width || cell >= (height - 1) * width || (cell + 1) % width < 2) edgeCells[patch]++;
+    if (lightOf(rgb, cell) >= leastLit && tintGap(rgb, 3 * cell, litRgb, 0) < ENCLOSED_TINT_GAP) litCells[patch]++;
+  }
+  const leastEdge = LEAST_SHADOW_EDGE_SHARE * 2 * (width + height);
+  const isBlank = new Uint8Array(sizes.length);
+  for (let cell = 0; cell < sizes.length; cell++) {
+    const patch = patchOf[cell];
+    if (patch < 0) continue;
+    if (patch === largest || edgeCells[patch] >= leastEdge || 3 * litCells[patch] > sizes[patch]) isBlank[cell] = 1;
+  }
+  return isBlank;
+}
+
+/** Adds the patches that look like the paper nearest to them. Returns whether there were any. */
+function addEnclosedPaper(
+  { rgb }: Cells,
+  { patchOf, sizes }: Patches,
+  expected: Float32Array,
+  { isBlank, isOnSheet }: Pick<Paper, 'isBlank' | 'isOnSheet'>,
+): boolean {
+  const alike = new Int32Array(sizes.length);
+  const isOpen = (cell: number): boolean => patchOf[cell] >= 0 && !isBlank[cell] && isOnSheet[cell] === 1;
+  for (let cell = 0; cell < sizes.length; cell++) {
+    if (!isOpen(cell) || lightOf(rgb, cell) < LEAST_ENCLOSED_LIGHT * lightOf(expected, cell)) continue;
+    if (tintGap(rgb, 3 * cell, expected, 3 * cell) < ENCLOSED_TINT_GAP) alike[patchOf[cell]]++;
+  }
+  let hasAdded = false;
+  for (let cell = 0; cell < sizes.length; cell++) {
+    if (!isOpen(cell) || 2 * alike[patchOf[cell]] <= sizes[patchOf[cell]]) continue;
+    isBlank[cell] = 1;
+    hasAdded = true;
+  }
+  return hasAdded;
+}
