@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { readPicture } from '../../../cli/read-picture';
 import { liftInk } from '../../src/digitize/ink/lift-ink';
-import { detectStyle } from '../../src/digitize/subject/detect-style';
+import { detectStyle } from '../../src/digitize/kind/detect-style';
 import { longestSide } from '../../src/lib/geometry/bounds';
 import { ringBounds } from '../../src/lib/geometry/rings';
 import type { Picture } from '../../src/lib/raster/picture';

@@ -46,7 +46,8 @@ export function* decideCutOut(picture: Picture, recipe: PictureRecipe): Task<Omi
   yield { step: STEP, fraction: 0.3 };
   if (style === 'drawing') return { style, method: 'ink' };
   if (isTransparent) return { style, method: 'transparency' };
-  if (backdrop && (backdrop.squarePx || style === 'logo')) return { style, method: 'colour' };
+  // The model looks for one salient thing, so it would drop lettering and bands from flat art.
+  if (style === 'logo' || backdrop?.squarePx) return { style, method: 'colour' };
   return { style, ...(yield* cutWithModel(seen, content.reframe)) };
 }
 
