@@ -1,4 +1,5 @@
 import { colourBlocks, Command, type Pattern } from './pattern';
+import { spoolKey } from './same-spool';
 
 const STITCHES_PER_MINUTE = 600;
 const THREAD_BREAK_MINUTES = 0.1;
@@ -6,8 +7,10 @@ const COLOUR_CHANGE_MINUTES = 0.75;
 
 export interface PatternFacts {
   stitchCount: number;
-  /** Different threads in use; one thread may be sewn in several blocks. */
+  /** Different spools in use; one may be sewn in several blocks. */
   colourCount: number;
+  /** How often the machine stops between blocks. */
+  colourChangeCount: number;
   sewingMinutes: number;
   /** For each of the pattern's threads, its share of the stitches. */
   threadSharesPct: number[];
@@ -23,13 +26,15 @@ export function patternFacts(pattern: Pattern): PatternFacts {
   for (let i = 0; i < commands.length; i++) {
     if (commands[i] === Command.Jump || commands[i] === Command.Trim) threadBreaks++;
   }
+  const colourChangeCount = Math.max(0, blockThreads.length - 1);
   return {
     stitchCount: commands.length,
-    colourCount: new Set(blockThreads).size,
+    colourCount: new Set(blockThreads.map((index) => spoolKey(threads[index]))).size,
+    colourChangeCount,
     sewingMinutes:
       commands.length / STITCHES_PER_MINUTE +
       threadBreaks * THREAD_BREAK_MINUTES +
-      Math.max(0, blockThreads.length - 1) * COLOUR_CHANGE_MINUTES,
+      colourChangeCount * COLOUR_CHANGE_MINUTES,
     threadSharesPct,
   };
 }

@@ -1,8 +1,8 @@
 import type { Thread } from './thread';
 
 /** Equal for two threads that come off one spool. */
-export function spoolKey({ brand, code, name, rgb }: Thread): string {
-  return JSON.stringify([brand, code, name, rgb]);
+export function spoolKey({ brand, code, name, rgb, appliqueStep }: Thread): string {
+  return JSON.stringify([brand, code, name, rgb, appliqueStep]);
 }
 
 /** The different spools of a list in the order met, and each entry's place among them. */

@@ -3,4 +3,5 @@ export * from './file-name';
 export * from './file-offset';
 export * from './limits';
 export * from './machine-format';
+export * from './palette-notes';
 export * from './pictures/check-picture-file';

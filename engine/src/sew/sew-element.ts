@@ -11,6 +11,7 @@ import type { SewnElement, SewSettings } from '../design/sewn-element';
 import { centreOf, transformBounds } from '../lib/geometry/bounds';
 import { rememberEach } from '../lib/tasks/remember';
 import { portion, type Task } from '../lib/tasks/task';
+import { asListedToday } from '../spools/charts';
 import { addEdge } from './edge/add-edge';
 import { resizeImport } from './imported/resize-import';
 import { matchParts } from './match-parts';
@@ -45,6 +46,7 @@ function* sewParts(artwork: Artwork, settings: SewSettings): Task<SewnElement> {
   const matched = yield* portion(0, MATCHING_SHARE, matchParts(artwork, settings));
   const { parts, spools } = matched;
   const { choices, unapplied } = resolveEdits(parts, edits, frameMm);
+  for (const choice of choices) choice.spool &&= asListedToday(choice.spool);
   yield;
   const { threads, indices } = spoolIndices(choices.map(({ spool }, index) => spool ?? spools[index]));
 

@@ -2,22 +2,22 @@ import type { ShapePart } from '../design/artwork';
 import type { Thread } from '../design/thread';
 import { colourDifference } from '../lib/colour/difference';
 import { labOfHex } from '../lib/colour/lab';
+import { sumOf } from '../lib/sum';
 import type { Task } from '../lib/tasks/task';
+import { Drift } from './hue-rule';
 import { matchSpools } from './match-spools';
 import { surveyContacts, type Contacts } from './part-contacts';
+import { nearestSpool, rankSpools } from './rank-spools';
 import { trueColourThread } from './true-colour';
 
 /** The strip along a Part's edge in which its colour is not seen as an even area. */
 const EDGE_STRIP_MM = 0.25;
+const NARROW_EVEN_SHARE = 0.85;
 const LINE = { leastLengthMm: 6, leastWidthMm: 0.4, mostWidthMm: 2.5, leastSlenderness: 7 };
 /** A band of a gradient has another shade on each side. A line has this much of its border on one. */
 const LEAST_GROUND_SHARE = 0.75;
 /** In CIEDE2000. A spool further than this from a line's colour would make it another thing. */
 const MOST_STAND_IN_DIFFERENCE = 22;
-
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 function borderByColour(
   { sharedMm }: Contacts,
@@ -34,26 +34,27 @@ function* matchColours(
   spools: Thread[],
   allDistinct: boolean,
 ): Task<Map<string, Thread>> {
-  const totalMm2 = sum(contacts.map(({ areaMm2 }) => areaMm2));
+  const totalMm2 = sumOf(contacts.map(({ areaMm2 }) => areaMm2));
   const colours = [...new Set(parts.map(({ rgb }) => rgb))]
     .map((rgb) => {
       const own = contacts.filter((_, index) => parts[index].rgb === rgb);
       const sharedMm = new Map<string, number>();
       for (const contact of own) borderByColour(contact, parts, sharedMm);
+      const ownMm2 = sumOf(own.map(({ areaMm2 }) => areaMm2));
+      const evenMm2 = sumOf(own.map(({ areaMm2, borderMm }) => Math.max(0, areaMm2 - EDGE_STRIP_MM * borderMm)));
       return {
         rgb,
-        lab: labOfHex(rgb),
-        share: sum(own.map(({ areaMm2 }) => areaMm2)) / totalMm2,
-        evenShare: sum(own.map(({ areaMm2, borderMm }) => Math.max(0, areaMm2 - EDGE_STRIP_MM * borderMm))) / totalMm2,
-        isFlat: !parts.some((part) => part.rgb === rgb && part.isShading),
-        borderMm: sum(own.map(({ borderMm }) => borderMm)),
+        share: ownMm2 / totalMm2,
+        isNarrow: evenMm2 < NARROW_EVEN_SHARE * ownMm2,
+        isShading: !allDistinct && parts.some((part) => part.rgb === rgb && part.isShading),
+        borderMm: sumOf(own.map(({ borderMm }) => borderMm)),
         sharedMm,
       };
     })
     .sort((one, other) => other.share - one.share);
   const borderShare = (one: number, other: number): number =>
     (colours[one].sharedMm.get(colours[other].rgb) ?? 0) / colours[one].borderMm;
-  const matched = yield* matchSpools(colours, spools, { allDistinct, borderShare });
+  const matched = yield* matchSpools(colours, spools, allDistinct ? undefined : borderShare);
   return new Map(colours.map(({ rgb }, index) => [rgb, matched[index]]));
 }
 
@@ -71,11 +72,12 @@ function standInFor(lineRgb: string, groundRgb: string, spoolOf: Map<string, Thr
   const line = labOfHex(lineRgb);
   const lighter = line[0] - labOfHex(groundRgb)[0];
   const [groundLightness] = labOfHex(spoolOf.get(groundRgb)!.rgb);
-  return [...spoolOf.values()]
-    .filter(({ rgb }) => lighter * (labOfHex(rgb)[0] - groundLightness) > 0)
-    .map((spool) => ({ spool, difference: colourDifference(line, labOfHex(spool.rgb)) }))
-    .filter(({ difference }) => difference <= MOST_STAND_IN_DIFFERENCE)
-    .sort((one, other) => one.difference - other.difference)[0]?.spool;
+  return rankSpools({ rgb: lineRgb }, [...spoolOf.values()]).find(
+    ({ lab, drift }) =>
+      lighter * (lab[0] - groundLightness) > 0 &&
+      drift === Drift.None &&
+      colourDifference(line, lab) <= MOST_STAND_IN_DIFFERENCE,
+  )?.thread;
 }
 
 /**
@@ -94,9 +96,7 @@ export function* matchShapes(all: ShapePart[], spools: Thread[] | undefined, all
       standIns.set(part, standInFor(part.rgb, ground, spoolOf));
   });
   for (const { rgb } of all) {
-    if (spoolOf.has(rgb)) continue;
-    const [spool] = yield* matchSpools([{ lab: labOfHex(rgb), share: 1, evenShare: 1, isFlat: true }], spools);
-    spoolOf.set(rgb, spool);
+    if (!spoolOf.has(rgb)) spoolOf.set(rgb, nearestSpool({ rgb }, spools));
   }
   return all.map((part) => standIns.get(part) ?? spoolOf.get(part.rgb)!);
 }

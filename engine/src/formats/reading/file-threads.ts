@@ -1,7 +1,8 @@
 import type { Pattern } from '../../design/pattern';
+import { spoolIndices } from '../../design/same-spool';
 import type { Thread } from '../../design/thread';
+import { plainColourName } from '../../lib/colour/colour-name';
 import { labOfHex } from '../../lib/colour/lab';
-import { rankEntries } from '../palette-match';
 import { PEC_THREADS } from '../pes/pes-layout';
 import type { FileColour } from './format-reader';
 
@@ -20,26 +21,23 @@ function tidy(label = ''): string {
     .slice(0, LONGEST_LABEL);
 }
 
-function threadOf({ rgb, name, code, brand }: FileColour): Thread {
-  const thread = { rgb, name: tidy(name), code: tidy(code), brand: tidy(brand) };
-  if (NOT_A_NAME.test(thread.name)) thread.name = PEC_THREADS[rankEntries(thread, PEC_THREADS)[0].index - 1].name;
+function threadOf({ rgb, name, code, brand, appliqueStep }: FileColour): Thread {
+  const thread = { rgb, name: tidy(name), code: tidy(code), brand: tidy(brand), ...(appliqueStep && { appliqueStep }) };
+  if (NOT_A_NAME.test(thread.name)) thread.name = plainColourName(labOfHex(rgb));
   return thread;
 }
 
-/** Blocks of one colour share a thread. A block without a colour gets a stand-in of its own. */
+/** Blocks of one spool share a thread. A block without a colour gets a stand-in of its own. */
 export function fileThreads(blockColours: (FileColour | undefined)[]): Pick<Pattern, 'threads' | 'blockThreads'> {
   const inFile = new Set(blockColours.map((colour) => colour?.rgb));
   const unused = STAND_INS.filter(({ rgb }) => !inFile.has(rgb));
   const standIns = unused.length > 1 ? unused : STAND_INS;
-  const threads: Thread[] = [];
-  const indexByRgb = new Map<string, number>();
-  const blockThreads = blockColours.map((colour, block) => {
-    if (!colour) {
+  const { threads, indices } = spoolIndices(
+    blockColours.map((colour, block) => {
+      if (colour) return threadOf(colour);
       const { rgb } = standIns[block % standIns.length];
-      return threads.push({ rgb, name: `Colour ${block + 1}`, code: '', brand: '', isStandIn: true }) - 1;
-    }
-    if (!indexByRgb.has(colour.rgb)) indexByRgb.set(colour.rgb, threads.push(threadOf(colour)) - 1);
-    return indexByRgb.get(colour.rgb)!;
-  });
-  return { threads, blockThreads };
+      return { rgb, name: `Colour ${block + 1}`, code: '', brand: '', isStandIn: true };
+    }),
+  );
+  return { threads, blockThreads: indices };
 }

@@ -17,7 +17,7 @@ export function* edgeSpool({ threads, blockThreads }: Pattern, edge: EdgeSetting
     const rgb = edge.clothRgb ?? USUAL_CLOTH_RGB;
     const offered = matchableSpools(edge.threadSet);
     if (!offered) return trueColourThread(rgb);
-    return (yield* matchSpools([{ lab: labOfHex(rgb), share: 1, evenShare: 1, isFlat: true }], offered))[0];
+    return (yield* matchSpools([{ rgb, share: 1 }], offered))[0];
   }
   const lightness = blockThreads.map((index) => labOfHex(threads[index].rgb)[0]);
   return threads[blockThreads[lightness.indexOf(Math.min(...lightness))]];
