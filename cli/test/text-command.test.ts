@@ -33,3 +33,20 @@ test.each([
   await expect(stitch(text, output, ...words)).rejects.toThrow(reason);
   expect(existsSync(output)).toBe(false);
 });
+
+async function sizeMm(text, ...words) {
+  const output = join(folder, 'sized.dst');
+  await stitch(text, output, ...words);
+  const { minX, minY, maxX, maxY } = patternBounds((await readDesign(output)).stitches);
+  return { width: (maxX - minX) / 10, height: (maxY - minY) / 10 };
+}
+
+test('bends, spaces and frames text, and gives it an edge', async () => {
+  const plain = await sizeMm('HEH');
+  expect((await sizeMm('HEH', '--arc', '-120')).height).toBeGreaterThan(plain.height + 4);
+  expect((await sizeMm('HEH', '--spacing', '20', '--align', 'left')).width).toBeCloseTo(plain.width + 6, 0);
+  expect((await sizeMm('HEH', '--monogram')).width).toBeLessThan(0.85 * plain.width);
+  const ring = await sizeMm('HEH', '--frame', 'ring');
+  expect(ring.height).toBeCloseTo(ring.width, 0);
+  expect((await sizeMm('HEH', '--edge', 'patch')).width).toBeCloseTo(plain.width + 12, 0);
+});

@@ -28,6 +28,10 @@ const shapePartSchema = z.object({
 });
 export type ShapePart = z.infer<typeof shapePartSchema>;
 
+/** The usual stroke of some lettering and its narrow counters, as shares of a capital's height. */
+const letterWidthsSchema = z.object({ strokeCaps: z.number().positive(), counterCaps: z.number().positive() });
+export type LetterWidths = z.infer<typeof letterWidthsSchema>;
+
 /** A logo, drawing or lettering, in millimetres. */
 const shapeArtworkSchema = z.object({
   ...common,
@@ -36,6 +40,7 @@ const shapeArtworkSchema = z.object({
   source: z.enum(['logo', 'drawing', 'lettering']),
   /** For lettering, the height of a capital. */
   capHeightMm: z.number().optional(),
+  letterWidths: letterWidthsSchema.optional(),
   /** Back to front for pictures, reading order for lettering. */
   parts: z.array(shapePartSchema),
 });

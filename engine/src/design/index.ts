@@ -26,5 +26,6 @@ export * from './recipe';
 export * from './same-spool';
 export * from './sewn-element';
 export * from './source-place';
+export * from './text-layout';
 export * from './thread';
 export * from './turn';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { STYLE_CHOICES } from './choices';
 import { boundsSchema, pointSchema } from './schema-parts';
+import { ALIGNMENTS, MONOGRAM_FRAMES } from './text-layout';
 
 /** One correction to a cut-out. Points run from 0 to 1 across and down the whole source picture. */
 const touchUpSchema = z.discriminatedUnion('kind', [
@@ -33,6 +34,17 @@ export const textRecipeSchema = z.object({
   text: z.string(),
   fontId: z.string(),
   capHeightMm: z.number().positive(),
+  /** One of a variable font's named instances. */
+  fontWeight: z.string().optional(),
+  /** The angle that the longest line spans: positive arches, negative smiles. */
+  arcDeg: z.number().optional(),
+  /** Sets the letters as a monogram in this frame, and so neither bent nor aligned. */
+  monogram: z.enum(MONOGRAM_FRAMES).optional(),
+  align: z.enum(ALIGNMENTS).optional(),
+  /** Added between letters, as a percentage of a capital's height. */
+  spacingPct: z.number().optional(),
+  /** 100 is the usual distance between lines. */
+  lineSpacingPct: z.number().optional(),
 });
 export type TextRecipe = z.infer<typeof textRecipeSchema>;
 

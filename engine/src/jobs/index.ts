@@ -2,27 +2,20 @@ import type { Artwork, ImportedArtwork } from '../design/artwork';
 import { composePattern, type PlacedPattern } from '../design/compose-pattern';
 import type { CutOut } from '../design/cut-out';
 import { importedArtwork } from '../design/parts';
-import type { TextRecipe } from '../design/recipe';
 import type { SewnElement, SewSettings } from '../design/sewn-element';
 import { digitizePicture, type PictureRequest } from '../digitize/digitize-picture';
 import { findSubject } from '../digitize/subject/subject';
-import { openFont } from '../digitize/text/open-font';
-import { setText } from '../digitize/text/set-text';
+import { checkFont, describeFont } from '../digitize/text/describe-font';
+import { previewText } from '../digitize/text/preview-text';
+import { digitizeText, type TextRequest } from '../digitize/text/set-text';
 import { decodePattern, type DecodeOptions } from '../formats/decode';
 import { encodePattern, type EncodedDesign, type EncodeOptions } from '../formats/encode';
 import type { Task } from '../lib/tasks/task';
 import { sewElement } from '../sew/sew-element';
 
-interface TextRequest {
-  font: Uint8Array;
-  recipe: TextRecipe;
-}
-
 function* digitize(request: PictureRequest | TextRequest): Task<{ artwork: Artwork; cutOut?: CutOut }> {
   if ('picture' in request) return yield* digitizePicture(request);
-  const font = openFont(request.font);
-  yield;
-  return { artwork: yield* setText(font, request.recipe) };
+  return { artwork: yield* digitizeText(request) };
 }
 
 function sew({ artwork, settings }: { artwork: Artwork; settings: SewSettings }): Task<SewnElement> {
@@ -38,7 +31,7 @@ function write({ elements, ...options }: EncodeOptions & { elements: PlacedPatte
 }
 
 /** Everything that the app and the command ask of the engine. Requests and results are plain data. */
-export const JOBS = { subject: findSubject, digitize, sew, read, write };
+export const JOBS = { subject: findSubject, digitize, sew, read, write, previewText, describeFont, checkFont };
 
 export type JobName = keyof typeof JOBS;
 export type JobRequest<Name extends JobName> = Parameters<(typeof JOBS)[Name]>[0];

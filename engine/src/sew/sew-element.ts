@@ -35,8 +35,8 @@ function stitch(artwork: Artwork, order: SewOrder): Task<Pattern> {
 }
 
 function sewingNotes(artwork: Artwork, { scale, fabric }: SewOrder): Note[] {
-  const capHeightMm = artwork.kind === 'shapes' ? artwork.capHeightMm : undefined;
-  const message = capHeightMm && smallLetterWarning(capHeightMm * scale, fabric);
+  if (artwork.kind !== 'shapes' || !artwork.capHeightMm) return [];
+  const message = smallLetterWarning(artwork.capHeightMm * scale, fabric, artwork.letterWidths);
   return message ? [{ message }] : [];
 }
 

@@ -2,28 +2,15 @@
 import { getCategory } from 'unicode-properties';
 import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
 import { InputError } from '../../lib/input-error';
+import { MAX_CHARACTERS, normalizeText } from './characters';
 import { readingFont, type Font } from './open-font';
+import { isPlain } from './sound-glyph';
+import { hasSymbol } from './symbols';
 
-export const MAX_CHARACTERS = 60;
 /** Room for the longest emoji in every place. Anything longer is refused without being segmented. */
 const MAX_CODE_UNITS = MAX_CHARACTERS * 16;
 const MISSING_CHARACTERS_NAMED = 8;
-const FIRST_SHAPED_CODE_POINT = 0x590;
 const VARIATION_SELECTOR = /[\ufe00-\ufe0f]/;
-
-/** NFC with plain line breaks and no space around the whole: what is set, and what a design's hash covers. */
-export function normalizeText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/\t/g, ' ')
-    .trim();
-}
-
-/** Counts as people do: an accented letter or a flag is one. */
-export function countCharacters(text: string): number {
-  return countGraphemes(normalizeText(text));
-}
 
 function needsGlyph(character: string): boolean {
   const isFormatting = getCategory(character.codePointAt(0)!) === 'Cf' || VARIATION_SELECTOR.test(character);
@@ -31,15 +18,15 @@ function needsGlyph(character: string): boolean {
 }
 
 /** Trial fonts leave glyphs blank. In a shaped script a blank one may be rightly swapped for another. */
-function canDraw({ face }: Font, codePoint: number): boolean {
+export function canDraw({ face }: Font, codePoint: number): boolean {
   if (!face.hasGlyphForCodePoint(codePoint)) return false;
-  const isPlain = codePoint < FIRST_SHAPED_CODE_POINT && !getCategory(codePoint).startsWith('M');
-  return !isPlain || face.glyphForCodePoint(codePoint).path.commands.length > 0;
+  return !isPlain(codePoint) || face.glyphForCodePoint(codePoint).path.commands.length > 0;
 }
 
-/** Each character of the text that the font cannot draw, once. */
+/** Each character of the text that neither the font nor a built-in symbol can draw, once. */
 export function missingCharacters(text: string, font: Font): string[] {
-  const isMissing = (part: string): boolean => needsGlyph(part) && !canDraw(font, part.codePointAt(0)!);
+  const isMissing = (part: string): boolean =>
+    needsGlyph(part) && !hasSymbol(part) && !canDraw(font, part.codePointAt(0)!);
   const characters = [...new Set(collectGraphemes(normalizeText(text)))];
   return readingFont(() => characters.filter((character) => [...character].some(isMissing)));
 }

@@ -1,4 +1,5 @@
-// What Text entry needs while the user types. It loads the font reader, so it is an entry point of its own.
-export * from './check-text';
-export * from './open-font';
-export * from './preview-text';
+export * from './characters';
+export type { FontFacts } from './describe-font';
+export { checkFontSize, MAX_FONT_BYTES, MAX_FONT_MEGABYTES } from './font-file';
+export { openFont, type Font } from './open-font';
+export * from './quick-preview';

@@ -1,24 +1,24 @@
-import { designSizeMm, type SizeMm } from '../../design/design-box';
-import { FABRIC_TRAITS, type Fabric } from '../../design/fabric';
-import { finish } from '../../lib/tasks/task';
-import { layOutText } from './lay-out-text';
-import type { Font } from './open-font';
+import type { LetterWidths } from '../../design/artwork';
+import type { Bounds } from '../../lib/geometry/bounds';
+import type { Ring } from '../../lib/geometry/rings';
+import { mapInTurns, type Task } from '../../lib/tasks/task';
+import { digitizeText, type TextRequest } from './set-text';
 
-/** The sizes are those of the finished stitches. */
-export interface TextPreview extends SizeMm {
-  /** To be filled by the non-zero rule. */
+/** In millimetres, before compensation. */
+export interface TextPreview {
+  /** To be filled by the even-odd rule. */
   svgPath: string;
-  viewBox: string;
+  boundsMm: Bounds;
+  letterWidths?: LetterWidths;
 }
 
-/** The text's outlines and size, cheap enough to make at every keystroke. Throws what `setText` would. */
-export function previewText(text: string, font: Font, options: { capHeightMm: number; fabric: Fabric }): TextPreview {
-  const { lines, bounds } = finish(layOutText(text, font, options.capHeightMm));
-  const marginMm = FABRIC_TRAITS[options.fabric].pullMm;
-  const size = designSizeMm({ widthMm: bounds.maxX - bounds.minX, heightMm: bounds.maxY - bounds.minY, marginMm }, 100);
-  return {
-    ...size,
-    svgPath: lines.flatMap((glyphs) => glyphs.map(({ path }) => path.toSVG())).join(''),
-    viewBox: [bounds.minX - marginMm, bounds.minY - marginMm, size.widthMm, size.heightMm].join(' '),
-  };
+function svgRing(ring: Ring): string {
+  return `M${Array.from(ring, (mm) => Math.round(100 * mm) / 100).join(' ')}Z`;
+}
+
+/** The very outlines that would be sewn, for drawing while the user types. */
+export function* previewText(request: TextRequest): Task<TextPreview> {
+  const { parts, frameMm, letterWidths } = yield* digitizeText(request);
+  const paths = yield* mapInTurns(parts, ({ rings }) => rings.map(svgRing).join(''));
+  return { svgPath: paths.join(''), boundsMm: frameMm, letterWidths };
 }

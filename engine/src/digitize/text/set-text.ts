@@ -1,54 +1,64 @@
 import type { ShapeArtwork } from '../../design/artwork';
 import { LETTER_RGB } from '../../design/choices';
+import { MAX_CAP_HEIGHT_MM, MAX_TEXT_SIDE_MM, MIN_CAP_HEIGHT_MM } from '../../design/letter-size';
 import type { TextRecipe } from '../../design/recipe';
-import { joinBounds } from '../../lib/geometry/bounds';
-import { mergeRings } from '../../lib/geometry/merge-rings';
-import { ringBounds, signedRingArea, type Ring } from '../../lib/geometry/rings';
+import { longestSide } from '../../lib/geometry/bounds';
 import { InputError } from '../../lib/input-error';
 import type { Task } from '../../lib/tasks/task';
-import { flattenPath } from './flatten-path';
-import { layOutText, type PlacedGlyph } from './lay-out-text';
+import { bendLines } from './bend-lines';
+import { checkText } from './check-text';
+import { measureLetters } from './letter-widths';
+import { setMonogram } from './monogram';
 import type { Font } from './open-font';
-import { readShapingRules } from './read-shaping-rules';
+import { readyFont } from './ready-font';
+import { boundsOfPieces, setLine, type Line, type Piece } from './set-line';
+import { placeStraight, stackLines } from './stack-lines';
 
-/** Slivers that overlapping contours leave behind. The smallest dot is far larger. */
-const SLIVER_MM2 = 0.01;
+/** A flatter arc looks straight, and its radius would outgrow the outlines' precision. */
+const LEAST_ARC_DEG = 1;
 
-function withoutSlivers(pieces: Ring[][]): Ring[][] {
-  const isSolid = (ring: Ring): boolean => Math.abs(signedRingArea(ring)) > SLIVER_MM2;
-  return pieces.filter(([outer]) => isSolid(outer)).map((rings) => rings.filter(isSolid));
+export interface TextRequest {
+  font: Uint8Array;
+  recipe: TextRecipe;
 }
 
-/** Glyphs that overlap, as in a joined script, become one piece. */
-function* linePieces(glyphs: PlacedGlyph[]): Task<Ring[][]> {
-  const pieces: Ring[][] = [];
-  let touching: Ring[] = [];
-  let reachMm = -Infinity;
-  for (const { path, bounds } of [...glyphs].sort((a, b) => a.bounds.minX - b.bounds.minX)) {
-    if (bounds.minX > reachMm) {
-      pieces.push(...mergeRings(touching));
-      touching = [];
-    }
-    // Merging a glyph alone first makes the winding of mirrored glyphs agree with the others.
-    touching.push(...mergeRings(flattenPath(path)).flat());
-    reachMm = Math.max(reachMm, bounds.maxX);
-    yield;
+function* setLines(text: string, font: Font, recipe: TextRecipe): Task<{ lines: Line[]; pieces: Piece[] }> {
+  const { capHeightMm, spacingPct = 0, arcDeg = 0 } = recipe;
+  const style = { capHeightMm, spacingMm: (spacingPct / 100) * capHeightMm };
+  const texts = text.split('\n');
+  const lines: Line[] = [];
+  for (const [index, line] of texts.entries()) {
+    yield { step: 'Setting the letters', fraction: index / texts.length };
+    lines.push(yield* setLine(line, font, style));
   }
-  pieces.push(...mergeRings(touching));
-  return withoutSlivers(pieces).sort((a, b) => ringBounds(a[0]).minX - ringBounds(b[0]).minX);
+  const stacked = stackLines(lines, recipe);
+  const isBent = Math.abs(arcDeg) >= LEAST_ARC_DEG;
+  return { lines, pieces: isBent ? yield* bendLines(stacked, recipe) : placeStraight(stacked, recipe) };
 }
 
 /** Sets text as outlines. The result no longer needs the font. */
-export function* setText(font: Font, { text, capHeightMm }: TextRecipe): Task<ShapeArtwork> {
-  yield* readShapingRules(font);
-  const { lines } = yield* layOutText(text, font, capHeightMm);
-  const pieces: Ring[][] = [];
-  for (const [index, glyphs] of lines.entries()) {
-    yield { step: 'Setting the letters', fraction: index / lines.length };
-    pieces.push(...(yield* linePieces(glyphs)));
+export function* setText(font: Font, recipe: TextRecipe): Task<ShapeArtwork> {
+  const { capHeightMm } = recipe;
+  if (!(capHeightMm >= MIN_CAP_HEIGHT_MM && capHeightMm <= MAX_CAP_HEIGHT_MM)) {
+    throw new InputError(`Letters can be from ${MIN_CAP_HEIGHT_MM} to ${MAX_CAP_HEIGHT_MM} mm tall.`);
   }
+  const text = checkText(recipe.text, font);
+  const { lines, pieces } = yield* (recipe.monogram ? setMonogram : setLines)(text, font, recipe);
   if (pieces.length === 0) throw new InputError(`${font.family} draws nothing for this text.`);
+  const frameMm = boundsOfPieces(pieces);
+  if (longestSide(frameMm) > MAX_TEXT_SIDE_MM) {
+    throw new InputError(
+      `This text would measure over ${MAX_TEXT_SIDE_MM} mm. Make it smaller or change its line breaks.`,
+    );
+  }
+  const letterWidths = yield* measureLetters(
+    lines.flatMap(({ glyphs }) => glyphs),
+    capHeightMm,
+  );
   const parts = pieces.map((rings) => ({ rgb: LETTER_RGB, rings }));
-  const frameMm = joinBounds(pieces.map(([outer]) => ringBounds(outer)));
-  return { kind: 'shapes', source: 'lettering', capHeightMm, parts, frameMm, notes: [] };
+  return { kind: 'shapes', source: 'lettering', capHeightMm, letterWidths, parts, frameMm, notes: [] };
+}
+
+export function* digitizeText({ font, recipe }: TextRequest): Task<ShapeArtwork> {
+  return yield* setText(yield* readyFont(font, recipe.fontWeight), recipe);
 }

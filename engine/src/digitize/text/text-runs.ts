@@ -8,6 +8,7 @@ const SHARED_SCRIPTS = ['Common', 'Inherited', 'Unknown'];
 export interface TextRun {
   text: string;
   direction: 'ltr' | 'rtl';
+  script?: string;
 }
 
 interface GrowingRun {
@@ -41,5 +42,5 @@ export function textRuns(line: string): TextRun[] {
   const visualOrder = bidi.getReorderedIndices(line, embedding);
   return runs
     .sort((a, b) => visualOrder.indexOf(a.start) - visualOrder.indexOf(b.start))
-    .map(({ text, level }) => ({ text, direction: level % 2 === 1 ? 'rtl' : 'ltr' }));
+    .map(({ text, level, script }) => ({ text, script, direction: level % 2 === 1 ? 'rtl' : 'ltr' }));
 }

@@ -1,4 +1,3 @@
-import { FABRIC_TRAITS } from '../../design/fabric';
 import { mergeRings } from '../../lib/geometry/merge-rings';
 import { signedRingArea, type Ring } from '../../lib/geometry/rings';
 import type { Task } from '../../lib/tasks/task';
@@ -68,7 +67,7 @@ function* strokesByGroup(mesh: Mesh, style: StrokeStyle): Task<StrokeGroup[]> {
   const narrowGroups = groupsIn(mesh, Zone.Narrow);
   if (narrowGroups.length === 0) return [];
   yield;
-  assignPull(mesh, FABRIC_TRAITS[style.fabric].pullMm);
+  assignPull(mesh, style);
   const coreFinder = new CoreFinder(mesh);
   const traced = new Uint8Array(mesh.twins.length);
   const groups: StrokeGroup[] = [];

@@ -1,3 +1,5 @@
+import { FABRIC_TRAITS } from '../../design/fabric';
+import { THINNEST_SATIN_MM } from '../../design/letter-size';
 import type { Point } from '../../lib/geometry/point';
 import { appendPoints } from '../../lib/geometry/polyline';
 import { tripled } from '../run';
@@ -6,21 +8,29 @@ import { addLongStitch } from '../satin/split-stitch';
 import { centreRun } from './centre-run';
 import type { Station, Stroke, StrokeStyle } from './stroke-network';
 
-const THINNEST_SATIN_MM = 1;
 /** A hairline sews better a little wider, but a small letter has no room for that. */
 const THINNEST_LETTER_MM = 1.15;
 const SMALL_LETTER_MM = 10;
 /** Towel loops swallow anything thinner. */
 const THINNEST_ON_TOWEL_MM = 1.5;
 
-function thinnestSatinMm({ fabric, letterHeightMm = 0 }: StrokeStyle): number {
-  if (fabric === 'towel') return THINNEST_ON_TOWEL_MM;
-  return letterHeightMm >= SMALL_LETTER_MM ? THINNEST_LETTER_MM : THINNEST_SATIN_MM;
+function thinnestSatinMm({ leftPullMm, rightPullMm }: Station, style: StrokeStyle): number {
+  const { fabric, source, letterHeightMm = 0 } = style;
+  const usualMm = letterHeightMm >= SMALL_LETTER_MM ? THINNEST_LETTER_MM : THINNEST_SATIN_MM;
+  const wantedMm = fabric === 'towel' ? THINNEST_ON_TOWEL_MM : usualMm;
+  if (source !== 'lettering') return wantedMm;
+  // Beside a narrow counter a letter gives up its extra width along with its compensation.
+  const roomShare = Math.min(leftPullMm, rightPullMm) / FABRIC_TRAITS[fabric].pullMm;
+  return THINNEST_SATIN_MM + (wantedMm - THINNEST_SATIN_MM) * roomShare;
 }
 
 /** The signed distance from the centre to the hole on one side: 1 is right and -1 is left. */
-function reachMm({ widthMm, leftPullMm, rightPullMm }: Station, side: number, thinnestMm: number): number {
-  const widening = Math.max(0, thinnestMm - widthMm - leftPullMm - rightPullMm);
+function reachMm(station: Station, side: number, style: StrokeStyle): number {
+  const { widthMm, leftPullMm, rightPullMm } = station;
+  const widening =
+    widthMm < THINNEST_ON_TOWEL_MM
+      ? Math.max(0, thinnestSatinMm(station, style) - widthMm - leftPullMm - rightPullMm)
+      : 0;
   const pullMm = side > 0 ? rightPullMm : leftPullMm;
   // The side with less pull faces a narrow gap, so the widening goes mostly the other way.
   const share = (pullMm * pullMm) / (leftPullMm * leftPullMm + rightPullMm * rightPullMm);
@@ -39,7 +49,7 @@ function shortening(stations: Station[], index: number, side: number): number {
   return shortenedShare(index >> 1, middleMm - squeezeMm / 2, squeezeMm);
 }
 
-function addSatin(holes: number[], stations: Station[], { from, to }: Span, thinnestMm: number): void {
+function addSatin(holes: number[], stations: Station[], { from, to }: Span, style: StrokeStyle): void {
   const step = to < from ? -1 : 1;
   const count = Math.abs(to - from);
   // An extra stitch straight across squares off each end.
@@ -48,7 +58,7 @@ function addSatin(holes: number[], stations: Station[], { from, to }: Span, thin
     const station = stations[index];
     const side = (from + n) % 2 === 0 ? 1 : -1;
     const share = n < 0 || n > count ? 0 : shortening(stations, index, side);
-    const reach = reachMm(station, side, thinnestMm) * (1 - 2 * share);
+    const reach = reachMm(station, side, style) * (1 - 2 * share);
     addLongStitch(holes, station.x + station.acrossX * reach, station.y + station.acrossY * reach, n + 1);
   }
 }
@@ -74,7 +84,7 @@ export function spansByKind(stations: Station[], { from, to }: Span): Span[] {
 /** Adds the stitches that show on a span of one kind: satin, or a run or bean where the stroke is a thin line. */
 export function addTopStitches(holes: number[], stroke: Stroke, span: Span, style: StrokeStyle): void {
   const { kind } = stroke.stations[span.from];
-  if (kind === 'satin') return addSatin(holes, stroke.stations, span, thinnestSatinMm(style));
+  if (kind === 'satin') return addSatin(holes, stroke.stations, span, style);
   const run = centreRun(stroke, span.from, span.to);
   appendPoints(holes, kind === 'bean' ? tripled(run) : run);
 }
@@ -86,6 +96,6 @@ export function finishTowards(holes: number[], station: Station, onwards: Point,
   const wantedMm = (onwards.x - x) * acrossX + (onwards.y - y) * acrossY;
   const reachedMm = (holes[holes.length - 2] - x) * acrossX + (holes[holes.length - 1] - y) * acrossY;
   if (wantedMm * reachedMm > 0 || Math.abs(wantedMm) < station.widthMm / 4) return;
-  const reach = reachMm(station, Math.sign(wantedMm), thinnestSatinMm(style));
+  const reach = reachMm(station, Math.sign(wantedMm), style);
   addLongStitch(holes, x + acrossX * reach, y + acrossY * reach, 0);
 }

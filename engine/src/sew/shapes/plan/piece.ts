@@ -3,6 +3,7 @@ import { orientRings } from '../../../lib/geometry/offset-ring';
 import { divideRing } from '../../../lib/geometry/polyline';
 import { signedRingArea, transformRing, type Ring } from '../../../lib/geometry/rings';
 import type { Task } from '../../../lib/tasks/task';
+import { easeBetweenLetters } from '../../../stitches/strokes/ease-between-letters';
 import type { StrokeNetwork } from '../../../stitches/strokes/stroke-network';
 import type { SewOrder } from '../../sewing';
 import { shapesToSew, type Shape } from './shapes-to-sew';
@@ -49,5 +50,6 @@ export function* cutPieces(artwork: ShapeArtwork, order: SewOrder): Task<Piece[]
     for (const area of wide) add(area);
     for (const network of networks) add(network.rings, network);
   }
+  if (source === 'lettering') yield* easeBetweenLetters(pieces);
   return pieces;
 }

@@ -9,7 +9,9 @@ import { nearPairs, type NearPair } from './near-pairs';
 /** Outlines this close touch, given how far apart their points are. */
 const TOUCHING_MM = 0.45;
 /** The longest link that may lie in plain sight. Compensation covers its ends; in a pen line it only closes a gap. */
-const PLAIN_HOP_MM: Record<StitchPlan['source'], number> = { logo: 0.8, drawing: 1.2, lettering: 1.2 };
+const PLAIN_HOP_MM: Record<StitchPlan['source'], number> = { logo: 0.8, drawing: 1.2, lettering: 0.8 };
+/** A thread between two separate letters shows unless their satins meet. */
+const LETTERS_MEET_MM = 0.25;
 /** A link may be longer over a later colour, or an earlier one of about its own lightness. */
 const FAINT_HOP_MM = 2;
 const FAINT_LIGHTNESS_GAP = 15;
@@ -27,6 +29,10 @@ function isFaint(
   });
 }
 
+function bridgesLetters({ source, pieces }: StitchPlan, { from, to, gapMm }: NearPair): boolean {
+  return source === 'lettering' && pieces[from].shapeIndex !== pieces[to].shapeIndex && gapMm > LETTERS_MEET_MM;
+}
+
 function joinPairs(forest: LinkForest, pairs: NearPair[], canJoin: (pair: NearPair) => boolean): void {
   for (const pair of pairs) {
     if (!forest.areJoined(pair.from, pair.to) && canJoin(pair)) forest.join(pair.from, pair.to, pair.holes);
@@ -40,7 +46,8 @@ export function* linkPieces(plan: StitchPlan, cover?: CoverGrid): Task<LinkFores
   const forest = new LinkForest(pieces.length);
   for (const [rank, block] of blocks.entries()) {
     const wantedSize = forest.size + block.length - 1;
-    const pairs = yield* nearPairs(block, blocks.length > 1 ? FAINT_HOP_MM : plainHopMm);
+    const near = yield* nearPairs(block, blocks.length > 1 ? FAINT_HOP_MM : plainHopMm);
+    const pairs = near.filter((pair) => !bridgesLetters(plan, pair));
     joinPairs(forest, pairs, ({ gapMm }) => gapMm <= TOUCHING_MM);
     const canHide = cover && rank < blocks.length - 1;
     if (canHide && forest.size < wantedSize) yield* addHiddenLinks(forest, plan, cover, { rank, wantedSize });

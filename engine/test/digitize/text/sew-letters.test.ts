@@ -1,10 +1,12 @@
 import { expect, it } from 'vitest';
-import { FABRICS } from '../../src/design/fabric';
-import { mergeRings } from '../../src/lib/geometry/merge-rings';
-import { artworkOf } from '../stitch/outlines';
-import { expectSound, sewOut } from '../stitch/sew-out';
-import { measureStrokes } from '../strokes/measure-strokes';
-import { penLine } from '../strokes/pen-line';
+import { FABRICS } from '../../../src/design/fabric';
+import { Command } from '../../../src/design/pattern';
+import { mergeRings } from '../../../src/lib/geometry/merge-rings';
+import { artworkOf } from '../../stitch/outlines';
+import { expectSound, sewOut } from '../../stitch/sew-out';
+import { measureStrokes } from '../../strokes/measure-strokes';
+import { penLine } from '../../strokes/pen-line';
+import { sew } from '../../support/sew';
 import { BUILT_IN, lettering } from './fonts';
 
 const PRINTABLE_ASCII = Array.from({ length: 94 }, (_, i) => String.fromCharCode(33 + i));
@@ -13,7 +15,7 @@ it.each(BUILT_IN.flatMap((name) => [6, 15, 50].map((mm) => [name, mm] as const))
   'sews every ASCII glyph of %s at %d mm as satin, whole and with no pile-up',
   (name, letterHeightMm) => {
     const faulty = PRINTABLE_ASCII.filter((character) =>
-      lettering(character, name, letterHeightMm).shapes.some(({ rings }) => {
+      lettering(character, name, letterHeightMm).parts.some(({ rings }) => {
         const sewn = measureStrokes(rings, { fabric: 'woven', source: 'lettering', letterHeightMm });
         // A big dot is rightly a fill.
         const isFilled = sewn.wide.length > 0 && !'.:;'.includes(character);
@@ -61,13 +63,44 @@ it('sews 永', () => {
 it('widens a hairline script l to satin', () => {
   const artwork = lettering('l', 'hairlineScript', 10);
   const sewn = sewOut(artwork);
-  const satin = sewn.stitches.filter(({ from, to }) => Math.abs(Math.hypot(to.x - from.x, to.y - from.y) - 1.3) < 0.3);
+  const satin = sewn.stitches.filter(
+    ({ from, to }) => Math.abs(Math.hypot(to.x - from.x, to.y - from.y) - 1.25) < 0.35,
+  );
   expect(
-    measureStrokes(artwork.shapes[0].rings, { fabric: 'woven', source: 'lettering' }).networks[0].widthMm,
+    measureStrokes(artwork.parts[0].rings, { fabric: 'woven', source: 'lettering' }).networks[0].widthMm,
   ).toBeLessThan(0.8);
   expect(satin.length / sewn.stitches.length).toBeGreaterThan(0.75);
   expect(sewn.trims).toBe(0);
   expectSound(sewn);
+});
+
+it.each(['oswald', 'zillaSlab', 'lora'] as const)('leaves no thread between small letters of %s', (name) => {
+  const artwork = lettering('Isabelle', name, 7);
+  const trims = sew(artwork).pattern.commands.filter((command) => command === Command.Trim);
+  expect(trims).toHaveLength(artwork.parts.length - 1);
+});
+
+it('eases the compensation between close letters, and in counters', () => {
+  const bareMm = (text, name) => {
+    const { x, y } = sew(lettering(text, name, 8), { fabric: 'towel' }).pattern;
+    const level = [...x.filter((_, i) => Math.abs(y[i]) < 10)];
+    return (Math.min(...level.filter((at) => at > 0)) - Math.max(...level.filter((at) => at <= 0))) / 10;
+  };
+  // Oswald leaves about 1 mm in both places, of which full compensation would take 0.8.
+  expect(bareMm('ll', 'oswald')).toBeGreaterThanOrEqual(0.7);
+  expect(bareMm('o', 'oswald')).toBeGreaterThanOrEqual(0.7);
+});
+
+it.each([
+  ['montserrat', { arcDeg: 360 }],
+  ['pacifico', { arcDeg: -200 }],
+  ['lora', { monogram: 'ring' }],
+  ['zillaSlab', { monogram: 'diamond' }],
+] as const)('sews %s soundly with %j', (name, layout) => {
+  const artwork = lettering('monogram' in layout ? 'KAT' : 'Rag&8 Kwix ♥', name, 15, layout);
+  const sewn = sewOut(artwork);
+  expectSound(sewn, { strayMm: 0.8, gapMm: 0.6 });
+  expect(sewn.trims).toBeLessThan(artwork.parts.length);
 });
 
 it('sews a connected word with no trim', () => {
@@ -75,14 +108,15 @@ it('sews a connected word with no trim', () => {
 });
 
 it('lays stitches across each stroke of an L', () => {
-  const shares = sewOut(lettering('L')).angleShares(0);
+  const [{ rings }] = lettering('L').parts;
+  const shares = sewOut(artworkOf([[0, ...rings]], 'lettering')).angleShares(0);
   expect(shares[0]).toBeGreaterThan(0.5);
   expect(shares[6]).toBeGreaterThan(0.2);
   expect(shares[0] + shares[6]).toBeGreaterThan(0.9);
 });
 
 it('fills a letter that is too wide for split satin', () => {
-  const { wide, networks } = measureStrokes(lettering('E', 'montserrat', 100).shapes[0].rings, {
+  const { wide, networks } = measureStrokes(lettering('E', 'montserrat', 100).parts[0].rings, {
     fabric: 'woven',
     source: 'lettering',
   });

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openFont } from '../../src/digitize/text/open-font';
-import { setText } from '../../src/digitize/text/set-text';
-import { finish } from '../../src/lib/tasks/task';
+import { openFont } from '../../../src/digitize/text/open-font';
+import { setText } from '../../../src/digitize/text/set-text';
+import { ringBounds } from '../../../src/lib/geometry/rings';
+import { finish } from '../../../src/lib/tasks/task';
 
 const PATHS = {
   montserrat: '@expo-google-fonts/montserrat/700Bold/Montserrat_700Bold.ttf',
@@ -11,6 +12,8 @@ const PATHS = {
   zillaSlab: '@expo-google-fonts/zilla-slab/700Bold/ZillaSlab_700Bold.ttf',
   pacifico: '@expo-google-fonts/pacifico/400Regular/Pacifico_400Regular.ttf',
   patrickHand: '@expo-google-fonts/patrick-hand/400Regular/PatrickHand_400Regular.ttf',
+  lora: '@expo-google-fonts/lora/700Bold/Lora_700Bold.ttf',
+  greatVibes: '@expo-google-fonts/great-vibes/400Regular/GreatVibes_400Regular.ttf',
   hairlineScript: '@expo-google-fonts/allura/400Regular/Allura_400Regular.ttf',
   arabic: '@expo-google-fonts/amiri/400Regular/Amiri_400Regular.ttf',
   devanagari: '@expo-google-fonts/hind/600SemiBold/Hind_600SemiBold.ttf',
@@ -20,7 +23,16 @@ const PATHS = {
 };
 export type FontName = keyof typeof PATHS;
 
-export const BUILT_IN: FontName[] = ['montserrat', 'fredoka', 'oswald', 'zillaSlab', 'pacifico', 'patrickHand'];
+export const BUILT_IN: FontName[] = [
+  'montserrat',
+  'fredoka',
+  'oswald',
+  'zillaSlab',
+  'pacifico',
+  'patrickHand',
+  'lora',
+  'greatVibes',
+];
 
 export const fontBytes = (name: FontName) =>
   new Uint8Array(readFileSync(createRequire(import.meta.url).resolve(PATHS[name])));
@@ -32,7 +44,12 @@ export function font(name: FontName) {
   return opened.get(name)!;
 }
 
-export const BLACK = { rgb: '#000000', name: 'Black', code: '', brand: '' };
+export const recipeOf = (text, changes = {}) => ({ kind: 'text', text, fontId: '', capHeightMm: 15, ...changes });
 
-export const lettering = (text: string, name: FontName = 'montserrat', capHeightMm = 15) =>
-  finish(setText(text, font(name), { capHeightMm, thread: BLACK }));
+export const lettering = (text: string, name: FontName = 'montserrat', capHeightMm = 15, layout = {}) =>
+  finish(setText(font(name), recipeOf(text, { capHeightMm, ...layout })));
+
+/** The box of each connected piece, in reading order. */
+export const boxesOf = ({ parts }) => parts.map(({ rings }) => ringBounds(rings[0]));
+
+export const sizeOf = ({ frameMm: { minX, minY, maxX, maxY } }) => ({ widthMm: maxX - minX, heightMm: maxY - minY });
