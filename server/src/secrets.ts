@@ -19,13 +19,3 @@ export function randomCode(groupCount: number): string {
   const group = () => Array.from({ length: CODE_GROUP_LENGTH }, character).join('');
   return Array.from({ length: groupCount }, group).join('-');
 }
-
-/** Forgives letter case, spaces, dashes, and O, I or L typed for a digit. */
-export function normalizeCode(typed: string): string {
-  return typed
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/[\s\p{Dash}\p{C}]/gu, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
-}

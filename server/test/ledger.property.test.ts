@@ -5,121 +5,106 @@ import { withBooks } from '../src/credits/books';
 import { createCoupon } from '../src/credits/coupons';
 import { drawStatement } from '../src/credits/statement';
 import { hashOf, START, startTestServer } from './support/harness';
+import { DAY_MS, Purse } from './support/purse';
 
 const server = startTestServer();
-const DAY_MS = 86_400_000;
+const nowMs = () => server.now.getTime();
 
-/** The rules once more, in another form: a purse of single credits, with no ledger. */
-class Purse {
-  credits = [];
-  paid = new Set();
-  planSpendDays = [];
-  planEndMs = 0;
+function isUsable({ usableFrom, expiresAt }) {
+  return !(Date.parse(usableFrom) > nowMs()) && !(Date.parse(expiresAt) <= nowMs());
+}
 
-  constructor() {
-    this.add(3, 'welcome');
-  }
+/** Takes the vouchers of a reply, which must be this phone's alone and each stand for a credit. */
+function hold({ phone, phones, purse, holders }, vouchers) {
+  for (const { id } of vouchers) expect(holders.get(id) ?? phone).toBe(phone);
+  for (const { id } of vouchers) holders.set(id, phone);
+  Object.assign(phone, { vouchers, heardAtMs: nowMs() });
+  const backable = Math.min(3, purse.spendable(nowMs()).length + purse.onlyTomorrow(nowMs()).length);
+  const other = phones.find((each) => each !== phone);
+  const elsewhere = nowMs() - other.heardAtMs < 7 * DAY_MS ? other.vouchers.length + other.queue.length : 0;
+  expect(vouchers.length).toBeLessThanOrEqual(backable);
+  expect(vouchers.length).toBeGreaterThanOrEqual(backable - elsewhere);
+  expect(vouchers.filter(isUsable).length).toBeLessThanOrEqual(purse.spendable(nowMs()).length);
+}
 
-  get nowMs() {
-    return server.now.getTime();
-  }
-
-  get live() {
-    return this.credits.filter(({ fromMs, untilMs }) => fromMs <= this.nowMs && this.nowMs < untilMs);
-  }
-
-  get spendable() {
-    const spentToday = this.planSpendDays.filter((day) => day === Math.floor(this.nowMs / DAY_MS)).length;
-    let planSeen = 0;
-    return this.live.filter(({ bucket }) => bucket !== 'plan' || spentToday + planSeen++ < 6);
-  }
-
-  add(count, bucket, untilMs = 1e15, fromMs = 0) {
-    for (let made = 0; made < count; made++) this.credits.push({ bucket, fromMs, untilMs });
-  }
-
-  buy(product) {
-    const hasPlan = this.planEndMs > this.nowMs;
-    if (product === 'pass7') return this.add(5, 'pass', this.nowMs + 7 * DAY_MS);
-    if (product === 'topup') return hasPlan && this.add(10, 'topup', this.planEndMs);
-    if (!hasPlan) Object.assign(this, { anchor: server.now, months: 0, planEndMs: this.nowMs });
-    const topUps = this.live.filter(({ bucket }) => bucket === 'topup');
-    for (let month = 0; month < (product === 'yearly' ? 12 : 1); month++) {
-      const fromMs = this.planEndMs;
-      const [year, nextMonth] = [this.anchor.getUTCFullYear(), this.anchor.getUTCMonth() + ++this.months];
-      const day = Math.min(this.anchor.getUTCDate(), new Date(Date.UTC(year, nextMonth + 1, 0)).getUTCDate());
-      this.planEndMs = Date.UTC(year, nextMonth, day) + (this.anchor.getTime() % DAY_MS);
-      this.add(30, 'plan', this.planEndMs, fromMs);
-    }
-    for (const credit of topUps) credit.untilMs = this.planEndMs;
-  }
-
-  spend(design, { byVoucher }) {
-    if (this.paid.has(design)) return;
-    const choices = byVoucher && this.spendable.length === 0 ? this.live : this.spendable;
-    const rank = ({ bucket, untilMs }) => (bucket === 'welcome' ? 2e15 : untilMs);
-    const [credit] = choices.sort((a, b) => rank(a) - rank(b));
-    this.credits = this.credits.filter((other) => other !== credit);
-    if (credit?.bucket === 'plan') this.planSpendDays.push(Math.floor(this.nowMs / DAY_MS));
-    if (credit || byVoucher) this.paid.add(design);
+async function sendQueue({ phone, purse, send }) {
+  for (const { voucher, design, atMs } of phone.queue.splice(0)) {
+    expect(await send(() => phone.user.sync(voucher, design, new Date(atMs).toISOString()))).not.toBe('rejected');
+    purse.syncSpend(design, atMs);
   }
 }
 
 const STEPS = {
-  async buy({ user, purse, send }, { product }) {
+  async buy({ phone, purse, send }, { product }) {
     const purchaseId = randomUUID();
-    await send(() => user.buy(product, purchaseId));
+    await send(() => phone.user.buy(product, purchaseId));
     purse.buy(product);
   },
-  async coupon({ user, purse, send }, { number }) {
-    const untilMs = number % 2 ? purse.nowMs + number * DAY_MS : undefined;
+  async cancel({ phone, purse, send }) {
+    await send(() => phone.user.call('testCancelPlan', {}));
+    purse.isRenewing = false;
+  },
+  async coupon({ phone, purse, send }, { number }) {
+    const untilMs = number % 2 ? nowMs() + number * DAY_MS : undefined;
     const code = await createCoupon(server.db, { credits: 2, expiresAt: untilMs && new Date(untilMs) });
-    await send(() => user.call('redeemCoupon', { code }));
+    const attempt = { code, attemptId: randomUUID() };
+    expect((await send(() => phone.user.call('redeemCoupon', attempt))).credits).toBe(2);
     purse.add(2, 'coupon', untilMs);
   },
-  async spend({ user, purse, send }, { number }) {
-    for (let design = number; design <= number + (number % 5); design++) {
-      await send(() => user.spend(design));
-      purse.spend(design, { byVoucher: false });
+  async spend(world, { number }) {
+    await sendQueue(world);
+    for (let design = number; design <= number + (number % 7); design++) {
+      const { vouchers } = await world.send(() => world.phone.user.spend(design));
+      world.purse.spend(design);
+      expect(vouchers !== undefined).toBe(world.purse.paid.has(design));
+      if (vouchers) hold(world, vouchers);
     }
   },
-  async refresh({ user, purse, send, held }) {
-    const vouchers = await send(() => user.vouchers());
-    expect(vouchers).toHaveLength(Math.min(3, purse.spendable.length));
-    // Withdrawn ones are kept too, as on a second phone that stayed offline.
-    for (const voucher of vouchers) held.set(voucher.id, voucher);
-  },
-  async sync({ user, purse, send, held }, { number }) {
-    const [voucher] = held.values();
+  spendOffline({ phone }, { number }) {
+    const voucher = phone.vouchers.find(isUsable);
     if (!voucher) return;
-    held.delete(voucher.id);
-    await send(() => user.sync(voucher, number));
-    purse.spend(number, { byVoucher: true });
+    phone.vouchers = phone.vouchers.filter((other) => other !== voucher);
+    phone.queue.push({ voucher, design: number, atMs: nowMs() });
   },
-  wait: ({ purse }, { hours }) => server.setClock(purse.nowMs + hours * 3_600_000),
+  async reconnect(world) {
+    await sendQueue(world);
+    hold(world, await world.send(() => world.phone.user.vouchers()));
+  },
+  wait: (_, { hours }) => server.setClock(nowMs() + hours * 3_600_000),
 };
 
 const anyStep = fc.record({
-  kind: fc.constantFrom(...Object.keys(STEPS), 'spend', 'sync'),
-  product: fc.constantFrom('pass7', 'monthly', 'yearly', 'topup'),
+  kind: fc.constantFrom(...Object.keys(STEPS), 'buy', 'spendOffline', 'spendOffline', 'reconnect', 'wait'),
+  phoneIndex: fc.nat(1),
+  product: fc.constantFrom('pass7', 'monthly', 'monthly', 'yearly', 'topup'),
   number: fc.integer({ min: 1, max: 60 }),
-  hours: fc.constantFrom(1, 11, 24, 7 * 24, 21 * 24, 31 * 24, 400 * 24),
+  hours: fc.constantFrom(1, 11, 24, 5 * 24, 7 * 24, 25 * 24, 31 * 24, 400 * 24),
   isReplyLost: fc.boolean(),
 });
 
-test('no credit is made or lost, and a lost reply never charges twice', async () => {
+const bothReconnect = [0, 1].map((phoneIndex) => ({ kind: 'reconnect', phoneIndex }));
+
+async function expectBooksToMatch({ accountId }, purse) {
+  const { balance, ledger } = await withBooks(server.db, { accountId, now: server.now }, drawStatement);
+  expect(balance).toBe(purse.live(nowMs()).length);
+  expect(ledger.reduce((sum, { delta, lapsed }) => sum + delta - lapsed, 0)).toBe(balance);
+  const lines = ledger.filter(({ reason }) => reason === 'spend');
+  expect(new Map(lines.map(({ contentHash, delta, bucket }) => [contentHash, delta < 0 ? bucket : 'none']))).toEqual(
+    new Map([...purse.paid].map(([design, bucket]) => [hashOf(design), bucket])),
+  );
+}
+
+test('on two phones, online or not, each design is charged once, to the credit that would have lapsed first', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(anyStep, { minLength: 10, maxLength: 25 }), async (steps) => {
+    fc.asyncProperty(fc.array(anyStep, { minLength: 20, maxLength: 35 }), async (steps) => {
       server.setClock(START);
-      const world = { user: await server.newUser(), purse: new Purse(), held: new Map() };
-      for (const step of steps) {
+      const user = await server.newUser();
+      const phones = [user, await user.secondPhone()].map((each) => ({ user: each, vouchers: [], queue: [] }));
+      const world = { phones, purse: new Purse(nowMs), holders: new Map() };
+      for (const step of [...bothReconnect, ...steps, ...bothReconnect]) {
         const send = (attempt) => (step.isReplyLost ? attempt().then(attempt) : attempt());
-        await STEPS[step.kind]({ ...world, send }, step);
-        const { balance, ledger } = await withBooks(server.db, { ...world.user, now: server.now }, drawStatement);
-        expect(balance).toBe(world.purse.live.length);
-        expect(ledger.reduce((sum, { delta, lapsed }) => sum + delta - lapsed, 0)).toBe(balance);
-        const spent = ledger.flatMap(({ contentHash }) => contentHash ?? []);
-        expect(spent.sort()).toEqual([...world.purse.paid].map(hashOf).sort());
+        await STEPS[step.kind]({ ...world, phone: phones[step.phoneIndex], send }, step);
+        await expectBooksToMatch(user, world.purse);
       }
     }),
     { numRuns: Number(process.env.PROPERTY_RUNS ?? 15) },

@@ -2,10 +2,13 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createAccount } from '../src/auth/accounts';
 import { startSession } from '../src/auth/sessions';
 import { CALLS } from '../src/contract';
+import { withBooks } from '../src/credits/books';
+import { cancelPlan, recordPurchase } from '../src/credits/purchases';
 import { openPostgres } from '../src/db/open-postgres';
 import { ENVIRONMENT, hashOf } from './support/harness';
 import { startPostgres } from './support/postgres';
@@ -29,11 +32,13 @@ function startServerProcess() {
     PUBLIC_URL: 'https://credits.example',
     REDIRECT_URIS: 'photoembroidery://signed-in',
   };
-  const child = spawn(process.execPath, commandLine('start'), { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, commandLine('start'), { env, stdio: ['ignore', 'pipe', 'pipe'] });
+  let complaints = '';
+  child.stderr.on('data', (text) => (complaints += text));
   processes.push({ child, exited: once(child, 'exit') });
   return new Promise((resolve, reject) => {
     child.stdout.once('data', (line) => resolve(String(line).match(/http:\S+/)[0]));
-    child.once('exit', () => reject(new Error('The server did not start.')));
+    child.once('exit', () => reject(new Error(`The server did not start. ${complaints}`)));
   });
 }
 
@@ -69,7 +74,8 @@ async function newUser() {
     });
     return response.json();
   }
-  return { accountId, call, balance: async () => (await call('getAccount')).balance };
+  const inBooks = (work) => withBooks(database.db, { accountId, now: new Date() }, work);
+  return { accountId, call, inBooks, balance: async () => (await call('getAccount')).balance };
 }
 
 const together = (work) => Promise.all(Array.from({ length: AT_ONCE }, (_, index) => work(index)));
@@ -140,4 +146,50 @@ test('the operator finds a spend and refunds it once', async () => {
   await expect(operator('refund', user.accountId, spendId)).rejects.toMatchObject({
     stderr: 'This spend has already been refunded.\n',
   });
+});
+
+test("production sells nothing itself, and a store's cancelled plan keeps its credits and its refund", async () => {
+  const user = await newUser();
+  const sale = { productId: 'monthly', purchaseId: user.accountId, timeZone: 'UTC' };
+  expect(await user.call('testPurchase', sale)).toMatchObject({ statusCode: 404 });
+  expect(await user.call('getStore')).toEqual({ testPurchases: false });
+  await together(() => user.inBooks((books) => recordPurchase(books, sale)));
+  await user.inBooks(cancelPlan);
+  const { account } = await user.call('spend', { contentHash: hashOf('a') });
+  expect(account).toMatchObject({ balance: 32, plan: { status: 'cancelled' } });
+  await operator('refund', user.accountId, account.ledger[0].id);
+  const { balance, ledger } = await user.call('getAccount');
+  expect([balance, ledger[0]]).toMatchObject([33, { reason: 'refund', expiresAt: account.plan.periodEnd }]);
+});
+
+test('a query has a time limit', async () => {
+  expect((await database.db.execute(sql`show statement_timeout`)).rows).toEqual([{ statement_timeout: '8s' }]);
+});
+
+test('connections that die before their transaction begins go back to the pool', async () => {
+  const user = await newUser();
+  const countEntries = () => user.inBooks(async ({ entries }) => entries.length);
+  await together(countEntries);
+  postgres.halt();
+  postgres.start();
+  await together(() => countEntries().catch(() => {}));
+  expect(await together(countEntries)).toEqual(Array(AT_ONCE).fill(1));
+});
+
+test('a restart under load shows in /health, and charges each design once', async () => {
+  const health = () => Promise.all(addresses.map(async (address) => (await fetch(`${address}/health`)).status));
+  const users = await together(newUser);
+  const spend = (user, design) => user.call('spend', { contentHash: hashOf(design) });
+  const load = users.flatMap((user) => ['a', 'b'].map((design) => spend(user, design)));
+  await Promise.race(load);
+  postgres.halt();
+  await Promise.all(load);
+  const healthWhileDown = await health();
+  postgres.start();
+  expect([healthWhileDown, await health()]).toEqual([
+    [503, 503],
+    [200, 200],
+  ]);
+  for (const design of ['a', 'b']) await together((index) => spend(users[index], design));
+  expect(await together((index) => users[index].balance())).toEqual(Array(AT_ONCE).fill(1));
 });

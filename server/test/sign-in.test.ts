@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { normalizeCode } from '../src/contract';
 import * as schema from '../src/db/schema';
 import { buildApp } from '../src/http/build-app';
-import { hashSecret, normalizeCode, randomToken } from '../src/secrets';
+import { hashSecret, randomToken } from '../src/secrets';
 import { developmentSettings, productionSettings } from '../src/settings';
 import { call, ENVIRONMENT, hashOf, request, startTestServer } from './support/harness';
 

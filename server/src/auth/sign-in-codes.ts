@@ -1,9 +1,9 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { Refusal } from '../contract';
+import { normalizeCode, Refusal } from '../contract';
 import { withBooks, type Books } from '../credits/books';
 import type { Database } from '../db/database';
 import { signInCodes } from '../db/schema';
-import { hashSecret, normalizeCode, randomCode } from '../secrets';
+import { hashSecret, randomCode } from '../secrets';
 
 const SIGN_IN_CODE_GROUPS = 6;
 

@@ -23,11 +23,26 @@ const planSchema = z.object({
   periodEnd: z.iso.datetime(),
 });
 
+const creditsSchema = z.object({
+  count: z.int(),
+  /** Set on a month of a plan that has not begun. */
+  startsAt: z.iso.datetime().nullable(),
+  expiresAt: z.iso.datetime().nullable(),
+});
+
 export const accountSummarySchema = z.object({
   balance: z.int(),
+  /** What is unspent, in the order of spending, so that a phone can keep the balance right offline. */
+  credits: z.array(creditsSchema),
+  /** The plan that runs, or else the last that ran. */
   plan: planSchema.nullable(),
+  /** Paid for, and each begins as the one before it ends. */
+  queuedPlans: z.array(planSchema),
+  /** When the last running pass ends. */
+  passEnd: z.iso.datetime().nullable(),
   /** The latest lines, newest first. */
   ledger: z.array(ledgerLineSchema),
+  olderLineCount: z.int(),
   /** The account has a passkey or a confirmed code, so it outlives the phone. */
   recoverable: z.boolean(),
   /** The server has its test purchase endpoint turned on. */
@@ -35,6 +50,7 @@ export const accountSummarySchema = z.object({
 });
 
 export type LedgerLine = z.infer<typeof ledgerLineSchema>;
+export type Credits = z.infer<typeof creditsSchema>;
 export type Plan = z.infer<typeof planSchema>;
 export type AccountSummary = z.infer<typeof accountSummarySchema>;
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { accountSummarySchema as account } from './account';
 import { PRODUCT_IDS } from './products';
+import { typedCodeSchema } from './typed-code';
 import { voucherSchema } from './voucher';
 
 export const DEFAULT_API_PORT = 8787;
 /** The path of the app that the sign-in page returns to. */
 export const SIGN_IN_RETURN_PATH = 'signed-in';
-export const MAX_TYPED_CODE_LENGTH = 100;
 export const MAX_SPENDS_PER_SYNC = 20;
 
 function isTimeZone(name: string): boolean {
@@ -21,7 +21,9 @@ const nothing = z.strictObject({});
 const contentHash = z.string().regex(/^[0-9a-f]{64}$/);
 // A phone may name a zone that this server has never heard of, and its spends must still go through.
 const timeZone = z.string().refine(isTimeZone).catch('UTC');
-export const typedCodeSchema = z.string().max(MAX_TYPED_CODE_LENGTH);
+
+/** A plan's months follow the calendar of `timeZone`. */
+export const saleSchema = z.strictObject({ productId: z.enum(PRODUCT_IDS), purchaseId: z.uuid(), timeZone });
 
 export const offlineSpendSchema = z.strictObject({
   voucher: voucherSchema,
@@ -64,7 +66,7 @@ export const CALLS = {
     method: 'POST',
     url: '/spend',
     body: z.strictObject({ contentHash, timeZone }),
-    reply: z.object({ charged: z.boolean(), openVoucherIds: z.array(z.string()), account }),
+    reply: z.object({ charged: z.boolean(), vouchers: z.array(voucherSchema), account }),
   },
   syncSpends: {
     method: 'POST',
@@ -76,20 +78,22 @@ export const CALLS = {
     method: 'POST',
     url: '/vouchers/refresh',
     body: z.strictObject({ timeZone }),
-    reply: z.object({ vouchers: z.array(voucherSchema), publicKey: z.hex().length(64), account }),
+    reply: z.object({
+      vouchers: z.array(voucherSchema),
+      publicKey: z.hex().length(64),
+      paidHashes: z.array(z.string()),
+      account,
+    }),
   },
   redeemCoupon: {
     method: 'POST',
     url: '/coupons/redeem',
-    body: z.strictObject({ code: typedCodeSchema }),
+    // An attempt that is sent again, because its reply was lost, gets the same answer.
+    body: z.strictObject({ code: typedCodeSchema, attemptId: z.uuid().optional() }),
     reply: z.object({ credits: z.int(), account }),
   },
-  testPurchase: {
-    method: 'POST',
-    url: '/test/purchases',
-    body: z.strictObject({ productId: z.enum(PRODUCT_IDS), purchaseId: z.uuid() }),
-    reply: z.object({ account }),
-  },
+  getStore: { method: 'GET', url: '/store', body: z.undefined(), reply: account.pick({ testPurchases: true }) },
+  testPurchase: { method: 'POST', url: '/test/purchases', body: saleSchema, reply: z.object({ account }) },
   testCancelPlan: { method: 'POST', url: '/test/cancel-plan', body: nothing, reply: z.object({ account }) },
 } as const;
 
@@ -97,4 +101,5 @@ export type CallName = keyof typeof CALLS;
 export type CallBody<Name extends CallName> = z.output<(typeof CALLS)[Name]['body']>;
 export type CallReply<Name extends CallName> = z.output<(typeof CALLS)[Name]['reply']>;
 export type OfflineSpend = z.infer<typeof offlineSpendSchema>;
+export type Sale = z.infer<typeof saleSchema>;
 export type SyncOutcome = z.infer<typeof syncOutcome>;

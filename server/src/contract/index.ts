@@ -3,4 +3,5 @@ export * from './account';
 export * from './calls';
 export * from './products';
 export * from './refusal';
+export * from './typed-code';
 export * from './voucher';

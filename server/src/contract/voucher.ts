@@ -10,6 +10,8 @@ export const MAX_OPEN_VOUCHERS = 3;
 
 export const voucherSchema = z.strictObject({
   id: z.uuid(),
+  /** Set when the daily cap is reached, and the credit behind it is tomorrow's. */
+  usableFrom: z.iso.datetime().optional(),
   expiresAt: z.iso.datetime().nullable(),
   /** Ed25519, over `voucherMessage`. */
   signature: z.hex().length(128),
@@ -18,7 +20,8 @@ export const voucherSchema = z.strictObject({
 export type Voucher = z.infer<typeof voucherSchema>;
 
 export function voucherMessage(voucher: Omit<Voucher, 'signature'>, accountId: string): Uint8Array {
-  return utf8ToBytes(`voucher ${voucher.id} of ${accountId} until ${voucher.expiresAt ?? 'used'}`);
+  const from = voucher.usableFrom ? ` from ${voucher.usableFrom}` : '';
+  return utf8ToBytes(`voucher ${voucher.id} of ${accountId}${from} until ${voucher.expiresAt ?? 'used'}`);
 }
 
 export function isGenuineVoucher(voucher: Voucher, accountId: string, publicKeyHex: string): boolean {

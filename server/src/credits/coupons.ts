@@ -1,8 +1,8 @@
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
-import { Refusal } from '../contract';
+import { normalizeCode, Refusal, type CallBody } from '../contract';
 import type { Database } from '../db/database';
 import { coupons } from '../db/schema';
-import { normalizeCode, randomCode } from '../secrets';
+import { randomCode } from '../secrets';
 import { appendEntries, type Books } from './books';
 
 const COUPON_GROUPS = 3;
@@ -14,13 +14,20 @@ export async function createCoupon(db: Database, terms: { credits: number; expir
   return code;
 }
 
-/** Returns the credits added. */
-export async function redeemCoupon(books: Books, typedCode: string): Promise<number> {
+/** Returns the credits added. The attempt that redeemed a code may be repeated, and adds nothing more. */
+export async function redeemCoupon(books: Books, { code, attemptId }: CallBody<'redeemCoupon'>): Promise<number> {
+  const hasCode = eq(coupons.code, normalizeCode(code));
+  const [earlier] = await books.db
+    .select()
+    .from(coupons)
+    .where(and(hasCode, eq(coupons.redeemedBy, books.accountId)));
+  if (earlier && earlier.attemptId === attemptId) return earlier.credits;
+
   const isUsable = and(isNull(coupons.redeemedAt), or(isNull(coupons.expiresAt), gt(coupons.expiresAt, books.now)));
   const [coupon] = await books.db
     .update(coupons)
-    .set({ redeemedBy: books.accountId, redeemedAt: books.now })
-    .where(and(eq(coupons.code, normalizeCode(typedCode)), isUsable))
+    .set({ redeemedBy: books.accountId, redeemedAt: books.now, attemptId })
+    .where(and(hasCode, isUsable))
     .returning();
   if (!coupon) throw new Refusal('invalid-code');
   const { credits, expiresAt } = coupon;

@@ -1,4 +1,4 @@
-import type { Plan, PlanKind } from '../contract';
+import type { AccountSummary, Plan, PlanKind } from '../contract';
 import type { Entitlement } from '../db/schema';
 import type { Books } from './books';
 
@@ -9,8 +9,8 @@ function planPeriods(books: Books): PlanPeriod[] {
   return books.entitlements.filter((period): period is PlanPeriod => period.kind !== 'pass7');
 }
 
-/** The last period that is paid for, if the plan still runs. */
-export function runningPlan(books: Books): PlanPeriod | undefined {
+/** The last period that is paid for, unless the plan is over. */
+export function lastPaidPeriod(books: Books): PlanPeriod | undefined {
   return planPeriods(books).findLast((period) => period.periodEnd > books.now);
 }
 
@@ -22,9 +22,19 @@ export function renewedEnd(books: Books, periodEnd: Date): Date {
   );
 }
 
-export function describePlan(books: Books): Plan | null {
-  const last = planPeriods(books).at(-1);
-  if (!last) return null;
-  const status = last.periodEnd > books.now ? last.status : 'expired';
-  return { kind: last.kind, status, periodEnd: last.periodEnd.toISOString() };
+function describe({ kind, status, periodEnd }: PlanPeriod, now: Date): Plan {
+  return { kind, status: periodEnd > now ? status : 'expired', periodEnd: periodEnd.toISOString() };
+}
+
+/** Periods of one kind that follow each other are one plan, which ends with the last of them. */
+export function describePlans(books: Books): Pick<AccountSummary, 'plan' | 'queuedPlans' | 'passEnd'> {
+  const periods = planPeriods(books);
+  const ahead = periods.filter(
+    ({ kind, periodEnd }, index) => periodEnd > books.now && kind !== periods[index + 1]?.kind,
+  );
+  const [plan = null, ...queuedPlans] = (ahead.length > 0 ? ahead : periods.slice(-1)).map((period) =>
+    describe(period, books.now),
+  );
+  const pass = books.entitlements.findLast(({ kind, periodEnd }) => kind === 'pass7' && periodEnd > books.now);
+  return { plan, queuedPlans, passEnd: pass?.periodEnd.toISOString() ?? null };
 }

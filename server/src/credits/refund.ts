@@ -1,5 +1,5 @@
 import { appendEntries, type Books } from './books';
-import { listGrants } from './grants';
+import { hasExpired, listGrants } from './grants';
 
 /** Gives the credit back on its old terms or, if those have run out, as a coupon credit. The design stays paid for. */
 export async function refundSpend(books: Books, spendId: string): Promise<void> {
@@ -9,7 +9,7 @@ export async function refundSpend(books: Books, spendId: string): Promise<void> 
   if (books.entries.some((entry) => entry.reason === 'refund' && entry.contentHash === contentHash)) {
     throw new Error('This spend has already been refunded.');
   }
-  const grant = listGrants(books).find(({ id, expired }) => id === grantId && !expired);
+  const grant = listGrants(books).find((each) => each.id === grantId && !hasExpired(each, books.now));
   await appendEntries(books, {
     delta: 1,
     reason: 'refund',

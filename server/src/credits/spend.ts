@@ -2,8 +2,12 @@ import { Refusal } from '../contract';
 import { appendEntries, type Books } from './books';
 import { liveGrants, spendableGrants, type Grant } from './grants';
 
+export function listPaidHashes({ entries }: Books): string[] {
+  return entries.flatMap(({ reason, contentHash }) => (reason === 'spend' && contentHash ? [contentHash] : []));
+}
+
 export function isPaidFor(books: Books, contentHash: string): boolean {
-  return books.entries.some((entry) => entry.reason === 'spend' && entry.contentHash === contentHash);
+  return listPaidHashes(books).includes(contentHash);
 }
 
 export function chargeGrant(

@@ -22,6 +22,8 @@ export const entitlements = pgTable(
     status: text('status', { enum: ['active', 'cancelled'] }).notNull(),
     // When the unbroken run of renewals began. Months count from here, so a 31st survives February.
     anchor: moment('anchor').notNull(),
+    // The buyer's, at the anchor. Months follow its calendar.
+    timeZone: text('time_zone').notNull().default('UTC'),
     periodStart: moment('period_start').notNull(),
     periodEnd: moment('period_end').notNull(),
   },
@@ -56,6 +58,7 @@ export const coupons = pgTable('coupons', {
   expiresAt: moment('expires_at'),
   redeemedBy: uuid('redeemed_by').references(() => accounts.id, { onDelete: 'set null' }),
   redeemedAt: moment('redeemed_at'),
+  attemptId: uuid('attempt_id'),
 });
 
 export const vouchers = pgTable(
@@ -66,6 +69,11 @@ export const vouchers = pgTable(
     grantId: uuid('grant_id').notNull(),
     status: text('status', { enum: ['open', 'withdrawn', 'used'] }).notNull(),
     issuedAt: moment('issued_at').notNull(),
+    // The token hash of the one session that was given it, and when that session last asked for it.
+    holder: text('holder'),
+    heldAt: moment('held_at'),
+    // The first release gave each voucher to every phone of the account, so one of those may be used once by each.
+    spareUses: integer('spare_uses').notNull().default(0),
   },
   (table) => [index().on(table.accountId, table.status)],
 );

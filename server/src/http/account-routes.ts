@@ -4,6 +4,7 @@ import { endSession, startSession } from '../auth/sessions';
 import { confirmSignInCode, serveSignInCode } from '../auth/sign-in-codes';
 import { Refusal } from '../contract';
 import { withBooks } from '../credits/books';
+import { withdrawVouchersOf } from '../credits/vouchers';
 import type { Context } from './context';
 import { limitTries } from './rate-limits';
 import { serveAccountCall, serveCall, summarize } from './serve-call';
@@ -52,6 +53,7 @@ export function serveAccount(context: Context): void {
 
   serveAccountCall(context, 'signOut', {
     async answer(_, { books, session }) {
+      await withdrawVouchersOf(books, session.tokenHash);
       await endSession(books.db, session);
       return {};
     },

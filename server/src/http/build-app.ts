@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
+import { sql } from 'drizzle-orm';
 import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { Refusal } from '../contract';
@@ -49,7 +50,12 @@ export async function buildApp(
   await app.register(rateLimit, { global: false, errorResponseBuilder: () => new Refusal('too-many-tries') });
 
   const context = { app, db, settings, clock };
-  app.get('/health', async () => ({ ok: true }));
+  app.get('/health', (_, reply) =>
+    db.execute(sql`select 1`).then(
+      () => ({ ok: true }),
+      () => reply.status(503).send({ ok: false }),
+    ),
+  );
   serveSignIn(context);
   serveSignInPage(context);
   serveAccount(context);

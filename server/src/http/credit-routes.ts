@@ -3,22 +3,24 @@ import { prolongSession } from '../auth/sessions';
 import { Refusal, type SyncOutcome } from '../contract';
 import { redeemCoupon } from '../credits/coupons';
 import { cancelPlan, recordPurchase } from '../credits/purchases';
-import { spendCredit } from '../credits/spend';
+import { listPaidHashes, spendCredit } from '../credits/spend';
 import { syncSpend } from '../credits/sync-spend';
-import { refreshVouchers, reviewVouchers, voucherPublicKey } from '../credits/vouchers';
+import { refreshVouchers, voucherPublicKey } from '../credits/vouchers';
 import type { Context } from './context';
 import { limitTries } from './rate-limits';
-import { serveAccountCall, summarize } from './serve-call';
+import { serveAccountCall, serveCall, summarize } from './serve-call';
 
 export function serveCredits(context: Context): void {
   const secretKey = context.settings.voucherSecretKey;
   const publicKey = voucherPublicKey(secretKey);
 
+  serveCall(context, 'getStore', { answer: async () => ({ testPurchases: context.settings.testPurchases }) });
+
   serveAccountCall(context, 'spend', {
-    async answer({ contentHash, timeZone }, { books }) {
+    async answer({ contentHash, timeZone }, { books, session }) {
       const charged = await spendCredit(books, contentHash, timeZone);
-      const { open } = await reviewVouchers(books, timeZone);
-      return { charged, openVoucherIds: open.map(({ id }) => id), account: await summarize(context, books) };
+      const vouchers = await refreshVouchers(books, { holder: session.tokenHash, timeZone }, secretKey);
+      return { charged, vouchers, account: await summarize(context, books) };
     },
   });
 
@@ -33,15 +35,15 @@ export function serveCredits(context: Context): void {
   serveAccountCall(context, 'refreshVouchers', {
     async answer({ timeZone }, { books, session }) {
       await prolongSession(books.db, session, books.now);
-      const vouchers = await refreshVouchers(books, timeZone, secretKey);
-      return { vouchers, publicKey, account: await summarize(context, books) };
+      const vouchers = await refreshVouchers(books, { holder: session.tokenHash, timeZone }, secretKey);
+      return { vouchers, publicKey, paidHashes: listPaidHashes(books), account: await summarize(context, books) };
     },
   });
 
   serveAccountCall(context, 'redeemCoupon', {
     rateLimit: limitTries(context),
-    async answer({ code }, { books }) {
-      return { credits: await redeemCoupon(books, code), account: await summarize(context, books) };
+    async answer(attempt, { books }) {
+      return { credits: await redeemCoupon(books, attempt), account: await summarize(context, books) };
     },
   });
 }
@@ -49,9 +51,9 @@ export function serveCredits(context: Context): void {
 /** Stands in for a store's receipts. It gives credits away, so only the development start serves it. */
 export function serveTestPurchases(context: Context): void {
   serveAccountCall(context, 'testPurchase', {
-    async answer({ productId, purchaseId }, { books }) {
+    async answer(sale, { books }) {
       if (!(await isRecoverable(books.db, books.accountId))) throw new Refusal('needs-saved-sign-in');
-      await recordPurchase(books, productId, purchaseId);
+      await recordPurchase(books, sale);
       return { account: await summarize(context, books) };
     },
   });

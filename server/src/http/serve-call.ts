@@ -48,6 +48,7 @@ export async function summarize({ settings }: Context, books: Books): Promise<Ac
   return {
     ...statement,
     ledger: statement.ledger.slice(0, LEDGER_LINES_SENT),
+    olderLineCount: Math.max(0, statement.ledger.length - LEDGER_LINES_SENT),
     recoverable: await isRecoverable(books.db, books.accountId),
     testPurchases: settings.testPurchases,
   };

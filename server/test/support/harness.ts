@@ -1,12 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect } from 'vitest';
 import { createAccount } from '../../src/auth/accounts';
-import { startSession } from '../../src/auth/sessions';
+import { prolongSession, startSession } from '../../src/auth/sessions';
 import { CALLS } from '../../src/contract';
 import { createCoupon } from '../../src/credits/coupons';
 import { openEmbedded } from '../../src/db/open-embedded';
 import { passkeys } from '../../src/db/schema';
 import { buildApp } from '../../src/http/build-app';
+import { hashSecret } from '../../src/secrets';
 import { developmentSettings } from '../../src/settings';
 
 export const ENVIRONMENT = {
@@ -15,6 +16,8 @@ export const ENVIRONMENT = {
   TRIES_PER_MINUTE: '99999',
 };
 export const START = '2030-01-10T12:00:00.000Z';
+
+export const times = (count, value) => Array(count).fill(value);
 
 export const hashOf = (content) => createHash('sha256').update(String(content)).digest('hex');
 
@@ -30,25 +33,30 @@ export async function request(app, method, url, payload?, token?) {
 
 export const call = (app, name, body?, token?) => request(app, CALLS[name].method, CALLS[name].url, body, token);
 
-async function signedInUser(server) {
+async function newAccount(server) {
   const accountId = await createAccount(server.db, server.now);
   await server.db.insert(passkeys).values({ id: randomUUID(), accountId, publicKey: '', counter: 0 });
-  let signedInAt = server.now;
+  return accountId;
+}
+
+/** One signed-in phone. */
+async function signedInUser(server, accountId) {
+  const token = await startSession(server.db, accountId, server.now);
   const user = {
     accountId,
-    token: await startSession(server.db, accountId, signedInAt),
+    token,
+    secondPhone: () => signedInUser(server, accountId),
     async call(name, body?) {
       // Tests of credits move the clock by years, which no session outlasts.
-      if (signedInAt !== server.now) user.token = await startSession(server.db, accountId, server.now);
-      signedInAt = server.now;
-      return call(server.app, name, body, user.token);
+      await prolongSession(server.db, { tokenHash: hashSecret(token) }, server.now);
+      return call(server.app, name, body, token);
     },
     account: () => user.call('getAccount'),
     balance: async () => (await user.account()).balance,
     spend: (content = randomUUID(), timeZone = 'UTC') => user.call('spend', { contentHash: hashOf(content), timeZone }),
     buy: (productId, purchaseId = randomUUID()) => user.call('testPurchase', { productId, purchaseId }),
     redeem: async (terms) => user.call('redeemCoupon', { code: await createCoupon(server.db, terms) }),
-    vouchers: async () => (await user.call('refreshVouchers', { timeZone: 'UTC' })).vouchers,
+    vouchers: async (timeZone = 'UTC') => (await user.call('refreshVouchers', { timeZone })).vouchers,
     async sync(voucher, content = randomUUID(), spentAt = server.now.toISOString()) {
       const spend = { voucher, contentHash: hashOf(content), spentAt, timeZone: 'UTC' };
       return (await user.call('syncSpends', { spends: [spend] })).outcomes[0];
@@ -72,7 +80,7 @@ export function startTestServer() {
   const server = {
     now: new Date(START),
     setClock: (time) => (server.now = new Date(time)),
-    newUser: () => signedInUser(server),
+    newUser: async () => signedInUser(server, await newAccount(server)),
   };
   beforeAll(async () => {
     const { db, close } = await openEmbedded();

@@ -36,11 +36,16 @@ export async function startPostgres() {
   const run = (name, ...args) => execFileSync(program(name), ['-D', 'data', ...args], { cwd: folder, ...owner });
   const port = await freePort();
   run('initdb', '--username=test', '--auth=trust', '--no-sync', '--no-locale', '--encoding=UTF8');
-  run('pg_ctl', 'start', '--log=log', '-o', `-h 127.0.0.1 -p ${port} -k ''`);
+  const start = () => run('pg_ctl', 'start', '--log=log', '-o', `-h 127.0.0.1 -p ${port} -k ''`);
+  const halt = () => run('pg_ctl', 'stop', '--mode=immediate');
+  start();
   return {
     url: `postgres://test@127.0.0.1:${port}/postgres`,
+    start,
+    /** As in a crash. It blocks this process, whose connections therefore learn of it late. */
+    halt,
     stop() {
-      run('pg_ctl', 'stop', '--mode=immediate');
+      halt();
       rmSync(folder, { recursive: true });
     },
   };
