@@ -15,6 +15,10 @@ jest.mock('expo-crypto', () => {
     randomUUID,
   };
 });
+jest.mock('expo-secure-store', () => {
+  const { getItem, setItem } = jest.requireMock('@react-native-async-storage/async-storage');
+  return { getItemAsync: (key) => getItem(key), setItemAsync: (key, value) => setItem(key, value) };
+});
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/row';
 import { BalanceCard } from '@/features/account/components/balance-card';
 import { CouponRow } from '@/features/account/components/coupon-row';
 import { Ledger } from '@/features/account/components/ledger';
-import { PlanRow } from '@/features/account/components/plan-row';
+import { PlanRows } from '@/features/account/components/plan-rows';
 import { SessionRows } from '@/features/account/components/session-rows';
 import { SignInOffer } from '@/features/account/components/sign-in-offer';
 import { UnsavedCodeNotice } from '@/features/account/components/unsaved-code-notice';
@@ -34,7 +34,7 @@ export function AccountScreen(): ReactElement {
       <BalanceCard />
       <UnsavedCodeNotice />
       <View>
-        <PlanRow />
+        <PlanRows />
         {shopRow}
         <CouponRow />
         <RestoreRow />

@@ -2,17 +2,21 @@ import { isGenuineVoucher, type OfflineSpend, type Voucher } from '@embroidery/s
 import { isRefusal } from '@/services/api/errors';
 import { deviceTimeZone } from '@/services/time-zone';
 import { callAs } from './call-as';
+import { usableVouchers } from './standing';
 import { inWallet, keepSummary, walletOf, wallets } from './stores/wallets';
 import type { Session, Wallet } from './types';
 
-export function unexpiredVouchers({ vouchers }: Wallet): Voucher[] {
-  return vouchers.filter(({ expiresAt }) => expiresAt === null || Date.parse(expiresAt) > Date.now());
+/** A reply that was slow on its way may list a voucher that has since been used, and even synced. */
+const usedSinceLaunch = new Set<string>();
+
+export function withoutUsed(vouchers: Voucher[], { queue }: Wallet): Voucher[] {
+  return vouchers.filter(({ id }) => !usedSinceLaunch.has(id) && !queue.some(({ voucher }) => voucher.id === id));
 }
 
 function findUsableVoucher(accountId: string): Voucher | undefined {
   const wallet = walletOf(accountId);
   const key = process.env.EXPO_PUBLIC_VOUCHER_KEY || wallet.voucherKey;
-  return key ? unexpiredVouchers(wallet).find((voucher) => isGenuineVoucher(voucher, accountId, key)) : undefined;
+  return key ? usableVouchers(wallet).find((voucher) => isGenuineVoucher(voucher, accountId, key)) : undefined;
 }
 
 /** Says whether there was a voucher. One write uses it up, queues the spend and marks the design as paid. */
@@ -27,10 +31,11 @@ export async function spendVoucher(accountId: string, contentHash: string): Prom
       paidHashes: [...paidHashes, contentHash],
     })),
   );
+  usedSinceLaunch.add(voucher.id);
   return true;
 }
 
-/** Another device used the same voucher first. The design is kept whether or not a credit is left for it. */
+/** The server no longer takes the voucher, as after a change of its key. The design is kept whether or not a credit is left for it. */
 async function spendWithoutVoucher(session: Session, { contentHash, timeZone }: OfflineSpend) {
   try {
     return await callAs(session, 'spend', { contentHash, timeZone });

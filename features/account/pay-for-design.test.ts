@@ -1,47 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
-import { callApi } from '@/services/api/client';
-import { createStandIn } from '@/test/credits-stand-in';
-import { signOut } from './account-actions';
+import { install, restart, server, setClock, settle, signInAs } from '@/test/account-phone';
+import { redeemCoupon, signOut } from './account-actions';
 import { isPaid, payForDesign } from './pay-for-design';
+import { balanceOf } from './standing';
 import { currentSession, sessions } from './stores/sessions';
-import { balanceOf, inWallet, walletOf, wallets } from './stores/wallets';
-import { syncAccount } from './sync-account';
+import { inWallet, walletOf, wallets } from './stores/wallets';
 
 jest.mock('@/services/api/client');
 jest.mock('@/services/api/browser-sign-in', () => ({}));
-jest.mock('@/services/secure-store', () => {
-  const { getItem, setItem } = jest.requireMock('@react-native-async-storage/async-storage');
-  return { readSecret: getItem, writeSecret: setItem };
-});
 
 const hash = (digit) => String(digit).repeat(64);
-const settle = () => syncAccount().catch(() => {});
-let server;
 
-async function signInAs(accountId) {
-  server.accountOf(accountId).isSignedOut = false;
-  await sessions.commit(({ ending }) => ({ current: { accountId, token: accountId }, ending }));
-  await settle();
-}
-
-async function restart() {
-  await settle();
-  wallets.use.setState({}, true);
-  sessions.use.setState({ current: null, ending: [] });
-  await Promise.all([sessions.load(), wallets.load()]);
-}
-
-async function install(balance?) {
-  await settle();
-  await AsyncStorage.clear();
-  await Promise.all([sessions.load(), wallets.load()]);
-  server = createStandIn(balance);
-  callApi.mockImplementation(server.callApi);
-  await signInAs('ann');
-}
-
-beforeEach(() => install());
+beforeEach(() => install().then(() => signInAs('ann')));
+afterEach(() => jest.useRealTimers());
 
 test.each(['up', 'down'])('two taps at once cost one credit with the network %s', async (network) => {
   server.network = network;
@@ -91,7 +63,7 @@ test('an expired session keeps its designs, and its queue for the next sign-in',
   expect(server.accountOf('ann').spent).toEqual([hash(1)]);
 });
 
-test('a voucher that another phone used first is made up for with a credit', async () => {
+test('a voucher that the server rejects is made up for with a credit', async () => {
   server.network = 'down';
   await payForDesign(hash(1));
   server.accountOf('ann').usedIds.push(walletOf('ann').queue[0].voucher.id);
@@ -128,11 +100,73 @@ test('a damaged wallet is rebuilt from the server', async () => {
   expect([isPaid(hash(1)), balanceOf(walletOf('ann'))]).toEqual([true, 2]);
 });
 
+test('a design too old for the ledger shown is still free on a second phone', async () => {
+  Object.assign(server.accountOf('ann'), { spent: [hash(1)], summary: { ledger: [], olderLineCount: 1 } });
+  await settle();
+  expect(isPaid(hash(1))).toBe(true);
+});
+
+test("offline after the daily cap, the limit is explained, and tomorrow's vouchers work from midnight", async () => {
+  setClock('2030-01-10T23:59:00Z');
+  server.accountOf('bob').voucherTerms = { usableFrom: '2030-01-11T00:00:00.000Z' };
+  await signInAs('bob');
+  server.network = 'down';
+  expect((await payForDesign(hash(1))).message).toMatch(/^Daily limit reached.*at midnight.*top-up or a 7-day pass/);
+  setClock('2030-01-11T00:00:00Z');
+  expect(await payForDesign(hash(1))).toEqual({ paid: true });
+});
+
+test("offline, credits lapse and a plan's next month begins on time", async () => {
+  setClock('2030-01-10');
+  const [passEnd, monthEnd] = ['2030-01-17T00:00:00.000Z', '2030-02-01T00:00:00.000Z'];
+  const credits = [
+    { count: 5, startsAt: null, expiresAt: passEnd },
+    { count: 30, startsAt: monthEnd, expiresAt: '2030-03-01T00:00:00.000Z' },
+    { count: 3, startsAt: null, expiresAt: null },
+  ];
+  server.accountOf('ann').summary = { balance: 8, credits };
+  await settle();
+  server.network = 'down';
+  await payForDesign(hash(1));
+  const balanceOn = (time) => balanceOf(walletOf('ann'), Date.parse(time));
+  expect(['2030-01-16', passEnd, monthEnd].map(balanceOn)).toEqual([7, 3, 33]);
+});
+
+test('a coupon whose reply was lost succeeds on the retry, across a restart, and then no more', async () => {
+  server.network = 'deaf';
+  await expect(redeemCoupon('AB12-CD34')).rejects.toThrow('could not be reached');
+  await restart();
+  server.network = 'up';
+  expect(await redeemCoupon('ab12 cd34')).toBe(5);
+  await expect(redeemCoupon('AB12-CD34')).rejects.toThrow('Code not valid');
+});
+
+test("the first release's session and wallet open whole, and its queue is sent", async () => {
+  const {
+    vouchers: [used, ...vouchers],
+    voucherKey,
+  } = walletOf('ann');
+  const queue = [{ voucher: used, contentHash: hash(1), spentAt: '2027-01-01T00:00:00.000Z', timeZone: 'UTC' }];
+  const summary = { balance: 3, plan: null, ledger: [], recoverable: true, testPurchases: true };
+  await AsyncStorage.multiSet([
+    ['sessions', JSON.stringify({ current: { accountId: 'ann', token: 'ann' }, ending: [] })],
+    ['wallets', JSON.stringify({ ann: { summary, vouchers, voucherKey, queue, paidHashes: [hash(1)] } })],
+  ]);
+  server.network = 'down';
+  await restart();
+  expect([isPaid(hash(1)), balanceOf(walletOf('ann'))]).toEqual([true, 2]);
+  expect(await payForDesign(hash(2))).toEqual({ paid: true });
+  server.network = 'up';
+  await settle();
+  expect(server.accountOf('ann').spent).toEqual([hash(1), hash(2)]);
+});
+
 test('whatever the network does, each design kept is charged exactly once', async () => {
   const step = fc.record({ network: fc.constantFrom('up', 'down', 'deaf'), design: fc.nat(7), restarts: fc.boolean() });
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 4 }), async (steps) => {
       await install(20);
+      await signInAs('ann');
       const kept = new Set();
       for (const { network, design, restarts } of steps) {
         server.network = network;

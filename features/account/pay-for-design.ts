@@ -1,18 +1,22 @@
-import { refusalMessage } from '@embroidery/server/contract';
+import { PLAN_SPENDS_PER_DAY, refusalMessage } from '@embroidery/server/contract';
 import { isRefusal } from '@/services/api/errors';
 import { deviceTimeZone } from '@/services/time-zone';
 import { createTurns } from '@/utils/in-turn';
 import { callAs } from './call-as';
-import { sendQueuedSpends, spendVoucher } from './offline-spends';
+import { sendQueuedSpends, spendVoucher, withoutUsed } from './offline-spends';
+import { sendPendingSales } from './pending-sales';
+import { hasVouchersForTomorrow } from './standing';
 import { currentSession } from './stores/sessions';
-import { hasPaid, keepSummary, wallets } from './stores/wallets';
+import { hasPaid, keepSummary, walletOf, wallets } from './stores/wallets';
 import { syncInBackground } from './sync-account';
 import type { Session } from './types';
+
+const DAILY_LIMIT = `${refusalMessage('daily-limit')}. Your plan's ${PLAN_SPENDS_PER_DAY} designs a day start again at midnight. For more today, buy a top-up or a 7-day pass.`;
 
 const REFUSALS = {
   'signed-out': { message: 'Sign in to make a new design', remedy: 'sign-in' },
   'no-credits': { message: refusalMessage('no-credits'), remedy: 'shop' },
-  'daily-limit': { message: refusalMessage('daily-limit'), remedy: 'shop' },
+  'daily-limit': { message: DAILY_LIMIT, remedy: 'shop' },
   offline: { message: 'Go online to make a new design', remedy: null },
   'disk-full': { message: 'This device is out of space. Free some and try again', remedy: null },
 } as const;
@@ -40,16 +44,18 @@ export function isPaid(contentHash: string): boolean {
 async function spendOnline(session: Session, contentHash: string): Promise<void> {
   // Earlier offline designs have first call on the credits.
   await sendQueuedSpends(session);
-  const { account, openVoucherIds } = await callAs(session, 'spend', { contentHash, timeZone: deviceTimeZone() });
-  await keepSummary(session.accountId, account, ({ vouchers, paidHashes }) => ({
-    vouchers: vouchers.filter(({ id }) => openVoucherIds.includes(id)),
-    paidHashes: [...paidHashes, contentHash],
+  await sendPendingSales(session);
+  const { account, vouchers } = await callAs(session, 'spend', { contentHash, timeZone: deviceTimeZone() });
+  await keepSummary(session.accountId, account, (wallet) => ({
+    vouchers: withoutUsed(vouchers, wallet),
+    paidHashes: [...wallet.paidHashes, contentHash],
   }));
 }
 
 async function spendOffline({ accountId }: Session, contentHash: string): Promise<Payment> {
   try {
-    return (await spendVoucher(accountId, contentHash)) ? PAID : refuse('offline');
+    if (await spendVoucher(accountId, contentHash)) return PAID;
+    return refuse(hasVouchersForTomorrow(walletOf(accountId)) ? 'daily-limit' : 'offline');
   } catch {
     return refuse('disk-full');
   }

@@ -1,7 +1,8 @@
 import { deviceTimeZone } from '@/services/time-zone';
 import { createTurns } from '@/utils/in-turn';
 import { callAs } from './call-as';
-import { sendQueuedSpends } from './offline-spends';
+import { sendQueuedSpends, withoutUsed } from './offline-spends';
+import { sendPendingSales } from './pending-sales';
 import { forgetSession, sessions } from './stores/sessions';
 import { keepSummary } from './stores/wallets';
 import type { Session } from './types';
@@ -10,31 +11,37 @@ const inTurn = createTurns();
 let waiting: Promise<void> | undefined;
 let failedLastTime = false;
 
-async function refresh(session: Session): Promise<void> {
+async function sendUnsent(session: Session): Promise<void> {
   await sendQueuedSpends(session);
-  const { account, vouchers, publicKey } = await callAs(session, 'refreshVouchers', { timeZone: deviceTimeZone() });
-  await keepSummary(session.accountId, account, ({ queue }) => ({
-    // One may have been used here while the request was on its way.
-    vouchers: vouchers.filter(({ id }) => !queue.some((spend) => spend.voucher.id === id)),
-    voucherKey: publicKey,
+  await sendPendingSales(session);
+}
+
+async function refresh(session: Session): Promise<void> {
+  await sendUnsent(session);
+  const reply = await callAs(session, 'refreshVouchers', { timeZone: deviceTimeZone() });
+  await keepSummary(session.accountId, reply.account, (wallet) => ({
+    vouchers: withoutUsed(reply.vouchers, wallet),
+    voucherKey: reply.publicKey,
+    paidHashes: [...wallet.paidHashes, ...reply.paidHashes],
   }));
 }
 
 async function finishSignOut(session: Session): Promise<void> {
-  await sendQueuedSpends(session);
+  await sendUnsent(session);
   await callAs(session, 'signOut', {});
   await forgetSession(session);
 }
 
 async function syncEverySession(): Promise<void> {
   const { current, ending } = sessions.use.getState();
-  const results = await Promise.allSettled([current && refresh(current), ...ending.map(finishSignOut)]);
-  failedLastTime = results.some(({ status }) => status === 'rejected');
-  const [own] = results;
-  if (own.status === 'rejected') throw own.reason;
+  failedLastTime = true;
+  // First, since a sign-out frees vouchers that the same account may now ask for.
+  const signOuts = await Promise.allSettled(ending.map(finishSignOut));
+  if (current) await refresh(current);
+  failedLastTime = signOuts.some(({ status }) => status === 'rejected');
 }
 
-/** Sends queued spends, then fetches the balance and vouchers. Calls made during a run share the next one. */
+/** Sends queued spends and sales, then fetches the balance and vouchers. Calls made during a run share the next one. */
 export function syncAccount(): Promise<void> {
   waiting ??= inTurn(() => {
     waiting = undefined;

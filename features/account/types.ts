@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { accountSummarySchema, offlineSpendSchema, voucherSchema } from '@embroidery/server/contract';
+import { accountSummarySchema, offlineSpendSchema, saleSchema, voucherSchema } from '@embroidery/server/contract';
+import { savedList } from '@/services/saved-state';
 
 const sessionSchema = z.object({ accountId: z.string(), token: z.string() });
 
@@ -13,10 +14,14 @@ export const sessionsSchema = z.object({
 const walletSchema = z.object({
   // The server can send it again, so a change of its shape must not cost the queue.
   summary: accountSummarySchema.nullable().catch(null),
-  vouchers: z.array(voucherSchema),
+  vouchers: savedList(voucherSchema),
   voucherKey: z.string().nullable(),
-  queue: z.array(offlineSpendSchema),
-  paidHashes: z.array(z.string()),
+  queue: savedList(offlineSpendSchema),
+  paidHashes: savedList(z.string()),
+  /** Confirmed in the store, and not yet answered by the server. */
+  pendingSales: savedList(saleSchema),
+  /** The id of each unanswered attempt, by its coupon code. */
+  couponAttempts: z.record(z.string(), z.string()),
 });
 
 export const walletsSchema = z.record(z.string(), walletSchema);

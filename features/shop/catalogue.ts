@@ -6,12 +6,12 @@ import {
   TOP_UP_CREDITS,
   type ProductId,
 } from '@embroidery/server/contract';
-import { PLAN_NAMES } from '@/features/account/account-words';
+import { PASS_NAME, PLAN_NAMES } from '@/features/account/account-words';
 
 const PLAN_TERMS = `${PLAN_CREDITS_PER_MONTH} designs a month, at most ${PLAN_SPENDS_PER_DAY} a day.`;
 
 export const CATALOGUE: Record<ProductId, { name: string; terms: string }> = {
-  pass7: { name: '7-day pass', terms: `${PASS_CREDITS} designs within ${PASS_DAYS} days. Does not renew.` },
+  pass7: { name: PASS_NAME, terms: `${PASS_CREDITS} designs within ${PASS_DAYS} days. Does not renew.` },
   monthly: { name: PLAN_NAMES.monthly, terms: `${PLAN_TERMS} Renews each month.` },
   yearly: { name: PLAN_NAMES.yearly, terms: `${PLAN_TERMS} Renews each year.` },
   topup: { name: 'Top-up', terms: `${TOP_UP_CREDITS} more designs, for as long as your plan runs.` },

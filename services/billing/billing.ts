@@ -6,7 +6,8 @@ export interface Product {
   price: string;
 }
 
-export type PurchaseResult = 'purchased' | 'cancelled' | 'declined';
+/** `pending`: the store has sold it, and the server has yet to hear. */
+export type PurchaseResult = 'purchased' | 'pending' | 'cancelled' | 'declined';
 
 /** A store. It reports each sale to the server, which alone grants credits. */
 export interface Billing {

@@ -1,17 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useAccountSync } from '../hooks/use-account-sync';
-import { useCodeToSave } from '../stores/code-to-save';
 import { SignInCodeDialog } from './sign-in-code-dialog';
 
 /** Holds the screens back until the saved session is read, so that none mistakes a maker for a guest. */
 export function AccountRoot({ children }: { children: ReactNode }): ReactElement | null {
   const isLoaded = useAccountSync();
-  const { code } = useCodeToSave();
   if (!isLoaded) return null;
   return (
     <>
       {children}
-      {code ? <SignInCodeDialog code={code} /> : null}
+      <SignInCodeDialog />
     </>
   );
 }

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { formatCount } from '@/utils/format';
-import { useWallet } from '../hooks/use-account';
-import { unexpiredVouchers } from '../offline-spends';
-import { balanceOf } from '../stores/wallets';
+import { useBalance, useWallet } from '../hooks/use-account';
+import { useNowMs } from '../hooks/use-now';
+import { usableVouchers } from '../standing';
 
 export function BalanceCard(): ReactElement {
-  const wallet = useWallet();
-  const balance = balanceOf(wallet);
-  const offlineCount = unexpiredVouchers(wallet).length;
+  const balance = useBalance();
+  const offlineCount = usableVouchers(useWallet(), useNowMs()).length;
   return (
     <View className="gap-1 rounded-xl bg-card p-4">
       <Text variant="title">{balance === null ? 'Go online to see your credits' : formatCount(balance, 'credit')}</Text>

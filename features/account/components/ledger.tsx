@@ -36,6 +36,12 @@ export function Ledger(): ReactElement {
           <Line key={line.id} label={LEDGER_LABELS[line.reason]} detail={describeLedgerLine(line)} delta={line.delta} />
         ))}
       </View>
+      {summary && summary.olderLineCount > 0 ? (
+        <Text variant="hint">
+          These are the latest {summary.ledger.length} lines of {summary.ledger.length + summary.olderLineCount}. Older
+          designs stay paid for.
+        </Text>
+      ) : null}
     </Section>
   );
 }

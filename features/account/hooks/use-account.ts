@@ -1,6 +1,8 @@
+import { balanceOf, plansOf, type Plans } from '../standing';
 import { sessions } from '../stores/sessions';
-import { balanceOf, EMPTY_WALLET, hasPaid, wallets } from '../stores/wallets';
+import { EMPTY_WALLET, hasPaid, wallets } from '../stores/wallets';
 import type { Wallet } from '../types';
+import { useNowMs } from './use-now';
 
 export function useAccountId(): string | undefined {
   return sessions.use((state) => state.current?.accountId);
@@ -17,7 +19,11 @@ export function useWallet(): Wallet {
 }
 
 export function useBalance(): number | null {
-  return balanceOf(useWallet());
+  return balanceOf(useWallet(), useNowMs());
+}
+
+export function usePlans(): Plans {
+  return plansOf(useWallet(), useNowMs());
 }
 
 export function useIsPaid(contentHash: string | undefined): boolean {

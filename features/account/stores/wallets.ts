@@ -2,13 +2,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AccountSummary } from '@embroidery/server/contract';
 import { walletsSchema, type Wallet, type Wallets } from '../types';
 import { createDurableStore } from './durable-store';
+import { WALLET_MIGRATIONS } from './wallet-migrations';
 
 const KEY = 'wallets';
 
-export const EMPTY_WALLET: Wallet = { summary: null, vouchers: [], voucherKey: null, queue: [], paidHashes: [] };
+export const EMPTY_WALLET: Wallet = {
+  summary: null,
+  vouchers: [],
+  voucherKey: null,
+  queue: [],
+  paidHashes: [],
+  pendingSales: [],
+  couponAttempts: {},
+};
 
 export const wallets = createDurableStore({
   schema: walletsSchema,
+  migrations: WALLET_MIGRATIONS,
   empty: {},
   read: () => AsyncStorage.getItem(KEY),
   write: (json) => AsyncStorage.setItem(KEY, json),
@@ -42,11 +52,4 @@ export function keepSummary(accountId: string, summary: AccountSummary, alsoChan
 export function hasPaid(all: Wallets, accountId: string | undefined, contentHash: string): boolean {
   const payers = accountId ? [all[accountId] ?? EMPTY_WALLET] : Object.values(all);
   return payers.some((wallet) => wallet.paidHashes.includes(contentHash));
-}
-
-/** The server's balance, less the offline designs that it has not heard of. */
-export function balanceOf({ summary, queue }: Wallet): number | null {
-  if (!summary) return null;
-  const unheard = queue.filter((spend) => !summary.ledger.some((line) => line.contentHash === spend.contentHash));
-  return Math.max(0, summary.balance - unheard.length);
 }

@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/use-action';
 import { useBilling } from '../hooks/use-billing';
 
 export function RestoreRow(): ReactElement {
-  const billing = useBilling();
+  const { billing } = useBilling();
   const { run, isBusy } = useAction(async () => {
     await billing.restore();
     await syncAccount();
