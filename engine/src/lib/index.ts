@@ -1,5 +1,6 @@
 export * from './colour/difference';
 export * from './colour/lab';
+export * from './colour/wheel';
 export * from './geometry/bounds';
 export * from './geometry/point';
 export * from './input-error';
