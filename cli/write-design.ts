@@ -12,10 +12,10 @@ export function outputFormat(outputPath: string): MachineFormat {
   return format;
 }
 
-/** Writes the design centred, with any companion files beside it. A failure leaves none of them behind. */
+/** Writes the design centred, with any companion files, and prints Export's warnings. A failure leaves no file behind. */
 export async function writeDesign(elements: PlacedPattern[], outputPath: string): Promise<void> {
   const { name, ext } = parse(outputPath);
-  const { files } = await runJob('write', { elements, format: outputFormat(outputPath), name });
+  const { files, warnings } = await runJob('write', { elements, format: outputFormat(outputPath), name });
   const paths = files.map(({ extension }, index) =>
     index === 0 ? outputPath : `${outputPath.slice(0, -ext.length)}.${extension}`,
   );
@@ -31,4 +31,5 @@ export async function writeDesign(elements: PlacedPattern[], outputPath: string)
     await Promise.allSettled(written.map((path) => rm(path)));
     throw fileError('write', outputPath, error);
   }
+  for (const warning of warnings) console.error(`warning: ${warning}`);
 }

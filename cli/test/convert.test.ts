@@ -2,8 +2,9 @@ import { spawnSync } from 'node:child_process';
 import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { zipSync } from 'fflate';
 import { afterEach, beforeEach, expect, it } from 'vitest';
-import { encode, SAMPLE } from '../../engine/test/formats/designs';
+import { encode, SAMPLE, withBlocks } from '../../engine/test/formats/designs';
 
 let folder: string;
 const at = (name: string) => join(folder, name);
@@ -23,6 +24,24 @@ it("resizes, turns, and writes Bernina's three files, whose colours dump finds a
   expect(blocks.map(({ rgb }) => rgb)).toEqual(['#ed171f', '#0a55a3']);
   const xs = blocks.flatMap(({ points }) => points.map(([x]) => x));
   expect(Math.max(...xs) - Math.min(...xs)).toBe(620);
+});
+
+it("takes a ZIP's one design, and prints Export's warnings", () => {
+  writeFileSync(at('one.zip'), zipSync({ 'rose/rose.pes': encode(withBlocks(16), 'PES')[0] }));
+  const { status, stderr } = stitch('convert', at('one.zip'), '-o', at('out.xxx'));
+  expect([status, stderr]).toEqual([0, expect.stringMatching(/^warning: Older Singer machines/)]);
+});
+
+it("lists a ZIP's designs, and takes the one that is named", () => {
+  writeFileSync(
+    at('two.zip'),
+    zipSync({ 'a.pes': encode(SAMPLE, 'PES')[0], 'b/c.jef': encode(withBlocks(3), 'JEF')[0] }),
+  );
+  expect(stitch('dump', at('two.zip'))).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('"b/c.jef", "a.pes"'),
+  });
+  expect(JSON.parse(stitch('dump', at('two.zip'), '--entry', 'b/c.jef').stdout).blocks).toHaveLength(3);
 });
 
 it.each([

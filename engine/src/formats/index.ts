@@ -5,3 +5,5 @@ export * from './limits';
 export * from './machine-format';
 export * from './palette-notes';
 export * from './pictures/check-picture-file';
+export * from './zip/zip-limits';
+export type { ZippedDesign } from './zip/open-zip';

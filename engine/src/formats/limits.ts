@@ -69,7 +69,7 @@ const NOUNS: Record<keyof Measures, string> = {
   longestSideMm: 'mm',
 };
 
-function grouped(count: number): string {
+export function grouped(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 

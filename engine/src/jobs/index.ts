@@ -8,8 +8,11 @@ import { findSubject } from '../digitize/subject/subject';
 import { checkFont, describeFont } from '../digitize/text/describe-font';
 import { previewText } from '../digitize/text/preview-text';
 import { digitizeText, type TextRequest } from '../digitize/text/set-text';
-import { decodePattern, type DecodeOptions } from '../formats/decode';
+import { decodeFile, type DecodeOptions } from '../formats/decode';
 import { encodePattern, type EncodedDesign, type EncodeOptions } from '../formats/encode';
+import type { MachineFormat } from '../formats/machine-format';
+import { writeSheet } from '../formats/sheet/write-sheet';
+import { openZip } from '../formats/zip/open-zip';
 import type { Task } from '../lib/tasks/task';
 import { sewElement } from '../sew/sew-element';
 
@@ -22,8 +25,12 @@ function sew({ artwork, settings }: { artwork: Artwork; settings: SewSettings })
   return sewElement(artwork, settings);
 }
 
-function* read({ bytes, ...options }: DecodeOptions & { bytes: Uint8Array }): Task<{ artwork: ImportedArtwork }> {
-  return { artwork: importedArtwork(yield* decodePattern(bytes, options)) };
+function* read({
+  bytes,
+  ...options
+}: DecodeOptions & { bytes: Uint8Array }): Task<{ artwork: ImportedArtwork; format: MachineFormat }> {
+  const { pattern, format, notes } = yield* decodeFile(bytes, options);
+  return { artwork: { ...importedArtwork(pattern), notes }, format };
 }
 
 function write({ elements, ...options }: EncodeOptions & { elements: PlacedPattern[] }): Task<EncodedDesign> {
@@ -31,7 +38,18 @@ function write({ elements, ...options }: EncodeOptions & { elements: PlacedPatte
 }
 
 /** Everything that the app and the command ask of the engine. Requests and results are plain data. */
-export const JOBS = { subject: findSubject, digitize, sew, read, write, previewText, describeFont, checkFont };
+export const JOBS = {
+  subject: findSubject,
+  digitize,
+  sew,
+  unzip: openZip,
+  read,
+  write,
+  sheet: writeSheet,
+  previewText,
+  describeFont,
+  checkFont,
+};
 
 export type JobName = keyof typeof JOBS;
 export type JobRequest<Name extends JobName> = Parameters<(typeof JOBS)[Name]>[0];

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import type { Pattern } from '../../src/design/pattern';
 import { PatternBuilder } from '../../src/design/pattern-builder';
 import type { Thread } from '../../src/design/thread';
-import { decodePattern, type DecodeOptions } from '../../src/formats/decode';
+import { decodeFile, type DecodeOptions } from '../../src/formats/decode';
 import { encodePattern, type EncodeOptions } from '../../src/formats/encode';
 import type { MachineFormat } from '../../src/formats/machine-format';
 import { finish } from '../../src/lib/tasks/task';
@@ -78,7 +78,8 @@ export function encode(pattern: Pattern, format: MachineFormat, options: Partial
   );
 }
 
-export const decode = (bytes: Uint8Array, options?: DecodeOptions): Pattern => finish(decodePattern(bytes, options));
+export const decode = (bytes: Uint8Array, options?: DecodeOptions): Pattern =>
+  finish(decodeFile(bytes, options)).pattern;
 
 export function roundTrip(pattern: Pattern, format: MachineFormat): Pattern {
   const [file, inf] = encode(pattern, format);

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { importedArtwork } from '../../src/design/parts';
 import { Command, MAX_STITCHES, patternBounds } from '../../src/design/pattern';
-import { decodePattern } from '../../src/formats/decode';
+import { decodeFile } from '../../src/formats/decode';
 import { checkFileSize, MAX_DESIGN_MM, MAX_FILE_BYTES } from '../../src/formats/limits';
 import { MACHINE_FORMATS } from '../../src/formats/machine-format';
 import { InputError } from '../../src/lib/input-error';
+import { finish } from '../../src/lib/tasks/task';
+import { sew } from '../support/sew';
 import { repeat } from './checkers/walk';
 import {
   blockColours,
@@ -16,6 +19,7 @@ import {
   pathOf,
   roundTrip,
   SAMPLE,
+  sewn,
   threadOf,
   withBlocks,
 } from './designs';
@@ -51,6 +55,10 @@ describe.each(MACHINE_FORMATS)('reading %s', (format) => {
     for (const fileName of [undefined, 'DESIGN', 'a.txt', ...MACHINE_FORMATS.map((other) => `A.${other}`)]) {
       expect(pathIn(file, fileName)).toBe(pathOf(holesOf(SAMPLE)));
     }
+  });
+
+  it('tells the format, and has no doubts', () => {
+    expect(finish(decodeFile(file))).toMatchObject({ format, notes: [] });
   });
 
   it('centres the design', () => {
@@ -121,6 +129,22 @@ describe('a file that cannot be read', () => {
     }
   });
 
+  it.each([
+    ['a.bin', '5bafc800', 'HUS'],
+    ['a.pes', '5dfc9001', 'VIP'],
+    ['a', '32021000', 'PCS'],
+    ['a', '23504843', 'PHC'],
+    ['a.sew', '0500', 'SEW'],
+    ['a.ART60', 'd0cf11e0', 'ART'],
+    ['a.emb', 'd0cf11e0', 'EMB'],
+    ['a.exp', '0000000100000008', 'INF'],
+    ['a.dst', '255044462d', 'PDF'],
+  ])('is named for what it is: %s opening with %s', (fileName, opening, name) => {
+    expect(() => decode(Buffer.concat([hex(opening), encode(SAMPLE, 'EXP')[0]]), { fileName })).toThrow(
+      new RegExp(`^This file could not be read: it is [^.]*${name}`),
+    );
+  });
+
   it('is refused when a ZHS checksum is wrong', () => {
     const [file] = encode(SAMPLE, 'ZHS');
     file[file.readUInt32LE(0x0f) + 61] ^= 4;
@@ -141,7 +165,7 @@ describe('a file that cannot be read', () => {
     ['EXP', hex('80040000'), '0500fb00'],
     ['DST', Buffer.from('LA:'.padEnd(512)), '010003020003'],
   ])('is refused from its size as a %s far past 2 million stitches', (_, head, records) => {
-    const task = decodePattern(Buffer.concat([head, Buffer.alloc(7_500_000, hex(records))]));
+    const task = decodeFile(Buffer.concat([head, Buffer.alloc(7_500_000, hex(records))]));
     task.next();
     expect(() => task.next()).toThrow('more than 2 million stitches');
   });
@@ -166,10 +190,18 @@ describe('colours', () => {
     expect(new Set(threads.filter(({ isStandIn }) => isStandIn).map(({ rgb }) => rgb)).size).toBe(40);
   });
 
-  it("come from an EXP's .inf, and a damaged one costs only the colours", () => {
+  it("come from an EXP's .inf, and one that is damaged or of another design is set aside with a note", () => {
     const [file, inf] = encode(withBlocks(1, [{ ...threadOf('#123456', 'Deep Sea'), brand: 'Sulky' }]), 'EXP');
-    expect(decode(file, { inf }).threads).toEqual([{ rgb: '#123456', name: 'Deep Sea', code: '', brand: 'Sulky' }]);
-    expect(decode(file, { inf: inf.subarray(0, 20) }).threads[0].isStandIn).toBe(true);
+    expect(finish(decodeFile(file, { inf }))).toMatchObject({
+      pattern: { threads: [{ rgb: '#123456', name: 'Deep Sea', code: '', brand: 'Sulky' }] },
+      notes: [],
+    });
+    for (const other of [inf.subarray(0, 20), encode(withBlocks(3), 'EXP')[1]]) {
+      expect(finish(decodeFile(file, { inf: other }))).toMatchObject({
+        pattern: { threads: [{ isStandIn: true }] },
+        notes: [{ message: expect.stringContaining('INF file does not match') }],
+      });
+    }
   });
 
   it('get a name where the file gives only a value', () => {
@@ -197,6 +229,7 @@ describe("other programs' habits", () => {
 
   it('EXP: nothing but stitches', () => {
     expect(pathIn(hex('0a00 000a f600 00f6'), 'a.exp')).toBe('0,0 0,-10 -10,-10 -10,0');
+    expect(decode(Buffer.alloc(200, hex('0eec')), { fileName: 'diagonal.exp' }).x).toHaveLength(100);
   });
 
   it('JEF: index 0 for a pause, an unknown index, and extra data before the records', () => {
@@ -244,19 +277,54 @@ describe("other programs' habits", () => {
       expect(pathIn(Buffer.concat([Buffer.from('#PEC0001'), file.subarray(pecAt)]))).toBe(pathOf(holesOf(SAMPLE)));
     });
 
-    it('takes exact colours from the trailer of version 5, and names from its thread list', () => {
-      const thread = Buffer.from('\x041024\x11\x22\x33\0\0\0\0\0\x03Ink\x05Sulky\0', 'latin1');
+    /** The sample as version 5, with these palette indices, trailer and thread list. */
+    function version5(indices: number[], trailerRgbs: string, listed: string[]) {
+      const threads = listed.map((rgb) =>
+        Buffer.concat([Buffer.from('\x041024'), hex(rgb), Buffer.from('\0\0\0\0\0\x03Ink\x05Sulky\0')]),
+      );
       const editor = Buffer.concat([
         Buffer.from('#PES0050'),
         Buffer.alloc(8 + 5 + 24 + 1 + 24 + 6),
-        hex('0100'),
-        thread,
+        Buffer.from([listed.length, 0]),
+        ...threads,
       ]);
       editor.writeUInt32LE(editor.length, 8);
-      const trailer = Buffer.concat([file.subarray(pecAt + 48, pecAt + 176), Buffer.alloc(288), hex('112233 445566')]);
-      expect(decode(Buffer.concat([editor, file.subarray(pecAt), trailer])).threads).toMatchObject([
+      const pec = Buffer.from(file.subarray(pecAt));
+      pec.set(indices, 49);
+      return decode(Buffer.concat([editor, pec, pec.subarray(48, 176), Buffer.alloc(288), hex(trailerRgbs)]));
+    }
+
+    it('takes exact colours from the trailer of version 5, and names from its thread list', () => {
+      expect(version5([5, 2], '112233 445566', ['112233']).threads).toMatchObject([
         { rgb: '#112233', name: 'Ink', code: '1024', brand: 'Sulky' },
         { rgb: '#445566' },
+      ]);
+    });
+
+    it.each([
+      ['its thread list', [20, 20], '0000ff 00c0ff', ['ffc000', 'ff0000'], ['#ff0000', '#ffc000']],
+      [
+        'its indices, where the list fits both ways',
+        [5, 2],
+        '0000ff ff0000',
+        ['ff0000', '0000ff'],
+        ['#ff0000', '#0000ff'],
+      ],
+      ['nothing, when it is in order', [2, 5], '0000ff ff0000', ['ff0000', '0000ff'], ['#0000ff', '#ff0000']],
+    ])('is shown to store blue first by %s', (_, indices, trailer, listed, rgbs) => {
+      expect(blockColours(version5(indices, trailer, listed))).toEqual(rgbs);
+    });
+
+    it('names appliqué steps and keeps them through a resize, but not a lone orange that took their index', () => {
+      const [steps] = encode(withBlocks(4), 'PES');
+      steps.set([62, 63, 64, 5], steps.readUInt32LE(8) + 49);
+      const { pattern } = sew(importedArtwork(decode(steps)), { scalePct: 110, threadSet: undefined });
+      expect(pattern.threads.map(({ name }) => name.startsWith('Appliqué'))).toEqual([true, true, true, false]);
+      expect(sewn(pattern, 'PES').colours).toEqual([62, 63, 64, 5]);
+      expect(version5([62, 5], 'ff8800 ff0000', []).threads[0].appliqueStep).toBeUndefined();
+      expect(version5([62, 63], 'ff8800 ff8800', []).threads.map(({ appliqueStep }) => appliqueStep)).toEqual([
+        'material',
+        'position',
       ]);
     });
   });

@@ -74,17 +74,34 @@ describe.each(MACHINE_FORMATS)('writing %s', (format) => {
     expect(pathOf(holesOf(last))).toBe(pathOf(holesOf(SAMPLE)));
   });
 
-  it('splits a stitch over 12.1 mm into stitches, not into jumps that a machine would cut', () => {
+  it('keeps a long stitch that it can hold, and splits others into stitches, not into jumps that a machine would cut', () => {
     const pattern = design([
       [0, 0],
       [122, 0],
       [122, 500],
       [-278, 100],
     ]);
+    const parts = { DST: [2, 5, 4], JEF: [1, 4, 4], EXP: [1, 4, 4], ZHS: [1, 4, 4] }[format] ?? [1, 1, 1];
+    const ends = [0, parts[0], parts[0] + parts[1], parts[0] + parts[1] + parts[2]];
     const { holes } = sewn(pattern, format);
-    expect(holes).toHaveLength(1 + 2 + 5 + 4);
-    expect(pathOf([0, 2, 7, 11].map((i) => holes[i]))).toBe(pathOf(holesOf(pattern)));
-    expect([...roundTrip(pattern, format).commands.slice(1)]).toEqual(repeat(11, () => Command.Stitch));
+    expect(pathOf(ends.map((i) => holes[i]))).toBe(pathOf(holesOf(pattern)));
+    expect(holes.slice(1).filter(({ isCutBefore }) => isCutBefore)).toEqual([]);
+    expect(pathOf(holesOf(roundTrip(pattern, format)))).toBe(pathOf(holes));
+    const { stitchCount, warnings } = finish(encodePattern(pattern, { format, name: '' }));
+    expect([stitchCount, holes.length]).toEqual([ends[3] + 1, ends[3] + 1]);
+    expect(warnings.some((warning) => warning.includes('fringe'))).toBe(holes.length > 4);
+  });
+
+  it.each([
+    ['in a row', repeat(60, (i): Step => [500 + (i % 3), 500])],
+    ['that it keeps coming back to', repeat(600, (i): Step => (i % 2 ? [500, 500] : [440 + (i % 120), 560]))],
+  ])('refuses a pile of stitches %s', (_, pile) => {
+    expect(() => encode(design([...patch(0, 0), 'trim', ...pile]), format)).toThrow('break the needle');
+  });
+
+  it('writes a wheel of spokes', () => {
+    const rim = (i: number): Step => [Math.round(80 * Math.cos(i / 23)), Math.round(80 * Math.sin(i / 23))];
+    expect(sewn(design(repeat(144, (i): Step => (i % 2 ? [0, 0] : rim(i)))), format).holes).toHaveLength(144);
   });
 
   it('refuses a design with no stitches', () => {

@@ -18,6 +18,15 @@ function movesByByte(axis: AxisBits, sign: number): Int8Array {
 const X_MOVES = movesByByte(X_BITS, 1);
 const Y_MOVES = movesByByte(Y_UP_BITS, -1);
 
+const headerOf = (bytes: Uint8Array): string => new ByteReader(bytes).text(HEADER_BYTES);
+const promisedRecords = (bytes: Uint8Array): number => Number(/ST: *(\d+)/.exec(headerOf(bytes))?.[1] ?? 0);
+
+/** Junk can look like an end record too. The true one has no move, or comes where the header says. */
+function endAt(bytes: Uint8Array, at: number): number {
+  if ((bytes[at] || bytes[at + 1]) && fallsShortOf(promisedRecords(bytes), (at - HEADER_BYTES) / 3)) throw damaged();
+  return ENDED;
+}
+
 function readChunk(bytes: Uint8Array, from: number, limit: number, out: StitchCollector): number {
   const [xMoves, yMoves] = [X_MOVES, Y_MOVES];
   let at = from;
@@ -28,7 +37,7 @@ function readChunk(bytes: Uint8Array, from: number, limit: number, out: StitchCo
     const dx = xMoves[first] + xMoves[second] + xMoves[512 + third];
     const dy = yMoves[first] + yMoves[second] + yMoves[512 + third];
     if ((third & (Kind.ColourChange | ALWAYS_SET)) === ALWAYS_SET) out.stitch(dx, dy);
-    else if ((third & END) === END) return ENDED;
+    else if ((third & END) === END) return endAt(bytes, at);
     else if ((third & ALWAYS_SET) !== ALWAYS_SET) throw damaged();
     else {
       if ((third & Kind.ColourChange) === Kind.ColourChange) out.colourChange();
@@ -52,19 +61,20 @@ function opensWithRecords(bytes: Uint8Array): boolean {
 }
 
 export const dstReader: FormatReader = {
+  format: 'DST',
   cuttingJumps: 3,
   recognises: ({ bytes, namedFormat }) =>
     startsWithText(bytes, 'LA:') || (namedFormat === 'DST' && opensWithRecords(bytes)),
   *read({ bytes }, out) {
-    const header = new ByteReader(bytes).text(HEADER_BYTES);
+    const header = headerOf(bytes);
     const hasEnd = yield* readRecords(
       HEADER_BYTES,
       bytes.length - 2,
       (at, limit) => readChunk(bytes, at, limit, out),
       3,
     );
-    const promised = Number(/ST: *(\d+)/.exec(header)?.[1] ?? 0);
-    if (!hasEnd && fallsShortOf(promised, (bytes.length - HEADER_BYTES) / 3)) throw cutShort();
-    return headerColours(header);
+    if (!hasEnd && fallsShortOf(promisedRecords(bytes), (bytes.length - HEADER_BYTES) / 3)) throw cutShort();
+    // Damage seldom leaves every record's fixed bits set.
+    return { colours: headerColours(header), isWhole: true };
   },
 };

@@ -1,5 +1,5 @@
 import { ByteWriter } from '../bytes/byte-writer';
-import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
+import type { FormatWriter, PreparedDesign } from '../writing/format-writer';
 import { writeRecords, type RecordWriter } from '../writing/records';
 import { ALWAYS_SET, END, HEADER_BYTES, Kind, LONGEST_MOVE, X_BITS, Y_UP_BITS, type AxisBits } from './dst-layout';
 
@@ -53,7 +53,6 @@ function header({ name, blocks, bounds }: PreparedDesign, recordCount: number): 
 }
 
 export const dstWriter: FormatWriter = {
-  longestStitch: LONGEST_STITCH,
   *write(design) {
     const records = new ByteWriter();
     yield* writeRecords(design.pattern, dstRecords(records));

@@ -2,7 +2,7 @@ import type { ColourBlock } from '../../design/pattern';
 import { rgbOfHex } from '../../lib/colour/lab';
 import { ByteWriter } from '../bytes/byte-writer';
 import { ESCAPE, LONGEST_BYTE_MOVE } from '../signed-bytes';
-import { LONGEST_STITCH, type FormatWriter } from '../writing/format-writer';
+import type { FormatWriter } from '../writing/format-writer';
 import { previewBitmap } from '../writing/preview';
 import { writeRecords, type RecordWriter } from '../writing/records';
 import { threadLabels } from '../writing/thread-labels';
@@ -42,7 +42,6 @@ function infFile(blocks: ColourBlock[]): Uint8Array {
 }
 
 export const expWriter: FormatWriter = {
-  longestStitch: LONGEST_STITCH,
   *write(design) {
     const records = new ByteWriter();
     yield* writeRecords(design.pattern, expRecords(records));

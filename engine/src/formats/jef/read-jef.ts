@@ -14,6 +14,7 @@ import { SIGNED_ESCAPE } from '../signed-bytes';
 import { Code, HEADER_BYTES, JEF_PALETTE } from './jef-layout';
 
 const SAME_THREAD = 0;
+const REACH_AT = 36;
 
 function readHeader(bytes: Uint8Array): { recordsAt: number; date: string; blockCount: number; wordCount: number } {
   const header = new ByteReader(bytes);
@@ -63,6 +64,7 @@ function readColours(table: ByteReader, blockCount: number): FileColours {
 }
 
 export const jefReader: FormatReader = {
+  format: 'JEF',
   cuttingJumps: 3,
   recognises,
   *read({ bytes }, out) {
@@ -71,6 +73,8 @@ export const jefReader: FormatReader = {
     const moves = signedView(bytes);
     const hasEnd = yield* readRecords(recordsAt, bytes.length - 1, (at, limit) => readChunk(moves, at, limit, out));
     if (!hasEnd && fallsShortOf(wordCount, (bytes.length - recordsAt) / 2)) throw cutShort();
-    return colours;
+    const reach = new ByteReader(bytes).seek(REACH_AT);
+    const [left, top, right, bottom] = [reach.int32(), reach.int32(), reach.int32(), reach.int32()];
+    return { colours, sizeUnits: [left + right, top + bottom], isWhole: hasEnd };
   },
 };

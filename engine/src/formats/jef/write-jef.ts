@@ -1,6 +1,6 @@
 import { ByteWriter } from '../bytes/byte-writer';
 import { ESCAPE, LONGEST_BYTE_MOVE } from '../signed-bytes';
-import { LONGEST_STITCH, type FormatWriter } from '../writing/format-writer';
+import type { FormatWriter } from '../writing/format-writer';
 import { paletteIndices } from '../writing/palette-indices';
 import { writeRecords, type RecordWriter } from '../writing/records';
 import { Code, HEADER_BYTES, JEF_PALETTE } from './jef-layout';
@@ -47,7 +47,6 @@ function jefRecords(out: ByteWriter): RecordWriter {
 }
 
 export const jefWriter: FormatWriter = {
-  longestStitch: LONGEST_STITCH,
   *write({ pattern, blocks, bounds, hoop }) {
     const records = new ByteWriter();
     yield* writeRecords(pattern, jefRecords(records));

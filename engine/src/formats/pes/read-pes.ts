@@ -1,22 +1,29 @@
-import { ByteReader, readOptional, startsWithText } from '../bytes/byte-reader';
-import { ENDED, readRecords, type FileColours, type FormatReader } from '../reading/format-reader';
+import { ByteReader, startsWithText } from '../bytes/byte-reader';
+import { ENDED, readRecords, type FormatReader } from '../reading/format-reader';
 import type { StitchCollector } from '../reading/stitch-collector';
-import { cutShort } from '../reading/unreadable';
-import { editorThreads } from './editor-threads';
-import { COLOUR_CHANGE, END, Flag, PEC_PALETTE, PEC_THREADS, PecOffset } from './pes-layout';
+import { cutShort, damaged } from '../reading/unreadable';
+import { pesColours } from './pes-colours';
+import { COLOUR_CHANGE, END, Flag, PEC_PALETTE, PecOffset } from './pes-layout';
 
 const SIGNATURE_BYTES = 8;
 const EMPTY_DESIGN = 0xff;
-const FIRST_VERSION_WITH_RGB = 50;
-const TRAILER_INDEX_BYTES = 128;
-const TRAILER_PICTURE_BYTES = 144;
+const END_SLACK_BYTES = 2;
+/** A flag with no meaning. One writer sets it on its opening move, and junk on every other long value. */
+const ODD_FLAG = 0x40;
+const MOST_ODD_RECORDS = 3;
 
-/** An old open-source writer opens with a move whose first byte is the end marker's, so `FF` alone is not enough. */
-function isEnd(bytes: Uint8Array, at: number, start: number): boolean {
-  return bytes[at] === END && (at > start || !bytes[at + 1]);
+interface Stream {
+  /** Just past the end marker, or the end of the file without one. */
+  end: number;
+  oddRecords: number;
 }
 
-function readChunk(bytes: Uint8Array, from: number, limit: number, start: number, out: StitchCollector): number {
+/** An old open-source writer opens with a move whose first byte is the end marker's, so `FF` alone is not enough. */
+function isEnd(bytes: Uint8Array, at: number): boolean {
+  return bytes[at] === END && (at > PecOffset.Records || !bytes[at + 1]);
+}
+
+function readChunk(bytes: Uint8Array, from: number, limit: number, stream: Stream, out: StitchCollector): number {
   let at = from;
   while (at < limit) {
     let dx = bytes[at];
@@ -26,7 +33,10 @@ function readChunk(bytes: Uint8Array, from: number, limit: number, start: number
       at += 2;
       continue;
     }
-    if (isEnd(bytes, at, start)) return ENDED;
+    if (isEnd(bytes, at)) {
+      stream.end = at + 1;
+      return ENDED;
+    }
     if (dx === COLOUR_CHANGE[0] && dy === COLOUR_CHANGE[1]) {
       out.colourChange();
       at += 3;
@@ -38,6 +48,7 @@ function readChunk(bytes: Uint8Array, from: number, limit: number, start: number
     flags |= dy & Flag.Long ? dy : 0;
     dy = dy & Flag.Long ? (((dy << 8) | bytes[++at]) << 20) >> 20 : (dy << 25) >> 25;
     at++;
+    if (flags & ODD_FLAG) stream.oddRecords++;
     flags &= Flag.Trim | Flag.Jump;
     if (flags === Flag.Trim) out.trim();
     if (flags) out.jump(dx, dy);
@@ -46,41 +57,39 @@ function readChunk(bytes: Uint8Array, from: number, limit: number, start: number
   return at;
 }
 
-/** The exact colours that versions from 5 on keep after the thumbnails, behind a second copy of the indices. */
-function trailerColours(pec: ByteReader, thumbnailsAt: number, indices: Uint8Array): string[] | undefined {
-  const thumbnailBytes = pec.seek(PecOffset.ThumbnailSize).uint8() * pec.uint8();
-  const copy = pec.seek(thumbnailsAt + thumbnailBytes * (indices.length + 1)).bytes(TRAILER_INDEX_BYTES);
-  if (copy[0] !== indices.length - 1 || indices.some((index, block) => index !== copy[block + 1])) return undefined;
-  pec.skip(TRAILER_PICTURE_BYTES * indices.length);
-  return Array.from(indices, () => pec.rgb());
-}
-
-function exactColours(bytes: Uint8Array, version: number, rgbs: string[]): FileColours {
-  const listed = readOptional(() => editorThreads(bytes, version)) ?? [];
-  return rgbs.map((rgb) => [...PEC_THREADS, ...listed].find((thread) => thread.rgb === rgb) ?? { rgb });
+/**
+ * Whether the records end just before the thumbnails, as the header says. Some headers are wrong about that, but then no
+ * end marker lies where they point, and the blank top row of a thumbnail or nothing at all follows the true one.
+ */
+function endsAsPromised(data: Uint8Array, end: number, thumbnailsAt: number): boolean {
+  if (Math.abs(end - thumbnailsAt) <= END_SLACK_BYTES) return true;
+  if (end >= data.length && thumbnailsAt > data.length) throw cutShort();
+  if (data[end] || (end < thumbnailsAt && data[thumbnailsAt - 1] === END)) throw damaged();
+  return false;
 }
 
 export const pesReader: FormatReader = {
+  format: 'PES',
   recognises: ({ bytes }) => startsWithText(bytes, '#PES') || startsWithText(bytes, '#PEC'),
   *read({ bytes }, out) {
     const file = new ByteReader(bytes);
-    const signature = file.text(SIGNATURE_BYTES);
-    if (signature.startsWith('#PES')) file.seek(file.uint32());
-    const pec = new ByteReader(file.bytes(file.remaining));
+    if (file.text(SIGNATURE_BYTES).startsWith('#PES')) file.seek(file.uint32());
+    const data = file.bytes(file.remaining);
+    const pec = new ByteReader(data);
     const lastBlock = pec.seek(PecOffset.BlockCount).uint8();
-    if (lastBlock === EMPTY_DESIGN) return [];
+    if (lastBlock === EMPTY_DESIGN) return { colours: [] };
     const indices = pec.bytes(lastBlock + 1);
+    if (!startsWithText(data, 'LA:') && indices.some((index) => !PEC_PALETTE[index - 1])) throw damaged();
     const thumbnailsAt = PecOffset.StitchSection + (pec.seek(PecOffset.StitchSection + 2).uint32() & 0xffffff);
+    const sizeUnits: [number, number] = [pec.seek(PecOffset.Size).uint16(), pec.uint16()];
 
-    const { data } = pec;
-    const start = PecOffset.Records;
-    const isLengthSound = thumbnailsAt > start && thumbnailsAt <= data.length;
-    const end = isLengthSound ? thumbnailsAt : data.length;
-    const hasEnd = yield* readRecords(start, end, (at, limit) => readChunk(data, at, limit, start, out));
-    if (!hasEnd && thumbnailsAt > data.length + 1) throw cutShort();
-
-    const version = Number(signature.slice(4));
-    const rgbs = version >= FIRST_VERSION_WITH_RGB && readOptional(() => trailerColours(pec, thumbnailsAt, indices));
-    return rgbs ? exactColours(bytes, version, rgbs) : Array.from(indices, (index) => PEC_PALETTE[index - 1]);
+    const stream = { end: data.length, oddRecords: 0 };
+    yield* readRecords(PecOffset.Records, data.length, (at, limit) => readChunk(data, at, limit, stream, out));
+    return {
+      colours: pesColours(bytes, pec, thumbnailsAt, indices),
+      sizeUnits,
+      isWhole: endsAsPromised(data, stream.end, thumbnailsAt),
+      hasOddRecords: stream.oddRecords > MOST_ODD_RECORDS,
+    };
   },
 };

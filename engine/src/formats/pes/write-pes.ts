@@ -1,10 +1,11 @@
+import type { ColourBlock } from '../../design/pattern';
 import type { Bounds } from '../../lib/geometry/bounds';
 import { ByteWriter } from '../bytes/byte-writer';
-import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
+import type { FormatWriter, PreparedDesign } from '../writing/format-writer';
 import { paletteIndices } from '../writing/palette-indices';
 import { writeRecords, type RecordWriter } from '../writing/records';
 import { editorSection } from './editor-section';
-import { COLOUR_CHANGE, END, Flag, PEC_THREADS, PecOffset } from './pes-layout';
+import { COLOUR_CHANGE, END, Flag, PEC_PALETTE, PEC_THREADS, PecOffset } from './pes-layout';
 import { THUMBNAIL_SIZE, thumbnails } from './thumbnails';
 
 const SIGNATURE = '#PES0001';
@@ -47,10 +48,18 @@ function pecHeader({ name, bounds }: PreparedDesign, indices: number[], recordBy
     .written();
 }
 
+/** An appliqué step has an index of its own, whatever its colour. */
+function pecIndices(blocks: ColourBlock[]): number[] {
+  const sewn = blocks.filter(({ thread }) => !thread.appliqueStep);
+  const matched = paletteIndices(sewn, PEC_THREADS, true).reverse();
+  return blocks.map(({ thread: { appliqueStep } }) =>
+    appliqueStep ? PEC_PALETTE.findIndex((entry) => entry.appliqueStep === appliqueStep) + 1 : matched.pop()!,
+  );
+}
+
 export const pesWriter: FormatWriter = {
-  longestStitch: LONGEST_STITCH,
   *write(design) {
-    const indices = paletteIndices(design.blocks, PEC_THREADS, true);
+    const indices = pecIndices(design.blocks);
     const editor = yield* editorSection(design, indices);
     const records = new ByteWriter();
     yield* writeRecords(design.pattern, pecRecords(records, design.bounds));

@@ -17,11 +17,28 @@ export type FileColour = Pick<Thread, 'rgb'> & Partial<Thread>;
 /** By colour slot, with a gap wherever the file gives none. */
 export type FileColours = (FileColour | undefined)[];
 
+/** What a file says of its stitches, apart from the stitches themselves. */
+export interface Evidence {
+  /** The width and height in its header. */
+  sizeUnits?: [number, number];
+  /** Whether the records end where and how the file says that they do. Absent where it does not say. */
+  isWhole?: boolean;
+  /** Many records that can be read, but that the format does not define. */
+  hasOddRecords?: boolean;
+}
+
+export interface FileContents extends Evidence {
+  colours: FileColours;
+  /** Doubts for the user, about a file that still opens. */
+  notes?: string[];
+}
+
 export interface FormatReader {
+  format: MachineFormat;
   /** The shortest run of jumps that counts as a trim, in a format whose files rely on that. */
   cuttingJumps?: number;
   recognises(file: SourceFile): boolean;
-  read(file: SourceFile, out: StitchCollector): Task<FileColours>;
+  read(file: SourceFile, out: StitchCollector): Task<FileContents>;
 }
 
 /** What a record reader returns on meeting the end marker. */

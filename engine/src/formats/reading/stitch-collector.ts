@@ -15,11 +15,12 @@ export class StitchCollector {
   readonly blockSlots: number[] = [];
   slot = 0;
   holeCount = 0;
+  /** Where the needle is. */
+  x = 0;
+  y = 0;
   private readonly holesX: Int32Array;
   private readonly holesY: Int32Array;
   private readonly commands: Uint8Array;
-  private x = 0;
-  private y = 0;
   private pending: Command = Command.ColourChange;
   private jumpsInARow = 0;
 
@@ -63,9 +64,19 @@ export class StitchCollector {
     this.pending = Command.ColourChange;
   }
 
+  /** Whether the last record was a stitch. */
+  get isSewing(): boolean {
+    return this.pending === Command.Stitch;
+  }
+
+  /** Views of what has been collected. */
   holes(): Pick<Pattern, 'x' | 'y' | 'commands'> {
     const { holesX, holesY, commands, holeCount } = this;
-    return { x: holesX.slice(0, holeCount), y: holesY.slice(0, holeCount), commands: commands.slice(0, holeCount) };
+    return {
+      x: holesX.subarray(0, holeCount),
+      y: holesY.subarray(0, holeCount),
+      commands: commands.subarray(0, holeCount),
+    };
   }
 
   private startRun(index: number): void {

@@ -1,3 +1,4 @@
+import { distanceBetween } from '../../lib/geometry/point';
 import type { Task } from '../../lib/tasks/task';
 import { ByteReader, startsWithText } from '../bytes/byte-reader';
 import {
@@ -12,6 +13,9 @@ import { MAX_BLOCKS, type StitchCollector } from '../reading/stitch-collector';
 import { damaged } from '../reading/unreadable';
 import { LONGEST_BYTE_MOVE, SIGNED_ESCAPE } from '../signed-bytes';
 import { Code, HEADER_UNITS, SIGNATURE, STITCHES_PREFIX, Tag } from './vp3-layout';
+
+/** Some writers round each position by itself. */
+const END_SLACK_UNITS = 3;
 
 const string = (reader: ByteReader): string => reader.text(reader.uint16());
 
@@ -59,13 +63,15 @@ function readThread(reader: ByteReader): FileColour {
   return { rgb, code: string(reader), name: string(reader), brand: string(reader) };
 }
 
-function* readDesign(reader: ByteReader, colours: FileColours, out: StitchCollector): Task<void> {
+/** Returns whether each block ends where its header says. */
+function* readDesign(reader: ByteReader, colours: FileColours, out: StitchCollector): Task<boolean> {
   openSection(reader, Tag.Design);
   const centreX = reader.int32();
   const centreY = reader.int32();
   // The extents and notes; then a transform that never varies, and the producer.
   string(reader.skip(27));
   string(reader.skip(24));
+  let isWhole = true;
   for (let blocksLeft = reader.uint16(); blocksLeft > 0; blocksLeft--) {
     if (colours.length === MAX_BLOCKS) throw damaged();
     // Some writers get this section's length wrong, so the stitch list's own length leads to the next block.
@@ -76,13 +82,17 @@ function* readDesign(reader: ByteReader, colours: FileColours, out: StitchCollec
       Math.round(-(centreY + reader.int32()) / HEADER_UNITS),
     );
     colours.push(readThread(reader));
-    const moves = signedView(reader.bytes(openSection(reader.skip(8), Tag.Stitches)));
+    const end = { x: out.x + reader.int32() / HEADER_UNITS, y: out.y - reader.int32() / HEADER_UNITS };
+    const moves = signedView(reader.bytes(openSection(reader, Tag.Stitches)));
     yield* readRecords(STITCHES_PREFIX.length, moves.length - 1, (at, limit) => readChunk(moves, at, limit, out));
+    isWhole &&= distanceBetween(out, end) <= END_SLACK_UNITS;
     reader.skip(Math.min(1, reader.remaining));
   }
+  return isWhole;
 }
 
 export const vp3Reader: FormatReader = {
+  format: 'VP3',
   recognises: ({ bytes }) => startsWithText(bytes, SIGNATURE),
   *read({ bytes }, out) {
     checkRecordCount(bytes.length);
@@ -90,10 +100,12 @@ export const vp3Reader: FormatReader = {
     string(reader);
     openSection(reader, Tag.File);
     string(reader);
-    // The extents and the counts, which the stitches give more truly.
-    const designCount = reader.skip(23).uint16();
+    const [right, top, left, bottom] = [0, 0, 0, 0].map(() => reader.int32() / HEADER_UNITS);
+    // Past the counts, which the stitches give more truly.
+    const designCount = reader.skip(7).uint16();
     const colours: FileColours = [];
-    for (let design = 0; design < designCount; design++) yield* readDesign(reader, colours, out);
-    return colours;
+    let isWhole = true;
+    for (let design = 0; design < designCount; design++) isWhole = (yield* readDesign(reader, colours, out)) && isWhole;
+    return { colours, sizeUnits: [Math.abs(right - left), Math.abs(top - bottom)], isWhole };
   },
 };

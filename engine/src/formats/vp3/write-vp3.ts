@@ -3,8 +3,8 @@ import type { Thread } from '../../design/thread';
 import { rgbOfHex } from '../../lib/colour/lab';
 import type { Point } from '../../lib/geometry/point';
 import { ByteWriter } from '../bytes/byte-writer';
-import { ESCAPE } from '../signed-bytes';
-import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
+import { ESCAPE, LONGEST_BYTE_MOVE } from '../signed-bytes';
+import type { FormatWriter, PreparedDesign } from '../writing/format-writer';
 import { writeRecords, type RecordWriter } from '../writing/records';
 import { threadLabels } from '../writing/thread-labels';
 import { Code, HEADER_UNITS, SIGNATURE, STITCHES_PREFIX, Tag } from './vp3-layout';
@@ -31,8 +31,11 @@ function vp3Records(lists: ByteWriter[], start: Point): RecordWriter {
     longestJump: 32_767,
     start,
     stitch(dx, dy) {
-      if (!travel) return out.pair(dx, dy);
-      out.bytes([ESCAPE, Code.LongMove]).int16(travel.x, travel.y).pair(ESCAPE, Code.LongMoveEnd);
+      if (!travel && dx * dx <= LONGEST_BYTE_MOVE ** 2 && dy * dy <= LONGEST_BYTE_MOVE ** 2) return out.pair(dx, dy);
+      out
+        .bytes([ESCAPE, Code.LongMove])
+        .int16(travel?.x ?? dx, travel?.y ?? dy)
+        .pair(ESCAPE, Code.LongMoveEnd);
       travel = undefined;
     },
     jump: (x, y) => (travel = { x, y }),
@@ -73,7 +76,6 @@ function designSection({ pattern, blocks, bounds }: PreparedDesign, centre: Poin
 }
 
 export const vp3Writer: FormatWriter = {
-  longestStitch: LONGEST_STITCH,
   *write(design) {
     const { minX, minY, maxX, maxY } = design.bounds;
     const centre = centreOf(design.bounds);

@@ -21,11 +21,6 @@ export interface EncodedFile {
 }
 
 export interface FormatWriter {
-  /** Per axis, in tenths of a millimetre. */
-  longestStitch: number;
   /** The design's own file comes first, then any companions. */
   write(design: PreparedDesign): Task<EncodedFile[]>;
 }
-
-/** Many machines cannot sew further than one DST record, whatever their own format can express. */
-export const LONGEST_STITCH = 121;

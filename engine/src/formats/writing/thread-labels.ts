@@ -1,6 +1,6 @@
 import type { Thread } from '../../design/thread';
 import { rgbOfHex } from '../../lib/colour/lab';
-import { printableAscii } from '../file-name';
+import { printableAscii } from '../printable-ascii';
 
 const LONGEST_LABEL = 40;
 

@@ -9,10 +9,9 @@ import {
 } from '../reading/format-reader';
 import { MAX_BLOCKS, type StitchCollector } from '../reading/stitch-collector';
 import { cutShort } from '../reading/unreadable';
-import { Code, countRecords, HEADER_BYTES, Lead, RECORD_COUNT_AT } from './xxx-layout';
+import { Code, countRecords, HEADER_BYTES, Lead, LONG_MOVE_BYTES, RECORD_COUNT_AT, SIZE_AT } from './xxx-layout';
 
 const CONTROL_BYTES = 4;
-const LONG_MOVE_BYTES = 5;
 
 /** Returns false at the end of the stitches. */
 function applyControl(code: number, dx: number, dy: number, out: StitchCollector): boolean {
@@ -56,15 +55,15 @@ function readColours(file: ByteReader): FileColours {
 }
 
 export const xxxReader: FormatReader = {
+  format: 'XXX',
   recognises: ({ bytes }) =>
     bytes.length > HEADER_BYTES && bytes.subarray(0, RECORD_COUNT_AT).every((byte) => byte === 0),
   *read({ bytes }, out) {
     const file = new ByteReader(bytes);
     const hasEnd = yield* readRecords(HEADER_BYTES, bytes.length - 1, (at, limit) => readChunk(file, at, limit, out));
-    if (hasEnd) return readColours(file);
-    if (fallsShortOf(file.seek(RECORD_COUNT_AT).uint32(), countRecords(bytes.length - HEADER_BYTES, out.holeCount))) {
-      throw cutShort();
-    }
-    return [];
+    const colours = hasEnd ? readColours(file) : [];
+    const promised = file.seek(RECORD_COUNT_AT).uint32();
+    if (!hasEnd && fallsShortOf(promised, countRecords(bytes.length - HEADER_BYTES, out.holeCount))) throw cutShort();
+    return { colours, sizeUnits: [file.seek(SIZE_AT).uint16(), file.uint16()], isWhole: hasEnd };
   },
 };

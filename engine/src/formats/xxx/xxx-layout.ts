@@ -1,5 +1,7 @@
 export const HEADER_BYTES = 256;
 export const RECORD_COUNT_AT = 0x17;
+export const SIZE_AT = 0x2d;
+export const LONG_MOVE_BYTES = 5;
 export const USUAL_COLOUR_SLOTS = 21;
 
 /** First bytes that are not a move. */

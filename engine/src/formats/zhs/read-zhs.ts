@@ -25,7 +25,8 @@ function readChunk(bytes: Uint8Array, from: number, limit: number, checksum: Che
       continue;
     } else if (kind === Kind.End) return ENDED;
     else if (kind === Kind.ColourChange) out.colourChange();
-    else out.jump(dx, dy);
+    else if (kind === Kind.Jump || kind === Kind.Unexplained) out.jump(dx, dy);
+    else throw damaged();
     checksum.sum += kind + first + second;
   }
   return at;
@@ -42,6 +43,7 @@ function readColours(file: ByteReader): FileColours {
 }
 
 export const zhsReader: FormatReader = {
+  format: 'ZHS',
   // The format has no trim, so long travel is the only sign of where the design wants one.
   cuttingJumps: 3,
   recognises: ({ bytes }) => startsWithText(bytes, 'HSING1'),
@@ -57,7 +59,9 @@ export const zhsReader: FormatReader = {
       (at, limit) => readChunk(bytes, at, limit, checksum, out),
       3,
     );
-    if (!hasEnd && fallsShortOf(file.seek(Offset.StitchCount).uint32(), out.holeCount)) throw cutShort();
-    return colours;
+    const fallsShort = fallsShortOf(file.seek(Offset.StitchCount).uint32(), out.holeCount);
+    if (fallsShort && !hasEnd) throw cutShort();
+    if (fallsShort && checksum.isEnforced) throw damaged();
+    return { colours, isWhole: hasEnd && checksum.isEnforced };
   },
 };

@@ -1,7 +1,7 @@
 import { UNITS_PER_MM } from '../../design/pattern';
 import { rgbOfHex } from '../../lib/colour/lab';
 import { ByteWriter } from '../bytes/byte-writer';
-import { LONGEST_STITCH, type FormatWriter, type PreparedDesign } from '../writing/format-writer';
+import type { FormatWriter, PreparedDesign } from '../writing/format-writer';
 import { previewBitmap } from '../writing/preview';
 import { writeRecords } from '../writing/records';
 import { BLOCK_ROW_BYTES, Offset } from './zhs-layout';
@@ -45,7 +45,6 @@ function paletteSection(colours: string[]): Uint8Array {
 }
 
 export const zhsWriter: FormatWriter = {
-  longestStitch: LONGEST_STITCH,
   *write(design) {
     const { pattern, blocks, bounds } = design;
     const colours = [...new Set(blocks.map(({ thread }) => thread.rgb))];

@@ -8,7 +8,14 @@ export const Offset = {
 export const BLOCK_ROW_BYTES = 20;
 
 /** A record's first byte. */
-export const Kind = { Jump: 0x01, Stitch: 0x02, ColourChange: 0x04, Checksum: 0x10, End: 0x80 } as const;
+export const Kind = {
+  Jump: 0x01,
+  Stitch: 0x02,
+  ColourChange: 0x04,
+  Checksum: 0x10,
+  Unexplained: 0x41,
+  End: 0x80,
+} as const;
 
 /** A move's two bytes exchange their odd bits. Mixing them a second time gives the move back. */
 export function mixBits(even: number, odd: number): number {

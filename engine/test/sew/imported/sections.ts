@@ -1,9 +1,8 @@
-import { artworkFromPattern } from '../../src/design/artwork';
-import { Command, type Pattern } from '../../src/design/pattern';
-import { finish } from '../../src/lib/tasks/task';
-import { resizeImport } from '../../src/sew/imported/resize-import';
-import { repeat } from '../formats/checkers/walk';
-import { design, type Step } from '../formats/designs';
+import { importedArtwork } from '../../../src/design/parts';
+import { Command, type Pattern } from '../../../src/design/pattern';
+import { repeat } from '../../formats/checkers/walk';
+import { design, type Step } from '../../formats/designs';
+import { sew } from '../../support/sew';
 
 /** In millimetres. */
 export type Hole = [x: number, y: number];
@@ -12,9 +11,11 @@ export const onGrid = (holes: Hole[]): Step[] => holes.map(([x, y]) => [Math.rou
 export const thread = (...parts: Hole[][]): Pattern => design(onGrid(parts.flat()));
 export const holesMm = ({ x, y }: Pattern): Hole[] => Array.from(x, (_, i) => [x[i] / 10, y[i] / 10]);
 
-export function resized(pattern: Pattern, scalePct: number, droppedThreads: number[] = []): Pattern {
-  return finish(resizeImport(artworkFromPattern(pattern), { scalePct, fabric: 'woven', droppedThreads }));
-}
+export const sewFile = (pattern: Pattern, scalePct: number, edits = []) =>
+  sew(importedArtwork(pattern), { scalePct, edits, threadSet: undefined });
+
+export const resized = (pattern: Pattern, scalePct: number, edits = []): Pattern =>
+  sewFile(pattern, scalePct, edits).pattern;
 
 export function stitchLengths({ x, y, commands }: Pattern): number[] {
   return [...commands.keys()]

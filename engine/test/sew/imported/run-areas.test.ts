@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { Command, type Pattern } from '../../src/design/pattern';
-import { repeat } from '../formats/checkers/walk';
-import { design } from '../formats/designs';
+import { Command, type Pattern } from '../../../src/design/pattern';
+import { repeat } from '../../formats/checkers/walk';
+import { design } from '../../formats/designs';
 import { densityRatio, fill, holesMm, onGrid, rectangle, resized, run, thread, turned, type Hole } from './sections';
 
 /** Strokes of uneven length, each sewn out and back from a spine, which no zigzag or lap describes. */

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { artworkFromPattern } from '../../src/design/artwork';
-import { designExtent, designSizeMm } from '../../src/design/design-box';
-import { Command, patternBounds, type Pattern } from '../../src/design/pattern';
-import { resizeImport } from '../../src/sew/imported/resize-import';
-import { repeat } from '../formats/checkers/walk';
-import { anyDesign, design, holesOf, patch, pathOf, SAMPLE } from '../formats/designs';
+import { designSizeMm } from '../../../src/design/design-box';
+import { importedArtwork } from '../../../src/design/parts';
+import { Command, patternBounds, type Pattern } from '../../../src/design/pattern';
+import { sewElement } from '../../../src/sew/sew-element';
+import { repeat } from '../../formats/checkers/walk';
+import { anyDesign, blockColours, design, holesOf, patch, pathOf, SAMPLE } from '../../formats/designs';
+import { dropColour } from '../../support/sew';
 import {
   densityRatio,
   disc,
@@ -17,6 +18,7 @@ import {
   run,
   satin,
   satinRing,
+  sewFile,
   stitchLengths,
   thread,
   turned,
@@ -222,8 +224,8 @@ it('keeps a lock that ends just beside its first hole', () => {
 });
 
 it('pauses often in a long design', () => {
-  const artwork = artworkFromPattern(thread(satin(4000, 2)));
-  expect([...resizeImport(artwork, { scalePct: 120, fabric: 'woven', droppedThreads: [] })].length).toBeGreaterThan(30);
+  const artwork = importedArtwork(thread(satin(4000, 2)));
+  expect([...sewElement(artwork, { scalePct: 120, edits: [] })].length).toBeGreaterThan(30);
 });
 
 it('does not shrink satin or running stitches until they cut the cloth', () => {
@@ -283,12 +285,9 @@ it('keeps every block, trim and jump, and stays inside the box that the editor t
       fc.oneof(anyDesign, realistic, scribble),
       fc.integer({ min: 50, max: 200 }).filter((pct) => pct !== 100),
       (pattern, scalePct) => {
-        const result = resized(pattern, scalePct);
-        expect([breaksOf(result), result.blockThreads]).toEqual([breaksOf(pattern), pattern.blockThreads]);
-        const box = designSizeMm(
-          designExtent(artworkFromPattern(pattern), { fabric: 'woven', droppedThreads: [] }),
-          scalePct,
-        );
+        const { pattern: result, extent } = sewFile(pattern, scalePct);
+        expect([breaksOf(result), blockColours(result)]).toEqual([breaksOf(pattern), blockColours(pattern)]);
+        const box = designSizeMm(extent, scalePct);
         const { minX, minY, maxX, maxY } = patternBounds(result);
         expect(Math.max(-minX, maxX) / 5).toBeLessThanOrEqual(box.widthMm + 1e-9);
         expect(Math.max(-minY, maxY) / 5).toBeLessThanOrEqual(box.heightMm + 1e-9);
@@ -300,11 +299,11 @@ it('keeps every block, trim and jump, and stays inside the box that the editor t
 });
 
 it.each([100, 150])('leaves out a dropped thread at %i per cent, and centres what is left', (scalePct) => {
-  const result = resized(SAMPLE, scalePct, [0]);
+  const result = resized(SAMPLE, scalePct, [dropColour(SAMPLE.threads[0].rgb)]);
   expect([result.blockThreads, breaksOf(result), result.threads]).toEqual([
     [1],
     [Command.ColourChange],
-    SAMPLE.threads,
+    SAMPLE.threads.slice(0, 2),
   ]);
   const { minX, minY, maxX, maxY } = patternBounds(result);
   expect([minX + maxX, minY + maxY]).toEqual([0, 0]);
