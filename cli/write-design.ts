@@ -15,7 +15,7 @@ export function outputFormat(outputPath: string): MachineFormat {
 /** Writes the design centred, with any companion files, and prints Export's warnings. A failure leaves no file behind. */
 export async function writeDesign(elements: PlacedPattern[], outputPath: string): Promise<void> {
   const { name, ext } = parse(outputPath);
-  const { files, warnings } = await runJob('write', { elements, format: outputFormat(outputPath), name });
+  const { files, warnings, notes } = await runJob('write', { elements, format: outputFormat(outputPath), name });
   const paths = files.map(({ extension }, index) =>
     index === 0 ? outputPath : `${outputPath.slice(0, -ext.length)}.${extension}`,
   );
@@ -32,4 +32,5 @@ export async function writeDesign(elements: PlacedPattern[], outputPath: string)
     throw fileError('write', outputPath, error);
   }
   for (const warning of warnings) console.error(`warning: ${warning}`);
+  for (const note of notes) console.error(`note: ${note}`);
 }

@@ -10,6 +10,7 @@ import { fileOffset, type FileOffset } from './file-offset';
 import { jefWriter } from './jef/write-jef';
 import { exceededLimits, grouped } from './limits';
 import type { MachineFormat } from './machine-format';
+import { paletteNotes } from './palette-notes';
 import { pesWriter } from './pes/write-pes';
 import { fullestSquare, longestStay, MOST_HOLES_IN_ONE_MM2, MOST_IN_A_ROW_ON_ONE_SPOT } from './piles';
 import { printableAscii } from './printable-ascii';
@@ -57,6 +58,8 @@ export interface EncodedDesign extends FileOffset {
   stitchCount: number;
   /** What some machines may do with it. */
   warnings: string[];
+  /** How a machine will show its colours. */
+  notes: string[];
 }
 
 function* refusePiles(pattern: Pattern, bounds: Bounds): Task<void> {
@@ -101,5 +104,6 @@ export function* encodePattern(placed: Pattern, { format, name, hoop }: EncodeOp
     files: files.map(({ extension, bytes }) => ({ extension, bytes: bytes.slice() })),
     stitchCount: pattern.x.length,
     warnings: warningsOf(pattern, pattern.x.length - placed.x.length, format, bounds),
+    notes: paletteNotes(pattern, format),
   };
 }

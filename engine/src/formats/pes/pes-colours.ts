@@ -44,6 +44,6 @@ export function pesColours(file: Uint8Array, pec: ByteReader, thumbnailsAt: numb
   return inRightOrder(stored, listed, entries).map((rgb, block) =>
     isApplique && entries[block]?.appliqueStep
       ? { ...entries[block], rgb }
-      : ([...PEC_THREADS, ...listed].find((thread) => thread.rgb === rgb) ?? { rgb }),
+      : ([...listed, PEC_THREADS[indices[block] - 1]].find((thread) => thread?.rgb === rgb) ?? { rgb }),
   );
 }

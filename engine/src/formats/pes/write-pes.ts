@@ -50,11 +50,10 @@ function pecHeader({ name, bounds }: PreparedDesign, indices: number[], recordBy
 
 /** An appliqué step has an index of its own, whatever its colour. */
 function pecIndices(blocks: ColourBlock[]): number[] {
-  const sewn = blocks.filter(({ thread }) => !thread.appliqueStep);
-  const matched = paletteIndices(sewn, PEC_THREADS, true).reverse();
-  return blocks.map(({ thread: { appliqueStep } }) =>
-    appliqueStep ? PEC_PALETTE.findIndex((entry) => entry.appliqueStep === appliqueStep) + 1 : matched.pop()!,
-  );
+  return paletteIndices(blocks, PEC_THREADS, true).map((index, block) => {
+    const { appliqueStep } = blocks[block].thread;
+    return appliqueStep ? PEC_PALETTE.findIndex((entry) => entry.appliqueStep === appliqueStep) + 1 : index;
+  });
 }
 
 export const pesWriter: FormatWriter = {
