@@ -13,7 +13,7 @@ it.each([
   ['Роза', 'Roza'],
   ['玫瑰', 'MeiGui'],
   ['../../etc/passwd', 'EtcPassw'],
-  ['?!', 'design'],
+  ['🌸', 'design'],
   ['-rf', 'rf'],
   ['Nul', 'Nul-2'],
 ])('names %s as %s', (name, safe) => expect(machineSafeName(name)).toBe(safe));

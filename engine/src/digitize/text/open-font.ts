@@ -1,4 +1,4 @@
-import './widen-text-decoder';
+import '../../lib/widen-text-decoder';
 import { create, type Font as Face } from 'fontkit';
 import { InputError } from '../../lib/input-error';
 import { checkFontFile, NO_OUTLINES } from './font-file';

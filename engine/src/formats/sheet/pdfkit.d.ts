@@ -30,8 +30,6 @@ declare module 'pdfkit' {
     fontSize(size: number): this;
     text(text: string, x: number, y: number, options: { lineBreak: false }): this;
     widthOfString(text: string): number;
-    markContent(tag: 'Span', options: { actual: string }): this;
-    endMarkedContent(): this;
     end(): void;
   }
 }

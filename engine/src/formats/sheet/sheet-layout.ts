@@ -34,22 +34,23 @@ export function layOutSheet(design: SizeMm, factCount: number, spoolCount: numbe
   const scaleTopMm = designTopMm + design.heightMm + 2 * CROSS_OVERHANG_MM;
   const spoolsTopMm = scaleTopMm + SCALE_ROW_MM;
   const leastWidthMm = design.widthMm + 2 * MARGIN_MM;
-  const atWidth = (widthMm: number): SheetLayout => {
-    const room = widthMm - 2 * MARGIN_MM;
-    const spoolRows = Math.ceil(spoolCount / Math.floor(room / NARROWEST_SPOOL_COLUMN_MM));
-    return {
-      widthMm,
-      heightMm: spoolsTopMm + spoolRows * SPOOL_ROW_MM + MARGIN_MM,
-      designCentre: { x: widthMm / 2, y: designTopMm + CROSS_OVERHANG_MM / 2 + design.heightMm / 2 },
-      scaleTopMm,
-      spoolsTopMm,
-      spoolColumnMm: room / Math.ceil(spoolCount / spoolRows),
-      spoolRows,
-    };
+  const rowsAt = (widthMm: number): number =>
+    Math.ceil(spoolCount / Math.floor((widthMm - 2 * MARGIN_MM) / NARROWEST_SPOOL_COLUMN_MM));
+  const leastHeightMm = (widthMm: number): number => spoolsTopMm + rowsAt(widthMm) * SPOOL_ROW_MM + MARGIN_MM;
+  const paper = PAPERS.find(({ widthMm, heightMm }) => widthMm >= leastWidthMm && heightMm >= leastHeightMm(widthMm));
+  const widthMm = paper?.widthMm ?? Math.max(leastWidthMm, PAPERS[1].widthMm);
+  const heightMm = paper?.heightMm ?? leastHeightMm(widthMm);
+  // As few columns as there is room for, since wide ones hold long names.
+  const mostRows = Math.max(rowsAt(widthMm), Math.floor((heightMm - MARGIN_MM - spoolsTopMm) / SPOOL_ROW_MM));
+  const columns = Math.ceil(spoolCount / mostRows);
+  return {
+    widthMm,
+    heightMm,
+    paper: paper?.name,
+    designCentre: { x: widthMm / 2, y: designTopMm + CROSS_OVERHANG_MM / 2 + design.heightMm / 2 },
+    scaleTopMm,
+    spoolsTopMm,
+    spoolColumnMm: (widthMm - 2 * MARGIN_MM) / columns,
+    spoolRows: Math.ceil(spoolCount / columns),
   };
-  const paper = PAPERS.find(
-    ({ widthMm, heightMm }) => widthMm >= leastWidthMm && heightMm >= atWidth(widthMm).heightMm,
-  );
-  if (!paper) return atWidth(Math.max(leastWidthMm, PAPERS[1].widthMm));
-  return { ...atWidth(paper.widthMm), heightMm: paper.heightMm, paper: paper.name };
 }

@@ -1,4 +1,5 @@
 /// <reference path="./pdfkit.d.ts" />
+import '../../lib/widen-text-decoder';
 import { create, type Font } from 'fontkit';
 import { PDFDocument } from 'pdfkit';
 import { measureBounds } from '../../design/centre-pattern';
@@ -74,16 +75,14 @@ class Sheet {
     this.doc.scale(POINTS_PER_MM);
   }
 
-  /** One line, made smaller to fit. What the font lacks is spelt in Latin letters, and still copies as it was typed. */
+  /** One line, made smaller to fit. What the font lacks is spelt in Latin letters. */
   write(text: string, { x, y, widthMm, sizeMm, rgb = INK }: Line): void {
     const { doc, face } = this;
     const shown = Array.from(text.normalize().replace(/\s/g, ' '), (letter) =>
       face.hasGlyphForCodePoint(letter.codePointAt(0)!) ? letter : printableAscii(letter),
     ).join('');
     doc.fillColor(rgb).fontSize(sizeMm * Math.min(1, widthMm / doc.fontSize(sizeMm).widthOfString(shown)));
-    if (shown !== text) doc.markContent('Span', { actual: text });
     doc.text(shown, x, y, { lineBreak: false });
-    if (shown !== text) doc.endMarkedContent();
   }
 
   finish(): Uint8Array {
