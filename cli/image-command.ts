@@ -12,7 +12,7 @@ import {
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { chartOption } from './chart-option';
 import { sizeInsideEdgeMm } from './edge-size';
-import { edgeOption, fabricOption, numberBetween, outputOption } from './options';
+import { clothOption, edgeOption, fabricOption, numberBetween, outputOption } from './options';
 import { readPicture } from './read-picture';
 import { runJob } from './run-job';
 import { sewDesign, type SewOptions } from './sew-design';
@@ -54,6 +54,7 @@ export const imageCommand = new Command('image')
   .addOption(new Option('--style <style>', 'what kind of picture it is').choices(STYLE_CHOICES).default('auto'))
   .option('--colours <count>', 'the most threads to use', threadCountOf)
   .addOption(fabricOption())
+  .addOption(clothOption())
   .addOption(chartOption('the threads to sew from (default: brother)'))
   .addOption(edgeOption())
   .option('--mask-out <png>', 'also write the subject in white on black')

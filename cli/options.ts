@@ -1,5 +1,5 @@
 import { DEFAULT_FABRIC, EDGE_KINDS, FABRICS } from '@embroidery/engine/design';
-import { parseTypedNumber } from '@embroidery/engine/lib';
+import { parseHex, parseTypedNumber } from '@embroidery/engine/lib';
 import { InvalidArgumentError, Option } from 'commander';
 import { outputFormat } from './write-design';
 
@@ -28,4 +28,12 @@ export function outputOption(): Option {
       outputFormat(path);
       return path;
     });
+}
+
+export function clothOption(): Option {
+  return new Option('--cloth <hex>', "the cloth's colour; warns of a thread that will not show").argParser((text) => {
+    const rgb = parseHex(text);
+    if (!rgb) throw new InvalidArgumentError('Give six hexadecimal digits, such as 1a2b3c.');
+    return rgb;
+  });
 }

@@ -8,13 +8,14 @@ import {
   type Recipe,
   type ThreadSet,
 } from '@embroidery/engine/design';
-import { DEFAULT_THREAD_SET } from '@embroidery/engine/spools';
+import { DEFAULT_THREAD_SET, hiddenRow, hiddenWarning } from '@embroidery/engine/spools';
 import { runJob } from './run-job';
 import { writeDesign } from './write-design';
 
 export interface SewOptions {
   output: string;
   fabric?: Fabric;
+  cloth?: string;
   chart?: ThreadSet;
   edge?: EdgeKind;
   scale?: number;
@@ -26,9 +27,11 @@ export async function sewDesign(artwork: Artwork, recipe: Recipe, options: SewOp
   const { output, fabric = DEFAULT_FABRIC, scale: scalePct = 100, angle: angleDeg = 0 } = options;
   const pose = { ...CENTRED, scalePct, angleDeg };
   const edge = options.edge && { kind: options.edge };
-  const design = { fabric, threadSet: options.chart ?? DEFAULT_THREAD_SET };
+  const design = { fabric, clothRgb: options.cloth, threadSet: options.chart ?? DEFAULT_THREAD_SET };
   const settings = sewSettings(design, { recipe, edits: [], pose, edge });
-  const { pattern, notes } = await runJob('sew', { artwork, settings });
+  const { pattern, rows, notes } = await runJob('sew', { artwork, settings });
   await writeDesign([{ pattern, position: pose }], output);
   for (const { message } of notes) console.error(`note: ${message}`);
+  const hidden = options.cloth && hiddenRow(rows, options.cloth, edge);
+  if (hidden) console.error(`note: ${hiddenWarning(hidden)}`);
 }

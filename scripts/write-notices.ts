@@ -44,9 +44,13 @@ const EMBEDDED: Notice[] = [
   { name: 'MediaPipe BlazeFace and Face Mesh models, by Google', licence: 'Apache-2.0', text: read(APACHE_TEXT) },
   { name: 'ONNX Runtime', licence: 'MIT', text: mitTerms('Microsoft Corporation') },
   { name: 'Skia', licence: 'BSD-3-Clause', text: read('node_modules/canvaskit-wasm/LICENSE') },
-  { name: 'Brother and Janome thread charts, from pyembroidery', licence: 'MIT', text: mitTerms('2018') },
   {
-    name: 'Sulky and Robison-Anton thread charts, converted from libembroidery',
+    name: 'Brother and Janome thread charts, from pyembroidery; Brother’s numbers confirmed against two public lists',
+    licence: 'MIT',
+    text: mitTerms('2018'),
+  },
+  {
+    name: 'Sulky and Robison-Anton thread charts, converted from libembroidery, with Robison-Anton’s cast corrected',
     licence: 'Zlib',
     text: read('engine/src/spools/charts/libembroidery-licence.txt'),
   },
