@@ -1,14 +1,13 @@
 import type { CutOut } from '../../design/cut-out';
 import type { Grid } from '../../lib/raster/grid';
-import type { Picture } from '../../lib/raster/picture';
-import { resamplePicture } from '../../lib/raster/resample';
-import { askModel } from '../../lib/tasks/ask-model';
+import { type Picture } from '../../lib/raster/picture';
+import { framedLike, pictureWithin } from '../../lib/raster/subject-bounds';
 import { inBands, type Task } from '../../lib/tasks/task';
+import { askSaliency } from './ask-saliency';
 import { cutBySaliency } from './cut-by-saliency';
-import { plainSaliency } from './plain-saliency';
+import { insideBorder } from './photo-border';
 
 const STEP = 'Finding the subject';
-const MODEL_SIDE_PX = 256;
 
 function* alphaOf({ width, height, rgba }: Picture): Task<Grid<Uint8Array>> {
   const values = new Uint8Array(width * height);
@@ -28,14 +27,16 @@ export function* withAlpha({ width, height, rgba: source }: Picture, { values }:
 
 /** Finds a photo's subject with the saliency model, or more roughly without it. */
 export function* cutWithModel(
-  photo: Picture,
+  picture: Picture,
   reframe: (part: Picture) => Picture,
 ): Task<Pick<CutOut, 'method' | 'mask' | 'modelFailure'>> {
-  yield { step: STEP, fraction: 0.4 };
-  const square = yield* resamplePicture(photo, { width: MODEL_SIDE_PX, height: MODEL_SIDE_PX });
-  const reply = yield* askModel('saliency', square.rgba);
-  yield { step: STEP, fraction: 0.8 };
-  const saliency = 'answer' in reply ? reply.answer : yield* plainSaliency(square);
-  const mask = yield* alphaOf(reframe(yield* cutBySaliency(photo, square, saliency)));
-  return 'answer' in reply ? { method: 'model', mask } : { method: 'plain', mask, modelFailure: reply.failure };
+  const insidePx = insideBorder(picture);
+  const photo = pictureWithin(picture, insidePx);
+  const saliency = yield* askSaliency(photo, STEP);
+  yield { step: STEP, fraction: 0.85 };
+  const subject = yield* cutBySaliency(photo, saliency);
+  const mask = yield* alphaOf(reframe(framedLike(picture, subject ?? photo, insidePx)));
+  return saliency.failure === undefined
+    ? { method: 'model', mask }
+    : { method: 'plain', mask, modelFailure: saliency.failure };
 }

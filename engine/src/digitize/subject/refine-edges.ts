@@ -4,7 +4,6 @@ import type { Picture } from '../../lib/raster/picture';
 import { resampleGrid, resamplePicture, sizeWithin } from '../../lib/raster/resample';
 import { maskAbove } from '../../lib/raster/threshold';
 import { inBands, type Task } from '../../lib/tasks/task';
-import { keepMainPieces } from './main-pieces';
 
 /** Finer than a thread at any hoop size would show. */
 const REFINED_SIDE_PX = 512;
@@ -80,7 +79,7 @@ function writeAlpha(inside: Float32Array, rgba: Uint8Array, start: number, end: 
 }
 
 /** Moves a coarse mask's edge to where the photo's own colours change. `square` is the photo at the mask's size. */
-export function* refineEdges(photo: Picture, square: Picture, coarse: Mask): Task<Picture> {
+export function* refineEdges(photo: Picture, square: Picture, coarse: Mask): Task<Mask> {
   const doubtful = yield* blur(coarse, DOUBT_SIGMA_PX);
   const sides = [yield* sideColours(square, doubtful, 0), yield* sideColours(square, doubtful, 1)];
   const guide = yield* resamplePicture(photo, sizeWithin(photo, REFINED_SIDE_PX));
@@ -88,9 +87,12 @@ export function* refineEdges(photo: Picture, square: Picture, coarse: Mask): Tas
   yield* inBands(2 * guide.width, guide.height, (top, bottom) => {
     for (let y = top; y < bottom; y++) voteRow(guide, y, voted.values, sides);
   });
-  const refined = yield* maskAbove(yield* blur(voted, OUTLINE_SIGMA_PX), 0.5);
-  if ((yield* keepMainPieces(refined)) === 0) return photo;
-  const { values, width, height } = yield* resampleGrid(yield* blur(refined, OUTLINE_SIGMA_PX), photo);
+  return yield* maskAbove(yield* blur(voted, OUTLINE_SIGMA_PX), 0.5);
+}
+
+/** The photo with a mask of any size as its alpha, smoothly enlarged. */
+export function* cutAlong(photo: Picture, mask: Mask): Task<Picture> {
+  const { values, width, height } = yield* resampleGrid(yield* blur(mask, OUTLINE_SIGMA_PX), photo);
   const rgba = new Uint8Array(photo.rgba);
   yield* inBands(width, height, (top, bottom) => writeAlpha(values, rgba, top * width, bottom * width));
   return { width, height, rgba };
