@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/ui/toast';
 import { AccountRoot } from '@/features/account/components/account-root';
 import { CutoutModelHost } from '@/services/cutout-model';
+import { EngineHost } from '@/services/engine';
 import { Navigator } from './navigator';
 import { ThemeRoot } from './theme-root';
 
@@ -20,6 +21,7 @@ export function Root(): ReactElement {
             </AccountRoot>
           </OverlayProvider>
           <ToastHost />
+          <EngineHost />
           <CutoutModelHost />
         </ThemeRoot>
       </SafeAreaProvider>

@@ -9,8 +9,11 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-/** A start that a question interrupted. The screen that asks ends with `popTo('Start', { resume })`. */
-type Resumable = { resume?: SourceType } | undefined;
+/**
+ * `resume` is a start that a question interrupted, and `addTo` the project that it adds to. The screen that asks ends
+ * with `popTo('Start', { resume }, { merge: true })`.
+ */
+type Resumable = { resume?: SourceType; addTo?: string } | undefined;
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -18,7 +21,8 @@ export type StackRoutes = {
   SignIn: Resumable;
   /** With a project it changes that project's hoop; without, the default machine. */
   Machine: { resume?: SourceType; projectId?: string } | undefined;
-  TextEntry: { projectId?: string } | undefined;
+  /** With `projectId` it rewords that project's draft, and with `addTo` it makes a new draft in that project. */
+  TextEntry: { projectId?: string; addTo?: string } | undefined;
   Prepare: { projectId: string };
   Editor: { projectId: string };
   Export: { projectId: string };

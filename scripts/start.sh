@@ -2,6 +2,7 @@
 # Starts the credits server and the app. Arguments go to `expo start`.
 set -euo pipefail
 bash scripts/install-packages.sh
+npm run -s build:engine
 npx setup-skia-web public
 
 # Its own process group, so that stopping the app stops every process of the server.

@@ -1,18 +1,16 @@
-import type { ChartId } from '@embroidery/engine/spools';
+import type { ChartId } from '@embroidery/engine/design';
 import { useCallback, type ReactElement } from 'react';
 import { WaitingScreen } from '@/components/layout/waiting-screen';
 import type { ScreenProps } from '@/constants/routes';
 import { MachineForm } from '@/features/machines/components/machine-form';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import type { MachineChoice } from '@/features/machines/types';
+import { machineOf } from '@/features/projects/design';
 import { openProject, updateProject } from '@/features/projects/repository';
 import { useJob } from '@/hooks/use-job';
 
 async function currentChoice(projectId?: string): Promise<MachineChoice> {
-  const { machineId, hoop } = projectId
-    ? (await openProject(projectId)).project.placement
-    : useSewingDefaults.getState().machine;
-  return { machineId, hoop };
+  return projectId ? machineOf(await openProject(projectId)) : useSewingDefaults.getState().machine;
 }
 
 export function MachineScreen({ navigation, route }: ScreenProps<'Machine'>): ReactElement {
@@ -22,8 +20,12 @@ export function MachineScreen({ navigation, route }: ScreenProps<'Machine'>): Re
   async function save(choice: MachineChoice, chartId: ChartId): Promise<void> {
     const defaults = useSewingDefaults.getState();
     defaults.chooseMachine(projectId ? defaults.machine : choice, chartId);
-    if (projectId) await updateProject(projectId, ({ placement }) => ({ placement: { ...placement, ...choice } }));
-    if (resume) navigation.popTo('Start', { resume });
+    if (projectId)
+      await updateProject(projectId, ({ design }) => ({
+        machineId: choice.machineId,
+        design: { ...design, hoop: choice.hoop },
+      }));
+    if (resume) navigation.popTo('Start', { resume }, { merge: true });
     else navigation.goBack();
   }
 

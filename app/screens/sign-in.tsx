@@ -13,7 +13,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
 
   useEffect(() => {
     if (!isDone) return;
-    if (resume) navigation.popTo('Start', { resume });
+    if (resume) navigation.popTo('Start', { resume }, { merge: true });
     else navigation.goBack();
   }, [isDone, navigation, resume]);
 

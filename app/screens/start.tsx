@@ -12,14 +12,14 @@ const PHOTOS_REFUSED =
   'The app may not see your photos, so it cannot open one. Allow it in your phone’s settings. Pictures never leave this phone.';
 
 export function StartScreen({ route: { params } }: ScreenProps<'Start'>): ReactElement {
-  const { start, starting, problem } = useStart();
+  const { start, starting, problem } = useStart(params?.addTo);
   const resume = useEffectEvent(start);
   useEffect(() => {
     if (params?.resume) void resume(params.resume);
   }, [params]);
 
   return (
-    <Screen title="New design">
+    <Screen title={params?.addTo ? 'Add to the design' : 'New design'}>
       {problem?.kind === 'photos-refused' && (
         <Banner tone="notice" message={PHOTOS_REFUSED}>
           <Button label="Open settings" onPress={() => Linking.openSettings()} />

@@ -6,7 +6,7 @@ import { openTextEntry } from '@/features/lettering/text-project';
 import { useJob } from '@/hooks/use-job';
 
 export function TextEntryScreen({ route: { params } }: ScreenProps<'TextEntry'>): ReactElement {
-  const opening = useJob(useCallback(() => openTextEntry(params?.projectId), [params]));
+  const opening = useJob(useCallback(() => openTextEntry(params), [params]));
   if (opening.status !== 'done' || !opening.result) return <WaitingScreen title="Text" job={opening} />;
   return <TextForm {...opening.result} />;
 }

@@ -5,10 +5,21 @@ import { RESTING_LIGHT } from './light';
 
 const DESIGN_SHARE = 0.92;
 
-/** The stitched design on its cloth, fitted to a frame of `size` points with `density` pixels to each. */
-export function drawSample(canvas: SkCanvas, art: StitchArt, cloth: Cloth, frame: SkSize & { density: number }): void {
-  const { widthPx, heightPx, pxPerMm } = art.snapshot;
-  const pointsPerMm = DESIGN_SHARE * pxPerMm * Math.min(frame.width / widthPx, frame.height / heightPx);
+/** The scale at which a design fills a frame. With `reachMm`, that far from its centre is in view too. */
+export function fittedPointsPerMm({ snapshot }: StitchArt, frame: SkSize, reachMm = { x: 0, y: 0 }): number {
+  const widthMm = Math.max(snapshot.widthPx / snapshot.pxPerMm, 2 * reachMm.x);
+  const heightMm = Math.max(snapshot.heightPx / snapshot.pxPerMm, 2 * reachMm.y);
+  return DESIGN_SHARE * Math.min(frame.width / widthMm, frame.height / heightMm);
+}
+
+/** The stitched design on its cloth, in the middle of a frame of points with `density` pixels to each. */
+export function drawSample(
+  canvas: SkCanvas,
+  art: StitchArt,
+  cloth: Cloth,
+  frame: SkSize & { density: number },
+  pointsPerMm = fittedPointsPerMm(art, frame),
+): void {
   canvas.translate(frame.width / 2, frame.height / 2);
   canvas.scale(pointsPerMm, pointsPerMm);
   drawCloth(canvas, cloth, RESTING_LIGHT);

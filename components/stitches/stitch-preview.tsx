@@ -1,48 +1,67 @@
 import type { Fabric, Pattern } from '@embroidery/engine/design';
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { Point } from '@embroidery/engine/lib';
+import { Canvas, createPicture, Picture, type SkSize } from '@shopify/react-native-skia';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import { makeCloth } from './cloth';
 import { defaultClothColour } from './cloth-colours';
 import { SHADER_COLOUR_SPACE } from './colour-space';
-import { drawSample } from './draw-sample';
+import { drawSample, fittedPointsPerMm } from './draw-sample';
 import { useStitchArt } from './use-stitch-art';
+
+/** The pattern's origin lies in the middle. */
+export interface PreviewFrame extends SkSize {
+  pointsPerMm: number;
+  clothRgb: string;
+}
 
 interface Props {
   /** Centred on the origin. */
   pattern: Pattern;
   fabric: Fabric;
   clothRgb?: string;
+  /** How far from the origin must be in view besides the stitches. */
+  reachMm?: Point;
+  /** A layer above the stitches. */
+  children?: (frame: PreviewFrame) => ReactNode;
 }
 
 /** Fills its parent with cloth, and fits the design on it in thread. */
-export function StitchPreview({ pattern, fabric, clothRgb }: Props): ReactElement {
+export function StitchPreview({ pattern, fabric, clothRgb: chosenRgb, reachMm, children }: Props): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const { drawn, hasFailed } = useStitchArt(
-    useMemo(() => ({ pattern }), [pattern]),
+    useMemo(() => [{ pattern }], [pattern]),
     'thread',
   );
-  const picture = useMemo(() => {
+  const shown = useMemo(() => {
     if (!drawn || size.width === 0 || size.height === 0) return undefined;
-    const cloth = makeCloth(fabric, clothRgb ?? defaultClothColour(drawn.source.pattern, fabric));
-    return createPicture(
-      (canvas) => drawSample(canvas, drawn.art, cloth, { ...size, density: PixelRatio.get() }),
-      size,
-    );
-  }, [drawn, size, fabric, clothRgb]);
+    const [art] = drawn.arts;
+    const clothRgb = chosenRgb ?? defaultClothColour(drawn.sources[0].pattern, fabric);
+    const frame = { ...size, density: PixelRatio.get(), pointsPerMm: fittedPointsPerMm(art, size, reachMm), clothRgb };
+    const cloth = makeCloth(fabric, clothRgb);
+    return {
+      frame,
+      picture: createPicture((canvas) => drawSample(canvas, art, cloth, frame, frame.pointsPerMm), size),
+    };
+  }, [drawn, size, fabric, chosenRgb, reachMm]);
 
   return (
     <View
-      accessible
-      role="img"
-      aria-label="Stitched preview"
-      aria-busy={drawn?.source.pattern !== pattern}
       className="flex-1 items-center justify-center self-stretch overflow-hidden"
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
-      <Canvas colorSpace={SHADER_COLOUR_SPACE} style={StyleSheet.absoluteFill}>
-        {picture && <Picture picture={picture} />}
-      </Canvas>
+      <View
+        accessible
+        role="img"
+        aria-label="Stitched preview"
+        aria-busy={drawn?.sources[0].pattern !== pattern}
+        style={StyleSheet.absoluteFill}
+      >
+        <Canvas colorSpace={SHADER_COLOUR_SPACE} style={StyleSheet.absoluteFill}>
+          {shown && <Picture picture={shown.picture} />}
+        </Canvas>
+      </View>
+      {shown && children?.(shown.frame)}
       {hasFailed && <Text className="text-muted">The preview could not be drawn</Text>}
     </View>
   );

@@ -1,30 +1,45 @@
 import type { Pattern } from '@embroidery/engine/design';
-import { CancelledError, runTask } from '@embroidery/engine/lib';
-import { useEffect, useState } from 'react';
+import { CancelledError, runTask, type Task } from '@embroidery/engine/lib';
+import { useEffect, useRef, useState } from 'react';
 import type { StitchArt } from './draw-stitches';
 import { makeStitchArt, type StitchLook } from './stitch-art';
 
 export interface Drawn<Source> {
-  source: Source;
+  sources: Source[];
   look: StitchLook;
-  art: StitchArt;
+  /** For each source. */
+  arts: StitchArt[];
 }
 
-/** Readies `source.pattern` for drawing in the background. Until it is done, the last one stays, with its source. */
+function* drawAll<Source extends { pattern: Pattern }>(
+  sources: Source[],
+  look: StitchLook,
+  last?: Drawn<Source>,
+): Task<Drawn<Source>> {
+  const arts: StitchArt[] = [];
+  for (const { pattern } of sources) {
+    const kept = last?.look === look && last.arts[last.sources.findIndex((other) => other.pattern === pattern)];
+    arts.push(kept || (yield* makeStitchArt(pattern, look)));
+  }
+  return { sources, look, arts };
+}
+
+/** Readies the patterns of memoized sources for drawing, in the background. Until that is done, the last ones stay. */
 export function useStitchArt<Source extends { pattern: Pattern }>(
-  source: Source,
+  sources: Source[],
   look: StitchLook,
 ): { drawn?: Drawn<Source>; hasFailed: boolean } {
   const [result, setResult] = useState<{ drawn?: Drawn<Source>; hasFailed: boolean }>({ hasFailed: false });
+  const last = useRef<Drawn<Source>>(undefined);
   useEffect(() => {
     const controller = new AbortController();
-    runTask(makeStitchArt(source.pattern, look), { signal: controller.signal }).then(
-      (art) => setResult({ drawn: { source, look, art }, hasFailed: false }),
+    runTask(drawAll(sources, look, last.current), { signal: controller.signal }).then(
+      (drawn) => setResult({ drawn: (last.current = drawn), hasFailed: false }),
       (error) => {
         if (!(error instanceof CancelledError)) setResult({ hasFailed: true });
       },
     );
     return () => controller.abort();
-  }, [source, look]);
+  }, [sources, look]);
   return result;
 }

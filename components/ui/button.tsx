@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { Icon } from './icon';
+import { useSettledPress } from './pending-fields';
 import { Text } from './text';
 
 // Written as JSX here, because NativeWind only sees class names in the app's own elements.
@@ -49,13 +50,14 @@ export function Button({
   className = '',
 }: Props): ReactElement {
   const content = CONTENT[variant];
+  const press = useSettledPress(onPress);
   const spinnerColour = usePalette()[content.colour];
   return (
     <BaseButton
       aria-label={label}
       aria-busy={isBusy}
       isDisabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={press}
       className={surfaceClasses({ variant, isDimmed: isDisabled, class: `min-h-12 px-4 py-2 ${className}` })}
     >
       {isBusy ? (

@@ -2,10 +2,13 @@ import { parseTypedNumber } from '@embroidery/engine/lib';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { formatDecimal } from '@/utils/format';
+import { usePendingField } from './pending-fields';
 import { TextField, type TextFieldProps } from './text-field';
+import { showNotice } from './toast';
 
 interface Props extends Pick<TextFieldProps, 'label' | 'unit' | 'className' | 'accessibilityHint'> {
-  value: number;
+  /** Without one the field is empty. */
+  value?: number;
   least: number;
   most: number;
   onChange: (value: number) => void;
@@ -13,34 +16,61 @@ interface Props extends Pick<TextFieldProps, 'label' | 'unit' | 'className' | 'a
   isLive?: boolean;
 }
 
+interface Entry {
+  text: string;
+  /** The value before the first key, which a refused entry goes back to. */
+  before?: number;
+}
+
 // iOS has no number pad with a minus sign.
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-/** Takes a number as people type it, and holds it between `least` and `most` when the field is left. */
+/**
+ * Takes a number as people type it. One outside `least` to `most` is never bent to fit: the field keeps it in view,
+ * says what it takes, and the value stays as it was.
+ */
 export function NumberField({ value, least, most, onChange, isLive, ...props }: Props): ReactElement {
-  const [typed, setTyped] = useState<string>();
-  // Said after a value was put right, for as long as the field holds the value that it was put to.
-  const [correctedTo, setCorrectedTo] = useState<number>();
+  const [entry, setEntry] = useState<Entry>();
+  const [isRefused, setIsRefused] = useState(false);
+  if (isRefused && entry?.before !== value) {
+    setEntry(undefined);
+    setIsRefused(false);
+  }
+
+  function valueOf(text: string): number | undefined {
+    const number = parseTypedNumber(text);
+    return number !== undefined && number >= least && number <= most ? number : undefined;
+  }
 
   function type(text: string): void {
-    setTyped(text);
-    setCorrectedTo(undefined);
-    const number = parseTypedNumber(text);
-    if (isLive && number !== undefined && number >= least && number <= most) onChange(number);
+    const before = entry ? entry.before : value;
+    setEntry({ text, before });
+    setIsRefused(false);
+    // On the way to 2000 the field held 20 and 200, and neither was meant.
+    const meant = valueOf(text) ?? before;
+    if (isLive && meant !== undefined && meant !== value) onChange(meant);
   }
 
-  function commit(): void {
-    if (typed === undefined) return;
-    setTyped(undefined);
-    const number = parseTypedNumber(typed) ?? NaN;
-    const isValid = number >= least && number <= most;
-    // It was reported as it was typed; doing so again could undo a change made since.
-    if (isValid && isLive) return;
-    const held = Number.isNaN(number) ? value : Math.min(most, Math.max(least, number));
-    if (!isValid) setCorrectedTo(held);
-    if (!Number.isNaN(number)) onChange(held);
+  function commit(): boolean {
+    if (!entry) return true;
+    const number = valueOf(entry.text);
+    const isValid = number !== undefined || entry.text.trim() === '';
+    setIsRefused(!isValid);
+    if (isValid) setEntry(undefined);
+    // A live value was reported as it was typed; doing so again could undo a change made since.
+    if (number !== undefined && !isLive) onChange(number);
+    return isValid;
   }
 
+  const range = `${formatDecimal(least)} to ${formatDecimal(most)}`;
+  // The field may be out of sight, and must not stand in the way of every later tap.
+  usePendingField(entry !== undefined, () => {
+    if (commit()) return true;
+    showNotice(`${props.label}: give a number from ${range}`);
+    setEntry(undefined);
+    setIsRefused(false);
+    return false;
+  });
   // Android's back button hides the keyboard and leaves the field focused.
   const onKeyboardHidden = useEffectEvent(commit);
   useEffect(() => {
@@ -50,8 +80,8 @@ export function NumberField({ value, least, most, onChange, isLive, ...props }: 
 
   return (
     <TextField
-      value={typed ?? formatDecimal(value)}
-      hint={correctedTo === value ? `From ${formatDecimal(least)} to ${formatDecimal(most)}` : undefined}
+      value={entry?.text ?? (value === undefined ? '' : formatDecimal(value))}
+      error={isRefused ? `From ${range}` : undefined}
       keyboardType={least < 0 ? SIGNED_KEYPAD : 'decimal-pad'}
       returnKeyType="done"
       selectTextOnFocus

@@ -1,16 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { fitToHoop, sizeKeepingFit, smallestHoopFor } from '../src/design/arrange';
 import { designSizeMm } from '../src/design/design-box';
 import { FABRIC_TRAITS, FABRICS } from '../src/design/fabric';
-import {
-  CENTRED,
-  fitsHoop,
-  fitToHoop,
-  hoopReach,
-  sizeKeepingFit,
-  smallestHoopFor,
-  startingSizeMm,
-} from '../src/design/fit';
+import { CENTRED, fitsHoop, hoopReach, startingSizeMm } from '../src/design/fit';
 import { PatternBuilder } from '../src/design/pattern-builder';
 import { placePattern } from '../src/design/place-pattern';
 import { normalAngleDeg } from '../src/design/turn';
@@ -45,6 +38,8 @@ function cornerPattern({ widthMm, heightMm }) {
   return builder.build([{ rgb: '#000000', name: 'Black', code: '', brand: '' }]);
 }
 
+const alone = (extent, pose = {}) => [{ extent, pose: { ...CENTRED, ...pose } }];
+
 test('the identity changes no stitch, and shifts and right angles are exact', () => {
   const pattern = cornerPattern(box(33.3, 20));
   expect(placePattern(pattern, CENTRED)).toEqual(pattern);
@@ -56,7 +51,7 @@ test('the identity changes no stitch, and shifts and right angles are exact', ()
 test('the fitted box fits, 1% more does not, and every placed hole is inside', () => {
   fc.assert(
     fc.property(extents, angles, fc.constantFrom(...HOOPS), (extent, angleDeg, hoop) => {
-      const pose = fitToHoop(extent, angleDeg, hoop);
+      const [{ pose }] = fitToHoop(alone(extent, { angleDeg }), hoop);
       expect(pose.scalePct === 200 || !fitsHoop(extent, { ...pose, scalePct: pose.scalePct + 1 }, hoop)).toBe(true);
       if (!fitsHoop(extent, pose, hoop)) return void expect(pose.scalePct).toBe(50);
       const { x, y } = placePattern(cornerPattern(designSizeMm(extent, pose.scalePct)), pose);
@@ -69,16 +64,19 @@ test('the fitted box fits, 1% more does not, and every placed hole is inside', (
 test('a design as large as the hoop fits, and a tenth of a millimetre aside does not', () => {
   expect(fitsHoop(box(100, 100), { ...CENTRED, angleDeg: 90 }, SQUARE)).toBe(true);
   expect(fitsHoop(box(100, 100), { ...CENTRED, xMm: 0.1 }, SQUARE)).toBe(false);
-  expect(fitToHoop(box(130, 60), 0, SQUARE).scalePct).toBe(76);
-  expect(fitToHoop(box(90, 90), 0, field('round', 90, 90)).scalePct).toBe(70);
+  expect(fitToHoop(alone(box(130, 60)), SQUARE)[0].pose.scalePct).toBe(76);
+  expect(fitToHoop(alone(box(90, 90)), field('round', 90, 90))[0].pose.scalePct).toBe(70);
 });
 
 test('centring or a quarter turn is offered only where it keeps the size', () => {
-  expect(sizeKeepingFit(box(120, 60), { ...CENTRED, xMm: 30 }, TALL)).toEqual({ way: 'centre', pose: CENTRED });
-  expect(sizeKeepingFit(box(170, 60), CENTRED, TALL)).toEqual({ way: 'turn', pose: { ...CENTRED, angleDeg: 90 } });
-  expect(sizeKeepingFit(box(190, 60), CENTRED, TALL)).toBeUndefined();
-  expect(smallestHoopFor(box(170, 60), CENTRED, HOOPS)).toBe(TALL);
-  expect(smallestHoopFor(box(500, 60), CENTRED, HOOPS)).toBeUndefined();
+  expect(sizeKeepingFit(alone(box(120, 60), { xMm: 30 }), TALL)).toEqual({ way: 'centre', boxes: alone(box(120, 60)) });
+  expect(sizeKeepingFit(alone(box(170, 60)), TALL)).toEqual({
+    way: 'turn',
+    boxes: alone(box(170, 60), { angleDeg: 90 }),
+  });
+  expect(sizeKeepingFit(alone(box(190, 60)), TALL)).toBeUndefined();
+  expect(smallestHoopFor(alone(box(170, 60)), HOOPS)).toBe(TALL);
+  expect(smallestHoopFor(alone(box(500, 60)), HOOPS)).toBeUndefined();
 });
 
 test('a new picture starts at 90% of the largest size, at most 130 mm', () => {

@@ -5,7 +5,7 @@ import { formatDecimal, formatSizeMm } from '@/utils/format';
 export function describePose(extent: DesignExtent, { scalePct, angleDeg }: Pose): string {
   'worklet';
   const { widthMm, heightMm } = designSizeMm(extent, scalePct);
-  const scale = scalePct === 100 ? '' : ` · ${scalePct}%`;
+  const scale = scalePct === 100 ? '' : ` · ${Math.round(scalePct)}%`;
   const angle = angleDeg === 0 ? '' : ` · ${formatDecimal(angleDeg)}°`;
   return formatSizeMm(widthMm, heightMm) + scale + angle;
 }

@@ -32,10 +32,10 @@ function showing(centreMm: Point, sizeMm: Point, window: SkRect): Camera {
   };
 }
 
-/** Where the camera rests: in 2D on the whole hoop, or on a design that is larger still; in 3D close to the design. */
-export function restingCamera(subject: Subject, mode: ViewMode, window: SkRect): Camera {
+/** Where the camera rests: in 2D on the whole hoop, or on a design that is larger still; in 3D, or when asked, close to the design. */
+export function restingCamera(subject: Subject, mode: ViewMode, window: SkRect, isClose = false): Camera {
   const design = turnedSizeMm(subject);
-  if (mode === '3D') {
+  if (mode === '3D' || isClose) {
     const side = (lengthMm: number): number => Math.max(LEAST_CLOSE_UP_MM, lengthMm / CLOSE_UP_SHARE);
     return showing({ x: subject.pose.xMm, y: subject.pose.yMm }, { x: side(design.x), y: side(design.y) }, window);
   }

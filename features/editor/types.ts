@@ -1,18 +1,21 @@
-import type { Pattern, Position, StitchSettings, Thread } from '@embroidery/engine/design';
+import type { Design, Element, Pose, SewnElement } from '@embroidery/engine/design';
 
 /** Everything that undo brings back. */
-export interface Edit extends Position, StitchSettings {
-  threads: Thread[];
-  clothRgb?: string;
+export type Edit = Omit<Design, 'hoop'>;
+
+/** An Element with its latest stitches. While new ones are on their way, these are drawn stretched to its scale. */
+export interface Stitched {
+  element: Element;
+  sewn: SewnElement;
 }
 
-export interface Stitched {
-  pattern: Pattern;
-  /** The scale that the pattern was made at. While new stitches are on their way, it is drawn stretched. */
-  scalePct: number;
-}
+/** By Element id. */
+export type Poses = Record<string, Pose>;
 
 export type ViewMode = '2D' | '3D';
+
+/** What a finger on the design does. */
+export type Tool = 'place' | 'correct' | 'pen';
 
 export interface Point {
   x: number;
@@ -30,3 +33,8 @@ export interface Camera {
 
 /** How far the hoop leans, in degrees: `x` sends its right side away, `y` its bottom. */
 export type Tilt = Point;
+
+/** A line through a Part, in the hoop's millimetres, whose ends are dragged to turn its stitches. */
+export interface Handle extends Point {
+  angleDeg: number;
+}

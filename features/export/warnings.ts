@@ -1,22 +1,13 @@
-import { patternBounds, type HoopField, type Pattern } from '@embroidery/engine/design';
-import {
-  exceededLimits,
-  fileOffset,
-  liesInHoop,
-  type ExceededLimit,
-  type MachineFormat,
-} from '@embroidery/engine/formats';
+import type { HoopField, Pattern } from '@embroidery/engine/design';
+import { exceededLimits, fileOffset, type ExceededLimit, type MachineFormat } from '@embroidery/engine/formats';
 import { machineById } from '@/features/machines/catalogue';
-import type { Machine, MachineChoice } from '@/features/machines/types';
+import type { Machine } from '@/features/machines/types';
+import type { StitchedProject } from '@/features/projects/design';
+import { fitProblem } from '@/features/projects/fit-problem';
 import { formatCount, formatDecimal } from '@/utils/format';
 
 /** Less than this is rounding, and finer than anyone hoops a cloth. */
 const LEAST_OFFSET_MM = 0.5;
-
-const OUTSIDE_HOOP: ExceededLimit = {
-  preventsExport: false,
-  message: 'The design reaches outside the hoop. The machine may refuse the file, or the needle may strike the frame.',
-};
 
 function modelLimits(pattern: Pattern, { brand, limits }: Machine): ExceededLimit[] {
   const stitches = pattern.x.length;
@@ -32,15 +23,12 @@ function modelLimits(pattern: Pattern, { brand, limits }: Machine): ExceededLimi
 }
 
 /** The limits of the hoop, the format and the brand's models that the design is past. */
-export function limitsPassed(
-  placed: Pattern,
-  format: MachineFormat,
-  { machineId, hoop }: MachineChoice,
-): ExceededLimit[] {
+export function limitsPassed({ project, elements, placed }: StitchedProject, format: MachineFormat): ExceededLimit[] {
+  const misfit = fitProblem(elements, project.design.hoop, placed);
   return [
-    ...(liesInHoop(placed, patternBounds(placed), hoop) ? [] : [OUTSIDE_HOOP]),
+    ...(misfit ? [{ preventsExport: false, message: `${misfit.message} ${misfit.risk}` }] : []),
     ...exceededLimits(placed, format),
-    ...modelLimits(placed, machineById(machineId)),
+    ...modelLimits(placed, machineById(project.machineId)),
   ];
 }
 

@@ -1,10 +1,20 @@
-import { DEFAULT_CAP_HEIGHT_MM, type Fabric, type Thread } from '@embroidery/engine/design';
+import {
+  DEFAULT_CAP_HEIGHT_MM,
+  LETTER_RGB,
+  withChoice,
+  type Fabric,
+  type Thread,
+  type ThreadSet,
+} from '@embroidery/engine/design';
 import { THREAD_CHARTS } from '@embroidery/engine/spools';
 import { normalizeText } from '@embroidery/engine/text';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
+import type { Hoop } from '@/features/machines/types';
+import { sewingOf, startDraft, updateDraft } from '@/features/projects/drafts';
 import { tidyProjectName } from '@/features/projects/project-name';
-import { createProject, openProject, updateProject } from '@/features/projects/repository';
-import type { Project, TextRecipe } from '@/features/projects/types';
+import { openProject } from '@/features/projects/repository';
+import { startingSewing } from '@/features/projects/starting-choices';
+import type { Project } from '@/features/projects/types';
 import { nearestSpoolsFirst } from '@/features/threads/nearest-spools';
 import { BUILT_IN_FONTS } from './built-in-fonts';
 import { readFontBytes } from './font-library';
@@ -19,43 +29,70 @@ export interface TextFields {
   thread: Thread;
 }
 
-function blankTextFields(): TextFields {
-  const { fabric, chartId } = useSewingDefaults.getState();
-  const [black] = nearestSpoolsFirst(THREAD_CHARTS[chartId].matchable, '#000000');
-  return { text: '', font: BUILT_IN_FONTS[0], capHeightMm: DEFAULT_CAP_HEIGHT_MM, fabric, thread: black };
+/** Where the text goes: into the draft of `projectId`, as a new draft of `addTo`, or with neither into a new project. */
+export interface TextPlace {
+  projectId?: string;
+  addTo?: string;
 }
 
-/** What Text entry starts with. A draft is edited in place; a finished design only lends its fields to a new one. */
-export async function openTextEntry(projectId?: string): Promise<{ initial: TextFields; draftId?: string }> {
-  const project = projectId ? (await openProject(projectId)).project : undefined;
-  const recipe = project?.recipe;
-  if (recipe?.kind !== 'text') return { initial: blankTextFields() };
-  const { text, fontId, capHeightMm, fabric, thread, swaps } = recipe;
+export interface TextEntry {
+  initial: TextFields;
+  place: TextPlace;
+  hoop: Hoop;
+  threadSet: ThreadSet;
+}
+
+const ALL_LETTERS = { place: { x: 0.5, y: 0.5 }, rgb: LETTER_RGB, reach: 'colour' } as const;
+
+export async function openTextEntry(place: TextPlace = {}): Promise<TextEntry> {
+  const id = place.projectId ?? place.addTo;
+  const project = id ? await openProject(id) : undefined;
+  const draft = place.projectId ? project?.draft : undefined;
+  const { fabric, threadSet } = draft?.sewing ?? (project ? sewingOf(project) : startingSewing());
+  const around = { place, threadSet, hoop: project?.design.hoop ?? useSewingDefaults.getState().machine.hoop };
+  const [black] = nearestSpoolsFirst(
+    THREAD_CHARTS[threadSet.kind === 'chart' ? threadSet.chartId : 'brother'].matchable,
+    LETTER_RGB,
+  );
+  if (draft?.element.recipe.kind !== 'text') {
+    return {
+      ...around,
+      initial: { text: '', font: BUILT_IN_FONTS[0], capHeightMm: DEFAULT_CAP_HEIGHT_MM, fabric, thread: black },
+    };
+  }
+  const { text, fontId, capHeightMm } = draft.element.recipe;
   // The store is loaded with this screen, and may not have read its fonts yet.
   if (!useUserFonts.persist.hasHydrated()) await useUserFonts.persist.rehydrate();
   const font =
     [...BUILT_IN_FONTS, ...useUserFonts.getState().fonts].find(({ id }) => id === fontId) ?? BUILT_IN_FONTS[0];
-  const initial = { text, font, capHeightMm, fabric, thread: Object.values(swaps)[0] ?? thread };
-  return { initial, draftId: project?.design ? undefined : projectId };
+  const chosen = draft.element.edits.filter(({ target, choice }) => target.reach === 'colour' && choice.spool).pop();
+  return { ...around, initial: { text, font, capHeightMm, fabric, thread: chosen?.choice.spool ?? black } };
 }
 
-/** Saves the text as a draft with its own copy of the font: a new draft, or the one given. */
-export async function saveTextDraft({ font, fabric, ...fields }: TextFields, projectId?: string): Promise<Project> {
+/** Saves the text as a draft with its own copy of the font. */
+export async function saveTextDraft(
+  { font, fabric, thread, ...fields }: TextFields,
+  { projectId, addTo }: TextPlace,
+): Promise<Project> {
   const text = normalizeText(fields.text);
-  const { chartId } = useSewingDefaults.getState();
-  const recipe: TextRecipe = {
-    ...fields,
-    kind: 'text',
-    text,
-    fontId: font.id,
-    fabric,
-    chartId,
-    droppedSpools: [],
-    swaps: {},
-  };
-  const change = { name: tidyProjectName(text), recipe };
-  const attachments = { source: await readFontBytes(font) };
-  return projectId
-    ? updateProject(projectId, () => change, attachments)
-    : createProject({ ...change, sourceType: 'text' }, attachments);
+  const recipe = { ...fields, kind: 'text' as const, text, fontId: font.id };
+  const edits = withChoice([], [ALL_LETTERS], { spool: thread });
+  const source = await readFontBytes(font);
+  if (!projectId) {
+    return startDraft(addTo ? { projectId: addTo } : { name: tidyProjectName(text) }, {
+      recipe,
+      edits,
+      source,
+      sewing: { fabric },
+    });
+  }
+  return updateDraft(
+    projectId,
+    ({ element, holding, sewing }, names) => ({
+      element: { ...element, recipe, edits },
+      holding: { ...holding, ...names },
+      sewing: { ...sewing, fabric },
+    }),
+    { source },
+  );
 }

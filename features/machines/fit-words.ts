@@ -6,7 +6,7 @@ import type { Hoop } from './types';
 export function describeFit({ widthMm, heightMm }: SizeMm, hoop: Hoop): { isInside: boolean; words: string } {
   const extent = { widthMm, heightMm, marginMm: 0 };
   const isInside = fitsHoop(extent, CENTRED, hoop);
-  const fitsTurned = sizeKeepingFit(extent, CENTRED, hoop) !== undefined;
+  const fitsTurned = sizeKeepingFit([{ extent, pose: CENTRED }], hoop) !== undefined;
   const yourHoop = `your ${formatSizeMm(hoop.stitchWMm, hoop.stitchHMm)} hoop`;
   const verdict = isInside
     ? `fits ${yourHoop}`

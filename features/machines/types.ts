@@ -2,7 +2,7 @@ import { hoopFieldSchema } from '@embroidery/engine/design';
 import { MACHINE_FORMATS, type MachineFormat } from '@embroidery/engine/formats';
 import { z } from 'zod';
 
-const hoopSchema = hoopFieldSchema.extend({
+export const hoopSchema = hoopFieldSchema.extend({
   id: z.string(),
   name: z.string(),
   /** The frame's outer size, where a maker gives it. */

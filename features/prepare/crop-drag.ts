@@ -1,8 +1,6 @@
 import type { Bounds, Point } from '@embroidery/engine/lib';
 import { clamp } from '@/utils/clamp';
 
-export const WHOLE_PICTURE: Bounds = { minX: 0, minY: 0, maxX: 1, maxY: 1 };
-
 const LEAST_SIDE = 0.05;
 
 type Span = [least: number, most: number];

@@ -1,58 +1,72 @@
-import { startingSizeMm, type HoopField } from '@embroidery/engine/design';
 import {
-  applyTouchUps,
-  cutOut,
-  digitizePicture,
-  makeSubject,
-  subjectNotes,
+  kindOfChoice,
+  sewSettings,
   type CutOut,
-} from '@embroidery/engine/jobs';
-import { runTask, type Picture, type RunOptions } from '@embroidery/engine/lib';
-import { THREAD_CHARTS } from '@embroidery/engine/spools';
-import type { PictureRecipe } from '@/features/projects/types';
-import { cutoutModel } from '@/services/cutout-model';
-import { rememberLast } from '@/utils/remember-last';
-import { inPortion } from './in-portion';
-import type { Digitized } from './types';
+  type HoopField,
+  type Pattern,
+  type PictureRecipe,
+  type StyleChoice,
+} from '@embroidery/engine/design';
+import type { Picture, RunOptions } from '@embroidery/engine/lib';
+import { runJob } from '@/services/engine';
+import { dataKey } from '@/utils/same-data';
+import type { Choices, Digitized } from './types';
 
-const ROUGH_CUT_NOTE =
-  'The background could only be removed roughly on this device. Check it, and touch it up if needed.';
-const CUT_OUT_SHARE = 0.3;
-
-export type CutChoices = Pick<PictureRecipe, 'style' | 'removeBackground' | 'touchUps'>;
+/** Large enough to tell the styles apart in a small picture, at a quarter of the work. */
+const SAMPLE_SIZE_MM = 50;
 
 export interface PictureSteps {
   source: Picture;
-  /** The subject after touch-ups, framed like the source. */
-  cut: (choices: CutChoices, options: RunOptions) => Promise<CutOut>;
+  /** The subject after the crop and the touch-ups, framed like the source. */
+  subject: (recipe: PictureRecipe, options: RunOptions) => Promise<{ picture: Picture; cutOut: CutOut }>;
   digitize: (recipe: PictureRecipe, options: RunOptions) => Promise<Digitized>;
+  /** A small design in another style, without the user's edits. */
+  sample: (choices: Choices, style: StyleChoice, options: RunOptions) => Promise<Pattern>;
+  forgetCutOuts: () => void;
 }
 
-/** The way from one picture to its Artwork. The cut-out is kept, since most changes leave it as it is. */
-export function pictureSteps(source: Picture, hoop: HoopField): PictureSteps {
-  const lastAutomatic = rememberLast<CutOut>();
-  const lastTouchedUp = rememberLast<CutOut>();
+/** The engine's jobs on one picture. Its cut-outs are kept, so that the model is asked once and the outline stays. */
+export function pictureSteps(
+  picture: Picture,
+  hoop: HoopField,
+  saved?: { recipe: PictureRecipe; cutOut: CutOut },
+): PictureSteps {
+  const cutOuts = new Map<string, CutOut>();
+  const samples = new Map<string, Pattern>();
+  const keyOf = ({ crop, removeBackground }: PictureRecipe, style: StyleChoice): string =>
+    dataKey([crop, removeBackground, kindOfChoice(style)]);
+  const request = (recipe: PictureRecipe) => ({
+    picture,
+    recipe,
+    hoop,
+    cutOut: cutOuts.get(keyOf(recipe, recipe.style)),
+  });
 
-  function cut({ style, removeBackground, touchUps = [] }: CutChoices, options: RunOptions): Promise<CutOut> {
-    return lastTouchedUp([style, removeBackground, touchUps], async () => {
-      const automatic = await lastAutomatic([style, removeBackground], () =>
-        cutOut(source, { style, removeBackground, model: cutoutModel, run: (task) => runTask(task, options) }),
-      );
-      return { ...automatic, picture: await runTask(applyTouchUps(source, automatic, touchUps), options) };
-    });
+  function keeping<Result extends { cutOut?: CutOut }>(recipe: PictureRecipe, result: Result): Result {
+    const { cutOut } = result;
+    if (cutOut) cutOuts.set(keyOf(recipe, recipe.style), cutOut).set(keyOf(recipe, cutOut.style), cutOut);
+    return result;
   }
 
-  async function digitize(recipe: PictureRecipe, options: RunOptions): Promise<Digitized> {
-    const { crop, fabric, threadCount, chartId } = recipe;
-    const touchedUp = await cut(recipe, inPortion(0, CUT_OUT_SHARE, options));
-    const subject = await runTask(makeSubject(source, touchedUp, { crop }), options);
-    const { style, method } = touchedUp;
-    const sizeMm = recipe.sizeMm ?? startingSizeMm(subject.width / subject.height, hoop);
-    const task = digitizePicture(subject, { style, sizeMm, fabric, threadCount, chart: THREAD_CHARTS[chartId] });
-    const artwork = await runTask(task, inPortion(CUT_OUT_SHARE, 1, options));
-    const notes = [...(method === 'plain' ? [ROUGH_CUT_NOTE] : []), ...subjectNotes(subject, sizeMm)];
-    return { artwork, notes, sizeMm, style };
-  }
-
-  return { source, cut, digitize };
+  if (saved) keeping(saved.recipe, saved);
+  const steps: PictureSteps = {
+    source: picture,
+    subject: async (recipe, options) => keeping(recipe, await runJob('subject', request(recipe), options)),
+    digitize: async (recipe, options) => keeping(recipe, await runJob('digitize', request(recipe), options)),
+    async sample({ element, sewing }, style, options) {
+      const recipe = { ...(element.recipe as PictureRecipe), style, sizeMm: SAMPLE_SIZE_MM, threadCount: undefined };
+      const settings = sewSettings(sewing, { recipe, edits: [], pose: { ...element.pose, scalePct: 100 } });
+      const key = dataKey([recipe, settings.threadSet]);
+      if (!samples.has(key)) {
+        const { artwork } = await steps.digitize(recipe, options);
+        samples.set(key, (await runJob('sew', { artwork, settings }, options)).pattern);
+      }
+      return samples.get(key)!;
+    },
+    forgetCutOuts() {
+      cutOuts.clear();
+      samples.clear();
+    },
+  };
+  return steps;
 }

@@ -1,96 +1,97 @@
-import { smallLetterWarning, type Artwork } from '@embroidery/engine/design';
-import { stitchArtwork } from '@embroidery/engine/jobs';
-import { runTask, type RunOptions } from '@embroidery/engine/lib';
-import { openFont, setText } from '@embroidery/engine/text';
-import { openProject } from '@/features/projects/repository';
-import type { Project, Recipe, TextRecipe } from '@/features/projects/types';
+import { sewSettings, type CutOut, type Recipe } from '@embroidery/engine/design';
+import type { RunOptions } from '@embroidery/engine/lib';
+import { updateDraft } from '@/features/projects/drafts';
+import { openAttachment, openProject } from '@/features/projects/repository';
+import type { Attachments, Draft, Project } from '@/features/projects/types';
+import { runJob } from '@/services/engine';
 import { decodePicture } from '@/services/pictures';
-import { formatDecimal } from '@/utils/format';
 import { rememberLast } from '@/utils/remember-last';
+import { isSameData } from '@/utils/same-data';
 import { pictureHash, textHash } from './content-hash';
 import { inPortion } from './in-portion';
 import { pictureSteps, type PictureSteps } from './picture-steps';
-import { droppedIndices, threadChoicesOf } from './thread-choices';
-import type { Digitized, Preview } from './types';
+import type { Choices, Digitized, Preview } from './types';
 
 const DIGITIZING_SHARE = 0.7;
 
-/** A project opened in Prepare. */
+/** A project's draft, opened in Prepare. */
 export interface Preparation {
   project: Project;
-  /** The saved recipe, with whatever the editor has changed since. */
-  recipe: Recipe;
+  draft: Draft;
   picture?: PictureSteps;
-  preview: (recipe: Recipe, options: RunOptions) => Promise<Preview>;
-}
-
-function artworkInputs({ droppedSpools, swaps, ...inputs }: Recipe): string {
-  return JSON.stringify(inputs);
-}
-
-function sizeOf(recipe: Recipe): number | undefined {
-  return recipe.kind === 'text' ? recipe.capHeightMm : recipe.sizeMm;
-}
-
-function currentRecipe(saved: Recipe, { design, placement }: Project, artwork?: Artwork): Recipe {
-  if (!design || !artwork) return saved;
-  return {
-    ...saved,
-    fabric: placement.fabric,
-    ...threadChoicesOf(artwork.threads, design.threads, placement.droppedThreads),
-  };
-}
-
-async function digitizeText(recipe: TextRecipe, fontBytes: Uint8Array, options: RunOptions): Promise<Digitized> {
-  return { artwork: await runTask(setText(recipe.text, openFont(fontBytes), recipe), options), notes: [] };
-}
-
-function sizeNotes(recipe: Recipe, scalePct: number): string[] {
-  return [
-    scalePct !== 100 && `The hoop editor scales this to ${formatDecimal(scalePct)}%. A new size here resets that.`,
-    recipe.kind === 'text' && smallLetterWarning((recipe.capHeightMm * scalePct) / 100, recipe.fabric),
-  ].filter((note) => typeof note === 'string');
-}
-
-/** Undefined for a draft, and for a damaged file, which Prepare then makes again. */
-async function savedArtwork({ id, design }: Project): Promise<Artwork | undefined> {
-  return design && (await openProject(id, 'artwork').catch(() => undefined))?.artwork;
+  preview: (choices: Choices, options: RunOptions) => Promise<Preview>;
+  /** Has the next preview cut the picture out anew. */
+  forgetCutOut: () => void;
 }
 
 export async function openPreparation(projectId: string): Promise<Preparation> {
-  const { project, source } = await openProject(projectId, 'source');
-  if (!project.recipe) throw new Error('An opened embroidery file needs no preparing.');
-  const artwork = await savedArtwork(project);
-  const opened = currentRecipe(project.recipe, project, artwork);
-  const picture = opened.kind === 'picture' ? pictureSteps(decodePicture(source), project.placement.hoop) : undefined;
-  const lastDigitized = rememberLast<Digitized>();
+  const project = await openProject(projectId);
+  const { draft } = project;
+  if (!draft) throw new Error('There is nothing to prepare in this project.');
+  const read = <Kind extends keyof Attachments>(kind: Kind) => openAttachment(projectId, kind, () => draft.holding);
+  // One that is missing or damaged is made again.
+  const readIfWhole = async <Kind extends 'cutOut' | 'artwork' | 'stitches'>(kind: Kind) =>
+    draft.holding[kind] ? read(kind).catch(() => undefined) : undefined;
+  const source = await read('source');
+  const [cutOut, artwork, stitches] = [
+    await readIfWhole('cutOut'),
+    await readIfWhole('artwork'),
+    await readIfWhole('stitches'),
+  ];
+  const opened = draft.element.recipe;
+  const picture =
+    opened.kind === 'picture'
+      ? pictureSteps(decodePicture(source), project.design.hoop, cutOut && { recipe: opened, cutOut })
+      : undefined;
+  let finishedRecipe = project.design.elements.find(({ id }) => id === draft.replaces)?.recipe;
+  let savedCutOut = cutOut;
+  let lastDigitized = rememberLast<Digitized>();
   const lastHash = rememberLast<string>();
 
   function contentHashOf(recipe: Recipe): Promise<string> {
-    return recipe.kind === 'text'
-      ? lastHash(recipe.text, () => textHash(recipe.text, source))
-      : lastHash(recipe.removeBackground, () => pictureHash(picture!.source, recipe.removeBackground));
+    if (recipe.kind === 'text') return lastHash(recipe.text, () => textHash(recipe.text, source));
+    const removeBackground = recipe.kind === 'picture' && recipe.removeBackground;
+    return lastHash(removeBackground, () => pictureHash(picture!.source, removeBackground));
   }
 
   async function digitize(recipe: Recipe, options: RunOptions): Promise<Digitized> {
-    if (artwork && artworkInputs(recipe) === artworkInputs(opened)) return { artwork, notes: [] };
-    return recipe.kind === 'text' ? digitizeText(recipe, source, options) : picture!.digitize(recipe, options);
+    if (artwork && isSameData(recipe, finishedRecipe)) return { artwork, cutOut };
+    if (recipe.kind === 'file') throw new Error('An opened embroidery file needs no preparing.');
+    return recipe.kind === 'text'
+      ? runJob('digitize', { font: source, recipe }, options)
+      : picture!.digitize(recipe, options);
   }
 
-  async function preview(recipe: Recipe, options: RunOptions): Promise<Preview> {
-    const digitized = await lastDigitized(artworkInputs(recipe), () =>
-      digitize(recipe, inPortion(0, DIGITIZING_SHARE, options)),
+  /** A full disk is no reason to hold up the preview, and "Continue" saves it again. */
+  function saveCutOut(made?: CutOut): void {
+    if (!made || made === savedCutOut) return;
+    savedCutOut = made;
+    updateDraft(projectId, ({ holding }, names) => ({ holding: { ...holding, ...names } }), { cutOut: made }).catch(
+      () => undefined,
     );
-    const settings = {
-      scalePct: sizeOf(recipe) === sizeOf(opened) ? project.placement.scalePct : 100,
-      fabric: recipe.fabric,
-      droppedThreads: droppedIndices(digitized.artwork.threads, recipe),
-    };
-    const pattern = await runTask(stitchArtwork(digitized.artwork, settings), inPortion(DIGITIZING_SHARE, 1, options));
-    const contentHash = await contentHashOf(recipe);
-    const notes = [...digitized.notes, ...sizeNotes(recipe, settings.scalePct)];
-    return { ...digitized, notes, pattern, settings, contentHash };
   }
 
-  return { project, recipe: opened, picture, preview };
+  async function preview(choices: Choices, options: RunOptions): Promise<Preview> {
+    const { element, sewing } = choices;
+    const made = await lastDigitized(element.recipe, () =>
+      digitize(element.recipe, inPortion(0, DIGITIZING_SHARE, options)),
+    );
+    const settings = sewSettings(sewing, element);
+    const [sewn, contentHash] = await Promise.all([
+      stitches && made.artwork === artwork && isSameData(settings, stitches.settings)
+        ? stitches
+        : runJob('sew', { artwork: made.artwork, settings }, inPortion(DIGITIZING_SHARE, 1, options)),
+      contentHashOf(element.recipe),
+      saveCutOut(made.cutOut),
+    ]);
+    return { ...made, choices, sewn, contentHash };
+  }
+
+  function forgetCutOut(): void {
+    picture?.forgetCutOuts();
+    finishedRecipe = undefined;
+    lastDigitized = rememberLast();
+  }
+
+  return { project, draft, picture, preview, forgetCutOut };
 }

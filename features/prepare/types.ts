@@ -1,18 +1,23 @@
-import type { Artwork, Pattern, StitchSettings } from '@embroidery/engine/design';
-import type { PictureStyle } from '@embroidery/engine/lib';
+import type { Artwork, CutOut, Element, PictureRecipe, Sewing, SewnElement } from '@embroidery/engine/design';
+
+/** All that Prepare lets the user choose. */
+export interface Choices {
+  element: Element;
+  sewing: Sewing;
+}
 
 export interface Digitized {
   artwork: Artwork;
-  /** What the user should know before paying. */
-  notes: string[];
-  /** For a picture: the size and style that were used, chosen or not. */
-  sizeMm?: number;
-  style?: PictureStyle;
+  cutOut?: CutOut;
 }
 
-/** The real result, shown before any charge. Its threads are the engine's, before swaps. */
+/** The real result, shown before any charge. */
 export interface Preview extends Digitized {
-  pattern: Pattern;
-  settings: StitchSettings;
+  /** What it was made for. */
+  choices: Choices;
+  sewn: SewnElement;
   contentHash: string;
 }
+
+/** What Touch up changes. */
+export type Framing = Pick<PictureRecipe, 'crop' | 'touchUps' | 'eyes'>;

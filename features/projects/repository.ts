@@ -1,27 +1,44 @@
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { newId } from '@/services/crypto';
 import { createTurns } from '@/utils/in-turn';
+import { startingSewing } from './starting-choices';
 import { DamagedProjectError, SaveFailedError } from './storage/errors';
-import { deleteProjectFolder, readAttachment, readRecord, writeProject } from './storage/project-folder';
+import {
+  deleteProjectFolder,
+  nameAttachments,
+  readAttachment,
+  readRecord,
+  writeProject,
+  type ProjectFiles,
+} from './storage/project-folder';
 import { forgetInIndex, noteInIndex, readIndex } from './storage/project-index';
 import { useProjectList } from './stores/project-list';
-import type { Attachments, Project } from './types';
+import type { AttachmentNames, Attachments, Project } from './types';
 
-export type ProjectChange = Partial<Omit<Project, 'id' | 'sourceType' | 'createdAt' | 'updatedAt' | 'files'>>;
+export type ProjectChange = Partial<Omit<Project, 'id' | 'sourceType' | 'createdAt' | 'updatedAt'>>;
+
+/** Says what changes in a project. `names` are those of the attachments that are saved with the change. */
+export type Change = (project: Project, names: AttachmentNames) => ProjectChange;
 
 // One at a time, so that a read sees every save asked for before it, and no save undoes another.
 const inTurn = createTurns();
 
-async function current(projectId: string): Promise<Project> {
-  const project = await readRecord(projectId);
-  if (!project) throw new DamagedProjectError();
-  return project;
+async function current(projectId: string): Promise<ProjectFiles> {
+  const found = await readRecord(projectId);
+  if (!found) throw new DamagedProjectError();
+  return found;
 }
 
-async function save(project: Project, attachments: Partial<Attachments>): Promise<Project> {
+async function save(
+  { project, unwritten }: ProjectFiles,
+  change: Change,
+  attachments: Partial<Attachments>,
+): Promise<Project> {
+  const changes = change(project, await nameAttachments(attachments, unwritten));
+  const saved = { ...project, ...changes, updatedAt: new Date().toISOString() };
   try {
     await forgetInIndex(project.id);
-    const saved = await writeProject({ ...project, updatedAt: new Date().toISOString() }, attachments);
+    await writeProject({ project: saved, unwritten });
     useProjectList.getState().show(await noteInIndex(saved));
     return saved;
   } catch (cause) {
@@ -33,40 +50,50 @@ export function loadProjectList(): Promise<void> {
   return inTurn(async () => useProjectList.getState().showAll(await readIndex()));
 }
 
-/** A new project lies centred in the default hoop. */
+/** Makes a project in the default hoop. `fill` gives it its first Element or its draft. */
 export function createProject(
-  fields: Pick<Project, 'name' | 'sourceType'> & ProjectChange,
+  fields: Pick<Project, 'name' | 'sourceType'>,
+  fill: Change,
   attachments: Partial<Attachments>,
 ): Promise<Project> {
-  const { machine, fabric } = useSewingDefaults.getState();
-  const placement = { ...machine, xMm: 0, yMm: 0, angleDeg: 0, scalePct: 100, fabric, droppedThreads: [] };
+  const { machineId, hoop } = useSewingDefaults.getState().machine;
   const createdAt = new Date().toISOString();
-  const blank = { id: newId(), createdAt, updatedAt: createdAt, placement, exports: [], files: {} };
-  return inTurn(() => save({ ...blank, ...fields }, attachments));
+  const design = { ...startingSewing(), hoop, elements: [] };
+  const project = {
+    ...fields,
+    id: newId(),
+    createdAt,
+    updatedAt: createdAt,
+    machineId,
+    design,
+    holdings: {},
+    exports: [],
+  };
+  return inTurn(() => save({ project, unwritten: new Map() }, fill, attachments));
 }
 
 /** Applies a change to the project as it is by then. The change and its attachments are saved together or not at all. */
 export function updateProject(
   projectId: string,
-  change: (project: Project) => ProjectChange,
+  change: Change,
   attachments: Partial<Attachments> = {},
 ): Promise<Project> {
-  return inTurn(async () => {
-    const project = await current(projectId);
-    return save({ ...project, ...change(project) }, attachments);
-  });
+  return inTurn(async () => save(await current(projectId), change, attachments));
 }
 
-/** Reads a project together with the named attachments. */
-export function openProject<Kind extends keyof Attachments = never>(
+export function openProject(projectId: string): Promise<Project> {
+  return inTurn(async () => (await current(projectId)).project);
+}
+
+/** Reads the attachment that `nameIn` finds in the project as it is by then. */
+export function openAttachment<Kind extends keyof Attachments>(
   projectId: string,
-  ...kinds: Kind[]
-): Promise<{ project: Project } & Pick<Attachments, Kind>> {
+  kind: Kind,
+  nameIn: (project: Project) => AttachmentNames | undefined,
+): Promise<Attachments[Kind]> {
   return inTurn(async () => {
-    const project = await current(projectId);
-    const attachments = {} as Pick<Attachments, Kind>;
-    for (const kind of kinds) attachments[kind] = await readAttachment(project, kind);
-    return { project, ...attachments };
+    const files = await current(projectId);
+    return readAttachment(files, kind, nameIn(files.project)?.[kind]);
   });
 }
 

@@ -1,93 +1,76 @@
-import type { Artwork, Fabric, Pattern, Position, StitchSettings, Thread } from '@embroidery/engine/design';
-import type { MachineFormat } from '@embroidery/engine/formats';
-import type { StyleChoice, SubjectEdits } from '@embroidery/engine/jobs';
-import type { ChartId } from '@embroidery/engine/spools';
-import type { SourceType } from '@/constants/routes';
-import type { MachineChoice } from '@/features/machines/types';
-
-export type ProjectStatus = 'draft' | 'digitized' | 'exported';
-
-export type Placement = MachineChoice & Position & StitchSettings;
-
-/** Drops and swaps name the spool that the engine chose, so they hold when a change makes it choose again. */
-interface SewingChoices {
-  fabric: Fabric;
-  chartId: ChartId;
-  droppedSpools: string[];
-  swaps: Record<string, Thread>;
-}
-
-export interface PictureRecipe extends SewingChoices, SubjectEdits {
-  kind: 'picture';
-  removeBackground: boolean;
-  style: StyleChoice;
-  /** The longest side. Until it is set, the hoop decides. */
-  sizeMm?: number;
-  threadCount?: number;
-}
-
-export interface TextRecipe extends SewingChoices {
-  kind: 'text';
-  text: string;
-  fontId: string;
-  capHeightMm: number;
-  thread: Thread;
-}
-
-/** The choices made in Prepare, which turn the source into the Artwork. */
-export type Recipe = PictureRecipe | TextRecipe;
-
-export interface Design {
-  id: string;
-  /** What was paid for. An opened file has none, and is never charged. */
-  contentHash?: string;
-  /** The Artwork's threads after the user's swaps. They stand in for the saved Artwork's and Pattern's own. */
-  threads: Thread[];
-  /** What the saved Pattern was made for; the placement may have moved on since. */
-  stitchedWith: StitchSettings;
-}
-
-export interface ExportRecord {
-  id: string;
-  designId: string;
-  format: MachineFormat;
-  fileName: string;
-  exportedAt: string;
-}
+import { designSchema, elementSchema, type Artwork, type CutOut, type SewnElement } from '@embroidery/engine/design';
+import { MACHINE_FORMATS } from '@embroidery/engine/formats';
+import { z } from 'zod';
+import { hoopSchema } from '@/features/machines/types';
 
 /** The large parts of a project, each a file in its folder. */
 export interface Attachments {
   /** The picture as a PNG, the font, or the opened machine file. */
   source: Uint8Array;
+  cutOut: CutOut;
   artwork: Artwork;
-  pattern: Pattern;
+  stitches: SewnElement;
   /** A PNG. */
   thumbnail: Uint8Array;
 }
 
-export interface Project {
-  id: string;
-  name: string;
-  sourceType: SourceType;
-  createdAt: string;
-  updatedAt: string;
-  /** An opened file has none. */
-  recipe?: Recipe;
-  /** A project without a design is a draft. */
-  design?: Design;
-  placement: Placement;
-  /** The colour of the cloth that the design is shown on, once the user has picked one. */
-  clothRgb?: string;
-  exports: ExportRecord[];
-  files: Partial<Record<keyof Attachments, string>>;
-}
+export type AttachmentNames = Partial<Record<keyof Attachments, string>>;
+
+/** The files that an Element is made from. Only its stitches ever change: made anew in Prepare, it gets another id. */
+const holdingSchema = z.object({
+  /** What was paid for. An opened file has none, and is never charged. */
+  contentHash: z.string().optional(),
+  source: z.string(),
+  cutOut: z.string().optional(),
+  artwork: z.string().optional(),
+  stitches: z.string().optional(),
+});
+export type Holding = z.infer<typeof holdingSchema>;
+
+/** A picture or text that is in Prepare. It joins the design with "Continue", and its sewing choices with it. */
+const draftSchema = z.object({
+  element: elementSchema,
+  holding: holdingSchema,
+  sewing: designSchema.omit({ hoop: true, elements: true }),
+  /** The Element whose place it takes. */
+  replaces: z.string().optional(),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+export const exportRecordSchema = z.object({
+  id: z.string(),
+  designId: z.string(),
+  format: z.enum(MACHINE_FORMATS),
+  fileName: z.string(),
+  exportedAt: z.string(),
+});
+export type ExportRecord = z.infer<typeof exportRecordSchema>;
+
+export const projectSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  /** What it began with. */
+  sourceType: z.enum(['image', 'file', 'text']),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+  machineId: z.string(),
+  /** It has no Elements while the first is still a draft. */
+  design: designSchema.extend({ hoop: hoopSchema }),
+  /** By Element id. It may name Elements that undo could still bring back. */
+  holdings: z.record(z.string(), holdingSchema),
+  draft: draftSchema.optional(),
+  exports: z.array(exportRecordSchema),
+  thumbnail: z.string().optional(),
+});
+export type Project = z.infer<typeof projectSchema>;
 
 /** What Home needs of a project. */
-export interface ProjectSummary {
-  id: string;
-  name: string;
-  updatedAt: string;
-  status: ProjectStatus | 'damaged';
-  format?: MachineFormat;
-  thumbnailPath?: string;
-}
+export const projectSummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  updatedAt: z.string(),
+  status: z.enum(['draft', 'digitized', 'exported', 'damaged']),
+  format: z.enum(MACHINE_FORMATS).optional(),
+  thumbnailPath: z.string().optional(),
+});
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;

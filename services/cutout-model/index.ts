@@ -1,2 +1,2 @@
 export { CutoutModelHost } from './host';
-export { cutoutModel } from './run-model';
+export { askModel, cutoutModel } from './run-model';

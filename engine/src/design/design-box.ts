@@ -18,8 +18,8 @@ export function outlineSizeMm(finishedMm: number, fabric: Fabric = DEFAULT_FABRI
 }
 
 /** The recipe's size at which what is kept of a picture, now sewn to `extent` at `sizeMm`, measures `wantedMm`. */
-export function recipeSizeMm(wantedMm: number, extent: DesignExtent, sizeMm: number): number {
-  const marginsMm = 2 * extent.marginMm;
-  const keptShare = Math.max(extent.widthMm, extent.heightMm) / (sizeMm - marginsMm);
-  return Math.round(100 * ((wantedMm - marginsMm) / keptShare + marginsMm)) / 100;
+export function recipeSizeMm(wantedMm: number, extent: DesignExtent, sizeMm: number, fabric: Fabric): number {
+  const keptShare = Math.max(extent.widthMm, extent.heightMm) / outlineSizeMm(sizeMm, fabric);
+  const outlineMm = (wantedMm - 2 * extent.marginMm) / keptShare;
+  return Math.round(100 * (outlineMm + 2 * FABRIC_TRAITS[fabric].pullMm)) / 100;
 }

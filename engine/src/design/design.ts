@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { edgeSchema } from './edge';
 import { FABRICS } from './fabric';
-import { partEditSchema } from './part-edit';
+import { partEditSchema, penMarkSchema } from './part-edit';
 import { recipeSchema } from './recipe';
 import { rgbSchema } from './schema-parts';
 import { threadSetSchema } from './thread';
@@ -31,6 +31,8 @@ export const elementSchema = z.object({
   id: z.string(),
   recipe: recipeSchema,
   edits: z.array(partEditSchema),
+  marks: z.array(penMarkSchema).optional(),
+  isMirrored: z.boolean().optional(),
   pose: poseSchema,
   edge: edgeSchema.optional(),
 });
@@ -47,3 +49,6 @@ export const designSchema = z.object({
   elements: z.array(elementSchema),
 });
 export type Design = z.infer<typeof designSchema>;
+
+/** The choices that hold for every Element. */
+export type Sewing = Omit<Design, 'hoop' | 'elements'>;

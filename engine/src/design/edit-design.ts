@@ -1,7 +1,7 @@
-import type { Design, Element } from './design';
+import type { Design, Element, Sewing } from './design';
 import type { Edge, EdgeSettings } from './edge';
 import type { EditTarget, PartChoice, PartEdit } from './part-edit';
-import type { SewSettings, ThreadRow } from './sewn-element';
+import type { SewnElement, SewSettings, ThreadRow } from './sewn-element';
 
 export function withElement<Whole extends Pick<Design, 'elements'>>(design: Whole, element: Element): Whole {
   const { elements } = design;
@@ -12,8 +12,12 @@ export function withElement<Whole extends Pick<Design, 'elements'>>(design: Whol
   };
 }
 
-function subjectOf({ target: { place, rgb, reach }, choice }: PartEdit): string {
-  return [place.x, place.y, rgb, reach, ...Object.keys(choice).sort()].join();
+function aimOf({ place, rgb, reach }: EditTarget): string {
+  return [place.x, place.y, rgb, reach].join();
+}
+
+function subjectOf({ target, choice }: PartEdit): string {
+  return [aimOf(target), ...Object.keys(choice).sort()].join();
 }
 
 /** Adds a choice for each target, in place of the earlier ones that it overrules. */
@@ -21,6 +25,15 @@ export function withChoice(edits: PartEdit[], targets: EditTarget[], choice: Par
   const added = targets.map((target) => ({ target, choice }));
   const subjects = new Set(added.map(subjectOf));
   return [...edits.filter((edit) => !subjects.has(subjectOf(edit))), ...added];
+}
+
+/** Takes back the stitch types and directions that were aimed at a Part or at its colour. */
+export function withoutStitchChoices(edits: PartEdit[], aim: EditTarget): PartEdit[] {
+  const isAimed = (target: EditTarget): boolean =>
+    target.reach === 'colour' ? target.rgb === aim.rgb : aimOf(target) === aimOf({ ...aim, reach: target.reach });
+  return edits.filter(
+    ({ target, choice }) => !isAimed(target) || !(choice.stitchType || choice.directionDeg !== undefined),
+  );
 }
 
 /** A swap or a drop of one row of the thread list. Dropping the edge's thread takes the edge off. */
@@ -34,14 +47,28 @@ export function withRowChoice<Edited extends Pick<Element, 'edits' | 'edge'>>(
   return { ...element, edge: choice.isSewn === false ? undefined : edge };
 }
 
-function edgeSettings({ fabric, threadSet, clothRgb }: Omit<Design, 'hoop' | 'elements'>, edge: Edge): EdgeSettings {
+function edgeSettings({ fabric, threadSet, clothRgb }: Sewing, edge: Edge): EdgeSettings {
   return { ...edge, fabric, threadSet, ...(edge.kind === 'knockdown' && clothRgb && { clothRgb }) };
 }
 
-export function sewSettings(design: Omit<Design, 'hoop' | 'elements'>, element: Omit<Element, 'id'>): SewSettings {
-  const { recipe, edits, pose, edge } = element;
-  const own = { scalePct: pose.scalePct, edits, ...(edge && { edge: edgeSettings(design, edge) }) };
+export function sewSettings(design: Sewing, element: Omit<Element, 'id'>): SewSettings {
+  const { recipe, edits, marks, isMirrored, pose, edge } = element;
+  const own = { scalePct: pose.scalePct, edits, marks, isMirrored, ...(edge && { edge: edgeSettings(design, edge) }) };
   if (recipe.kind === 'file') return recipe.matchesThreads ? { ...own, threadSet: design.threadSet } : own;
   const threadCount = recipe.kind === 'picture' ? recipe.threadCount : undefined;
   return { ...own, fabric: design.fabric, threadSet: design.threadSet, threadCount };
+}
+
+/** The thread list with the edits that its stitches have yet to catch up with, so that a tap shows at once. */
+export function rowsAhead({ rows, settings }: SewnElement, edits: PartEdit[]): ThreadRow[] {
+  const sewn = new Set(settings.edits.map((edit) => JSON.stringify(edit)));
+  const pending = edits.filter((edit) => !sewn.has(JSON.stringify(edit)));
+  return rows.map((row) => {
+    const [aim] = row.targets.map(aimOf);
+    const choice = pending.reduce<PartChoice>(
+      (all, edit) => (aimOf(edit.target) === aim ? { ...all, ...edit.choice } : all),
+      {},
+    );
+    return { ...row, thread: choice.spool ?? row.thread, isSewn: choice.isSewn ?? row.isSewn };
+  });
 }

@@ -1,9 +1,8 @@
 import type { HoopField, Pose } from './design';
 import { designSizeMm, type SizeMm } from './design-box';
-import { MAX_SCALE_PCT, MIN_SCALE_PCT } from './digitize-limits';
 import { UNITS_PER_MM } from './pattern';
 import type { DesignExtent } from './sewn-element';
-import { normalAngleDeg, turnOf } from './turn';
+import { turnOf } from './turn';
 
 export const CENTRED: Pose = { xMm: 0, yMm: 0, angleDeg: 0, scalePct: 100 };
 
@@ -39,35 +38,6 @@ export function fitsHoop(extent: DesignExtent, pose: Pose, hoop: HoopField): boo
     if (hoopReach(centreX + x * cos - y * sin, centreY + x * sin + y * cos, hoop) > 1 + NOISE * NOISE) return false;
   }
   return true;
-}
-
-/** Centres the design at its angle and at the largest whole percent that fits, or at the smallest scale if none does. */
-export function fitToHoop(extent: DesignExtent, angleDeg: number, hoop: HoopField): Pose {
-  let scalePct = MAX_SCALE_PCT;
-  while (scalePct > MIN_SCALE_PCT && !fitsHoop(extent, { ...CENTRED, angleDeg, scalePct }, hoop)) scalePct--;
-  return { ...CENTRED, angleDeg, scalePct };
-}
-
-/** A way to bring the design inside without resizing it: centring alone if that is enough, else a quarter turn too. */
-export function sizeKeepingFit(
-  extent: DesignExtent,
-  pose: Pose,
-  hoop: HoopField,
-): { way: 'centre' | 'turn'; pose: Pose } | undefined {
-  const centred = { xMm: 0, yMm: 0, angleDeg: pose.angleDeg, scalePct: pose.scalePct };
-  if (fitsHoop(extent, centred, hoop)) return { way: 'centre', pose: centred };
-  const turned = { ...centred, angleDeg: normalAngleDeg(pose.angleDeg + 90) };
-  return fitsHoop(extent, turned, hoop) ? { way: 'turn', pose: turned } : undefined;
-}
-
-/** Of `hoops`, the one of least area that holds the design centred, as it is or after a quarter turn. */
-export function smallestHoopFor<Hoop extends HoopField>(
-  extent: DesignExtent,
-  pose: Pose,
-  hoops: readonly Hoop[],
-): Hoop | undefined {
-  const area = (hoop: Hoop): number => hoop.stitchWMm * hoop.stitchHMm;
-  return hoops.filter((hoop) => sizeKeepingFit(extent, pose, hoop)).sort((a, b) => area(a) - area(b))[0];
 }
 
 /** The largest upright box of this width-to-height ratio that the hoop holds. */

@@ -1,7 +1,7 @@
+export * from './arrange';
 export * from './artwork';
-export * from './centre-pattern';
+export { centrePattern } from './centre-pattern';
 export * from './choices';
-export * from './compose-pattern';
 export * from './cut-out';
 export * from './design';
 export * from './design-box';

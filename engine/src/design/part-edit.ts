@@ -9,8 +9,8 @@ export const editTargetSchema = z.object({
   place: pointSchema,
   /** The source's colour there. */
   rgb: rgbSchema,
-  /** The Part at the place, or every Part of its colour. */
-  reach: z.enum(['part', 'colour']),
+  /** The Part at the place, or every Part of its colour. A file's block may lie in separate pieces. */
+  reach: z.enum(['piece', 'part', 'colour']),
 });
 export type EditTarget = z.infer<typeof editTargetSchema>;
 
@@ -25,3 +25,12 @@ export type PartChoice = z.infer<typeof partChoiceSchema>;
 /** One choice of the user's. Later ones win. */
 export const partEditSchema = z.object({ target: editTargetSchema, choice: partChoiceSchema });
 export type PartEdit = z.infer<typeof partEditSchema>;
+
+/** A dot or a line that the user drew on an Element. */
+export const penMarkSchema = z.object({
+  /** From 0 to 1 across and down the source. */
+  places: z.array(pointSchema).min(1),
+  widthMm: z.number().positive(),
+  spool: threadSchema,
+});
+export type PenMark = z.infer<typeof penMarkSchema>;

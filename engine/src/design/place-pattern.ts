@@ -2,6 +2,12 @@ import type { Position } from './design';
 import { patternBounds, UNITS_PER_MM, type Pattern } from './pattern';
 import { turnOf } from './turn';
 
+/** An Element's stitches, and where they go in the hoop. */
+export interface PlacedPattern {
+  pattern: Pattern;
+  position: Position;
+}
+
 /** Turns a centred pattern and shifts it, so that its origin is the hoop's centre. No stitch is added or removed. */
 export function placePattern(pattern: Pattern, { xMm, yMm, angleDeg }: Position): Pattern {
   const { cos, sin } = turnOf(angleDeg);

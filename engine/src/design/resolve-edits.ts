@@ -26,7 +26,7 @@ function leastBy<Item>(items: Item[], costOf: (item: Item) => number, limit: num
 }
 
 /** The Part at the target's place that has about its colour. Failing that, a colour stands for itself anywhere. */
-function aimedAt({ place, rgb, reach }: EditTarget, parts: Part[], frameMm: Bounds): Part[] {
+export function aimedAt({ place, rgb, reach }: EditTarget, parts: Part[], frameMm: Bounds): Part[] {
   const wanted = labOfHex(rgb);
   const colours = [...new Set(parts.map((part) => part.rgb))];
   const drifts = new Map(colours.map((colour) => [colour, colourDifference(wanted, labOfHex(colour)) / SAME_COLOUR]));
@@ -39,7 +39,7 @@ function aimedAt({ place, rgb, reach }: EditTarget, parts: Part[], frameMm: Boun
     return slip < 1 ? slip + driftOf(part) : Infinity;
   };
   const there = leastBy(parts, missOf, Infinity);
-  if (reach === 'part') return there ? [there] : [];
+  if (reach !== 'colour') return there ? [there] : [];
   const found = parts.find((part) => part.rgb === rgb) ?? there ?? leastBy(parts, driftOf, 1);
   return parts.filter((part) => part.rgb === found?.rgb);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { edgeSettingsSchema } from './edge';
 import { FABRICS } from './fabric';
 import { noteSchema } from './note';
-import { editTargetSchema, partEditSchema } from './part-edit';
+import { editTargetSchema, partEditSchema, penMarkSchema } from './part-edit';
 import { patternSchema } from './pattern-schema';
 import { boundsSchema } from './schema-parts';
 import { threadSchema, threadSetSchema } from './thread';
@@ -11,6 +11,8 @@ import { threadSchema, threadSetSchema } from './thread';
 export const sewSettingsSchema = z.object({
   scalePct: z.number(),
   edits: z.array(partEditSchema),
+  marks: z.array(penMarkSchema).optional(),
+  isMirrored: z.boolean().optional(),
   /** An opened file has no fabric, and no set unless the user matched it: it keeps its own stitches and colours. */
   fabric: z.enum(FABRICS).optional(),
   threadSet: threadSetSchema.optional(),
@@ -39,7 +41,7 @@ export const sewnElementSchema = z.object({
   settings: sewSettingsSchema,
   pattern: patternSchema,
   extent: extentSchema,
-  /** Where the whole source lies, in millimetres from the pattern's origin. */
+  /** Where the whole source lies, in millimetres from the pattern's origin. Mirrored, its `minX` is on the right. */
   frameMm: boundsSchema,
   rows: z.array(threadRowSchema),
   /** The edits that find nothing to apply to. */

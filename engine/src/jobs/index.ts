@@ -1,7 +1,8 @@
 import type { Artwork, ImportedArtwork } from '../design/artwork';
-import { composePattern, type PlacedPattern } from '../design/compose-pattern';
 import type { CutOut } from '../design/cut-out';
 import { importedArtwork } from '../design/parts';
+import type { Pattern } from '../design/pattern';
+import type { PlacedPattern } from '../design/place-pattern';
 import type { SewnElement, SewSettings } from '../design/sewn-element';
 import { digitizePicture, type PictureRequest } from '../digitize/digitize-picture';
 import { findSubject } from '../digitize/subject/subject';
@@ -14,15 +15,24 @@ import type { MachineFormat } from '../formats/machine-format';
 import { writeSheet } from '../formats/sheet/write-sheet';
 import { openZip } from '../formats/zip/open-zip';
 import type { Task } from '../lib/tasks/task';
+import { composePattern } from '../sew/compose/compose-pattern';
+import { withHandwork } from '../sew/handwork';
+import { describePart, pickPart, unsewnParts } from '../sew/inspect';
 import { sewElement } from '../sew/sew-element';
+
+export type { ShownPart } from '../sew/inspect';
 
 function* digitize(request: PictureRequest | TextRequest): Task<{ artwork: Artwork; cutOut?: CutOut }> {
   if ('picture' in request) return yield* digitizePicture(request);
   return { artwork: yield* digitizeText(request) };
 }
 
-function sew({ artwork, settings }: { artwork: Artwork; settings: SewSettings }): Task<SewnElement> {
-  return sewElement(artwork, settings);
+function* sew({ artwork, settings }: { artwork: Artwork; settings: SewSettings }): Task<SewnElement> {
+  return yield* withHandwork(yield* sewElement(artwork, settings));
+}
+
+function* compose({ elements }: { elements: PlacedPattern[] }): Task<{ pattern: Pattern }> {
+  return { pattern: yield* composePattern(elements) };
 }
 
 function* read({
@@ -33,8 +43,8 @@ function* read({
   return { artwork: { ...importedArtwork(pattern), notes }, format };
 }
 
-function write({ elements, ...options }: EncodeOptions & { elements: PlacedPattern[] }): Task<EncodedDesign> {
-  return encodePattern(composePattern(elements), options);
+function* write({ elements, ...options }: EncodeOptions & { elements: PlacedPattern[] }): Task<EncodedDesign> {
+  return yield* encodePattern(yield* composePattern(elements), options);
 }
 
 /** Everything that the app and the command ask of the engine. Requests and results are plain data. */
@@ -42,6 +52,10 @@ export const JOBS = {
   subject: findSubject,
   digitize,
   sew,
+  pick: pickPart,
+  describe: describePart,
+  unsewn: unsewnParts,
+  compose,
   unzip: openZip,
   read,
   write,

@@ -3,6 +3,8 @@ export * from './colour/lab';
 export * from './colour/wheel';
 export * from './geometry/bounds';
 export * from './geometry/point';
+export * from './geometry/ring-queries';
+export * from './geometry/rings';
 export * from './input-error';
 export * from './raster/picture';
 export * from './raster/resample';

@@ -22,6 +22,14 @@ export function reachUnits(sideMm: number): number {
   return Math.floor((sideMm / 2) * UNITS_PER_MM + 1e-3);
 }
 
+/** Goes to and fro between a hole and a point on the stitch beside it, where that stitch hides the lock. In units. */
+export function lockHoles(x: number, y: number, otherX: number, otherY: number): number[] {
+  const share = Math.min(1, LOCK_UNITS / Math.hypot(otherX - x, otherY - y));
+  const lockX = x + Math.round((otherX - x) * share);
+  const lockY = y + Math.round((otherY - y) * share);
+  return [lockX, lockY, x, y, lockX, lockY];
+}
+
 /**
  * Writes holes given in millimetres as a Pattern that is safe to sew: on the file's grid, inside a box centred on
  * the origin, with no stitch too short or too long, and with a lock at both ends of every run of thread.
@@ -116,14 +124,8 @@ export class Needle {
     for (let i = 2; i < line.length; i += 2) this.addHole(Math.round(line[i]), Math.round(line[i + 1]));
   }
 
-  /** Goes to and fro between the last hole and a point on the stitch beside it, where that stitch hides the lock. */
   private lockTowards(otherX: number, otherY: number): void {
-    const { x, y, builder } = this;
-    const share = Math.min(1, LOCK_UNITS / Math.hypot(otherX - x, otherY - y));
-    const lockX = x + Math.round((otherX - x) * share);
-    const lockY = y + Math.round((otherY - y) * share);
-    builder.hole(lockX, lockY);
-    builder.hole(x, y);
-    builder.hole(lockX, lockY);
+    const holes = lockHoles(this.x, this.y, otherX, otherY);
+    for (let i = 0; i < holes.length; i += 2) this.builder.hole(holes[i], holes[i + 1]);
   }
 }

@@ -1,10 +1,12 @@
-import { smallLetterWarning, type DesignExtent } from '@embroidery/engine/design';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { fitAdvice } from '../fit-advice';
-import { useEdit, useEditor } from '../stores/session-context';
+import { showError } from '@/components/ui/toast';
+import { discardDraft } from '@/features/projects/drafts';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFitAdvice } from '../hooks/use-fit-advice';
+import { useEditor, useStitched } from '../stores/session-context';
 
 interface Notice {
   tone: 'notice' | 'danger';
@@ -12,27 +14,33 @@ interface Notice {
   actions: { label: string; onPress: () => void }[];
 }
 
-function useNotice(extent: DesignExtent): Notice | undefined {
-  const edit = useEdit();
-  const placement = useEditor((state) => state.project.placement);
+function useNotice(): Notice | undefined {
+  const navigation = useAppNavigation();
+  const { id: projectId, draft } = useEditor((state) => state.project);
   const failure = useEditor((state) => state.saveError ?? state.stitchError);
-  const change = useEditor((state) => state.change);
   const retry = useEditor((state) => state.retry);
-  const capHeightMm = useEditor(({ artwork }) => (artwork.kind === 'shapes' ? artwork.capHeightMm : undefined));
+  const adopt = useEditor((state) => state.adopt);
+  const { advice, apply } = useFitAdvice();
+  const texts = useStitched().filter(({ element }) => element.recipe.kind === 'text' && !element.edge);
   if (failure) return { tone: 'notice', message: failure, actions: [{ label: 'Try again', onPress: retry }] };
-
-  const advice = fitAdvice(extent, edit, placement);
   if (advice) {
-    const actions = advice.remedies.map(({ label, pose }) => ({ label, onPress: () => change(pose) }));
+    const actions = advice.remedies.map(({ label, boxes }) => ({ label, onPress: () => apply(boxes) }));
     return { tone: 'danger', message: advice.message, actions };
   }
-  const warning = capHeightMm && smallLetterWarning((capHeightMm * edit.scalePct) / 100, edit.fabric);
-  return warning ? { tone: 'notice', message: warning, actions: [] } : undefined;
+  if (draft) {
+    const actions = [
+      { label: 'Finish it', onPress: () => navigation.navigate('Prepare', { projectId }) },
+      { label: 'Discard', onPress: () => void discardDraft(projectId).then(adopt, showError) },
+    ];
+    return { tone: 'notice', message: 'A change is waiting in Prepare.', actions };
+  }
+  const [note] = texts.flatMap(({ sewn }) => sewn.notes);
+  return note && { tone: 'notice', message: note.message, actions: [] };
 }
 
 /** The one thing that most needs putting right before the design is sewn. */
-export function CanvasNotice({ extent }: { extent: DesignExtent }): ReactElement | null {
-  const notice = useNotice(extent);
+export function CanvasNotice(): ReactElement | null {
+  const notice = useNotice();
   const message = notice?.message;
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

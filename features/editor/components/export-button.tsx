@@ -1,54 +1,59 @@
-import type { DesignExtent, Pose } from '@embroidery/engine/design';
+import type { Box } from '@embroidery/engine/design';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
+import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { useAction } from '@/hooks/use-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { fitAdvice } from '../fit-advice';
+import { useFitAdvice } from '../hooks/use-fit-advice';
 import { useEdit, useEditor } from '../stores/session-context';
 
 /** Leads to Export once the stitches match what is shown. A design that does not fit takes a second, explicit tap. */
-export function ExportButton({ extent }: { extent: DesignExtent }): ReactElement {
+export function ExportButton(): ReactElement {
   const navigation = useAppNavigation();
-  const { id: projectId, placement } = useEditor((state) => state.project);
+  const projectId = useEditor((state) => state.project.id);
   const settle = useEditor((state) => state.settle);
-  const change = useEditor((state) => state.change);
-  const advice = fitAdvice(extent, useEdit(), placement);
+  const fitsNow = useEditor((state) => state.fitsNow);
+  const { fabric } = useEdit();
+  const { advice, apply } = useFitAdvice();
   const [isAsking, setIsAsking] = useState(false);
 
-  const leave = useAction(async () => {
+  const leave = useAction(async (mayMisfit: boolean) => {
+    Keyboard.dismiss();
     setIsAsking(false);
-    const isUnchanged = await settle();
-    // A design that was moved during the wait may no longer fit, and the user is still at work on it.
-    if (isUnchanged && navigation.isFocused()) navigation.navigate('Export', { projectId });
+    // A design that was changed during the wait is still being worked on.
+    if (!(await settle()) || !navigation.isFocused()) return;
+    // An edge or a Part brought back makes the design larger only once it is stitched.
+    if (!mayMisfit && !fitsNow()) return setIsAsking(true);
+    useSewingDefaults.getState().rememberFabric(fabric);
+    navigation.navigate('Export', { projectId });
   });
 
-  function press(): void {
-    Keyboard.dismiss();
-    if (advice) setIsAsking(true);
-    else leave.run();
-  }
-
-  function remedy(pose: Pose): void {
+  function remedy(boxes: Box[]): void {
     setIsAsking(false);
-    change(pose);
+    apply(boxes);
   }
 
   return (
     <>
-      <Button label="Export" icon={Share} isBusy={leave.isBusy} onPress={press} />
+      <Button label="Export" icon={Share} isBusy={leave.isBusy} onPress={() => leave.run(false)} className="grow" />
       {isAsking && advice && (
         <Dialog
           title="The design does not fit"
-          message={`${advice.message} The machine may refuse the file, or the needle may strike the frame.`}
+          message={`${advice.message} ${advice.risk}`}
           onClose={() => setIsAsking(false)}
         >
-          {advice.remedies.map(({ label, pose }, index) => (
-            <Button key={label} label={label} variant={index === 0 ? 'primary' : 'soft'} onPress={() => remedy(pose)} />
+          {advice.remedies.map(({ label, boxes }, index) => (
+            <Button
+              key={label}
+              label={label}
+              variant={index === 0 ? 'primary' : 'soft'}
+              onPress={() => remedy(boxes)}
+            />
           ))}
-          <Button label="Export anyway" variant="soft" onPress={leave.run} />
+          <Button label="Export anyway" variant="soft" onPress={() => leave.run(true)} />
         </Dialog>
       )}
     </>

@@ -1,26 +1,35 @@
-import { fitToHoop, type DesignExtent } from '@embroidery/engine/design';
+import { fitToHoop, movedGroup } from '@embroidery/engine/design';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { tidyPose } from '../gestures/move-design';
-import { useEdit, useEditor } from '../stores/session-context';
+import { withBoxes } from '../element-edits';
+import { boxOf } from '../element-space';
+import { useEdit, useEditor, useSelection } from '../stores/session-context';
 
-export function QuickMoves({ extent }: { extent: DesignExtent }): ReactElement {
+export function QuickMoves(): ReactElement {
   const edit = useEdit();
+  const selection = useSelection();
   const change = useEditor((state) => state.change);
-  const hoop = useEditor((state) => state.project.placement.hoop);
+  const hoop = useEditor((state) => state.project.design.hoop);
+  const boxes = selection.map(boxOf);
   const moves = [
-    { label: 'Centre', icon: Crosshair, onPress: () => change({ xMm: 0, yMm: 0 }) },
-    { label: 'Turn', icon: RotateCw, onPress: () => change(tidyPose({ ...edit, angleDeg: edit.angleDeg + 90 })) },
-    { label: 'Fit', icon: Maximize, onPress: () => change(fitToHoop(extent, edit.angleDeg, hoop)) },
+    { label: 'Centre', icon: Crosshair, moved: () => movedGroup(boxes, { xMm: 0, yMm: 0 }) },
+    { label: 'Turn', icon: RotateCw, moved: () => movedGroup(boxes, { angleDeg: boxes[0].pose.angleDeg + 90 }) },
+    { label: 'Fit', icon: Maximize, moved: () => fitToHoop(boxes, hoop) },
   ];
   return (
     <View className="flex-row flex-wrap gap-2">
-      {moves.map((move) => (
-        <Button key={move.label} variant="soft" className="grow" {...move} />
+      {moves.map(({ moved, ...move }) => (
+        <Button
+          key={move.label}
+          variant="soft"
+          className="grow"
+          {...move}
+          onPress={() => change({ elements: withBoxes(edit, selection, moved()) })}
+        />
       ))}
     </View>
   );

@@ -1,22 +1,21 @@
-import { patternFacts } from '@embroidery/engine/design';
+import { colourBlocks, patternFacts, type Pattern } from '@embroidery/engine/design';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { cancelAnimation, Easing, ReduceMotion, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { Track } from '@/components/ui/track';
 import { formatCount, formatMinutes } from '@/utils/format';
-import { useEditor } from '../stores/session-context';
-import { SewingSlider } from './sewing-slider';
+import { useEdit, useEditor, useStitched } from '../stores/session-context';
 
 const STITCHES_PER_SECOND = 900;
 const LEAST_PLAY_MS = 6000;
 const MOST_PLAY_MS = 30_000;
 
-function Summary({ restingShare }: { restingShare: number }): ReactElement {
-  const { pattern } = useEditor((state) => state.stitched);
+function Summary({ pattern, restingShare }: { pattern: Pattern; restingShare: number }): ReactElement {
   const percent = useEditor(({ progress }) => progress && Math.round(progress.fraction * 100));
   const { stitchCount, colourCount, sewingMinutes } = useMemo(() => patternFacts(pattern), [pattern]);
   const sewn = restingShare < 1 ? `${Math.round(restingShare * stitchCount).toLocaleString('en')} of ` : '';
@@ -34,9 +33,22 @@ function Summary({ restingShare }: { restingShare: number }): ReactElement {
 
 /** The stitch count and sewing time, and a slider that plays the stitching through. */
 export function SewingPlayer({ sewnShare }: { sewnShare: SharedValue<number> }): ReactElement {
-  const { pattern } = useEditor((state) => state.stitched);
+  const [first] = useStitched();
+  const pattern = useEditor((state) => state.composed?.pattern) ?? first.sewn.pattern;
+  const blocks = useMemo(() => colourBlocks(pattern), [pattern]);
+  const edit = useEdit();
   const [{ isPlaying, restingShare }, setPlayer] = useState({ isPlaying: false, restingShare: 1 });
   const rest = useCallback((share: number) => setPlayer({ isPlaying: false, restingShare: share }), []);
+
+  // An edit, or leaving the player, shows the whole design again.
+  useEffect(
+    () => () => {
+      cancelAnimation(sewnShare);
+      sewnShare.set(1);
+      rest(1);
+    },
+    [edit, sewnShare, rest],
+  );
 
   function play(): void {
     const from = restingShare < 1 ? restingShare : 0;
@@ -66,9 +78,18 @@ export function SewingPlayer({ sewnShare }: { sewnShare: SharedValue<number> }):
           icon={isPlaying ? Pause : Play}
           onPress={isPlaying ? pause : play}
         />
-        <SewingSlider pattern={pattern} sewnShare={sewnShare} restingShare={restingShare} onRest={rest} />
+        <Track
+          label="Stitching order"
+          share={sewnShare}
+          spoken={{ least: 0, most: 100, now: Math.round(restingShare * 100) }}
+          onRest={rest}
+        >
+          {blocks.map(({ thread, start, end }) => (
+            <View key={start} style={{ flex: end - start, backgroundColor: thread.rgb }} />
+          ))}
+        </Track>
       </View>
-      <Summary restingShare={restingShare} />
+      <Summary pattern={pattern} restingShare={restingShare} />
     </View>
   );
 }

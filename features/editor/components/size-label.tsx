@@ -1,10 +1,9 @@
-import type { DesignExtent, Pose } from '@embroidery/engine/design';
+import { tidyPose, type DesignExtent, type Pose } from '@embroidery/engine/design';
 import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import { usePalette } from '@/hooks/use-palette';
 import { describePose } from '../describe-pose';
-import { tidyPose } from '../gestures/move-design';
 
 // An input is the one kind of text that the UI thread can change without a React render.
 const LiveText = Animated.createAnimatedComponent(TextInput);

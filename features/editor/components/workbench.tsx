@@ -1,29 +1,32 @@
 import type { SkSize } from '@shopify/react-native-skia';
+import Plus from 'lucide-react-native/icons/plus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { WorkScreen } from '@/components/layout/work-screen';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { describeChoice } from '@/features/machines/catalogue';
-import { FabricPicker } from '@/features/machines/components/fabric-picker';
+import { machineOf } from '@/features/projects/design';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsWide } from '@/hooks/use-is-wide';
-import { useDesignExtent, useEditor } from '../stores/session-context';
-import { DesignThreads } from './design-threads';
+import { useCorrecting } from '../hooks/use-correcting';
+import { useEdit, useEditor } from '../stores/session-context';
+import { CanvasNotice } from './canvas-notice';
+import { CorrectionControls } from './correction-controls';
+import { ElementChips } from './element-chips';
 import { ExportButton } from './export-button';
 import { HoopCanvas } from './hoop-canvas';
 import { PoseFields } from './pose-fields';
-import { ProjectLinks } from './project-links';
-import { QuickMoves } from './quick-moves';
+import { SelectionControls } from './selection-controls';
 import { SewingPlayer } from './sewing-player';
 
-const FIELDS_AND_PLAYER_PX = 196;
-const FIELDS_ONLY_PX = 114;
-/** On a shorter phone the resting sheet shows only the fields, to leave the hoop its room. */
+/** How much of the sheet shows at rest. On a short phone it leaves the hoop its room. */
+const RESTING_PX = { placing: { tall: 196, short: 124 }, correcting: { tall: 252, short: 190 } };
 const TALL_PHONE_PX = 740;
-/** With less room than this above the sheet, the hoop stays as it is behind it. */
-const LEAST_ROOM_PX = 220;
+/** With less room than this, a notice would cover the hoop, and goes at the top of the sheet. */
+const LEAST_ROOM_FOR_NOTICE_PX = 440;
 const SHEET_OVERLAP_PX = 16;
 
 function HistoryButtons(): ReactElement {
@@ -43,26 +46,39 @@ function HistoryButtons(): ReactElement {
   );
 }
 
+function Footer({ onDone }: { onDone?: () => void }): ReactElement {
+  const navigation = useAppNavigation();
+  const addTo = useEditor((state) => state.project.id);
+  if (onDone) return <Button label="Done" onPress={onDone} />;
+  return (
+    <View className="flex-row gap-2">
+      <Button variant="soft" icon={Plus} label="Add" onPress={() => navigation.navigate('Start', { addTo })} />
+      <ExportButton />
+    </View>
+  );
+}
+
 export function Workbench(): ReactElement {
-  const { name, placement } = useEditor((state) => state.project);
-  const fabric = useEditor((state) => state.history.present.fabric);
-  const change = useEditor((state) => state.change);
-  const extent = useDesignExtent();
+  const project = useEditor((state) => state.project);
+  const hasSeveral = useEdit().elements.length > 1;
+  const correcting = useCorrecting();
+  const isPlacing = correcting.tool === 'place';
   const sewnShare = useSharedValue(1);
   const [size, setSize] = useState<SkSize>();
   const [sheetTopPx, setSheetTopPx] = useState(Infinity);
   const isTall = useWindowDimensions().height >= TALL_PHONE_PX;
-  const isCovered = !useIsWide() && sheetTopPx >= LEAST_ROOM_PX;
-  const roomPx = isCovered ? sheetTopPx + SHEET_OVERLAP_PX : Infinity;
+  const roomPx = Math.min(size?.height ?? Infinity, useIsWide() ? Infinity : sheetTopPx + SHEET_OVERLAP_PX);
+  const hasRoomForNotice = roomPx >= LEAST_ROOM_FOR_NOTICE_PX;
 
   return (
     <WorkScreen
-      title={name}
-      subtitle={describeChoice(placement)}
+      title={project.name}
+      subtitle={describeChoice(machineOf(project))}
       headerActions={<HistoryButtons />}
-      restingHeightPx={isTall ? FIELDS_AND_PLAYER_PX : FIELDS_ONLY_PX}
+      restingHeightPx={RESTING_PX[isPlacing ? 'placing' : 'correcting'][isTall ? 'tall' : 'short']}
+      contentKey={String(isPlacing)}
       onSheetMove={setSheetTopPx}
-      footer={<ExportButton extent={extent} />}
+      footer={<Footer onDone={isPlacing ? undefined : () => correcting.setTool('place')} />}
       canvas={
         <View
           testID="hoop-room"
@@ -73,19 +89,30 @@ export function Workbench(): ReactElement {
           }
         >
           {size && (
-            <HoopCanvas size={size} roomHeight={Math.min(size.height, roomPx)} extent={extent} sewnShare={sewnShare} />
+            <HoopCanvas
+              size={size}
+              roomHeight={roomPx}
+              showsNotice={isPlacing && hasRoomForNotice}
+              correcting={correcting}
+              sewnShare={sewnShare}
+            />
           )}
         </View>
       }
     >
-      <View className="gap-3">
-        <PoseFields />
-        <SewingPlayer sewnShare={sewnShare} />
-      </View>
-      <QuickMoves extent={extent} />
-      <FabricPicker fabric={fabric} onChange={(chosen) => change({ fabric: chosen })} />
-      <ProjectLinks />
-      <DesignThreads />
+      {isPlacing ? (
+        <>
+          <View className="gap-3">
+            {!hasRoomForNotice && <CanvasNotice />}
+            {hasSeveral && <ElementChips />}
+            <PoseFields />
+            <SewingPlayer sewnShare={sewnShare} />
+          </View>
+          <SelectionControls onCorrect={() => correcting.setTool('correct')} />
+        </>
+      ) : (
+        <CorrectionControls correcting={correcting} />
+      )}
     </WorkScreen>
   );
 }

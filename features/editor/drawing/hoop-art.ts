@@ -15,7 +15,7 @@ const MATERIALS = {
   shadow: 'rgba(20, 14, 8, 0.035)',
 };
 
-type HoopColour = keyof typeof MATERIALS | 'cloth' | 'rim' | 'grid' | 'mark' | 'danger' | 'frame' | 'frameLine';
+type HoopColour = keyof typeof MATERIALS | 'cloth' | 'rim' | 'grid' | 'mark' | 'ink' | 'danger' | 'frame' | 'frameLine';
 
 export interface HoopArt extends HoopShape {
   grid: SkPath;
@@ -38,6 +38,7 @@ export function makeHoopArt(hoop: Hoop, clothRgb: string, palette: Palette): Hoo
     rim: `${onCloth.ink}12`,
     grid: `${onCloth.ink}1f`,
     mark: `${onCloth.ink}a6`,
+    ink: onCloth.ink,
     danger: onCloth.danger,
     frame: palette.faint,
     frameLine: palette.card,

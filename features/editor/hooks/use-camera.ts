@@ -22,10 +22,12 @@ export interface CameraControl {
 }
 
 /** Keeps the hoop or the design in `window`, until the user zooms to a place of their own. */
-export function useCamera(subject: Subject, mode: ViewMode, window: SkRect): CameraControl {
-  const [own, setOwn] = useState<{ camera?: Camera; mode: ViewMode }>({ mode });
-  if (own.mode !== mode) setOwn({ mode });
-  const resting = restingCamera(subject, mode, window);
+export function useCamera(subject: Subject, mode: ViewMode, window: SkRect, isClose: boolean): CameraControl {
+  // A place of the user's own may hold nothing in another view or hoop.
+  const scene = JSON.stringify([mode, isClose, subject.hoop]);
+  const [own, setOwn] = useState<{ camera?: Camera; scene: string }>({ scene });
+  if (own.scene !== scene) setOwn({ scene });
+  const resting = restingCamera(subject, mode, window, isClose);
   const leastPointsPerMm = Math.min(resting.pointsPerMm, restingCamera(subject, '2D', window).pointsPerMm);
   const { xMm, yMm, pointsPerMm } = own.camera ?? resting;
   const { screenX, screenY } = resting;
@@ -40,9 +42,9 @@ export function useCamera(subject: Subject, mode: ViewMode, window: SkRect): Cam
   const release = useCallback(
     (left: Camera) => {
       const isNearRest = Math.abs(Math.log(left.pointsPerMm / restingPointsPerMm)) < Math.log(RESTING_TOLERANCE);
-      setOwn({ mode, camera: isNearRest ? undefined : left });
+      setOwn({ scene, camera: isNearRest ? undefined : left });
     },
-    [mode, restingPointsPerMm],
+    [scene, restingPointsPerMm],
   );
 
   function zoom(factor: number): void {

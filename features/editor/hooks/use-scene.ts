@@ -1,60 +1,126 @@
-import type { DesignExtent } from '@embroidery/engine/design';
+import type { ShownPart } from '@embroidery/engine/jobs';
+import { FillType, Skia, type SkPath } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
 import { makeCloth } from '@/components/stitches/cloth';
 import { defaultClothColour } from '@/components/stitches/cloth-colours';
+import { ringsPathData } from '@/components/stitches/path-data';
 import { useStitchArt } from '@/components/stitches/use-stitch-art';
 import { usePalette } from '@/hooks/use-palette';
-import type { Scene } from '../drawing/draw-scene';
 import { makeHoopArt, pathOf } from '../drawing/hoop-art';
+import type { Overlay, Scene } from '../drawing/scene';
 import { travelMarks, type TravelMarks } from '../drawing/travel-marks';
-import { useEdit, useEditor } from '../stores/session-context';
+import { useEdit, useEditor, useSelection, useStitched } from '../stores/session-context';
 import type { ViewMode } from '../types';
+import type { Correcting } from './use-correcting';
 
 interface Options {
   mode: ViewMode;
   showsTravel: boolean;
-  extent: DesignExtent;
+  correcting: Correcting;
   eyePoints: number;
 }
 
 interface ReadyScene {
   scene: Scene;
+  /** For the whole as it is exported. */
   marks?: TravelMarks;
   status: 'drawing' | 'drawn' | 'failed';
 }
 
-/** The user's choice, or the fabric's usual colour. */
-export function useClothColour(): string {
-  const { fabric, clothRgb } = useEdit();
-  const { pattern } = useEditor((state) => state.stitched);
-  return useMemo(() => clothRgb ?? defaultClothColour(pattern, fabric), [clothRgb, pattern, fabric]);
+function outlineOf({ outlineMm }: ShownPart): SkPath | undefined {
+  return (
+    outlineMm &&
+    Skia.PathBuilder.MakeFromPath(pathOf(ringsPathData(outlineMm)))
+      .setFillType(FillType.EvenOdd)
+      .build()
+  );
+}
+
+function useOverlays({ unsewn, picked }: Correcting): Overlay[] {
+  const sewn = useEditor((state) => state.sewn);
+  const faint = useMemo(
+    () =>
+      Object.entries(unsewn).map(([elementId, parts]) => ({
+        elementId,
+        unsewn: parts
+          .filter(({ outlineMm }) => outlineMm)
+          .map((part) => ({ path: outlineOf(part)!, colour: Skia.Color(part.target.rgb) })),
+      })),
+    [unsewn],
+  );
+  return useMemo(() => {
+    const marked = picked && {
+      elementId: picked.stitched.element.id,
+      unsewn: [],
+      picked: { path: outlineOf(picked.part), heartMm: picked.part.heartMm },
+    };
+    return [...faint, ...(marked ? [marked] : [])].map((overlay) => ({
+      ...overlay,
+      scalePct: sewn[overlay.elementId].settings.scalePct,
+    }));
+  }, [faint, picked, sewn]);
 }
 
 /** Makes, off the gesture's path, everything that a frame needs. */
-export function useScene({ mode, showsTravel, extent, eyePoints }: Options): ReadyScene {
-  const field = useEditor((state) => state.project.placement.hoop);
-  const stitched = useEditor((state) => state.stitched);
-  const { fabric } = useEdit();
-  const clothRgb = useClothColour();
+export function useScene({ mode, showsTravel, correcting, eyePoints }: Options): ReadyScene {
+  const field = useEditor((state) => state.project.design.hoop);
+  const composed = useEditor((state) => state.composed?.pattern);
+  const all = useStitched();
+  const selection = useSelection();
+  const { fabric, clothRgb: chosenRgb } = useEdit();
+  const firstPattern = all[0].sewn.pattern;
+  const clothRgb = useMemo(
+    () => chosenRgb ?? defaultClothColour(firstPattern, fabric),
+    [chosenRgb, firstPattern, fabric],
+  );
   const palette = usePalette();
   const look = mode === '3D' ? 'thread' : 'plan';
-  const { drawn, hasFailed } = useStitchArt(stitched, look);
+  const sources = useMemo(
+    () =>
+      all.map(({ element, sewn }) => ({
+        elementId: element.id,
+        pattern: sewn.pattern,
+        scalePct: sewn.settings.scalePct,
+      })),
+    [all],
+  );
+  const { drawn, hasFailed } = useStitchArt(sources, look);
 
   // The cloth changes with the stitches, not before them, so no frame mixes the two looks.
   const isThread = drawn?.look === 'thread';
   const cloth = useMemo(() => (isThread ? makeCloth(fabric, clothRgb) : undefined), [isThread, fabric, clothRgb]);
   const hoop = useMemo(() => makeHoopArt(field, clothRgb, palette), [field, clothRgb, palette]);
-  const marks = useMemo(
-    () => (showsTravel && drawn?.look === 'plan' ? travelMarks(drawn.source.pattern) : undefined),
-    [showsTravel, drawn],
+  const hasTravel = showsTravel && !isThread;
+  const layers = useMemo(
+    () =>
+      drawn?.sources.map(({ elementId, scalePct, pattern }, index) => {
+        const own = hasTravel ? travelMarks(pattern) : undefined;
+        return {
+          elementId,
+          scalePct,
+          art: drawn.arts[index],
+          travel: own && { jumps: pathOf(own.jumps), cuts: pathOf(own.cuts) },
+        };
+      }) ?? [],
+    [drawn, hasTravel],
   );
+  const overlays = useOverlays(correcting);
+  const {
+    tool,
+    pen: { spool, widthMm },
+  } = correcting;
   const scene = useMemo(() => {
-    const travel = marks && { jumps: pathOf(marks.jumps), cuts: pathOf(marks.cuts) };
-    const design = drawn && { art: drawn.art, scalePct: drawn.source.scalePct, travel };
-    return { field, hoop, extent, design, cloth, eyePoints, density: PixelRatio.get() };
-  }, [field, hoop, extent, drawn, marks, cloth, eyePoints]);
+    const boxes = all.map((stitched) => ({
+      elementId: stitched.element.id,
+      extent: stitched.sewn.extent,
+      isSelected: tool === 'pen' || (tool === 'place' && selection.includes(stitched)),
+    }));
+    const pen = tool === 'pen' ? { colour: Skia.Color(spool.rgb), widthMm } : undefined;
+    return { field, hoop, layers, boxes, overlays, pen, cloth, eyePoints, density: PixelRatio.get() };
+  }, [field, hoop, layers, all, selection, overlays, tool, spool.rgb, widthMm, cloth, eyePoints]);
 
-  const isCurrent = drawn?.source === stitched && drawn.look === look;
+  const marks = useMemo(() => (hasTravel && composed ? travelMarks(composed) : undefined), [hasTravel, composed]);
+  const isCurrent = drawn?.sources === sources && drawn.look === look;
   return { scene, marks, status: hasFailed ? 'failed' : isCurrent ? 'drawn' : 'drawing' };
 }

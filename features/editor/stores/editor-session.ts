@@ -1,39 +1,46 @@
-import type { Artwork, Pattern } from '@embroidery/engine/design';
+import { allFit, withElement, type Artwork, type Element, type Pattern } from '@embroidery/engine/design';
 import type { Progress } from '@embroidery/engine/lib';
 import { createStore, type StoreApi } from 'zustand';
-import {
-  hasMatchingStitches,
-  keepStitches,
-  stitchingKey,
-  type DigitizedProject,
-  type StitchedProject,
-} from '@/features/projects/design';
 import { updateProject } from '@/features/projects/repository';
+import { refreshThumbnail } from '@/features/projects/thumbnails';
+import type { Project } from '@/features/projects/types';
+import { newId } from '@/services/crypto';
 import { errorMessage } from '@/utils/error-message';
-import { createTurns } from '@/utils/in-turn';
-import { editOf, realChanges, withEdit } from '../edit';
-import type { Edit, Stitched } from '../types';
+import { isSameData } from '@/utils/same-data';
+import { withCopy } from '../element-edits';
+import { boxOf } from '../element-space';
+import type { Edit } from '../types';
 import { redone, startHistory, undone, withStep, type History } from './history';
-import { createStitchMaker } from './stitch-maker';
+import type { SewnElements, Stitcher } from './stitcher';
 
 /** Digits typed into one field within this time are one step of undo. */
 const TYPING_PAUSE_MS = 2000;
 
 export interface EditorState {
-  project: DigitizedProject;
-  artwork: Artwork;
+  project: Project;
   history: History<Edit>;
-  stitched: Stitched;
-  /** Set while the stitches are being made again. */
+  /** It has every Element that the history has. */
+  sewn: SewnElements;
+  /** The whole as Export will write it. It is of `edit`, which may be a step behind. */
+  composed?: { edit: Edit; pattern: Pattern };
+  /** Without one, the whole design is selected. */
+  selectedId?: string;
+  /** Set while stitches are being made again. */
   progress?: Progress;
+  isBusy: boolean;
   stitchError?: string;
   saveError?: string;
   change: (change: Partial<Edit>, typedField?: string) => void;
+  changeElement: (element: Element) => void;
+  duplicate: (element: Element) => void;
+  select: (elementId?: string) => void;
   undo: () => void;
   redo: () => void;
-  /** Takes over what another screen has saved in the meantime. */
-  adopt: (project: DigitizedProject) => void;
+  openArtwork: (elementId: string) => Promise<Artwork>;
+  /** Takes over what another screen has saved in the meantime, as a step that can be undone. */
+  adopt: (project: Project) => Promise<void>;
   retry: () => void;
+  fitsNow: () => boolean;
   /**
    * Waits until what is shown is saved, with stitches that match it, and rejects if that fails.
    * False if the user changed something in the meantime.
@@ -43,35 +50,64 @@ export interface EditorState {
 
 export type EditorSession = StoreApi<EditorState>;
 
-/** The edits of one design. Each saves itself and, where it must, has the stitches made again in the background. */
-export function createEditorSession(opened: StitchedProject, artwork: Artwork): EditorSession {
-  const makeStitches = createStitchMaker(opened, artwork);
-  const inTurn = createTurns();
+export function editOf({ design: { hoop, ...edit } }: Project): Edit {
+  return edit;
+}
+
+/** The edits of one design. Each saves itself and, where it must, has stitches made again in the background. */
+export function createEditorSession(opened: Project, stitcher: Stitcher, openedSewn: SewnElements): EditorSession {
+  /** The Element that each copy was made from, in the order made. */
+  const originals = new Map<string, string>();
   let stitching = new AbortController();
   let work: Promise<unknown> = Promise.resolve();
   let lastTyping: { field?: string; atMs: number } = { atMs: 0 };
+  let needsThumbnail = !opened.thumbnail;
 
   const session = createStore<EditorState>()((set, get) => ({
-    project: opened.project,
-    artwork,
-    history: startHistory(editOf(opened.project)),
-    stitched: { pattern: opened.pattern, scalePct: opened.project.design.stitchedWith.scalePct },
+    project: opened,
+    history: startHistory(editOf(opened)),
+    sewn: openedSewn,
+    isBusy: false,
     change(change, field) {
       const { history } = get();
-      const changes = realChanges(history.present, change);
-      if (Object.keys(changes).length === 0) return;
-      const present = { ...history.present, ...changes };
+      const present = { ...history.present, ...change };
+      if (isSameData(present, history.present)) return;
       const isStillTyping = field && field === lastTyping.field && Date.now() - lastTyping.atMs < TYPING_PAUSE_MS;
       moveTo(isStillTyping ? { ...history, present } : withStep(history, present));
       lastTyping = { field, atMs: Date.now() };
     },
+    changeElement: (element) => get().change(withElement(get().history.present, element)),
+    duplicate(element) {
+      const id = newId();
+      originals.set(id, element.id);
+      stitcher.share(element.id, id);
+      set(({ sewn }) => ({ sewn: { ...sewn, [id]: sewn[element.id] }, selectedId: id }));
+      get().change({ elements: withCopy(get().history.present, element, id) });
+    },
+    select: (selectedId) => set({ selectedId }),
     undo: () => moveTo(undone(get().history)),
     redo: () => moveTo(redone(get().history)),
-    adopt(project) {
-      set({ project });
-      if (!get().saveError) get().change(editOf(project));
+    openArtwork: (elementId) => stitcher.makerOf(elementId).artwork(),
+    async adopt(project) {
+      const edit = editOf(project);
+      const added = edit.elements.filter(({ id }) => !get().sewn[id]);
+      const theirs = await stitcher.open({ ...edit, elements: added });
+      set(({ sewn, selectedId }) => ({
+        project,
+        sewn: { ...sewn, ...theirs },
+        selectedId: added[0]?.id ?? selectedId,
+      }));
+      // Only Prepare changes what undo covers, and it always brings a new Element.
+      if (added.length > 0) get().change(edit);
     },
     retry: () => track(save(), restitch()),
+    fitsNow() {
+      const { history, sewn, project } = get();
+      return allFit(
+        history.present.elements.map((element) => boxOf({ element, sewn: sewn[element.id] })),
+        project.design.hoop,
+      );
+    },
     async settle() {
       const asked = get().history.present;
       for (let awaited; awaited !== work;) await (awaited = work);
@@ -87,22 +123,21 @@ export function createEditorSession(opened: StitchedProject, artwork: Artwork): 
   }
 
   function moveTo(history: History<Edit>): void {
-    const before = getState().history.present;
-    const after = history.present;
-    if (after === before) return;
+    if (history.present === getState().history.present) return;
     lastTyping = { atMs: 0 };
+    needsThumbnail = true;
     setState({ history });
-    track(save());
-    const { project, progress, stitchError } = getState();
-    const needsStitches = stitchingKey(project, before) !== stitchingKey(project, after);
-    const looksDifferent = (['threads', 'fabric', 'clothRgb'] as const).some((name) => before[name] !== after[name]);
-    if (needsStitches || (looksDifferent && !progress && !stitchError)) track(restitch());
+    track(save(), restitch());
   }
 
   async function save(): Promise<void> {
     const { project, history } = getState();
     try {
-      await updateProject(project.id, (latest) => withEdit(latest, history.present));
+      await updateProject(project.id, ({ design, holdings: saved }) => {
+        const holdings = { ...saved };
+        originals.forEach((original, copy) => (holdings[copy] ??= holdings[original]));
+        return { design: { ...history.present, hoop: design.hoop }, holdings };
+      });
       setState({ saveError: undefined });
     } catch (error) {
       setState({ saveError: errorMessage(error) });
@@ -112,28 +147,28 @@ export function createEditorSession(opened: StitchedProject, artwork: Artwork): 
   async function restitch(): Promise<void> {
     stitching.abort();
     const { signal } = (stitching = new AbortController());
-    const onProgress = (progress: Progress): void => setState({ progress });
-    setState({ progress: { step: 'Stitching', fraction: 0 }, stitchError: undefined });
+    const {
+      project,
+      history: { present: edit },
+    } = getState();
+    setState({ isBusy: true, stitchError: undefined });
     try {
-      const pattern = await makeStitches(getState().history.present, { signal, onProgress });
-      if (!signal.aborted) await showAndKeep(pattern, signal);
+      const sewn = await stitcher.sew(edit, {
+        signal,
+        onProgress: (progress) => signal.aborted || setState({ progress }),
+      });
+      if (signal.aborted) return;
+      setState((state) => ({ sewn: { ...state.sewn, ...sewn }, progress: undefined }));
+      const pattern = await stitcher.compose(edit, sewn, { signal });
+      if (signal.aborted) return;
+      setState({ composed: { edit, pattern }, isBusy: false });
+      if (needsThumbnail) refreshThumbnail(project.id, pattern, edit);
+      await stitcher.keep(sewn);
     } catch (error) {
-      if (!signal.aborted) setState({ progress: undefined, stitchError: errorMessage(error) });
+      if (!signal.aborted) setState({ progress: undefined, isBusy: false, stitchError: errorMessage(error) });
     }
   }
 
-  function showAndKeep(made: Pattern, signal: AbortSignal): Promise<void> {
-    const { project, history, stitched: shown } = getState();
-    const { threads, scalePct } = history.present;
-    const isShown = shown.pattern.x === made.x && shown.pattern.threads === threads;
-    const stitched = isShown ? shown : { pattern: { ...made, threads }, scalePct };
-    setState({ stitched, progress: undefined });
-    return inTurn(async () => {
-      if (!signal.aborted)
-        await keepStitches({ project: withEdit(project, history.present), pattern: stitched.pattern });
-    });
-  }
-
-  if (!hasMatchingStitches(opened.project) || !opened.project.files.thumbnail) track(restitch());
+  track(restitch());
   return session;
 }

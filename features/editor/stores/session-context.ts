@@ -1,7 +1,6 @@
-import { designExtent, type DesignExtent } from '@embroidery/engine/design';
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
-import type { Edit } from '../types';
+import type { Edit, Stitched } from '../types';
 import type { EditorSession, EditorState } from './editor-session';
 
 export const SessionContext = createContext<EditorSession | undefined>(undefined);
@@ -16,9 +15,19 @@ export function useEdit(): Edit {
   return useEditor((state) => state.history.present);
 }
 
-/** Finding it walks every outline or stitch, so the screen does that once and hands it down. */
-export function useDesignExtent(): DesignExtent {
-  const artwork = useEditor((state) => state.artwork);
-  const { fabric, droppedThreads } = useEdit();
-  return useMemo(() => designExtent(artwork, { fabric, droppedThreads }), [artwork, fabric, droppedThreads]);
+/** Every Element, in sewing order. */
+export function useStitched(): Stitched[] {
+  const { elements } = useEdit();
+  const sewn = useEditor((state) => state.sewn);
+  return useMemo(() => elements.map((element) => ({ element, sewn: sewn[element.id] })), [elements, sewn]);
+}
+
+/** The Element that is selected, or else all of them. */
+export function useSelection(): Stitched[] {
+  const all = useStitched();
+  const selectedId = useEditor((state) => state.selectedId);
+  return useMemo(() => {
+    const selected = all.filter(({ element }) => element.id === selectedId);
+    return selected.length > 0 ? selected : all;
+  }, [all, selectedId]);
 }

@@ -1,4 +1,3 @@
-import { placePattern } from '@embroidery/engine/design';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
@@ -7,20 +6,20 @@ import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { describeChoice, formatFor, machineById } from '@/features/machines/catalogue';
 import { ProjectThumbnail } from '@/features/projects/components/project-thumbnail';
-import type { StitchedProject } from '@/features/projects/design';
+import { machineOf, type StitchedProject } from '@/features/projects/design';
 import { describeStitchCounts, describeStitchedSize } from '@/features/projects/pattern-words';
 import { limitsPassed, offsetAdvice } from '../warnings';
 import { ExportButtons } from './export-buttons';
 import { FormatList } from './format-list';
 import { SewingOrder } from './sewing-order';
 
-export function ExportForm({ project, pattern }: StitchedProject): ReactElement {
-  const { placement } = project;
+export function ExportForm(stitched: StitchedProject): ReactElement {
+  const { project, placed } = stitched;
+  const placement = useMemo(() => machineOf(project), [project]);
   const machine = machineById(placement.machineId);
   const [format, setFormat] = useState(formatFor(placement));
-  const placed = useMemo(() => placePattern(pattern, placement), [pattern, placement]);
   const facts = useMemo(() => [describeStitchCounts(placed), describeStitchedSize(placed)], [placed]);
-  const limits = useMemo(() => limitsPassed(placed, format, placement), [placed, format, placement]);
+  const limits = useMemo(() => limitsPassed(stitched, format), [stitched, format]);
   const offset = useMemo(() => offsetAdvice(placed, format, placement.hoop), [placed, format, placement.hoop]);
   const isRefused = limits.some(({ preventsExport }) => preventsExport);
 
@@ -28,7 +27,7 @@ export function ExportForm({ project, pattern }: StitchedProject): ReactElement 
     <Screen
       title="Export"
       subtitle={describeChoice(placement)}
-      footer={<ExportButtons request={{ project, placed, format }} isDisabled={isRefused} />}
+      footer={<ExportButtons request={{ ...stitched, format }} isDisabled={isRefused} />}
     >
       <View className="flex-row items-center gap-3 rounded-xl bg-card p-3">
         <ProjectThumbnail projectId={project.id} />

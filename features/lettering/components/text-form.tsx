@@ -19,7 +19,6 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { FabricPicker } from '@/features/machines/components/fabric-picker';
 import { describeFit } from '@/features/machines/fit-words';
-import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { SpoolPicker } from '@/features/threads/components/spool-picker';
 import { spoolNumber } from '@/features/threads/spool-words';
 import { useAction } from '@/hooks/use-action';
@@ -27,7 +26,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useJob } from '@/hooks/use-job';
 import { errorMessage } from '@/utils/error-message';
 import { readFontBytes } from '../font-library';
-import { saveTextDraft, type TextFields } from '../text-project';
+import { saveTextDraft, type TextEntry, type TextFields } from '../text-project';
 import { FontField } from './font-field';
 import { LetterSizeField } from './letter-size-field';
 import { TextSample } from './text-sample';
@@ -41,17 +40,11 @@ function tryPreview(fields: TextFields, font?: Font): { preview?: TextPreview; p
   }
 }
 
-interface Props {
-  initial: TextFields;
-  /** The draft that is being edited, if any. */
-  draftId?: string;
-}
-
-export function TextForm({ initial, draftId }: Props): ReactElement {
+export function TextForm({ initial, place, hoop, threadSet }: TextEntry): ReactElement {
   const navigation = useAppNavigation();
-  const { machine, chartId } = useSewingDefaults();
+  const chartId = threadSet.kind === 'chart' ? threadSet.chartId : 'brother';
   const [fields, setFields] = useState(initial);
-  const [draft, setDraft] = useState({ projectId: draftId, text: initial.text });
+  const [draft, setDraft] = useState({ ...place, text: initial.text });
   const [isChoosingThread, setIsChoosingThread] = useState(false);
   const change = (part: Partial<TextFields>): void => setFields((before) => ({ ...before, ...part }));
 
@@ -59,11 +52,11 @@ export function TextForm({ initial, draftId }: Props): ReactElement {
   const font = opening.status === 'done' ? opening.result : undefined;
   const shownFields = useDeferredValue(fields);
   const { preview, problem } = useMemo(() => tryPreview(shownFields, font), [shownFields, font]);
-  const fit = preview && describeFit(preview, machine.hoop);
+  const fit = preview && describeFit(preview, hoop);
   const tooSmall = smallLetterWarning(fields.capHeightMm, fields.fabric);
 
   const prepare = useAction(async () => {
-    const { id: projectId } = await saveTextDraft(fields, draft.projectId);
+    const { id: projectId } = await saveTextDraft(fields, draft);
     setDraft({ projectId, text: fields.text });
     navigation.navigate('Prepare', { projectId });
   });

@@ -2,7 +2,6 @@ import { FABRICS, type Fabric } from '@embroidery/engine/design';
 import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
-import { useSewingDefaults } from '../stores/sewing-defaults';
 
 const FABRIC_WORDS: Record<Fabric, { name: string; advice: string }> = {
   woven: { name: 'Woven', advice: 'Tear-away stabilizer (cut-away if dense), 75/11 needle.' },
@@ -15,19 +14,19 @@ const OPTIONS = FABRICS.map((value) => ({ value, label: FABRIC_WORDS[value].name
 
 interface Props {
   fabric: Fabric;
+  /** For a design of opened files alone, whose stitches no fabric changes. */
+  isAdviceOnly?: boolean;
   onChange: (fabric: Fabric) => void;
 }
 
-/** The choice is also remembered for the next design. */
-export function FabricPicker({ fabric, onChange }: Props): ReactElement {
-  const rememberFabric = useSewingDefaults((store) => store.rememberFabric);
-  function choose(chosen: Fabric): void {
-    rememberFabric(chosen);
-    onChange(chosen);
-  }
+export function FabricPicker({ fabric, isAdviceOnly, onChange }: Props): ReactElement {
+  const { advice } = FABRIC_WORDS[fabric];
   return (
-    <Section title="Fabric" hint={FABRIC_WORDS[fabric].advice}>
-      <Segments label="Fabric" options={OPTIONS} value={fabric} onChange={choose} />
+    <Section
+      title="Fabric"
+      hint={isAdviceOnly ? `${advice} An opened file keeps its stitches on every fabric.` : advice}
+    >
+      <Segments label="Fabric" options={OPTIONS} value={fabric} onChange={onChange} />
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import type { ChartId } from '@embroidery/engine/spools';
+import type { ChartId } from '@embroidery/engine/design';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, TextInput } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { useIsPaid } from '@/features/account/hooks/use-account';
 import type { PaymentRefusal } from '@/features/account/pay-for-design';
-import type { Project, Recipe } from '@/features/projects/types';
 import { useAction } from '@/hooks/use-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { keepDesign } from '../keep-design';
+import { holdsHash, keepDesign } from '../keep-design';
+import type { Preparation } from '../preparation';
 import type { Preview } from '../types';
 
 const REMEDIES = {
@@ -16,33 +15,31 @@ const REMEDIES = {
 } as const;
 
 interface Props {
-  project: Project;
-  recipe: Recipe;
-  /** Absent until the stitches of this very recipe are ready, so that nothing unseen is charged. */
+  preparation: Preparation;
+  /** Absent until the stitches of these very choices are ready, so that nothing unseen is charged. */
   preview?: Preview;
+  /** No choice may change meanwhile, since it would be shown and not kept. */
+  onPaying: (isPaying: boolean) => void;
 }
 
-export function ContinueFooter({ project, recipe, preview }: Props): ReactElement {
+export function ContinueFooter({ preparation, preview, onPaying }: Props): ReactElement {
   const navigation = useAppNavigation();
   const [refusal, setRefusal] = useState<PaymentRefusal>();
-  const isFree = useIsPaid(preview?.contentHash) || preview?.contentHash === project.design?.contentHash;
+  const { project } = preparation;
+  const isFree = useIsPaid(preview?.contentHash) || holdsHash(project, preview?.contentHash);
   const remedy = refusal?.remedy && REMEDIES[refusal.remedy];
 
   const keep = useAction(async () => {
     if (!preview) return;
-    // On a phone a tap does not leave the field, so a size that is being typed is not in this preview yet.
-    if (Keyboard.isVisible() && TextInput.State.currentlyFocusedInput()) return Keyboard.dismiss();
-    const payment = await keepDesign(project, recipe, preview);
+    onPaying(true);
+    const payment = await keepDesign(preparation, preview).finally(() => onPaying(false));
     if (!payment.paid) return setRefusal(payment);
     if (!navigation.isFocused()) return;
-    const [{ key }] = navigation.getState().routes;
-    navigation.reset({
-      index: 1,
-      routes: [
-        { key, name: 'Tabs' },
-        { name: 'Editor', params: { projectId: project.id } },
-      ],
-    });
+    const { routes } = navigation.getState();
+    const editor = { name: 'Editor', params: { projectId: project.id } } as const;
+    // An editor that lies behind keeps its undo.
+    if (routes.some(({ name }) => name === 'Editor')) navigation.popTo(editor.name, editor.params);
+    else navigation.reset({ index: 1, routes: [{ key: routes[0].key, name: 'Tabs' }, editor] });
   });
 
   function seekRemedy(route: 'Shop' | 'SignIn'): void {

@@ -1,32 +1,40 @@
-import { MAX_SIZE_MM, MAX_THREAD_COUNT, MIN_SIZE_MM, MIN_THREAD_COUNT } from '@embroidery/engine/design';
-import { STYLE_CHOICES, type StyleChoice } from '@embroidery/engine/jobs';
-import { THREAD_CHARTS } from '@embroidery/engine/spools';
+import {
+  DEFAULT_DETAIL_PCT,
+  designSizeMm,
+  faceMarks,
+  headCrop,
+  MAX_SIZE_MM,
+  MAX_THREAD_COUNT,
+  MIN_SIZE_MM,
+  MIN_THREAD_COUNT,
+  recipeSizeMm,
+  type PictureRecipe,
+} from '@embroidery/engine/design';
+import type { Picture } from '@embroidery/engine/lib';
+import Brush from 'lucide-react-native/icons/brush';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { NumberField } from '@/components/ui/number-field';
+import { Row, SwitchRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
-import { Segments } from '@/components/ui/segments';
+import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
-import type { PictureRecipe } from '@/features/projects/types';
-import type { RecipeChange } from '../hooks/use-recipe';
-import type { Preview } from '../types';
-
-const STYLE_NAMES: Record<StyleChoice, string> = {
-  auto: 'Automatic',
-  logo: 'Logo',
-  drawing: 'Drawing',
-  photo: 'Photo',
-};
-const STYLES = STYLE_CHOICES.map((value) => ({ value, label: STYLE_NAMES[value] }));
-const SPOOLS_FOR_SMOOTH_BLENDS = 100;
+import { isSameData } from '@/utils/same-data';
+import type { RecipeChange } from '../hooks/use-choices';
+import type { Framing, Preview } from '../types';
 
 interface Props {
+  source: Picture;
   recipe: PictureRecipe;
   preview?: Preview;
   onChange: (part: RecipeChange) => void;
+  onFrame: (framing: Framing) => void;
+  onTouchUp: () => void;
 }
 
 function ThreadCount({ count, onChange }: { count: number; onChange: (count: number) => void }): ReactElement {
@@ -51,42 +59,78 @@ function ThreadCount({ count, onChange }: { count: number; onChange: (count: num
   );
 }
 
-function styleHint({ style, chartId }: PictureRecipe, preview?: Preview): string {
-  const hasFewSpools = THREAD_CHARTS[chartId].threads.length < SPOOLS_FOR_SMOOTH_BLENDS;
-  return [
-    style === 'auto' && preview?.style && `Treated as a ${preview.style}.`,
-    preview?.style === 'photo' && hasFewSpools && 'Fur and skin blend more smoothly with a larger thread chart.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** It shows and sets the longest side of the stitches as they are, after drops and the editor's scale. */
+function LongestSide({ preview, onChange }: Pick<Props, 'onChange'> & { preview: Preview }): ReactElement {
+  const {
+    sewn,
+    artwork,
+    choices: {
+      element: { recipe },
+      sewing,
+    },
+  } = preview;
+  const { widthMm, heightMm } = designSizeMm(sewn.extent, sewn.settings.scalePct);
+  const digitizedMm = artwork.finishedSideMm ?? (recipe as PictureRecipe).sizeMm!;
+  return (
+    <NumberField
+      label="Longest side"
+      unit="mm"
+      least={MIN_SIZE_MM + 2 * Math.floor(sewn.extent.marginMm)}
+      most={MAX_SIZE_MM}
+      value={Math.max(widthMm, heightMm)}
+      onChange={(typedMm) => onChange({ sizeMm: recipeSizeMm(typedMm, sewn.extent, digitizedMm, sewing.fabric) })}
+      className="flex-1"
+    />
+  );
 }
 
-export function PictureControls({ recipe, preview, onChange }: Props): ReactElement {
-  const sizeMm = recipe.sizeMm ?? preview?.sizeMm;
-  const threadCount = recipe.threadCount ?? preview?.artwork.threads.length;
+export function PictureControls({ source, recipe, preview, onChange, onFrame, onTouchUp }: Props): ReactElement {
+  const head = headCrop(faceMarks(preview?.cutOut?.faces, recipe.eyes), source);
+  const threadCount = recipe.threadCount ?? preview?.sewn.rows.filter(({ isEdge }) => !isEdge).length;
+  const { style, detailPct = DEFAULT_DETAIL_PCT } = recipe;
   return (
     <>
-      <View className="flex-row gap-3">
-        {sizeMm !== undefined && (
-          <NumberField
-            label="Longest side"
-            unit="mm"
-            least={MIN_SIZE_MM}
-            most={MAX_SIZE_MM}
-            value={sizeMm}
-            onChange={(typedMm) => onChange({ sizeMm: typedMm })}
-            className="flex-1"
+      {style === 'outline' && (
+        <Slider
+          label="Detail"
+          value={detailPct}
+          least={0}
+          most={100}
+          step={5}
+          words={`${detailPct}%`}
+          onChange={(pct) => onChange({ detailPct: pct })}
+        />
+      )}
+      <View>
+        <SwitchRow
+          icon={Eraser}
+          label="Remove background"
+          isOn={recipe.removeBackground}
+          onChange={(removeBackground) => onChange({ removeBackground })}
+        />
+        <Row
+          icon={Brush}
+          label="Touch up and crop"
+          detail={preview?.cutOut?.style === 'photo' ? 'Also marks the eyes' : undefined}
+          onPress={onTouchUp}
+        />
+        {head && !isSameData(head, recipe.crop) && (
+          <Row
+            icon={ScanFace}
+            label="Head only"
+            detail="A larger face holds a better likeness"
+            onPress={() => onFrame({ crop: head })}
           />
         )}
-        {threadCount !== undefined && (
+      </View>
+      <View className="flex-row gap-3">
+        {preview && <LongestSide preview={preview} onChange={onChange} />}
+        {threadCount !== undefined && style !== 'outline' && (
           <View className="flex-1">
             <ThreadCount count={threadCount} onChange={(count) => onChange({ threadCount: count })} />
           </View>
         )}
       </View>
-      <Section title="Style" hint={styleHint(recipe, preview)}>
-        <Segments label="Style" options={STYLES} value={recipe.style} onChange={(style) => onChange({ style })} />
-      </Section>
     </>
   );
 }

@@ -1,135 +1,141 @@
-import { designExtent, designSizeMm } from '@embroidery/engine/design';
-import Brush from 'lucide-react-native/icons/brush';
-import Eraser from 'lucide-react-native/icons/eraser';
-import Type from 'lucide-react-native/icons/type';
-import { useMemo, useState, type ReactElement } from 'react';
+import { designSizeMm, withChoice } from '@embroidery/engine/design';
+import type { ShownPart } from '@embroidery/engine/jobs';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { WorkScreen } from '@/components/layout/work-screen';
-import { Banner } from '@/components/ui/banner';
 import { LeaveGuard } from '@/components/ui/leave-guard';
-import { Row, SwitchRow } from '@/components/ui/row';
 import { Segments } from '@/components/ui/segments';
-import { LetterSizeField } from '@/features/lettering/components/letter-size-field';
 import { FabricPicker } from '@/features/machines/components/fabric-picker';
-import { describeFit } from '@/features/machines/fit-words';
 import { describeStitchCounts } from '@/features/projects/pattern-words';
-import { ChartRow } from '@/features/threads/components/chart-row';
-import { ThreadList } from '@/features/threads/components/thread-list';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { DesignThreads } from '@/features/threads/components/design-threads';
 import { formatSizeMm } from '@/utils/format';
-import { useRecipe } from '../hooks/use-recipe';
+import { useChoices } from '../hooks/use-choices';
+import { useDraftCleanUp } from '../hooks/use-draft-clean-up';
+import { useFramingUndo } from '../hooks/use-framing-undo';
+import { hasLeftOut, useLeftOut } from '../hooks/use-left-out';
 import type { Preparation } from '../preparation';
-import { droppedIndices, spoolKey, swappedThreads } from '../thread-choices';
+import type { Preview } from '../types';
 import { ContinueFooter } from './continue-footer';
+import { LeftOutList } from './left-out-list';
 import { PictureControls } from './picture-controls';
 import { PreviewCanvas } from './preview-canvas';
+import { PreviewNotes } from './preview-notes';
+import { StyleChoices } from './style-choices';
+import { TextControls } from './text-controls';
 import { TouchUpView } from './touch-up-view';
 
 const VIEWS = [
-  { value: true, label: 'Source' },
-  { value: false, label: 'Stitched' },
-];
+  { value: 'source', label: 'Source' },
+  { value: 'stitched', label: 'Stitched' },
+  { value: 'left-out', label: 'Left out' },
+] as const;
+
+function describePreview({ sewn, choices }: Preview): string {
+  const { widthMm, heightMm } = designSizeMm(sewn.extent, sewn.settings.scalePct);
+  return `${formatSizeMm(widthMm, heightMm)} · ${choices.sewing.fabric} · ${describeStitchCounts(sewn.pattern)}`;
+}
 
 export function PrepareView({ preparation }: { preparation: Preparation }): ReactElement {
   const { project, picture } = preparation;
-  const navigation = useAppNavigation();
-  const { recipe, change, previewing, hasUnsaved } = useRecipe(preparation);
   const [isTouchingUp, setIsTouchingUp] = useState(false);
-  const [wantsSource, setWantsSource] = useState(false);
+  const [isPaying, setIsPaying] = useState(false);
+  const [wantedView, setView] = useState<(typeof VIEWS)[number]['value']>('stitched');
   const [roomPx, setRoomPx] = useState<number>();
+  const choosing = useChoices(preparation, isTouchingUp);
+  const { element, sewing, change, changeRecipe, previewing } = choosing;
+  const { recipe, edits } = element;
+  const framing = useFramingUndo(recipe.kind === 'picture' ? recipe : {}, changeRecipe);
   const preview = previewing.status === 'failed' ? undefined : previewing.result;
-  const { swaps } = recipe;
-  const pattern = useMemo(
-    () => preview && { ...preview.pattern, threads: swappedThreads(preview.pattern.threads, { swaps }) },
-    [preview, swaps],
-  );
-  const counts = useMemo(() => pattern && describeStitchCounts(pattern), [pattern]);
-  const size = useMemo(
-    () => preview && designSizeMm(designExtent(preview.artwork, preview.settings), preview.settings.scalePct),
-    [preview],
-  );
-  const fit = size && describeFit(size, project.placement.hoop);
-  const notes = [...(fit && !fit.isInside ? [fit.words] : []), ...(preview?.notes ?? [])];
+  const settled = previewing.status === 'done' ? preview : undefined;
+  const views = preview && hasLeftOut(preview) ? VIEWS : VIEWS.slice(0, 2);
+  const view = views.some(({ value }) => value === wantedView) ? wantedView : 'stitched';
+  const leftOut = useLeftOut(view === 'left-out' ? preview : undefined);
+  const subtitle = useMemo(() => preview && describePreview(preview), [preview]);
+  const artwork = preview?.artwork;
+  const openArtwork = useCallback(async () => artwork!, [artwork]);
+  const isIdle = useIsFocused() && !isPaying;
+  const isBackToText = useDraftCleanUp(preparation, previewing);
 
   if (isTouchingUp && picture && recipe.kind === 'picture') {
-    return (
-      <TouchUpView
-        picture={picture}
-        recipe={recipe}
-        onDone={(edits) => {
-          change(edits);
-          setIsTouchingUp(false);
-        }}
-      />
-    );
+    return <TouchUpView picture={picture} recipe={recipe} framing={framing} onDone={() => setIsTouchingUp(false)} />;
   }
+
+  const bringBack = (parts: ShownPart[]): void =>
+    change({
+      element: {
+        ...element,
+        edits: withChoice(
+          edits,
+          parts.map(({ target }) => target),
+          { isSewn: true },
+        ),
+      },
+    });
+  const lastBrought = edits.filter(({ target, choice }) => target.reach === 'part' && choice.isSewn).pop();
+  const undoBringBack = (): void =>
+    change({ element: { ...element, edits: edits.filter((edit) => edit !== lastBrought) } });
 
   return (
     <WorkScreen
       title="Prepare"
-      subtitle={size ? `${formatSizeMm(size.widthMm, size.heightMm)} · ${recipe.fabric} · ${counts}` : project.name}
-      restingHeightPx={244}
+      subtitle={subtitle ?? project.name}
+      restingHeightPx={picture ? 244 : 200}
       onSheetMove={setRoomPx}
+      isLocked={isPaying}
       canvas={
         <PreviewCanvas
-          preparation={preparation}
-          recipe={recipe}
-          pattern={pattern}
-          job={previewing}
-          wantsSource={wantsSource}
+          picture={picture}
+          choosing={choosing}
+          preview={preview}
+          wantsSource={view === 'source'}
+          leftOut={leftOut}
+          onBringBack={bringBack}
           roomPx={roomPx}
         />
       }
-      footer={
-        <ContinueFooter
-          project={project}
-          recipe={recipe}
-          preview={previewing.status === 'done' ? preview : undefined}
-        />
-      }
+      footer={<ContinueFooter preparation={preparation} preview={settled} onPaying={setIsPaying} />}
     >
-      {notes.map((note) => (
-        <Banner key={note} tone="notice" message={note} />
-      ))}
-      {recipe.kind === 'picture' && (
-        <View>
-          <Segments label="View" options={VIEWS} value={wantsSource} onChange={setWantsSource} />
-          <SwitchRow
-            icon={Eraser}
-            label="Remove background"
-            isOn={recipe.removeBackground}
-            onChange={(removeBackground) => change({ removeBackground })}
-          />
-          <Row icon={Brush} label="Touch up and crop" onPress={() => setIsTouchingUp(true)} />
+      {picture && recipe.kind === 'picture' && (
+        <View className="gap-3">
+          <Segments label="View" options={views} value={view} onChange={setView} />
+          {view === 'left-out' ? (
+            <LeftOutList leftOut={leftOut} onBringBack={bringBack} onUndo={lastBrought && undoBringBack} />
+          ) : (
+            <StyleChoices
+              picture={picture}
+              style={recipe.style === 'auto' ? preview?.cutOut?.style : recipe.style}
+              settled={isIdle ? settled?.choices : undefined}
+              onChange={(style) => changeRecipe({ style })}
+            />
+          )}
         </View>
       )}
+      {preview && <PreviewNotes preparation={preparation} choosing={choosing} preview={preview} />}
+      {picture && recipe.kind === 'picture' && (
+        <PictureControls
+          source={picture.source}
+          recipe={recipe}
+          preview={preview}
+          onChange={changeRecipe}
+          onFrame={framing.record}
+          onTouchUp={() => setIsTouchingUp(true)}
+        />
+      )}
       {recipe.kind === 'text' && (
-        <Row
-          icon={Type}
-          label="Edit text and font"
-          detail={project.design && 'Makes a new design, and leaves this one as it is'}
-          onPress={() => navigation.popTo('TextEntry', { projectId: project.id })}
+        <TextControls projectId={project.id} recipe={recipe} scalePct={element.pose.scalePct} onChange={changeRecipe} />
+      )}
+      <FabricPicker fabric={sewing.fabric} onChange={(fabric) => change({ sewing: { fabric } })} />
+      {preview && (
+        <DesignThreads
+          sewing={sewing}
+          element={element}
+          sewn={preview.sewn}
+          openArtwork={openArtwork}
+          onChange={change}
         />
       )}
-      {recipe.kind === 'picture' ? (
-        <PictureControls recipe={recipe} preview={preview} onChange={change} />
-      ) : (
-        <LetterSizeField capHeightMm={recipe.capHeightMm} onChange={(capHeightMm) => change({ capHeightMm })} />
-      )}
-      <FabricPicker fabric={recipe.fabric} onChange={(fabric) => change({ fabric })} />
-      {preview && pattern && (
-        <ThreadList
-          pattern={pattern}
-          droppedThreads={droppedIndices(preview.artwork.threads, recipe)}
-          chartId={recipe.chartId}
-          onDroppedChange={(dropped) =>
-            change({ droppedSpools: dropped.map((index) => spoolKey(preview.artwork.threads[index])) })
-          }
-          onSwap={(index, spool) => change({ swaps: { ...swaps, [spoolKey(preview.artwork.threads[index])]: spool } })}
-        />
-      )}
-      <ChartRow chartId={recipe.chartId} onChange={(chartId) => change({ chartId })} />
-      <LeaveGuard hasUnsaved={hasUnsaved} title="Discard these changes?" />
+      <LeaveGuard hasUnsaved={choosing.hasUnkept && !isBackToText} title="Discard these changes?" />
     </WorkScreen>
   );
 }

@@ -1,25 +1,28 @@
-import type { Pattern } from '@embroidery/engine/design';
-import type { ReactElement } from 'react';
+import type { PictureRecipe } from '@embroidery/engine/design';
+import type { ShownPart } from '@embroidery/engine/jobs';
+import { joinBounds, ringBounds } from '@embroidery/engine/lib';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StitchPreview } from '@/components/stitches/stitch-preview';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ProgressCard } from '@/components/ui/progress-card';
-import type { PictureRecipe, Recipe } from '@/features/projects/types';
 import type { JobState } from '@/hooks/use-job';
 import { errorMessage } from '@/utils/error-message';
-import { useCutOut } from '../hooks/use-cut-out';
+import type { Choosing } from '../hooks/use-choices';
+import { useSubject } from '../hooks/use-subject';
 import type { PictureSteps } from '../picture-steps';
-import type { Preparation } from '../preparation';
+import type { Preview } from '../types';
+import { PreviewMarks } from './preview-marks';
 import { SourceCanvas } from './source-canvas';
 
-const LEAST_ROOM_PX = 120;
+const LEAST_ROOM_PX = 80;
 const UNDER_SHEET_PX = 16;
 const STARTING = { step: 'Starting', fraction: 0 };
 
 function CutSource({ picture, recipe }: { picture: PictureSteps; recipe: PictureRecipe }): ReactElement {
   return (
-    <SourceCanvas source={picture.source} subject={useCutOut(picture, recipe).result?.picture} crop={recipe.crop} />
+    <SourceCanvas source={picture.source} subject={useSubject(picture, recipe).result?.picture} crop={recipe.crop} />
   );
 }
 
@@ -35,30 +38,64 @@ function Status({ job }: { job: JobState<unknown> }): ReactElement | null {
 }
 
 interface Props {
-  preparation: Preparation;
-  recipe: Recipe;
-  pattern?: Pattern;
-  job: JobState<unknown>;
+  picture?: PictureSteps;
+  choosing: Choosing;
+  preview?: Preview;
   wantsSource: boolean;
+  leftOut: ShownPart[];
+  onBringBack: (parts: ShownPart[]) => void;
   /** The height that a raised sheet leaves. */
   roomPx?: number;
 }
 
-export function PreviewCanvas({ preparation, recipe, pattern, job, wantsSource, roomPx = 0 }: Props): ReactElement {
-  const { picture, project } = preparation;
+export function PreviewCanvas({
+  picture,
+  choosing,
+  preview,
+  wantsSource,
+  leftOut,
+  onBringBack,
+  roomPx = 0,
+}: Props): ReactElement {
+  const {
+    element: { recipe },
+    sewing,
+    previewing,
+  } = choosing;
   const hasPicture = picture !== undefined && recipe.kind === 'picture';
+  const reachMm = useMemo(() => {
+    if (leftOut.length === 0) return undefined;
+    const { minX, minY, maxX, maxY } = joinBounds(leftOut.map(({ outlineMm }) => ringBounds(outlineMm![0])));
+    return { x: Math.max(-minX, maxX), y: Math.max(-minY, maxY) };
+  }, [leftOut]);
   return (
     <View className="flex-1" style={roomPx > LEAST_ROOM_PX && { maxHeight: roomPx + UNDER_SHEET_PX }}>
-      {pattern && <StitchPreview pattern={pattern} fabric={recipe.fabric} clothRgb={project.clothRgb} />}
-      {hasPicture && !pattern && <SourceCanvas source={picture.source} crop={recipe.crop} />}
-      {hasPicture && pattern && wantsSource && (
+      {preview && (
+        <StitchPreview
+          pattern={preview.sewn.pattern}
+          fabric={sewing.fabric}
+          clothRgb={sewing.clothRgb}
+          reachMm={reachMm}
+        >
+          {(frame) => (
+            <PreviewMarks
+              frame={frame}
+              sewn={preview.sewn}
+              leftOut={leftOut}
+              onBringBack={(part) => onBringBack([part])}
+            />
+          )}
+        </StitchPreview>
+      )}
+      {hasPicture && !preview && <SourceCanvas source={picture.source} crop={recipe.crop} />}
+      {hasPicture && preview && wantsSource && (
         <View className="absolute inset-0">
           <CutSource picture={picture} recipe={recipe} />
         </View>
       )}
       <View pointerEvents="box-none" className="absolute inset-x-5 bottom-7 items-center">
         <View className="w-full max-w-md">
-          <Status job={job} />
+          <Status job={previewing} />
         </View>
       </View>
     </View>

@@ -1,3 +1,4 @@
+import { WHOLE_SOURCE } from '@embroidery/engine/design';
 import type { Bounds, Picture } from '@embroidery/engine/lib';
 import {
   Canvas,
@@ -11,8 +12,8 @@ import {
 } from '@shopify/react-native-skia';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { WHOLE_PICTURE } from '../crop-drag';
 import { usePictureImage } from '../hooks/use-picture-image';
+import { FITTED, zoomedFrame, type Zoom } from '../picture-zoom';
 
 const MARGIN_PX = 24;
 const REMOVED_OPACITY = 0.25;
@@ -31,6 +32,7 @@ interface Props {
   /** The source with only the subject left. Until it is known, all of the source shows. */
   subject?: Picture;
   crop?: Bounds;
+  zoom?: Zoom;
   /** Layers above the picture, told where it lies. */
   children?: (frame: SkRect) => ReactNode;
 }
@@ -40,19 +42,25 @@ export function rectInFrame({ minX, minY, maxX, maxY }: Bounds, { x, y, width, h
 }
 
 /** The source picture, with whatever will not be sewn faded. */
-export function SourceCanvas({ source, subject = source, crop = WHOLE_PICTURE, children }: Props): ReactElement {
+export function SourceCanvas({
+  source,
+  subject = source,
+  crop = WHOLE_SOURCE,
+  zoom = FITTED,
+  children,
+}: Props): ReactElement {
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const checksImage = usePictureImage(CHECKS);
   const sourceImage = usePictureImage(source);
   const subjectImage = usePictureImage(subject);
   const scale = Math.min((room.width - 2 * MARGIN_PX) / source.width, (room.height - 2 * MARGIN_PX) / source.height);
   const [width, height] = [source.width * scale, source.height * scale];
-  const frame = { x: (room.width - width) / 2, y: (room.height - height) / 2, width, height };
+  const frame = zoomedFrame({ x: (room.width - width) / 2, y: (room.height - height) / 2, width, height }, zoom);
   return (
     <View
       role="img"
       aria-label="Source picture"
-      className="flex-1 bg-card"
+      className="flex-1 overflow-hidden bg-card"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       {scale > 0 && (

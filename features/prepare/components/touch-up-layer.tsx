@@ -1,45 +1,22 @@
-import type { SubjectEdits } from '@embroidery/engine/jobs';
+import { WHOLE_SOURCE } from '@embroidery/engine/design';
 import type { Point } from '@embroidery/engine/lib';
 import type { SkRect } from '@shopify/react-native-skia';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Polyline, Rect } from 'react-native-svg';
 import { usePalette } from '@/hooks/use-palette';
-import { dragCrop, WHOLE_PICTURE } from '../crop-drag';
+import { pinchedZoom, type Zoom } from '../picture-zoom';
+import { touchChange, type Tool } from '../touch-tools';
+import type { Framing } from '../types';
 import { rectInFrame } from './source-canvas';
-
-export interface Tool {
-  kind: 'tap' | 'brush' | 'crop';
-  keep: boolean;
-  brushRadiusPx: number;
-}
 
 interface Props {
   frame: SkRect;
+  zoom: Zoom;
   tool: Tool;
-  edits: SubjectEdits;
-  onEdit: (edits: SubjectEdits) => void;
-}
-
-const GRIP_REACH_PX = 32;
-const TAP_SLOP_PX = 12;
-
-function afterTouch({ frame, tool, edits }: Props, touchesPx: Point[]): SubjectEdits {
-  const points = touchesPx.map(({ x, y }) => ({ x: (x - frame.x) / frame.width, y: (y - frame.y) / frame.height }));
-  const [first] = points;
-  if (tool.kind === 'crop') {
-    const reach = { x: GRIP_REACH_PX / frame.width, y: GRIP_REACH_PX / frame.height };
-    return { ...edits, crop: dragCrop(edits.crop ?? WHOLE_PICTURE, first, points[points.length - 1], reach) };
-  }
-  const { keep } = tool;
-  const touchUps = edits.touchUps ?? [];
-  if (tool.kind === 'brush') {
-    const radius = tool.brushRadiusPx / Math.max(frame.width, frame.height);
-    return { ...edits, touchUps: [...touchUps, { kind: 'brush', keep, points, radius }] };
-  }
-  const isOnPicture = Math.min(first.x, first.y) >= 0 && Math.max(first.x, first.y) < 1;
-  const isStill = touchesPx.every(({ x, y }) => Math.hypot(x - touchesPx[0].x, y - touchesPx[0].y) < TAP_SLOP_PX);
-  return isOnPicture && isStill ? { ...edits, touchUps: [...touchUps, { kind: 'tap', keep, point: first }] } : edits;
+  framing: Framing;
+  onEdit: (change: Framing) => void;
+  onZoom: (zoom: Zoom) => void;
 }
 
 function CropFrame({ x, y, width, height }: SkRect): ReactElement {
@@ -63,30 +40,52 @@ function CropFrame({ x, y, width, height }: SkRect): ReactElement {
   );
 }
 
-/** Takes one finger's touch over the picture, shows it while it lasts, and reports the edit that it makes. */
-export function TouchUpLayer(props: Props): ReactElement {
-  const { frame, tool, edits, onEdit } = props;
+function EyeMarker({ x, y }: Point): ReactElement {
+  const { ink, page } = usePalette();
+  return (
+    <G fill="none">
+      <Circle cx={x} cy={y} r={11} stroke={page} strokeWidth={5} />
+      <Circle cx={x} cy={y} r={11} stroke={ink} strokeWidth={2} />
+    </G>
+  );
+}
+
+/** Takes the touches over the picture. One finger edits, and is shown while it lasts; two zoom and pan. */
+export function TouchUpLayer({ frame, zoom, tool, framing, onEdit, onZoom }: Props): ReactElement {
   const palette = usePalette();
   const [touchesPx, setTouchesPx] = useState<Point[]>([]);
   const corner = useRef<Point>({ x: 0, y: 0 });
+  // Once a second finger has come down, nothing is painted until all have left.
+  const pinch = useRef<{ start?: { zoom: Zoom; frame: SkRect; fingers: Point[] } }>(undefined);
   const isTouching = touchesPx.length > 0;
-  const crop = (isTouching ? afterTouch(props, touchesPx) : edits).crop ?? WHOLE_PICTURE;
+  const change = isTouching ? touchChange(tool, framing, frame, touchesPx) : undefined;
+  const { crop = WHOLE_SOURCE, eyes = [] } = { ...framing, ...change };
 
   // Android measures `locationX` from whichever view is under the finger, so it jumps when a stroke leaves this one.
-  function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    const touch = { x: pageX - corner.current.x, y: pageY - corner.current.y };
-    setTouchesPx((before) => [...before, touch]);
+  function follow({ nativeEvent }: GestureResponderEvent): void {
+    const fingers = nativeEvent.touches.map(({ pageX, pageY }) => ({
+      x: pageX - corner.current.x,
+      y: pageY - corner.current.y,
+    }));
+    if (fingers.length > 1) {
+      const start = pinch.current?.start ?? { zoom, frame, fingers };
+      pinch.current = { start };
+      setTouchesPx([]);
+      onZoom(pinchedZoom(start.zoom, start.frame, start.fingers, fingers));
+    } else if (pinch.current) pinch.current = {};
+    else setTouchesPx((before) => [...before, ...fingers]);
   }
 
   function begin(event: GestureResponderEvent): void {
     const { pageX, pageY, locationX, locationY } = event.nativeEvent;
     corner.current = { x: pageX - locationX, y: pageY - locationY };
+    pinch.current = undefined;
     follow(event);
   }
 
   function release(): void {
     setTouchesPx([]);
-    if (isTouching) onEdit(afterTouch(props, touchesPx));
+    if (change) onEdit(change);
   }
 
   return (
@@ -96,12 +95,17 @@ export function TouchUpLayer(props: Props): ReactElement {
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
+      onResponderStart={(event) => event.nativeEvent.touches.length > 1 && follow(event)}
       onResponderMove={follow}
       onResponderRelease={release}
       onResponderTerminate={() => setTouchesPx([])}
     >
       <Svg width="100%" height="100%" pointerEvents="none">
         {tool.kind === 'crop' && <CropFrame {...rectInFrame(crop, frame)} />}
+        {tool.kind === 'eyes' &&
+          eyes.map(({ x, y }, index) => (
+            <EyeMarker key={index} x={frame.x + x * frame.width} y={frame.y + y * frame.height} />
+          ))}
         {tool.kind === 'brush' && isTouching && (
           <Polyline
             points={[touchesPx[0], ...touchesPx].map(({ x, y }) => `${x},${y}`).join(' ')}

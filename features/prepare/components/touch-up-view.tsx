@@ -1,7 +1,9 @@
-import type { SubjectEdits } from '@embroidery/engine/jobs';
+import { faceMarks, type PictureRecipe } from '@embroidery/engine/design';
 import { usePreventRemove } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Header } from '@/components/layout/header';
@@ -9,16 +11,19 @@ import { SafePage } from '@/components/layout/safe-page';
 import { Button, IconButton } from '@/components/ui/button';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
-import type { PictureRecipe } from '@/features/projects/types';
-import { useCutOut } from '../hooks/use-cut-out';
+import type { FramingUndo } from '../hooks/use-framing-undo';
+import { useSubject } from '../hooks/use-subject';
 import type { PictureSteps } from '../picture-steps';
+import { FITTED, heldZoom, MOST_ZOOM } from '../picture-zoom';
+import type { Tool } from '../touch-tools';
 import { SourceCanvas } from './source-canvas';
-import { TouchUpLayer, type Tool } from './touch-up-layer';
+import { TouchUpLayer } from './touch-up-layer';
 
 const KINDS = [
   { value: 'tap', label: 'Tap' },
   { value: 'brush', label: 'Brush' },
   { value: 'crop', label: 'Crop' },
+  { value: 'eyes', label: 'Eyes' },
 ] as const;
 const EFFECTS = [
   { value: false, label: 'Remove' },
@@ -30,52 +35,71 @@ const BRUSHES = [
 ];
 const HINTS: Record<Tool['kind'], string> = {
   tap: 'Tap an area of one colour. Faded parts are not sewn.',
-  brush: 'Paint over the picture. Faded parts are not sewn.',
+  brush: 'Paint over the picture. Two fingers zoom and move it.',
   crop: 'Drag a corner or an edge.',
+  eyes: 'Tap each eye. Drag a ring to move it, or tap it away.',
 };
-const NO_EDITS: SubjectEdits = { crop: undefined, touchUps: undefined };
+const ZOOM_STEP = 2;
 
 interface Props {
   picture: PictureSteps;
   recipe: PictureRecipe;
-  onDone: (edits: SubjectEdits) => void;
+  framing: FramingUndo;
+  onDone: () => void;
 }
 
-export function TouchUpView({ picture, recipe, onDone }: Props): ReactElement {
-  const [history, setHistory] = useState<SubjectEdits[]>([{ crop: recipe.crop, touchUps: recipe.touchUps }]);
+export function TouchUpView({ picture, recipe, framing: { record, undo }, onDone }: Props): ReactElement {
   const [tool, setTool] = useState<Tool>({ kind: 'tap', keep: false, brushRadiusPx: BRUSHES[1].value });
-  const edits = history[history.length - 1];
-  const cutting = useCutOut(picture, { ...recipe, ...edits });
-  const record = (next: SubjectEdits): void => setHistory(next === edits ? history : [...history, next]);
-  usePreventRemove(true, () => onDone(edits));
+  const [zoom, setZoom] = useState(FITTED);
+  const { result, status } = useSubject(picture, recipe);
+  const { crop, touchUps, eyes } = recipe;
+  const shown = { crop, touchUps, eyes: faceMarks(result?.cutOut.faces, eyes).eyes };
+  const kinds = result?.cutOut.style === 'photo' || tool.kind === 'eyes' ? KINDS : KINDS.slice(0, -1);
+  const zoomBy = (factor: number): void => setZoom(heldZoom({ ...zoom, factor: zoom.factor * factor }));
+  usePreventRemove(true, onDone);
 
   const actions = (
     <>
-      <IconButton
-        label="Undo"
-        icon={Undo2}
-        isDisabled={history.length === 1}
-        onPress={() => setHistory(history.slice(0, -1))}
-      />
+      <IconButton label="Undo" icon={Undo2} isDisabled={!undo} onPress={() => undo?.()} />
       <IconButton
         label="Clear all changes"
         icon={RotateCcw}
-        isDisabled={!edits.crop && !edits.touchUps}
-        onPress={() => record(NO_EDITS)}
+        isDisabled={!crop && !touchUps && !eyes}
+        onPress={() => record({ crop: undefined, touchUps: undefined, eyes: undefined })}
       />
     </>
   );
   return (
     <SafePage>
       <Header title="Touch up and crop" headerActions={actions} />
-      <SourceCanvas source={picture.source} subject={cutting.result?.picture} crop={edits.crop}>
-        {(frame) => <TouchUpLayer frame={frame} tool={tool} edits={edits} onEdit={record} />}
-      </SourceCanvas>
+      <View className="flex-1">
+        <SourceCanvas source={picture.source} subject={result?.picture} crop={crop} zoom={zoom}>
+          {(frame) => (
+            <TouchUpLayer frame={frame} zoom={zoom} tool={tool} framing={shown} onEdit={record} onZoom={setZoom} />
+          )}
+        </SourceCanvas>
+        <View className="absolute right-3 top-3 flex-row rounded-[13px] border border-line bg-card p-0.5">
+          <IconButton
+            label="Zoom out"
+            icon={ZoomOut}
+            isDisabled={zoom.factor === 1}
+            onPress={() => zoomBy(1 / ZOOM_STEP)}
+          />
+          <IconButton
+            label="Zoom in"
+            icon={ZoomIn}
+            isDisabled={zoom.factor === MOST_ZOOM}
+            onPress={() => zoomBy(ZOOM_STEP)}
+          />
+        </View>
+      </View>
       <View className="w-full max-w-2xl gap-3 self-center px-5 py-3">
-        <Text variant="hint">{cutting.result ? HINTS[tool.kind] : 'Finding the subject…'}</Text>
-        <Segments label="Tool" options={KINDS} value={tool.kind} onChange={(kind) => setTool({ ...tool, kind })} />
+        <Text variant="hint" numberOfLines={2} className="min-h-10">
+          {status === 'running' && !result ? 'Finding the subject…' : HINTS[tool.kind]}
+        </Text>
+        <Segments label="Tool" options={kinds} value={tool.kind} onChange={(kind) => setTool({ ...tool, kind })} />
         <View className="min-h-12 flex-row gap-3">
-          {tool.kind !== 'crop' && (
+          {(tool.kind === 'tap' || tool.kind === 'brush') && (
             <View className="flex-1">
               <Segments
                 label="Effect"
@@ -96,7 +120,7 @@ export function TouchUpView({ picture, recipe, onDone }: Props): ReactElement {
             </View>
           )}
         </View>
-        <Button label="Done" onPress={() => onDone(edits)} />
+        <Button label="Done" onPress={onDone} />
       </View>
     </SafePage>
   );

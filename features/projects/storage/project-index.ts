@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { formatFor } from '@/features/machines/catalogue';
-import type { Project, ProjectStatus, ProjectSummary } from '../types';
-import { deleteProjectFolder, listProjectIds, pathInProject, readRecord } from './project-folder';
+import { projectSummarySchema, type Project, type ProjectSummary } from '../types';
+import { pathInProject } from './hashed-files';
+import { deleteProjectFolder, listProjectIds, readRecord } from './project-folder';
 
 // The index only saves Home from opening every project. The folders are the truth: an entry is removed before a save
 // and put back after it, and whatever is missing is read from the folder again.
@@ -9,8 +10,8 @@ function entryKey(projectId: string): string {
   return `project-index-1/${projectId}`;
 }
 
-function statusOf({ design, exports }: Project): ProjectStatus {
-  if (!design) return 'draft';
+function statusOf({ design, exports }: Project): ProjectSummary['status'] {
+  if (design.elements.length === 0) return 'draft';
   return exports.length > 0 ? 'exported' : 'digitized';
 }
 
@@ -19,14 +20,14 @@ export function forgetInIndex(projectId: string): Promise<void> {
 }
 
 export async function noteInIndex(project: Project): Promise<ProjectSummary> {
-  const { id, name, updatedAt, files, exports, placement } = project;
+  const { id, name, updatedAt, thumbnail, exports, machineId, design } = project;
   const summary: ProjectSummary = {
     id,
     name,
     updatedAt,
     status: statusOf(project),
-    format: exports[exports.length - 1]?.format ?? formatFor(placement),
-    thumbnailPath: files.thumbnail && pathInProject(id, files.thumbnail),
+    format: exports[exports.length - 1]?.format ?? formatFor({ machineId, hoop: design.hoop }),
+    thumbnailPath: thumbnail && pathInProject(id, thumbnail),
   };
   await AsyncStorage.setItem(entryKey(id), JSON.stringify(summary)).catch(() => undefined);
   return summary;
@@ -34,7 +35,7 @@ export async function noteInIndex(project: Project): Promise<ProjectSummary> {
 
 function parseEntry(projectId: string, entry: string | null | undefined): ProjectSummary | undefined {
   try {
-    const summary = JSON.parse(entry ?? '') as ProjectSummary;
+    const summary = projectSummarySchema.parse(JSON.parse(entry ?? ''));
     return summary.id === projectId ? summary : undefined;
   } catch {
     return undefined;
@@ -43,8 +44,8 @@ function parseEntry(projectId: string, entry: string | null | undefined): Projec
 
 async function summaryFromFolder(id: string): Promise<ProjectSummary | undefined> {
   try {
-    const project = await readRecord(id);
-    if (project) return await noteInIndex(project);
+    const found = await readRecord(id);
+    if (found) return await noteInIndex(found.project);
     await deleteProjectFolder(id);
     return undefined;
   } catch {

@@ -1,4 +1,5 @@
-import { CHART_IDS, THREAD_CHARTS, type ChartId } from '@embroidery/engine/spools';
+import { CHART_IDS, type ChartId } from '@embroidery/engine/design';
+import { THREAD_CHARTS } from '@embroidery/engine/spools';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';

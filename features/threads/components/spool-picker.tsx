@@ -1,5 +1,5 @@
-import type { Thread } from '@embroidery/engine/design';
-import { THREAD_CHARTS, type ChartId } from '@embroidery/engine/spools';
+import type { ChartId, Thread } from '@embroidery/engine/design';
+import { THREAD_CHARTS } from '@embroidery/engine/spools';
 import { useMemo, type ReactElement } from 'react';
 import { PickerSheet } from '@/components/ui/picker-sheet';
 import { ChoiceRow } from '@/components/ui/row';

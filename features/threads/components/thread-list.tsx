@@ -1,5 +1,12 @@
-import { patternFacts, type Pattern, type Thread } from '@embroidery/engine/design';
-import type { ChartId } from '@embroidery/engine/spools';
+import {
+  patternFacts,
+  spoolKey,
+  type ChartId,
+  type PartChoice,
+  type Pattern,
+  type Thread,
+  type ThreadRow as Row,
+} from '@embroidery/engine/design';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -47,44 +54,43 @@ function ThreadRow({ thread, sharePct, isKept, onToggle, onSwap }: ThreadRowProp
 }
 
 interface Props {
-  /** The stitches as they now are, for the threads, their order and their shares. */
+  rows: Row[];
+  /** The stitches as they now are, for the threads' shares. */
   pattern: Pattern;
-  droppedThreads: number[];
   chartId: ChartId;
-  onDroppedChange: (droppedThreads: number[]) => void;
-  onSwap: (threadIndex: number, spool: Thread) => void;
+  onChoose: (row: Row, choice: PartChoice) => void;
 }
 
-/** The threads in sewing order, then the dropped ones. A tap drops or keeps one; the last one always stays. */
-export function ThreadList({ pattern, droppedThreads, chartId, onDroppedChange, onSwap }: Props): ReactElement {
-  const [swapping, setSwapping] = useState<number>();
+/** A tap drops or keeps a thread; the last one always stays. */
+export function ThreadList({ rows, pattern, chartId, onChoose }: Props): ReactElement {
+  const [swapping, setSwapping] = useState<Row>();
   const { threadSharesPct } = useMemo(() => patternFacts(pattern), [pattern]);
-  const order = [...new Set([...pattern.blockThreads, ...droppedThreads])].filter((index) => pattern.threads[index]);
+  const shareOf = (thread: Thread): number =>
+    threadSharesPct[pattern.threads.findIndex((other) => spoolKey(other) === spoolKey(thread))] ?? 0;
 
-  function toggle(index: number): void {
-    if (droppedThreads.includes(index)) onDroppedChange(droppedThreads.filter((dropped) => dropped !== index));
-    else if (order.some((other) => other !== index && !droppedThreads.includes(other)))
-      onDroppedChange([...droppedThreads, index]);
+  function toggle(row: Row): void {
+    if (rows.some((other) => other !== row && other.isSewn && !other.isEdge) || !row.isSewn)
+      onChoose(row, { isSewn: !row.isSewn });
     else showNotice('At least one thread must stay');
   }
 
   return (
     <Section title="Threads" hint="Tap a thread to drop it or keep it.">
-      {order.map((index) => (
+      {rows.map((row, index) => (
         <ThreadRow
           key={index}
-          thread={pattern.threads[index]}
-          sharePct={threadSharesPct[index]}
-          isKept={!droppedThreads.includes(index)}
-          onToggle={() => toggle(index)}
-          onSwap={() => setSwapping(index)}
+          thread={row.thread}
+          sharePct={shareOf(row.thread)}
+          isKept={row.isSewn}
+          onToggle={() => toggle(row)}
+          onSwap={() => setSwapping(row)}
         />
       ))}
-      {swapping !== undefined && pattern.threads[swapping] && (
+      {swapping && (
         <SpoolPicker
           chartId={chartId}
-          current={pattern.threads[swapping]}
-          onPick={(spool) => onSwap(swapping, spool)}
+          current={swapping.thread}
+          onPick={(spool) => onChoose(swapping, { spool })}
           onClose={() => setSwapping(undefined)}
         />
       )}

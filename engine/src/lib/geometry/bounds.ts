@@ -35,3 +35,7 @@ export function transformBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Po
 export function distanceToBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): number {
   return Math.hypot(Math.max(0, minX - x, x - maxX), Math.max(0, minY - y, y - maxY));
 }
+
+export function boundsOverlap(one: Bounds, other: Bounds): boolean {
+  return one.minX <= other.maxX && other.minX <= one.maxX && one.minY <= other.maxY && other.minY <= one.maxY;
+}

@@ -63,13 +63,18 @@ export function subtractRings(ringsMm: Ring[], takenMm: Ring[]): Ring[][] {
   return clip(ClipType.Difference, ringsMm.map(toPath), takenMm.map(toPath));
 }
 
+function inflate(linesMm: Ring[], byMm: number, ends: EndType): Ring[][] {
+  const arcTolerance = ARC_TOLERANCE_MM * UNITS_PER_MM;
+  const paths = inflatePaths(linesMm.map(toPath), byMm * UNITS_PER_MM, JoinType.Round, ends, 2, arcTolerance);
+  return clip(ClipType.Union, paths, null);
+}
+
 /** The pieces of oriented rings grown by a distance, with round corners, or shrunk by a negative one. */
 export function growRings(ringsMm: Ring[], byMm: number): Ring[][] {
-  const paths = ringsMm.map(toPath);
-  const arcTolerance = ARC_TOLERANCE_MM * UNITS_PER_MM;
-  return clip(
-    ClipType.Union,
-    inflatePaths(paths, byMm * UNITS_PER_MM, JoinType.Round, EndType.Polygon, 2, arcTolerance),
-    null,
-  );
+  return inflate(ringsMm, byMm, EndType.Polygon);
+}
+
+/** What a round pen covers along x0, y0, x1, y1, …, or at a single point. */
+export function widenLine(lineMm: Float32Array, widthMm: number): Ring[][] {
+  return inflate([lineMm], widthMm / 2, EndType.Round);
 }

@@ -1,5 +1,4 @@
-import { colourBlocks, type Pattern } from '@embroidery/engine/design';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -12,39 +11,40 @@ const SPOKEN_STEP = 0.05;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
-  pattern: Pattern;
-  sewnShare: SharedValue<number>;
-  /** Where the slider last came to rest. */
-  restingShare: number;
+  label: string;
+  /** Where the thumb is, from 0 to 1. */
+  share: SharedValue<number>;
+  spoken: { least: number; most: number; now: number };
   onRest: (share: number) => void;
+  /** What fills the track. */
+  children?: ReactNode;
 }
 
-/** A slider whose track is the threads in sewing order. Dragging it causes no React render. */
-export function SewingSlider({ pattern, sewnShare, restingShare, onRest }: Props): ReactElement {
+/** A thumb on a track. Dragging it causes no React render. */
+export function Track({ label, share, spoken, onRest, children }: Props): ReactElement {
   const { ink, sheet } = usePalette();
-  const blocks = useMemo(() => colourBlocks(pattern), [pattern]);
   const trackWidth = useSharedValue(0);
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: sewnShare.get() * trackWidth.get() }] }));
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: share.get() * trackWidth.get() }] }));
 
   const gesture = useMemo(() => {
     const moveTo = ({ x }: { x: number }): void => {
       'worklet';
-      sewnShare.set(clamp((x - THUMB / 2) / trackWidth.get(), 0, 1));
+      share.set(clamp((x - THUMB / 2) / trackWidth.get(), 0, 1));
     };
     const finishAt = (event: { x: number }): void => {
       'worklet';
       moveTo(event);
-      scheduleOnRN(onRest, sewnShare.get());
+      scheduleOnRN(onRest, share.get());
     };
     // Only a sideways drag counts, so the sheet can still be pulled from here.
     const drag = Gesture.Pan().activeOffsetX([-4, 4]).failOffsetY([-12, 12]).onUpdate(moveTo).onEnd(finishAt);
     return Gesture.Race(drag, Gesture.Tap().maxDistance(8).onEnd(finishAt));
-  }, [sewnShare, trackWidth, onRest]);
+  }, [share, trackWidth, onRest]);
 
   function step(direction: number): void {
-    const share = clamp(sewnShare.get() + direction * SPOKEN_STEP, 0, 1);
-    sewnShare.set(share);
-    onRest(share);
+    const stepped = clamp(share.get() + direction * SPOKEN_STEP, 0, 1);
+    share.set(stepped);
+    onRest(stepped);
   }
 
   return (
@@ -54,22 +54,20 @@ export function SewingSlider({ pattern, sewnShare, restingShare, onRest }: Props
         collapsable={false}
         // iOS gives `role="slider"` no trait, so VoiceOver could not step it.
         accessibilityRole="adjustable"
-        aria-label="Stitching order"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(restingShare * 100)}
+        aria-label={label}
+        aria-valuemin={spoken.least}
+        aria-valuemax={spoken.most}
+        aria-valuenow={spoken.now}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
         onLayout={({ nativeEvent }) => trackWidth.set(nativeEvent.layout.width - THUMB)}
         style={{ flex: 1, height: 44, justifyContent: 'center' }}
       >
         <View
-          className="h-2.5 flex-row overflow-hidden rounded-full border border-faint"
+          className="h-2.5 flex-row overflow-hidden rounded-full border border-muted bg-raised"
           style={{ marginHorizontal: THUMB / 2 }}
         >
-          {blocks.map(({ thread, start, end }) => (
-            <View key={start} style={{ flex: end - start, backgroundColor: thread.rgb }} />
-          ))}
+          {children}
         </View>
         <Animated.View
           style={[

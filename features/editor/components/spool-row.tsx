@@ -1,0 +1,26 @@
+import type { Thread } from '@embroidery/engine/design';
+import { useState, type ReactElement } from 'react';
+import { Row } from '@/components/ui/row';
+import { Swatch } from '@/components/ui/swatch';
+import { SpoolPicker } from '@/features/threads/components/spool-picker';
+import { spoolNumber, threadName } from '@/features/threads/spool-words';
+import { useEdit } from '../stores/session-context';
+
+export function SpoolRow({ spool, onPick }: { spool: Thread; onPick: (spool: Thread) => void }): ReactElement {
+  const { threadSet } = useEdit();
+  const [isPicking, setIsPicking] = useState(false);
+  const chartId = threadSet.kind === 'chart' ? threadSet.chartId : 'brother';
+  return (
+    <>
+      <Row
+        leading={<Swatch rgb={spool.rgb} />}
+        label={`Thread: ${threadName(spool)}`}
+        detail={spoolNumber(spool)}
+        onPress={() => setIsPicking(true)}
+      />
+      {isPicking && (
+        <SpoolPicker chartId={chartId} current={spool} onPick={onPick} onClose={() => setIsPicking(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { EngineHost } from './link';
+export { runJob, warmEngine } from './run-job';
