@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LEFT_OUT_REASONS, STITCH_TYPES } from './choices';
+import { LEFT_OUT_REASONS, STITCH_TYPES, TONE_FAMILIES } from './choices';
 import { noteSchema } from './note';
 import { patternSchema } from './pattern-schema';
 import { boundsSchema, bytes, floats, gridOf, rgbSchema, typedArray } from './schema-parts';
@@ -46,10 +46,17 @@ const shapeArtworkSchema = z.object({
 });
 export type ShapeArtwork = z.infer<typeof shapeArtworkSchema>;
 
+const shadeListSchema = z.object({
+  /** Distinct colours, four numbers each: CIELAB, and how many times an error counts there. */
+  shadeTable: floats,
+  /** One for each shade of a person's skin, which takes only threads of its own ladder; else zero. */
+  skinShades: bytes.optional(),
+});
+export type ShadeList = z.infer<typeof shadeListSchema>;
+
 /** The few colours that stand for a photo when its threads are chosen. */
 const keyColoursSchema = z.object({
-  /** Laid out like a painting's shades. */
-  shadeTable: floats,
+  ...shadeListSchema.shape,
   /** They add up to 1. */
   weights: floats,
 });
@@ -68,14 +75,11 @@ const paintingArtworkSchema = z.object({
   outline: gridOf(bytes),
   /** For each pixel, its index into `shadeTable`. */
   shades: gridOf(typedArray<Uint16Array>(Uint16Array)),
-  /** The picture's distinct colours, four numbers each: CIELAB, and how many times an error counts there. */
-  shadeTable: floats,
+  ...shadeListSchema.shape,
   /** The way the fur runs, on a coarser grid, packed as painting-outline.ts describes. */
   grain: gridOf(typedArray<Int8Array>(Int8Array)),
-  /** The glints in the eyes, as x0, y0, x1, y1, … in pixels. */
-  catchlights: floats,
-  /** Hairs that stand out from the silhouette, each as x0, y0, x1, y1, … in pixels from its root. */
-  whiskers: z.array(z.object({ line: floats, lab: z.tuple([z.number(), z.number(), z.number()]) })),
+  /** Set for a portrait in tones: it is sewn from a few spools of this family, by lightness alone. */
+  toneFamily: z.enum(TONE_FAMILIES).optional(),
 });
 export type PaintingArtwork = z.infer<typeof paintingArtworkSchema>;
 

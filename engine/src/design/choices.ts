@@ -2,7 +2,7 @@ export const PICTURE_STYLES = ['logo', 'drawing', 'photo'] as const;
 export type PictureStyle = (typeof PICTURE_STYLES)[number];
 
 /** Other ways to sew a photo. They share its cut-out. */
-export const PHOTO_TREATMENTS = ['outline'] as const;
+export const PHOTO_TREATMENTS = ['outline', 'tones'] as const;
 
 export const STYLE_CHOICES = ['auto', ...PICTURE_STYLES, ...PHOTO_TREATMENTS] as const;
 export type StyleChoice = (typeof STYLE_CHOICES)[number];
@@ -13,6 +13,10 @@ export function kindOfChoice(choice: StyleChoice): PictureStyle | 'auto' {
 }
 
 export const DEFAULT_DETAIL_PCT = 50;
+
+export const TONE_FAMILIES = ['sepia', 'grey'] as const;
+export type ToneFamily = (typeof TONE_FAMILIES)[number];
+export const DEFAULT_TONE_FAMILY: ToneFamily = 'sepia';
 
 export const CHART_IDS = ['brother', 'janome', 'sulky', 'robison-anton'] as const;
 export type ChartId = (typeof CHART_IDS)[number];

@@ -1,4 +1,6 @@
+import type { Bounds } from '../lib/geometry/bounds';
 import type { Grid } from '../lib/raster/grid';
+import { inBands, type Task } from '../lib/tasks/task';
 
 /** An outline's pixel holds `EDGE_LEVEL` on the silhouette, and `LEVELS_PER_PX` more for each pixel further in. */
 export const EDGE_LEVEL = 16;
@@ -42,6 +44,24 @@ export function depthMmAt({ outline, pixelMm }: ScaledOutline, x: number, y: num
 
 export function levelOfDepth(depthPx: number): number {
   return Math.min(254, EDGE_LEVEL + LEVELS_PER_PX * depthPx);
+}
+
+/** The box around the silhouette, in pixel edges. It is inside out if nothing is left of the subject. */
+export function* outlineBounds({ width, height, values }: Grid<Uint8Array>): Task<Bounds> {
+  const box = { minX: width, minY: height, maxX: 0, maxY: 0 };
+  yield* inBands(width, height, (top, bottom) => {
+    for (let y = top; y < bottom; y++) {
+      let [left, right] = [0, width];
+      while (left < width && values[y * width + left] < EDGE_LEVEL) left++;
+      if (left === width) continue;
+      while (right > box.maxX && values[y * width + right - 1] < EDGE_LEVEL) right--;
+      box.minX = Math.min(box.minX, left);
+      box.maxX = right;
+      box.minY = Math.min(box.minY, y);
+      box.maxY = y + 1;
+    }
+  });
+  return box;
 }
 
 /**

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { STYLE_CHOICES } from './choices';
+import { STYLE_CHOICES, TONE_FAMILIES } from './choices';
 import { boundsSchema, pointSchema } from './schema-parts';
 import { ALIGNMENTS, MONOGRAM_FRAMES } from './text-layout';
 
@@ -22,6 +22,10 @@ export const pictureRecipeSchema = z.object({
   eyes: z.array(pointSchema).optional(),
   /** How much an outline shows, from 0 for the silhouette and face to 100. */
   detailPct: z.number().min(0).max(100).optional(),
+  /** The spools of a portrait in tones. */
+  toneFamily: z.enum(TONE_FAMILIES).optional(),
+  /** Corrects a photo's light, so that a white coat is sewn in whites and a black one keeps its features. Off unless set. */
+  flatters: z.boolean().optional(),
   /** The longest side of the stitches, before any edit. Until it is set, the hoop decides. */
   sizeMm: z.number().positive().optional(),
   /** The most threads to use. Without it, the picture decides. */

@@ -36,7 +36,7 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
   const marks = subjectFaces(subject, sourcePx, cutOut, recipe);
   const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount, marks };
   const digitizing: Task<Artwork> =
-    cutOut.style === 'photo' ? paintPhoto(subject, options) : traceShapes(subject, options);
+    cutOut.style === 'photo' ? paintPhoto(subject, options, recipe) : traceShapes(subject, options);
   const made = yield* portion(SUBJECT_SHARE, 1, digitizing);
   const artwork = {
     ...made,

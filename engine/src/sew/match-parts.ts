@@ -5,11 +5,10 @@ import type { Thread } from '../design/thread';
 import { rememberEach } from '../lib/tasks/remember';
 import type { Task } from '../lib/tasks/task';
 import { chooseThreads } from '../spools/blends/choose-threads';
-import { CHART_SPOOLS } from '../spools/charts';
+import { chooseTones } from '../spools/blends/tone-ladder';
 import { matchBlocks } from '../spools/match-blocks';
 import { matchShapes } from '../spools/match-shapes';
 import { DEFAULT_THREAD_SET, matchableSpools } from '../spools/thread-set';
-import { trueColourThread } from '../spools/true-colour';
 
 const PAINTING_THREAD_COUNT = 12;
 
@@ -29,8 +28,10 @@ function* matchAnew(artwork: Artwork, { threadSet, threadCount }: SewSettings): 
         spools: yield* matchShapes(artwork.parts, offered, threadCount !== undefined),
       };
     case 'painting': {
-      const free = (): Thread[] => CHART_SPOOLS.map(({ rgb }) => trueColourThread(rgb));
-      const spools = yield* chooseThreads(artwork.keyColours, offered ?? free(), threadCount ?? PAINTING_THREAD_COUNT);
+      const { keyColours, toneFamily } = artwork;
+      const spools = yield* toneFamily
+        ? chooseTones(keyColours, toneFamily, offered, threadCount)
+        : chooseThreads(keyColours, offered, threadCount ?? PAINTING_THREAD_COUNT);
       return {
         parts: layerParts(
           artwork,

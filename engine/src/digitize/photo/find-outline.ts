@@ -1,5 +1,4 @@
 import { EDGE_LEVEL, LEVELS_PER_PX } from '../../design/painting-outline';
-import type { Bounds } from '../../lib/geometry/bounds';
 import { blur } from '../../lib/raster/blur';
 import { findComponents, paintComponents } from '../../lib/raster/components';
 import { distanceTransform } from '../../lib/raster/distance-transform';
@@ -38,22 +37,4 @@ export function* findOutline(picture: Picture, smallestPx: number): Task<Grid<Ui
     }
   });
   return { width, height, values };
-}
-
-/** The box around the silhouette, in pixel edges. It is inside out if nothing is left of the subject. */
-export function* outlineBounds({ width, height, values }: Grid<Uint8Array>): Task<Bounds> {
-  const box = { minX: width, minY: height, maxX: 0, maxY: 0 };
-  yield* inBands(width, height, (top, bottom) => {
-    for (let y = top; y < bottom; y++) {
-      let [left, right] = [0, width];
-      while (left < width && values[y * width + left] < EDGE_LEVEL) left++;
-      if (left === width) continue;
-      while (right > box.maxX && values[y * width + right - 1] < EDGE_LEVEL) right--;
-      box.minX = Math.min(box.minX, left);
-      box.maxX = right;
-      box.minY = Math.min(box.minY, y);
-      box.maxY = y + 1;
-    }
-  });
-  return box;
 }

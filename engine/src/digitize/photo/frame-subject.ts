@@ -1,15 +1,13 @@
-import { TOO_THIN } from '../../design/painting-outline';
+import { outlineBounds, TOO_THIN } from '../../design/painting-outline';
 import { reframed } from '../../design/source-place';
-import { joinBounds, type Bounds } from '../../lib/geometry/bounds';
-import { ringBounds } from '../../lib/geometry/rings';
+import type { Bounds } from '../../lib/geometry/bounds';
 import { InputError } from '../../lib/input-error';
 import type { Grid } from '../../lib/raster/grid';
 import { boundsOfPicture, type Picture } from '../../lib/raster/picture';
 import { resamplePicture, sizeWithLongestSide } from '../../lib/raster/resample';
 import { pictureWithin, subjectBounds } from '../../lib/raster/subject-bounds';
 import type { Task } from '../../lib/tasks/task';
-import { findOutline, outlineBounds } from './find-outline';
-import { findWhiskers } from './whiskers';
+import { findOutline } from './find-outline';
 
 /** About one thread's width. */
 const PIXEL_MM = 0.25;
@@ -24,8 +22,7 @@ const LEAST_FILL = 0.85;
 export interface FramedSubject {
   picture: Picture;
   outline: Grid<Uint8Array>;
-  whiskers: Float32Array[];
-  /** The box around the silhouette and the whiskers, in pixels. */
+  /** The box around the silhouette, in pixels. */
   bounds: Bounds;
   /** Where the whole of the picture that was framed lies, in pixels. */
   subjectPx: Bounds;
@@ -44,10 +41,9 @@ function* frameBox(subject: Picture, box: Bounds, sidePx: number, sizeMm: number
   const [maxX, maxY] = [scaled.width + BORDER_PX, scaled.height + BORDER_PX];
   const picture = pictureWithin(scaled, { minX: -BORDER_PX, minY: -BORDER_PX, maxX, maxY });
   const outline = yield* findOutline(picture, SPECK_MM2 * (sidePx / sizeMm) ** 2);
-  const whiskers = yield* findWhiskers(picture, outline, sizeMm / sidePx);
-  const bounds = joinBounds([yield* outlineBounds(outline), ...whiskers.map(ringBounds)]);
+  const bounds = yield* outlineBounds(outline);
   const subjectPx = reframed(boundsOfPicture(subject), box, { minX: BORDER_PX, minY: BORDER_PX, maxX, maxY });
-  return { picture, outline, whiskers, bounds, subjectPx, pixelMm: sizeMm / longestSide(bounds) };
+  return { picture, outline, bounds, subjectPx, pixelMm: sizeMm / longestSide(bounds) };
 }
 
 /** Crops a picture to its subject, at about a pixel a thread when its longest side is `sizeMm`. */

@@ -1,8 +1,9 @@
 import { EDGE_LEVEL, GRAIN_CELL_PX } from '../../design/painting-outline';
 import { blur } from '../../lib/raster/blur';
-import type { Grid } from '../../lib/raster/grid';
+import type { Grid, Mask } from '../../lib/raster/grid';
 import { inBands, type Task } from '../../lib/tasks/task';
 import type { FramedSubject } from './frame-subject';
+import { Zone } from './zones';
 
 /** Strong edges steer the stitches beside them; elsewhere the wider neighbourhood does. */
 const SCALES = [
@@ -12,8 +13,13 @@ const SCALES = [
 ];
 /** The silhouette steers like an edge with this step in lightness over two pixels. */
 const SILHOUETTE_STEP = 40;
-/** Where a picture has no grain at all, the stitches slant. */
-const DEFAULT_SINE = -1e-3;
+/**
+ * Stitches slant, as in an engraving, unless the picture's own grain is stronger than this. On skin only the clearest
+ * edges turn them, because stitches that follow faint shading read as wrinkles.
+ */
+const SLANT = 0.3;
+const SKIN_SLANT = 5;
+const SKIN_FEATHER_MM = 1;
 
 type Doubled = [cosines: Float32Array, sines: Float32Array];
 
@@ -65,17 +71,29 @@ function addScale(
   }
 }
 
-function packCells([cosines, sines]: Doubled, values: Int8Array, start: number, end: number): void {
+function packCells([cosines, sines]: Doubled, skin: Float32Array, values: Int8Array, start: number, end: number): void {
   for (let i = start; i < end; i++) {
-    const sine = sines[i] + DEFAULT_SINE;
+    const sine = sines[i] - SLANT - SKIN_SLANT * skin[i];
     const scale = 127 / (Math.sqrt(cosines[i] * cosines[i] + sine * sine) + 1e-9);
     values[2 * i] = cosines[i] * scale;
     values[2 * i + 1] = sine * scale;
   }
 }
 
+function* skinShares(zones: Mask, width: number, height: number, sigmaCells: number): Task<Float32Array> {
+  const values = new Float32Array(width * height);
+  if (!zones.values.includes(Zone.Skin)) return values;
+  yield* inBands(width, height, (top, bottom) => {
+    for (let y = top; y < bottom; y++) {
+      for (let x = 0; x < width; x++)
+        values[y * width + x] = zones.values[GRAIN_CELL_PX * (y * zones.width + x)] === Zone.Skin ? 1 : 0;
+    }
+  });
+  return (yield* blur({ width, height, values }, sigmaCells)).values;
+}
+
 /** The way that fur, feathers, petals and edges run at each place. */
-export function* findGrain({ outline, pixelMm }: FramedSubject, lab: Float32Array): Task<Grid<Int8Array>> {
+export function* findGrain({ outline, pixelMm }: FramedSubject, lab: Float32Array, zones: Mask): Task<Grid<Int8Array>> {
   const [width, height] = [Math.ceil(outline.width / GRAIN_CELL_PX), Math.ceil(outline.height / GRAIN_CELL_PX)];
   const edges: Doubled = [new Float32Array(width * height), new Float32Array(width * height)];
   const sum: Doubled = [new Float32Array(width * height), new Float32Array(width * height)];
@@ -88,7 +106,8 @@ export function* findGrain({ outline, pixelMm }: FramedSubject, lab: Float32Arra
     const sines = (yield* blur({ width, height, values: edges[1] }, sigmaCells)).values;
     yield* inBands(width, height, (top, bottom) => addScale(sum, [cosines, sines], scale, top * width, bottom * width));
   }
+  const skin = yield* skinShares(zones, width, height, SKIN_FEATHER_MM / pixelMm / GRAIN_CELL_PX);
   const values = new Int8Array(2 * width * height);
-  yield* inBands(width, height, (top, bottom) => packCells(sum, values, top * width, bottom * width));
+  yield* inBands(width, height, (top, bottom) => packCells(sum, skin, values, top * width, bottom * width));
   return { width, height, values };
 }

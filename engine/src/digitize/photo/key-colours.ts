@@ -1,56 +1,66 @@
 import type { KeyColours } from '../../design/artwork';
 import type { Lab } from '../../lib/colour/lab';
+import { sumOf } from '../../lib/sum';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { isSkin } from '../../spools/blends/streak';
-import type { Shades } from './shades';
+import { colourBin, type Shades } from './shades';
+import { Zone } from './zones';
 
-const MOST_KEY_COLOURS = 240;
-
+const MOST_KEY_COLOURS = 180;
 const LIGHTNESS_STEP = 7;
-const COLOUR_STEP = 9;
-/** Under 1, so that a small patch of its own colour, such as an iris, counts for more than its area. */
-const AREA_EXPONENT = 0.75;
-/** For skin near the features, which is a face. */
-const SKIN_WEIGHT = 3;
+const COLOUR_STEP = 7;
+/** Under 1, so that a small patch of its own colour, such as a collar, counts for more than its area. */
+const AREA_EXPONENT = 0.7;
+/** However small they are, these zones have at least this say in the choice of threads, against 1 for the whole. */
+const RESERVED = { skin: 0.5, feature: 0.15, eye: 0.2 };
+/** The finishing stitches of an eye or a mouth blend little, so streaks count this many times there. */
+const FEATURE_EMPHASIS = 1.5;
 
-/** Shades of about one colour, all in features or all outside them. The sums are weighted. */
+/** Shades of about one colour in one zone. The sums are weighted by area. */
 interface Group {
   sums: Lab;
-  weight: number;
-  emphasis: number;
+  areaPx: number;
+  zone: number;
 }
 
-/** Steps widen away from grey, as the eye's do. */
-function colourBin(value: number): number {
-  return Math.round((Math.sign(value) * Math.log1p(Math.abs(value) / 40) * 50) / COLOUR_STEP) + 16;
-}
-
-function addShade(groups: Map<number, Group>, { shadeTable, weights }: Shades, shade: number): void {
-  const [lightness, a, b] = [shadeTable[4 * shade], shadeTable[4 * shade + 1], shadeTable[4 * shade + 2]];
-  const emphasis = shadeTable[4 * shade + 3] > 1 ? 2 : 1;
-  const bin = ((Math.floor(lightness / LIGHTNESS_STEP) * 32 + colourBin(a)) * 32 + colourBin(b)) * 2 + emphasis;
-  const group = groups.get(bin) ?? { sums: [0, 0, 0], weight: 0, emphasis };
+function addShade(groups: Map<number, Group>, { shadeTable, areasPx, zones }: Shades, shade: number): void {
+  const at = 4 * shade;
+  const zone = zones[shade] === Zone.Face ? Zone.Body : zones[shade];
+  const colour = 32 * colourBin(shadeTable[at + 1], COLOUR_STEP) + colourBin(shadeTable[at + 2], COLOUR_STEP);
+  const bin = 8 * (1024 * Math.floor(shadeTable[at] / LIGHTNESS_STEP) + colour) + zone;
+  const group = groups.get(bin) ?? { sums: [0, 0, 0], areaPx: 0, zone };
   groups.set(bin, group);
-  for (let axis = 0; axis < 3; axis++) group.sums[axis] += weights[shade] * shadeTable[4 * shade + axis];
-  group.weight += weights[shade];
+  for (let axis = 0; axis < 3; axis++) group.sums[axis] += areasPx[shade] * shadeTable[at + axis];
+  group.areaPx += areasPx[shade];
+}
+
+/** Each group's weight: by its area, then raised for a zone that would have less than its reserved say. */
+function weigh(groups: Group[]): number[] {
+  const weights = groups.map(({ areaPx }) => areaPx ** AREA_EXPONENT);
+  const total = sumOf(weights);
+  const factors = [0, 0, RESERVED.skin, RESERVED.feature, RESERVED.eye].map((share, zone) =>
+    Math.max(1, (share * total) / sumOf(weights.filter((_, i) => groups[i].zone === zone))),
+  );
+  return weights.map((weight, i) => weight * factors[groups[i].zone]);
 }
 
 export function* findKeyColours(shades: Shades): Task<KeyColours> {
-  const groups = new Map<number, Group>();
-  yield* inChunks(shades.weights.length, 1024, (start, end) => {
-    for (let shade = start; shade < end; shade++) if (shades.weights[shade] > 0) addShade(groups, shades, shade);
+  const bins = new Map<number, Group>();
+  yield* inChunks(shades.areasPx.length, 1024, (start, end) => {
+    for (let shade = start; shade < end; shade++) if (shades.areasPx[shade] > 0) addShade(bins, shades, shade);
   });
-  const keys = [...groups.values()]
-
-    .map(({ sums, weight, emphasis }) => {
-      const lab = sums.map((sum) => sum / weight) as Lab;
-      return { lab, emphasis, weight: weight ** AREA_EXPONENT * (emphasis > 1 && isSkin(...lab) ? SKIN_WEIGHT : 1) };
-    })
+  const groups = [...bins.values()];
+  const keys = weigh(groups)
+    .map((weight, i) => ({ ...groups[i], weight }))
     .sort((one, other) => other.weight - one.weight)
     .slice(0, MOST_KEY_COLOURS);
-  const total = keys.reduce((sum, { weight }) => sum + weight, 0);
+  const total = sumOf(keys.map(({ weight }) => weight));
+  const entries = keys.flatMap(({ sums, areaPx, zone }) => [
+    ...sums.map((sum) => sum / areaPx),
+    zone >= Zone.Feature ? FEATURE_EMPHASIS : 1,
+  ]);
   return {
-    shadeTable: Float32Array.from(keys.flatMap(({ lab, emphasis }) => [...lab, emphasis])),
+    shadeTable: Float32Array.from(entries),
+    skinShades: Uint8Array.from(keys, ({ zone }) => (zone === Zone.Skin ? 1 : 0)),
     weights: Float32Array.from(keys, ({ weight }) => weight / total),
   };
 }

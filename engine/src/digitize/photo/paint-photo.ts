@@ -1,36 +1,49 @@
 import type { PaintingArtwork } from '../../design/artwork';
+import { DEFAULT_TONE_FAMILY } from '../../design/choices';
 import { outlineSizeMm } from '../../design/design-box';
+import { mapMarks, type FaceMarks } from '../../design/face-marks';
+import type { PictureRecipe } from '../../design/recipe';
+import { placeOfPoint, pointOfPlace } from '../../design/source-place';
 import { centreOf, transformBounds } from '../../lib/geometry/bounds';
-import type { Picture } from '../../lib/raster/picture';
+import { boundsOfPicture, type Picture } from '../../lib/raster/picture';
 import type { Task } from '../../lib/tasks/task';
 import type { DigitizeOptions } from '../picture/digitize-options';
-import { strengthenAccents } from './accent-shades';
-import { findCatchlights } from './catchlights';
-import { findFeatures } from './features';
 import { frameSubject } from './frame-subject';
 import { findGrain } from './grain';
+import { guessEyes } from './guess-eyes';
 import { findKeyColours } from './key-colours';
+import { findPixelColours } from './pixel-colours';
+import { flatter, toTones } from './relight';
 import { findShades } from './shades';
-import { findTones } from './tones';
-import { colourAlong } from './whiskers';
+import { findZones } from './zones';
+
+const NO_MARKS: FaceMarks = { faces: [], eyes: [] };
 
 /** Studies a photo, whose alpha marks the subject, for everything that `stitchPainting` needs. */
-export function* paintPhoto(subject: Picture, { sizeMm }: Omit<DigitizeOptions, 'style'>): Task<PaintingArtwork> {
+export function* paintPhoto(
+  subject: Picture,
+  { sizeMm, marks = NO_MARKS }: Omit<DigitizeOptions, 'style'>,
+  recipe: Partial<PictureRecipe> = {},
+): Task<PaintingArtwork> {
   yield { step: 'Studying the photo', fraction: 0 };
   const framed = yield* frameSubject(subject, outlineSizeMm(sizeMm));
-  const tones = yield* findTones(framed);
-  const { spots, focus } = yield* findFeatures(tones.lightness, framed.outline);
+  const { outline, bounds, pixelMm, subjectPx } = framed;
+  const colours = yield* findPixelColours(framed);
+  const known = mapMarks(marks, (point) => pointOfPlace(placeOfPoint(point, boundsOfPicture(subject)), subjectPx));
+  const guess = known.eyes.length > 0 ? { spots: [] } : yield* guessEyes(colours.lightness, outline);
+  const zones = yield* findZones({ ...known, ...guess }, colours.lab, outline);
   yield { step: 'Following the shapes', fraction: 0.45 };
-  const grain = yield* findGrain(framed, tones.lab);
+  const grain = yield* findGrain(framed, colours.lab, zones);
   yield { step: 'Finding the shades', fraction: 0.7 };
-  const shades = yield* findShades(tones, framed.outline, focus);
-  yield* strengthenAccents(shades);
-  const keyColours = yield* findKeyColours(shades);
-  const { outline, bounds, pixelMm } = framed;
+  const shades = yield* findShades(colours, outline, zones);
+  const toneFamily = recipe.style === 'tones' ? (recipe.toneFamily ?? DEFAULT_TONE_FAMILY) : undefined;
+  if (recipe.flatters) flatter(shades);
+  yield;
+  if (toneFamily) toTones(shades, toneFamily);
   return {
     kind: 'painting',
-    keyColours,
-    frameMm: transformBounds(framed.subjectPx, centreOf(bounds), pixelMm),
+    keyColours: yield* findKeyColours(shades),
+    frameMm: transformBounds(subjectPx, centreOf(bounds), pixelMm),
     notes: [],
     widthMm: (bounds.maxX - bounds.minX) * pixelMm,
     heightMm: (bounds.maxY - bounds.minY) * pixelMm,
@@ -38,8 +51,8 @@ export function* paintPhoto(subject: Picture, { sizeMm }: Omit<DigitizeOptions, 
     outline,
     shades: shades.shades,
     shadeTable: shades.shadeTable,
+    skinShades: shades.skinShades,
     grain,
-    catchlights: findCatchlights(tones.lightness, spots),
-    whiskers: framed.whiskers.map((line) => ({ line, lab: colourAlong(line, framed.picture) })),
+    toneFamily,
   };
 }

@@ -1,24 +1,36 @@
-import type { PaintingArtwork } from '../../design/artwork';
+import type { PaintingArtwork, ShadeList } from '../../design/artwork';
 import type { Lab } from '../../lib/colour/lab';
 import type { Grid } from '../../lib/raster/grid';
 import { inChunks, portion, type Task } from '../../lib/tasks/task';
 import { tabulateBlends, type BlendTable } from '../../spools/blends/blend-table';
+import { byLightness } from '../../spools/blends/tone-ladder';
 import { colourLanes } from './colour-lanes';
 import { traceLanes, type Lanes } from './lanes';
 
 /**
  * The surface of a painting at one size: which thread shows at each point of each lane.
- * Threads are numbered here by layer, in sewing order and without the dropped ones.
+ * Threads are numbered here by layer, lightest first and without the dropped ones.
  */
 export interface Canvas {
   outline: Grid<Uint8Array>;
+  /** For each pixel, its shade. */
+  picture: Grid<Uint16Array>;
+  grain: Grid<Int8Array>;
   pixelMm: number;
-  lanes: Lanes;
+  shadeList: ShadeList;
+  threadLabs: Lab[];
   table: BlendTable;
+  lanes: Lanes;
   /** For each point, the shade that the picture has there. */
   shades: Uint16Array;
   /** For each point, the layer that shows there. */
   layers: Uint8Array;
+}
+
+/** Runs in one layer's thread, each as x0, y0, x1, y1, … in the canvas's millimetres, as they lie on the pulled cloth. */
+export interface Block {
+  layer: number;
+  runs: number[][];
 }
 
 function* shadesUnder({ x, y }: Lanes, { width, values }: Grid<Uint16Array>, pixelMm: number): Task<Uint16Array> {
@@ -29,10 +41,15 @@ function* shadesUnder({ x, y }: Lanes, { width, values }: Grid<Uint16Array>, pix
   return shades;
 }
 
-export function* planCanvas(artwork: PaintingArtwork, pixelMm: number, threadLabs: Lab[]): Task<Canvas> {
-  const table = yield* tabulateBlends(artwork.shadeTable, threadLabs);
-  const lanes = yield* portion(0, 0.35, traceLanes(artwork, pixelMm));
-  const shades = yield* shadesUnder(lanes, artwork.shades, pixelMm);
-  const layers = yield* portion(0.35, 1, colourLanes(lanes, shades, table));
-  return { outline: artwork.outline, pixelMm, lanes, table, shades, layers };
+export function* planCanvas(artwork: PaintingArtwork, scale: number, layerLabs: Lab[]): Task<Canvas> {
+  const { outline, shades: picture, grain } = artwork;
+  const pixelMm = artwork.pixelMm * scale;
+  const { shades: shadeList, threadLabs } = artwork.toneFamily
+    ? byLightness(artwork, layerLabs)
+    : { shades: artwork, threadLabs: layerLabs };
+  const table = yield* tabulateBlends(shadeList, threadLabs);
+  const lanes = yield* portion(0, 0.45, traceLanes(artwork, pixelMm));
+  const shades = yield* shadesUnder(lanes, picture, pixelMm);
+  const layers = yield* portion(0.45, 1, colourLanes(lanes, shades, table));
+  return { outline, picture, grain, pixelMm, shadeList, threadLabs, table, lanes, shades, layers };
 }

@@ -9,6 +9,7 @@ const MIXING_TOTAL = 1 + 2 * MIXING.reduce((sum, weight) => sum + weight);
 const OVERHANG = 0.3;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
 const CHANGE_COST = 100;
+const FEATURE_CHANGE_COST = 50;
 /** Each end of a stroke needs a link to the next, which shows about as much as this many steps of its thread. */
 const LINK_STEPS = 3;
 /** A thread that streaks this much more than the plainest one cannot help a blend, so its errors are not worked out. */
@@ -87,7 +88,7 @@ class LanePainter {
   private priceChoices(first: number, count: number): void {
     const { layers, shades, around, costs, cheapest, carriedOn } = this;
     const { sides } = this.lanes;
-    const { values, threadCount, leastStreaks } = this.table;
+    const { values, threadCount, leastStreaks, emphases } = this.table;
     const overhang = OVERHANG;
     const linkSteps = LINK_STEPS;
     const mixingTotal = MIXING_TOTAL;
@@ -134,7 +135,7 @@ class LanePainter {
         cheapest[step] = layer;
       }
       carriedOn[step] = carried;
-      costOfChange = least + CHANGE_COST;
+      costOfChange = least + (emphases[shades[point]] > 2 ? FEATURE_CHANGE_COST : CHANGE_COST);
     }
   }
 }

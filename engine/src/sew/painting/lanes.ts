@@ -4,11 +4,12 @@ import type { Grid } from '../../lib/raster/grid';
 import { inBands, type Task } from '../../lib/tasks/task';
 import { LaneIndex, STEP_MM } from './lane-index';
 
-/** Lanes start this far apart. As they crowd and spread, they average the 0.2 mm of a 0.4 mm spacing. */
-const LANE_PITCH_MM = 0.22;
-/** A lane ends when it comes this close to another, and a new one starts where there is this much room. */
-const CROWDED_MM = 0.45 * LANE_PITCH_MM;
-const ROOM_MM = 0.56 * LANE_PITCH_MM;
+/** Lanes start this far apart in white, and closer towards black, through which the least gap glares. */
+const WHITE_PITCH_MM = 0.24;
+const BLACK_PITCH_MM = 0.18;
+/** In pitches: a lane ends when it comes this close to another, and a new one starts where there is this much room. */
+const CROWDED = 0.42;
+const ROOM = 0.5;
 const LEAST_POINTS = 2;
 const MOST_POINTS = 250;
 /** The cosine of the sharpest turn in one step. */
@@ -30,23 +31,31 @@ class LaneTracer {
   readonly index: LaneIndex;
   readonly starts = [0];
   readonly sides: Int32Array;
+  private readonly outline: Grid<Uint8Array>;
+  private readonly grain: Grid<Int8Array>;
+  private readonly shades: Grid<Uint16Array>;
+  /** For each shade. */
+  private readonly pitchesMm: Float32Array;
   private dx = 1;
   private dy = 0;
 
   constructor(
-    private readonly outline: Grid<Uint8Array>,
-    private readonly grain: Grid<Int8Array>,
+    { outline, grain, shades, shadeTable }: PaintingArtwork,
     private readonly pixelMm: number,
     capacity: number,
   ) {
+    [this.outline, this.grain, this.shades] = [outline, grain, shades];
+    this.pitchesMm = new Float32Array(shadeTable.length / 4).map(
+      (_, shade) => BLACK_PITCH_MM + ((WHITE_PITCH_MM - BLACK_PITCH_MM) * shadeTable[4 * shade]) / 100,
+    );
     this.index = new LaneIndex(outline.width * pixelMm, outline.height * pixelMm, capacity);
     this.sides = new Int32Array(2 * capacity).fill(-1);
   }
 
   /** The point of a lane through (x, y), tracing a new lane if none passes there. It is -1 if none can. */
-  laneAt(x: number, y: number, dx: number, dy: number): number {
+  laneAt(x: number, y: number, dx: number, dy: number, pitchMm: number): number {
     const { index } = this;
-    const existing = index.beside(x, y, dx, dy, ROOM_MM);
+    const existing = index.beside(x, y, dx, dy, ROOM * pitchMm);
     if (existing >= 0 || !this.isInside(x, y) || index.count + 2 * MOST_POINTS + 1 > index.x.length) return existing;
     const first = index.count;
     index.add(x, y);
@@ -72,10 +81,10 @@ class LaneTracer {
       if (values[at] < EDGE_LEVEL || (values[at - 1] >= EDGE_LEVEL && values[at - width] >= EDGE_LEVEL)) continue;
       const x = (column + 0.5) * pixelMm;
       this.turnWithGrain(x, y, 1, 0);
-      if (index.beside(x, y, this.dx, this.dy, LANE_PITCH_MM) >= 0) continue;
+      if (index.beside(x, y, this.dx, this.dy, WHITE_PITCH_MM) >= 0) continue;
       const isFirst = this.starts.length === 1;
       // The first lane is flanked before any other starts, so that the rest line up with it.
-      if (this.laneAt(x, y, this.dx, this.dy) >= 0 && isFirst) return;
+      if (this.laneAt(x, y, this.dx, this.dy, WHITE_PITCH_MM) >= 0 && isFirst) return;
     }
   }
 
@@ -89,15 +98,21 @@ class LaneTracer {
       const from = point < last ? point : point - 1;
       const dx = (x[from + 1] - x[from]) / STEP_MM;
       const dy = (y[from + 1] - y[from]) / STEP_MM;
-      for (let side = 0, offMm = LANE_PITCH_MM; side < 2; side++, offMm = -offMm) {
+      const pitchMm = this.pitchAt(x[point], y[point]);
+      for (let side = 0, offMm = pitchMm; side < 2; side++, offMm = -offMm) {
         if (sides[2 * point + side] >= 0) continue;
-        const other = this.laneAt(x[point] + dy * offMm, y[point] - dx * offMm, dx, dy);
+        const other = this.laneAt(x[point] + dy * offMm, y[point] - dx * offMm, dx, dy, pitchMm);
         sides[2 * point + side] = other;
         // Where its lane runs the same way, this point is that one's neighbour too, which saves a search.
         const ahead = other > last ? (x[other + 1] - x[other]) * dx + (y[other + 1] - y[other]) * dy : 0;
         if (ahead > 0.9 * STEP_MM && ahead < 1.01 * STEP_MM) sides[2 * other + 1 - side] = point;
       }
     }
+  }
+
+  private pitchAt(x: number, y: number): number {
+    const { shades, pixelMm } = this;
+    return this.pitchesMm[shades.values[((y / pixelMm) | 0) * shades.width + ((x / pixelMm) | 0)]];
   }
 
   private isInside(x: number, y: number): boolean {
@@ -114,7 +129,7 @@ class LaneTracer {
       dy = this.dy;
       x += dx * STEP_MM;
       y += dy * STEP_MM;
-      if (!this.isInside(x, y) || index.beside(x, y, dx, dy, CROWDED_MM) >= 0) return;
+      if (!this.isInside(x, y) || index.beside(x, y, dx, dy, CROWDED * this.pitchAt(x, y)) >= 0) return;
       index.add(x, y);
     }
   }
@@ -153,10 +168,11 @@ function* areaPx({ width, height, values }: Grid<Uint8Array>): Task<number> {
 }
 
 /** Grows lanes side by side from a first one, until every part of the subject is full. */
-export function* traceLanes({ outline, grain }: PaintingArtwork, pixelMm: number): Task<Lanes> {
+export function* traceLanes(artwork: PaintingArtwork, pixelMm: number): Task<Lanes> {
+  const { outline } = artwork;
   const areaMm2 = (yield* areaPx(outline)) * pixelMm ** 2;
-  const expected = areaMm2 / (LANE_PITCH_MM * STEP_MM);
-  const tracer = new LaneTracer(outline, grain, pixelMm, Math.ceil(1.4 * expected) + 8 * MOST_POINTS);
+  const expected = areaMm2 / (BLACK_PITCH_MM * STEP_MM);
+  const tracer = new LaneTracer(artwork, pixelMm, Math.ceil(1.4 * expected) + 8 * MOST_POINTS);
   const { index, starts } = tracer;
   let lane = 0;
   let pauseAt = 0;

@@ -13,7 +13,7 @@ const TRIM_COST = 3200;
 /** A chain is reached only by travel that costs at most this many times its worth. */
 const COST_PER_WORTH = 2;
 /** A run of thread must be worth this much to earn its trim. */
-const LEAST_RUN_WORTH = 2400;
+const LEAST_RUN_WORTH = 6000;
 /** That price has doubled once a layer has this many runs for each millimetre of the painting's side. */
 const RUNS_PER_MM = 0.045;
 const TRAVEL = { stitchMm: 3.5, toleranceMm: 0.4 };
@@ -139,7 +139,7 @@ function* keepWorthwhile(runs: Run[], strokes: Strokes, canvas: Canvas): Task<nu
  * For each layer, its runs of holes as x0, y0, x1, y1, … in mm. Layers are routed last first: each then knows what
  * will cover it, and can hand the strokes that are not worth reaching down to an earlier one.
  */
-export function* routeLayers(canvas: Canvas, pullMm: number): Task<number[][][]> {
+export function* routeLayers(canvas: Canvas): Task<number[][][]> {
   const { threadCount } = canvas.table;
   const map = new TravelMap(canvas);
   const ground = { canvas, map, finder: new WayFinder(map) };
@@ -147,7 +147,7 @@ export function* routeLayers(canvas: Canvas, pullMm: number): Task<number[][][]>
   const layers: number[][][] = [];
   for (let layer = threadCount - 1; layer >= 0; layer--) {
     yield { step: 'Joining the stitches', fraction: layers.length / threadCount };
-    const strokes = yield* findStrokes(canvas, map, layer, pullMm);
+    const strokes = yield* findStrokes(canvas, map, layer);
     yield* map.openLayer(layer, strokes.shown);
     const chains = yield* chainStrokes(strokes, map);
     const runs = yield* new LayerRouter(ground, strokes, chains).route();

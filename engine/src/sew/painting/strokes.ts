@@ -9,11 +9,10 @@ import type { TravelMap } from './travel-map';
 const LONGEST_BRIDGE = 6;
 /** A stroke reaches this far under the later thread that follows it, so that no cloth opens between them. */
 const UNDERLAP_MM = 0.3;
+/** And every end reaches this much further, to make up for the holes' rounding. */
+const OVERLAP_MM = 0.05;
 /** Even a stroke that only tints its neighbours is worth this much a step. */
 const LEAST_WORTH = 10;
-/** The darkest layers draw the lids and the mouth, where a few stitches are worth a trim of their own. */
-const LINE_LAYERS = 3;
-const FEATURE_LINE_WORTH = 3;
 /** A stroke of fewer steps than this is left out where the thread already lies thick: it would be buried. */
 const SHORT_STROKE = 6;
 const POINTS_PER_CHUNK = 8192;
@@ -50,12 +49,11 @@ function worthOf(canvas: Canvas, first: number, last: number): number {
   const layer = layers[first];
   if (layer === 0) return Infinity;
   const other = understudy(canvas, (first + last) >> 1, layer);
-  const featureWorth = layer >= table.threadCount - LINE_LAYERS ? FEATURE_LINE_WORTH : 1;
   let worth = 0;
   for (let point = first; point <= last; point++) {
     if (layers[point] !== layer) continue;
     const gain = lineCost(table, shades[point], other) - lineCost(table, shades[point], layer);
-    worth += (gain > LEAST_WORTH ? gain : LEAST_WORTH) * (table.emphases[shades[point]] > 1 ? featureWorth : 1);
+    worth += gain > LEAST_WORTH ? gain : LEAST_WORTH;
   }
   return worth;
 }
@@ -68,7 +66,7 @@ function reachPastLaneMm(canvas: Canvas, x: number, y: number, stepX: number, st
 }
 
 /** Adds the end at `point`, which faces up (`way` 1) or down (-1) its lane, whose last point that way is `laneEnd`. */
-function addEnd(strokes: Strokes, canvas: Canvas, point: number, way: number, laneEnd: number, pullMm: number): void {
+function addEnd(strokes: Strokes, canvas: Canvas, point: number, way: number, laneEnd: number): void {
   const { x, y } = canvas.lanes;
   const from = point === laneEnd ? point - way : point;
   const stepX = x[from + way] - x[from];
@@ -77,14 +75,14 @@ function addEnd(strokes: Strokes, canvas: Canvas, point: number, way: number, la
     point === laneEnd
       ? reachPastLaneMm(canvas, x[point], y[point], stepX, stepY)
       : STEP_MM / 2 + (canvas.layers[point + way] > strokes.layer ? UNDERLAP_MM : 0);
-  const steps = (reachMm + pullMm) / STEP_MM;
+  const steps = (reachMm + OVERLAP_MM) / STEP_MM;
   strokes.points.push(point);
   strokes.beyond.push(point === laneEnd ? strokes.layer : canvas.layers[point + way]);
   strokes.x.push(x[point] + steps * stepX);
   strokes.y.push(y[point] + steps * stepY);
 }
 
-function addLane(strokes: Strokes, canvas: Canvas, lane: number, pullMm: number, map: TravelMap): void {
+function addLane(strokes: Strokes, canvas: Canvas, lane: number, map: TravelMap): void {
   const { layers } = canvas;
   const { layer } = strokes;
   const start = canvas.lanes.starts[lane];
@@ -97,19 +95,19 @@ function addLane(strokes: Strokes, canvas: Canvas, lane: number, pullMm: number,
     }
 
     if (last - first >= SHORT_STROKE || !map.isCrowded((first + last) >> 1)) {
-      addEnd(strokes, canvas, first, -1, start, pullMm);
-      addEnd(strokes, canvas, last, 1, end - 1, pullMm);
+      addEnd(strokes, canvas, first, -1, start);
+      addEnd(strokes, canvas, last, 1, end - 1);
       strokes.worth.push(worthOf(canvas, first, last));
     }
     first = last;
   }
 }
 
-export function* findStrokes(canvas: Canvas, map: TravelMap, layer: number, pullMm: number): Task<Strokes> {
+export function* findStrokes(canvas: Canvas, map: TravelMap, layer: number): Task<Strokes> {
   const strokes: Strokes = { layer, points: [], beyond: [], x: [], y: [], worth: [], shown: [] };
   const { starts } = canvas.lanes;
   for (let lane = 0, pauseAt = POINTS_PER_CHUNK; lane < starts.length - 1; lane++) {
-    addLane(strokes, canvas, lane, pullMm, map);
+    addLane(strokes, canvas, lane, map);
     if (starts[lane] < pauseAt) continue;
     pauseAt = starts[lane] + POINTS_PER_CHUNK;
     yield;

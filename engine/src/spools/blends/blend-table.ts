@@ -1,3 +1,4 @@
+import type { ShadeList } from '../../design/artwork';
 import type { Lab } from '../../lib/colour/lab';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { streakOf, streakRules } from './streak';
@@ -11,13 +12,12 @@ export interface BlendTable {
    * The fourth is the cost of seeing it as a streak, in those units squared.
    */
   values: Float32Array;
-  /** For each shade: the streak cost of its plainest thread, and how many times an error counts there. */
+  /** For each shade: the streak cost of its plainest thread, how many times an error counts there, and whether it is skin. */
   leastStreaks: Float32Array;
   emphases: Float32Array;
+  isSkin: Uint8Array;
 }
 
-/** In a feature, streaks count for more than errors do, so that an eye gets flat, crisp colours. */
-const FEATURE_FLATNESS = 1.2;
 /** How much of its squared error is left of a single line once the eye has blurred it. */
 const LINE_SHARE = 0.2;
 /** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */
@@ -37,46 +37,55 @@ function curvesOf(lightness: number, a: number, b: number): number[] {
   return [y + a / 500, y, y - b / 200];
 }
 
+/** X, Y and Z as shares of white's. Unlike CIELAB, they add up where threads mix. */
+export function lightOf(lab: Lab): number[] {
+  return curvesOf(lab[0], lab[1], lab[2]).map(linearOfCurve);
+}
+
 /** `threads` holds six numbers a thread: its CIELAB and its XYZ. */
 function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Float32Array): void {
-  const { values, leastStreaks, emphases } = table;
+  const { values, leastStreaks } = table;
   const curves = curvesOf(lab[0], lab[1], lab[2]);
   const linear = curves.map(linearOfCurve);
   const slopes = curves.map(slopeOfCurve);
-  const rules = streakRules(lab);
+  const rules = streakRules(lab, table.isSkin[shade] !== 0);
   const { hueA, hueB, chromaScale, hueScale, chroma } = rules;
   // As in CIEDE2000, a tinge of red or green tells more in a neutral colour.
   const redScale = 1 + 0.5 / (1 + (chroma / 25) ** 4);
-  const errorScale = Math.sqrt(emphases[shade]);
-  const streakScale = emphases[shade] ** FEATURE_FLATNESS;
   for (let at = 0, to = 4 * shade * table.threadCount; at < threads.length; at += 6, to += 4) {
     const curveY = (threads[at + 4] - linear[1]) * slopes[1];
     const errorA = 500 * redScale * ((threads[at + 3] - linear[0]) * slopes[0] - curveY);
     const errorB = 200 * (curveY - (threads[at + 5] - linear[2]) * slopes[2]);
     const along = (errorA * hueA + errorB * hueB) * chromaScale;
     const across = (errorB * hueA - errorA * hueB) * hueScale;
-    values[to] = 116 * curveY * errorScale;
-    values[to + 1] = (along * hueA - across * hueB) * errorScale;
-    values[to + 2] = (along * hueB + across * hueA) * errorScale;
-    values[to + 3] = streakOf(rules, threads[at], threads[at + 1], threads[at + 2]) * streakScale;
+    values[to] = 116 * curveY;
+    values[to + 1] = (along * hueA - across * hueB);
+    values[to + 2] = (along * hueB + across * hueA);
+    values[to + 3] = streakOf(rules, threads[at], threads[at + 1], threads[at + 2]);
     if (values[to + 3] < leastStreaks[shade]) leastStreaks[shade] = values[to + 3];
   }
 }
 
-/** `shadeTable` is laid out as in a PaintingArtwork. */
-export function* tabulateBlends(shadeTable: Float32Array, threadLabs: Lab[]): Task<BlendTable> {
+export function shadeLab({ shadeTable }: ShadeList, shade: number): Lab {
+  return [shadeTable[4 * shade], shadeTable[4 * shade + 1], shadeTable[4 * shade + 2]];
+}
+
+export function* tabulateBlends(shades: ShadeList, threadLabs: Lab[]): Task<BlendTable> {
+  const { shadeTable, skinShades } = shades;
   const [shadeCount, threadCount] = [shadeTable.length / 4, threadLabs.length];
-  const threads = Float32Array.from(threadLabs.flatMap((lab) => [...lab, ...curvesOf(...lab).map(linearOfCurve)]));
+  const threads = Float32Array.from(threadLabs.flatMap((lab) => [...lab, ...lightOf(lab)]));
   const table = {
     threadCount,
     values: new Float32Array(4 * shadeCount * threadCount),
     leastStreaks: new Float32Array(shadeCount).fill(Infinity),
     emphases: new Float32Array(shadeCount),
+    isSkin: new Uint8Array(shadeCount),
   };
   yield* inChunks(shadeCount, Math.ceil(4096 / (threadCount + 8)), (start, end) => {
     for (let shade = start, at = 4 * start; shade < end; shade++, at += 4) {
       table.emphases[shade] = shadeTable[at + 3];
-      writeShade(table, shade, [shadeTable[at], shadeTable[at + 1], shadeTable[at + 2]], threads);
+      table.isSkin[shade] = skinShades?.[shade] ?? 0;
+      writeShade(table, shade, shadeLab(shades, shade), threads);
     }
   });
   return table;
@@ -87,9 +96,9 @@ export function streakCost({ values, threadCount }: BlendTable, shade: number, t
 }
 
 /** What it costs to see one step of a lone line of `thread` on `shade`. */
-export function lineCost({ values, threadCount, emphases }: BlendTable, shade: number, thread: number): number {
+export function lineCost({ values, threadCount }: BlendTable, shade: number, thread: number): number {
   const at = 4 * (shade * threadCount + thread);
   const error = values[at] * values[at] + values[at + 1] * values[at + 1] + values[at + 2] * values[at + 2];
   const cost = LINE_SHARE * error + values[at + 3];
-  return (emphases[shade] * cost) / (1 + cost / (emphases[shade] * DEAREST_LINE));
+  return cost / (1 + cost / DEAREST_LINE);
 }

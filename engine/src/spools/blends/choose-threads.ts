@@ -1,102 +1,37 @@
 import type { KeyColours } from '../../design/artwork';
 import type { Thread } from '../../design/thread';
-import { labOfHex } from '../../lib/colour/lab';
+import { quickDifferenceSquared } from '../../lib/colour/difference';
+import { hexOfRgb, labOfHex, labOfRgb, rgbOfLab, type Lab } from '../../lib/colour/lab';
 import type { Task } from '../../lib/tasks/task';
-import { tabulateBlends, type BlendTable } from './blend-table';
+import { trueColourThread } from '../true-colour';
+import { blendProblem, blendsOf, errorWith, type BlendProblem } from './blend-error';
+import { shadeLab } from './blend-table';
 
 /** Only spools that are among the best few for some key colour are tried. */
-const NEAREST_SPOOLS = 6;
-const MOST_CANDIDATES = 64;
+const NEAREST_SPOOLS = 5;
+const MOST_CANDIDATES = 44;
 /** A thread must lower the picture's mean error by this much to be worth a change of spool. */
 const LEAST_GAIN = 0.04;
-/** An error this large counts double, so that a small accent is not given up for a finer gradient. */
-const GLARING_ERROR = 10;
-/** Streaks count for more here than in the table, because a real blend also shows its links. */
-const STREAK_WEIGHT = 1.2;
-const SWAP_ROUNDS = 2;
-const BLEND_ROUNDS = 3;
-/** Less of a thread than this would be a few lone strokes, which are not worth their links. */
-const LEAST_BLEND_SHARE = 0.1;
+/** Free colours start from key colours, and are then moved by these steps along each axis of CIELAB. */
+const NUDGES = [4, 2];
+/** A key colour this near a spool, squared, is that spool. */
+const SAME_COLOUR = 0.25;
 
-interface Problem {
-  table: BlendTable;
-  weights: Float32Array;
-}
-
-/** For each key colour, the four numbers of a BlendTable entry for its best blend so far. */
-type Blends = Float32Array;
-
-/** The picture's error once `thread` is mixed in by the best amount. Writes the new blends to `out`, if given. */
-function errorWith({ table, weights }: Problem, blends: Blends, thread: number, out?: Blends): number {
-  const { values, threadCount } = table;
-  const { sqrt } = Math;
-  let total = 0;
-  for (let key = 0, at = 0, from = 4 * thread; key < weights.length; key++, at += 4, from += 4 * threadCount) {
-    const x = blends[at];
-    const y = blends[at + 1];
-    const z = blends[at + 2];
-    const dx = values[from] - x;
-    const dy = values[from + 1] - y;
-    const dz = values[from + 2] - z;
-    const moreStreak = values[from + 3] - blends[at + 3];
-    const slope = x * dx + y * dy + z * dz + moreStreak / 2;
-    const curve = dx * dx + dy * dy + dz * dz + 1e-9;
-    const share = -slope < LEAST_BLEND_SHARE * curve ? 0 : -slope > curve ? 1 : -slope / curve;
-    const error = sqrt(x * x + y * y + z * z + blends[at + 3] + share * (2 * slope + share * curve) + 1);
-    total += weights[key] * error * (1 + error / GLARING_ERROR);
-    if (out === undefined || share === 0) continue;
-    out[at] = x + share * dx;
-    out[at + 1] = y + share * dy;
-    out[at + 2] = z + share * dz;
-    out[at + 3] += share * moreStreak;
-  }
-  return total;
-}
-
-function errorAlone({ values, threadCount }: BlendTable, key: number, thread: number): number {
-  const at = 4 * (key * threadCount + thread);
-  return values[at] * values[at] + values[at + 1] * values[at + 1] + values[at + 2] * values[at + 2] + values[at + 3];
-}
-
-/** Starts each key colour from its best single thread, then mixes in each of the others a few times over. */
-function blendsOf(problem: Problem, chosen: number[]): { blends: Blends; error: number } {
-  const { table, weights } = problem;
-  const blends = new Float32Array(4 * weights.length);
-  for (let key = 0; key < weights.length; key++) {
-    let best = chosen[0];
-    let least = Infinity;
-    for (let i = 0; i < chosen.length; i++) {
-      const error = errorAlone(table, key, chosen[i]);
-      if (error >= least) continue;
-      least = error;
-      best = chosen[i];
-    }
-    const at = 4 * (key * table.threadCount + best);
-    blends.set(table.values.subarray(at, at + 4), 4 * key);
-  }
-  let error = 0;
-  for (let round = 0; round < BLEND_ROUNDS; round++) {
-    for (const thread of chosen) error = errorWith(problem, blends, thread, blends);
-  }
-  return { blends, error };
+function leastOf(items: number[], costOf: (item: number) => number): number {
+  const costs = items.map(costOf);
+  return items[costs.indexOf(Math.min(...costs))];
 }
 
 /** The candidate that helps `chosen` most. */
-function bestAddition(problem: Problem, chosen: number[], candidates: number[]): number | undefined {
+function bestAddition(problem: BlendProblem, chosen: number[], candidates: number[]): number {
   const blends = chosen.length > 0 ? blendsOf(problem, chosen).blends : undefined;
-  let best: number | undefined;
-  let least = Infinity;
-  for (const thread of candidates) {
-    if (chosen.includes(thread)) continue;
-    const error = blends ? errorWith(problem, blends, thread) : blendsOf(problem, [thread]).error;
-    if (error >= least) continue;
-    least = error;
-    best = thread;
-  }
-  return best;
+  return leastOf(
+    candidates.filter((thread) => !chosen.includes(thread)),
+    (thread) => (blends ? errorWith(problem, blends, thread) : blendsOf(problem, [thread]).error),
+  );
 }
 
-function* shortlist({ table, weights }: Problem): Task<number[]> {
+function* shortlist({ table, weights }: BlendProblem): Task<number[]> {
   const { values, threadCount } = table;
   const votes = new Float32Array(threadCount);
   const streaks = new Float32Array(threadCount);
@@ -114,44 +49,103 @@ function* shortlist({ table, weights }: Problem): Task<number[]> {
   return voted.sort((one, other) => votes[other] - votes[one] || one - other).slice(0, MOST_CANDIDATES);
 }
 
-function* improveBySwaps(problem: Problem, first: number[], candidates: number[]): Task<number[]> {
+/** Lets each thread in turn give way to the best of its rivals, itself among them. */
+function* improveBySwaps(problem: BlendProblem, first: number[], rivalsOf: (thread: number) => number[]): Task<number[]> {
   let chosen = first;
   let { error } = blendsOf(problem, chosen);
-  for (let turn = 0; turn < SWAP_ROUNDS * chosen.length; turn++) {
-    const [leaving, ...rest] = chosen;
-    const others = candidates.filter((thread) => thread !== leaving);
-    const swapped = [...rest, bestAddition(problem, rest, others) ?? leaving];
+  for (const leaving of first) {
+    const rest = chosen.filter((thread) => thread !== leaving);
+    const swapped = [...rest, bestAddition(problem, rest, rivalsOf(leaving))];
     yield;
-    const swappedError = blendsOf(problem, swapped).error;
-    chosen = swappedError < error ? swapped : [...rest, leaving];
-    error = Math.min(error, swappedError);
-    yield;
+    const swappedError = swapped.includes(leaving) ? error : blendsOf(problem, swapped).error;
+    if (swappedError < error) [chosen, error] = [swapped, swappedError];
   }
   return chosen;
 }
 
-function* withoutIdle(problem: Problem, all: number[]): Task<number[]> {
+function* withoutIdle(problem: BlendProblem, all: number[]): Task<number[]> {
   let chosen = all;
+  let { error } = blendsOf(problem, chosen);
   for (const thread of all) {
     const rest = chosen.filter((other) => other !== thread);
-    if (rest.length > 0 && blendsOf(problem, rest).error - blendsOf(problem, chosen).error < LEAST_GAIN) chosen = rest;
+    const restError = rest.length > 0 ? blendsOf(problem, rest).error : Infinity;
+    if (restError - error < LEAST_GAIN) [chosen, error] = [rest, restError];
     yield;
   }
   return chosen;
 }
 
-/** Up to `mostThreads` spools, chosen together for how well their blends give the key colours. Lightest first. */
-export function* chooseThreads(keys: KeyColours, spools: Thread[], mostThreads: number): Task<Thread[]> {
-  const labs = spools.map(({ rgb }) => labOfHex(rgb));
-  const problem = { table: yield* tabulateBlends(keys.shadeTable, labs), weights: keys.weights };
-  const { values } = problem.table;
-  for (let at = 3; at < values.length; at += 4) values[at] *= STREAK_WEIGHT;
-  const candidates = yield* shortlist(problem);
+function* chooseAmong(problem: BlendProblem, candidates: number[], mostThreads: number): Task<number[]> {
   const greedy: number[] = [];
   while (greedy.length < Math.min(mostThreads, candidates.length)) {
-    greedy.push(bestAddition(problem, greedy, candidates)!);
+    greedy.push(bestAddition(problem, greedy, candidates));
     yield;
   }
-  const chosen = yield* withoutIdle(problem, yield* improveBySwaps(problem, greedy, candidates));
-  return chosen.sort((one, other) => labs[other][0] - labs[one][0]).map((index) => spools[index]);
+  return yield* withoutIdle(problem, yield* improveBySwaps(problem, greedy, () => candidates));
+}
+
+function keyLabs(keys: KeyColours): Lab[] {
+  return Array.from(keys.weights, (_, key) => shadeLab(keys, key));
+}
+
+/** The spools that the key colours are, if they are few enough and each is one. */
+function exactSpools(keys: KeyColours, labs: Lab[], mostThreads: number): number[] | undefined {
+  if (keys.weights.length > mostThreads) return undefined;
+  const found = keyLabs(keys).map((key) => labs.findIndex((lab) => quickDifferenceSquared(key, lab) < SAME_COLOUR));
+  return found.includes(-1) ? undefined : [...new Set(found)];
+}
+
+/** Key colours that are both common and far from each other. */
+function spreadKeys(keys: KeyColours): Lab[] {
+  const labs = keyLabs(keys);
+  const gaps = new Float32Array(labs.length).fill(1e4);
+  const spread: Lab[] = [];
+  while (spread.length < Math.min(MOST_CANDIDATES, labs.length)) {
+    let next = 0;
+    for (let key = 1; key < labs.length; key++)
+      if (gaps[key] * keys.weights[key] > gaps[next] * keys.weights[next]) next = key;
+    spread.push(labs[next]);
+    for (let key = 0; key < labs.length; key++)
+      gaps[key] = Math.min(gaps[key], quickDifferenceSquared(labs[key], labs[next]));
+  }
+  return spread;
+}
+
+/** The colour itself, then six around it that a screen can show. */
+function nudged(lab: Lab, step: number): Lab[] {
+  const around = [0, 1, 2].flatMap((axis) =>
+    [-step, step].map((by) => lab.map((value, i) => (i === axis ? value + by : value)) as Lab),
+  );
+  return [lab, ...around.map((colour) => labOfRgb(...rgbOfLab(colour)))];
+}
+
+function* freeColours(keys: KeyColours, mostThreads: number): Task<Thread[]> {
+  const spread = spreadKeys(keys);
+  const first = yield* chooseAmong(yield* blendProblem(keys, spread), Array.from(spread.keys()), mostThreads);
+  let labs = first.map((index) => spread[index]);
+  for (const step of NUDGES) {
+    const families = labs.map((lab) => nudged(lab, step));
+    const all = families.flat();
+    const heads = families.map((family, index) => index * family.length);
+    const rivalsOf = (head: number): number[] => families[0].map((_, index) => head + index);
+    labs = (yield* improveBySwaps(yield* blendProblem(keys, all), heads, rivalsOf)).map((index) => all[index]);
+  }
+  return [...new Set(labs.map((lab) => hexOfRgb(...rgbOfLab(lab))))].map(trueColourThread);
+}
+
+function* realSpools(keys: KeyColours, spools: Thread[], mostThreads: number): Task<Thread[]> {
+  const labs = spools.map(({ rgb }) => labOfHex(rgb));
+  const exact = exactSpools(keys, labs, mostThreads);
+  if (exact) return exact.map((index) => spools[index]);
+  const problem = yield* blendProblem(keys, labs);
+  return (yield* chooseAmong(problem, yield* shortlist(problem), mostThreads)).map((index) => spools[index]);
+}
+
+/**
+ * Up to `mostThreads` of the spools, or free colours if none are given, chosen together for how well their blends give
+ * the key colours. Lightest first.
+ */
+export function* chooseThreads(keys: KeyColours, spools: Thread[] | undefined, mostThreads: number): Task<Thread[]> {
+  const chosen = yield* spools ? realSpools(keys, spools, mostThreads) : freeColours(keys, mostThreads);
+  return chosen.sort((one, other) => labOfHex(other.rgb)[0] - labOfHex(one.rgb)[0]);
 }

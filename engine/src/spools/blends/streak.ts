@@ -34,12 +34,7 @@ export function greenness(a: number, b: number): number {
   return 0.1 * b - a;
 }
 
-/** People notice a wrong complexion sooner than any other wrong colour. */
-export function isSkin(lightness: number, a: number, b: number): boolean {
-  return lightness > 52 && lightness < 92 && a > 4 && a < 22 && b > 0.6 * a && b < Math.min(30, 4 * a);
-}
-
-export function streakRules([lightness, a, b]: Lab): StreakRules {
+export function streakRules([lightness, a, b]: Lab, isSkin: boolean): StreakRules {
   const chroma = Math.sqrt(a * a + b * b);
   const green = greenness(a, b);
   return {
@@ -49,7 +44,7 @@ export function streakRules([lightness, a, b]: Lab): StreakRules {
     hueB: chroma > 0 ? b / chroma : 0,
     chromaScale: 1 / (1 + 0.045 * chroma),
     hueScale: 1 / (1 + 0.015 * chroma),
-    dullCost: isSkin(lightness, a, b) ? DULLER.costOnSkin : DULLER.cost,
+    dullCost: isSkin ? DULLER.costOnSkin : DULLER.cost,
     greenRoom: GREENER.room + Math.max(0, green) + 4 * Math.max(0, green - GREENER.plainlyGreen),
   };
 }

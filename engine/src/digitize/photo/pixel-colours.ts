@@ -10,7 +10,7 @@ const RIM_PX = 3;
 const SURROUND_MM = 1.2;
 
 /** A photo's colours, pixel by pixel. */
-export interface Tones {
+export interface PixelColours {
   /** CIELAB, three numbers a pixel. */
   lab: Float32Array;
   /** Zero outside the subject. */
@@ -30,7 +30,7 @@ function cleanRim(lab: Float32Array, outline: Grid<Uint8Array>, start: number, e
   }
 }
 
-export function* findTones({ picture, outline, pixelMm }: FramedSubject): Task<Tones> {
+export function* findPixelColours({ picture, outline, pixelMm }: FramedSubject): Task<PixelColours> {
   const { width, height, values: levels } = outline;
   const lab = yield* labPixels(picture.rgba);
   const inside = new Uint8Array(width * height);

@@ -1,0 +1,143 @@
+import type { Face } from '../../design/face';
+import type { FaceMarks } from '../../design/face-marks';
+import { centreOf, distanceToBounds, longestSide } from '../../lib/geometry/bounds';
+import { distanceBetween, type Point } from '../../lib/geometry/point';
+import type { Mask } from '../../lib/raster/grid';
+import { quantile } from '../../lib/raster/quantile';
+import { paintRings, type FramedGrid } from '../../lib/raster/rasterize';
+import { inBands, type Task } from '../../lib/tasks/task';
+import type { Guess } from './guess-eyes';
+
+/** What a pixel is to a likeness. A Feature is a nose, a mouth, a brow or the lids round an eye. */
+export const Zone = { Body: 0, Face: 1, Skin: 2, Feature: 3, Eye: 4 } as const;
+export const ZONE_COUNT = 5;
+
+/** An animal's face, as shares of the distance between its eyes: how far below them each part is, and its radius. */
+const PET_FACE = { down: 0.4, radius: 1.3 };
+const PET_MUZZLE = { down: 0.85, radius: 0.6 };
+const PET_EYE_RADIUS = 0.21;
+const PET_LID_RADIUS = 0.3;
+/** Two eyes are one animal's within this share of the picture's side. A lone eye is taken to have its twin this near. */
+const WIDEST_PAIR = 0.5;
+const LONE_EYE_SPAN = 0.17;
+
+/** The radius round a place that may be an eye, as a share of the picture's side. */
+const SPOT_RADIUS = 0.032;
+
+/** A person's features are grown by these shares of the distance between the eyes, to take in lashes and creases. */
+const EYE_MARGIN = 0.05;
+const LID_MARGIN = 0.11;
+const FEATURE_MARGIN = 0.04;
+/** Ears, neck and a bare scalp lie within this many face heights of the face's middle. */
+const SKIN_REACH = 1.15;
+/** How far from a face's own colour its skin may be, in CIELAB: in shade, in light, and in tint inside and outside the face. */
+const SKIN_RANGE = { darker: 48, lighter: 30, tintInFace: 13, tintOutside: 7 };
+
+type Sheet = FramedGrid<Uint8Array>;
+
+/** Paints a ring with each point moved `marginPx` to one side and then to the other, since it may run either way. */
+function paintGrown(sheet: Sheet, ring: Point[], marginPx: number, zone: number): void {
+  for (const sidePx of [-marginPx, marginPx]) {
+    const moved = ring.flatMap(({ x, y }, i) => {
+      const [before, after] = [ring[(i + ring.length - 1) % ring.length], ring[(i + 1) % ring.length]];
+      const share = sidePx / (distanceBetween(before, after) || 1);
+      return [x + share * (after.y - before.y), y + share * (before.x - after.x)];
+    });
+    paintRings(sheet, [moved], zone);
+  }
+}
+
+function paintDisc(sheet: Sheet, { x, y }: Point, radiusPx: number, zone: number): void {
+  const ring = Array.from({ length: 24 }, (_, i) => (i * Math.PI) / 12).flatMap((angle) => [
+    x + radiusPx * Math.cos(angle),
+    y + radiusPx * Math.sin(angle),
+  ]);
+  paintRings(sheet, [ring], zone);
+}
+
+/** The median colour of the cheeks: on the lines from each eye to the corner of the mouth under it, and beside them. */
+function complexionOf({ eyes, mouth, nose }: Face, lab: Float32Array, { width, height }: Mask): number[] {
+  const pixels = eyes.flatMap((eye) =>
+    [0.3, 0.4, 0.5, 0.6].flatMap((down) =>
+      [-0.3, 0, 0.3].map((outwards) => {
+        const x = eye.x + down * (mouth.x - (eyes[0].x + eyes[1].x) / 2) + outwards * (eye.x - nose.x);
+        const y = eye.y + down * (mouth.y - (eyes[0].y + eyes[1].y) / 2);
+        return Math.max(0, Math.min(height - 1, y | 0)) * width + Math.max(0, Math.min(width - 1, x | 0));
+      }),
+    ),
+  );
+  return [0, 1, 2].map((axis) =>
+    quantile(
+      pixels.map((pixel) => lab[3 * pixel + axis]),
+      0.5,
+    ),
+  );
+}
+
+/** Skin is told by the face's own colour, so that light and dark complexions are treated alike. */
+function paintSkin(sheet: Sheet, face: Face, lab: Float32Array): Task<void> {
+  const { width, height, values } = sheet;
+  const [lightness, a, b] = complexionOf(face, lab, sheet);
+  const middle = centreOf(face.box);
+  const reachPx = SKIN_REACH * longestSide(face.box);
+  const squared = a * a + b * b + 1e-6;
+  return inBands(2 * width, height, (top, bottom) => {
+    for (let y = top; y < bottom; y++) {
+      const halfPx = Math.sqrt(reachPx ** 2 - (y - middle.y) ** 2);
+      const end = y * width + Math.min(width, middle.x + halfPx);
+      for (let i = y * width + Math.max(0, Math.ceil(middle.x - halfPx)); i < end; i++) {
+        const lighter = lab[3 * i] - lightness;
+        if (lighter < -SKIN_RANGE.darker || lighter > SKIN_RANGE.lighter) continue;
+        // Light and shade make the same hue paler or richer.
+        const along = (lab[3 * i + 1] * a + lab[3 * i + 2] * b) / squared;
+        const richness = along < 0.7 ? 0.7 : along > 1.4 ? 1.4 : along;
+        const offA = lab[3 * i + 1] - richness * a;
+        const offB = lab[3 * i + 2] - richness * b;
+        const room = values[i] === Zone.Face ? SKIN_RANGE.tintInFace : SKIN_RANGE.tintOutside;
+        if (offA * offA + offB * offB < room * room) values[i] = Zone.Skin;
+      }
+    }
+  });
+}
+
+function paintPerson(sheet: Sheet, { eyes, lines }: Face): void {
+  const spanPx = distanceBetween(...eyes);
+  for (const ring of [...lines.brows, lines.nose, lines.lips])
+    paintGrown(sheet, ring, FEATURE_MARGIN * spanPx, Zone.Feature);
+  for (const ring of lines.eyes) paintGrown(sheet, ring, LID_MARGIN * spanPx, Zone.Feature);
+  for (const ring of lines.eyes) paintGrown(sheet, ring, EYE_MARGIN * spanPx, Zone.Eye);
+}
+
+function paintPets(sheet: Sheet, eyes: Point[]): void {
+  const sidePx = Math.max(sheet.width, sheet.height);
+  const heads = eyes.map((eye) => {
+    const [twin] = eyes
+      .filter((other) => other.x !== eye.x && distanceBetween(eye, other) < WIDEST_PAIR * sidePx)
+      .sort((one, other) => distanceBetween(eye, one) - distanceBetween(eye, other));
+    return { eye, twin, spanPx: twin ? distanceBetween(eye, twin) : LONE_EYE_SPAN * sidePx };
+  });
+  for (const [{ down, radius }, zone] of [[PET_FACE, Zone.Face] as const, [PET_MUZZLE, Zone.Feature] as const]) {
+    for (const { eye, twin, spanPx } of heads) {
+      if (!twin) continue;
+      const way = Math.sign(twin.x - eye.x) * down;
+      const x = (eye.x + twin.x) / 2 - way * (twin.y - eye.y);
+      paintDisc(sheet, { x, y: (eye.y + twin.y) / 2 + way * (twin.x - eye.x) }, radius * spanPx, zone);
+    }
+  }
+  for (const { eye, spanPx } of heads) paintDisc(sheet, eye, PET_LID_RADIUS * spanPx, Zone.Feature);
+  for (const { eye, spanPx } of heads) paintDisc(sheet, eye, PET_EYE_RADIUS * spanPx, Zone.Eye);
+}
+
+/** Each pixel's Zone. An eye that is in no person's face is an animal's. */
+export function* findZones({ faces, eyes, spots }: FaceMarks & Guess, lab: Float32Array, { width, height }: Mask): Task<Mask> {
+  const sheet = { width, height, values: new Uint8Array(width * height), originX: 0, originY: 0, pixelSize: 1 };
+  for (const face of faces) paintGrown(sheet, face.lines.oval, 0, Zone.Face);
+  for (const face of faces) yield* paintSkin(sheet, face, lab);
+  for (const face of faces) paintPerson(sheet, face);
+  for (const spot of spots) paintDisc(sheet, spot, SPOT_RADIUS * Math.max(width, height), Zone.Feature);
+  paintPets(
+    sheet,
+    eyes.filter((eye) => faces.every(({ box }) => distanceToBounds(box, eye) > 0)),
+  );
+  return sheet;
+}

@@ -1,0 +1,85 @@
+import type { Point } from '../../lib/geometry/point';
+import { inChunks, type Task } from '../../lib/tasks/task';
+import { DOT_MM, MARGIN_DOTS, type SewnView } from './sewn-view';
+
+/** The view is sampled every half millimetre, so each sample stands for this many dots each way. */
+const SAMPLE_DOTS = 4;
+/** A squared, weighted error under this is not worth a stitch, and neither is this gain. */
+const LEAST_ERROR = 110;
+const LEAST_GAIN = 60;
+/** A patch is the flaws in a square of three tiles each way. */
+const TILE_DOTS = 2.5 / DOT_MM;
+
+/** A place, in dots, where the sewn painting is far from the photo. */
+export interface Flaw extends Point {
+  dot: number;
+  /** For each layer, what a stitch of it would gain around here. */
+  gains: number[];
+  /** The layer on top, or -1 for bare cloth. */
+  shown: number;
+}
+
+/** Flaws that lie together and that one thread would mend. */
+export interface Patch {
+  layer: number;
+  gain: number;
+  /** The worst first. */
+  flaws: Flaw[];
+}
+
+function surveyRow(view: SewnView, y: number, layerCount: number, flaws: Flaw[]): void {
+  // Rows are staggered, so that no upright line falls between all the samples.
+  for (let x = MARGIN_DOTS + ((y >> 1) & 2); x < view.width - MARGIN_DOTS; x += SAMPLE_DOTS) {
+    const dot = y * view.width + x;
+    if (view.emphasisAt(dot) === 0) continue;
+    view.lookAt(dot);
+    if (view.errorAt(dot) < LEAST_ERROR) continue;
+    const gains: number[] = [];
+    let most = 0;
+    for (let layer = 0; layer < layerCount; layer++) {
+      const gain = view.gainAt(dot, layer, true);
+      if (gain > most) most = gain;
+      gains.push(gain > 0 ? gain * SAMPLE_DOTS * SAMPLE_DOTS : 0);
+    }
+    if (most >= LEAST_GAIN) flaws.push({ x, y, dot, gains, shown: view.top[dot] - 1 });
+  }
+}
+
+export function* findFlaws(view: SewnView, layerCount: number): Task<Flaw[]> {
+  const flaws: Flaw[] = [];
+  const rowCount = Math.floor((view.height - 2 * MARGIN_DOTS) / SAMPLE_DOTS);
+  yield* inChunks(rowCount, Math.ceil(4000 / view.width), (start, end) => {
+    for (let row = start; row < end; row++) surveyRow(view, MARGIN_DOTS + row * SAMPLE_DOTS, layerCount, flaws);
+  });
+  return flaws;
+}
+
+/** A tile's key has its row in the high bits and its column in the low. */
+const NEAR_TILES = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * 4096 + column));
+
+/** Gathers one layer's flaws into patches, the richest first. */
+export function* patchesOf(flaws: Flaw[], layer: number): Task<Patch[]> {
+  const tiles = new Map<number, Patch>();
+  for (const flaw of flaws) {
+    const key = ((flaw.y / TILE_DOTS) << 12) + ((flaw.x / TILE_DOTS) | 0);
+    const tile = tiles.get(key) ?? { layer, gain: 0, flaws: [] };
+    tiles.set(key, tile);
+    tile.gain += flaw.gains[layer];
+    tile.flaws.push(flaw);
+  }
+  const patches: Patch[] = [];
+  for (const [key] of [...tiles].sort((one, other) => other[1].gain - one[1].gain)) {
+    if (!tiles.has(key)) continue;
+    const patch: Patch = { layer, gain: 0, flaws: [] };
+    for (const offset of NEAR_TILES) {
+      const tile = tiles.get(key + offset);
+      if (!tile) continue;
+      tiles.delete(key + offset);
+      patch.gain += tile.gain;
+      patch.flaws.push(...tile.flaws);
+    }
+    patch.flaws.sort((one, other) => other.gains[layer] - one.gains[layer]);
+    if (patches.push(patch) % 64 === 0) yield;
+  }
+  return patches.sort((one, other) => other.gain - one.gain);
+}
