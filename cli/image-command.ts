@@ -6,8 +6,10 @@ import {
   MIN_SIZE_MM,
   MIN_THREAD_COUNT,
   STYLE_CHOICES,
+  TONE_FAMILIES,
   type PictureRecipe,
   type StyleChoice,
+  type ToneFamily,
 } from '@embroidery/engine/design';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { chartOption } from './chart-option';
@@ -23,6 +25,8 @@ interface ImageOptions extends SewOptions {
   keepBackground?: boolean;
   style: StyleChoice;
   colours?: number;
+  tones?: ToneFamily;
+  flatter?: boolean;
   maskOut?: string;
 }
 
@@ -33,9 +37,17 @@ function threadCountOf(text: string): number {
 }
 
 async function digitizeFile(path: string, options: ImageOptions): Promise<void> {
-  const { colours: threadCount, style, keepBackground, maskOut } = options;
+  const { colours: threadCount, style, tones: toneFamily, flatter: flatters, keepBackground, maskOut } = options;
   const sizeMm = sizeInsideEdgeMm(options);
-  const recipe: PictureRecipe = { kind: 'picture', removeBackground: !keepBackground, style, sizeMm, threadCount };
+  const recipe: PictureRecipe = {
+    kind: 'picture',
+    removeBackground: !keepBackground,
+    style,
+    sizeMm,
+    threadCount,
+    toneFamily,
+    flatters,
+  };
   const picture = await readPicture(path);
   const { artwork, cutOut } = await runJob('digitize', { picture, recipe });
   if (maskOut) await writeMask((await runJob('subject', { picture, recipe, cutOut })).picture, maskOut);
@@ -53,6 +65,8 @@ export const imageCommand = new Command('image')
   .option('--keep-background', 'stitch the background too')
   .addOption(new Option('--style <style>', 'what kind of picture it is').choices(STYLE_CHOICES).default('auto'))
   .option('--colours <count>', 'the most threads to use', threadCountOf)
+  .addOption(new Option('--tones <family>', 'the spools of --style tones (default: sepia)').choices(TONE_FAMILIES))
+  .option('--flatter', "correct a photo's light, so that a white coat is white and a black one shows its features")
   .addOption(fabricOption())
   .addOption(clothOption())
   .addOption(chartOption('the threads to sew from (default: brother)'))

@@ -102,7 +102,8 @@ export function* guessEyes(lightness: Grid<Float32Array>, outline: Grid<Uint8Arr
   const smooth = yield* blur(small, 0.8);
   const pairs: Pair[] = [];
   for (const left of spots) {
-    for (const right of spots) if (right.x > left.x) pairs.push({ left, right, score: scorePair(smooth, depthsPx, left, right) });
+    for (const right of spots)
+      if (right.x > left.x) pairs.push({ left, right, score: scorePair(smooth, depthsPx, left, right) });
     yield;
   }
   pairs.sort((one, other) => other.score - one.score || 0);

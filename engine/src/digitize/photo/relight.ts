@@ -55,12 +55,14 @@ export function flatter(shades: Shades): void {
   const shares = sharesBelow(shades);
   const [litLightness, castA, castB] = meanAbove(shades, lightnessAt(shares, 0.6));
   const isPerson = skinShades.includes(1);
-  const whiteness = isPerson ? 0 : ramp(litLightness, WHITE_COAT.lightness) * ramp(Math.hypot(castA, castB), WHITE_COAT.chroma);
+  const whiteness = isPerson
+    ? 0
+    : ramp(litLightness, WHITE_COAT.lightness) * ramp(Math.hypot(castA, castB), WHITE_COAT.chroma);
   const blackness = isPerson ? 0 : ramp(lightnessAt(shares, 0.5), BLACK_COAT);
   const brightening = Math.max(1, Math.min(MOST_BRIGHTENING, WHITE_LIGHTNESS / lightnessAt(shares, 0.9)));
   const gain = 1 + whiteness * (brightening - 1);
   const gamma = 1 + blackness * (BLACK_GAMMA - 1);
-  const black = Math.min(BLACK_COAT[1], lightnessAt(shares, 0.01));
+  const black = (blackness * lightnessAt(shares, 0.01)) / 2;
   for (let at = 0; at < shadeTable.length; at += 4) {
     const lightness = shadeTable[at];
     const tinted = whiteness * Math.min(1, lightness / (litLightness + 1));

@@ -51,7 +51,8 @@ function tallyPixels({ lab, contrast }: PixelColours, tally: Tally, start: numbe
   for (let i = start; i < end; i++) {
     if (levels[i] <= CLEAR_LEVEL) continue;
     const step = contrast[i];
-    const retouched = lab[3 * i] + step * (zones[i] === skin ? (-SMOOTHING * blemish) / (blemish + step * step) : SHARPENING);
+    const retouched =
+      lab[3 * i] + step * (zones[i] === skin ? (-SMOOTHING * blemish) / (blemish + step * step) : SHARPENING);
     const lightness = retouched < 0 ? 0 : retouched > 100 ? 100 : retouched;
     const a = lab[3 * i + 1];
     const b = lab[3 * i + 2];

@@ -34,7 +34,8 @@ function extremeAt({ width, values }: Grid<Float32Array>, at: number): number {
 function strengthOf({ width, values }: Grid<Float32Array>, at: number, radiusPx: number, way: number): number {
   let [least, second, third] = [Infinity, Infinity, Infinity];
   for (let i = 0; i < RING.length; i++) {
-    const step = way * (values[at + Math.round(radiusPx * RING[i][1]) * width + Math.round(radiusPx * RING[i][0])] - values[at]);
+    const step =
+      way * (values[at + Math.round(radiusPx * RING[i][1]) * width + Math.round(radiusPx * RING[i][0])] - values[at]);
     if (!(step < third)) continue;
     third = step < second ? second : step;
     if (step < second) second = step < least ? least : step;
@@ -63,7 +64,8 @@ export function* findSpots(lightness: Grid<Float32Array>, depthsPx: Float32Array
         const way = depthsPx[at] < 2 ? 0 : extremeAt(blurred, at);
         for (let ring = 0; way !== 0 && ring < ringsPx.length && depthsPx[at] > 0.7 * ringsPx[ring]; ring++) {
           const strength = (way > 0 ? 1 : LIGHT_SPOT_SHARE) * strengthOf(blurred, at, ringsPx[ring], way);
-          if (strength >= LEAST_STRENGTH) spots.push({ x: (at % width) + 0.5, y: Math.floor(at / width) + 0.5, strength });
+          if (strength >= LEAST_STRENGTH)
+            spots.push({ x: (at % width) + 0.5, y: Math.floor(at / width) + 0.5, strength });
         }
       }
     });

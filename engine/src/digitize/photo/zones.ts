@@ -129,7 +129,11 @@ function paintPets(sheet: Sheet, eyes: Point[]): void {
 }
 
 /** Each pixel's Zone. An eye that is in no person's face is an animal's. */
-export function* findZones({ faces, eyes, spots }: FaceMarks & Guess, lab: Float32Array, { width, height }: Mask): Task<Mask> {
+export function* findZones(
+  { faces, eyes, spots }: FaceMarks & Guess,
+  lab: Float32Array,
+  { width, height }: Mask,
+): Task<Mask> {
   const sheet = { width, height, values: new Uint8Array(width * height), originX: 0, originY: 0, pixelSize: 1 };
   for (const face of faces) paintGrown(sheet, face.lines.oval, 0, Zone.Face);
   for (const face of faces) yield* paintSkin(sheet, face, lab);

@@ -6,7 +6,7 @@ import { findFlaws, patchesOf, type Flaw, type Patch } from './flaws';
 import { Mender } from './mender';
 import { DOT_MM, MARGIN_DOTS, SewnView } from './sewn-view';
 
-const MOST_BLOCKS = 16;
+export const MOST_BLOCKS = 16;
 const MOST_LAST_BLOCKS = 3;
 /** In the view's units: the least that a patch must promise to earn a trim, and a thread to earn a change of spool. */
 const LEAST_PATCH_GAIN = 20_000;
@@ -42,9 +42,13 @@ function* richestPatches(shares: Flaw[][], count: number): Task<Patch[]> {
 /** The layers that would add most if they were sewn again last, taken one by one. */
 function* chooseLast(flaws: Flaw[], inGround: boolean[], mostLayers: number): Task<number[]> {
   const chosen: number[] = [];
-  const gained = flaws.map(({ gains, shown }) => Math.max(0, ...gains.filter((_, layer) => inGround[layer] && layer > shown)));
+  const gained = flaws.map(({ gains, shown }) =>
+    Math.max(0, ...gains.filter((_, layer) => inGround[layer] && layer > shown)),
+  );
   while (chosen.length < mostLayers) {
-    const extras = inGround.map((_, layer) => sumOf(flaws.map(({ gains }, i) => Math.max(0, gains[layer] - gained[i]))));
+    const extras = inGround.map((_, layer) =>
+      sumOf(flaws.map(({ gains }, i) => Math.max(0, gains[layer] - gained[i]))),
+    );
     const most = Math.max(...extras);
     if (most < LEAST_BLOCK_GAIN) break;
     const layer = extras.indexOf(most);
@@ -81,14 +85,28 @@ export function* finishPainting(canvas: Canvas, underlay: Block, layers: Block[]
   const trims = sumOf(ground.map(({ runs }) => runs.length - 1));
   const runCount = Math.ceil(Math.max(LEAST_TRIMS_PER_MM * sideMm, TRIMS_PER_MM * sideMm - trims));
   const inGround = layers.map(({ runs }) => runs.length > 0);
-  const worst = yield* richestPatches(shareOut(flaws, layers.length, () => true), 2 * runCount);
-  const last = yield* chooseLast(worst.flatMap((patch) => patch.flaws), inGround, Math.min(MOST_LAST_BLOCKS, MOST_BLOCKS - ground.length));
-  const shares = shareOut(flaws, layers.length, (layer, { shown }) => last.includes(layer) || (inGround[layer] && layer > shown));
+  const worst = yield* richestPatches(
+    shareOut(flaws, layers.length, () => true),
+    2 * runCount,
+  );
+  const last = yield* chooseLast(
+    worst.flatMap((patch) => patch.flaws),
+    inGround,
+    Math.min(MOST_LAST_BLOCKS, MOST_BLOCKS - ground.length),
+  );
+  const shares = shareOut(
+    flaws,
+    layers.length,
+    (layer, { shown }) => last.includes(layer) || (inGround[layer] && layer > shown),
+  );
   const patches = yield* richestPatches(shares, runCount + last.length);
   const leastGain = KEPT_SHARE * Math.min(...patches.map(({ gain }) => gain));
   const needle = new FinishingNeedle(view, canvas);
   const blocks = [underlay, ...layers.map((block) => ({ ...block }))];
-  const order = [...Array.from(layers.keys()).filter((layer) => !last.includes(layer)), ...last.sort((one, other) => other - one)];
+  const order = [
+    ...Array.from(layers.keys()).filter((layer) => !last.includes(layer)),
+    ...last.sort((one, other) => other - one),
+  ];
   for (const [turn, layer] of order.entries()) {
     yield { step, fraction: (turn + 1) / (order.length + 1) };
     const own = patches.filter((patch) => patch.layer === layer);

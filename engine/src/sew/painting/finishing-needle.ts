@@ -43,7 +43,12 @@ function rayAt(angleRad: number, rowDots: number): Ray {
     }
   }
   let count = 0;
-  return { cos, sin, offsets: Int32Array.from(steps.flat()), stops: Int32Array.from(steps, (dots) => (count += dots.length)) };
+  return {
+    cos,
+    sin,
+    offsets: Int32Array.from(steps.flat()),
+    stops: Int32Array.from(steps, (dots) => (count += dots.length)),
+  };
 }
 
 /** Tries stitches of one thread against the view, lays them, and can take them out again. Places are whole dots. */
@@ -101,7 +106,8 @@ export class FinishingNeedle {
       const crossing = (1 - grainCos * (cos * cos - sin * sin) - grainSin * 2 * cos * sin) / 2;
       const stepCost = THREAD_COST + CROSSING_COST * crossing;
       for (let step = 0, i = 0, total = -HOLE_COST, peak = total; step < stops.length; step++) {
-        for (const stop = stops[step]; i < stop; i++) total += gains[start + offsets[i]] || this.gainAt(start + offsets[i]);
+        for (const stop = stops[step]; i < stop; i++)
+          total += gains[start + offsets[i]] || this.gainAt(start + offsets[i]);
         total -= stepCost;
         if (total > peak) peak = total;
         else if (total < peak - hopeless) break;

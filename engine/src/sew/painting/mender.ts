@@ -39,7 +39,7 @@ export class Mender {
   private *walkOn(holes: Point[]): Task<number> {
     const { needle } = this;
     let best = { gain: 0, count: holes.length, mark: needle.mark };
-    for (let gain = 0, vainHops = 0; vainHops <= MOST_VAIN_HOPS; ) {
+    for (let gain = 0, vainHops = 0; vainHops <= MOST_VAIN_HOPS;) {
       const from = holes[holes.length - 1];
       const stitch = needle.bestMove(from);
       const move = stitch.gain > 0 ? stitch : this.bestHop(from);
@@ -81,7 +81,7 @@ export class Mender {
 /** `flaws` are in order from the top down. */
 function flawsNear(flaws: Flaw[], { x, y }: Point): Flaw[] {
   let first = 0;
-  for (let end = flaws.length; first < end; ) {
+  for (let end = flaws.length; first < end;) {
     const middle = (first + end) >> 1;
     if (flaws[middle].y < y - HOP_DOTS) first = middle + 1;
     else end = middle;
@@ -91,4 +91,3 @@ function flawsNear(flaws: Flaw[], { x, y }: Point): Flaw[] {
     if (flaws[i].x >= x - HOP_DOTS && flaws[i].x <= x + HOP_DOTS) near.push(flaws[i]);
   return near;
 }
-

@@ -13,7 +13,7 @@ import { thinOut } from '../../stitches/density/thin-out';
 import { Needle } from '../../stitches/needle';
 import type { SewOrder } from '../sewing';
 import { planCanvas, type Block } from './canvas';
-import { finishPainting } from './finish-painting';
+import { finishPainting, MOST_BLOCKS } from './finish-painting';
 import { allowForPull } from './pull';
 import { routeLayers } from './route-layers';
 import { quietestLayer, sewUnderlay } from './underlay';
@@ -35,7 +35,8 @@ function* reachSides(runs: number[][], middleMm: number, halfSideMm: number, axi
   for (const way of [-1, 1]) {
     let [outermost, at] = [runs[0], axis];
     for (const holes of runs) {
-      for (let i = axis; i < holes.length; i += 2) if (way * holes[i] > way * outermost[at]) [outermost, at] = [holes, i];
+      for (let i = axis; i < holes.length; i += 2)
+        if (way * holes[i] > way * outermost[at]) [outermost, at] = [holes, i];
     }
     const shortMm = halfSideMm - BOX_SLACK_MM - way * (outermost[at] - middleMm);
     outermost[at] += way * Math.max(0, Math.min(MOST_REACH_MM, shortMm));
@@ -72,7 +73,10 @@ function* sewLayers(artwork: PaintingArtwork, plan: Plan): Task<Pattern> {
   const canvas = yield* portion(0, 0.45, planCanvas(artwork, plan.scale, plan.layerRgbs.map(labOfHex)));
   const layers = yield* portion(0.45, 0.7, routeLayers(canvas));
   if (layers.every((runs) => runs.length === 0)) throw new InputError(TOO_THIN);
-  const underlay = { layer: quietestLayer(canvas), runs: yield* sewUnderlay(canvas, plan.fabric) };
+  // With no block to spare, the underlay shares the first layer's.
+  const underlayLayer =
+    layers.length < MOST_BLOCKS ? quietestLayer(canvas) : layers.findIndex((runs) => runs.length > 0);
+  const underlay = { layer: underlayLayer, runs: yield* sewUnderlay(canvas, plan.fabric) };
   const ground = layers.map((runs, layer) => ({ layer, runs }));
   return yield* sewBlocks(yield* portion(0.7, 0.95, finishPainting(canvas, underlay, ground)), artwork, plan);
 }

@@ -59,8 +59,8 @@ function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Float32
     const along = (errorA * hueA + errorB * hueB) * chromaScale;
     const across = (errorB * hueA - errorA * hueB) * hueScale;
     values[to] = 116 * curveY;
-    values[to + 1] = (along * hueA - across * hueB);
-    values[to + 2] = (along * hueB + across * hueA);
+    values[to + 1] = along * hueA - across * hueB;
+    values[to + 2] = along * hueB + across * hueA;
     values[to + 3] = streakOf(rules, threads[at], threads[at + 1], threads[at + 2]);
     if (values[to + 3] < leastStreaks[shade]) leastStreaks[shade] = values[to + 3];
   }

@@ -50,7 +50,11 @@ function* shortlist({ table, weights }: BlendProblem): Task<number[]> {
 }
 
 /** Lets each thread in turn give way to the best of its rivals, itself among them. */
-function* improveBySwaps(problem: BlendProblem, first: number[], rivalsOf: (thread: number) => number[]): Task<number[]> {
+function* improveBySwaps(
+  problem: BlendProblem,
+  first: number[],
+  rivalsOf: (thread: number) => number[],
+): Task<number[]> {
   let chosen = first;
   let { error } = blendsOf(problem, chosen);
   for (const leaving of first) {

@@ -45,7 +45,7 @@ export function streakRules([lightness, a, b]: Lab, isSkin: boolean): StreakRule
     chromaScale: 1 / (1 + 0.045 * chroma),
     hueScale: 1 / (1 + 0.015 * chroma),
     dullCost: isSkin ? DULLER.costOnSkin : DULLER.cost,
-    greenRoom: GREENER.room + Math.max(0, green) + 4 * Math.max(0, green - GREENER.plainlyGreen),
+    greenRoom: GREENER.room + Math.max(-GREENER.room, green) + 4 * Math.max(0, green - GREENER.plainlyGreen),
   };
 }
 

@@ -1,12 +1,10 @@
-import type { PaintingArtwork, StitchSettings } from '../../src/design/artwork';
-import type { Pattern } from '../../src/design/pattern';
-import { paintPhoto } from '../../src/digitize/photo/paint-photo';
-import { hexOfRgb, LINEAR_OF_BYTE, rgbOfHex, writeLab, type Lab, type Rgb } from '../../src/lib/colour/lab';
-import type { Picture } from '../../src/lib/raster/picture';
-import { finish } from '../../src/lib/tasks/task';
-import { stitchArtwork } from '../../src/sew/stitch-artwork';
-import { THREAD_CHARTS } from '../../src/spools/charts';
-import { runsOf } from '../stitch/sew-out';
+import type { Pattern } from '../../../src/design/pattern';
+import { paintPhoto } from '../../../src/digitize/photo/paint-photo';
+import { hexOfRgb, LINEAR_OF_BYTE, rgbOfHex, writeLab, type Lab, type Rgb } from '../../../src/lib/colour/lab';
+import type { Picture } from '../../../src/lib/raster/picture';
+import { finish } from '../../../src/lib/tasks/task';
+import { runsOf } from '../../stitch/sew-out';
+import { sew } from '../../support/sew';
 
 /** `colourAt` takes x and y from -1 to 1, and gives nothing where the picture is clear. */
 export function photoOf(colourAt: (x: number, y: number) => number[] | undefined, side = 240): Picture {
@@ -29,13 +27,15 @@ export function petAt(x: number, y: number) {
   return [190 * light, 135 * light, 80 * light];
 }
 
-export function paint(photo: Picture, options: Partial<Parameters<typeof paintPhoto>[1]> = {}) {
-  return finish(paintPhoto(photo, { sizeMm: 50, fabric: 'woven', chart: THREAD_CHARTS.brother, ...options }));
+export function paint(photo: Picture, options = {}, recipe = {}) {
+  return finish(paintPhoto(photo, { sizeMm: 50, ...options }, recipe));
 }
 
-export function stitch(artwork: PaintingArtwork, changes: Partial<StitchSettings> = {}) {
-  return finish(stitchArtwork(artwork, { scalePct: 100, fabric: 'woven', droppedThreads: [], ...changes }));
+export function stitch(artwork, changes = {}) {
+  return sew(artwork, changes).pattern;
 }
+
+export const TRUE_COLOURS = { threadSet: { kind: 'true' } };
 
 export function stitchesOf(pattern: Pattern) {
   return runsOf(pattern).flatMap(({ threadIndex, holes }) =>
@@ -75,7 +75,8 @@ export function lookAt(pattern: Pattern, centreX: number, centreY: number, sideM
   return { coverPct: (100 * shown.length) / top.length, lab, threads: new Set(shown) };
 }
 
-export function chartOf(...colours: Rgb[]) {
-  const threads = colours.map((colour) => ({ rgb: hexOfRgb(...colour), name: '', code: '', brand: '' }));
-  return { name: 'Test', threads, matchable: threads };
+/** Sewing settings for a drawer of these colours. */
+export function ownSpools(...colours: Rgb[]) {
+  const spools = colours.map((colour) => ({ rgb: hexOfRgb(...colour), name: '', code: '', brand: 'Mine' }));
+  return { threadSet: { kind: 'own', spools } };
 }
