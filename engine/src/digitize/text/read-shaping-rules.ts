@@ -12,6 +12,9 @@ interface RuleTable {
 
 /** fontkit decodes a font's rules at its first layout, in one long stretch. This has it do so a little at a time. */
 export function* readShapingRules({ face }: Font): Task<void> {
+  // The metrics bring in the name of every glyph.
+  readingFont(() => face.ascent);
+  yield;
   for (const tag of ['GSUB', 'GPOS'] as const) {
     const table = (face as unknown as Partial<Record<typeof tag, RuleTable>>)[tag];
     const features = table?.featureList?.filter((record) => !OPTIONAL_FEATURES.test(record.tag)) ?? [];
