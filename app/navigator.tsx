@@ -7,6 +7,7 @@ import { usePalette, useScheme } from '@/hooks/use-palette';
 import { EditorScreen } from './screens/editor';
 import { ExportScreen } from './screens/export';
 import { MachineScreen } from './screens/machine';
+import { MySpoolsScreen } from './screens/my-spools';
 import { ShopScreen } from './screens/shop';
 import { SignInScreen } from './screens/sign-in';
 import { StartScreen } from './screens/start';
@@ -36,6 +37,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Shop" component={ShopScreen} />
         <Stack.Screen name="Machine" component={MachineScreen} />
+        <Stack.Screen name="MySpools" component={MySpoolsScreen} />
         <Stack.Screen name="Notices" getComponent={loadNotices} />
         <Stack.Screen name="TextEntry" getComponent={loadTextEntry} />
         <Stack.Screen name="Prepare" getComponent={loadPrepare} options={{ gestureEnabled: false }} />

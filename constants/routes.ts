@@ -26,6 +26,7 @@ export type StackRoutes = {
   Prepare: { projectId: string };
   Editor: { projectId: string };
   Export: { projectId: string };
+  MySpools: undefined;
   Shop: undefined;
   Notices: undefined;
 };

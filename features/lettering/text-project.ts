@@ -6,7 +6,7 @@ import {
   type Thread,
   type ThreadSet,
 } from '@embroidery/engine/design';
-import { THREAD_CHARTS } from '@embroidery/engine/spools';
+import { threadFor } from '@embroidery/engine/spools';
 import { normalizeText } from '@embroidery/engine/text';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import type { Hoop } from '@/features/machines/types';
@@ -15,7 +15,6 @@ import { tidyProjectName } from '@/features/projects/project-name';
 import { openProject } from '@/features/projects/repository';
 import { startingSewing } from '@/features/projects/starting-choices';
 import type { Project } from '@/features/projects/types';
-import { nearestSpoolsFirst } from '@/features/threads/nearest-spools';
 import { BUILT_IN_FONTS } from './built-in-fonts';
 import { readFontBytes } from './font-library';
 import { useUserFonts } from './stores/user-fonts';
@@ -50,10 +49,7 @@ export async function openTextEntry(place: TextPlace = {}): Promise<TextEntry> {
   const draft = place.projectId ? project?.draft : undefined;
   const { fabric, threadSet } = draft?.sewing ?? (project ? sewingOf(project) : startingSewing());
   const around = { place, threadSet, hoop: project?.design.hoop ?? useSewingDefaults.getState().machine.hoop };
-  const [black] = nearestSpoolsFirst(
-    THREAD_CHARTS[threadSet.kind === 'chart' ? threadSet.chartId : 'brother'].matchable,
-    LETTER_RGB,
-  );
+  const black = threadFor(LETTER_RGB, threadSet);
   if (draft?.element.recipe.kind !== 'text') {
     return {
       ...around,

@@ -9,7 +9,6 @@ import { useEdit } from '../stores/session-context';
 export function SpoolRow({ spool, onPick }: { spool: Thread; onPick: (spool: Thread) => void }): ReactElement {
   const { threadSet } = useEdit();
   const [isPicking, setIsPicking] = useState(false);
-  const chartId = threadSet.kind === 'chart' ? threadSet.chartId : 'brother';
   return (
     <>
       <Row
@@ -19,7 +18,7 @@ export function SpoolRow({ spool, onPick }: { spool: Thread; onPick: (spool: Thr
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
-        <SpoolPicker chartId={chartId} current={spool} onPick={onPick} onClose={() => setIsPicking(false)} />
+        <SpoolPicker threadSet={threadSet} current={spool} onPick={onPick} onClose={() => setIsPicking(false)} />
       )}
     </>
   );

@@ -42,7 +42,6 @@ function tryPreview(fields: TextFields, font?: Font): { preview?: TextPreview; p
 
 export function TextForm({ initial, place, hoop, threadSet }: TextEntry): ReactElement {
   const navigation = useAppNavigation();
-  const chartId = threadSet.kind === 'chart' ? threadSet.chartId : 'brother';
   const [fields, setFields] = useState(initial);
   const [draft, setDraft] = useState({ ...place, text: initial.text });
   const [isChoosingThread, setIsChoosingThread] = useState(false);
@@ -94,7 +93,7 @@ export function TextForm({ initial, place, hoop, threadSet }: TextEntry): ReactE
       />
       {isChoosingThread && (
         <SpoolPicker
-          chartId={chartId}
+          threadSet={threadSet}
           current={fields.thread}
           onPick={(thread) => change({ thread })}
           onClose={() => setIsChoosingThread(false)}

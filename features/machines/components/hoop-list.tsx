@@ -1,5 +1,5 @@
 import Ruler from 'lucide-react-native/icons/ruler';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { NumberField } from '@/components/ui/number-field';
@@ -28,8 +28,14 @@ function customHoop({ shape, stitchWMm, stitchHMm }: Hoop): Hoop {
 }
 
 function CustomHoopFields({ hoop, onChoose }: ChoiceProps): ReactElement {
-  const change = (part: Partial<Hoop>): void => onChoose(customHoop({ ...hoop, ...part }));
   const isRound = hoop.shape === 'round';
+  // A round hoop has one size, so the height waits here for another shape.
+  const [heightMm, setHeightMm] = useState(isRound ? undefined : hoop.stitchHMm);
+  function change(part: Partial<Hoop>): void {
+    const stitchHMm = part.stitchHMm ?? heightMm;
+    setHeightMm(stitchHMm);
+    onChoose(customHoop({ ...hoop, ...part, stitchHMm: stitchHMm ?? hoop.stitchHMm }));
+  }
   return (
     <View className="gap-3">
       <Segments label="Hoop shape" options={SHAPES} value={hoop.shape} onChange={(shape) => change({ shape })} />

@@ -1,15 +1,9 @@
-import {
-  CHART_IDS,
-  DEFAULT_CHART_ID,
-  DEFAULT_FABRIC,
-  FABRICS,
-  type ChartId,
-  type Fabric,
-} from '@embroidery/engine/design';
+import { DEFAULT_CHART_ID, DEFAULT_FABRIC, FABRICS, type Fabric } from '@embroidery/engine/design';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { savedAs } from '@/services/saved-state';
+import { SET_CHOICES, type SetChoice } from '@/features/threads/set-choices';
+import { savedAs, type Migration } from '@/services/saved-state';
 import { MACHINES, usualChoice } from '../catalogue';
 import { machineChoiceSchema, type MachineChoice } from '../types';
 
@@ -17,12 +11,14 @@ const savedSchema = z.object({
   /** False until the user has answered the question about their machine. */
   isMachineChosen: z.boolean(),
   machine: machineChoiceSchema,
-  chartId: z.enum(CHART_IDS),
+  threads: z.enum(SET_CHOICES),
   fabric: z.enum(FABRICS),
 });
 
+const MIGRATIONS: Migration[] = [({ chartId, ...others }) => ({ ...others, threads: chartId })];
+
 interface SewingDefaults extends z.infer<typeof savedSchema> {
-  chooseMachine: (machine: MachineChoice, chartId: ChartId) => void;
+  chooseMachine: (machine: MachineChoice, threads: SetChoice) => void;
   rememberFabric: (fabric: Fabric) => void;
 }
 
@@ -32,11 +28,11 @@ export const useSewingDefaults = create<SewingDefaults>()(
     (set) => ({
       isMachineChosen: false,
       machine: usualChoice(MACHINES[0]),
-      chartId: DEFAULT_CHART_ID,
+      threads: DEFAULT_CHART_ID,
       fabric: DEFAULT_FABRIC,
-      chooseMachine: (machine, chartId) => set({ machine, chartId, isMachineChosen: true }),
+      chooseMachine: (machine, threads) => set({ machine, threads, isMachineChosen: true }),
       rememberFabric: (fabric) => set({ fabric }),
     }),
-    savedAs('sewing-defaults', savedSchema),
+    savedAs('sewing-defaults', savedSchema, MIGRATIONS),
   ),
 );
