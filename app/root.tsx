@@ -1,8 +1,8 @@
 import '@/global.css';
-import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { OverlayHost } from '@/components/ui/overlay';
 import { ToastHost } from '@/components/ui/toast';
 import { AccountRoot } from '@/features/account/components/account-root';
 import { CutoutModelHost } from '@/services/cutout-model';
@@ -15,11 +15,11 @@ export function Root(): ReactElement {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <ThemeRoot>
-          <OverlayProvider>
+          <OverlayHost>
             <AccountRoot>
               <Navigator />
             </AccountRoot>
-          </OverlayProvider>
+          </OverlayHost>
           <ToastHost />
           <EngineHost />
           <CutoutModelHost />

@@ -32,3 +32,14 @@ test('the iOS project asks only for photos, and keeps the user’s files out of 
   ]);
   expect(generated('ios/PhotoEmbroidery/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
 });
+
+test('the iOS project has the scene life cycle, without which iOS 27 ends it at launch', () => {
+  expect(generated('ios/PhotoEmbroidery/Info.plist')).toContain('EXExpoAppSceneDelegate');
+  expect(generated('ios/PhotoEmbroidery/AppDelegate.swift')).not.toContain('startReactNative');
+});
+
+test('Reanimated keeps a finished animation through a stall, and Expo is told not to take it back', () => {
+  const { version } = JSON.parse(generated('node_modules/react-native-reanimated/package.json'));
+  expect(version.localeCompare('4.5.5', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+  expect(JSON.parse(generated('package.json')).expo.install.exclude).toContain('react-native-reanimated');
+});

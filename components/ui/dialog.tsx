@@ -25,7 +25,7 @@ export function Dialog({ title, message, onClose, closeLabel = 'Cancel', childre
   return (
     <Overlay onClose={onClose}>
       <View className="absolute inset-0 bg-black/60" />
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill} accessibilityViewIsModal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"

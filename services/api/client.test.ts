@@ -1,12 +1,17 @@
 import axios from 'axios';
+import { TurboModuleRegistry } from 'react-native';
 import { callApi } from './client';
 import { Unreachable } from './errors';
 
 jest.mock('axios', () => ({ request: jest.fn() }));
 jest.mock('expo-auth-session', () => ({}));
-jest.mock('expo-constants', () => ({ expoConfig: { hostUri: '192.168.1.20:8081' } }));
 
-test("a development build calls Metro's host with the token, and waits 10 s", async () => {
+beforeAll(() => {
+  const scriptURL = 'http://192.168.1.20:8081/index.bundle?platform=ios';
+  jest.spyOn(TurboModuleRegistry.getEnforcing('SourceCode'), 'getConstants').mockReturnValue({ scriptURL });
+});
+
+test("a debug build, which has no manifest, calls Metro's host with the token, and waits 10 s", async () => {
   axios.request.mockResolvedValue({ status: 200, data: { code: 'A' } });
   expect(await callApi('serveSignInCode', {}, 'secret')).toEqual({ code: 'A' });
   expect(axios.request.mock.lastCall[0]).toMatchObject({

@@ -3,16 +3,11 @@ import { sizeWithin, WORKING_SIDE_PX } from '@embroidery/engine/lib';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync, type ImagePickerAsset } from 'expo-image-picker';
-import { Platform } from 'react-native';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
 const DECODED_SIDE_PX = 2 * WORKING_SIDE_PX;
 
-/** Android's picker needs no permission, and asking before Android 13 would ask to write to the storage too. */
-export async function mayOpenGallery(): Promise<boolean> {
-  return Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted;
-}
-
+/** Neither phone's picker needs a permission: each runs outside the app, and hands over only what the user chose. */
 export async function chooseFromGallery(): Promise<ImagePickerAsset | undefined> {
   // Full quality hands over the file as it is. Anything less would make a JPEG of it and lose its transparency.
   return (await launchImageLibraryAsync({ mediaTypes: ['images'], quality: 1 })).assets?.[0];
@@ -52,5 +47,7 @@ export async function workingCopy({ uri }: ImagePickerAsset): Promise<Uint8Array
     return await copies[1].bytes();
   } finally {
     for (const copy of copies) if (copy.uri.startsWith(Paths.cache.uri) && copy.exists) copy.delete();
+    // `loadAsync` keeps what it loads on disk, and has no setting against it.
+    await Image.clearDiskCache();
   }
 }

@@ -2,10 +2,6 @@ import { checkPictureFile, notAPictureError, undecodablePictureError } from '@em
 import { sizeWithin, WORKING_SIDE_PX } from '@embroidery/engine/lib';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 
-export async function mayOpenGallery(): Promise<boolean> {
-  return true;
-}
-
 export async function chooseFromGallery(): Promise<ImagePickerAsset | undefined> {
   // The picker rejects only a file that the browser does not take for a picture.
   const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] }).catch(() =>

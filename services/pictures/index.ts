@@ -1,2 +1,2 @@
 export { pickPicture, type PickOutcome } from './pick-picture';
-export { decodePicture, pictureImage } from './skia-pictures';
+export { decodeAsStored, decodePicture, pictureImage } from './skia-pictures';

@@ -1,11 +1,10 @@
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { Platform } from 'react-native';
 import { disk } from '@/test/phone-disk';
 import { decodePicture, pickPicture, pictureImage } from '.';
 
-jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { PNG: 'png' },
@@ -49,7 +48,6 @@ function galleryHolds(bytes, uprightSize = { width: 0, height: 0 }) {
 beforeEach(() => {
   jest.resetAllMocks();
   disk.reset();
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
 });
 
 test('a picture comes back upright at the working size, and leaves nothing in the cache', async () => {
@@ -63,13 +61,17 @@ test('a small picture is not enlarged', async () => {
   expect((await pickPicture()).png).toEqual(pngHeader(32, 20));
 });
 
-test('a 48-megapixel picture is never decoded at full size', async () => {
+test('a 48-megapixel picture is never decoded at full size, nor left in the image cache', async () => {
+  const cached = 'file:///cache/images/picked';
   galleryHolds(pngHeader(8000, 6000), { width: 8000, height: 6000 });
-  Image.loadAsync.mockImplementation(async (_, { maxWidth }) =>
-    nativeImage({ width: maxWidth, height: 0.75 * maxWidth }),
-  );
+  Image.loadAsync.mockImplementation(async (uri, { maxWidth }) => {
+    disk.files.set(cached, disk.files.get(uri));
+    return nativeImage({ width: maxWidth, height: 0.75 * maxWidth });
+  });
+  Image.clearDiskCache.mockImplementation(async () => disk.files.delete(cached));
   expect((await pickPicture()).png).toEqual(pngHeader(1024, 768));
   expect(ImageManipulator.manipulate).not.toHaveBeenCalledWith(PICKED);
+  expect(disk.files.size).toBe(0);
 });
 
 test.each([
@@ -88,10 +90,15 @@ test('a picture that the phone cannot decode is called damaged', async () => {
   await expect(pickPicture()).rejects.toThrow('This picture is damaged');
 });
 
-test('a refused permission stops the picker on iOS, and Android needs none', async () => {
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+test("the system's picker opens without asking for the library", async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
-  expect(await pickPicture()).toEqual({ status: Platform.OS === 'ios' ? 'refused' : 'cancelled' });
+  expect(await pickPicture()).toEqual({ status: 'cancelled' });
+  expect(requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('a picker that the system refuses is reported as refused', async () => {
+  launchImageLibraryAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' }));
+  expect(await pickPicture()).toEqual({ status: 'refused' });
 });
 
 test('pixels survive the way through Skia, transparency included', () => {
