@@ -39,8 +39,15 @@ test('acceptance 3: a new account has 3 credits, and its passkey opens it again'
   await expectBalance(page, 3);
 });
 
-test('signing in with a code serves the next one, which ends the first', async ({ page }) => {
+test('signing in with a code serves the next one, which ends the first only once its ending is typed', async ({
+  page,
+}) => {
   const first = await signUp(page);
+  await signOut(page);
+  await enterCode(await openSignInPage(page), first);
+  await button(page.getByRole('dialog', { name: 'Save your new sign-in code' }), 'I have saved it').click();
+  await button(page.getByRole('dialog'), 'Not now').click();
+
   await signOut(page);
   await enterCode(await openSignInPage(page), ` ${first.toLowerCase().replaceAll('-', ' ')} `);
   const second = await saveCode(page);
@@ -123,4 +130,45 @@ test('signing in without a connection says so', async ({ page, context }) => {
   await context.setOffline(true);
   await button(page, 'Sign in').click();
   await expect(shown(page, 'The server could not be reached')).toBeVisible();
+});
+
+test('a guest sees the prices', async ({ page }) => {
+  await openTab(page, 'Account');
+  await button(page, 'Shop').click();
+  await expect(shown(page, 'Free in this test store')).toHaveCount(4);
+});
+
+test('a pass, a plan and the plan queued behind it are each shown, and neither plan is sold again', async ({
+  page,
+}) => {
+  await signUp(page);
+  await button(page, '3 credits').click();
+  for (const name of ['7-day pass', 'Yearly plan', 'Monthly plan']) await buy(page, name);
+  await expect(product(page, 'Monthly plan')).toContainText('Starts on');
+  for (const name of ['Yearly plan', 'Monthly plan']) await expect(button(product(page, name), 'Buy')).toBeDisabled();
+  await button(page, 'Back').click();
+  await openTab(page, 'Account');
+  for (const status of [/^Active\. Ends on/, /^Active until/, /^Starts on/])
+    await expect(shown(page, status)).toBeVisible();
+});
+
+test('a plan bought offline waits through a restart for its own account', async ({ page }) => {
+  await signUp(page);
+  await page.route(/\/test\/purchases$/, (route) => route.abort());
+  await button(page, '3 credits').click();
+  await buy(page, 'Yearly plan');
+  await expect(product(page, 'Yearly plan')).toContainText('It will be added when you are online');
+  await page.unrouteAll();
+  await page.reload();
+  await expectBalance(page, 33);
+});
+
+test('an error shows above the dialog that it came from', async ({ page, context }) => {
+  await signUp(page);
+  await openTab(page, 'Account');
+  await button(page, 'Delete account').click();
+  await context.setOffline(true);
+  await button(page.getByRole('dialog'), 'Delete account').click();
+  // A trial click fails where anything lies over its target.
+  await shown(page, 'The server could not be reached').click({ trial: true, timeout: 6000 });
 });

@@ -86,7 +86,7 @@ test.describe('at midday', () => {
     for (const letter of 'EFGHI') await makeText(page, letter);
     await prepareText(page, 'J');
     await continueButton(page).click();
-    await expect(shown(page, 'Daily limit reached')).toBeVisible();
+    await expect(shown(page, /Daily limit reached.*midnight/)).toBeVisible();
     await page.reload();
     await expectLedger(page, { spends: 9, balance: 24 });
   });

@@ -4,7 +4,7 @@ import { updateDraft } from '@/features/projects/drafts';
 import { openAttachment, openProject } from '@/features/projects/repository';
 import type { Attachments, Draft, Project } from '@/features/projects/types';
 import { runJob } from '@/services/engine';
-import { decodePicture } from '@/services/pictures';
+import { decodeAsStored, decodePicture } from '@/services/pictures';
 import { rememberLast } from '@/utils/remember-last';
 import { isSameData } from '@/utils/same-data';
 import { pictureHash, textHash } from './content-hash';
@@ -51,7 +51,7 @@ export async function openPreparation(projectId: string): Promise<Preparation> {
   function contentHashOf(recipe: Recipe): Promise<string> {
     if (recipe.kind === 'text') return lastHash(recipe.text, () => textHash(recipe.text, source));
     const removeBackground = recipe.kind === 'picture' && recipe.removeBackground;
-    return lastHash(removeBackground, () => pictureHash(picture!.source, removeBackground));
+    return lastHash(removeBackground, () => pictureHash(decodeAsStored(source), removeBackground));
   }
 
   async function digitize(recipe: Recipe, options: RunOptions): Promise<Digitized> {

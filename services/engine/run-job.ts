@@ -1,5 +1,6 @@
 import type { JobName, JobRequest, JobResult } from '@embroidery/engine/jobs';
 import { CancelledError, runTask, type RunOptions } from '@embroidery/engine/lib';
+import { createAppPause } from '../app-pause';
 import { askModel } from '../cutout-model';
 import { keepingAwake } from '../keep-awake';
 import { EngineClient, EngineLostError } from './engine-client';
@@ -30,7 +31,7 @@ function runHere<Name extends JobName>(
   // Expo evaluates every import before the first frame, and most runs of the app never need the engine on this thread.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { startJob } = require('@embroidery/engine/jobs') as typeof import('@embroidery/engine/jobs');
-  return runTask(startJob(name, request), { ...options, askModel });
+  return runTask(startJob(name, request), { ...options, askModel, pause: createAppPause() });
 }
 
 /** Runs an engine job in the worker, or in slices on the screen's own thread if the worker fails or is killed. */

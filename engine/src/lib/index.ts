@@ -10,6 +10,7 @@ export * from './raster/picture';
 export * from './raster/resample';
 export * from './open-models';
 export * from './tasks/model-question';
+export * from './tasks/pause';
 export * from './tasks/run-task';
 export * from './tasks/task';
 export * from './typed-number';
