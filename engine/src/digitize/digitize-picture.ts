@@ -9,6 +9,7 @@ import { longestSide, transformBounds } from '../lib/geometry/bounds';
 import { boundsOfPicture, type Picture } from '../lib/raster/picture';
 import { portion, type Task } from '../lib/tasks/task';
 import { traceShapes } from './logo/trace-shapes';
+import { drawOutline } from './outline/draw-outline';
 import { paintPhoto } from './photo/paint-photo';
 import { findSubject, trimSubject } from './subject/subject';
 import { smallFaceNotes, subjectFaces } from './subject/subject-faces';
@@ -36,7 +37,11 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
   const marks = subjectFaces(subject, sourcePx, cutOut, recipe);
   const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount, marks };
   const digitizing: Task<Artwork> =
-    cutOut.style === 'photo' ? paintPhoto(subject, options, recipe) : traceShapes(subject, options);
+    recipe.style === 'outline'
+      ? drawOutline(subject, options, recipe.detailPct)
+      : cutOut.style === 'photo'
+        ? paintPhoto(subject, options, recipe)
+        : traceShapes(subject, options);
   const made = yield* portion(SUBJECT_SHARE, 1, digitizing);
   const artwork = {
     ...made,

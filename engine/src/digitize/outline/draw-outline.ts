@@ -1,0 +1,103 @@
+import type { ShapeArtwork } from '../../design/artwork';
+import { DEFAULT_DETAIL_PCT } from '../../design/choices';
+import { outlineSizeMm } from '../../design/design-box';
+import { mapMarks } from '../../design/face-marks';
+import { levelOfDepth } from '../../design/painting-outline';
+import { centreOf, joinBounds, longestSide, transformBounds } from '../../lib/geometry/bounds';
+import type { Point } from '../../lib/geometry/point';
+import { ringBounds, signedRingArea, transformRing } from '../../lib/geometry/rings';
+import { InputError } from '../../lib/input-error';
+import { distanceTransform } from '../../lib/raster/distance-transform';
+import type { Picture } from '../../lib/raster/picture';
+import { maskAbove } from '../../lib/raster/threshold';
+import { traceContours } from '../../lib/raster/trace-contours';
+import { inBands, type Task } from '../../lib/tasks/task';
+import { guessEyes } from '../photo/guess-eyes';
+import type { DigitizeOptions } from '../picture/digitize-options';
+import { chooseLines } from './choose-lines';
+import { closed, evenlySpaced, pointsOfRing, smoothed } from './curves';
+import { drawDarkMarks } from './dark-marks';
+import { drawFace } from './draw-face';
+import { findEdges } from './edge-field';
+import { followEdges } from './follow-edges';
+import { interestMap } from './interest';
+import { Sheet } from './sheet';
+import { sheetParts } from './sheet-parts';
+import { MARGIN_PX, studySubject, valueAt, type Study } from './study';
+
+const STEP = 'Drawing the outline';
+const SILHOUETTE_SMOOTHING_PX = 8;
+/** A smaller piece or hole would be sewn shut by its own outline. */
+const LEAST_RING_PX = 120;
+
+function* likelyEyes({ cover, lightness }: Study): Task<Point[]> {
+  const depths = yield* distanceTransform(yield* maskAbove(cover, 0.5));
+  const levels = new Uint8Array(depths.values.length);
+  yield* inBands(depths.width, depths.height, (top, bottom) => {
+    for (let i = top * depths.width; i < bottom * depths.width; i++) levels[i] = levelOfDepth(depths.values[i] - 0.5);
+  });
+  return (yield* guessEyes(lightness, { ...depths, values: levels })).eyes;
+}
+
+function* drawSilhouette(sheet: Sheet, { cover }: Study): Task<void> {
+  for (const ring of (yield* traceContours(cover, 0.5)).flat()) {
+    if (Math.abs(signedRingArea(ring)) < LEAST_RING_PX) continue;
+    const points = evenlySpaced(closed(pointsOfRing(ring)), 1).slice(1);
+    yield;
+    sheet.drawBoldLine(closed(smoothed(points, SILHOUETTE_SMOOTHING_PX, true)));
+    yield;
+  }
+}
+
+/** Draws a photo's subject, which its alpha marks, in one thread: the silhouette, the face and the main inner edges. */
+export function* drawOutline(
+  subject: Picture,
+  options: DigitizeOptions,
+  detailPct = DEFAULT_DETAIL_PCT,
+): Task<ShapeArtwork> {
+  const { sizeMm } = options;
+  yield { step: STEP, fraction: 0 };
+  const study = yield* studySubject(subject, sizeMm);
+  const { scale, pixelMm } = study;
+  const sidePx = Math.max(study.width, study.height);
+  const toStudy = ({ x, y }: Point): Point => ({ x: x * scale + MARGIN_PX, y: y * scale + MARGIN_PX });
+  const known = mapMarks(options.marks ?? { faces: [], eyes: [] }, toStudy);
+  const marks = known.eyes.length > 0 ? known : { faces: [], eyes: yield* likelyEyes(study) };
+  const interestAt = interestMap(marks, sidePx);
+
+  yield { step: STEP, fraction: 0.35 };
+  const sheet = new Sheet(study);
+  yield* drawSilhouette(sheet, study);
+  for (const face of marks.faces) {
+    drawFace(sheet, study, face);
+    yield;
+  }
+  if (marks.faces.length === 0) yield* drawDarkMarks(sheet, study, interestAt);
+
+  yield { step: STEP, fraction: 0.5 };
+  const edges = yield* findEdges(study);
+  const strengthAt = (point: Point): number => valueAt(edges.strength, point.x, point.y) * interestAt(point);
+  yield* chooseLines({ sheet, candidates: yield* followEdges(edges), strengthAt, sidePx, detailPct });
+
+  yield { step: STEP, fraction: 0.9 };
+  const parts = yield* sheetParts(sheet, pixelMm);
+  if (parts.length === 0) throw new InputError('Nothing to stitch: the subject is too fine to draw.');
+  const drawn = joinBounds(parts.map(({ rings }) => ringBounds(rings[0])));
+  const [centre, fit] = [centreOf(drawn), outlineSizeMm(sizeMm) / longestSide(drawn)];
+  const [least, most] = [toStudy({ x: 0, y: 0 }), toStudy({ x: subject.width, y: subject.height })];
+  const subjectMm = transformBounds(
+    { minX: least.x, minY: least.y, maxX: most.x, maxY: most.y },
+    { x: 0, y: 0 },
+    pixelMm,
+  );
+  return {
+    kind: 'shapes',
+    source: 'drawing',
+    frameMm: transformBounds(subjectMm, centre, fit),
+    notes: [],
+    parts: parts.map((part) => ({
+      ...part,
+      rings: part.rings.map((ring) => transformRing(ring, fit, -fit * centre.x, -fit * centre.y)),
+    })),
+  };
+}
