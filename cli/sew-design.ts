@@ -32,6 +32,6 @@ export async function sewDesign(artwork: Artwork, recipe: Recipe, options: SewOp
   const { pattern, rows, notes } = await runJob('sew', { artwork, settings });
   await writeDesign([{ pattern, position: pose }], output);
   for (const { message } of notes) console.error(`note: ${message}`);
-  const hidden = options.cloth && hiddenRow(rows, options.cloth, edge);
+  const hidden = options.cloth && hiddenRow({ rows, pattern }, options.cloth, edge);
   if (hidden) console.error(`note: ${hiddenWarning(hidden)}`);
 }

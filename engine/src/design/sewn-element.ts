@@ -29,6 +29,8 @@ const threadRowSchema = z.object({
   targets: z.array(editTargetSchema),
   /** The edge's row has no targets: `withRowChoice` changes the edge itself. */
   isEdge: z.boolean().optional(),
+  /** A painting's thread. Where it is dropped the others take its place, so no cloth is left bare. */
+  isBlended: z.boolean().optional(),
 });
 export type ThreadRow = z.infer<typeof threadRowSchema>;
 

@@ -18,6 +18,7 @@ import type { Task } from '../lib/tasks/task';
 import { composePattern } from '../sew/compose/compose-pattern';
 import { withHandwork } from '../sew/handwork';
 import { describePart, pickPart, unsewnParts } from '../sew/inspect';
+import { adviseThreads } from '../sew/advise-threads';
 import { sewElement } from '../sew/sew-element';
 
 export type { ShownPart } from '../sew/inspect';
@@ -52,6 +53,7 @@ export const JOBS = {
   subject: findSubject,
   digitize,
   sew,
+  advise: adviseThreads,
   pick: pickPart,
   describe: describePart,
   unsewn: unsewnParts,

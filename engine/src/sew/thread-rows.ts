@@ -36,6 +36,6 @@ export function threadRows(
       rgb: part.rgb,
       reach: holdsAll(part) ? 'colour' : 'part',
     }));
-    return { thread: row.thread, isSewn: row.isSewn, targets };
+    return { thread: row.thread, isSewn: row.isSewn, targets, ...(!row.parts[0].distanceMm && { isBlended: true }) };
   });
 }

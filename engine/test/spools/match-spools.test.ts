@@ -4,11 +4,13 @@ import { CHART_IDS } from '../../src/design/choices';
 import { chroma, colourDifference } from '../../src/lib/colour/difference';
 import { labOfHex } from '../../src/lib/colour/lab';
 import { finish } from '../../src/lib/tasks/task';
+import { chooseThreads } from '../../src/spools/blends/choose-threads';
 import { THREAD_CHARTS } from '../../src/spools/charts';
 import listedRobisonAnton from '../../src/spools/charts/robison-anton-rayon.json';
 import { matchSpools } from '../../src/spools/match-spools';
 import { trueColourThread } from '../../src/spools/true-colour';
 import { colourEdit, sew } from '../support/sew';
+import { bars } from './bars';
 
 const match = (rgbs, spools, borderShare?) =>
   finish(
@@ -18,15 +20,6 @@ const match = (rgbs, spools, borderShare?) =>
       borderShare,
     ),
   );
-
-/** Bars of 6 by 12 mm, side by side. */
-const bars = (rgbs) => ({
-  kind: 'shapes',
-  source: 'logo',
-  frameMm: { minX: 0, minY: 0, maxX: 6 * rgbs.length, maxY: 12 },
-  notes: [],
-  parts: rgbs.map((rgb, i) => ({ rgb, rings: [Float32Array.of(6 * i, 0, 6 * i + 6, 0, 6 * i + 6, 12, 6 * i, 12)] })),
-});
 
 describe.each(CHART_IDS)('the %s chart', (chartId) => {
   const { matchable } = THREAD_CHARTS[chartId];
@@ -110,6 +103,22 @@ describe('corrected charts', () => {
     const firstWith = (rgb) => listed.find((row) => row.rgb === rgb).code;
     expect(listed.map(({ rgb }) => match([rgb], matchable)[0].code)).toEqual(listed.map(({ rgb }) => firstWith(rgb)));
     expect(match(['#134a76'], THREAD_CHARTS.brother.matchable)[0].code).toBe('415');
+  });
+
+  test('an old painting keeps its spools', () => {
+    const listed = ['2403', '2340', '2565', '2487', '2296'].map((code) =>
+      listedRobisonAnton.find((row) => row.code === code),
+    );
+    const keys = {
+      shadeTable: Float32Array.from(listed.flatMap(({ rgb }) => [...labOfHex(rgb), 1])),
+      weights: Float32Array.from(listed, () => 1 / listed.length),
+    };
+    const firstAlike = listed.map(({ rgb }) => listedRobisonAnton.find((row) => row.rgb === rgb).code);
+    expect(
+      finish(chooseThreads(keys, matchable, 12))
+        .map(({ code }) => code)
+        .sort(),
+    ).toEqual(firstAlike.sort());
   });
 
   test('an old design keeps its spools, and an old swap to one of them makes no second spool', () => {

@@ -132,6 +132,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
           element={element}
           sewn={preview.sewn}
           openArtwork={openArtwork}
+          givesAdvice
           onChange={change}
         />
       )}

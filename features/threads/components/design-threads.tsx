@@ -19,6 +19,7 @@ import { SwitchRow } from '@/components/ui/row';
 import { showNotice } from '@/components/ui/toast';
 import { withoutSwap } from '../without-swap';
 import { ClothColourPicker } from './cloth-colour-picker';
+import { SetAdvice } from './set-advice';
 import { SpoolPicker } from './spool-picker';
 import { ThreadList } from './thread-list';
 import { ThreadSetRow } from './thread-set-row';
@@ -32,6 +33,8 @@ export interface DesignThreadsProps {
   openArtwork: () => Promise<Artwork>;
   /** One step of undo. */
   onChange: (change: { sewing?: Partial<Sewing>; element?: Element }) => void;
+  /** Says when other threads would suit a picture better. */
+  givesAdvice?: boolean;
 }
 
 interface Swap {
@@ -41,12 +44,12 @@ interface Swap {
 
 /** An Element's threads, the set that they are chosen from, and the cloth. Prepare and the editor both show it. */
 export function DesignThreads(props: DesignThreadsProps): ReactElement {
-  const { sewing, element, sewn, onChange } = props;
+  const { sewing, element, sewn, openArtwork, onChange, givesAdvice } = props;
   const { threadSet, clothRgb } = sewing;
   const { recipe } = element;
   const [swap, setSwap] = useState<Swap>();
   const rows = rowsAhead(sewn, element.edits);
-  const hidden = clothRgb ? hiddenRow(rows, clothRgb, element.edge) : undefined;
+  const hidden = clothRgb ? hiddenRow({ rows, pattern: sewn.pattern }, clothRgb, element.edge) : undefined;
 
   const choose = (row: ThreadRow, choice: PartChoice): void =>
     onChange({ element: withRowChoice(element, row, choice) });
@@ -77,6 +80,9 @@ export function DesignThreads(props: DesignThreadsProps): ReactElement {
           />
         )}
       </View>
+      {givesAdvice && recipe.kind === 'picture' && (
+        <SetAdvice sewing={sewing} threadCount={recipe.threadCount} openArtwork={openArtwork} onChoose={chooseSet} />
+      )}
       <ThreadList
         rows={rows}
         pattern={sewn.pattern}
@@ -92,7 +98,7 @@ export function DesignThreads(props: DesignThreadsProps): ReactElement {
       {hidden && (
         <Banner tone="notice" message={hiddenWarning(hidden)}>
           <Button label="Swap it" className="grow" onPress={() => setSwap({ row: hidden, againstRgb: clothRgb })} />
-          {!isLast(hidden) && !hidden.isEdge && (
+          {!isLast(hidden) && !hidden.isEdge && !hidden.isBlended && (
             <Button variant="soft" label="Let the cloth show" className="grow" onPress={() => toggle(hidden)} />
           )}
         </Banner>

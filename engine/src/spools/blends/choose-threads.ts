@@ -3,6 +3,7 @@ import type { Thread } from '../../design/thread';
 import { quickDifferenceSquared } from '../../lib/colour/difference';
 import { hexOfRgb, labOfHex, labOfRgb, rgbOfLab, type Lab } from '../../lib/colour/lab';
 import type { Task } from '../../lib/tasks/task';
+import { formerRgb } from '../charts';
 import { trueColourThread } from '../true-colour';
 import { blendProblem, blendsOf, errorWith, type BlendProblem } from './blend-error';
 import { shadeLab } from './blend-table';
@@ -15,7 +16,7 @@ const LEAST_GAIN = 0.04;
 /** Free colours start from key colours, and are then moved by these steps along each axis of CIELAB. */
 const NUDGES = [4, 2];
 /** A key colour this near a spool, squared, is that spool. */
-const SAME_COLOUR = 0.25;
+const SAME_COLOUR = 1e-6;
 
 function leastOf(items: number[], costOf: (item: number) => number): number {
   const costs = items.map(costOf);
@@ -93,10 +94,13 @@ function keyLabs(keys: KeyColours): Lab[] {
 }
 
 /** The spools that the key colours are, if they are few enough and each is one. */
-function exactSpools(keys: KeyColours, labs: Lab[], mostThreads: number): number[] | undefined {
+function exactSpools(keys: KeyColours, spools: Thread[], mostThreads: number): Thread[] | undefined {
   if (keys.weights.length > mostThreads) return undefined;
-  const found = keyLabs(keys).map((key) => labs.findIndex((lab) => quickDifferenceSquared(key, lab) < SAME_COLOUR));
-  return found.includes(-1) ? undefined : [...new Set(found)];
+  const found = keyLabs(keys).map((key) => {
+    const isKey = (rgb?: string): boolean => !!rgb && quickDifferenceSquared(key, labOfHex(rgb)) < SAME_COLOUR;
+    return spools.find(({ rgb }) => isKey(rgb)) ?? spools.find((spool) => isKey(formerRgb(spool)));
+  });
+  return found.every((spool) => spool !== undefined) ? [...new Set(found)] : undefined;
 }
 
 /** Key colours that are both common and far from each other. */
@@ -138,9 +142,9 @@ function* freeColours(keys: KeyColours, mostThreads: number): Task<Thread[]> {
 }
 
 function* realSpools(keys: KeyColours, spools: Thread[], mostThreads: number): Task<Thread[]> {
+  const exact = exactSpools(keys, spools, mostThreads);
+  if (exact) return exact;
   const labs = spools.map(({ rgb }) => labOfHex(rgb));
-  const exact = exactSpools(keys, labs, mostThreads);
-  if (exact) return exact.map((index) => spools[index]);
   const problem = yield* blendProblem(keys, labs);
   return (yield* chooseAmong(problem, yield* shortlist(problem), mostThreads)).map((index) => spools[index]);
 }
