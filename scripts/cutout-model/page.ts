@@ -1,12 +1,12 @@
-// The script of the phone's hidden page.
+// The script of the phone's hidden page. It holds the runtime and the models as text, and hands them to a worker.
+import { MODEL_NAMES } from '@embroidery/engine/lib';
 import { fromByteArray, toByteArray } from 'base64-js';
-import type { PageMessage } from '../../services/cutout-model/messages';
-import { openBrowserModels } from './browser-models';
+import type { PageMessage, Question, Reply } from '../../services/cutout-model/messages';
 
 declare global {
   interface Window {
     ReactNativeWebView: { postMessage(text: string): void };
-    findSubject(rgbaBase64: string): Promise<void>;
+    askModel(question: Question<string>): void;
   }
 }
 
@@ -14,17 +14,18 @@ function tellApp(message: PageMessage): void {
   window.ReactNativeWebView.postMessage(JSON.stringify(message));
 }
 
-async function embeddedFile(name: string): Promise<Blob> {
-  return new Blob([toByteArray(document.getElementById(name)?.textContent ?? '') as Uint8Array<ArrayBuffer>]);
+function embedded(name: string): Blob {
+  const bytes = toByteArray(document.getElementById(name)!.textContent!) as Uint8Array<ArrayBuffer>;
+  return new Blob([bytes], { type: 'text/javascript' });
 }
 
-window.findSubject = async (rgbaBase64) => {
-  try {
-    const model = (rgba: Uint8Array) => openBrowserModels(embeddedFile)('saliency', rgba);
-    tellApp({ kind: 'answer', saliency: fromByteArray(await model(toByteArray(rgbaBase64))) });
-  } catch (error) {
-    tellApp({ kind: 'failed', reason: String(error) });
-  }
-};
+window.onerror = (reason) => tellApp({ kind: 'failed', reason: String(reason) });
 
+// A classic worker, because a page from a file may not start a module worker.
+const worker = new Worker(URL.createObjectURL(embedded('worker')));
+worker.onmessage = ({ data }: MessageEvent<Reply<Uint8Array>>) =>
+  tellApp(data.kind === 'answer' ? { ...data, bytes: fromByteArray(data.bytes) } : data);
+worker.postMessage(Object.fromEntries(['runtime', ...MODEL_NAMES].map((name) => [name, embedded(name)])));
+
+window.askModel = ({ model, rgba }) => worker.postMessage({ model, rgba: toByteArray(rgba) });
 tellApp({ kind: 'ready' });

@@ -1,12 +1,4 @@
-// The web app's worker. Its two files lie beside it.
-import { openBrowserModels } from './browser-models';
+// The web app's worker. Its files lie beside it.
+import { serveModels } from './serve-models';
 
-self.onmessage = async ({ data: rgba }: MessageEvent<Uint8Array>) => {
-  try {
-    const model = (rgba: Uint8Array) =>
-      openBrowserModels(async (name) => (await fetch(`${name}.bin`)).blob())('saliency', rgba);
-    self.postMessage(await model(rgba));
-  } catch (error) {
-    self.postMessage(new Error(String(error)));
-  }
-};
+serveModels(async (name) => (await fetch(`${name}.bin`)).blob());

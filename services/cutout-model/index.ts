@@ -1,2 +1,2 @@
 export { CutoutModelHost } from './host';
-export { askModel, cutoutModel } from './run-model';
+export { askModel, warmModels } from './run-model';

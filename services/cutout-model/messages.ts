@@ -1,25 +1,26 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import type { ModelName } from '@embroidery/engine/lib';
 
-/** One run of the model, in a web view or a worker that lives until `close`. */
-export interface ModelRun {
-  answer: Promise<Uint8Array>;
+/** Bytes cross to a browser's worker as they are, and over a phone's bridge in base64. */
+export interface Question<Bytes> {
+  model: ModelName;
+  rgba: Bytes;
+}
+
+export type Reply<Bytes> = { kind: 'answer'; bytes: Bytes } | { kind: 'failed'; reason: string };
+
+/** What the hidden page tells the app, as JSON. */
+export type PageMessage = { kind: 'ready' } | Reply<string>;
+
+/** The script that hands the page a question. JSON is a literal in it, so nothing in it can run. */
+export function questionScript(question: Question<string>): string {
+  return `window.askModel(${JSON.stringify(question)}); true;`;
+}
+
+/** A web view or a worker that holds the models until `close`. It is asked one question at a time. */
+export interface ModelHost {
+  send: (question: Question<Uint8Array>) => void;
   close: () => void;
 }
 
-/** What the hidden page tells the app, as JSON. `saliency` is in base64. */
-export type PageMessage = { kind: 'ready' } | { kind: 'answer'; saliency: string } | { kind: 'failed'; reason: string };
-
-/** The script that hands the page a picture. Base64 holds nothing that could end the string. */
-export function requestScript(rgba: Uint8Array): string {
-  return `window.findSubject("${fromByteArray(rgba)}"); true;`;
-}
-
-/** The model's answer, or 'ready' when the page asks for its picture. Throws for a failure or a garbled message. */
-export function readPageMessage(text: string): Uint8Array | 'ready' {
-  const message = JSON.parse(text) as PageMessage;
-  if (message.kind === 'ready') return 'ready';
-  if (message.kind === 'failed') throw new Error(message.reason);
-  const saliency = toByteArray(message.saliency);
-  if (saliency.length !== 256 ** 2) throw new Error('The cut-out model gave a garbled answer.');
-  return saliency;
-}
+/** A host that stops, asked or not, replies with a failure. */
+export type OpenHost = (receive: (reply: Reply<Uint8Array>) => void) => ModelHost;
