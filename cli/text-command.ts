@@ -14,7 +14,7 @@ import {
 } from '@embroidery/engine/design';
 import { checkFontSize } from '@embroidery/engine/text';
 import { Command, Option } from 'commander';
-import { edgeOption, fabricOption, numberBetween, outputOption } from './options';
+import { clothOption, edgeOption, fabricOption, numberBetween, outputOption } from './options';
 import { readInput } from './read-input';
 import { runJob } from './run-job';
 import { sewDesign, type SewOptions } from './sew-design';
@@ -86,5 +86,6 @@ export const textCommand = new Command('text')
     numberBetween(MIN_LINE_SPACING_PCT, MAX_LINE_SPACING_PCT),
   )
   .addOption(fabricOption())
+  .addOption(clothOption())
   .addOption(edgeOption())
   .action(digitizeText);

@@ -8,5 +8,5 @@ import { useJob } from '@/hooks/use-job';
 export function TextEntryScreen({ route: { params } }: ScreenProps<'TextEntry'>): ReactElement {
   const opening = useJob(useCallback(() => openTextEntry(params), [params]));
   if (opening.status !== 'done' || !opening.result) return <WaitingScreen title="Text" job={opening} />;
-  return <TextForm {...opening.result} />;
+  return <TextForm opened={opening.result} />;
 }

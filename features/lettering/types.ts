@@ -1,19 +1,27 @@
 import { z } from 'zod';
 
-export interface BuiltInFont {
-  id: string;
-  family: string;
+const fontLabelSchema = z.object({
+  id: z.string(),
+  family: z.string(),
+  /** "Bold Italic". Fonts added by the first release have none. */
+  style: z.string().optional(),
+  /** The weight that a variable font starts in. */
+  bestWeight: z.string().optional(),
+});
+type FontLabel = z.infer<typeof fontLabelSchema>;
+
+export interface BuiltInFont extends FontLabel {
   assetId: number;
 }
 
-export const userFontSchema = z.object({
-  /** The file's hash, so that adding it twice keeps one. */
-  id: z.string(),
-  family: z.string(),
-  filePath: z.string(),
-  addedAt: z.string(),
-});
-
+/** Its id is the file's hash, so that adding it twice keeps one. */
+export const userFontSchema = fontLabelSchema.extend({ filePath: z.string(), addedAt: z.string() });
 export type UserFont = z.infer<typeof userFontSchema>;
 
-export type FontChoice = BuiltInFont | UserFont;
+/** A project's own copy, which outlives the font that it was made from. */
+export interface KeptFont extends FontLabel {
+  bytes: Uint8Array;
+}
+
+export type ListedFont = BuiltInFont | UserFont;
+export type FontChoice = ListedFont | KeptFont;

@@ -14,23 +14,32 @@ import { useAction } from '@/hooks/use-action';
 import { pickDocuments } from '@/services/documents';
 import { errorMessage } from '@/utils/error-message';
 import { BUILT_IN_FONTS } from '../built-in-fonts';
-import { addFont, deleteFont } from '../font-library';
+import { addFont, deleteFont, fontLabel } from '../font-library';
 import { useUserFonts } from '../stores/user-fonts';
-import type { FontChoice, UserFont } from '../types';
+import type { FontChoice, KeptFont, UserFont } from '../types';
 import { FontName } from './font-name';
 
 interface Props {
   font: FontChoice;
+  /** The font that the text was saved in, if it was. */
+  kept?: KeptFont;
   onChange: (font: FontChoice) => void;
 }
 
-function FontSheet({ font: chosen, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
+function byName(one: FontChoice, other: FontChoice): number {
+  return one.family.localeCompare(other.family) || (one.style ?? '').localeCompare(other.style ?? '');
+}
+
+function FontSheet({ font: chosen, kept, onChange, onClose }: Props & { onClose: () => void }): ReactElement {
   const userFonts = useUserFonts((store) => store.fonts);
   const [refusal, setRefusal] = useState<string>();
   const [toDelete, setToDelete] = useState<UserFont>();
 
+  const listed = [...[...userFonts].sort(byName), ...BUILT_IN_FONTS];
+  const isKeptOnly = kept && !listed.some(({ id }) => id === kept.id);
+
   function choose(font: FontChoice): void {
-    onChange(font);
+    if (font.id !== chosen.id) onChange(font.id === kept?.id ? kept : font);
     onClose();
   }
 
@@ -43,7 +52,7 @@ function FontSheet({ font: chosen, onChange, onClose }: Props & { onClose: () =>
   );
   const remove = useAction(async (font: UserFont) => {
     setToDelete(undefined);
-    if (font.id === chosen.id) onChange(BUILT_IN_FONTS[0]);
+    if (font.id === chosen.id && chosen !== kept) onChange(BUILT_IN_FONTS[0]);
     await deleteFont(font);
   });
 
@@ -53,13 +62,18 @@ function FontSheet({ font: chosen, onChange, onClose }: Props & { onClose: () =>
         role="radio"
         aria-checked={font.id === chosen.id}
         onPress={() => choose(font)}
-        className="min-h-14 flex-1 flex-row items-center active:opacity-60"
+        className="min-h-14 flex-1 flex-row items-center gap-3 active:opacity-60"
       >
         <FontName font={font} />
         {font.id === chosen.id && <Icon glyph={Check} />}
       </Pressable>
       {'filePath' in font && (
-        <IconButton label={`Delete ${font.family}`} icon={Trash} onPress={() => setToDelete(font)} className="-mr-3" />
+        <IconButton
+          label={`Delete ${fontLabel(font)}`}
+          icon={Trash}
+          onPress={() => setToDelete(font)}
+          className="-mr-3"
+        />
       )}
     </View>
   );
@@ -68,8 +82,8 @@ function FontSheet({ font: chosen, onChange, onClose }: Props & { onClose: () =>
     <>
       <PickerSheet
         title="Fonts"
-        items={[...userFonts, ...BUILT_IN_FONTS]}
-        searchText={({ family }) => family}
+        items={isKeptOnly ? [kept, ...listed] : listed}
+        searchText={fontLabel}
         renderItem={renderFont}
         onClose={onClose}
       >
@@ -78,7 +92,7 @@ function FontSheet({ font: chosen, onChange, onClose }: Props & { onClose: () =>
       </PickerSheet>
       {toDelete && (
         <Dialog
-          title={`Delete ${toDelete.family}?`}
+          title={`Delete ${fontLabel(toDelete)}?`}
           message="Projects that use it stay as they are."
           onClose={() => setToDelete(undefined)}
         >
@@ -89,20 +103,20 @@ function FontSheet({ font: chosen, onChange, onClose }: Props & { onClose: () =>
   );
 }
 
-export function FontField({ font, onChange }: Props): ReactElement {
+export function FontField({ font, kept, onChange }: Props): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   return (
     <Section title="Font">
       <Pressable
         role="button"
-        aria-label={`Font: ${font.family}`}
+        aria-label={`Font: ${fontLabel(font)}`}
         onPress={() => setIsChoosing(true)}
-        className="min-h-12 flex-row items-center rounded-xl bg-card px-3 active:opacity-60"
+        className="min-h-12 flex-row items-center gap-2 rounded-xl bg-card px-3 active:opacity-60"
       >
         <FontName font={font} />
         <Icon glyph={ChevronDown} size={18} colour="muted" />
       </Pressable>
-      {isChoosing && <FontSheet font={font} onChange={onChange} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <FontSheet font={font} kept={kept} onChange={onChange} onClose={() => setIsChoosing(false)} />}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { designSizeMm } from '@embroidery/engine/design';
 import { labOfHex } from '@embroidery/engine/lib';
 import type { TextPreview } from '@embroidery/engine/text';
 import type { ReactElement } from 'react';
@@ -5,34 +6,54 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import palettes from '@/constants/palette.json';
+import { describeFit } from '@/features/machines/fit-words';
+import type { Hoop } from '@/features/machines/types';
 
 const LIGHT_THREAD_FROM_LIGHTNESS = 75;
 
 interface Props {
   preview?: TextPreview;
   threadRgb: string;
+  /** What compensation and an edge add on each side. */
+  marginMm: number;
+  hoop: Hoop;
 }
 
-/** The letters in their thread's colour, on whichever ground shows them. */
-export function TextSample({ preview, threadRgb }: Props): ReactElement {
-  if (!preview) {
-    return (
-      <View className="h-28 items-center justify-center rounded-xl bg-card">
-        <Text variant="hint">Your letters appear here</Text>
-      </View>
-    );
-  }
+function Letters({ preview, threadRgb }: { preview: TextPreview; threadRgb: string }): ReactElement {
+  const { minX, minY, maxX, maxY } = preview.boundsMm;
   const ground = labOfHex(threadRgb)[0] > LIGHT_THREAD_FROM_LIGHTNESS ? palettes.dark.raised : palettes.light.card;
   return (
     <View
       role="img"
       aria-label="Preview of the letters"
-      className="h-28 rounded-xl p-5"
+      className="h-36 rounded-xl p-4"
       style={{ backgroundColor: ground }}
     >
-      <Svg width="100%" height="100%" viewBox={preview.viewBox}>
-        <Path d={preview.svgPath} fill={threadRgb} />
+      <Svg width="100%" height="100%" viewBox={[minX, minY, maxX - minX, maxY - minY].join(' ')}>
+        <Path d={preview.svgPath} fill={threadRgb} fillRule="evenodd" />
       </Svg>
+    </View>
+  );
+}
+
+/** The letters in their thread's colour, on whichever ground shows them, and their finished size. */
+export function TextSample({ preview, threadRgb, marginMm, hoop }: Props): ReactElement {
+  const box = preview?.boundsMm;
+  const extent = box && { widthMm: box.maxX - box.minX, heightMm: box.maxY - box.minY, marginMm };
+  const fit = extent && describeFit(designSizeMm(extent, 100), hoop);
+  return (
+    <View className="gap-2 px-5 py-2">
+      {preview ? (
+        <Letters preview={preview} threadRgb={threadRgb} />
+      ) : (
+        <View className="h-36 items-center justify-center rounded-xl bg-card">
+          <Text variant="hint">Your letters appear here</Text>
+        </View>
+      )}
+      {/* It keeps its line while a font loads, so the controls below do not jump from under a finger. */}
+      <Text variant="hint" className={`min-h-5 ${fit?.isInside ? 'text-muted' : 'text-danger'}`}>
+        {fit?.words}
+      </Text>
     </View>
   );
 }

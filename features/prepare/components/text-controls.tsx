@@ -3,6 +3,7 @@ import Type from 'lucide-react-native/icons/type';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/row';
 import { LetterSizeField } from '@/features/lettering/components/letter-size-field';
+import { TextLayoutFields } from '@/features/lettering/components/text-layout-fields';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { RecipeChange } from '../hooks/use-choices';
 
@@ -23,6 +24,7 @@ export function TextControls({ projectId, recipe, scalePct, onChange }: Props): 
         capHeightMm={(recipe.capHeightMm * scalePct) / 100}
         onChange={(capHeightMm) => onChange({ capHeightMm })}
       />
+      <TextLayoutFields recipe={recipe} onChange={onChange} />
     </>
   );
 }

@@ -35,7 +35,7 @@ export function* addEdge(sewn: SewnElement, edge: EdgeSettings): Task<SewnElemen
   const { pattern } = sewn;
   yield { step: 'Finishing the edge', fraction: 0 };
   const { before, after } = yield* lastEdge(pattern, [kind, fabric], () => edgeStitches(pattern, kind, fabric));
-  const spool = yield* edgeSpool(pattern, edge);
+  const spool = edgeSpool(pattern, edge);
   const extent = { ...sewn.extent, marginMm: sewn.extent.marginMm + EDGE_REACH_MM[kind] };
   const size = designSizeMm(extent, sewn.settings.scalePct);
   const chain = [];
