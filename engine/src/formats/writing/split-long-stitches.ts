@@ -1,5 +1,6 @@
 import { copyHoles } from '../../design/copy-holes';
 import { Command, MAX_STITCHES, type Pattern } from '../../design/pattern';
+import { addPointsTowards } from '../../lib/geometry/polyline';
 import { InputError } from '../../lib/input-error';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { HOLES_PER_CHUNK, stepCount } from './records';
@@ -39,9 +40,11 @@ export function* splitLongStitches(pattern: Pattern, longest: number): Task<Patt
     for (let k = start; k < end; k++) {
       const i = long[k];
       copyUpTo(i);
-      for (let step = 1; step < steps[k]; step++, written++) {
-        split.x[written] = x[i - 1] + Math.round(((x[i] - x[i - 1]) * step) / steps[k]);
-        split.y[written] = y[i - 1] + Math.round(((y[i] - y[i - 1]) * step) / steps[k]);
+      const line = [x[i - 1], y[i - 1]];
+      addPointsTowards(line, x[i], y[i], steps[k]);
+      for (let at = 2; at < line.length; at += 2, written++) {
+        split.x[written] = Math.round(line[at]);
+        split.y[written] = Math.round(line[at + 1]);
       }
     }
   });

@@ -1,18 +1,17 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { across, along, heading, pointBetween } from '../../lib/geometry/vectors';
+import { NARROWEST_SHORTENED_MM, shortenedShare } from '../../stitches/satin/shortening';
 
 /** A stitch that ends this far short of both its neighbours was shortened on purpose. */
 const LEAST_SHORTENING_MM = 0.25;
 const MOST_SHORTENED_IN_A_ROW = 3;
 /** On the inside of a bend the holes lie this much closer than on the outside, or more. */
 const INNER_SHARE = 0.75;
-const CROWDED_MM = 0.25;
-const SHORTENED_TO = { least: 0.6, most: 0.82 };
-const SHORTENING_JITTER = [0.04, -0.05, 0];
-const NARROWEST_SHORTENED_MM = 1.5;
 /** Narrower satin sinks into the cloth. */
 const NARROWEST_MM = 0.8;
 const MOST_WIDENING_MM = 0.3;
+/** At twice the size, a new hole then lies at most half of this past the zigzag's end. */
+const FARTHEST_BEYOND_MM = 0.45;
 const LEAST_LEDGE_MM = 3;
 
 /**
@@ -40,7 +39,7 @@ export function withoutShortening(turns: Point[]): Point[] {
 /** One more turn before the first of `turns`, beside the second, so that both edges reach the zigzag's end. */
 function turnBeyond(first: Point, second: Point, fourth: Point): Point {
   const way = heading(first, second);
-  const step = across(way, second, fourth);
+  const step = Math.max(-FARTHEST_BEYOND_MM, Math.min(FARTHEST_BEYOND_MM, across(way, second, fourth)));
   return { x: second.x + way.y * step, y: second.y - way.x * step };
 }
 
@@ -90,22 +89,17 @@ export function widened(turns: Point[], scale: number): Point[] {
   });
 }
 
-/**
- * Ends stitches early where the inside of a bend would crowd the holes: every second, then every fourth and so on, each
- * about where it would run into its neighbours, and by amounts that form no line.
- */
+/** Ends stitches early where the inside of a bend would crowd the holes. */
 export function withShortening(turns: Point[]): Point[] {
   return turns.map((turn, k) => {
     if (k < 2 || k + 2 >= turns.length) return turn;
-    const place = k >> 1;
-    const rank = place & -place;
-    const inner = (rank * distanceBetween(turns[k - 2], turns[k + 2])) / 2;
-    if (inner >= CROWDED_MM) return turn;
-    const outer = rank * distanceBetween(turns[k - 1], turns[k + 1]);
+    const inner = distanceBetween(turns[k - 2], turns[k + 2]) / 2;
+    const outer = distanceBetween(turns[k - 1], turns[k + 1]);
+    // The file's grid makes straight satin seem to bend a little.
+    const share = inner > INNER_SHARE * outer ? 0 : shortenedShare(k >> 1, inner, outer - inner);
+    if (share === 0) return turn;
     const opposite = pointBetween(turns[k - 1], turns[k + 1], 0.5);
-    if (inner > INNER_SHARE * outer || distanceBetween(opposite, turn) < NARROWEST_SHORTENED_MM) return turn;
-    const share = Math.min(SHORTENED_TO.most, Math.max(SHORTENED_TO.least, (outer - CROWDED_MM) / (outer - inner)));
-    return pointBetween(opposite, turn, share + SHORTENING_JITTER[(place >> 1) % SHORTENING_JITTER.length]);
+    return distanceBetween(opposite, turn) < NARROWEST_SHORTENED_MM ? turn : pointBetween(turn, opposite, share);
   });
 }
 

@@ -1,5 +1,5 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
-import { across, along, heading, scaledPoint } from '../../lib/geometry/vectors';
+import { across, along, distanceToPath, heading, scaledPoint } from '../../lib/geometry/vectors';
 import { SHORTEST_STITCH_MM } from '../../stitches/needle';
 
 export const MOST_LOCK_HOLES = 8;
@@ -8,6 +8,9 @@ const LONGEST_LOCK_STITCH_MM = 2.6;
 const RETRACE_TOLERANCE_MM = 0.15;
 /** Shrunk further, a lock is a pile of holes that holds nothing. */
 const SHORTEST_LOCK_STITCH_MM = 0.7;
+const MOST_STRAY_MM = 0.15;
+/** How much of its own size a lock keeps, in the order tried. */
+const KEPT_SHARES = [1, 0.6, 0.3];
 
 /** Whether the shorter of the two stitches at `turn` lies along the longer. */
 function retraces(before: Point, turn: Point, after: Point): boolean {
@@ -29,20 +32,32 @@ export function lockLength(holes: Point[]): number {
   return length;
 }
 
-/**
- * The opening `lock` at a new size, and the `joint` after it where the run takes over. A lock holds by its own size and
- * line, so it keeps those and moves with the thread's end.
- */
-export function resizeLock(lock: Point[], scale: number): { holes: Point[]; joint: Point } {
-  const end = lock[0];
-  const shortest = Math.min(...lock.slice(1).map((hole, i) => distanceBetween(lock[i], hole)));
-  const ownScale = Math.min(1, Math.max(scale, SHORTEST_LOCK_STITCH_MM / shortest));
-  const moved = lock.map(({ x, y }) => ({
+/** The lock with its first hole in its new place, and itself at `ownScale`. */
+function placed(lock: Point[], scale: number, ownScale: number): Point[] {
+  const [end] = lock;
+  return lock.map(({ x, y }) => ({
     x: end.x * scale + (x - end.x) * ownScale,
     y: end.y * scale + (y - end.y) * ownScale,
   }));
-  const joint = scaledPoint(lock[lock.length - 1], scale);
-  const last = moved[moved.length - 1];
-  if (distanceBetween(last, joint) < SHORTEST_STITCH_MM) return { holes: moved.slice(0, -1), joint: last };
+}
+
+/**
+ * The first `length` stitches of `opening` at a new size, and the `joint` after them where the run takes over. A lock
+ * holds by its own size, so it keeps as much of that as it can without leaving the line that the thread is scaled to.
+ */
+export function resizeLock(opening: Point[], length: number, scale: number): { holes: Point[]; joint: Point } {
+  const lock = opening.slice(0, length + 1);
+  const line = opening.map((hole) => scaledPoint(hole, scale));
+  const longestMm = Math.max(0, ...lock.slice(1).map((hole, i) => distanceBetween(lock[i], hole)));
+  const wanted = Math.min(1, Math.max(scale, SHORTEST_LOCK_STITCH_MM / longestMm));
+  const keepsToLine = (holes: Point[]): boolean =>
+    holes.every((hole) => distanceToPath(hole, line, 0, line.length - 1) <= MOST_STRAY_MM);
+  const moved =
+    KEPT_SHARES.map((share) => placed(lock, scale, scale + (wanted - scale) * share)).find(keepsToLine) ??
+    line.slice(0, length + 1);
+  const joint = line[length];
+  const last = moved[length];
+  const isNear = distanceBetween(last, joint) < (scale < 1 ? MOST_STRAY_MM : SHORTEST_STITCH_MM);
+  if (isNear) return { holes: moved.slice(0, -1), joint: last };
   return { holes: scale < 1 ? moved.slice(0, -1) : moved, joint };
 }

@@ -2,6 +2,7 @@ import type { ImportedArtwork } from '../../design/artwork';
 import { centrePattern, measureBounds } from '../../design/centre-pattern';
 import type { Pattern } from '../../design/pattern';
 import { portion, type Task } from '../../lib/tasks/task';
+import { thinOut } from '../../stitches/density/thin-out';
 import type { SewOrder } from '../sewing';
 import { addPasses } from './add-passes';
 import { dropLoops } from './drop-loops';
@@ -15,6 +16,8 @@ import { ThreadTally } from './thread-tally';
 
 const RECOGNIZING_SHARE = 0.7;
 const HOLES_PER_STRETCH = 300;
+/** As dense as the worst spots of professional designs, and no denser. */
+const SHRUNK_LIMITS = { threadMm: 24, holes: 14 };
 
 /** Sews the runs of a resized draft again, with as much thread added or left out as keeps `areas` at their density. */
 function* evenOutRuns(draft: Rewrite, areas: RunAreas, scale: number): Task<Pattern> {
@@ -57,5 +60,6 @@ export function* resizeImport(artwork: ImportedArtwork, order: SewOrder): Task<P
   });
   yield* portion(0, RECOGNIZING_SHARE, resizeThreads);
   const areas = yield* findRunAreas(resizing);
-  return areas ? yield* portion(RECOGNIZING_SHARE, 1, evenOutRuns(draft, areas, scale)) : draft.build();
+  const resized = areas ? yield* portion(RECOGNIZING_SHARE, 1, evenOutRuns(draft, areas, scale)) : draft.build();
+  return scale < 1 ? yield* thinOut(resized, SHRUNK_LIMITS) : resized;
 }

@@ -11,6 +11,8 @@ import { mergeTinyStitches } from './tiny-stitches';
 import { findWideZigzags } from './wide-zigzags';
 
 const FEWEST_LOCK_STITCHES = 3;
+/** The stitches that a lock may lie under. */
+const HOLES_PAST_LOCK = 4;
 const HOLES_PER_STRETCH = 700;
 const TURN_SEARCH_HOLES = 120;
 
@@ -60,8 +62,12 @@ export function* resizeThread(holes: Hole[], resizing: Resizing): Task<void> {
   // A short thread shares its holes between both locks.
   const first = Math.min(lockLength(holes), Math.max(FEWEST_LOCK_STITCHES, (holes.length - 1) >> 1));
   const last = holes.length - 1 - lockLength(holes.slice(Math.max(first, holes.length - MOST_LOCK_HOLES)).reverse());
-  const opening = resizeLock(holes.slice(0, first + 1), scale);
-  const closing = resizeLock(holes.slice(last).reverse(), scale);
+  const opening = resizeLock(holes.slice(0, first + HOLES_PAST_LOCK), first, scale);
+  const closing = resizeLock(
+    holes.slice(Math.max(0, last + 1 - HOLES_PAST_LOCK)).reverse(),
+    holes.length - 1 - last,
+    scale,
+  );
   Object.assign(holes[first], scaledPoint(opening.joint, 1 / scale));
   Object.assign(holes[last], scaledPoint(closing.joint, 1 / scale));
   sew([...opening.holes, opening.joint]);

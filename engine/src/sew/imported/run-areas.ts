@@ -26,7 +26,7 @@ export class RunAreas {
 
   has(x: number, y: number): boolean {
     const { ground, scale } = this.resizing;
-    return this.inside[ground.cellAt(x / scale, y / scale)] === 1;
+    return this.inside[ground.grid.cellAt(x / scale, y / scale)] === 1;
   }
 
   /** Whether the holes `first` to `last` lie along their neighbours, as travel and lines drawn over the area do not. */
@@ -44,7 +44,7 @@ export class RunAreas {
 
   private runsAlong(way: Point, x: number, y: number): boolean {
     const { ground, scale } = this.resizing;
-    const top = ground.latest[ground.cellAt(x / scale, y / scale)];
+    const top = ground.latest[ground.grid.cellAt(x / scale, y / scale)];
     if (!top) return false;
     const dx = ground.pattern.x[top] - ground.pattern.x[top - 1];
     const dy = ground.pattern.y[top] - ground.pattern.y[top - 1];
@@ -54,7 +54,8 @@ export class RunAreas {
 }
 
 /** Gives up at the first row that rules the square out, which keeps bare cloth and plain fill quick. */
-function isRunSquare(corner: number, { ground: { latest, width }, recognized }: Resizing): boolean {
+function isRunSquare(corner: number, { ground: { latest, grid }, recognized }: Resizing): boolean {
+  const { width } = grid;
   let bareLeft = (1 - LEAST_COVERED_SHARE) * WINDOW * WINDOW;
   let othersLeft = (1 - LEAST_RUN_SHARE) * WINDOW * WINDOW;
   for (let row = corner; row < corner + WINDOW * width; row += width) {
@@ -70,7 +71,7 @@ function isRunSquare(corner: number, { ground: { latest, width }, recognized }: 
 
 /** Call it once every thread is resized, so that what is recognized is known. Most designs have no such area. */
 export function* findRunAreas(resizing: Resizing): Task<RunAreas | undefined> {
-  const { width, height } = resizing.ground;
+  const { width, height } = resizing.ground.grid;
   const inside = new Uint8Array(width * height);
   let isAny = false;
   yield* inChunks(height - WINDOW + 1, STEP, (top) => {

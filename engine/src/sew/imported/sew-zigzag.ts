@@ -1,17 +1,15 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { across, along, heading, pointBetween, scaledPoint } from '../../lib/geometry/vectors';
+import { firstHoleMm, STAGGER_ROWS, TURN_CLEARANCE_MM } from '../../stitches/fill/stagger';
 import { LONGEST_STITCH_MM } from '../../stitches/needle';
+import { splitShares } from '../../stitches/satin/split-stitch';
 import { parallelEnd, respaced, widened, withoutShortening, withShortening } from './edges';
 import type { Hole } from './ground';
 import { RowSurface } from './row-surface';
 import { rowTexture, turnsSquarely } from './row-texture';
 
-/** Successive rows' holes are shifted by these shares of a stitch, so that they form no groove. */
-const TATAMI_STAGGER = 0.25;
-const SPLIT_STAGGER = [-0.33, 0.11, 0.33, -0.11];
-const WIDEST_SPLIT_STAGGER = 0.33;
-/** No hole goes nearer than this to the one before it or to the row's end. */
-const CLEARANCE_MM = 0.8;
+/** A carved row's stitch may grow by this much before it is split. */
+const CARVED_GROWTH = 1.33;
 /** Satin that was wider than we would sew it may stay so, up to what one record holds. */
 const LONGEST_SEWABLE_MM = 12;
 
@@ -30,12 +28,10 @@ function tatamiShares(stitchMm: number): HoleShares {
   return (from, to, row) => {
     const way = heading(from, to);
     const length = along(way, from, to);
-    const offset = (anchor ? along(way, from, anchor) : 0) + TATAMI_STAGGER * stitchMm * (row % 2 === 0 ? 1 : -1);
-    const nearestTo = (distance: number, round: (value: number) => number): number =>
-      offset + stitchMm * round((distance - offset) / stitchMm);
-    anchor = pointBetween(from, to, nearestTo(length / 2, Math.round) / (length || 1));
+    const shift = (anchor ? along(way, from, anchor) : 0) + (row % 2 === 0 ? stitchMm : -stitchMm) / STAGGER_ROWS;
+    anchor = pointBetween(from, to, firstHoleMm((length - stitchMm) / 2, shift, stitchMm) / (length || 1));
     const shares: number[] = [];
-    for (let at = nearestTo(CLEARANCE_MM, Math.ceil); at <= length - CLEARANCE_MM; at += stitchMm)
+    for (let at = firstHoleMm(TURN_CLEARANCE_MM, shift, stitchMm); at <= length - TURN_CLEARANCE_MM; at += stitchMm)
       shares.push(at / length);
     return shares;
   };
@@ -54,10 +50,9 @@ function carvedShares(holes: Point[], rowEnds: number[], rowCount: number, stitc
     let done = 0;
     for (const hole of oldRow.slice(1)) {
       const at = hole === oldRow[oldRow.length - 1] ? length : (length * along(way, oldRow[0], hole)) / oldLength;
-      if (at < length ? at - done < CLEARANCE_MM || length - at < CLEARANCE_MM : at > length) continue;
-      const parts = Math.ceil((at - done) / stitchMm / (1 + WIDEST_SPLIT_STAGGER));
-      const shift = SPLIT_STAGGER[row % SPLIT_STAGGER.length];
-      for (let part = 1; part < parts; part++) shares.push((done + ((at - done) * (part + shift)) / parts) / length);
+      if (at < length ? at - done < TURN_CLEARANCE_MM || length - at < TURN_CLEARANCE_MM : at > length) continue;
+      for (const share of splitShares(at - done, row, CARVED_GROWTH * stitchMm))
+        shares.push((done + (at - done) * share) / length);
       if (at < length) shares.push(at / length);
       done = at;
     }
@@ -75,9 +70,7 @@ function sewSatin(oldTurns: Point[], scale: number, longestMm: number): Point[] 
     if (length > longestMm) {
       const from = parallelEnd(turns, row, 1);
       const to = parallelEnd(turns, row + 1, -1);
-      const parts = Math.ceil((length * (1 + WIDEST_SPLIT_STAGGER)) / LONGEST_STITCH_MM);
-      const shift = SPLIT_STAGGER[row % SPLIT_STAGGER.length] * (row % 2 === 0 ? 1 : -1);
-      for (let part = 1; part < parts; part++) out.push(pointBetween(from, to, (part + shift) / parts));
+      for (const share of splitShares(length, row)) out.push(pointBetween(from, to, share));
     }
     out.push(turns[row + 1]);
   }

@@ -1,12 +1,14 @@
 import { Command, UNITS_PER_MM, type Pattern } from '../../design/pattern';
-import type { Point } from '../../lib/geometry/point';
+import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { inChunks, type Task } from '../../lib/tasks/task';
+import { StitchGrid } from '../../stitches/density/stitch-grid';
 import type { RunAreas } from './run-areas';
 
 /** A little under a thread's width. */
 const CELL_MM = 0.2;
 const MOST_CELLS_A_SIDE = 4000;
-const MARGIN_CELLS = 8;
+/** The quarter keeps the file's grid off the cells' edges. */
+const MARGIN_CELLS = 8.25;
 const CELLS_PER_SAMPLE = 2.5;
 const HOLES_PER_CHUNK = 1024;
 /** With this much thread owed, a change of any merit is taken. More is not remembered, so that it is paid nearby. */
@@ -17,21 +19,17 @@ const MERIT_NEEDED = 0.75;
 /** At the new size: how many threads cross each speck of cloth, and how much thread is still to be added or left out. */
 export class ThreadTally {
   private readonly counts: Uint8ClampedArray;
-  private readonly width: number;
-  private readonly cellsPerMm: number;
-  private readonly middle: Point;
+  private readonly grid: StitchGrid;
   private owedMm = 0;
 
   constructor(
     reach: Point,
     private readonly scale: number,
   ) {
-    this.cellsPerMm = Math.min(1 / CELL_MM, (MOST_CELLS_A_SIDE * UNITS_PER_MM) / (2 * Math.max(reach.x, reach.y)));
-    const half = (units: number): number => Math.ceil((units / UNITS_PER_MM) * this.cellsPerMm) + MARGIN_CELLS;
-    // The quarter keeps the file's grid off the cells' edges.
-    this.middle = { x: half(reach.x) + 0.25, y: half(reach.y) + 0.25 };
-    this.width = 2 * half(reach.x);
-    this.counts = new Uint8ClampedArray(this.width * 2 * half(reach.y));
+    const [maxX, maxY] = [reach.x / UNITS_PER_MM, reach.y / UNITS_PER_MM];
+    const cellMm = Math.max(CELL_MM, (2 * Math.max(maxX, maxY)) / MOST_CELLS_A_SIDE);
+    this.grid = new StitchGrid({ minX: -maxX, minY: -maxY, maxX, maxY }, cellMm, MARGIN_CELLS);
+    this.counts = new Uint8ClampedArray(this.grid.cellCount);
   }
 
   survey({ x, y, commands }: Pattern, areas: RunAreas): Task<void> {
@@ -67,33 +65,24 @@ export class ThreadTally {
 
   /** The mean along a line of `worth`, which is indexed by the number of threads there. Its last entry is for any more. */
   meanOf(worth: number[], line: Point[]): number {
-    const { counts, width, cellsPerMm, middle } = this;
+    const { counts, grid } = this;
     const most = worth.length - 1;
     let sum = 0;
     let samples = 0;
-    for (let i = 1; i < line.length; i++) {
-      const dx = (line[i].x - line[i - 1].x) * cellsPerMm;
-      const dy = (line[i].y - line[i - 1].y) * cellsPerMm;
-      const x = line[i - 1].x * cellsPerMm + middle.x;
-      const y = line[i - 1].y * cellsPerMm + middle.y;
-      const step = CELLS_PER_SAMPLE / Math.sqrt(dx * dx + dy * dy);
-      for (let share = step / 2; share < 1; share += step, samples++) {
-        const threads = counts[((y + dy * share) | 0) * width + ((x + dx * share) | 0)];
-        sum += worth[threads < most ? threads : most];
-      }
+    for (let i = 1, { traced } = grid; i < line.length; i++) {
+      const count = Math.round(distanceBetween(line[i - 1], line[i]) / grid.cellSide / CELLS_PER_SAMPLE);
+      grid.trace(line[i - 1].x, line[i - 1].y, line[i].x, line[i].y, count);
+      for (let k = 0; k < count; k++) sum += worth[counts[traced[k]] < most ? counts[traced[k]] : most];
+      samples += count;
     }
     return sum / (samples || 1);
   }
 
   private countStitch(from: Point, to: Point, change: number): void {
-    const { counts, width, cellsPerMm, middle } = this;
-    const dx = (to.x - from.x) * cellsPerMm;
-    const dy = (to.y - from.y) * cellsPerMm;
-    let left = Math.ceil(Math.max(Math.abs(dx), Math.abs(dy)));
-    let x = from.x * cellsPerMm + middle.x;
-    let y = from.y * cellsPerMm + middle.y;
-    for (const stepX = dx / left, stepY = dy / left; left > 0; left--, x += stepX, y += stepY) {
-      counts[(y | 0) * width + (x | 0)] += change;
-    }
+    const { counts, grid } = this;
+    // One part for each row or column that it crosses, so that no cell counts it twice.
+    const count = Math.ceil(Math.max(Math.abs(to.x - from.x), Math.abs(to.y - from.y)) / grid.cellSide);
+    grid.trace(from.x, from.y, to.x, to.y, count);
+    for (let k = 0, { traced } = grid; k < count; k++) counts[traced[k]] += change;
   }
 }

@@ -2,15 +2,18 @@ import { UNITS_PER_MM, type Pattern } from '../../design/pattern';
 import type { Bounds } from '../../lib/geometry/bounds';
 import { StitchGrid } from './stitch-grid';
 
-/** Past these, over a 2 x 2 mm patch, needles bend and thread frays. Three full layers are 15 mm of thread. */
-const MOST_THREAD_PER_MM2 = 18.5;
-const MOST_HOLES_PER_MM2 = 13;
+/** Per square millimetre, over a 2 x 2 mm patch. */
+export interface CrowdingLimits {
+  threadMm: number;
+  holes: number;
+}
+
+/** Past these needles bend and thread frays. Three full layers are 15 mm of thread. */
+const OWN_LIMITS: CrowdingLimits = { threadMm: 18.5, holes: 13 };
 
 const CELL_UNITS = 5;
 const PATCH_CELLS = 4;
 const PATCH_MM2 = ((PATCH_CELLS * CELL_UNITS) / UNITS_PER_MM) ** 2;
-const MOST_PATCH_UNITS = MOST_THREAD_PER_MM2 * PATCH_MM2 * UNITS_PER_MM;
-const MOST_PATCH_HOLES = MOST_HOLES_PER_MM2 * PATCH_MM2;
 
 /** How much thread and how many holes lie in each small cell of a pattern. A patch is named by its top left cell. */
 export class Crowding {
@@ -18,12 +21,16 @@ export class Crowding {
   private readonly pattern: Pattern;
   private readonly grid: StitchGrid;
   private readonly width: number;
+  private readonly mostPatchUnits: number;
+  private readonly mostPatchHoles: number;
   private readonly thread: Float32Array;
   private readonly holes: Int16Array;
   /** For each cell, the most crowded patch over it when last marked; zero where none was over the limit. */
   private readonly worstPatch: Int32Array;
 
-  constructor(pattern: Pattern, bounds: Bounds) {
+  constructor(pattern: Pattern, bounds: Bounds, limits = OWN_LIMITS) {
+    this.mostPatchUnits = limits.threadMm * PATCH_MM2 * UNITS_PER_MM;
+    this.mostPatchHoles = limits.holes * PATCH_MM2;
     this.pattern = pattern;
     this.grid = new StitchGrid(bounds, CELL_UNITS, PATCH_CELLS);
     this.width = this.grid.width;
@@ -51,8 +58,8 @@ export class Crowding {
   mark(start: number, end: number): boolean {
     const { thread, holes, width } = this;
     // A crowded patch has at least one crowded cell.
-    const mostUnits = MOST_PATCH_UNITS / PATCH_CELLS ** 2;
-    const mostHoles = MOST_PATCH_HOLES / PATCH_CELLS ** 2;
+    const mostUnits = this.mostPatchUnits / PATCH_CELLS ** 2;
+    const mostHoles = this.mostPatchHoles / PATCH_CELLS ** 2;
     let hasFound = false;
     for (let cell = start; cell < end; cell++) {
       if (thread[cell] <= mostUnits && holes[cell] <= mostHoles) continue;
@@ -81,7 +88,7 @@ export class Crowding {
         holeCount += holes[cell];
       }
     }
-    return Math.max(units / MOST_PATCH_UNITS, holeCount / MOST_PATCH_HOLES);
+    return Math.max(units / this.mostPatchUnits, holeCount / this.mostPatchHoles);
   }
 
   private markPatch(patch: number): boolean {

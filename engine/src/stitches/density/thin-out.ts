@@ -2,7 +2,7 @@ import { measureBounds } from '../../design/centre-pattern';
 import { Command, UNITS_PER_MM, type Pattern } from '../../design/pattern';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { LONGEST_STITCH_MM, SHORTEST_STITCH_MM } from '../needle';
-import { Crowding } from './crowding';
+import { Crowding, type CrowdingLimits } from './crowding';
 
 /** Each pass takes loops that lie at least this much in a crowded patch, so the least harmful go first. */
 const CROWDED_SHARES = [0.7, 0.5, 0.3, 0.1, 0.1];
@@ -89,10 +89,10 @@ function* keptHoles({ pattern, next }: Thinning): Task<Pattern> {
 }
 
 /** Takes zigzags out of any spot where layers have piled up enough to break a needle. The given pattern is used up. */
-export function* thinOut(pattern: Pattern): Task<Pattern> {
+export function* thinOut(pattern: Pattern, limits?: CrowdingLimits): Task<Pattern> {
   const { commands } = pattern;
   if (commands.length === 0) return pattern;
-  const crowding = new Crowding(pattern, yield* measureBounds(pattern));
+  const crowding = new Crowding(pattern, yield* measureBounds(pattern), limits);
   const next = new Int32Array(commands.length);
   yield* inChunks(commands.length, HOLES_PER_CHUNK, (start, end) => {
     for (let hole = start; hole < end; hole++) {

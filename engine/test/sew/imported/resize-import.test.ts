@@ -223,6 +223,61 @@ it('keeps a lock that ends just beside its first hole', () => {
   expect(onGrid(holes.slice(0, 3).map(([x, y]) => [x - holes[0][0], y - holes[0][1]]))).toEqual(onGrid(lock));
 });
 
+it('keeps every stitch of a stem within 0.3 mm of its scaled shape, however its thread opens and closes', () => {
+  const mm = (least: number, most: number) =>
+    fc.integer({ min: 10 * least, max: 10 * most }).map((units) => units / 10);
+  const walk = fc.array(fc.tuple(mm(0, 1.2), mm(0, 3.2)), { maxLength: 3 });
+  fc.assert(
+    fc.property(walk, walk, fc.integer({ min: 50, max: 200 }), (opening, closing, scalePct) => {
+      const thereAndBack = (holes: Hole[]): Hole[] => holes.concat(holes.slice(0, -1).reverse());
+      const stem: Hole[] = [
+        ...thereAndBack([[0, 0], ...opening.map(([y, x]): Hole => [x, y])]),
+        ...satin(4.4, 1.2),
+        ...thereAndBack([[4.4, 0], ...closing.map(([y, x]): Hole => [4.4 - x, y])]),
+      ];
+      // The frame keeps the design's own box from holding the stem in.
+      const frame = onGrid(
+        run([
+          [-7.8, -9.4],
+          [12.2, -9.4],
+          [12.2, 10.6],
+        ]),
+      );
+      const result = resized(design([...onGrid(stem), { thread: 1 }, ...frame]), scalePct);
+      for (const [x, y] of holesMm(result).slice(0, result.commands.lastIndexOf(Command.ColourChange))) {
+        expect(Math.max(Math.abs(x) - 0.022 * scalePct, Math.abs(y) - 0.006 * scalePct)).toBeLessThanOrEqual(0.3);
+      }
+    }),
+    {
+      numRuns: 200,
+      examples: [
+        [
+          [
+            [0, 1.6],
+            [0, 3.2],
+          ],
+          [],
+          50,
+        ],
+      ],
+    },
+  );
+});
+
+it('leaves no more than 18 holes in a square millimetre where shrinking brings small details together', () => {
+  const strokes = repeat(4, (i) => [...onGrid(turned(satin(8, 1.2, 0.3, -4), i)), 'trim' as const]);
+  const peak = (pattern: Pattern) => {
+    const holes = holesMm(pattern);
+    const around = ([x, y]: Hole) => holes.filter(([u, v]) => u >= x - 1 && u < x + 1 && v >= y - 1 && v < y + 1);
+    return Math.max(...holes.map((hole) => around(hole).length)) / 4;
+  };
+  const row = design(
+    repeat(4, (k) => strokes.flat().map((step) => (step === 'trim' ? step : [step[0] + 22 * k, step[1]]))).flat(),
+  );
+  expect(peak(row)).toBeGreaterThan(18);
+  expect(peak(resized(row, 50))).toBeLessThanOrEqual(18);
+});
+
 it('pauses often in a long design', () => {
   const artwork = importedArtwork(thread(satin(4000, 2)));
   expect([...sewElement(artwork, { scalePct: 120, edits: [] })].length).toBeGreaterThan(30);
