@@ -48,10 +48,14 @@ function placed(lock: Point[], scale: number, ownScale: number): Point[] {
 export function resizeLock(opening: Point[], length: number, scale: number): { holes: Point[]; joint: Point } {
   const lock = opening.slice(0, length + 1);
   const line = opening.map((hole) => scaledPoint(hole, scale));
-  const longestMm = Math.max(0, ...lock.slice(1).map((hole, i) => distanceBetween(lock[i], hole)));
-  const wanted = Math.min(1, Math.max(scale, SHORTEST_LOCK_STITCH_MM / longestMm));
+  const lengths = lock.slice(1).map((hole, i) => distanceBetween(lock[i], hole));
+  const shortestMm = Math.min(...lengths.filter((mm) => mm > RETRACE_TOLERANCE_MM));
+  const wanted = Math.min(1, Math.max(scale, SHORTEST_LOCK_STITCH_MM / shortestMm));
+  // A shrunk lock's last hole gives way to the joint.
   const keepsToLine = (holes: Point[]): boolean =>
-    holes.every((hole) => distanceToPath(hole, line, 0, line.length - 1) <= MOST_STRAY_MM);
+    holes
+      .slice(0, scale < 1 ? -1 : undefined)
+      .every((hole) => distanceToPath(hole, line, 0, line.length - 1) <= MOST_STRAY_MM);
   const moved =
     KEPT_SHARES.map((share) => placed(lock, scale, scale + (wanted - scale) * share)).find(keepsToLine) ??
     line.slice(0, length + 1);
