@@ -1,57 +1,7 @@
-import { encodePattern } from '../engine/src/formats/encode';
-import { PatternBuilder } from '../engine/src/design/pattern-builder';
-import { finish } from '../engine/src/lib/tasks/task';
-import { button, chooseMachine, download, expect, shown, test } from './support/app';
-import { exportAs, readBack, startWith } from './support/designs';
+import { button, download, expect, shown, test } from './support/app';
+import { exportAs, readBack } from './support/designs';
+import { canvas, drawn, field, findColour, openBars } from './support/editor';
 import { dragFingers } from './support/fingers';
-
-const BLUE = { rgb: '#0a55a3', name: 'Blue', code: '', brand: '' };
-const GREEN = { rgb: '#00673e', name: 'Green', code: '', brand: '' };
-
-/** Two bars of satin, 30 mm tall in all. Neither is red, so any red on the canvas is the warning. */
-function barsFile(widthMm, format = 'PES') {
-  const builder = new PatternBuilder();
-  [-150, 100].forEach((top, threadIndex) => {
-    builder.startBlock(threadIndex);
-    for (let step = 0; step <= widthMm * 5; step++) builder.hole(2 * step - widthMm * 5, top + (step % 2) * 50);
-  });
-  const [{ extension, bytes }] = finish(encodePattern(builder.build([BLUE, GREEN]), { format, name: 'Bars' })).files;
-  return { name: `Bars.${extension}`, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) };
-}
-
-const canvas = (page) => page.getByRole('img', { name: /^Design,/ });
-const field = (page, label) => page.getByRole('textbox', { name: label });
-const drawn = (page) => expect(canvas(page)).toHaveAttribute('aria-busy', 'false');
-
-async function openBars(page, widthMm, format?) {
-  await page.goto('/');
-  await chooseMachine(page, 'Brother', /100 x 100 mm/);
-  await startWith(page, 'Embroidery file', barsFile(widthMm, format));
-  await drawn(page);
-}
-
-/** Where a colour lies on the upper part of the canvas, which no banner covers. */
-async function findColour(page, rgb) {
-  const box = await canvas(page).boundingBox();
-  const png = await page.screenshot({ clip: { ...box, height: box.height * 0.7 } });
-  return page.evaluate(
-    async ([base64, wanted, top]) => {
-      const image = await createImageBitmap(await (await fetch(`data:image/png;base64,${base64}`)).blob());
-      const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
-      context.drawImage(image, 0, 0);
-      const { data } = context.getImageData(0, 0, image.width, image.height);
-      const found = { count: 0, x: 0, y: 0 };
-      for (let i = 0; i < data.length / 4; i++) {
-        if (wanted.some((value, channel) => Math.abs(data[4 * i + channel] - value) > 40)) continue;
-        found.count++;
-        found.x += i % image.width;
-        found.y += Math.floor(i / image.width);
-      }
-      return { count: found.count, x: found.x / found.count, y: top + found.y / found.count };
-    },
-    [png.toString('base64'), rgb, box.y],
-  );
-}
 
 const findBlue = (page) => findColour(page, [10, 85, 163]);
 const redPixels = async (page) => (await findColour(page, [194, 31, 31])).count;
@@ -132,9 +82,12 @@ test('the design stays under one finger, and snaps back to the centre', async ({
   await expect.poll(() => pose(page)).toEqual([0, 0, 0, 100]);
 });
 
-test('typed placement is held to its limits, survives a restart, and is what is exported', async ({ page }) => {
+test('typed placement is refused past its limits, survives a restart, and is what is exported', async ({ page }) => {
   await openBars(page, 30);
   await field(page, 'Scale (%)').fill('500');
+  await field(page, 'X (mm)').focus();
+  await expect(shown(page, 'From 50 to 200')).toBeVisible();
+  await field(page, 'Scale (%)').fill('200');
   await field(page, 'X (mm)').fill('-12,5');
   await field(page, 'Angle (°)').fill('270');
   await field(page, 'Y (mm)').focus();

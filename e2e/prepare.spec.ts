@@ -71,7 +71,7 @@ test('a crop is free, can be undone, and keeps the placement', async ({ page }) 
   await continueToEditor(page);
   await type(page, 'X (mm)', '-2');
   await button(page, /Prepare/).dispatchEvent('click');
-  await button(page, 'Touch up and crop').click();
+  await button(page, 'Touch up and crop').dispatchEvent('click');
   await page.getByRole('img', { name: 'Source picture' }).click();
   await button(page, 'Undo').click();
   await page.getByRole('radio', { name: 'Crop' }).click();

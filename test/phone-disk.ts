@@ -34,14 +34,17 @@ export class File extends Entry {
     change();
     disk.files.set(this.uri, new Uint8Array());
   }
-  write(content) {
-    const bytes = new Uint8Array(Buffer.from(content));
+  write(content, { encoding } = {}) {
+    const bytes = new Uint8Array(Buffer.from(content, encoding));
     if (disk.changesLeft === 0) disk.files.set(this.uri, bytes.slice(0, bytes.length >> 1));
     change();
     disk.files.set(this.uri, bytes);
   }
   async bytes() {
     return this.bytesSync();
+  }
+  async base64() {
+    return Buffer.from(this.bytesSync()).toString('base64');
   }
   bytesSync() {
     if (!this.exists) throw new Error('No such file');

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { decodePattern } from '../../engine/src/formats/decode';
+import { decodeFile } from '../../engine/src/formats/decode';
 import { patternBounds } from '../../engine/src/design/pattern';
 import { finish } from '../../engine/src/lib/tasks/task';
 import { button, download, expect, pickFiles } from './app';
@@ -19,7 +19,7 @@ export function stitchFile(fileName, ...words) {
 
 export function readBack(file) {
   const { name, bytes } = typeof file === 'string' ? { name: file, bytes: readFileSync(file) } : file;
-  const pattern = finish(decodePattern(new Uint8Array(bytes), { fileName: name }));
+  const { pattern } = finish(decodeFile(new Uint8Array(bytes), { fileName: name }));
   const { minX, minY, maxX, maxY } = patternBounds(pattern);
   return { ...pattern, widthMm: (maxX - minX) / 10, heightMm: (maxY - minY) / 10 };
 }

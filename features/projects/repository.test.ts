@@ -1,17 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cornerArtwork } from '@/test/designs';
 import { disk } from '@/test/phone-disk';
-import { createProject, deleteProject, loadProjectList, openProject, updateProject } from './repository';
+import { createProject, deleteProject, loadProjectList, openAttachment, openProject, updateProject } from './repository';
 import { useProjectList } from './stores/project-list';
 
-const patternAt = (x) => ({
-  x: Int32Array.of(x, -70000),
-  y: Int32Array.of(1, 2),
-  commands: Uint8Array.of(3, 0),
-  threads: [],
-  blockThreads: [0],
-});
+const holding = (_, names) => ({ holdings: { first: names } });
 const create = (name) =>
-  createProject({ name, sourceType: 'file' }, { pattern: patternAt(1), source: Uint8Array.of(7) });
+  createProject({ name, sourceType: 'file' }, holding, { artwork: cornerArtwork(10, 10), source: Uint8Array.of(7) });
+const read = (id, kind) => openAttachment(id, kind, ({ holdings }) => holdings.first);
+const withArtwork = ({ holdings }, names) => ({ name: 'new', holdings: { first: { ...holdings.first, ...names } } });
 const filesOf = (id, stem = '') => [...disk.files.keys()].filter((uri) => uri.includes(`/${id}/${stem}`));
 
 async function namesAfterRestart() {
@@ -30,11 +27,8 @@ beforeEach(async () => {
 
 test('a project comes back whole, typed arrays included', async () => {
   const project = await create('Rose 🌹');
-  expect(await openProject(project.id, 'pattern', 'source')).toEqual({
-    project,
-    pattern: patternAt(1),
-    source: Uint8Array.of(7),
-  });
+  expect(await openProject(project.id)).toEqual(project);
+  expect([await read(project.id, 'artwork'), await read(project.id, 'source')]).toEqual([cornerArtwork(10, 10), Uint8Array.of(7)]);
 });
 
 test('a save stopped at any step leaves the old state or the new, never a mix', async () => {
@@ -43,14 +37,14 @@ test('a save stopped at any step leaves the old state or the new, never a mix', 
     disk.reset();
     const { id } = await create('old');
     disk.changesLeft = step;
-    const failure = await updateProject(id, () => ({ name: 'new' }), { pattern: patternAt(2) }).then(
+    const failure = await updateProject(id, withArtwork, { artwork: cornerArtwork(20, 10) }).then(
       () => undefined,
       (error) => error,
     );
     const expected = failure ? 'old' : 'new';
     if (failure) expect(failure.message).toMatch(/could not be saved/);
     expect(await namesAfterRestart()).toEqual([expected]);
-    expect((await openProject(id, 'pattern')).pattern).toEqual(patternAt(failure ? 1 : 2));
+    expect(await read(id, 'artwork')).toEqual(cornerArtwork(failure ? 10 : 20, 10));
     await updateProject(id, () => ({}));
     expect(filesOf(id)).toHaveLength(4);
     outcomes.add(expected);
@@ -79,7 +73,7 @@ test('one damaged record loses nothing, and a wholly damaged project does not hi
   const { id } = await create('hurt');
   const [record, spare] = filesOf(id, 'record');
   disk.files.get(spare)[30] ^= 1;
-  expect((await openProject(id)).project.name).toBe('hurt');
+  expect((await openProject(id)).name).toBe('hurt');
   disk.files.set(record, new Uint8Array());
   await AsyncStorage.clear();
   expect(await namesAfterRestart()).toEqual(['Damaged project', 'good']);
@@ -89,7 +83,7 @@ test('one damaged record loses nothing, and a wholly damaged project does not hi
 test('changes asked for together are all kept', async () => {
   const { id } = await create('');
   await Promise.all([...'abc'].map((letter) => updateProject(id, ({ name }) => ({ name: name + letter }))));
-  expect((await openProject(id)).project.name).toBe('abc');
+  expect((await openProject(id)).name).toBe('abc');
 });
 
 test('deleting removes every file and the index entry', async () => {

@@ -83,7 +83,7 @@ const paintingArtworkSchema = z.object({
 });
 export type PaintingArtwork = z.infer<typeof paintingArtworkSchema>;
 
-/** An opened machine file. Its Parts are its colour blocks. */
+/** An opened machine file. Its Parts are the separate pieces of its colour blocks. */
 const importedArtworkSchema = z.object({ ...common, kind: z.literal('imported'), stitches: patternSchema });
 export type ImportedArtwork = z.infer<typeof importedArtworkSchema>;
 

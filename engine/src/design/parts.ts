@@ -1,16 +1,19 @@
-import { joinBounds, type Bounds } from '../lib/geometry/bounds';
+import { joinBounds, transformBounds, type Bounds } from '../lib/geometry/bounds';
 import type { Point } from '../lib/geometry/point';
 import { distanceToRings, innerPoint } from '../lib/geometry/ring-queries';
 import { ringBounds } from '../lib/geometry/rings';
 import type { ImportedArtwork, PaintingArtwork, ShapeArtwork } from './artwork';
 import type { LeftOutReason } from './choices';
-import { colourBlocks, patternBounds, UNITS_PER_MM, type Pattern } from './pattern';
+import { filePieces } from './file-pieces';
+import { patternBounds, UNITS_PER_MM, type Pattern } from './pattern';
 
-/** What edits need of an area, a line, a painting's layer or a file's colour block. In the Artwork's millimetres. */
+/** What edits need of an area, a line, a painting's layer or a piece of a file's colour block. In the Artwork's millimetres. */
 export interface Part {
   /** The source's own colour. */
   rgb: string;
   leftOut?: LeftOutReason;
+  /** For a piece of an opened file. */
+  block?: number;
   boundsMm: Bounds;
   /** Zero on the Part. A layer lies everywhere and has none. */
   distanceMm?: (point: Point) => number;
@@ -33,9 +36,8 @@ export function layerParts({ widthMm, heightMm }: PaintingArtwork, layerRgbs: st
   return layerRgbs.map((rgb) => ({ rgb, boundsMm, heartMm: () => ({ x: 0, y: 0 }) }));
 }
 
-export function patternBoundsMm(pattern: Pattern, start?: number, end?: number): Bounds {
-  const { minX, minY, maxX, maxY } = patternBounds(pattern, start, end);
-  return { minX: minX / UNITS_PER_MM, minY: minY / UNITS_PER_MM, maxX: maxX / UNITS_PER_MM, maxY: maxY / UNITS_PER_MM };
+function inMm(units: Bounds): Bounds {
+  return transformBounds(units, { x: 0, y: 0 }, 1 / UNITS_PER_MM);
 }
 
 function distanceToHolesMm({ x, y }: Pattern, start: number, end: number, point: Point): number {
@@ -45,20 +47,19 @@ function distanceToHolesMm({ x, y }: Pattern, start: number, end: number, point:
   return Math.sqrt(least) / UNITS_PER_MM;
 }
 
-export function blockParts({ stitches }: ImportedArtwork): Part[] {
-  return colourBlocks(stitches).map(({ thread, start, end }) => ({
-    rgb: thread.rgb,
-    boundsMm: patternBoundsMm(stitches, start, end),
+export function pieceParts({ stitches }: ImportedArtwork): Part[] {
+  const { x, y, threads, blockThreads } = stitches;
+  return filePieces(stitches).map(({ block, start, end, bounds }) => ({
+    rgb: threads[blockThreads[block]].rgb,
+    block,
+    boundsMm: inMm(bounds),
     distanceMm: (point) => distanceToHolesMm(stitches, start, end, point),
-    heartMm: () => ({
-      x: stitches.x[(start + end) >> 1] / UNITS_PER_MM,
-      y: stitches.y[(start + end) >> 1] / UNITS_PER_MM,
-    }),
+    heartMm: () => ({ x: x[(start + end) >> 1] / UNITS_PER_MM, y: y[(start + end) >> 1] / UNITS_PER_MM }),
   }));
 }
 
 export function importedArtwork(stitches: Pattern): ImportedArtwork {
-  return { kind: 'imported', stitches, frameMm: patternBoundsMm(stitches), notes: [] };
+  return { kind: 'imported', stitches, frameMm: inMm(patternBounds(stitches)), notes: [] };
 }
 
 export function boundsOfParts(parts: Part[]): Bounds {

@@ -39,6 +39,7 @@ export function aimedAt({ place, rgb, reach }: EditTarget, parts: Part[], frameM
     return slip < 1 ? slip + driftOf(part) : Infinity;
   };
   const there = leastBy(parts, missOf, Infinity);
+  if (reach === 'part' && there?.block !== undefined) return parts.filter(({ block }) => block === there.block);
   if (reach !== 'colour') return there ? [there] : [];
   const found = parts.find((part) => part.rgb === rgb) ?? there ?? leastBy(parts, driftOf, 1);
   return parts.filter((part) => part.rgb === found?.rgb);

@@ -30,6 +30,8 @@ export interface ShownPart {
   leftOut?: LeftOutReason;
   /** Only an area has an outline, and can be given a stitch type and a direction. */
   outlineMm?: Ring[];
+  /** Round a piece of a file, which has no outline. */
+  boxMm?: Ring[];
   heartMm: Point;
 }
 
@@ -56,7 +58,8 @@ function* survey({ artwork, sewn }: InspectRequest): Task<Survey> {
   const ringAsSewn = (ring: Ring): Ring =>
     ring.map((value, i) => (i % 2 ? origin.y + value * (unit.y - origin.y) : origin.x + value * (unit.x - origin.x)));
   const show = (index: number): ShownPart => {
-    const { rgb, leftOut, heartMm } = parts[index];
+    const { rgb, leftOut, block, boundsMm, heartMm } = parts[index];
+    const { minX, minY, maxX, maxY } = boundsMm;
     const heart = heartMm();
     const reaches = REACHES[artwork.kind];
     return {
@@ -65,6 +68,7 @@ function* survey({ artwork, sewn }: InspectRequest): Task<Survey> {
       choice: { ...choices[index], spool: spools[index] },
       leftOut,
       outlineMm: artwork.kind === 'shapes' ? artwork.parts[index].rings.map(ringAsSewn) : undefined,
+      boxMm: block === undefined ? undefined : [ringAsSewn(Float32Array.of(minX, minY, maxX, minY, maxX, maxY, minX, maxY))],
       heartMm: asSewn(heart),
     };
   };

@@ -1,5 +1,5 @@
 import type { Artwork } from '../design/artwork';
-import { blockParts, layerParts, shapeParts, type Part } from '../design/parts';
+import { layerParts, pieceParts, shapeParts, type Part } from '../design/parts';
 import type { SewSettings } from '../design/sewn-element';
 import type { Thread } from '../design/thread';
 import { rememberEach } from '../lib/tasks/remember';
@@ -40,8 +40,11 @@ function* matchAnew(artwork: Artwork, { threadSet, threadCount }: SewSettings): 
         spools,
       };
     }
-    case 'imported':
-      return { parts: blockParts(artwork), spools: yield* matchBlocks(artwork.stitches, threadSet && offered) };
+    case 'imported': {
+      const ofBlocks = yield* matchBlocks(artwork.stitches, threadSet && offered);
+      const parts = pieceParts(artwork);
+      return { parts, spools: parts.map(({ block }) => ofBlocks[block!]) };
+    }
   }
 }
 

@@ -34,7 +34,7 @@ export function threadRows(
     const targets = named.map((part): EditTarget => ({
       place: placeOfPoint(part.heartMm(), frameMm),
       rgb: part.rgb,
-      reach: holdsAll(part) ? 'colour' : 'part',
+      reach: holdsAll(part) ? 'colour' : part.block === undefined ? 'part' : 'piece',
     }));
     return { thread: row.thread, isSewn: row.isSewn, targets, ...(!row.parts[0].distanceMm && { isBlended: true }) };
   });

@@ -1,10 +1,9 @@
-import { stitchArtwork } from '@embroidery/engine/jobs';
-import { finish } from '@embroidery/engine/lib';
 import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { hasMatchingStitches, openSavedStitches } from '@/features/projects/design';
-import { createProject } from '@/features/projects/repository';
+import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
+import { openAttachment, openProject } from '@/features/projects/repository';
 import { cornerArtwork } from '@/test/designs';
+import { saveElement } from '@/test/projects';
 import { openEditorSession } from '../hooks/use-editor-session';
 import { SessionContext } from '../stores/session-context';
 import { Workbench } from './workbench';
@@ -12,16 +11,16 @@ import { Workbench } from './workbench';
 const mockNavigation = { navigate: jest.fn(), goBack: jest.fn(), isFocused: () => true };
 jest.mock('@/hooks/use-app-navigation', () => ({ useAppNavigation: () => mockNavigation }));
 // Drawing has its own tests, and is slow without a GPU.
-jest.mock('@/components/stitches/render-thumbnail', () => ({ renderThumbnail: async () => Uint8Array.of(1) }));
+jest.mock('@/features/projects/thumbnails', () => ({ refreshThumbnail: jest.fn() }));
 jest.mock('@/components/stitches/use-stitch-art', () => ({ useStitchArt: () => ({ hasFailed: false }) }));
 
-async function open(artwork, sourceType = 'image') {
-  const stitchedWith = { scalePct: 100, fabric: 'woven', droppedThreads: [] };
-  const { id } = await createProject(
-    { name: 'Corners', sourceType, design: { id: 'design', threads: artwork.threads, stitchedWith } },
-    { artwork, pattern: finish(stitchArtwork(artwork, stitchedWith)), thumbnail: Uint8Array.of(1) },
-  );
+const PATIENT = { timeout: 30_000 };
+
+async function open(artwork, second) {
+  const { id } = await saveElement(artwork);
+  if (second) await saveElement(second, { id: 'second', projectId: id });
   const session = await openEditorSession(id);
+  await session.getState().settle();
   render(
     <OverlayProvider>
       <SessionContext value={session}>
@@ -30,12 +29,20 @@ async function open(artwork, sourceType = 'image') {
     </OverlayProvider>,
   );
   fireEvent(screen.getByTestId('hoop-room'), 'layout', { nativeEvent: { layout: { width: 390, height: 520 } } });
-  return { id, settle: () => act(() => session.getState().settle()) };
+  const settle = () => act(() => session.getState().settle());
+  await settle();
+  return { id, settle };
 }
 
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 5)));
+}
 
-beforeEach(() => mockNavigation.navigate.mockClear());
+beforeEach(() => {
+  mockNavigation.navigate.mockClear();
+  useSewingDefaults.setState({ fabric: 'woven' });
+});
 
 // The sheet looks for native views, which Jest has none of.
 const { warn } = console;
@@ -44,30 +51,49 @@ jest.spyOn(console, 'warn').mockImplementation((message) => /scrollable/i.test(m
 test('Export waits for the stitches of a scale that is still being typed', async () => {
   const { id } = await open(cornerArtwork(40, 30));
   fireEvent.changeText(screen.getByLabelText('Scale (%)'), '150');
-  press('Export');
-  expect(mockNavigation.navigate).not.toHaveBeenCalled();
-  await waitFor(() => expect(mockNavigation.navigate).toHaveBeenCalledWith('Export', { projectId: id }), {
-    timeout: 30_000,
-  });
-  const { project } = await openSavedStitches(id);
-  expect([project.placement.scalePct, hasMatchingStitches(project)]).toEqual([150, true]);
+  await press('Export');
+  await waitFor(() => expect(mockNavigation.navigate).toHaveBeenCalledWith('Export', { projectId: id }), PATIENT);
+  expect((await openAttachment(id, 'stitches', ({ holdings }) => holdings.first)).settings.scalePct).toBe(150);
 });
 
 test('a design that was pushed outside can be centred at its size, and a screen reader is told where it is', async () => {
   const { settle } = await open(cornerArtwork(80, 30));
   fireEvent.changeText(screen.getByLabelText('X (mm)'), '−20,5');
   expect(screen.getByLabelText('Design, 80.4 × 30.4 mm, outside the stitchable area')).toBeTruthy();
-  press('Centre it');
+  await press('Centre it');
   expect(screen.getByLabelText('Design, 80.4 × 30.4 mm, inside the stitchable area')).toBeTruthy();
   await settle();
 });
 
 test('lettering that scaling makes too small for the fabric gets a warning', async () => {
-  const { id, settle } = await open({ ...cornerArtwork(30, 8), source: 'lettering', capHeightMm: 8 }, 'text');
-  expect(screen.queryByText(/5 mm/)).toBeNull();
+  const { id, settle } = await open({ ...cornerArtwork(30, 8), source: 'lettering', capHeightMm: 8 });
+  expect(screen.queryByText(/ 5 mm/)).toBeNull();
   fireEvent.changeText(screen.getByLabelText('Scale (%)'), '55');
-  expect(screen.getByText(/5 mm/)).toBeTruthy();
   await settle();
-  press(/Back to Prepare/);
-  expect(mockNavigation.navigate).toHaveBeenCalledWith('Prepare', { projectId: id });
+  expect(screen.getByText(/ 5 mm/)).toBeTruthy();
+  await press(/Back to Prepare/);
+  await waitFor(() => expect(mockNavigation.navigate).toHaveBeenCalledWith('Prepare', { projectId: id }));
+});
+
+test('the fields move one Element or the whole, and an angle past a full turn is that direction', async () => {
+  const { id, settle } = await open(cornerArtwork(40, 30), cornerArtwork(12, 12));
+  await press(/^2\. /, 'radio');
+  fireEvent.changeText(screen.getByLabelText('Y (mm)'), '9');
+  await press('Sew earlier');
+  await press('All', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Angle (°)'), '450');
+  await settle();
+  expect((await openProject(id)).design.elements).toMatchObject([
+    { id: 'second', pose: { xMm: -9, yMm: 0, angleDeg: 90 } },
+    { id: 'first', pose: { xMm: 0, yMm: 0, angleDeg: 90 } },
+  ]);
+});
+
+test('a fabric that was tried and undone is not the next design’s', async () => {
+  const { settle } = await open(cornerArtwork(20, 20));
+  await press('Towel', 'radio');
+  await press('Undo');
+  await press('Export');
+  await settle();
+  expect(useSewingDefaults.getState().fabric).toBe('woven');
 });

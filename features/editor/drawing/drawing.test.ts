@@ -28,23 +28,26 @@ function bar() {
 }
 
 /** Draws as a phone's UI thread would, at two pixels a millimetre, and gives the colour at a point of the hoop. */
-function drawn(mode, pose) {
+function drawn(mode, pose, live = {}) {
   const marks = travelMarks(bar());
   const scene = {
     field: ROUND,
     hoop: makeHoopArt(ROUND, '#ffffff', palettes.light),
-    extent: EXTENT,
-    design: {
+    boxes: [{ elementId: 'bar', extent: EXTENT, isSelected: true }],
+    layers: [{
+      elementId: 'bar',
       art: finish(makeStitchArt(bar(), mode === '3D' ? 'thread' : 'plan')),
       scalePct: 100,
       travel: { jumps: pathOf(marks.jumps), cuts: pathOf(marks.cuts) },
-    },
+    }],
+    overlays: [{ elementId: 'bar', scalePct: 100, unsewn: [{ path: pathOf('M-4 8h8v4h-8Z'), colour: Skia.Color('#00ff00') }], picked: { heartMm: { x: -8, y: -9 } } }],
+    pen: { colour: Skia.Color('#0000ff'), widthMm: 2 },
     cloth: mode === '3D' ? makeCloth('woven', '#ffffff') : undefined,
     density: 1,
     eyePoints: 400,
   };
   const camera = { xMm: 0, yMm: 0, screenX: 100, screenY: 100, pointsPerMm: 2 };
-  const frame = { pose, camera, tilt: { x: 0, y: 0 }, sewnShare: 1 };
+  const frame = { poses: { bar: pose }, camera, tilt: { x: 0, y: 0 }, sewnShare: 1, handle: null, stroke: [], ...live };
   const pixelAt = pixelsOf(
     drawOffscreen(200, 200, (canvas) => onUiThread(drawScene)(canvas, onUiThread(scene), frame)),
   );
@@ -59,6 +62,13 @@ test.each(['2D', '3D'])('%s draws the design where its pose says, and a red edge
   expect([inside(10, 8), inside(10, 13), inside(0, -5)].map(isBlue)).toEqual([true, false, false]);
   expect(isRed(inside(-30, 0))).toBe(false);
   expect(isRed(drawn(mode, { ...CENTRED, xMm: 21 })(-30, 0))).toBe(true);
+});
+
+test('corrections show what is not sewn, the handle and the pen’s line', () => {
+  const stroke = [{ x: -20, y: 15 }, { x: -10, y: 15 }];
+  const pixelAt = drawn('2D', CENTRED, { stroke, handle: { x: 0, y: -20, angleDeg: 0 } });
+  const [red, green] = pixelAt(2, 9);
+  expect([green - red > 40, isBlue(pixelAt(-15, 15)), pixelAt(26, -20)[0] < 60]).toEqual([true, true, true]);
 });
 
 test('the size label can be written on the UI thread', () => {

@@ -1,12 +1,15 @@
-import { CENTRED } from '@embroidery/engine/design';
+import { CENTRED, tidyPose } from '@embroidery/engine/design';
 import fc from 'fast-check';
 import { projection } from '../drawing/projection';
 import { gripOf } from './grip';
-import { hasSnapped, hoopPointAt, movedPose, tidyPose } from './move-design';
+import { hasSnapped, hoopPointAt, heldGroup, movedPose } from './move-design';
 import { movedCamera, movedTilt } from './move-view';
 
 const camera = { xMm: 0, yMm: 0, screenX: 200, screenY: 300, pointsPerMm: 2 };
-const view = { camera, hoop: { shape: 'rect', stitchWMm: 400, stitchHMm: 400 } };
+const HOOP = { shape: 'rect', stitchWMm: 400, stitchHMm: 400 };
+const stitched = (id, widthMm, pose) => ({ element: { id, pose: { ...CENTRED, ...pose } }, sewn: { extent: { widthMm, heightMm: 10, marginMm: 0 } } });
+const alone = [stitched('only', 20)];
+const held = heldGroup(alone, alone, HOOP);
 const fingers = (...points) => gripOf(points.map(([x, y], id) => ({ id, x, y })));
 
 /** Where a point of the hoop lies on the design, in the design's millimetres at 100%. */
@@ -27,7 +30,7 @@ test('a drag, a turn and a pinch at once keep the design under both fingers', ()
     [200, 230],
     [270, 310],
   ];
-  const pose = movedPose(start, fingers(...from), fingers(...to), view);
+  const pose = movedPose(start, fingers(...from), fingers(...to), camera, held);
   for (const finger of [0, 1]) {
     const before = onDesign({ x: from[finger][0], y: from[finger][1] }, start);
     const after = onDesign({ x: to[finger][0], y: to[finger][1] }, pose);
@@ -41,7 +44,7 @@ test('nothing jumps when fingers come down, however near a snap the design lies'
   fc.assert(
     fc.property(poses.map(tidyPose), (start) => {
       const grip = fingers([120, 250], [260, 330]);
-      expect(tidyPose(movedPose(start, grip, grip, view))).toEqual(start);
+      expect(tidyPose(movedPose(start, grip, grip, camera, held))).toEqual(start);
     }),
   );
 });
@@ -49,26 +52,34 @@ test('nothing jumps when fingers come down, however near a snap the design lies'
 test('the design comes to rest on the centre, on right angles and on 100%, with one tick', () => {
   const start = { xMm: 20, yMm: 30, angleDeg: 60, scalePct: 100 };
   const path = Array.from({ length: 80 }, (_, step) =>
-    movedPose(start, fingers([200, 300]), fingers([200 - step, 300]), view),
+    movedPose(start, fingers([200, 300]), fingers([200 - step, 300]), camera, held),
   );
   expect(path.filter(({ xMm }) => xMm === 0).length).toBeGreaterThan(8);
-  expect(path.filter((pose, i) => i > 0 && hasSnapped(path[i - 1], pose))).toHaveLength(1);
+  expect(path.filter((pose, i) => i > 0 && hasSnapped(path[i - 1], pose, held))).toHaveLength(1);
   expect(Math.max(...path.slice(1).map(({ xMm }, i) => path[i].xMm - xMm))).toBeLessThanOrEqual(1);
 
   const turned = movedPose(
     { ...start, scalePct: 80 },
     fingers([100, 300], [200, 300]),
     fingers([100, 300], [208, 358]),
-    view,
+    camera,
+    held,
   );
   expect(turned).toMatchObject({ angleDeg: 90, scalePct: 100 });
+});
+
+test('an Element comes to rest in line with another’s centre and sides', () => {
+  const all = [stitched('other', 60, { xMm: 50 }), stitched('moved', 20, { xMm: 100, yMm: 30 })];
+  const among = heldGroup(all.slice(1), all, HOOP);
+  const path = Array.from({ length: 170 }, (_, step) => movedPose(among.pose, fingers([200, 300]), fingers([200 - step, 300]), camera, among));
+  expect(path.filter((pose, i) => i > 0 && hasSnapped(path[i - 1], pose, among)).map(({ xMm }) => xMm)).toEqual([70, 50, 30]);
 });
 
 test('a pinch holds the scale to 50–200%, even with the fingers on one spot', () => {
   const wide = fingers([50, 300], [350, 300]);
   const closed = fingers([200, 300], [200, 300]);
-  expect(movedPose(CENTRED, wide, closed, view).scalePct).toBe(50);
-  expect(movedPose(CENTRED, closed, wide, view).scalePct).toBe(200);
+  expect(movedPose(CENTRED, wide, closed, camera, held).scalePct).toBe(50);
+  expect(movedPose(CENTRED, closed, wide, camera, held).scalePct).toBe(200);
 });
 
 test('the order in which a platform lists the fingers does not matter', () => {

@@ -28,7 +28,7 @@ interface ReadyScene {
   status: 'drawing' | 'drawn' | 'failed';
 }
 
-function outlineOf({ outlineMm }: ShownPart): SkPath | undefined {
+function outlineOf({ boxMm, outlineMm = boxMm }: ShownPart): SkPath | undefined {
   return (
     outlineMm &&
     Skia.PathBuilder.MakeFromPath(pathOf(ringsPathData(outlineMm)))
@@ -44,7 +44,7 @@ function useOverlays({ unsewn, picked }: Correcting): Overlay[] {
       Object.entries(unsewn).map(([elementId, parts]) => ({
         elementId,
         unsewn: parts
-          .filter(({ outlineMm }) => outlineMm)
+          .filter(({ outlineMm, boxMm }) => outlineMm ?? boxMm)
           .map((part) => ({ path: outlineOf(part)!, colour: Skia.Color(part.target.rgb) })),
       })),
     [unsewn],

@@ -1,126 +1,125 @@
-import { artworkFromPattern, patternBounds } from '@embroidery/engine/design';
-import { stitchArtwork } from '@embroidery/engine/jobs';
-import { finish } from '@embroidery/engine/lib';
-import { strFromU8 } from 'fflate';
-import { hasMatchingStitches, openSavedStitches } from '@/features/projects/design';
-import { createProject, openProject, updateProject } from '@/features/projects/repository';
-import { BLUE, cornerArtwork, RED } from '@/test/designs';
+import { importedArtwork, patternBounds } from '@embroidery/engine/design';
+import { openStitched } from '@/features/projects/design';
+import { openAttachment, openProject } from '@/features/projects/repository';
+import { refreshThumbnail } from '@/features/projects/thumbnails';
+import { cornerArtwork } from '@/test/designs';
 import { disk } from '@/test/phone-disk';
+import { saveElement, sewn } from '@/test/projects';
 import { openEditorSession } from '../hooks/use-editor-session';
 
-// Drawing has its own tests; here a thumbnail only tells what it was made from.
-jest.mock('@/components/stitches/render-thumbnail', () => ({
-  renderThumbnail: async (pattern, fabric, clothRgb) =>
-    jest.requireActual('fflate').strToU8([pattern.threads[0].name, fabric, clothRgb].join()),
-}));
+jest.mock('@/features/projects/thumbnails', () => ({ refreshThumbnail: jest.fn() }));
 
-const stitchedWith = { scalePct: 100, fabric: 'woven', droppedThreads: [] };
 const ARTWORK = cornerArtwork(40, 30);
-const PATTERN = finish(stitchArtwork(ARTWORK, stitchedWith));
-const widthOf = (pattern) => patternBounds(pattern).maxX - patternBounds(pattern).minX;
+const SEWN = sewn(ARTWORK);
+const widthOf = ({ pattern }) => patternBounds(pattern).maxX - patternBounds(pattern).minX;
+const savedStitches = (id) => openAttachment(id, 'stitches', ({ holdings }) => holdings.first);
 
-async function start(sourceType = 'image', pattern = PATTERN) {
-  const artwork = sourceType === 'file' ? artworkFromPattern(pattern) : ARTWORK;
-  const design = { id: 'design', threads: ARTWORK.threads, stitchedWith };
-  const { id } = await createProject(
-    { name: 'Corners', sourceType, design },
-    { artwork, pattern, thumbnail: Uint8Array.of(1) },
-  );
-  const session = await openEditorSession(id);
-  return { id, state: session.getState, ...session.getState() };
+async function start(artwork = ARTWORK, stitches = undefined) {
+  const { id } = await saveElement(artwork, { stitches });
+  const state = (await openEditorSession(id)).getState;
+  const elements = () => state().history.present.elements;
+  const move = (pose, field) => state().change({ elements: elements().map((each) => ({ ...each, pose: { ...each.pose, ...pose } })) }, field);
+  return { ...state(), id, state, elements, move };
 }
 
 beforeEach(() => disk.reset());
 
 test('moving and turning save themselves, survive a restart and make no new stitches', async () => {
-  const { id, state, change, settle, stitched } = await start();
-  change({ xMm: -12.5, angleDeg: 30 });
+  const { id, state, move, settle, sewn: opened } = await start();
+  move({ xMm: -12.5, angleDeg: 30 });
   await settle();
-  expect(state().stitched).toBe(stitched);
-  expect((await openEditorSession(id)).getState().history.present).toMatchObject({ xMm: -12.5, angleDeg: 30 });
+  expect(state().sewn.first).toBe(opened.first);
+  expect((await openProject(id)).design.elements[0].pose).toMatchObject({ xMm: -12.5, angleDeg: 30 });
 });
 
 test('after a burst of changes, Export gets the stitches of the last one', async () => {
-  const { id, state, change, settle } = await start();
-  for (const scalePct of [60, 180, 150]) change({ scalePct });
+  const { id, state, change, move, settle } = await start();
+  for (const scalePct of [60, 180, 150]) move({ scalePct });
   change({ fabric: 'knit' });
-  expect(state().progress).toBeDefined();
+  expect(state().isBusy).toBe(true);
   expect(await settle()).toBe(true);
-
-  const saved = await openSavedStitches(id);
-  expect(hasMatchingStitches(saved.project)).toBe(true);
-  expect(saved.pattern).toEqual(finish(stitchArtwork(ARTWORK, { ...stitchedWith, scalePct: 150, fabric: 'knit' })));
-  expect(state().stitched).toEqual({ pattern: saved.pattern, scalePct: 150 });
+  expect(await savedStitches(id)).toEqual(sewn(ARTWORK, { scalePct: 150, fabric: 'knit' }));
+  expect((await openStitched(id)).placed).toEqual(state().composed.pattern);
 });
 
 test('waiting for Export tells when the design was changed meanwhile', async () => {
-  const { change, settle } = await start();
-  change({ scalePct: 120 });
+  const { move, settle } = await start();
+  move({ scalePct: 120 });
   const settled = settle();
-  change({ xMm: 45 });
+  move({ xMm: 45 });
   expect(await settled).toBe(false);
 });
 
 test('undo brings back the very stitches that were saved, and redo the change', async () => {
-  const olderEngines = { ...PATTERN, x: PATTERN.x.map((x) => x >> 1) };
-  const { id, state, change, undo, redo, settle } = await start('image', olderEngines);
-  change({ scalePct: 150 });
+  const olderEngines = { ...SEWN, pattern: { ...SEWN.pattern, x: SEWN.pattern.x.map((x) => x >> 1) } };
+  const { id, state, move, undo, redo, settle } = await start(ARTWORK, olderEngines);
+  move({ scalePct: 150 });
   await settle();
   undo();
   await settle();
-  expect((await openSavedStitches(id)).pattern).toEqual(olderEngines);
+  expect(await savedStitches(id)).toEqual(olderEngines);
   redo();
   await settle();
-  expect(widthOf(state().stitched.pattern)).toBeGreaterThan(595);
+  expect(widthOf(state().sewn.first)).toBeGreaterThan(595);
 });
 
 test('digits typed into one field are one step of undo', async () => {
-  const { state, change, undo, settle } = await start();
-  for (const xMm of [1, 12, 12.5]) change({ xMm }, 'xMm');
-  change({ yMm: 3 }, 'yMm');
+  const { state, elements, move, undo, settle } = await start();
+  for (const xMm of [1, 12, 12.5]) move({ xMm }, 'xMm');
+  move({ yMm: 3 }, 'yMm');
   undo();
-  expect(state().history.present).toMatchObject({ xMm: 12.5, yMm: 0 });
+  expect(elements()[0].pose).toMatchObject({ xMm: 12.5, yMm: 0 });
   undo();
-  expect(state().history).toMatchObject({ past: [], present: { xMm: 0 } });
+  expect([state().history.past, elements()[0].pose.xMm]).toEqual([[], 0]);
   await settle();
 });
 
-test('on an opened file the fabric changes no stitch, and the thumbnail follows fabric, cloth and threads', async () => {
-  const { id, state, change, settle } = await start('file');
+test('on an opened file the fabric changes no stitch, and the thumbnail follows fabric and cloth', async () => {
+  const { id, state, change, settle, sewn: opened } = await start(importedArtwork(SEWN.pattern));
   change({ fabric: 'towel', clothRgb: '#123456' });
-  change({ threads: [BLUE, RED] });
   await settle();
-  expect(state().stitched.pattern.x).toEqual(PATTERN.x);
-  expect(strFromU8((await openProject(id, 'thumbnail')).thumbnail)).toBe('Blue,towel,#123456');
+  expect(state().sewn.first).toBe(opened.first);
+  expect(refreshThumbnail).toHaveBeenLastCalledWith(id, opened.first.pattern, expect.objectContaining({ fabric: 'towel', clothRgb: '#123456' }));
 });
 
 test('a failed save is shown, holds up Export, and loses nothing', async () => {
-  const { id, state, change, retry, settle } = await start();
+  const { id, state, move, retry, settle } = await start();
   disk.changesLeft = 0;
-  change({ yMm: 7 });
+  move({ yMm: 7 });
   await expect(settle()).rejects.toThrow('could not be saved');
   disk.changesLeft = Infinity;
   retry();
   await settle();
   expect(state().saveError).toBeUndefined();
-  expect((await openProject(id)).project.placement.yMm).toBe(7);
+  expect((await openProject(id)).design.elements[0].pose.yMm).toBe(7);
 });
 
-test('a design whose stitches cannot be made still opens, so that the change can be taken back', async () => {
-  const { id } = await start();
-  await updateProject(id, ({ placement }) => ({ placement: { ...placement, droppedThreads: [0, 1] } }));
-  const { change, settle } = (await openEditorSession(id)).getState();
-  await expect(settle()).rejects.toThrow('at least one thread');
-  change({ droppedThreads: [1] });
-  expect(await settle()).toBe(true);
-});
-
-test('stitches that finish after Prepare has made a new design do not replace it', async () => {
-  const { id, change, settle } = await start();
-  change({ scalePct: 200 });
-  const artwork = cornerArtwork(20, 20);
-  const pattern = finish(stitchArtwork(artwork, stitchedWith));
-  await updateProject(id, ({ placement }) => ({ placement: { ...placement, scalePct: 100 } }), { artwork, pattern });
+test('a copy is an Element of its own, also after a restart and without its original', async () => {
+  const { id, state, elements, duplicate, changeElement, change, settle } = await start();
+  duplicate(elements()[0]);
+  const [, copy] = elements();
+  changeElement({ ...copy, pose: { ...copy.pose, yMm: 40, scalePct: 50 } });
   await settle();
-  expect((await openSavedStitches(id)).pattern).toEqual(pattern);
+  expect((await openStitched(id)).elements.map(widthOf)).toEqual([widthOf(SEWN), widthOf(sewn(ARTWORK, { scalePct: 50 }))]);
+  expect(state().selectedId).toBe(copy.id);
+
+  change({ elements: elements().slice(1) });
+  await settle();
+  const reopened = (await openEditorSession(id)).getState();
+  reopened.change({ fabric: 'knit' });
+  await reopened.settle();
+  expect(Object.keys((await openProject(id)).holdings)).toEqual([copy.id]);
+  expect((await openStitched(id)).elements).toHaveLength(1);
+});
+
+test('what another screen added is selected, and undo takes it out again', async () => {
+  const { id, state, elements, adopt, undo, redo, settle } = await start();
+  await adopt(await saveElement(cornerArtwork(12, 12), { id: 'second', projectId: id }));
+  expect([elements().length, state().selectedId]).toEqual([2, 'second']);
+  undo();
+  await settle();
+  expect((await openStitched(id)).elements).toHaveLength(1);
+  redo();
+  await settle();
+  expect((await openStitched(id)).elements).toHaveLength(2);
 });

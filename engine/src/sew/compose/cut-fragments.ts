@@ -2,8 +2,8 @@ import { Command, UNITS_PER_MM, type ColourBlock, type Pattern } from '../../des
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { depthMmAt, type Cover } from './map-cover';
 
-/** What stays reaches this far under what hides it, so that no cloth shows when the two pull apart. */
-const UNDERLAP_MM = 1.5;
+/** What stays reaches up to this far under what hides it, so that no cloth shows when the two pull apart. */
+const UNDERLAP_MM = 2;
 const STEP_UNITS = 0.5 * UNITS_PER_MM;
 const HOLES_PER_CHUNK = 512;
 

@@ -1,4 +1,5 @@
 import { copyHoles } from '../../design/copy-holes';
+import { filePieces, type FilePiece } from '../../design/file-pieces';
 import {
   colourBlocks,
   Command,
@@ -30,21 +31,43 @@ function hasStopBetween(stitches: Pattern, one: ColourBlock, next: ColourBlock):
   return (one.end === next.start && one.threadIndex === next.threadIndex) || isPlacementLine(stitches, one, next);
 }
 
-/** The blocks that are sewn, in their spools. Neighbours of one spool become one block, unless the file stops there. */
+interface KeptBlock {
+  block: ColourBlock;
+  spool: number;
+  pieces: FilePiece[];
+}
+
+/** A block whose pieces were given different spools becomes one block for each. */
+function blocksBySpool(stitches: Pattern, parts: SewOrder['parts']): KeptBlock[] {
+  const blocks = colourBlocks(stitches);
+  const kept = new Map<string, KeptBlock>();
+  filePieces(stitches).forEach((piece, index) => {
+    const { isSewn, threadIndex: spool } = parts[index];
+    if (!isSewn) return;
+    const key = `${piece.block} ${spool}`;
+    if (!kept.has(key)) kept.set(key, { block: blocks[piece.block], spool, pieces: [] });
+    kept.get(key)!.pieces.push(piece);
+  });
+  return [...kept.values()];
+}
+
+/** The pieces that are sewn, in their spools. Neighbours of one spool become one block, unless the file stops there. */
 export function keptBlocks(stitches: Pattern, { parts, threads }: Pick<SewOrder, 'parts' | 'threads'>): Pattern {
-  const kept = colourBlocks(stitches).flatMap((block, index) =>
-    parts[index].isSewn ? [{ block, spool: parts[index].threadIndex }] : [],
-  );
-  const count = kept.reduce((sum, { block }) => sum + block.end - block.start, 0);
+  const kept = blocksBySpool(stitches, parts);
+  const count = kept.flatMap(({ pieces }) => pieces).reduce((sum, { start, end }) => sum + end - start, 0);
   const holes = { x: new Int32Array(count), y: new Int32Array(count), commands: new Uint8Array(count) };
   const blockThreads: number[] = [];
   let at = 0;
-  kept.forEach(({ block, spool }, index) => {
+  kept.forEach(({ block, spool, pieces }, index) => {
     const before = kept[index - 1];
-    copyHoles(stitches, block, holes, at);
-    if (before?.spool === spool && !hasStopBetween(stitches, before.block, block)) holes.commands[at] = Command.Trim;
-    else blockThreads.push(spool);
-    at += block.end - block.start;
+    const continues = before?.spool === spool && !hasStopBetween(stitches, before.block, block);
+    if (!continues) blockThreads.push(spool);
+    pieces.forEach((piece, place) => {
+      copyHoles(stitches, piece, holes, at);
+      if (place === 0 && !continues) holes.commands[at] = Command.ColourChange;
+      else if (pieces[place - 1]?.end !== piece.start) holes.commands[at] = Command.Trim;
+      at += piece.end - piece.start;
+    });
   });
   return { ...holes, threads, blockThreads };
 }

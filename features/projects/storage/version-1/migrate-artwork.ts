@@ -1,10 +1,10 @@
 import {
   artworkSchema,
-  blockParts,
   boundsOfParts,
   importedArtwork,
   layerParts,
   LETTER_RGB,
+  pieceParts,
   placeOfPoint,
   shapeParts,
   WHOLE_SOURCE,
@@ -43,12 +43,12 @@ function partsOf(artwork: Artwork, { threads }: OldArtwork): Part[] {
       artwork,
       threads.map(({ rgb }) => rgb),
     );
-  return artwork.kind === 'shapes' ? shapeParts(artwork) : blockParts(artwork);
+  return artwork.kind === 'shapes' ? shapeParts(artwork) : pieceParts(artwork);
 }
 
-function threadsOfParts(old: OldArtwork): number[] {
+function threadsOfParts(old: OldArtwork, parts: Part[]): number[] {
   if (old.kind === 'painting') return [...old.threads.keys()];
-  return old.kind === 'shapes' ? old.shapes.map(({ threadIndex }) => threadIndex) : old.stitches.blockThreads;
+  return old.kind === 'shapes' ? old.shapes.map(({ threadIndex }) => threadIndex) : parts.map(({ block }) => old.stitches.blockThreads[block!]);
 }
 
 export function migrateArtwork(old: OldArtwork): MigratedArtwork {
@@ -56,7 +56,7 @@ export function migrateArtwork(old: OldArtwork): MigratedArtwork {
   const parts = partsOf(unframed, old);
   // Where the picture lay around its subject was not kept.
   const frameMm = boundsOfParts(parts);
-  const threadOfPart = threadsOfParts(old);
+  const threadOfPart = threadsOfParts(old, parts);
   const partsOfThreads = old.threads.map((_, thread) => parts.filter((__, part) => threadOfPart[part] === thread));
   const targetsOfThreads = partsOfThreads.map((own) => {
     const ownsColour = parts.filter(({ rgb }) => rgb === own[0]?.rgb).length === own.length;
