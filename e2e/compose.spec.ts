@@ -1,11 +1,22 @@
 import { colourBlocks, patternBounds } from '../engine/src/design/pattern';
 import { expectBalance, signUp } from './support/account';
 import { button, chooseMachine, expect, pickFiles, shown, test } from './support/app';
-import { continueButton, continueToEditor, exportAs, readBack, returnHome, SAMPLE_LOGO, startWith } from './support/designs';
+import {
+  continueButton,
+  continueToEditor,
+  exportAs,
+  readBack,
+  returnHome,
+  SAMPLE_LOGO,
+  startWith,
+} from './support/designs';
 import { barsFile, canvas, drawn, field, findColour, openBars, tapInSheet } from './support/editor';
 import { dragFingers } from './support/fingers';
 
-const [BLUE, GREEN] = [[10, 85, 163], [0, 103, 62]];
+const [BLUE, GREEN] = [
+  [10, 85, 163],
+  [0, 103, 62],
+];
 const radio = (page, name) => page.getByRole('radio', { name });
 
 /** Each block of a file: its thread's name, and its box in millimetres. */
@@ -21,7 +32,8 @@ async function placeOf(page, rgb) {
   await expect.poll(async () => (await findColour(page, rgb)).count).toBeGreaterThan(200);
   // The view glides to its place.
   let place = await findColour(page, rgb);
-  for (let before; before?.y !== place.y || before.count !== place.count; ) [before, place] = [place, await findColour(page, rgb)];
+  for (let before; before?.y !== place.y || before.count !== place.count;)
+    [before, place] = [place, await findColour(page, rgb)];
   return place;
 }
 
@@ -72,7 +84,12 @@ test('a guest adds a second file, taps and drags each by itself, and one spool i
   const { x, y } = await placeOf(page, BLUE);
   await page.touchscreen.tap(x + 60, y);
   await expect(radio(page, '1. File')).toBeChecked();
-  await (await dragFingers(page, [{ x, y }, { x, y: y - 40 }])).lift();
+  await (
+    await dragFingers(page, [
+      { x, y },
+      { x, y: y - 40 },
+    ])
+  ).lift();
   await expect.poll(async () => Number(await field(page, 'Y (mm)').inputValue())).toBeLessThan(-10);
   await radio(page, '2. File').click();
   await expect(field(page, 'Y (mm)')).toHaveValue('32');
@@ -88,7 +105,12 @@ test('in an opened file a tapped piece is recoloured or left out, and the pen ad
   await pickSpool(page, 'Deep Gold');
   await expect(button(page, /^Thread: Deep Gold/)).toBeVisible();
   await radio(page, 'Pen').click();
-  await (await dragFingers(page, [{ x: blue.x - 50, y: blue.y + 60 }, { x: blue.x + 50, y: blue.y + 60 }])).lift();
+  await (
+    await dragFingers(page, [
+      { x: blue.x - 50, y: blue.y + 60 },
+      { x: blue.x + 50, y: blue.y + 60 },
+    ])
+  ).lift();
   await expect(button(page, 'Clear all pen marks')).toBeAttached();
   await button(page, 'Done').click();
   const blocks = blocksOf(await exportAs(page));

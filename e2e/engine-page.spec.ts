@@ -14,7 +14,9 @@ async function openPage(page) {
   const held = new HeldValues(1);
   page.on('request', (request) => requests.push(request.url()));
   await page.context().setOffline(true);
-  await page.exposeFunction('toApp', async (text) => messages.push(await messageOfText(text, (base64) => new Uint8Array(Buffer.from(base64, 'base64')))));
+  await page.exposeFunction('toApp', async (text) =>
+    messages.push(await messageOfText(text, (base64) => new Uint8Array(Buffer.from(base64, 'base64')))),
+  );
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => toApp(text) }');
   await page.goto(PAGE);
   await expect.poll(() => messages).toEqual([{ kind: 'ready' }]);
@@ -33,7 +35,9 @@ async function openPage(page) {
   return { send, start, ending, requests };
 }
 
-test("the phone's hidden page digitizes and sews offline, keeps the Parts, and gives up a cancelled job", async ({ page }) => {
+test("the phone's hidden page digitizes and sews offline, keeps the Parts, and gives up a cancelled job", async ({
+  page,
+}) => {
   const { send, start, ending, requests } = await openPage(page);
   const recipe = { kind: 'picture', removeBackground: true, style: 'logo', sizeMm: 50 };
   await start(1, 'digitize', { picture: await readPicture(SAMPLE_LOGO), recipe });
@@ -42,7 +46,10 @@ test("the phone's hidden page digitizes and sews offline, keeps the Parts, and g
   expect(await start(2, 'sew', { artwork, settings })).toBeLessThan(300);
   expect((await ending(2)).pattern.x.length).toBeGreaterThan(2000);
 
-  await Promise.all([start(3, 'sew', { artwork, settings: { ...settings, scalePct: 200 } }), send({ kind: 'cancel', id: 3 })]);
+  await Promise.all([
+    start(3, 'sew', { artwork, settings: { ...settings, scalePct: 200 } }),
+    send({ kind: 'cancel', id: 3 }),
+  ]);
   expect(await ending(3)).toMatchObject({ kind: 'failed', reason: 'Cancelled' });
   await start(4, 'read', { bytes: new Uint8Array(), fileName: '"); alert(1); ("' });
   expect(await ending(4)).toMatchObject({ isInputError: true, reason: expect.stringContaining('could not be read') });
@@ -52,8 +59,15 @@ test("the phone's hidden page digitizes and sews offline, keeps the Parts, and g
 test('neither the page nor its worker may make a request', async ({ page, baseURL }) => {
   await openPage(page);
   await page.context().setOffline(false);
-  const reach = (url) => fetch(url, { mode: 'no-cors' }).then(() => 'sent', () => 'refused');
-  expect([await page.evaluate(reach, baseURL), await page.workers()[0].evaluate(reach, baseURL)]).toEqual(['refused', 'refused']);
+  const reach = (url) =>
+    fetch(url, { mode: 'no-cors' }).then(
+      () => 'sent',
+      () => 'refused',
+    );
+  expect([await page.evaluate(reach, baseURL), await page.workers()[0].evaluate(reach, baseURL)]).toEqual([
+    'refused',
+    'refused',
+  ]);
 });
 
 test('a job whose worker is killed in the middle is finished on the screen’s own thread', async ({ page }) => {

@@ -8,7 +8,12 @@ const square = (x, y, dx, dy) => Float32Array.of(x, y, x + dx, y, x + dx, y + dy
 /** A square in each corner of the box, where a stitch is likeliest to leave the hoop: two red, then two blue. */
 export function cornerArtwork(widthMm, heightMm) {
   const sideMm = Math.min(8, widthMm / 3, heightMm / 3);
-  const parts = [[-1, -1], [1, 1], [1, -1], [-1, 1]].map(([x, y], index) => ({
+  const parts = [
+    [-1, -1],
+    [1, 1],
+    [1, -1],
+    [-1, 1],
+  ].map(([x, y], index) => ({
     rgb: [RED, BLUE][index >> 1].rgb,
     rings: [square((x * widthMm) / 2, (y * heightMm) / 2, -x * sideMm, -y * sideMm)],
   }));

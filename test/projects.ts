@@ -27,5 +27,9 @@ export function saveElement(artwork, { id = 'first', projectId, stitches = sewn(
   });
   const attachments = { source: Uint8Array.of(7), artwork, stitches, thumbnail: Uint8Array.of(1) };
   if (projectId) return updateProject(projectId, add, attachments);
-  return createProject({ name: 'Corners', sourceType: artwork.kind === 'imported' ? 'file' : 'image' }, add, attachments);
+  return createProject(
+    { name: 'Corners', sourceType: artwork.kind === 'imported' ? 'file' : 'image' },
+    add,
+    attachments,
+  );
 }

@@ -2,8 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { decodeFile } from '../../engine/src/formats/decode';
 import { patternBounds } from '../../engine/src/design/pattern';
+import { decodeFile } from '../../engine/src/formats/decode';
 import { finish } from '../../engine/src/lib/tasks/task';
 import { button, download, expect, pickFiles } from './app';
 

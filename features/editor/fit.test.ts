@@ -22,7 +22,11 @@ const HOOPS = MACHINES.flatMap(({ hoops }) => hoops);
 const angles = fc.integer({ min: -1799, max: 1800 }).map((tenths) => tenths / 10);
 const fabrics = fc.constantFrom(...FABRICS);
 const sides = fc.double({ min: 12, max: 300, noNaN: true });
-const extentOf = ({ frameMm }, fabric) => ({ widthMm: 2 * frameMm.maxX, heightMm: 2 * frameMm.maxY, marginMm: FABRIC_TRAITS[fabric].pullMm });
+const extentOf = ({ frameMm }, fabric) => ({
+  widthMm: 2 * frameMm.maxX,
+  heightMm: 2 * frameMm.maxY,
+  marginMm: FABRIC_TRAITS[fabric].pullMm,
+});
 const fitted = (extent, angleDeg, hoop) => fitToHoop([{ extent, pose: { ...CENTRED, angleDeg } }], hoop)[0].pose;
 
 test('in every bundled hoop and on every fabric, a new picture of any shape starts inside', () => {
@@ -96,7 +100,9 @@ test('in every bundled hoop the exported file, moved by the offset shown, is the
 
 describe('the banner', () => {
   const brother = usualChoice(MACHINES.find(({ id }) => id === 'brother'));
-  const box = (widthMm, heightMm, pose) => [{ extent: { widthMm, heightMm, marginMm: 0 }, pose: { ...CENTRED, ...pose } }];
+  const box = (widthMm, heightMm, pose) => [
+    { extent: { widthMm, heightMm, marginMm: 0 }, pose: { ...CENTRED, ...pose } },
+  ];
   const labels = (advice) => advice.remedies.map(({ label }) => label);
 
   test('is absent while the design fits, and offers centring where that keeps the size', () => {
@@ -109,7 +115,10 @@ describe('the banner', () => {
     const advice = fitAdvice(box(190, 290), brother);
     expect(advice.message).toMatch(/even at 50%.*at 100% is .*200 x 300/);
     expect(advice.remedies[0].boxes).toEqual(box(190, 290, { scalePct: 50 }));
-    expect(fitAdvice(advice.remedies[0].boxes, brother)).toMatchObject({ remedies: [], message: expect.stringMatching(/at 50% is .*150/) });
+    expect(fitAdvice(advice.remedies[0].boxes, brother)).toMatchObject({
+      remedies: [],
+      message: expect.stringMatching(/at 50% is .*150/),
+    });
     expect(fitAdvice(box(900, 900), brother).message).toMatch(/No Brother hoop holds it/);
   });
 

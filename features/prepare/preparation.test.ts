@@ -40,12 +40,17 @@ beforeEach(() => {
 test('a paid design keeps its outline through later changes, until "Try again" asks the model anew', async () => {
   const { id } = await startDraft({ name: 'Ball' }, photo());
   const first = await prepare(id);
-  expect(first.preview.sewn.notes.map(({ message }) => message)).toContainEqual(expect.stringContaining('gave no answer'));
+  expect(first.preview.sewn.notes.map(({ message }) => message)).toContainEqual(
+    expect.stringContaining('gave no answer'),
+  );
   await keepDesign(first.preparation, first.preview);
 
   askModel.mockClear();
   await reopenElement(id, (await openProject(id)).design.elements[0].id);
-  const resized = ({ element, sewing }) => ({ sewing: { ...sewing, fabric: 'knit' }, element: { ...element, recipe: { ...element.recipe, sizeMm: 24 } } });
+  const resized = ({ element, sewing }) => ({
+    sewing: { ...sewing, fabric: 'knit' },
+    element: { ...element, recipe: { ...element.recipe, sizeMm: 24 } },
+  });
   const { preparation, preview } = await prepare(id, resized);
   expect(preview.cutOut).toEqual(first.preview.cutOut);
   expect(askModel).not.toHaveBeenCalled();
@@ -64,7 +69,10 @@ test('a swap is in the stitches that are previewed and kept, and only a kept fab
   const { preparation, preview } = await prepare(id);
   const { element, sewing } = preview.choices;
   const edits = withChoice([], preview.sewn.rows[0].targets, { spool: BLUE });
-  const swapped = await preparation.preview({ element: { ...element, edits }, sewing: { ...sewing, fabric: 'denim' } }, {});
+  const swapped = await preparation.preview(
+    { element: { ...element, edits }, sewing: { ...sewing, fabric: 'denim' } },
+    {},
+  );
   expect(useSewingDefaults.getState().fabric).toBe('woven');
   await keepDesign(preparation, swapped);
   expect(colourBlocks((await openStitched(id)).placed).map(({ thread }) => thread)).toContainEqual(BLUE);
@@ -77,10 +85,16 @@ test('a picture that is added is charged by its own hash, and stays a draft whil
   const { preparation, preview } = await prepare(id);
   payForDesign.mockResolvedValueOnce({ paid: false });
   await keepDesign(preparation, preview);
-  expect(await openProject(id)).toMatchObject({ design: { elements: [{ id: 'first' }] }, draft: { holding: { cutOut: expect.any(String) } } });
+  expect(await openProject(id)).toMatchObject({
+    design: { elements: [{ id: 'first' }] },
+    draft: { holding: { cutOut: expect.any(String) } },
+  });
 
   await keepDesign(preparation, preview);
   expect(payForDesign.mock.calls).toEqual([[preview.contentHash], [preview.contentHash]]);
   const { design, draft } = await openProject(id);
-  expect([design.elements.map(({ id: elementId }) => elementId), draft]).toEqual([['first', preview.choices.element.id], undefined]);
+  expect([design.elements.map(({ id: elementId }) => elementId), draft]).toEqual([
+    ['first', preview.choices.element.id],
+    undefined,
+  ]);
 });

@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cornerArtwork } from '@/test/designs';
 import { disk } from '@/test/phone-disk';
-import { createProject, deleteProject, loadProjectList, openAttachment, openProject, updateProject } from './repository';
+import {
+  createProject,
+  deleteProject,
+  loadProjectList,
+  openAttachment,
+  openProject,
+  updateProject,
+} from './repository';
 import { useProjectList } from './stores/project-list';
 
 const holding = (_, names) => ({ holdings: { first: names } });
@@ -28,7 +35,10 @@ beforeEach(async () => {
 test('a project comes back whole, typed arrays included', async () => {
   const project = await create('Rose 🌹');
   expect(await openProject(project.id)).toEqual(project);
-  expect([await read(project.id, 'artwork'), await read(project.id, 'source')]).toEqual([cornerArtwork(10, 10), Uint8Array.of(7)]);
+  expect([await read(project.id, 'artwork'), await read(project.id, 'source')]).toEqual([
+    cornerArtwork(10, 10),
+    Uint8Array.of(7),
+  ]);
 });
 
 test('a save stopped at any step leaves the old state or the new, never a mix', async () => {

@@ -31,14 +31,18 @@ async function changeRecord(id, change, formatVersion = 1) {
 
 const scaleTo = (id, scalePct) =>
   updateProject(id, ({ design }) => ({
-    design: { ...design, elements: design.elements.map((element) => ({ ...element, pose: { ...element.pose, scalePct } })) },
+    design: {
+      ...design,
+      elements: design.elements.map((element) => ({ ...element, pose: { ...element.pose, scalePct } })),
+    },
   }));
 
 beforeEach(() => {
   disk.reset();
   for (const { id, version } of SAVED) {
     const folder = join(__dirname, `fixtures/version-${version}`, id);
-    for (const name of readdirSync(folder)) disk.files.set(`${folderOf(id)}/${name}`, new Uint8Array(readFileSync(join(folder, name))));
+    for (const name of readdirSync(folder))
+      disk.files.set(`${folderOf(id)}/${name}`, new Uint8Array(readFileSync(join(folder, name))));
   }
 });
 
@@ -48,48 +52,71 @@ test('Home lists every saved project', async () => {
   expect(listed.sort()).toEqual(SAVED.map(({ name, status = 'digitized' }) => `${name} ${status}`).sort());
 });
 
-test.each(SAVED)('the version $version $name opens with its own stitches, exports and resizes', async ({ id, stitchCount, threads }) => {
-  const { project, elements } = await openStitched(id);
-  const { pattern } = elements[0];
-  expect([pattern.x.length, pattern.threads.map(({ rgb }) => rgb)]).toEqual([stitchCount, threads]);
-  const { files } = await runJob('write', { elements, format: 'DST', name: project.name });
-  expect(files[0].bytes.length).toBeGreaterThan(3 * stitchCount);
+test.each(SAVED)(
+  'the version $version $name opens with its own stitches, exports and resizes',
+  async ({ id, stitchCount, threads }) => {
+    const { project, elements } = await openStitched(id);
+    const { pattern } = elements[0];
+    expect([pattern.x.length, pattern.threads.map(({ rgb }) => rgb)]).toEqual([stitchCount, threads]);
+    const { files } = await runJob('write', { elements, format: 'DST', name: project.name });
+    expect(files[0].bytes.length).toBeGreaterThan(3 * stitchCount);
 
-  await scaleTo(id, 150);
-  const resized = (await openStitched(id)).elements[0].pattern;
-  expect(widthOf(resized) / widthOf(pattern)).toBeCloseTo(1.5, 1);
-  expect(coloursOf(resized)).toEqual(coloursOf(pattern));
-});
+    await scaleTo(id, 150);
+    const resized = (await openStitched(id)).elements[0].pattern;
+    expect(widthOf(resized) / widthOf(pattern)).toBeCloseTo(1.5, 1);
+    expect(coloursOf(resized)).toEqual(coloursOf(pattern));
+  },
+);
 
-test.each(SAVED.filter(({ name }) => name !== 'file'))('the version $version $name reopens in Prepare as already paid for', async ({ id }) => {
-  const [{ id: elementId }] = (await openProject(id)).design.elements;
-  const { holdings } = await reopenElement(id, elementId);
-  const { draft, preview } = await openPreparation(id);
-  expect((await preview(draft, {})).contentHash).toBe(holdings[elementId].contentHash);
-});
+test.each(SAVED.filter(({ name }) => name !== 'file'))(
+  'the version $version $name reopens in Prepare as already paid for',
+  async ({ id }) => {
+    const [{ id: elementId }] = (await openProject(id)).design.elements;
+    const { holdings } = await reopenElement(id, elementId);
+    const { draft, preview } = await openPreparation(id);
+    expect((await preview(draft, {})).contentHash).toBe(holdings[elementId].contentHash);
+  },
+);
 
 describe('a version 1 project', () => {
   const PINK = { rgb: '#f993bc', name: 'Pink', code: '085', brand: 'Brother' };
 
-  test.each(VERSIONS[1])('$name keeps every hole, its placement, exports and hash, and opens on a full disk', async ({ id }) => {
-    const exports = [{ id: 'e', designId: 'd', format: 'JEF', fileName: 'a.jef', exportedAt: '2026-12-01T00:00:00.000Z' }];
-    const pose = { xMm: -3.5, yMm: 2, angleDeg: 15, scalePct: 100 };
-    await changeRecord(id, (record) => ({ ...record, exports, clothRgb: '#1d1d20', placement: { ...record.placement, ...pose } }));
-    const [record, saved] = [contentOf(id, 'record'), contentOf(id, 'pattern')];
-    const expectWhole = async () => {
-      const { project, elements } = await openStitched(id);
-      const { machineId, hoop, fabric } = record.placement;
-      expect(elements).toMatchObject([{ pattern: { ...saved, threads: record.design.threads }, pose }]);
-      expect(project).toMatchObject({ name: record.name, machineId, exports, design: { hoop, fabric, clothRgb: '#1d1d20' } });
-      expect(Object.values(project.holdings).map(({ contentHash }) => contentHash)).toEqual([record.design.contentHash]);
-    };
-    disk.changesLeft = 0;
-    await expectWhole();
-    disk.changesLeft = Infinity;
-    await updateProject(id, () => ({}));
-    expect(filesOf(id, 'pattern')).toEqual([]);
-    await expectWhole();
-  });
+  test.each(VERSIONS[1])(
+    '$name keeps every hole, its placement, exports and hash, and opens on a full disk',
+    async ({ id }) => {
+      const exports = [
+        { id: 'e', designId: 'd', format: 'JEF', fileName: 'a.jef', exportedAt: '2026-12-01T00:00:00.000Z' },
+      ];
+      const pose = { xMm: -3.5, yMm: 2, angleDeg: 15, scalePct: 100 };
+      await changeRecord(id, (record) => ({
+        ...record,
+        exports,
+        clothRgb: '#1d1d20',
+        placement: { ...record.placement, ...pose },
+      }));
+      const [record, saved] = [contentOf(id, 'record'), contentOf(id, 'pattern')];
+      const expectWhole = async () => {
+        const { project, elements } = await openStitched(id);
+        const { machineId, hoop, fabric } = record.placement;
+        expect(elements).toMatchObject([{ pattern: { ...saved, threads: record.design.threads }, pose }]);
+        expect(project).toMatchObject({
+          name: record.name,
+          machineId,
+          exports,
+          design: { hoop, fabric, clothRgb: '#1d1d20' },
+        });
+        expect(Object.values(project.holdings).map(({ contentHash }) => contentHash)).toEqual([
+          record.design.contentHash,
+        ]);
+      };
+      disk.changesLeft = 0;
+      await expectWhole();
+      disk.changesLeft = Infinity;
+      await updateProject(id, () => ({}));
+      expect(filesOf(id, 'pattern')).toEqual([]);
+      await expectWhole();
+    },
+  );
 
   test.each(['logo', 'photo'])('%s keeps a dropped and a swapped thread when it is stitched again', async (name) => {
     const { id, threads } = old(name);

@@ -18,7 +18,9 @@ jest.mock('expo-keep-awake', () => ({
 }));
 jest.mock('../cutout-model', () => ({ askModel: jest.fn() }));
 jest.mock('@/assets/generated/engine.html', () => 1, { virtual: true });
-jest.mock('expo-asset', () => ({ Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///engine.html' }) }) } }));
+jest.mock('expo-asset', () => ({
+  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///engine.html' }) }) },
+}));
 
 const mockPage = { scripts: [], onScript: undefined };
 // The page as the app sees it: the worker's own code behind a bridge of text.
@@ -35,10 +37,15 @@ jest.mock('react-native-webview', () => {
 });
 
 mockPage.load = ({ onMessage }) => {
-  const tell = async (message) => onMessage({ nativeEvent: { data: await messageText(message, (bytes) => Buffer.from(bytes).toString('base64')) } });
+  const tell = async (message) =>
+    onMessage({ nativeEvent: { data: await messageText(message, (bytes) => Buffer.from(bytes).toString('base64')) } });
   let told = Promise.resolve();
-  const receive = serveJobs((message) => (told = told.then(() => tell(message))), () => new Promise((resume) => setTimeout(resume, 0)));
-  const toEngine = async (text) => receive(await messageOfText(text, (base64) => new Uint8Array(Buffer.from(base64, 'base64'))));
+  const receive = serveJobs(
+    (message) => (told = told.then(() => tell(message))),
+    () => new Promise((resume) => setTimeout(resume, 0)),
+  );
+  const toEngine = async (text) =>
+    receive(await messageOfText(text, (base64) => new Uint8Array(Buffer.from(base64, 'base64'))));
   mockPage.onScript = (script) => {
     mockPage.scripts.push(script);
     new Function('window', script)({ toEngine });
@@ -68,7 +75,9 @@ describe('on a phone', () => {
   });
 
   test('an error keeps its kind and its words, and a cancelled job ends', async () => {
-    await expect(runJob('read', { bytes: new Uint8Array() })).rejects.toEqual(new InputError('This file could not be read: it is empty.'));
+    await expect(runJob('read', { bytes: new Uint8Array() })).rejects.toEqual(
+      new InputError('This file could not be read: it is empty.'),
+    );
     const controller = new AbortController();
     const running = runJob('sew', { artwork: cornerArtwork(90, 90), settings }, { signal: controller.signal });
     await Promise.resolve();
@@ -78,8 +87,15 @@ describe('on a phone', () => {
 
   test('a model that fails gives a rough cut-out that keeps the reason', async () => {
     askModel.mockRejectedValue(new Error('It ran out of memory.'));
-    const picture = { width: 64, height: 64, rgba: Uint8Array.from({ length: 4 * 64 * 64 }, (_, at) => (at % 4 === 3 ? 255 : (at * at) % 251)) };
-    const { cutOut } = await runJob('subject', { picture, recipe: { kind: 'picture', style: 'photo', removeBackground: true } });
+    const picture = {
+      width: 64,
+      height: 64,
+      rgba: Uint8Array.from({ length: 4 * 64 * 64 }, (_, at) => (at % 4 === 3 ? 255 : (at * at) % 251)),
+    };
+    const { cutOut } = await runJob('subject', {
+      picture,
+      recipe: { kind: 'picture', style: 'photo', removeBackground: true },
+    });
     expect(cutOut).toMatchObject({ method: 'plain', modelFailure: 'It ran out of memory.' });
   });
 

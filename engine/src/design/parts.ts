@@ -40,6 +40,10 @@ function inMm(units: Bounds): Bounds {
   return transformBounds(units, { x: 0, y: 0 }, 1 / UNITS_PER_MM);
 }
 
+export function patternBoundsMm(pattern: Pattern): Bounds {
+  return inMm(patternBounds(pattern));
+}
+
 function distanceToHolesMm({ x, y }: Pattern, start: number, end: number, point: Point): number {
   const [pointX, pointY] = [point.x * UNITS_PER_MM, point.y * UNITS_PER_MM];
   let least = Infinity;
@@ -59,7 +63,7 @@ export function pieceParts({ stitches }: ImportedArtwork): Part[] {
 }
 
 export function importedArtwork(stitches: Pattern): ImportedArtwork {
-  return { kind: 'imported', stitches, frameMm: inMm(patternBounds(stitches)), notes: [] };
+  return { kind: 'imported', stitches, frameMm: patternBoundsMm(stitches), notes: [] };
 }
 
 export function boundsOfParts(parts: Part[]): Bounds {

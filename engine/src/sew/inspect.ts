@@ -68,7 +68,8 @@ function* survey({ artwork, sewn }: InspectRequest): Task<Survey> {
       choice: { ...choices[index], spool: spools[index] },
       leftOut,
       outlineMm: artwork.kind === 'shapes' ? artwork.parts[index].rings.map(ringAsSewn) : undefined,
-      boxMm: block === undefined ? undefined : [ringAsSewn(Float32Array.of(minX, minY, maxX, minY, maxX, maxY, minX, maxY))],
+      boxMm:
+        block === undefined ? undefined : [ringAsSewn(Float32Array.of(minX, minY, maxX, minY, maxX, maxY, minX, maxY))],
       heartMm: asSewn(heart),
     };
   };

@@ -1,12 +1,25 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { allFit, boxAround, fitToHoop, groupBox, groupScaleRange, movedGroup, poseUnder } from '../../src/design/arrange';
+import {
+  allFit,
+  boxAround,
+  fitToHoop,
+  groupBox,
+  groupScaleRange,
+  movedGroup,
+  poseUnder,
+} from '../../src/design/arrange';
 
 const side = fc.integer({ min: 5, max: 90 });
 const offset = fc.integer({ min: -40, max: 40 });
 const box = fc.record({
   extent: fc.record({ widthMm: side, heightMm: side, marginMm: fc.constantFrom(0, 0.2, 3.2) }),
-  pose: fc.record({ xMm: offset, yMm: offset, angleDeg: fc.integer({ min: -179, max: 180 }), scalePct: fc.integer({ min: 50, max: 200 }) }),
+  pose: fc.record({
+    xMm: offset,
+    yMm: offset,
+    angleDeg: fc.integer({ min: -179, max: 180 }),
+    scalePct: fc.integer({ min: 50, max: 200 }),
+  }),
 });
 const groups = fc.array(box, { minLength: 2, maxLength: 5 });
 const gapMm = ({ pose: one }, { pose: other }) => Math.hypot(one.xMm - other.xMm, one.yMm - other.yMm);
@@ -17,7 +30,10 @@ test('a group moves and turns as one', () => {
       const moved = movedGroup(boxes, { xMm, angleDeg });
       expect(Math.abs(groupBox(moved).pose.xMm - xMm)).toBeLessThan(0.15);
       expect(Math.abs(gapMm(moved[0], moved[1]) - gapMm(boxes[0], boxes[1]))).toBeLessThan(0.15);
-      expect(Math.abs(moved[1].pose.angleDeg - moved[0].pose.angleDeg - boxes[1].pose.angleDeg + boxes[0].pose.angleDeg) % 360).toBe(0);
+      expect(
+        Math.abs(moved[1].pose.angleDeg - moved[0].pose.angleDeg - boxes[1].pose.angleDeg + boxes[0].pose.angleDeg) %
+          360,
+      ).toBe(0);
     }),
   );
 });

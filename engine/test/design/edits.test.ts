@@ -11,7 +11,11 @@ import { finish } from '../../src/lib/tasks/task';
 import { DEFAULT_THREAD_SET } from '../../src/spools/thread-set';
 
 const GOLD = { rgb: '#c9a227', name: 'Own gold', code: '7', brand: 'Drawer' };
-const [RED, BLUE, GREEN] = [[220, 30, 40], [20, 70, 170], [30, 150, 60]];
+const [RED, BLUE, GREEN] = [
+  [220, 30, 40],
+  [20, 70, 170],
+  [30, 150, 60],
+];
 
 /** A blue frame round a red and a green square, and a second green square. */
 function badge() {
@@ -19,7 +23,13 @@ function badge() {
   for (let i = 0; i < 300 * 200; i++) {
     const [x, y] = [i % 300, Math.floor(i / 300)];
     const isInRow = y >= 60 && y < 140;
-    const square = isInRow && [[40, RED], [120, GREEN], [200, GREEN]].find(([left]) => x >= left && x < left + 60);
+    const square =
+      isInRow &&
+      [
+        [40, RED],
+        [120, GREEN],
+        [200, GREEN],
+      ].find(([left]) => x >= left && x < left + 60);
     const isFrame = x >= 10 && x < 290 && y >= 10 && y < 190 && (x < 25 || x >= 275 || y < 25 || y >= 175);
     if (square || isFrame) rgba.set([...(square ? square[1] : BLUE), 255], 4 * i);
   }
@@ -28,17 +38,37 @@ function badge() {
 
 const picture = badge();
 const digitize = (changes = {}) =>
-  finish(JOBS.digitize({ picture, recipe: { kind: 'picture', removeBackground: true, style: 'logo', sizeMm: 40, ...changes } })).artwork;
+  finish(
+    JOBS.digitize({
+      picture,
+      recipe: { kind: 'picture', removeBackground: true, style: 'logo', sizeMm: 40, ...changes },
+    }),
+  ).artwork;
 const sew = (artwork, changes = {}) =>
-  finish(JOBS.sew({ artwork, settings: { scalePct: 100, edits: [], fabric: 'woven', threadSet: DEFAULT_THREAD_SET, ...changes } }));
-const hueOf = ({ rgb }) => ['red', 'green', 'blue'][[1, 3, 5].map((at) => parseInt(rgb.slice(at, at + 2), 16)).reduce((best, value, i, all) => (value > all[best] ? i : best), 0)];
-const threadsOf = ({ pattern }) => [...new Set(colourBlocks(pattern).map(({ thread }) => (thread.brand === GOLD.brand ? 'gold' : hueOf(thread))))].sort();
+  finish(
+    JOBS.sew({
+      artwork,
+      settings: { scalePct: 100, edits: [], fabric: 'woven', threadSet: DEFAULT_THREAD_SET, ...changes },
+    }),
+  );
+const hueOf = ({ rgb }) =>
+  ['red', 'green', 'blue'][
+    [1, 3, 5]
+      .map((at) => parseInt(rgb.slice(at, at + 2), 16))
+      .reduce((best, value, i, all) => (value > all[best] ? i : best), 0)
+  ];
+const threadsOf = ({ pattern }) =>
+  [
+    ...new Set(colourBlocks(pattern).map(({ thread }) => (thread.brand === GOLD.brand ? 'gold' : hueOf(thread)))),
+  ].sort();
 const rowOf = ({ rows }, hue) => rows.find(({ thread }) => hueOf(thread) === hue);
 const pickAt = (artwork, sewn, x, y = 0) => finish(JOBS.pick({ artwork, sewn, pointMm: { x, y }, reachMm: 1 }));
 
 const artwork = digitize();
 const first = sew(artwork);
-const edits = withChoice(withChoice([], rowOf(first, 'blue').targets, { isSewn: false }), rowOf(first, 'red').targets, { spool: GOLD });
+const edits = withChoice(withChoice([], rowOf(first, 'blue').targets, { isSewn: false }), rowOf(first, 'red').targets, {
+  spool: GOLD,
+});
 
 test('a drop and a swap hold through any size, chart, thread count, fabric and crop', () => {
   const changes = fc.record({
@@ -50,7 +80,12 @@ test('a drop and a swap hold through any size, chart, thread count, fabric and c
   });
   fc.assert(
     fc.property(changes, ({ chartId, fabric, ...recipe }) => {
-      const sewn = sew(digitize(recipe), { edits, fabric, threadSet: { kind: 'chart', chartId }, threadCount: recipe.threadCount });
+      const sewn = sew(digitize(recipe), {
+        edits,
+        fabric,
+        threadSet: { kind: 'chart', chartId },
+        threadCount: recipe.threadCount,
+      });
       expect([threadsOf(sewn), sewn.unapplied]).toEqual([['gold', 'green'], []]);
     }),
     { numRuns: 8 },
@@ -72,7 +107,9 @@ test('rows keep their places, and show a tap before the stitches do', () => {
 });
 
 test('two threads swapped to one spool are one block', () => {
-  const swapped = sew(artwork, { edits: first.rows.reduce((all, { targets }) => withChoice(all, targets, { spool: GOLD }), []) });
+  const swapped = sew(artwork, {
+    edits: first.rows.reduce((all, { targets }) => withChoice(all, targets, { spool: GOLD }), []),
+  });
   expect(colourBlocks(swapped.pattern).map(({ thread }) => thread)).toEqual([GOLD]);
 });
 
@@ -86,8 +123,15 @@ test.each(['woven', 'towel'])('on %s, a typed longest side is that of what is ke
 describe('a tapped Part', () => {
   test('takes a spool alone or with its colour, and keeps it at another size', () => {
     const target = pickAt(artwork, first, 0);
-    expect(threadsOf(sew(digitize({ sizeMm: 55 }), { edits: withChoice([], [target], { spool: GOLD }) }))).toEqual(['blue', 'gold', 'green', 'red']);
-    expect(threadsOf(sew(artwork, { edits: withChoice([], [{ ...target, reach: 'colour' }], { spool: GOLD }) }))).toEqual(['blue', 'gold', 'red']);
+    expect(threadsOf(sew(digitize({ sizeMm: 55 }), { edits: withChoice([], [target], { spool: GOLD }) }))).toEqual([
+      'blue',
+      'gold',
+      'green',
+      'red',
+    ]);
+    expect(
+      threadsOf(sew(artwork, { edits: withChoice([], [{ ...target, reach: 'colour' }], { spool: GOLD }) })),
+    ).toEqual(['blue', 'gold', 'red']);
     expect(pickAt(artwork, first, 0, 8.5)).toBeUndefined();
   });
 
@@ -102,24 +146,43 @@ describe('a tapped Part', () => {
 
   test('gives its stitch back to the engine, and keeps its spool', () => {
     const target = pickAt(artwork, first, 0);
-    const chosen = [{ spool: GOLD }, { stitchType: 'satin' }, { directionDeg: 0 }].reduce((all, choice) => withChoice(all, [target], choice), []);
-    expect(finish(JOBS.describe({ artwork, sewn: sew(artwork, { edits: chosen }), target })).choice).toEqual({ isSewn: true, spool: GOLD, stitchType: 'satin', directionDeg: 0 });
+    const chosen = [{ spool: GOLD }, { stitchType: 'satin' }, { directionDeg: 0 }].reduce(
+      (all, choice) => withChoice(all, [target], choice),
+      [],
+    );
+    expect(finish(JOBS.describe({ artwork, sewn: sew(artwork, { edits: chosen }), target })).choice).toEqual({
+      isSewn: true,
+      spool: GOLD,
+      stitchType: 'satin',
+      directionDeg: 0,
+    });
     expect(withoutStitchChoices(chosen, target)).toEqual([{ target, choice: { spool: GOLD } }]);
   });
 });
 
 test('a pen’s dot and line are sewn last, where they were drawn', () => {
-  const marks = [[{ x: 0.5, y: 0.2 }], [{ x: 0.2, y: 0.8 }, { x: 0.8, y: 0.8 }]].map((places) => ({ places, widthMm: 1.2, spool: GOLD }));
+  const marks = [
+    [{ x: 0.5, y: 0.2 }],
+    [
+      { x: 0.2, y: 0.8 },
+      { x: 0.8, y: 0.8 },
+    ],
+  ].map((places) => ({ places, widthMm: 1.2, spool: GOLD }));
   const { pattern, frameMm } = sew(artwork, { marks });
   const last = colourBlocks(pattern).pop();
   const { minX, minY, maxX, maxY } = patternBounds(pattern, last.start, last.end);
   expect(last.thread).toEqual(GOLD);
   const [reachX, reachY] = [0.6 * frameMm.maxX + 0.6, 0.6 * frameMm.maxY + 0.6];
-  [-minX - 10 * reachX, maxX - 10 * reachX, -minY - 10 * reachY, maxY - 10 * reachY].forEach((miss) => expect(Math.abs(miss)).toBeLessThan(5));
+  [-minX - 10 * reachX, maxX - 10 * reachX, -minY - 10 * reachY, maxY - 10 * reachY].forEach((miss) =>
+    expect(Math.abs(miss)).toBeLessThan(5),
+  );
 });
 
 describe('in an opened file', () => {
-  const threads = [{ rgb: '#dc1e28', name: 'Red', code: '', brand: '' }, { rgb: '#1446aa', name: 'Blue', code: '', brand: '' }];
+  const threads = [
+    { rgb: '#dc1e28', name: 'Red', code: '', brand: '' },
+    { rgb: '#1446aa', name: 'Blue', code: '', brand: '' },
+  ];
   const builder = new PatternBuilder();
   // Three red bars in one block, a blue one, and a red one in a block of its own.
   [0, 0, 0, 1, 0].forEach((thread, bar) => {
@@ -129,7 +192,8 @@ describe('in an opened file', () => {
   });
   const file = importedArtwork(builder.build(threads));
   const open = (changes = {}) => sew(file, { fabric: undefined, threadSet: undefined, ...changes });
-  const barsOf = ({ pattern }) => colourBlocks(pattern).map(({ thread, start, end }) => `${(end - start) / 21} ${thread.name}`);
+  const barsOf = ({ pattern }) =>
+    colourBlocks(pattern).map(({ thread, start, end }) => `${(end - start) / 21} ${thread.name}`);
   const target = pickAt(file, open(), -10);
 
   test.each([

@@ -2,7 +2,7 @@ import type { Element } from '@embroidery/engine/design';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Copy from 'lucide-react-native/icons/copy';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -20,7 +20,7 @@ export function ElementActions({ element }: { element: Element }): ReactElement 
   const own = [
     {
       label: 'Mirror',
-      icon: FlipHorizontal2,
+      icon: FlipHorizontal,
       onPress: () => changeElement({ ...element, isMirrored: element.isMirrored ? undefined : true }),
     },
     { label: 'Duplicate', icon: Copy, onPress: () => duplicate(element) },

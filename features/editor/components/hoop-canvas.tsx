@@ -30,7 +30,7 @@ const GUTTER = 16;
 const TOOLS_HEIGHT = 70;
 const FIRST_FOOT_HEIGHT = 62;
 /** With less room than this, the tools and the label give theirs to the hoop. */
-const LEAST_ROOM_FOR_TOOLS = 270;
+const LEAST_ROOM_FOR_TOOLS = 300;
 const BARE_MARGINS = { top: 8, foot: 24 };
 
 interface Props {

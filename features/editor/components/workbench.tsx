@@ -23,7 +23,11 @@ import { SelectionControls } from './selection-controls';
 import { SewingPlayer } from './sewing-player';
 
 /** How much of the sheet shows at rest. On a short phone it leaves the hoop its room. */
-const RESTING_PX = { placing: { tall: 196, short: 124 }, correcting: { tall: 252, short: 190 } };
+const RESTING_PX = {
+  one: { tall: 196, short: 124 },
+  several: { tall: 252, short: 124 },
+  correcting: { tall: 258, short: 132 },
+};
 const TALL_PHONE_PX = 740;
 /** With less room than this, a notice would cover the hoop, and goes at the top of the sheet. */
 const LEAST_ROOM_FOR_NOTICE_PX = 440;
@@ -75,7 +79,9 @@ export function Workbench(): ReactElement {
       title={project.name}
       subtitle={describeChoice(machineOf(project))}
       headerActions={<HistoryButtons />}
-      restingHeightPx={RESTING_PX[isPlacing ? 'placing' : 'correcting'][isTall ? 'tall' : 'short']}
+      restingHeightPx={
+        RESTING_PX[!isPlacing ? 'correcting' : hasSeveral ? 'several' : 'one'][isTall ? 'tall' : 'short']
+      }
       contentKey={String(isPlacing)}
       onSheetMove={setSheetTopPx}
       footer={<Footer onDone={isPlacing ? undefined : () => correcting.setTool('place')} />}

@@ -34,13 +34,22 @@ function drawn(mode, pose, live = {}) {
     field: ROUND,
     hoop: makeHoopArt(ROUND, '#ffffff', palettes.light),
     boxes: [{ elementId: 'bar', extent: EXTENT, isSelected: true }],
-    layers: [{
-      elementId: 'bar',
-      art: finish(makeStitchArt(bar(), mode === '3D' ? 'thread' : 'plan')),
-      scalePct: 100,
-      travel: { jumps: pathOf(marks.jumps), cuts: pathOf(marks.cuts) },
-    }],
-    overlays: [{ elementId: 'bar', scalePct: 100, unsewn: [{ path: pathOf('M-4 8h8v4h-8Z'), colour: Skia.Color('#00ff00') }], picked: { heartMm: { x: -8, y: -9 } } }],
+    layers: [
+      {
+        elementId: 'bar',
+        art: finish(makeStitchArt(bar(), mode === '3D' ? 'thread' : 'plan')),
+        scalePct: 100,
+        travel: { jumps: pathOf(marks.jumps), cuts: pathOf(marks.cuts) },
+      },
+    ],
+    overlays: [
+      {
+        elementId: 'bar',
+        scalePct: 100,
+        unsewn: [{ path: pathOf('M-4 8h8v4h-8Z'), colour: Skia.Color('#00ff00') }],
+        picked: { heartMm: { x: -8, y: -9 } },
+      },
+    ],
     pen: { colour: Skia.Color('#0000ff'), widthMm: 2 },
     cloth: mode === '3D' ? makeCloth('woven', '#ffffff') : undefined,
     density: 1,
@@ -65,7 +74,10 @@ test.each(['2D', '3D'])('%s draws the design where its pose says, and a red edge
 });
 
 test('corrections show what is not sewn, the handle and the pen’s line', () => {
-  const stroke = [{ x: -20, y: 15 }, { x: -10, y: 15 }];
+  const stroke = [
+    { x: -20, y: 15 },
+    { x: -10, y: 15 },
+  ];
   const pixelAt = drawn('2D', CENTRED, { stroke, handle: { x: 0, y: -20, angleDeg: 0 } });
   const [red, green] = pixelAt(2, 9);
   expect([green - red > 40, isBlue(pixelAt(-15, 15)), pixelAt(26, -20)[0] < 60]).toEqual([true, true, true]);

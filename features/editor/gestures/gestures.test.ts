@@ -2,12 +2,15 @@ import { CENTRED, tidyPose } from '@embroidery/engine/design';
 import fc from 'fast-check';
 import { projection } from '../drawing/projection';
 import { gripOf } from './grip';
-import { hasSnapped, hoopPointAt, heldGroup, movedPose } from './move-design';
+import { hasSnapped, heldGroup, hoopPointAt, movedPose } from './move-design';
 import { movedCamera, movedTilt } from './move-view';
 
 const camera = { xMm: 0, yMm: 0, screenX: 200, screenY: 300, pointsPerMm: 2 };
 const HOOP = { shape: 'rect', stitchWMm: 400, stitchHMm: 400 };
-const stitched = (id, widthMm, pose) => ({ element: { id, pose: { ...CENTRED, ...pose } }, sewn: { extent: { widthMm, heightMm: 10, marginMm: 0 } } });
+const stitched = (id, widthMm, pose) => ({
+  element: { id, pose: { ...CENTRED, ...pose } },
+  sewn: { extent: { widthMm, heightMm: 10, marginMm: 0 } },
+});
 const alone = [stitched('only', 20)];
 const held = heldGroup(alone, alone, HOOP);
 const fingers = (...points) => gripOf(points.map(([x, y], id) => ({ id, x, y })));
@@ -71,8 +74,12 @@ test('the design comes to rest on the centre, on right angles and on 100%, with 
 test('an Element comes to rest in line with another’s centre and sides', () => {
   const all = [stitched('other', 60, { xMm: 50 }), stitched('moved', 20, { xMm: 100, yMm: 30 })];
   const among = heldGroup(all.slice(1), all, HOOP);
-  const path = Array.from({ length: 170 }, (_, step) => movedPose(among.pose, fingers([200, 300]), fingers([200 - step, 300]), camera, among));
-  expect(path.filter((pose, i) => i > 0 && hasSnapped(path[i - 1], pose, among)).map(({ xMm }) => xMm)).toEqual([70, 50, 30]);
+  const path = Array.from({ length: 170 }, (_, step) =>
+    movedPose(among.pose, fingers([200, 300]), fingers([200 - step, 300]), camera, among),
+  );
+  expect(path.filter((pose, i) => i > 0 && hasSnapped(path[i - 1], pose, among)).map(({ xMm }) => xMm)).toEqual([
+    70, 50, 30,
+  ]);
 });
 
 test('a pinch holds the scale to 50–200%, even with the fingers on one spot', () => {

@@ -11,8 +11,22 @@ jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => undefined
 function start(mode, isZoomedIn = false, tool = 'place') {
   const camera = makeMutable({ xMm: 0, yMm: 0, screenX: 200, screenY: 200, pointsPerMm: 2 });
   const view = { camera, isZoomedIn, limits: { leastPointsPerMm: 2, reachMm: { x: 90, y: 90 } }, release: jest.fn() };
-  const held = { pose: CENTRED, members: { one: CENTRED }, snapsX: [0], snapsY: [0], leastPct: 50, mostPct: 200, limitMm: { x: 100, y: 100 } };
-  const live = { pose: makeMutable(CENTRED), poses: makeMutable(held.members), tilt: makeMutable({ x: 0, y: 0 }), handle: makeMutable(null), stroke: makeMutable([]) };
+  const held = {
+    pose: CENTRED,
+    members: { one: CENTRED },
+    snapsX: [0],
+    snapsY: [0],
+    leastPct: 50,
+    mostPct: 200,
+    limitMm: { x: 100, y: 100 },
+  };
+  const live = {
+    pose: makeMutable(CENTRED),
+    poses: makeMutable(held.members),
+    tilt: makeMutable({ x: 0, y: 0 }),
+    handle: makeMutable(null),
+    stroke: makeMutable([]),
+  };
   const ends = { onPlace: jest.fn(), onTap: jest.fn(), onTurnHandle: jest.fn(), onDraw: jest.fn() };
   const options = { mode, tool, held, live, view, ends };
   const { handlers } = renderHook(() => useCanvasGesture(options)).result.current;
@@ -93,12 +107,23 @@ test('a drag on the handle’s knob turns it, and one elsewhere moves the view',
 
 test('the pen draws a line with one finger, a dot with a tap, and nothing in a pinch', () => {
   const { send, onDraw } = start('2D', false, 'pen');
-  const pinch = [[0, 220, 200], [1, 300, 200]];
+  const pinch = [
+    [0, 220, 200],
+    [1, 300, 200],
+  ];
   for (const touches of [[[0, 220, 200]], [[0, 201, 200]], pinch]) {
     send('onTouchesDown', [[0, 200, 200]]);
     send('onTouchesMove', touches.slice(0, 1));
     if (touches === pinch) send('onTouchesDown', pinch);
     send('onFinalize');
   }
-  expect(onDraw.mock.calls).toEqual([[[{ x: 0, y: 0 }, { x: 10, y: 0 }]], [[{ x: 0, y: 0 }]]]);
+  expect(onDraw.mock.calls).toEqual([
+    [
+      [
+        { x: 0, y: 0 },
+        { x: 10, y: 0 },
+      ],
+    ],
+    [[{ x: 0, y: 0 }]],
+  ]);
 });

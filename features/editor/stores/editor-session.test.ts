@@ -18,7 +18,8 @@ async function start(artwork = ARTWORK, stitches = undefined) {
   const { id } = await saveElement(artwork, { stitches });
   const state = (await openEditorSession(id)).getState;
   const elements = () => state().history.present.elements;
-  const move = (pose, field) => state().change({ elements: elements().map((each) => ({ ...each, pose: { ...each.pose, ...pose } })) }, field);
+  const move = (pose, field) =>
+    state().change({ elements: elements().map((each) => ({ ...each, pose: { ...each.pose, ...pose } })) }, field);
   return { ...state(), id, state, elements, move };
 }
 
@@ -79,7 +80,11 @@ test('on an opened file the fabric changes no stitch, and the thumbnail follows 
   change({ fabric: 'towel', clothRgb: '#123456' });
   await settle();
   expect(state().sewn.first).toBe(opened.first);
-  expect(refreshThumbnail).toHaveBeenLastCalledWith(id, opened.first.pattern, expect.objectContaining({ fabric: 'towel', clothRgb: '#123456' }));
+  expect(refreshThumbnail).toHaveBeenLastCalledWith(
+    id,
+    opened.first.pattern,
+    expect.objectContaining({ fabric: 'towel', clothRgb: '#123456' }),
+  );
 });
 
 test('a failed save is shown, holds up Export, and loses nothing', async () => {
@@ -100,7 +105,10 @@ test('a copy is an Element of its own, also after a restart and without its orig
   const [, copy] = elements();
   changeElement({ ...copy, pose: { ...copy.pose, yMm: 40, scalePct: 50 } });
   await settle();
-  expect((await openStitched(id)).elements.map(widthOf)).toEqual([widthOf(SEWN), widthOf(sewn(ARTWORK, { scalePct: 50 }))]);
+  expect((await openStitched(id)).elements.map(widthOf)).toEqual([
+    widthOf(SEWN),
+    widthOf(sewn(ARTWORK, { scalePct: 50 })),
+  ]);
   expect(state().selectedId).toBe(copy.id);
 
   change({ elements: elements().slice(1) });

@@ -1,5 +1,6 @@
 import {
   DEFAULT_DETAIL_PCT,
+  DEFAULT_TONE_FAMILY,
   designSizeMm,
   faceMarks,
   headCrop,
@@ -8,6 +9,7 @@ import {
   MIN_SIZE_MM,
   MIN_THREAD_COUNT,
   recipeSizeMm,
+  TONE_FAMILIES,
   type PictureRecipe,
 } from '@embroidery/engine/design';
 import type { Picture } from '@embroidery/engine/lib';
@@ -16,17 +18,22 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { NumberField } from '@/components/ui/number-field';
 import { Row, SwitchRow } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
+import { Segments } from '@/components/ui/segments';
 import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
 import { isSameData } from '@/utils/same-data';
 import type { RecipeChange } from '../hooks/use-choices';
 import type { Framing, Preview } from '../types';
+
+const TONE_NAMES = { sepia: 'Sepia', grey: 'Grey' };
+const TONES = TONE_FAMILIES.map((value) => ({ value, label: TONE_NAMES[value] }));
 
 interface Props {
   source: Picture;
@@ -87,7 +94,7 @@ function LongestSide({ preview, onChange }: Pick<Props, 'onChange'> & { preview:
 export function PictureControls({ source, recipe, preview, onChange, onFrame, onTouchUp }: Props): ReactElement {
   const head = headCrop(faceMarks(preview?.cutOut?.faces, recipe.eyes), source);
   const threadCount = recipe.threadCount ?? preview?.sewn.rows.filter(({ isEdge }) => !isEdge).length;
-  const { style, detailPct = DEFAULT_DETAIL_PCT } = recipe;
+  const { style, detailPct = DEFAULT_DETAIL_PCT, toneFamily = DEFAULT_TONE_FAMILY, flatters = false } = recipe;
   return (
     <>
       {style === 'outline' && (
@@ -99,6 +106,14 @@ export function PictureControls({ source, recipe, preview, onChange, onFrame, on
           step={5}
           words={`${detailPct}%`}
           onChange={(pct) => onChange({ detailPct: pct })}
+        />
+      )}
+      {style === 'tones' && (
+        <Segments
+          label="Tones"
+          options={TONES}
+          value={toneFamily}
+          onChange={(family) => onChange({ toneFamily: family })}
         />
       )}
       <View>
@@ -114,6 +129,15 @@ export function PictureControls({ source, recipe, preview, onChange, onFrame, on
           detail={preview?.cutOut?.style === 'photo' ? 'Also marks the eyes' : undefined}
           onPress={onTouchUp}
         />
+        {preview?.artwork.kind === 'painting' && (
+          <SwitchRow
+            icon={Sun}
+            label="Correct the light"
+            detail="White coats in whites, black ones with their features"
+            isOn={flatters}
+            onChange={(isOn) => onChange({ flatters: isOn || undefined })}
+          />
+        )}
         {head && !isSameData(head, recipe.crop) && (
           <Row
             icon={ScanFace}

@@ -35,12 +35,24 @@ test('a pinch zooms about the fingers and paints nothing, even with a finger tha
   touch('Move', [40, 95]);
   touch('Release');
   const zoomed = zoomedFrame(frame, onZoom.mock.lastCall[0]);
-  expect([zoomed.width, zoomed.x + 0.4 * 600, zoomed.y + 0.4 * 600]).toEqual([600, expect.closeTo(90), expect.closeTo(90)]);
+  expect([zoomed.width, zoomed.x + 0.4 * 600, zoomed.y + 0.4 * 600]).toEqual([
+    600,
+    expect.closeTo(90),
+    expect.closeTo(90),
+  ]);
   expect(onEdit).not.toHaveBeenCalled();
 });
 
 test.each([
-  ['adds', [150, 100], [150, 100], [{ x: 0.25, y: 0.5 }, { x: 0.75, y: 0.5 }]],
+  [
+    'adds',
+    [150, 100],
+    [150, 100],
+    [
+      { x: 0.25, y: 0.5 },
+      { x: 0.75, y: 0.5 },
+    ],
+  ],
   ['moves', [50, 100], [50, 150], [{ x: 0.25, y: 0.75 }]],
   ['removes', [55, 100], [55, 100], []],
 ])('a touch %s an eye’s marker', (_, from, to, eyes) => {

@@ -48,7 +48,9 @@ function partsOf(artwork: Artwork, { threads }: OldArtwork): Part[] {
 
 function threadsOfParts(old: OldArtwork, parts: Part[]): number[] {
   if (old.kind === 'painting') return [...old.threads.keys()];
-  return old.kind === 'shapes' ? old.shapes.map(({ threadIndex }) => threadIndex) : parts.map(({ block }) => old.stitches.blockThreads[block!]);
+  return old.kind === 'shapes'
+    ? old.shapes.map(({ threadIndex }) => threadIndex)
+    : parts.map(({ block }) => old.stitches.blockThreads[block!]);
 }
 
 export function migrateArtwork(old: OldArtwork): MigratedArtwork {
