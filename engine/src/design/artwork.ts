@@ -20,6 +20,8 @@ const shapePartSchema = z.object({
   rings: z.array(floats).min(1),
   /** A band of a gradient or texture, as against a flat colour. */
   isShading: z.boolean().optional(),
+  /** The colours of the Parts that it meets in a gradient. Their threads are blended there. */
+  fadesInto: z.array(rgbSchema).optional(),
   /** Why the engine does not sew it. An edit brings it back. */
   leftOut: z.enum(LEFT_OUT_REASONS).optional(),
   /** How the source asks to be sewn. Without these the stitcher decides. */

@@ -8,12 +8,14 @@ import { reframed } from '../design/source-place';
 import { longestSide, transformBounds } from '../lib/geometry/bounds';
 import { boundsOfPicture, type Picture } from '../lib/raster/picture';
 import { portion, type Task } from '../lib/tasks/task';
+import { traceLogo } from './logo/trace-logo';
 import { traceShapes } from './logo/trace-shapes';
 import { drawOutline } from './outline/draw-outline';
 import { paintPhoto } from './photo/paint-photo';
 import { findSubject, trimSubject } from './subject/subject';
 import { smallFaceNotes, subjectFaces } from './subject/subject-faces';
 import { subjectNotes } from './subject/subject-notes';
+import { missingNotes } from './trace/missing-notes';
 
 const SUBJECT_SHARE = 0.4;
 
@@ -35,13 +37,15 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
   const sizeMm = recipe.sizeMm ?? (hoop ? startingSizeMm(subject.width / subject.height, hoop) : DEFAULT_SIZE_MM);
   const sourcePx = transformBounds(boundsOfPicture(picture), { x: boundsPx.minX, y: boundsPx.minY }, 1);
   const marks = subjectFaces(subject, sourcePx, cutOut, recipe);
-  const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount, marks };
+  const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount, groundRgb: cutOut.groundRgb, marks };
   const digitizing: Task<Artwork> =
     recipe.style === 'outline'
       ? drawOutline(subject, options, recipe.detailPct)
       : cutOut.style === 'photo'
         ? paintPhoto(subject, options, recipe)
-        : traceShapes(subject, options);
+        : cutOut.style === 'logo'
+          ? traceLogo(subject, { ...options, sourcePx })
+          : traceShapes(subject, options);
   const made = yield* portion(SUBJECT_SHARE, 1, digitizing);
   const artwork = {
     ...made,
@@ -53,5 +57,7 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
       ...made.notes,
     ],
   };
+  if (artwork.kind === 'shapes' && recipe.style !== 'outline')
+    artwork.notes.push(...(yield* missingNotes(found.picture, artwork)));
   return { artwork, cutOut };
 }

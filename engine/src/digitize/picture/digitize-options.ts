@@ -7,6 +7,8 @@ export interface DigitizeOptions {
   sizeMm: number;
   /** The most threads to use. Without it, the picture decides. */
   threadCount?: number;
+  /** The colour that the subject was cut from, if it was cut by colour. */
+  groundRgb?: string;
   /** The faces and eyes on a photo's subject, in its pixels. */
   marks?: FaceMarks;
 }

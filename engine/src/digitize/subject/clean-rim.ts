@@ -55,18 +55,19 @@ export interface RimWork {
   unseen: Uint8Array;
   /** The cut-out's pixels, changed in place. */
   rgba: Uint8Array;
+  /** The rim takes the subject's colour. A tracer that knows the ground reads more from the mix. */
+  recolours: boolean;
 }
 
-function unmixPixels({ source, gaps, unseen, rgba }: RimWork, pixels: number[], deeper: number[]): void {
+function unmixPixels({ source, gaps, unseen, rgba, recolours }: RimWork, pixels: number[], deeper: number[]): void {
   const { width, rgba: colours } = source;
   for (let i = 0; i < pixels.length; i++) {
     const pixel = pixels[i];
     const pure = purePixelNear(pixel, gaps, width);
     if (pure === pixel) continue;
-    rgba[4 * pixel] = colours[4 * pure];
-    rgba[4 * pixel + 1] = colours[4 * pure + 1];
-    rgba[4 * pixel + 2] = colours[4 * pure + 2];
-    rgba[4 * pixel + 3] = (255 * gaps[pixel]) / gaps[pure];
+    if (recolours)
+      for (let channel = 0; channel < 3; channel++) rgba[4 * pixel + channel] = colours[4 * pure + channel];
+    rgba[4 * pixel + 3] = 1 + (254 * gaps[pixel]) / gaps[pure];
     for (let side = 0; side < 4; side++) {
       const next = pixel + (side < 2 ? 2 * side - 1 : (2 * side - 5) * width);
       if (unseen[next] !== 1) continue;
@@ -76,7 +77,7 @@ function unmixPixels({ source, gaps, unseen, rgba }: RimWork, pixels: number[], 
   }
 }
 
-/** Turns edge pixels that mix subject and backdrop into the subject's colour at partial alpha, which leaves no fringe. */
+/** Gives the edge pixels that mix subject and backdrop their share of the subject as alpha. */
 export function* cleanRim(work: RimWork, found: Components, isSubject: boolean[]): Task<void> {
   let layer = yield* outermostPixels(found, isSubject, work.unseen);
   for (let depth = 0; depth < RIM_DEPTH_PX; depth++) {

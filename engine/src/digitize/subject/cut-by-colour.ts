@@ -12,12 +12,18 @@ import { subjectMask } from './subject-mask';
 /** A piece smaller than this share of the picture is noise, unless its colour stands well clear of the backdrop's. */
 const SPECK_SHARE = 0.0004;
 const SPECK_GAP = 56;
+const SPECK_NOISES = 4;
 
 /** For each component, whether it is a true piece of the subject. */
-function solidPieces({ components, runs: { starts, owners } }: Components, gaps: Uint8Array): boolean[] {
+function solidPieces(
+  { components, runs: { starts, owners } }: Components,
+  gaps: Uint8Array,
+  { noise }: Backdrop,
+): boolean[] {
+  const leastGap = Math.max(SPECK_GAP, SPECK_NOISES * noise);
   const isSolid = components.map(({ value, areaPx }) => value === 1 && areaPx >= SPECK_SHARE * gaps.length);
   for (let run = 0; run < owners.length; run++) {
-    if (gaps[(starts[run] + starts[run + 1]) >> 1] > SPECK_GAP) isSolid[owners[run]] = true;
+    if (gaps[(starts[run] + starts[run + 1]) >> 1] > leastGap) isSolid[owners[run]] = true;
   }
   return isSolid;
 }
@@ -45,11 +51,15 @@ export function* cutByColour(picture: Picture, backdrop: Backdrop): Task<Picture
   const mask = yield* subjectMask(gaps, backdrop);
   if (backdrop.squarePx) yield* addPlainPatches(picture, backdrop, backdrop.squarePx, mask);
   const found = yield* findComponents(mask);
-  const isSubject = solidPieces(found, gaps.values);
+  const isSubject = solidPieces(found, gaps.values, backdrop);
   if (backdrop.squarePx) for (const rim of patchRims(found, gaps.values, backdrop, mask)) isSubject[rim] = true;
-  if (mayBePaint(backdrop)) for (const hole of yield* paintedHoles(picture, found)) isSubject[hole] = true;
+  if (mayBePaint(backdrop)) for (const hole of yield* paintedHoles(picture, gaps.values, found)) isSubject[hole] = true;
   const rgba = withoutBackdrop(picture, found, isSubject);
   yield* paintComponents(found, isSubject.map(Number), mask.values);
-  yield* cleanRim({ source: picture, gaps: gaps.values, unseen: mask.values, rgba }, found, isSubject);
+  yield* cleanRim(
+    { source: picture, gaps: gaps.values, unseen: mask.values, rgba, recolours: !!backdrop.squarePx },
+    found,
+    isSubject,
+  );
   return { ...picture, rgba };
 }

@@ -1,14 +1,15 @@
 import { kindOfChoice } from '../../design/choices';
 import type { CutOut } from '../../design/cut-out';
 import type { PictureRecipe } from '../../design/recipe';
+import { hexOfRgb } from '../../lib/colour/lab';
 import { boundsOfPicture, type Picture } from '../../lib/raster/picture';
 import { framedLike, pictureWithin } from '../../lib/raster/subject-bounds';
 import type { Task } from '../../lib/tasks/task';
 import { liftInk } from '../ink/lift-ink';
+import { detectStyle } from '../kind/detect-style';
 import { subjectShare } from '../picture/pixels';
 import { cutByColour } from './cut-by-colour';
 import { cutWithModel, withAlpha } from './cut-with-model';
-import { detectStyle } from '../kind/detect-style';
 import { findBackdrop, type Backdrop } from './find-backdrop';
 import { contentBounds } from './screenshot-bars';
 
@@ -47,7 +48,8 @@ export function* decideCutOut(picture: Picture, recipe: PictureRecipe): Task<Omi
   if (style === 'drawing') return { style, method: 'ink' };
   if (isTransparent) return { style, method: 'transparency' };
   // The model looks for one salient thing, so it would drop lettering and bands from flat art.
-  if (style === 'logo' || backdrop?.squarePx) return { style, method: 'colour' };
+  if (backdrop?.squarePx) return { style, method: 'colour' };
+  if (style === 'logo') return { style, method: 'colour', groundRgb: backdrop && hexOfRgb(...backdrop.light) };
   return { style, ...(yield* cutWithModel(seen, content.reframe)) };
 }
 

@@ -1,6 +1,7 @@
 import type { Rgb } from '../../lib/colour/lab';
 import type { Picture } from '../../lib/raster/picture';
 import { channelGap, commonestColour, isNeutral, medianColour, rgbAt, shareOf } from '../picture/pixels';
+import { findUnevenBackdrop } from './uneven-backdrop';
 
 /** A background that can be told by colour. Its colours lie between `dark` and `light`, which are equal when it is flat. */
 export interface Backdrop {
@@ -10,6 +11,8 @@ export interface Backdrop {
   noise: number;
   /** The side of a square, when it is a checkerboard painted to imitate transparency. */
   squarePx?: number;
+  /** A small picture of it, when its colour changes from place to place. */
+  shades?: Picture;
 }
 
 const FLAT_TOLERANCE = 14;
@@ -18,15 +21,24 @@ const MOST_SAMPLES_PER_SIDE = 320;
 /** Exports and screenshots often have a hairline around them. */
 const INSET_SHARE = 0.003;
 
+/** A ground whose shades along the border differ by more than this is not flat. */
+const MOST_FLAT_UNEVENNESS = 4;
+
+/** Art runs off the picture where it covers this share of a side, and as much of it this far in. */
+const LEAST_BLEED_SHARE = 0.06;
+const BLEED_INSET_SHARE = 0.03;
+const BLEED_SLACK_SHARE = 0.025;
+const LEAST_WHITE = 235;
+
 const TONE_TOLERANCE = 6;
 const LEAST_TONE_SHARE = 0.15;
 const LEAST_SQUARES = 10;
 const MOST_TONE_GAP = 110;
 
 /** The colours along each side, starting from its corner, and how many pixels apart they were taken. */
-function borderSides(picture: Picture): { colours: Rgb[]; stepPx: number }[] {
+function borderSides(picture: Picture, insetShare = INSET_SHARE): { colours: Rgb[]; stepPx: number }[] {
   const { width, height } = picture;
-  const inset = Math.floor(INSET_SHARE * Math.min(width, height));
+  const inset = Math.floor(insetShare * Math.min(width, height));
   const [across, down] = [width - 2 * inset, height - 2 * inset];
   const topLeft = inset * width + inset;
   const bottomRight = width * height - 1 - topLeft;
@@ -85,8 +97,41 @@ function findFlat(sides: ReturnType<typeof borderSides>): Backdrop | undefined {
   return { dark: rgb, light: rgb, noise };
 }
 
-/** Reads the background off the picture's border. */
+/**
+ * Whether a colour is the field of a flag or label, which bands run across from edge to edge. A logo that is cropped
+ * tight only touches the edges, and white is ground in any case.
+ */
+function isField(picture: Picture, { light }: Backdrop): boolean {
+  if (Math.min(...light) >= LEAST_WHITE) return false;
+  const [outer, inner] = [INSET_SHARE, BLEED_INSET_SHARE].map((insetShare) =>
+    borderSides(picture, insetShare).map(({ colours, stepPx }) => ({
+      bleedPx: stepPx * colours.filter((colour) => channelGap(colour, light) > 4 * FLAT_TOLERANCE).length,
+      sidePx: stepPx * colours.length,
+    })),
+  );
+  const bleeds = outer.map(
+    ({ bleedPx, sidePx }, side) =>
+      bleedPx >= LEAST_BLEED_SHARE * sidePx && Math.abs(bleedPx - inner[side].bleedPx) <= BLEED_SLACK_SHARE * sidePx,
+  );
+  return (bleeds[0] && bleeds[2]) || (bleeds[1] && bleeds[3]);
+}
+
+/** Reads the background off the picture's border. Art that fills the picture has none. */
 export function findBackdrop(picture: Picture): Backdrop | undefined {
   const sides = borderSides(picture);
-  return findCheckerboard(sides) ?? findFlat(sides);
+  const checkerboard = findCheckerboard(sides);
+  if (checkerboard) return checkerboard;
+  const flat = findFlat(sides);
+  const isExact =
+    flat &&
+    shareOf(
+      sides.flatMap(({ colours }) => colours),
+      (colour) => channelGap(colour, flat.light) <= 2,
+    ) > 0.8;
+  const uneven = isExact ? undefined : findUnevenBackdrop(picture);
+  if (uneven && (!flat || uneven.unevenness > MOST_FLAT_UNEVENNESS)) {
+    const { middle, noise, shades } = uneven;
+    return { dark: middle, light: middle, noise: noise + MOST_FLAT_UNEVENNESS, shades };
+  }
+  return flat && !isField(picture, flat) ? flat : undefined;
 }

@@ -1,20 +1,25 @@
 import type { Rgb } from '../../lib/colour/lab';
-import type { Component, Components } from '../../lib/raster/components';
+import type { Bounds } from '../../lib/geometry/bounds';
+import type { Components } from '../../lib/raster/components';
 import type { Picture } from '../../lib/raster/picture';
+import { sumOf } from '../../lib/sum';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { commonestColour, rgbAt } from '../picture/pixels';
+import { channelGap, commonestColour, rgbAt } from '../picture/pixels';
 import { componentAt, nestingOf, type Nesting } from './nesting';
 
-/** What tells a letter or a wheel from a penguin or a badge. All but `holeCount` run from 0 to 1. */
+/** What tells a letter, a wheel or a ring from a penguin or a badge. Shares run from 0 to 1. */
 interface PieceTraits {
-  /** Its share of all pieces' area. */
+  /** Its share of all pieces' area, with those within it. */
   size: number;
-  /** How much of its outline is not holes. */
+  /** How much of its outline it fills itself, and with the pieces within it. */
+  wallShare: number;
   solidity: number;
-  /** How much of its box its outline fills. */
-  boxiness: number;
-  /** How much of it, with all that lies within it, has one colour. */
-  plainness: number;
+  /** Its outline is a disc, shield or plate, which a row enters only once. */
+  isPlate: boolean;
+  /** Its width over its height. */
+  aspect: number;
+  /** Of it and all within it: 1, 2, or 3 for more. */
+  colourCount: number;
   holeCount: number;
   /** How much of their boxes its holes fill. */
   holeBoxiness: number;
@@ -31,32 +36,28 @@ const COMPASS = Array.from({ length: 12 }, (_, hour) => [
   Math.sin((hour * Math.PI) / 6),
   Math.cos((hour * Math.PI) / 6),
 ]);
-const SAME_COLOUR_GAP = 44;
-const SAMPLES_PER_SIDE = 64;
+const SAME_COLOUR_GAP = 48;
+/** What is left of a piece's colours once its main ones are counted may be this share. */
+const STRAY_COLOUR_SHARE = 0.06;
+const SAMPLES_PER_SIDE = 96;
 /** Nearer to an edge, a colour is mixed with the backdrop's. */
-const SAMPLE_MARGIN_PX = 3;
+const PURE_GAP_SHARE = 0.8;
+const PLATE = { leastBoxiness: 0.68, mostEntriesPerRow: 1.5 };
 
+/** Ground is left bare, unless it is plainly paint. */
 function holesArePaint(piece: PieceTraits): boolean {
-  const { size, solidity, boxiness, plainness, holeCount, holeBoxiness, islandShare } = piece;
+  const { size, wallShare, solidity, isPlate, aspect, colourCount, holeCount, holeBoxiness, islandShare } = piece;
   const hasIslands = islandShare >= 0.025;
-  const isFace = hasIslands && (solidity > 0.63 || (plainness < 0.94 && solidity > 0.25));
-  if (isFace) return true;
-  const isOneColour = plainness >= 0.93;
-  const isLetter = holeCount <= 2 && holeBoxiness >= 0.48 && (isOneColour || size < 0.3);
-  const isCompact = boxiness > 0.74;
-  const isBadge = isCompact && solidity > 0.63;
+  // Eyes in a face or an emblem on a field, as against letters in a ring or the eyes of a QR code.
+  if (hasIslands && colourCount > 1 && solidity > 0.75) return true;
+  if (hasIslands) return wallShare > [0, 0.6, 0.35, 0.1][colourCount] && (colourCount > 1 || size > 0.3);
+  const areCounters = holeBoxiness >= 0.48 && (holeCount <= 2 || !isPlate);
+  const isLetter = areCounters && (colourCount === 1 || size < 0.3 || aspect > 2.2 || (colourCount === 2 && !isPlate));
+  const isBadge = isPlate && solidity > 0.63 && (colourCount > 1 || size > 0.2);
   // Spokes leave wedges, where a football has plump panels.
-  const isSpoked = holeCount >= 5 && !isBadge && !(isCompact && holeBoxiness > 0.58);
-  const isWireFrame = solidity < (isSpoked ? 0.78 : 0.5);
-  if (isLetter || isWireFrame) return false;
-  return isBadge || !isOneColour;
-}
-
-/** The holes with all that lies within them: nothing shows through paint. */
-function withContents(holes: number[], { around }: Nesting): number[] {
-  const painted = new Set(holes);
-  around.forEach((outer, id) => painted.has(outer) && painted.add(id));
-  return [...painted];
+  const isSpoked = holeCount >= 5 && !isBadge && !(isPlate && holeBoxiness > 0.58);
+  if (isLetter || solidity < (isSpoked ? 0.78 : 0.5)) return false;
+  return isBadge || colourCount > 1;
 }
 
 function isNotch(hole: number, found: Components, { around, filledPx, subjectPx }: Nesting): boolean {
@@ -77,18 +78,24 @@ function isNotch(hole: number, found: Components, { around, filledPx, subjectPx 
 }
 
 /** Colours from a lattice of points, listed for each piece and for the pieces around it. */
-function* colourSamples(picture: Picture, found: Components, { around }: Nesting): Task<Rgb[][]> {
+function* colourSamples(picture: Picture, gaps: Uint8Array, found: Components, { around }: Nesting): Task<Rgb[][]> {
   const { components, width, height, runs } = found;
   const samples = components.map((): Rgb[] => []);
   const stepPx = Math.ceil(Math.sqrt(width * height) / SAMPLES_PER_SIDE);
+  const isPure = (pixel: number): boolean =>
+    [1, -1, width, -width].every(
+      (step) =>
+        PURE_GAP_SHARE * gaps[pixel] <= gaps[pixel + step] && PURE_GAP_SHARE * gaps[pixel + step] <= gaps[pixel],
+    );
   yield* inChunks(Math.ceil(height / stepPx), 8, (firstRow, lastRow) => {
     for (let y = firstRow * stepPx; y < lastRow * stepPx; y += stepPx) {
       for (let run = runs.firstOfRow[y]; run < runs.firstOfRow[y + 1]; run++) {
         if (!components[runs.owners[run]].value) continue;
-        const [from, to] = [runs.starts[run] + SAMPLE_MARGIN_PX, runs.starts[run + 1] - SAMPLE_MARGIN_PX];
-        for (let pixel = Math.ceil(from / stepPx) * stepPx; pixel < to; pixel += stepPx) {
+        for (let pixel = Math.ceil(runs.starts[run] / stepPx) * stepPx; pixel < runs.starts[run + 1]; pixel += stepPx) {
+          if (!isPure(pixel)) continue;
           const colour = rgbAt(picture, pixel);
-          for (let id = runs.owners[run]; id >= 0; id = around[id]) samples[id].push(colour);
+          for (let id = runs.owners[run]; id >= 0; id = around[id])
+            if (around[id] >= 0 || components[id].value) samples[id].push(colour);
         }
       }
     }
@@ -96,46 +103,66 @@ function* colourSamples(picture: Picture, found: Components, { around }: Nesting
   return samples;
 }
 
-function boxAreaPx({ bounds }: Component): number {
-  return (bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY);
+function countColours(samples: Rgb[]): number {
+  let rest = samples;
+  let count = 0;
+  for (; count < 3 && rest.length > STRAY_COLOUR_SHARE * samples.length; count++) {
+    const { rgb } = commonestColour(rest, SAME_COLOUR_GAP);
+    rest = rest.filter((colour) => channelGap(colour, rgb) > SAME_COLOUR_GAP);
+  }
+  return Math.max(1, count);
 }
 
-function sumOver(ids: number[], valueOf: (id: number) => number): number {
-  return ids.reduce((sum, id) => sum + valueOf(id), 0);
+/** For each piece, how often a row enters it from outside. */
+function countEntries({ runs: { owners }, components }: Components, { around }: Nesting): Int32Array {
+  const entries = new Int32Array(components.length);
+  for (let run = 1; run < owners.length; run++) if (around[owners[run - 1]] !== owners[run]) entries[owners[run]]++;
+  return entries;
+}
+
+function areaOf({ minX, minY, maxX, maxY }: Bounds): number {
+  return (maxX - minX) * (maxY - minY);
 }
 
 /** The holes that are paint of the backdrop's colour, like the white of an eye, rather than gaps, like the inside of an O. */
-export function* paintedHoles(picture: Picture, found: Components): Task<number[]> {
+export function* paintedHoles(picture: Picture, gaps: Uint8Array, found: Components): Task<number[]> {
   const { components } = found;
   const nesting = nestingOf(found);
   const { around, filledPx, subjectPx } = nesting;
-  const painted: number[] = [];
   const holesOfPiece = new Map<number, number[]>();
-  yield* inChunks(components.length, 64, (first, last) => {
-    for (let id = first; id < last; id++) {
-      const piece = around[id];
-      if (components[id].value || piece < 0 || isNotch(id, found, nesting)) continue;
-      if (filledPx[id] < GLINT_SHARE * filledPx[piece]) painted.push(id);
-      else holesOfPiece.set(piece, [...(holesOfPiece.get(piece) ?? []), id]);
-    }
+  components.forEach(({ value }, id) => {
+    if (value || around[id] < 0) return;
+    if (!holesOfPiece.has(around[id])) holesOfPiece.set(around[id], []);
+    holesOfPiece.get(around[id])!.push(id);
   });
-  if (holesOfPiece.size === 0) return withContents(painted, nesting);
+  if (holesOfPiece.size === 0) return [];
 
-  const samples = yield* colourSamples(picture, found, nesting);
-  const allPiecesPx = components.reduce((sum, { value, areaPx }) => sum + value * areaPx, 0);
-  for (const [piece, holes] of holesOfPiece) {
-    const holesPx = sumOver(holes, (id) => filledPx[id]);
+  const samples = yield* colourSamples(picture, gaps, found, nesting);
+  const entries = countEntries(found, nesting);
+  const allPiecesPx = sumOf(components.map(({ value, areaPx }) => value * areaPx));
+  const painted = new Set<number>();
+  for (const [piece, allHoles] of holesOfPiece) {
+    const { bounds, areaPx } = components[piece];
+    const holes = allHoles.filter((id) => filledPx[id] >= GLINT_SHARE * filledPx[piece]);
+    const holesPx = sumOf(holes.map((id) => filledPx[id]));
+    const heightPx = bounds.maxY - bounds.minY;
     const traits: PieceTraits = {
       size: subjectPx[piece] / allPiecesPx,
+      wallShare: areaPx / filledPx[piece],
       solidity: subjectPx[piece] / filledPx[piece],
-      boxiness: filledPx[piece] / boxAreaPx(components[piece]),
-      plainness: samples[piece].length > 0 ? commonestColour(samples[piece], SAME_COLOUR_GAP).share : 1,
+      isPlate:
+        filledPx[piece] > PLATE.leastBoxiness * areaOf(bounds) && entries[piece] < PLATE.mostEntriesPerRow * heightPx,
+      aspect: (bounds.maxX - bounds.minX) / heightPx,
+      colourCount: countColours(samples[piece]),
       holeCount: holes.length,
-      holeBoxiness: holesPx / sumOver(holes, (id) => boxAreaPx(components[id])),
-      islandShare: sumOver(holes, (id) => subjectPx[id]) / holesPx,
+      holeBoxiness: holesPx / sumOf(holes.map((id) => areaOf(components[id].bounds))),
+      islandShare: sumOf(holes.map((id) => subjectPx[id])) / holesPx,
     };
-    if (holesArePaint(traits)) painted.push(...holes);
+    const isPainted = holes.length > 0 ? holesArePaint(traits) : traits.colourCount > 1 || traits.isPlate;
+    if (isPainted) for (const hole of allHoles) if (traits.isPlate || !isNotch(hole, found, nesting)) painted.add(hole);
     yield;
   }
-  return withContents(painted, nesting);
+  // Nothing shows through paint.
+  around.forEach((outer, id) => painted.has(outer) && painted.add(id));
+  return [...painted];
 }

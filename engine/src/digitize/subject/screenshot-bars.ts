@@ -13,6 +13,14 @@ const LEAST_CONTENT_SHARE = 0.2;
 /** Compression and scaling smear a bar's edge. */
 const SMEAR_PX = 2;
 
+/** Bands with more of their middle lettered are a label's own. A picture shaped like a phone's screen may have more. */
+const MOST_LETTERED = 0.01;
+const MOST_LETTERED_ON_SCREEN = 0.07;
+const SCREEN_ASPECT = 1.7;
+const LETTERING_SAMPLES = 1500;
+/** Steps of this share spread samples evenly. */
+const GOLDEN = 0.618034;
+
 /** Rows or columns, counted inwards from one side. */
 interface Lines {
   count: number;
@@ -36,11 +44,28 @@ function barThicknessPx({ count, length, colourAt }: Lines): number {
   return isStraightEdge ? line + SMEAR_PX : 0;
 }
 
+/** The share of a bar's middle that something is written on. A clock and buttons lie mostly towards its ends. */
+function letteredShare({ length, colourAt }: Lines, thicknessPx: number): number {
+  const bar = colourAt(0, 0);
+  const colours = Array.from({ length: LETTERING_SAMPLES }, (_, i) =>
+    colourAt(
+      Math.floor((i * (thicknessPx - 2 * SMEAR_PX)) / LETTERING_SAMPLES),
+      Math.floor(length * (0.25 + ((i * GOLDEN) % 1) / 2)),
+    ),
+  );
+  return shareOf(colours, (colour) => channelGap(colour, bar) > DARKEST_CONTENT);
+}
+
 function betweenBars(lines: Lines): [from: number, to: number] {
-  const { count, colourAt } = lines;
+  const { count, length, colourAt } = lines;
+  const fromEnd: Lines = { ...lines, colourAt: (line, along) => colourAt(count - 1 - line, along) };
   const from = barThicknessPx(lines);
-  const to = count - barThicknessPx({ ...lines, colourAt: (line, along) => colourAt(count - 1 - line, along) });
-  return from > 0 && to < count && to - from >= LEAST_CONTENT_SHARE * count ? [from, to] : [0, count];
+  const to = count - barThicknessPx(fromEnd);
+  if (from === 0 || to === count || to - from < LEAST_CONTENT_SHARE * count) return [0, count];
+  const mostLettered = count >= SCREEN_ASPECT * length ? MOST_LETTERED_ON_SCREEN : MOST_LETTERED;
+  return Math.max(letteredShare(lines, from), letteredShare(fromEnd, count - to)) > mostLettered
+    ? [0, count]
+    : [from, to];
 }
 
 /** The part between the two dark bars of a phone screenshot, or the whole picture when it has none. */

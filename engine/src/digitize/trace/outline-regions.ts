@@ -20,6 +20,9 @@ const FAINT_CONTRAST = 16;
 const CORNER_REACH_MM = 0.6;
 /** The edge of a stroke drawn by hand is this much rougher. */
 const DRAWING_ROUGHNESS = 1.7;
+/** A shorter border, such as a small letter's, is smoothed less, down to this share. */
+const SMALL_BORDER_MM = 60;
+const LEAST_ROUGHNESS = 0.5;
 const TOLERANCE_MM = 0.03;
 /** A border that crosses another is fitted again with less of everything. Plain pixel steps never cross. */
 const RETREATS = [1, 0.5, 0.25, 0];
@@ -46,14 +49,16 @@ export function* outlineRegions(labels: LabelMap, detail: Detail): Task<Outlined
   });
 }
 
-function fitFor({ labels }: Border, detail: Detail, share: number): Fit {
+function fitFor({ labels, corners }: Border, detail: Detail, share: number): Fit {
   const { pxPerMm, sourcePixelPx, contrasts, isDrawing } = detail;
   const isCrayon = isDrawing && !labels.includes(BARE);
-  const roughness = isDrawing ? DRAWING_ROUGHNESS : 1;
+  const roughness = isDrawing
+    ? DRAWING_ROUGHNESS
+    : Math.max(LEAST_ROUGHNESS, Math.min(1, corners.length / pxPerMm / SMALL_BORDER_MM));
   const smoothingMm =
     isCrayon || contrasts[labels[0]][labels[1]] < FAINT_CONTRAST ? FAINT_SMOOTHING_MM : roughness * SMOOTHING_MM;
   return {
-    smoothingPx: share * Math.max(3, 1.5 * sourcePixelPx, smoothingMm * pxPerMm),
+    smoothingPx: share * Math.max(isDrawing ? 3 : 2, 1.5 * sourcePixelPx, smoothingMm * pxPerMm),
     cornerReachPx: Math.round(Math.max(5, 3 * sourcePixelPx, roughness * CORNER_REACH_MM * pxPerMm)),
     tolerancePx: share * Math.max(0.25, TOLERANCE_MM * pxPerMm),
   };

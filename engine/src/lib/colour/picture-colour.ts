@@ -1,5 +1,6 @@
 import { inChunks, type Task } from '../tasks/task';
 import type { ColourBin } from './colour-histogram';
+export type { ColourBin };
 import { quickDifferenceSquared } from './difference';
 import type { Lab } from './lab';
 
@@ -55,14 +56,14 @@ export function isNarrow({ share, evenShare }: ColourBin): boolean {
   return evenShare < NARROW_EVEN_PART * share;
 }
 
-function withFlatness(colour: PictureColour): PictureColour {
+function withFlatness<Colour extends PictureColour>(colour: Colour): Colour {
   const { share, exactShare, levelShare, evenShare } = colour;
   const pureShare = isNarrow(colour) ? levelShare : exactShare;
   return { ...colour, isFlat: pureShare > FLAT_PART * share && evenShare > FLAT_EVEN_PART * share };
 }
 
 /** A flat colour that outweighs the other stays as it is; otherwise the two meet at their mean. */
-export function joinColours(one: PictureColour, other: PictureColour): PictureColour {
+export function joinColours<Colour extends PictureColour>(one: Colour, other: Colour): Colour {
   const [major, minor] = one.share >= other.share ? [one, other] : [other, one];
   const share = major.share + minor.share;
   const joined = withFlatness({ ...major, share, evenShare: major.evenShare + minor.evenShare });

@@ -1,0 +1,126 @@
+import type { Rgb } from '../../lib/colour/lab';
+import { centreOf, type Bounds } from '../../lib/geometry/bounds';
+import { inChunks, type Task } from '../../lib/tasks/task';
+import { rgbGap } from '../picture/pixels';
+import { componentAt } from '../subject/nesting';
+import type { Detail } from '../trace/detail';
+import { BARE } from '../trace/label-map';
+import { borderPx, hostOf, meanWidthPx, relabel, standing, type Patch, type Patchwork } from './patchwork';
+
+/** The least area to sew, for a dot that stands out fully and for a patch that barely does. */
+const LEAST_BOLD_MM2 = 0.17;
+const LEAST_FAINT_MM2 = 10;
+const BOLD_CONTRAST = 38;
+const FULL_COVER = 0.8;
+/** A mark with nothing like it nearby costs a trim, and is likely dirt: on the cloth, and within the design. */
+const LEAST_LONE_ISLAND_MM2 = 1.2;
+const LEAST_LONE_INLAY_MM2 = 0.6;
+const LEAST_LONE_PIXELS = 3;
+/** How far from a dot or comma its letter lies. */
+const COMPANY_MM = [0.5, 0.8, 1.1, 1.5, 2, 2.6];
+const COMPASS = Array.from({ length: 16 }, (_, i) => [Math.sin((i * Math.PI) / 8), Math.cos((i * Math.PI) / 8)]);
+/** Thread is wider than this, so a thinner strip along the edge between two colours is sewn only if it is a dark outline. */
+const FRINGE_MM = 0.42;
+const OUTLINE_DARKNESS = 14;
+const LEAST_OUTLINE_MM = 5;
+/** A line has this share of its border on one colour, and this contrast. */
+const LINE_GROUND_SHARE = 0.72;
+const LEAST_LINE_CONTRAST = 12;
+/** More small patches than this are texture, which would sew as lumps and trims. The least visible of them go. */
+const MOST_SMALL_PATCHES = 110;
+const SMALL_MM2 = 2;
+const ROUNDS = [0.3, 1, 1];
+
+/** A mark that is plain to see, and was left out for its size. */
+export interface Speck {
+  rgb: Rgb;
+  bounds: Bounds;
+  areaPx: number;
+  isLone: boolean;
+}
+
+/** All by label. */
+type Colours = Pick<Detail, 'labs' | 'contrasts'> & { rgbs: Rgb[] };
+
+/** The neighbour that is most alike and shares most border. A hole opens to bare cloth only as a last resort. */
+function likeliestHost(patch: Patch, { contrasts }: Colours): Patch {
+  let [host, best] = [patch, -1];
+  patch.seams.forEach(({ lengthPx, steps }, other) => {
+    const affinity = lengthPx / (contrasts[patch.label][other.label] + 5) / (steps / lengthPx + 15);
+    if (affinity > best) [host, best] = [other, affinity];
+  });
+  return host;
+}
+
+function hasCompany({ patches, found, pxPerMm }: Patchwork, patch: Patch): boolean {
+  const { x, y } = centreOf(patch.bounds);
+  return COMPANY_MM.some((reachMm) =>
+    COMPASS.some(([across, down]) => {
+      const [column, row] = [x + across * reachMm * pxPerMm, y + down * reachMm * pxPerMm].map(Math.floor);
+      if (column < 0 || row < 0 || column >= found.width || row >= found.height) return false;
+      const other = hostOf(patches[componentAt(found, row * found.width + column)]);
+      return other !== patch && other.label === patch.label && other.areaPx >= patch.areaPx;
+    }),
+  );
+}
+
+function isFringe(patch: Patch, { pxPerMm }: Patchwork, { labs, contrasts }: Colours): boolean {
+  if (meanWidthPx(patch) >= FRINGE_MM * pxPerMm) return false;
+  const border = borderPx(patch);
+  const lengths = labs.map(() => 0);
+  patch.seams.forEach(({ lengthPx }, { label }) => (lengths[label] += lengthPx));
+  const ground = lengths.indexOf(Math.max(...lengths));
+  if (lengths[ground] >= LINE_GROUND_SHARE * border) return contrasts[patch.label][ground] < LEAST_LINE_CONTRAST;
+  if (patch.label === BARE) return false;
+  const standsOut = (sign: number): boolean => {
+    const isBehind = (label: number): boolean =>
+      label === BARE
+        ? sign > 0
+        : sign * (labs[label][0] - labs[patch.label][0]) >= OUTLINE_DARKNESS * (sign > 0 ? 1 : 2);
+    return (
+      lengths.reduce((sum, length, label) => sum + (isBehind(label) ? length : 0), 0) >= LINE_GROUND_SHARE * border
+    );
+  };
+  return border < 2 * LEAST_OUTLINE_MM * pxPerMm || !(standsOut(1) || standsOut(-1));
+}
+
+/** How many times over a patch is large enough to be seen against its likeliest host. */
+function visibility(patch: Patch, host: Patch, { pxPerMm }: Patchwork, { contrasts, rgbs }: Colours): number {
+  const { steps, lengthPx } = patch.seams.get(host)!;
+  // A faded line counts for what the picture shows of it, and not for its full ink.
+  const cover = Math.min(1, steps / lengthPx / (FULL_COVER * rgbGap(rgbs[patch.label], rgbs[host.label]) || 1));
+  const faintness = Math.max(1, BOLD_CONTRAST / (cover * contrasts[patch.label][host.label] || 1));
+  return patch.areaPx / pxPerMm ** 2 / Math.min(LEAST_FAINT_MM2, LEAST_BOLD_MM2 * faintness ** 3);
+}
+
+/** Gives to a neighbour each patch that thread cannot show or that is not part of the design. Returns the bold ones. */
+export function* dropSpecks(patchwork: Patchwork, colours: Colours): Task<Speck[]> {
+  const { pxPerMm } = patchwork;
+  const specks: Speck[] = [];
+  const largestPx = standing(patchwork).reduce((most, { label, areaPx }) => (label === BARE ? most : areaPx), 0);
+  const dropIfSpeck = (patch: Patch, strictness: number): void => {
+    const { label, bounds, areaPx } = patch;
+    // Where everything is tiny, nothing is a speck.
+    if (patch.host || (label !== BARE && areaPx > largestPx / 2)) return;
+    const host = likeliestHost(patch, colours);
+    const isVisible = visibility(patch, host, patchwork, colours) >= strictness;
+    const leastLoneMm2 = host.label === BARE ? LEAST_LONE_ISLAND_MM2 : LEAST_LONE_INLAY_MM2;
+    const isSlight = strictness >= 1 && areaPx < Math.max(LEAST_LONE_PIXELS, leastLoneMm2 * pxPerMm ** 2);
+    const isLone = isVisible && isSlight && !hasCompany(patchwork, patch);
+    if (isVisible && !isLone && !(strictness >= 1 && isFringe(patch, patchwork, colours))) return;
+    const isBold = colours.contrasts[label][host.label] >= BOLD_CONTRAST && patch.seams.size === 1;
+    if (isBold && label !== BARE) specks.push({ rgb: colours.rgbs[label], bounds, areaPx, isLone });
+    relabel(patchwork, patch, host.label);
+  };
+  const dropAll = (patches: Patch[], strictness: number): Task<void> =>
+    inChunks(patches.length, 32, (start, end) =>
+      patches.slice(start, end).forEach((patch) => dropIfSpeck(patch, strictness)),
+    );
+  for (const strictness of ROUNDS) yield* dropAll(standing(patchwork), strictness);
+
+  const small = standing(patchwork).filter(({ areaPx, label }) => label !== BARE && areaPx < SMALL_MM2 * pxPerMm ** 2);
+  if (small.length <= MOST_SMALL_PATCHES) return specks;
+  const visibilities = small.map((patch) => visibility(patch, likeliestHost(patch, colours), patchwork, colours));
+  yield* dropAll(small, visibilities.sort((one, other) => other - one)[MOST_SMALL_PATCHES]);
+  return specks;
+}

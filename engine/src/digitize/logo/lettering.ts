@@ -1,0 +1,81 @@
+import type { Rgb } from '../../lib/colour/lab';
+import { centreOf, longestSide, type Bounds } from '../../lib/geometry/bounds';
+import { distanceBetween } from '../../lib/geometry/point';
+import { rootOf } from '../../lib/raster/components';
+import { inChunks, type Task } from '../../lib/tasks/task';
+import { rgbGap } from '../picture/pixels';
+import { BARE } from '../trace/label-map';
+import { borderPx, meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from './patchwork';
+
+const SMALLEST_LETTER_MM = 0.9;
+const LARGEST_LETTER_MM = 12;
+/** A letter is made of strokes, at most this share of its size wide, and has this share of its border on one ground. */
+const WIDEST_STROKE_SHARE = 0.36;
+const LEAST_GROUND_SHARE = 0.7;
+/** Neighbours in a row differ at most this many times in size, and lie at most this many sizes apart. */
+const MOST_SIZE_RATIO = 2.2;
+const MOST_PITCH_SIZES = 1.5;
+/** Their colours differ by at most this share of their contrast with the ground. */
+const MOST_COLOUR_SHARE = 0.3;
+const LEAST_LETTERS = 3;
+const MOST_LETTERS = 600;
+
+interface Letter {
+  patch: Patch;
+  ground: Patch;
+  sizePx: number;
+}
+
+function letterOf(patch: Patch, pxPerMm: number): Letter[] {
+  const sizePx = longestSide(patch.bounds);
+  if (patch.label === BARE || sizePx < SMALLEST_LETTER_MM * pxPerMm || sizePx > LARGEST_LETTER_MM * pxPerMm) return [];
+  const [ground, { lengthPx }] = [...patch.seams].reduce((one, other) =>
+    other[1].lengthPx > one[1].lengthPx ? other : one,
+  );
+  const countersPx = [...patch.seams].reduce(
+    (sum, [{ areaPx }, seam]) => sum + (areaPx < patch.areaPx ? seam.lengthPx : 0),
+    0,
+  );
+  const isOnGround =
+    lengthPx + countersPx >= LEAST_GROUND_SHARE * borderPx(patch) && longestSide(ground.bounds) > 3 * sizePx;
+  return isOnGround && meanWidthPx(patch) <= Math.max(2, WIDEST_STROKE_SHARE * sizePx)
+    ? [{ patch, ground, sizePx }]
+    : [];
+}
+
+function followEachOther(one: Letter, other: Letter, inks: Rgb[]): boolean {
+  const [smallPx, largePx] = [Math.min(one.sizePx, other.sizePx), Math.max(one.sizePx, other.sizePx)];
+  if (one.ground !== other.ground || largePx > MOST_SIZE_RATIO * smallPx) return false;
+  if (distanceBetween(centreOf(one.patch.bounds), centreOf(other.patch.bounds)) > MOST_PITCH_SIZES * largePx)
+    return false;
+  if (one.patch.label === other.patch.label) return true;
+  const colour = meanColour(one.patch);
+  return rgbGap(colour, meanColour(other.patch)) < MOST_COLOUR_SHARE * rgbGap(colour, inks[one.ground.label]);
+}
+
+/** Small marks that follow each other on one ground, in one size and about one colour. `inks` are by label. */
+export function* findRows(patchwork: Patchwork, inks: Rgb[]): Task<Patch[][]> {
+  const letters = standing(patchwork)
+    .flatMap((patch) => letterOf(patch, patchwork.pxPerMm))
+    .slice(-MOST_LETTERS);
+  const parents = [...letters.keys()];
+  yield* inChunks(letters.length, 8, (start, end) => {
+    for (let i = start; i < end; i++) {
+      for (let j = 0; j < i; j++)
+        if (followEachOther(letters[i], letters[j], inks)) parents[rootOf(parents, i)] = rootOf(parents, j);
+    }
+  });
+  const rows = letters.map((): Patch[] => []);
+  letters.forEach(({ patch }, index) => rows[rootOf(parents, index)].push(patch));
+  return rows.filter((row) => row.length >= LEAST_LETTERS);
+}
+
+/** Blur and compression tip a word's letters to different inks. All take the one that most of the word has. */
+export function unifyRows(patchwork: Patchwork, rows: Patch[][]): void {
+  for (const row of rows) {
+    const areaOf = ({ label }: Patch): number =>
+      row.reduce((sum, other) => sum + (other.label === label ? other.areaPx : 0), 0);
+    const { label } = row.reduce((one, other) => (areaOf(other) > areaOf(one) ? other : one));
+    for (const patch of row) if (!patch.host && patch.label !== label) relabel(patchwork, patch, label);
+  }
+}
