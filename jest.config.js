@@ -17,6 +17,7 @@ function projectFor(platform) {
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       'node_modules/(?!(.*react-native.*|.*expo.*|@react-navigation|@gluestack-ui|@gorhom|@noble|moti|nativewind|nanoid|standard-navigation|flatqueue|culori|brotli|@kayahr|fontkit|unicode-.*|restructure|dfa|tiny-inflate|clipper2-ts|any-ascii|pdfkit|linebreak|png-js)/)',
     ],

@@ -3,6 +3,7 @@ import type { SourceType } from '@/constants/routes';
 import { useIsSignedIn } from '@/features/account/hooks/use-account';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { warmModels } from '@/services/cutout-model';
 import { pickDocuments } from '@/services/documents';
 import { warmEngine } from '@/services/engine';
 import { pickPicture } from '@/services/pictures';
@@ -29,6 +30,7 @@ export function useStart(addTo?: string): Start {
   useEffect(warmEngine, []);
 
   async function fromPicture(): Promise<void> {
+    warmModels();
     const picked = await pickPicture();
     if (picked.status === 'refused') setProblem({ kind: 'photos-refused' });
     if (picked.status !== 'picked') return;
