@@ -17,6 +17,7 @@ const ALLOWED_VALUES = {
   timeZone: /^Europe\/Lisbon$/,
   spentAt: /^[\d:.TZ-]{24}$/,
   expiresAt: /^([\d:.TZ-]{24}|null)$/,
+  usableFrom: /^([\d:.TZ-]{24}|null)$/,
   redirectUri: /^http:\/\/localhost:\d+\/$/,
   state: /^\w{10}$/,
   code: /^[\w-]{29,43}$/,

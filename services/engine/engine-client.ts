@@ -27,6 +27,7 @@ export class EngineClient {
   private readonly held = new HeldValues(1);
   private readonly pending = new Map<number, Pending>();
   private lastId = 0;
+  private hasSpoken = false;
   private stopWatching?: () => void;
 
   constructor(
@@ -73,7 +74,9 @@ export class EngineClient {
 
   private receive(message: FromEngine): void {
     if (this.isLost) return;
-    if (message.kind === 'stopped') return this.lose();
+    // A page that is ready twice has been loaded again, and holds nothing.
+    if (message.kind === 'stopped' || (message.kind === 'ready' && this.hasSpoken)) return this.lose();
+    this.hasSpoken = true;
     this.cancelAborted();
     if (message.kind !== 'ready') this.follow(message, this.pending.get(message.id)!);
     this.watch();

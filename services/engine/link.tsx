@@ -50,7 +50,11 @@ export function EngineHost(): ReactElement | null {
   const page = usePage((state) => state.page);
   useEffect(() => {
     isMounted = true;
-    return () => void (isMounted = false);
+    // Android can rebuild the screens and keep the JavaScript. The page's memory is gone then.
+    return () => {
+      isMounted = false;
+      usePage.getState().page?.onStopped();
+    };
   }, []);
   return page ? <HiddenPage key={page.id} {...page} /> : null;
 }
