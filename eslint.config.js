@@ -11,7 +11,7 @@ function forbidImports(files, regex, message) {
 const ONE_WAY = 'Imports point one way: app → features → services → engine.';
 
 module.exports = defineConfig([
-  { ignores: ['dist/', 'build/', 'public/', 'ios/', 'android/', '.expo/', 'test-results/'] },
+  { ignores: ['dist/', 'build/', 'cli/build/', 'public/', 'ios/', 'android/', '.expo/', 'test-results/'] },
   expoConfig,
   {
     // tsc checks these, and far faster.

@@ -1,12 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { openModels, type AskModel } from '@embroidery/engine/lib';
+import { modelFile } from './built/model-file';
 
 async function open(): Promise<AskModel> {
   const runtime = await import('onnxruntime-web');
   runtime.env.wasm.numThreads = 1;
-  // scripts/build-cutout-model.ts writes the files that package.json maps here.
-  return openModels(runtime, (model) => readFile(createRequire(import.meta.url).resolve(`#models/${model}`)));
+  return openModels(runtime, (model) => readFile(modelFile(model)));
 }
 
 let opening: Promise<AskModel> | undefined;

@@ -1,8 +1,13 @@
 // Bundles the `stitch` command with the engine. That takes a fraction of the time of loading its TypeScript.
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-const COMMAND = 'build/command/stitch.mjs';
+const FOLDER = 'build/command';
+/** ONNX Runtime loads these from beside its bundle. They are a tenth of its package, which is therefore not installed. */
+const RUNTIME_FILES = ['ort-wasm-simd-threaded.mjs', 'ort-wasm-simd-threaded.wasm'];
+
+const resolve = (name) => fileURLToPath(import.meta.resolve(name));
 
 const { outputFiles } = await build({
   entryPoints: ['cli/main.ts'],
@@ -11,12 +16,19 @@ const { outputFiles } = await build({
   format: 'esm',
   // The same builds of the libraries as the app gets: fontkit's build for Node reads data files from its own folder.
   platform: 'browser',
-  external: ['node:*', 'canvaskit-wasm', 'onnxruntime-web', 'commander'],
+  alias: { 'onnxruntime-web': resolve('onnxruntime-web') },
+  // Besides Node's own, these are the dependencies in cli/package.json.
+  external: ['node:*', 'module', 'canvaskit-wasm', 'commander'],
   banner: { js: '#!/usr/bin/env node' },
 });
 
-// Renamed into place, because several commands may start at once.
-const partial = `${COMMAND}.${process.pid}`;
-mkdirSync('build/command', { recursive: true });
-writeFileSync(partial, outputFiles[0].contents, { mode: 0o755 });
-renameSync(partial, COMMAND);
+/** Renamed into place, because several commands may start at once. */
+function write(name, bytes, mode) {
+  const partial = `${FOLDER}/${name}.${process.pid}`;
+  writeFileSync(partial, bytes, { mode });
+  renameSync(partial, `${FOLDER}/${name}`);
+}
+
+mkdirSync(FOLDER, { recursive: true });
+for (const name of RUNTIME_FILES) write(name, readFileSync(resolve(`onnxruntime-web/${name}`)));
+write('stitch.mjs', outputFiles[0].contents, 0o755);
