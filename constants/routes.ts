@@ -17,7 +17,8 @@ type Resumable = { resume?: SourceType; addTo?: string } | undefined;
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Start: Resumable;
+  /** `incomingUrl` is a file that another app has opened with this one. */
+  Start: (Resumable & { incomingUrl?: string }) | undefined;
   SignIn: Resumable;
   /** With a project it changes that project's hoop; without, the default machine. */
   Machine: { resume?: SourceType; projectId?: string } | undefined;

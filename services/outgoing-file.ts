@@ -6,10 +6,11 @@ export interface OutgoingFile {
 /**
  * All that is known of a file that left the app.
  * - `saved`: written, and read back the same. A stick must still be ejected.
- * - `shared`: the share sheet has closed. Neither phone says whether the user sent the file or backed out.
+ * - `sent`, `cancelled`: what an iPhone says when its share sheet closes.
+ * - `shared`: Android's share sheet has closed. It does not say whether the user sent the file or backed out.
  * - `downloaded`: the browser has taken it.
  */
-export type Delivery = 'saved' | 'shared' | 'downloaded';
+export type Delivery = 'saved' | 'sent' | 'cancelled' | 'shared' | 'downloaded';
 
 export interface PickedFolder {
   fileNames: string[];

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { MACHINE_FILE_TYPE, type Delivery, type OutgoingFile, type PickedFolder } from './outgoing-file';
 import { writeWhole } from './write-whole';
 
@@ -14,6 +14,9 @@ export async function shareFile({ name, bytes }: OutgoingFile, mimeType = MACHIN
   const file = new File(outbox, name);
   file.create({ intermediates: true });
   writeWhole(file, bytes);
+  // The same sheet as expo-sharing opens, which keeps to itself how it was closed.
+  if (Platform.OS === 'ios')
+    return (await Share.share({ url: file.uri })).action === Share.sharedAction ? 'sent' : 'cancelled';
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
   return 'shared';
 }

@@ -33,6 +33,23 @@ test('the iOS project asks only for photos, and keeps the user’s files out of 
   expect(generated('ios/PhotoEmbroidery/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
 });
 
+test('both projects offer the app for designs and ZIPs in "Open with"', () => {
+  const filters = generated('android/app/src/main/AndroidManifest.xml').match(/<intent-filter[^]*?<\/intent-filter>/g);
+  const forFiles = filters
+    .filter((filter) => filter.includes('action.VIEW') && filter.includes('scheme="content"'))
+    .join();
+  for (const words of ['"application/octet-stream"', '"application/zip"', String.raw`".*\\.pes"`])
+    expect(forFiles).toContain(words);
+  const plist = generated('ios/PhotoEmbroidery/Info.plist').replace(/\s/g, '');
+  expect(plist).toMatch(
+    /LSItemContentTypes<\/key><array><string>([\w.-]+)<.*public\.zip-archive.*UTTypeIdentifier<\/key><string>\1</,
+  );
+  for (const extension of ['pes', 'jef', 'exp', 'vp3', 'xxx', 'zhs', 'dst'])
+    expect(plist).toContain(`<string>${extension}<`);
+  // Otherwise the link would lead to the user's own file, which the app deletes after reading.
+  expect(plist).toContain('LSSupportsOpeningDocumentsInPlace</key><false/>');
+});
+
 test('the iOS project has the scene life cycle, without which iOS 27 ends it at launch', () => {
   expect(generated('ios/PhotoEmbroidery/Info.plist')).toContain('EXExpoAppSceneDelegate');
   expect(generated('ios/PhotoEmbroidery/AppDelegate.swift')).not.toContain('startReactNative');

@@ -4,10 +4,12 @@ import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { CreditBalance } from '@/features/account/components/credit-balance';
 import { ProjectList } from '@/features/projects/components/project-list';
+import { useOpenWith } from '@/features/projects/hooks/use-open-with';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export function ProjectsScreen(): ReactElement {
   const navigation = useAppNavigation();
+  useOpenWith();
   return (
     <Screen
       isTab

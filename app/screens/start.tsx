@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import type { ScreenProps } from '@/constants/routes';
 import { StartCard } from '@/features/projects/components/start-card';
+import { ZipPicker } from '@/features/projects/components/zip-picker';
 import { useStart } from '@/features/projects/hooks/use-start';
 import { START_CHOICES } from '@/features/projects/start-choices';
 
@@ -12,10 +13,10 @@ const PHOTOS_REFUSED =
   'The app may not see your photos, so it cannot open one. Allow it in your phone’s settings. Pictures never leave this phone.';
 
 export function StartScreen({ route: { params } }: ScreenProps<'Start'>): ReactElement {
-  const { start, starting, problem } = useStart(params?.addTo);
+  const { start, starting, problem, zipQuestion } = useStart(params?.addTo);
   const resume = useEffectEvent(start);
   useEffect(() => {
-    if (params?.resume) void resume(params.resume);
+    if (params?.resume) void resume(params.resume, params.incomingUrl);
   }, [params]);
 
   return (
@@ -36,6 +37,7 @@ export function StartScreen({ route: { params } }: ScreenProps<'Start'>): ReactE
           />
         ))}
       </View>
+      {zipQuestion && <ZipPicker {...zipQuestion} />}
     </Screen>
   );
 }

@@ -1,54 +1,56 @@
-import { colourBlocks, type Pattern } from '@embroidery/engine/design';
-import { machineSafeName, type MachineFormat } from '@embroidery/engine/formats';
-import { strToU8, zipSync } from 'fflate';
+import { CENTRED } from '@embroidery/engine/design';
+import { unusedName, type MachineFormat } from '@embroidery/engine/formats';
+import type { JobResult } from '@embroidery/engine/jobs';
+import type { RunOptions } from '@embroidery/engine/lib';
+import { zipSync } from 'fflate';
 import type { StitchedProject } from '@/features/projects/design';
-import { openProject, updateProject } from '@/features/projects/repository';
-import { spoolNumber, threadName } from '@/features/threads/spool-words';
+import { updateProject } from '@/features/projects/repository';
 import { newId } from '@/services/crypto';
 import { runJob } from '@/services/engine';
-import type { OutgoingFile, PickedFolder } from '@/services/outgoing-file';
+import type { Delivery, OutgoingFile, PickedFolder } from '@/services/outgoing-file';
 import { shareFile } from '@/services/sharing';
+import { choiceToKeep, type ExportChoice } from './export-choice';
 
-export interface ExportRequest extends StitchedProject {
-  format: MachineFormat;
+export type ExportRequest = StitchedProject & ExportChoice;
+
+/** Encodes the very Pattern that the editor draws. */
+export function writeDesign(
+  { project, placed }: Pick<StitchedProject, 'project' | 'placed'>,
+  format: MachineFormat,
+  options?: RunOptions,
+): Promise<JobResult<'write'>> {
+  const elements = [{ pattern: placed, position: CENTRED }];
+  return runJob('write', { elements, format, name: project.name, hoop: project.design.hoop }, options);
 }
 
-async function machineFiles({ project, elements, format }: ExportRequest, baseName: string): Promise<OutgoingFile[]> {
-  const { files } = await runJob('write', { elements, format, name: project.name, hoop: project.design.hoop });
+async function machineFiles(request: ExportRequest, baseName: string): Promise<OutgoingFile[]> {
+  const { files } = await writeDesign(request, request.format);
   return files.map(({ extension, bytes }) => ({ name: `${baseName}.${extension}`, bytes }));
 }
 
-async function record({ project, format }: ExportRequest, fileName: string): Promise<string> {
+/** Only a file that is known to have left counts as an export. It has left even if the phone has no room to note that. */
+async function record(request: ExportRequest, fileName: string, delivery: Delivery): Promise<void> {
+  if (delivery === 'cancelled') return;
+  const { project, format } = request;
   const entry = { id: newId(), designId: project.id, format, fileName, exportedAt: new Date().toISOString() };
-  await updateProject(project.id, ({ exports }) => ({ exports: [...exports, entry] }));
-  return fileName;
+  await updateProject(project.id, ({ exports }) => ({
+    lastExport: choiceToKeep(project, request),
+    exports: delivery === 'shared' ? exports : [...exports, entry],
+  })).catch(() => undefined);
 }
 
-/** Opens the share sheet and gives the file's name. The sheet takes one file, so companions travel in a ZIP. */
-export async function shareDesign(request: ExportRequest): Promise<string> {
-  const { name, exports } = await openProject(request.project.id);
-  const earlierNames = exports.filter(({ format }) => format === request.format).map(({ fileName }) => fileName);
-  const baseName = machineSafeName(name, earlierNames);
-  const files = await machineFiles(request, baseName);
-  if (files.length === 1) {
-    await shareFile(files[0]);
-    return record(request, files[0].name);
-  }
+/** Opens the share sheet. It takes one file, so companions travel in a ZIP. */
+export async function shareDesign(request: ExportRequest): Promise<void> {
+  const files = await machineFiles(request, request.baseName);
+  if (files.length === 1) return record(request, files[0].name, await shareFile(files[0]));
+  const name = `${request.baseName}.zip`;
   const bytes = zipSync(Object.fromEntries(files.map((file) => [file.name, file.bytes])), { level: 0 });
-  await shareFile({ name: `${baseName}.zip`, bytes }, 'application/zip');
-  return record(request, `${baseName}.zip`);
+  return record(request, name, await shareFile({ name, bytes }, 'application/zip'));
 }
 
+/** Overwrites nothing, and gives the file's name once it has been written and read back. */
 export async function saveDesignTo(folder: PickedFolder, request: ExportRequest): Promise<string> {
-  const files = await machineFiles(request, machineSafeName(request.project.name, folder.fileNames));
-  folder.write(files);
-  return record(request, files[0].name);
-}
-
-export function shareSpoolList(projectName: string, pattern: Pattern): Promise<unknown> {
-  const lines = colourBlocks(pattern).map(
-    ({ thread }, index) => `${index + 1}. ${threadName(thread)} (${spoolNumber(thread)})`,
-  );
-  const text = [projectName, '', ...lines, ''].join('\n');
-  return shareFile({ name: `${machineSafeName(projectName)}-threads.txt`, bytes: strToU8(text) }, 'text/plain');
+  const files = await machineFiles(request, unusedName(request.baseName, folder.fileNames));
+  await record(request, files[0].name, folder.write(files));
+  return files[0].name;
 }

@@ -1,5 +1,5 @@
-import type { HoopField, Pattern } from '@embroidery/engine/design';
-import { exceededLimits, fileOffset, type ExceededLimit, type MachineFormat } from '@embroidery/engine/formats';
+import type { Pattern } from '@embroidery/engine/design';
+import type { FileOffset } from '@embroidery/engine/formats';
 import { machineById } from '@/features/machines/catalogue';
 import type { Machine } from '@/features/machines/types';
 import type { StitchedProject } from '@/features/projects/design';
@@ -9,7 +9,7 @@ import { formatCount, formatDecimal } from '@/utils/format';
 /** Less than this is rounding, and finer than anyone hoops a cloth. */
 const LEAST_OFFSET_MM = 0.5;
 
-function modelLimits(pattern: Pattern, { brand, limits }: Machine): ExceededLimit[] {
+function modelLimits(pattern: Pattern, { brand, limits }: Machine): string[] {
   const stitches = pattern.x.length;
   const colourChanges = pattern.blockThreads.length - 1;
   return limits.flatMap(({ models, maxStitches = Infinity, maxColorChanges = Infinity }) => {
@@ -18,23 +18,21 @@ function modelLimits(pattern: Pattern, { brand, limits }: Machine): ExceededLimi
       colourChanges > maxColorChanges && formatCount(maxColorChanges, 'colour change'),
     ].filter(Boolean);
     const message = `Too much for some ${brand} machines (${models}): they take at most ${exceeded.join(' and ')}.`;
-    return exceeded.length > 0 ? [{ preventsExport: false, message }] : [];
+    return exceeded.length > 0 ? [message] : [];
   });
 }
 
-/** The limits of the hoop, the format and the brand's models that the design is past. */
-export function limitsPassed({ project, elements, placed }: StitchedProject, format: MachineFormat): ExceededLimit[] {
+/** The limits of the hoop and of the brand's models that the design is past, in any format. */
+export function machineWarnings({ project, elements, placed }: Omit<StitchedProject, 'fileNotes'>): string[] {
   const misfit = fitProblem(elements, project.design.hoop, placed);
   return [
-    ...(misfit ? [{ preventsExport: false, message: `${misfit.message} ${misfit.risk}` }] : []),
-    ...exceededLimits(placed, format),
+    ...(misfit ? [`${misfit.message} ${misfit.risk}`] : []),
     ...modelLimits(placed, machineById(project.machineId)),
   ];
 }
 
 /** Where the design lies in the hoop, in words, since many machines re-centre a file. Undefined when it is centred. */
-export function offsetAdvice(placed: Pattern, format: MachineFormat, hoop: HoopField): string | undefined {
-  const { offsetMm, keepsOffset } = fileOffset(placed, format, hoop);
+export function offsetAdvice({ offsetMm, keepsOffset }: FileOffset): string | undefined {
   const parts = [
     Math.abs(offsetMm.x) >= LEAST_OFFSET_MM &&
       `${formatDecimal(Math.abs(offsetMm.x))} mm ${offsetMm.x < 0 ? 'left' : 'right'}`,

@@ -22,6 +22,8 @@ export interface StitchedProject {
   elements: PlacedElement[];
   /** The whole as the machine sews it, with its origin at the hoop's centre. */
   placed: Pattern;
+  /** The doubts that reading its machine files raised. */
+  fileNotes: string[];
 }
 
 export function machineOf({ machineId, design }: Project): MachineChoice {
@@ -43,11 +45,18 @@ export async function openFinished(projectId: string): Promise<Project> {
 export async function openStitched(projectId: string, options?: RunOptions): Promise<StitchedProject> {
   const project = await openFinished(projectId);
   const elements: PlacedElement[] = [];
+  const fileNotes = new Set<string>();
   for (const element of project.design.elements) {
     const maker = createStitchMaker(projectId, element.id);
     const sewn = await maker.sew(sewSettings(project.design, element), options);
     if (sewn !== (await maker.opened())) await keepStitches(projectId, element.id, sewn);
     elements.push(placedElement(element, sewn));
+    if (element.recipe.kind === 'file') for (const { message } of sewn.notes) fileNotes.add(message);
   }
-  return { project, elements, placed: (await runJob('compose', { elements }, options)).pattern };
+  return {
+    project,
+    elements,
+    fileNotes: [...fileNotes],
+    placed: (await runJob('compose', { elements }, options)).pattern,
+  };
 }

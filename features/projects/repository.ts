@@ -52,7 +52,7 @@ export function loadProjectList(): Promise<void> {
 
 /** Makes a project in the default hoop. `fill` gives it its first Element or its draft. */
 export function createProject(
-  fields: Pick<Project, 'name' | 'sourceType'>,
+  fields: Pick<Project, 'name' | 'sourceType' | 'sourceFormat'>,
   fill: Change,
   attachments: Partial<Attachments>,
 ): Promise<Project> {

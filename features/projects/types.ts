@@ -3,6 +3,8 @@ import { MACHINE_FORMATS } from '@embroidery/engine/formats';
 import { z } from 'zod';
 import { hoopSchema } from '@/features/machines/types';
 
+const formatSchema = z.enum(MACHINE_FORMATS);
+
 /** The large parts of a project, each a file in its folder. */
 export interface Attachments {
   /** The picture as a PNG, the font, or the opened machine file. */
@@ -40,7 +42,7 @@ export type Draft = z.infer<typeof draftSchema>;
 export const exportRecordSchema = z.object({
   id: z.string(),
   designId: z.string(),
-  format: z.enum(MACHINE_FORMATS),
+  format: formatSchema,
   fileName: z.string(),
   exportedAt: z.string(),
 });
@@ -51,6 +53,8 @@ export const projectSchema = z.object({
   name: z.string(),
   /** What it began with. */
   sourceType: z.enum(['image', 'file', 'text']),
+  /** Of the machine file that it began with. */
+  sourceFormat: formatSchema.optional(),
   createdAt: z.string(),
   updatedAt: z.string(),
   machineId: z.string(),
@@ -60,6 +64,10 @@ export const projectSchema = z.object({
   holdings: z.record(z.string(), holdingSchema),
   draft: draftSchema.optional(),
   exports: z.array(exportRecordSchema),
+  /** What was last chosen in Export, and the format that its machine took then. */
+  lastExport: z
+    .object({ format: formatSchema, machineFormat: formatSchema, typedName: z.string().optional() })
+    .optional(),
   thumbnail: z.string().optional(),
 });
 export type Project = z.infer<typeof projectSchema>;
@@ -70,7 +78,10 @@ export const projectSummarySchema = z.object({
   name: z.string(),
   updatedAt: z.string(),
   status: z.enum(['draft', 'digitized', 'exported', 'damaged']),
-  format: z.enum(MACHINE_FORMATS).optional(),
+  format: formatSchema.optional(),
+  sourceFormat: formatSchema.optional(),
+  /** Of its last export. */
+  fileName: z.string().optional(),
   thumbnailPath: z.string().optional(),
 });
 export type ProjectSummary = z.infer<typeof projectSummarySchema>;

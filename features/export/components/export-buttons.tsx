@@ -6,8 +6,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { showNotice } from '@/components/ui/toast';
 import { useAction } from '@/hooks/use-action';
-import { pickFolder } from '@/services/sharing';
+import { CAN_SAVE_BY_SHARING, pickFolder } from '@/services/sharing';
 import { saveDesignTo, shareDesign, type ExportRequest } from '../export-design';
+
+const EJECT = 'Eject a USB stick before you unplug it.';
+const SAVED_NOTICE_MS = 7000;
 
 interface Props {
   request: ExportRequest;
@@ -18,12 +21,14 @@ export function ExportButtons({ request, isDisabled }: Props): ReactElement {
   const share = useAction(() => shareDesign(request));
   const saveToFolder = useAction(async () => {
     const folder = await pickFolder?.();
-    if (folder) showNotice(`Saved as ${await saveDesignTo(folder, request)}`);
+    if (folder) showNotice(`Saved as ${await saveDesignTo(folder, request)}. ${EJECT}`, SAVED_NOTICE_MS);
   });
+  const hasUsbButton = !!pickFolder && CAN_SAVE_BY_SHARING;
+  const save = CAN_SAVE_BY_SHARING ? share : saveToFolder;
   const cannotShare = isDisabled || share.isBusy;
   return (
     <>
-      {pickFolder && (
+      {hasUsbButton && (
         <Button
           icon={Usb}
           label="Save to USB or folder"
@@ -34,11 +39,11 @@ export function ExportButtons({ request, isDisabled }: Props): ReactElement {
       )}
       <View className="flex-row gap-2">
         <Button
-          variant={pickFolder ? 'soft' : 'primary'}
+          variant={hasUsbButton ? 'soft' : 'primary'}
           icon={Download}
           label="Save to files"
-          onPress={share.run}
-          isDisabled={cannotShare}
+          onPress={save.run}
+          isDisabled={isDisabled || save.isBusy}
           className="grow"
         />
         <Button

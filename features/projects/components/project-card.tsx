@@ -13,10 +13,11 @@ interface Props {
   onMore: (summary: ProjectSummary) => void;
 }
 
-function factsOf({ status, format: machineFormat, updatedAt }: ProjectSummary): string {
+function factsOf({ status, format: machineFormat, sourceFormat, updatedAt }: ProjectSummary): string {
   if (status === 'damaged') return 'Its files cannot be read';
   const state = { draft: ['Draft'], digitized: [], exported: ['Exported'] }[status];
-  return [machineFormat, format(updatedAt, 'd MMM yyyy'), ...state].join(' · ');
+  const formats = new Set([sourceFormat ?? machineFormat, ...(status === 'exported' ? [machineFormat] : [])]);
+  return [[...formats].join(' to '), format(updatedAt, 'd MMM yyyy'), ...state].join(' · ');
 }
 
 export const ProjectCard = memo(function ProjectCard({ summary, onOpen, onMore }: Props): ReactElement {

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { TextField } from '@/components/ui/text-field';
 import { useAction } from '@/hooks/use-action';
-import { tidyProjectName } from '../project-name';
+import { MAX_NAME_CHARACTERS, nameCharacters, tidyProjectName } from '../project-name';
 import { deleteProject, updateProject } from '../repository';
 import type { ProjectSummary } from '../types';
 
@@ -16,6 +16,9 @@ interface Props {
 
 function RenameForm({ summary, onClose }: Props): ReactElement {
   const [name, setName] = useState(summary.name);
+  const { length } = nameCharacters(name);
+  const excess = length - MAX_NAME_CHARACTERS;
+  const isValid = length > 0 && excess <= 0;
   const rename = useAction(() => updateProject(summary.id, () => ({ name: tidyProjectName(name) })).then(onClose));
   return (
     <>
@@ -23,11 +26,13 @@ function RenameForm({ summary, onClose }: Props): ReactElement {
         label="Name"
         value={name}
         onChangeText={setName}
-        onSubmitEditing={() => name.trim() && rename.run()}
+        onSubmitEditing={() => isValid && rename.run()}
+        hint={`${length} of ${MAX_NAME_CHARACTERS} characters`}
+        error={excess > 0 ? `A name has at most ${MAX_NAME_CHARACTERS} characters. Remove ${excess}.` : undefined}
         autoFocus
         selectTextOnFocus
       />
-      <Button label="Save" onPress={rename.run} isBusy={rename.isBusy} isDisabled={!name.trim()} />
+      <Button label="Save" onPress={rename.run} isBusy={rename.isBusy} isDisabled={!isValid} />
     </>
   );
 }

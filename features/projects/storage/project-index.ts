@@ -20,13 +20,15 @@ export function forgetInIndex(projectId: string): Promise<void> {
 }
 
 export async function noteInIndex(project: Project): Promise<ProjectSummary> {
-  const { id, name, updatedAt, thumbnail, exports, machineId, design } = project;
+  const { id, name, updatedAt, thumbnail, exports, machineId, design, sourceFormat } = project;
   const summary: ProjectSummary = {
     id,
     name,
     updatedAt,
     status: statusOf(project),
     format: exports[exports.length - 1]?.format ?? formatFor({ machineId, hoop: design.hoop }),
+    sourceFormat,
+    fileName: exports[exports.length - 1]?.fileName,
     thumbnailPath: thumbnail && pathInProject(id, thumbnail),
   };
   await AsyncStorage.setItem(entryKey(id), JSON.stringify(summary)).catch(() => undefined);
