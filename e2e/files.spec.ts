@@ -1,4 +1,5 @@
-import { unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import { unzipSync, zipSync } from 'fflate';
 import { button, chooseMachine, download, expect, pickFiles, shown, test } from './support/app';
 import { exportAs, readBack, startWith, stitchFile } from './support/designs';
 
@@ -22,7 +23,7 @@ test('acceptance 1: a guest resizes a DST to 120% and exports it as PES, offline
   await page.keyboard.press('Enter');
   const file = await exportAs(page, 'PES');
 
-  expect(file.name).toBe('Zoes_ros.pes');
+  expect(file.name).toBe('ZoesRose.pes');
   expect(file.bytes.subarray(0, 4).toString()).toBe('#PES');
   const [before, after] = [readBack(boughtDesign), readBack(file)];
   expect(Math.abs(after.widthMm - before.widthMm * 1.2)).toBeLessThan(0.6);
@@ -37,6 +38,9 @@ test('acceptance 11: deleting the only project shows the empty state', async ({ 
   await button(page, 'Back').click();
   await button(page, /^More for/).click();
   await button(page, 'Rename').click();
+  await page.getByLabel('Name', { exact: true }).fill('a'.repeat(63));
+  await expect(shown(page, 'A name has at most 60 characters. Remove 3.')).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
   await page.getByLabel('Name', { exact: true }).fill('<b>Mum</b> 🌹');
   await button(page, 'Save').click();
   await button(page, 'More for <b>Mum</b> 🌹').click();
@@ -66,11 +70,11 @@ test('Bernina’s three files travel together, and open again with their colours
   await openDesign(page, stitchFile('rose.pes', 'text', 'Rose'));
   const files = unzipSync((await exportAs(page)).bytes);
   expect(Object.keys(files).sort()).toEqual(['rose.bmp', 'rose.exp', 'rose.inf']);
-  expect((await download(page, button(page, 'Share'))).name).toBe('rose-2.zip');
+  expect((await download(page, button(page, 'Share'))).name).toBe('rose.zip');
   expect((await download(page, button(page, 'Share the thread list'))).bytes.toString()).toContain('1. Black');
 
   await page.reload();
-  await expect(shown(page, /^EXP · .* · Exported$/)).toBeVisible();
+  await expect(shown(page, /^PES to EXP · .* · Exported$/)).toBeVisible();
   await openDesign(
     page,
     Object.entries(files).map(([name, bytes]) => ({
@@ -84,4 +88,50 @@ test('Bernina’s three files travel together, and open again with their colours
   await page.getByRole('radio', { name: 'ZHS' }).click();
   await button(page, 'Use DST').click();
   await expect(page.getByRole('radio', { name: 'DST' })).toBeChecked();
+});
+
+test('a download is opened from its ZIP, exported under a typed name, and printed', async ({ page }) => {
+  const [dst, pes] = [boughtDesign, stitchFile('rose.pes', 'convert', boughtDesign)].map((path) => readFileSync(path));
+  const zip = zipSync({ 'DST/Ёлка.dst': dst, 'PES/4x4/Ёлка.pes': pes, '__MACOSX/PES/._Ёлка.pes': dst });
+  await page.goto('/');
+  await chooseMachine(page);
+  await startWith(page, 'Embroidery file', {
+    name: 'order.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(zip),
+  });
+  const choices = page.getByRole('dialog').getByRole('button', { name: /Ёлка/ });
+  await expect(choices).toHaveText([/Ёлка.pes.*4x4/, /Ёлка.dst/]);
+  await choices.first().click();
+  await button(page, 'Export').click();
+
+  const name = page.getByLabel('File name');
+  await expect(name).toHaveValue('Elka');
+  await name.fill('../tree');
+  await expect(button(page, 'Save to files')).toBeDisabled();
+  await name.fill('Tree_4x4');
+  await page.getByRole('radio', { name: 'VP3' }).click();
+  expect((await download(page, button(page, 'Save to files'))).name).toBe('Tree_4x4.vp3');
+  const sheet = await download(page, button(page, 'Sheet to print (PDF)'));
+  expect([sheet.name, sheet.bytes.subarray(0, 5).toString()]).toEqual(['Tree_4x4.pdf', '%PDF-']);
+
+  await button(page, 'Back').click();
+  await button(page, 'Export').click();
+  await expect(page.getByRole('radio', { name: 'VP3' })).toBeChecked();
+  await expect(name).toHaveValue('Tree_4x4');
+});
+
+test('a file with a blank sector is refused, and one that may be cut short opens with a note', async ({ page }) => {
+  const file = (buffer) => ({ name: 'rose.exp', mimeType: 'application/octet-stream', buffer });
+  const exp = readFileSync(stitchFile('rose.exp', 'convert', boughtDesign));
+  await page.goto('/');
+  await chooseMachine(page);
+  await startWith(page, 'Embroidery file', file(Buffer.from(exp).fill(0, 512, 1024)));
+  await expect(shown(page, /could not be read: it is damaged/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'No projects yet')).toBeVisible();
+  const sewing = [0x80, 4, 0, 0, 0, 0, ...Array.from({ length: 60 }, (_, i) => [2, i % 2 ? 30 : -30]).flat()];
+  await openDesign(page, file(Buffer.from(sewing)));
+  await button(page, 'Export').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'may be incomplete' })).toBeVisible();
 });
