@@ -8,8 +8,8 @@ import { reframed } from '../design/source-place';
 import { longestSide, transformBounds } from '../lib/geometry/bounds';
 import { boundsOfPicture, type Picture } from '../lib/raster/picture';
 import { portion, type Task } from '../lib/tasks/task';
+import { traceDrawing } from './ink/trace-drawing';
 import { traceLogo } from './logo/trace-logo';
-import { traceShapes } from './logo/trace-shapes';
 import { drawOutline } from './outline/draw-outline';
 import { paintPhoto } from './photo/paint-photo';
 import { findSubject, trimSubject } from './subject/subject';
@@ -38,15 +38,14 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
   const sourcePx = transformBounds(boundsOfPicture(picture), { x: boundsPx.minX, y: boundsPx.minY }, 1);
   const marks = subjectFaces(subject, sourcePx, cutOut, recipe);
   const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount, groundRgb: cutOut.groundRgb, marks };
-  const digitizing: Task<Artwork> =
-    recipe.style === 'outline'
-      ? drawOutline(subject, options, recipe.detailPct)
-      : cutOut.style === 'photo'
-        ? paintPhoto(subject, options, recipe)
-        : cutOut.style === 'logo'
-          ? traceLogo(subject, { ...options, sourcePx })
-          : traceShapes(subject, options);
-  const made = yield* portion(SUBJECT_SHARE, 1, digitizing);
+  const digitize = (): Task<Artwork> => {
+    if (recipe.style === 'outline') return drawOutline(subject, options, recipe.detailPct);
+    if (cutOut.style === 'photo') return paintPhoto(subject, options, recipe);
+    // A drawing that keeps its paper is flat art like any other.
+    if (cutOut.method === 'ink') return traceDrawing(found.picture, boundsPx, options);
+    return traceLogo(subject, { ...options, sourcePx });
+  };
+  const made = yield* portion(SUBJECT_SHARE, 1, digitize());
   const artwork = {
     ...made,
     frameMm: reframed(boundsOfPicture(picture), boundsPx, made.frameMm),

@@ -1,7 +1,5 @@
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { LISTED_PER_CHUNK, type LabelMap } from '../trace/label-map';
-import { DISSOLVED } from '../trace/refill';
-import { THIN_FLAG } from '../trace/thin-pixels';
+import { LISTED_PER_CHUNK } from '../trace/label-map';
 
 /** For each pattern of eight neighbours, clockwise from the right: the middle can go without parting or shortening them. */
 const IS_SPARE = Uint8Array.from({ length: 256 }, (_, pattern) => {
@@ -10,69 +8,42 @@ const IS_SPARE = Uint8Array.from({ length: 256 }, (_, pattern) => {
   return Number(groups === 1 && (pattern & (pattern - 1)) !== 0);
 });
 
-interface Thinning {
+/** Lines one pixel wide. */
+export interface Skeleton {
+  width: number;
+  /** 1 on a line. */
   values: Uint8Array;
   /** Index steps to the eight neighbours, clockwise from the right. */
   around: number[];
+  pixels: number[];
 }
 
-/**
- * Wears the listed pixels, flagged thin, down to lines one pixel wide that stay joined to each other and to the wide
- * parts. Spurs shorter than `spurPx` go too. Worn pixels become DISSOLVED; the rest are returned.
- */
-export function* centreLines({ width, values }: LabelMap, thin: number[], spurPx: number): Task<number[]> {
-  const thinning = { values, around: [1, width + 1, width, width - 1, -1, -width - 1, -width, 1 - width] };
-  let left = thin;
-  for (let count = Infinity; left.length < count;) {
-    count = left.length;
-    for (const side of [-width, width, 1, -1]) left = yield* wearSide(thinning, left, side);
+/** Wears the listed pixels down to their centre lines, which stay joined as they were. */
+export function* centreLines(pixels: number[], width: number, height: number): Task<Skeleton> {
+  const around = [1, width + 1, width, width - 1, -1, -width - 1, -width, 1 - width];
+  const skeleton = { width, values: new Uint8Array(width * height), around, pixels };
+  for (let i = 0; i < pixels.length; i++) skeleton.values[pixels[i]] = 1;
+  for (let count = Infinity; skeleton.pixels.length < count;) {
+    count = skeleton.pixels.length;
+    for (const side of [-width, width, 1, -1]) skeleton.pixels = yield* wearSide(skeleton, side);
   }
-  const spurs: number[][] = [];
-  yield* inChunks(left.length, LISTED_PER_CHUNK / 2, (start, end) => {
-    for (let i = start; i < end; i++)
-      if (neighboursOf(thinning, left[i]).length === 1) spurs.push(spurFrom(thinning, left[i], spurPx));
-  });
-  for (const at of spurs.flat()) values[at] = DISSOLVED;
-  return left.filter((at) => values[at] !== DISSOLVED);
+  return skeleton;
 }
 
-function* wearSide({ values, around }: Thinning, pixels: number[], side: number): Task<number[]> {
+function* wearSide({ values, width, pixels }: Skeleton, side: number): Task<number[]> {
   const exposed: number[] = [];
   const kept: number[] = [];
-  yield* inChunks(pixels.length, 4 * LISTED_PER_CHUNK, (start, end) => {
-    for (let i = start; i < end; i++) {
-      const at = pixels[i];
-      ((values[at + side] | THIN_FLAG) === values[at] ? kept : exposed).push(at);
-    }
+  yield* inChunks(pixels.length, 8 * LISTED_PER_CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) (values[pixels[i] + side] ? kept : exposed).push(pixels[i]);
   });
-  yield* inChunks(exposed.length, LISTED_PER_CHUNK, (start, end) => {
+  yield* inChunks(exposed.length, 2 * LISTED_PER_CHUNK, (start, end) => {
     for (let i = start; i < end; i++) {
       const at = exposed[i];
-      let pattern = 0;
-      for (let bit = 0; bit < 8; bit++) if ((values[at + around[bit]] | THIN_FLAG) === values[at]) pattern |= 1 << bit;
-      if (IS_SPARE[pattern]) values[at] = DISSOLVED;
+      const below = (values[at + width + 1] << 1) | (values[at + width] << 2) | (values[at + width - 1] << 3);
+      const above = (values[at - width - 1] << 5) | (values[at - width] << 6) | (values[at - width + 1] << 7);
+      if (IS_SPARE[values[at + 1] | below | (values[at - 1] << 4) | above]) values[at] = 0;
       else kept.push(at);
     }
   });
   return kept;
-}
-
-function neighboursOf({ values, around }: Thinning, at: number): number[] {
-  const neighbours: number[] = [];
-  for (let bit = 0; bit < 8; bit++)
-    if ((values[at + around[bit]] | THIN_FLAG) === values[at]) neighbours.push(at + around[bit]);
-  return neighbours;
-}
-
-/** The pixels from a line's end to a fork or a wide part, if that is near. A dash that meets neither is no spur. */
-function spurFrom(thinning: Thinning, end: number, spurPx: number): number[] {
-  const spur: number[] = [];
-  for (let at = end; spur.length <= spurPx;) {
-    const onward = neighboursOf(thinning, at).filter((next) => !spur.includes(next));
-    if (onward.length === 0) break;
-    if (onward.length > 1 || thinning.values[at] < THIN_FLAG) return spur;
-    spur.push(at);
-    at = onward[0];
-  }
-  return [];
 }

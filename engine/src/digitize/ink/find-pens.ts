@@ -1,80 +1,84 @@
+import { joinClosest } from '../../lib/colour/join-closest';
 import type { Rgb } from '../../lib/colour/lab';
-import { quantile } from '../../lib/raster/quantile';
-import { inChunks, type Task } from '../../lib/tasks/task';
-import { BARE, LISTED_PER_CHUNK, neighbourSteps } from '../trace/label-map';
-import type { Ink } from './measure-ink';
-import type { Strokes } from './select-strokes';
-import { GREY_TINT, isOverdrawn, nearestTint, TINT_COUNT, tintAt, tintGap, tintPeaks } from './tints';
+import { sumOf } from '../../lib/sum';
+import type { Task } from '../../lib/tasks/task';
+import { greyLike, isGrey, toneGapSquared, toneOf, type PenTone } from './pen-colour';
 
-/** A pen or crayon, as the light that it takes from white paper in red, green and blue, from 0 to 255. */
-export type Pen = Rgb;
-
-const SAMPLES = 8000;
-/** Pixels this near a pen's tint give its colour, and a pen this near grey is grey. */
-const OWN_TINT_GAP = 1.5;
-/** A dark line over crayon goes on while it is this much greyer than its sides. */
-const FADING_LOSS = 10;
-
-/** Finds the pens and gives each drawn pixel its pen's number, from 1 up. */
-export function* findPens(ink: Ink, strokes: Strokes): Task<Pen[]> {
-  const { labels, pixels } = strokes;
-  const stride = Math.ceil(pixels.length / SAMPLES);
-  const samples = Array.from({ length: pixels.length / stride }, (_, i) => pixels[i * stride]);
-  const weights = new Float32Array(TINT_COUNT);
-  const tints: number[] = [];
-  yield* inChunks(samples.length, LISTED_PER_CHUNK / 2, (start, end) => {
-    for (let i = start; i < end; i++) {
-      tints.push(tintAt(ink, samples[i]));
-      weights[tints[i]] += ink.density[samples[i]] ** 2;
-    }
-  });
-  const peaks = tintPeaks(weights);
-  yield;
-  const penOfTint = Uint8Array.from(weights, (_, tint) => peaks.indexOf(nearestTint(tint, peaks)) + 1);
-  yield* inChunks(pixels.length, LISTED_PER_CHUNK, (start, end) => {
-    for (let i = start; i < end; i++) labels.values[pixels[i]] = penOfTint[tintAt(ink, pixels[i])];
-  });
-  if (peaks.length > 1) yield* followDarkLines(ink, strokes, penOfTint[GREY_TINT]);
-
-  const pens: Pen[] = [];
-  for (const peak of peaks) {
-    const own = samples.filter((_, i) => tintGap(tints[i], peak) < OWN_TINT_GAP);
-    const pen = boldestLoss(ink, own);
-    pens.push(tintGap(peak, GREY_TINT) <= 1 ? pen.fill(Math.max(...pen)) : pen);
-    yield;
-  }
-  return pens;
+/** Some of a drawing in one colour, at full strength. As a pen, all that it drew. */
+export interface Swatch {
+  rgb: Rgb;
+  tone: PenTone;
+  areaMm2: number;
+  /** The share of it that is fine line, whose colour a camera sees badly. */
+  fineShare: number;
 }
 
-/** Carries the darkest pen on through the stretches where it shows only faintly over crayon. */
-function* followDarkLines(ink: Ink, { labels, pixels }: Strokes, darkPen: number): Task<void> {
-  const { values } = labels;
-  const steps = neighbourSteps(labels);
-  const queue = pixels.filter((at) => values[at] === darkPen);
-  const follow = (at: number): void => {
-    for (let side = 0; side < 8; side++) {
-      const next = at + steps[side];
-      if (values[next] === BARE || values[next] === darkPen || !isOverdrawn(ink, next, FADING_LOSS)) continue;
-      values[next] = darkPen;
-      queue.push(next);
-    }
-  };
-  for (let head = 0; head < queue.length; yield) {
-    for (const end = Math.min(queue.length, head + LISTED_PER_CHUNK); head < end; head++) follow(queue[head]);
-  }
+const MOST_PENS = 9;
+/** Distances between tones: swatches this near start as one, and pens this near end as one. */
+const SHADE_GAP = 7;
+const SAME_PEN_GAP = 15;
+/** A pen that drew less than this share must differ more, the less it drew, to earn a change of thread. */
+const MINOR_SHARE = 0.025;
+const MOST_MINOR_FACTOR = 1.8;
+const FINE_LINE_DOUBT = 0.65;
+const LEAST_PEN_MM2 = 2.5;
+const STRAY_SAY = 0.4;
+const MOST_SHADES = 60;
+
+export function swatchOf(rgb: Rgb, areaMm2: number, fineShare = 0): Swatch {
+  const own = isGrey(rgb) ? greyLike(rgb) : rgb;
+  return { rgb: own, tone: toneOf(own), areaMm2, fineShare };
 }
 
-/** A pen shows its true colour only where it was pressed hard. */
-function boldestLoss({ losses, density }: Ink, pixels: number[]): Pen {
-  const least = quantile(
-    pixels.map((at) => density[at]),
-    0.6,
-  );
-  const boldest = pixels.filter((at) => density[at] >= least);
-  return [0, 1, 2].map((channel) =>
-    quantile(
-      boldest.map((at) => losses[3 * at + channel]),
-      0.5,
-    ),
-  ) as Pen;
+export function nearestPen(pens: Swatch[], tone: PenTone): number {
+  let nearest = 0;
+  for (let pen = 1, least = toneGapSquared(pens[0].tone, tone); pen < pens.length; pen++) {
+    const gap = toneGapSquared(pens[pen].tone, tone);
+    if (gap >= least) continue;
+    least = gap;
+    nearest = pen;
+  }
+  return nearest;
+}
+
+/** The pens and crayons that a drawing was made with: no more than `count`, and fewer where it needs no more. */
+export function* findPens(swatches: Swatch[], count = MOST_PENS): Task<Swatch[]> {
+  const pens: Swatch[] = [];
+  for (const [index, swatch] of swatches.entries()) {
+    const nearest = pens.length > 0 ? nearestPen(pens, swatch.tone) : -1;
+    const reach = SHADE_GAP * (1 + 3 * (pens.length / MOST_SHADES) ** 4);
+    if (nearest < 0 || toneGapSquared(pens[nearest].tone, swatch.tone) > reach ** 2) pens.push(swatch);
+    else pens[nearest] = blend(pens[nearest], swatch, 1);
+    if (index % 256 === 255) yield;
+  }
+  const totalMm2 = sumOf(pens.map(({ areaMm2 }) => areaMm2));
+  const { colours } = yield* joinClosest(pens, {
+    distinctness: (one, other) => gapBetween(one, other) / neededGap(byArea(one, other)[1], totalMm2),
+    // Shades of one pen meet at their mean, but a stray colour that is given up must not muddy the one that takes it.
+    join: (one, other) => blend(...byArea(one, other), gapBetween(one, other) < SAME_PEN_GAP ? 1 : STRAY_SAY),
+    mostCount: count,
+  });
+  return colours.map(({ rgb, areaMm2 }) => swatchOf(rgb.map(Math.round) as Rgb, areaMm2));
+}
+
+function gapBetween(one: Swatch, other: Swatch): number {
+  return Math.sqrt(toneGapSquared(one.tone, other.tone));
+}
+
+function byArea(one: Swatch, other: Swatch): [major: Swatch, minor: Swatch] {
+  return one.areaMm2 >= other.areaMm2 ? [one, other] : [other, one];
+}
+
+function neededGap({ areaMm2, fineShare }: Swatch, totalMm2: number): number {
+  if (areaMm2 < Math.min(LEAST_PEN_MM2, MINOR_SHARE * totalMm2)) return 100 * SAME_PEN_GAP;
+  const minor = Math.max(1, Math.min(MOST_MINOR_FACTOR, ((MINOR_SHARE * totalMm2) / areaMm2) ** 0.25));
+  return SAME_PEN_GAP * (minor + FINE_LINE_DOUBT * fineShare);
+}
+
+function blend(one: Swatch, other: Swatch, say: number): Swatch {
+  const areaMm2 = one.areaMm2 + other.areaMm2;
+  const fineShare = (one.fineShare * one.areaMm2 + other.fineShare * other.areaMm2) / areaMm2;
+  const share = (say * other.areaMm2) / (one.areaMm2 + say * other.areaMm2);
+  const mix = (from: number[], to: number[]): Rgb => from.map((value, i) => value + share * (to[i] - value)) as Rgb;
+  return { rgb: mix(one.rgb, other.rgb), tone: mix(one.tone, other.tone), areaMm2, fineShare };
 }

@@ -1,30 +1,57 @@
-import type { Rgb } from '../../lib/colour/lab';
-import type { Paper } from './find-paper';
-import type { Pen } from './find-pens';
+import { labOfRgb, type Rgb } from '../../lib/colour/lab';
 
-/** A thin or waxy stroke lets paper through, which thread does not. Pens are deepened towards this loss. */
-const FULL_LOSS = 235;
-const MOST_DEEPENING = 1.45;
-/** A pen whose channels differ less than this share is pencil or black ink. */
-const NEUTRAL_SPREAD = 0.2;
-/** Lamps and daylight trade blue against red in about this proportion. */
-const BLUE_PER_RED = 1.4;
+/** A colour in a space where distance says how surely two marks are different pens. Hue counts most. */
+export type PenTone = [lightness: number, a: number, b: number];
 
-/** The colour in which to sew a pen. */
-export function penColour(pen: Pen, paper: Paper): Rgb {
-  const most = Math.max(...pen);
-  const isNeutral = most - Math.min(...pen) < NEUTRAL_SPREAD * most;
-  const deepening = paper.isPerfect && !isNeutral ? 1 : Math.max(1, Math.min(MOST_DEEPENING, FULL_LOSS / most));
-  if (isNeutral) return pen.map(() => Math.round(255 - deepening * most)) as Rgb;
-  const tint = ownTint(paper.litRgb);
-  return pen.map((loss, channel) => Math.round(Math.max(0, 255 - deepening * loss) * tint[channel])) as Rgb;
+/** A thin or waxy mark lets paper through, which thread does not, so it is deepened towards this loss of light. */
+const FULL_LOSS = 220;
+const MOST_CRAYON_GAIN = 1.35;
+/** Channels that differ by less than this share of the loss, plus a camera's cast, are pencil or black ink. */
+const NEUTRAL_SPREAD = { share: 0.12, levels: 7 };
+const LIGHTNESS_WEIGHT = 0.65;
+/** Chroma counts for less and less beyond this, since it follows pressure. */
+const HALF_CHROMA = 24;
+const FULL_CHROMA = 58;
+/** A camera gives grey this much chroma. */
+const CAST_CHROMA = 4;
+
+export const WHITE: Rgb = [255, 255, 255];
+
+/** The colour of the pen that made `seen` over `ground`, had it covered fully: at most `mostGain` times as strong. */
+export function fullStrength(seen: ArrayLike<number>, ground: ArrayLike<number>, mostGain: number): Rgb {
+  const losses = [ground[0] - seen[0], ground[1] - seen[1], ground[2] - seen[2]];
+  const most = Math.max(...losses);
+  const room = ground[losses.indexOf(most)] - (255 - FULL_LOSS);
+  const gain = Math.max(1, Math.min(mostGain, room / Math.max(1, most)));
+  const rgb = losses.map((loss, channel) => Math.round(Math.max(0, Math.min(255, ground[channel] - gain * loss))));
+  return rgb as Rgb;
 }
 
-/** The paper's colour without a warm or cool cast from the light. Green ink on a yellow pad would be blue on white. */
-function ownTint([red, green, blue]: Rgb): number[] {
-  const byRed = Math.log(red / green);
-  const byBlue = Math.log(green / blue) / BLUE_PER_RED;
-  const warmth = byRed * byBlue > 0 ? Math.sign(byRed) * Math.min(Math.abs(byRed), Math.abs(byBlue)) : 0;
-  const tint = [red / Math.exp(warmth), green, blue * Math.exp(BLUE_PER_RED * warmth)];
-  return tint.map((value) => value / Math.max(...tint));
+export function crayonColour(seen: ArrayLike<number>): Rgb {
+  return fullStrength(seen, WHITE, MOST_CRAYON_GAIN);
+}
+
+export function isGrey(rgb: ArrayLike<number>): boolean {
+  const least = Math.min(rgb[0], rgb[1], rgb[2]);
+  return Math.max(rgb[0], rgb[1], rgb[2]) - least < NEUTRAL_SPREAD.share * (255 - least) + NEUTRAL_SPREAD.levels;
+}
+
+export function greyLike(rgb: Rgb): Rgb {
+  const level = Math.round(0.3 * rgb[0] + 0.6 * rgb[1] + 0.1 * rgb[2]);
+  return [level, level, level];
+}
+
+export function toneOf(rgb: Rgb): PenTone {
+  const [lightness, a, b] = labOfRgb(rgb[0], rgb[1], rgb[2]);
+  const chroma = Math.sqrt(a * a + b * b);
+  const own = Math.max(0, chroma - CAST_CHROMA);
+  const scale = (FULL_CHROMA * own) / ((own + HALF_CHROMA) * chroma || 1);
+  return [LIGHTNESS_WEIGHT * lightness, scale * a, scale * b];
+}
+
+export function toneGapSquared(one: PenTone, other: PenTone): number {
+  const lightness = one[0] - other[0];
+  const a = one[1] - other[1];
+  const b = one[2] - other[2];
+  return lightness * lightness + a * a + b * b;
 }

@@ -1,5 +1,5 @@
 import type { Rgb } from '../../lib/colour/lab';
-import { rootOf } from '../../lib/raster/components';
+import { findComponents, paintComponents, rootOf } from '../../lib/raster/components';
 import type { Picture } from '../../lib/raster/picture';
 import { quantile } from '../../lib/raster/quantile';
 import { inChunks, type Task } from '../../lib/tasks/task';
@@ -20,9 +20,9 @@ export interface Paper extends Cells {
 const MOST_LIGHT_STEP = 0.035;
 const MOST_TINT_STEP = 0.03;
 /** Paper is up to this much rougher than its usual self. */
-const ROUGHNESS = { factor: 2.5, extra: 0.015 };
+const ROUGHNESS = { factor: 3.2, extra: 0.015 };
 /** Darker than this share of the lit paper, it is ink or a table, not a shadow. */
-const DEEPEST_SHADOW = 0.3;
+const DEEPEST_SHADOW = 0.25;
 /** Shadows are lit by other light, so the tint strays this much further in full darkness. */
 const SHADOW_TINT_GAP = 0.3;
 /** A shadow falls from outside, so it lies along at least this share of the picture's edge. */
@@ -31,12 +31,19 @@ const LEAST_SHADOW_EDGE_SHARE = 0.02;
 const LEAST_ENCLOSED_LIGHT = 0.93;
 const ENCLOSED_TINT_GAP = 0.055;
 const ROUNDS = 2;
+/** A shadow's rim falls off by up to this share a cell, while a pen's edge is steeper still. */
+const MOST_RIM_STEP = 0.16;
+const MOST_RIM_TINT_STEP = 0.06;
+const RIM_TINT_GAP = 0.04;
+const RIM = 2;
 
 /** Cells that run into each other with no step between them, as the light on a sheet does. */
 interface Patches {
   /** For each cell its patch, or -1 where it cannot be paper. */
   patchOf: Int32Array;
   sizes: Int32Array;
+  /** The most roughness that lit paper shows. */
+  roughest: number;
 }
 
 const lightOf = (rgb: ArrayLike<number>, cell: number): number => rgb[3 * cell] + rgb[3 * cell + 1] + rgb[3 * cell + 2];
@@ -47,6 +54,7 @@ export function* findPaper(picture: Picture, cellsPerSide: number): Task<Paper> 
   yield;
   const patches = yield* smoothPatches(cells, litRgb);
   const isBlank = openPaper(cells, patches, litRgb);
+  yield* addShadows(cells, patches, isBlank, litRgb);
   const isOnSheet = yield* findSheet(cells, isBlank, litRgb);
   for (let cell = 0; cell < isBlank.length; cell++) isBlank[cell] &= isOnSheet[cell];
   let rgb = yield* fillUnknown(cells, isBlank);
@@ -65,13 +73,13 @@ function* smoothPatches({ width, height, rgb, roughness }: Cells, litRgb: Rgb): 
   const usual: number[] = [];
   for (let cell = 0; cell < patchOf.length; cell += 7)
     if (tintGap(rgb, 3 * cell, litRgb, 0) < TINT_TOLERANCE) usual.push(roughness[cell]);
-  const grain = quantile(usual, 0.4);
+  const grain = quantile(usual, 0.15);
   const roughest = ROUGHNESS.factor * grain + ROUGHNESS.extra;
   const coarseness = Math.sqrt(100 / Math.max(width, height));
   const join = (cell: number, other: number): void => {
     if (patchOf[other] < 0) return;
     const ratio = lightOf(rgb, cell) / lightOf(rgb, other);
-    if (Math.abs(ratio - 1) > MOST_LIGHT_STEP * coarseness + grain / 2) return;
+    if (Math.abs(ratio - 1) > MOST_LIGHT_STEP * coarseness + grain) return;
     if (tintGap(rgb, 3 * cell, rgb, 3 * other) > MOST_TINT_STEP * coarseness) return;
     patchOf[rootOf(patchOf, cell)] = rootOf(patchOf, other);
   };
@@ -88,7 +96,7 @@ function* smoothPatches({ width, height, rgb, roughness }: Cells, litRgb: Rgb): 
   const sizes = new Int32Array(patchOf.length);
   for (let cell = 0; cell < patchOf.length; cell++)
     if (patchOf[cell] >= 0) sizes[(patchOf[cell] = rootOf(patchOf, cell))]++;
-  return { patchOf, sizes };
+  return { patchOf, sizes, roughest };
 }
 
 /** The patches that are paper whatever lies around them: the largest, the fully lit, and shadows from outside. */
@@ -112,6 +120,38 @@ function openPaper({ width, height, rgb }: Cells, { patchOf, sizes }: Patches, l
     if (patch === largest || edgeCells[patch] >= leastEdge || 3 * litCells[patch] > sizes[patch]) isBlank[cell] = 1;
   }
   return isBlank;
+}
+
+/** Follows the paper down the rims of shadows and creases, which are too steep to join it as patches. */
+function* addShadows(cells: Cells, { roughest }: Patches, isBlank: Uint8Array, litRgb: Rgb): Task<void> {
+  const { width, height, rgb, roughness } = cells;
+  const lit = lightOf(litRgb, 0);
+  const queue: number[] = [];
+  for (let cell = 0; cell < isBlank.length; cell++) if (isBlank[cell]) queue.push(cell);
+  const follow = (from: number, cell: number): void => {
+    const shade = Math.min(1, lightOf(rgb, cell) / lit);
+    const step = Math.abs(lightOf(rgb, cell) / lightOf(rgb, from) - 1);
+    if (shade < DEEPEST_SHADOW || step > MOST_RIM_STEP || roughness[cell] * shade > roughest + step / 4) return;
+    if (tintGap(rgb, 3 * cell, rgb, 3 * from) > MOST_RIM_TINT_STEP) return;
+    if (tintGap(rgb, 3 * cell, litRgb, 0) > RIM_TINT_GAP + SHADOW_TINT_GAP * (1 - shade)) return;
+    isBlank[cell] = RIM;
+    queue.push(cell);
+  };
+  for (let head = 0; head < queue.length; yield) {
+    for (const end = head + 4096; head < Math.min(end, queue.length); head++) {
+      const cell = queue[head];
+      if (cell % width > 0 && isBlank[cell - 1] === 0) follow(cell, cell - 1);
+      if (cell % width < width - 1 && isBlank[cell + 1] === 0) follow(cell, cell + 1);
+      if (isBlank[cell - width] === 0) follow(cell, cell - width);
+      if (isBlank[cell + width] === 0) follow(cell, cell + width);
+    }
+  }
+  // Grey pencil shading has such rims too, but it does not come from outside.
+  const found = yield* findComponents({ width, height, values: isBlank });
+  const isPaper = found.components.map(({ value, bounds: { minX, minY, maxX, maxY } }) =>
+    value === RIM ? Number(minX === 0 || minY === 0 || maxX === width || maxY === height) : value,
+  );
+  yield* paintComponents(found, isPaper, isBlank);
 }
 
 /** Adds the patches that look like the paper nearest to them. Returns whether there were any. */

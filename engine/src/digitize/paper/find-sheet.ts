@@ -3,14 +3,20 @@ import { findComponents, paintComponents } from '../../lib/raster/components';
 import { quantile } from '../../lib/raster/quantile';
 import type { Task } from '../../lib/tasks/task';
 import type { Cells } from './cells';
+import { tintGap } from './paper-tint';
 
 /** A patch of paper colour with less than this share of the largest may be a glint on the table. */
 const LEAST_PATCH = 0.06;
-/** A sheet's edge is straight to within this many cells, over at least this share of the picture's side. */
+/** A sheet's edge is straight to within this many cells. */
 const STRAIGHT_CELLS = 1.2;
-const LEAST_EDGE_SHARE = 0.12;
-/** How much of an edge must be straight: nearly all of it, where what lies beyond could be a crayon sky or lawn. */
-const LEAST_STRAIGHT = { table: 0.6, colourful: 0.9 };
+/**
+ * The share of the picture's side that an edge must span, and the share of it that must be straight. Both are high
+ * where what lies beyond could be a crayon sky or lawn.
+ */
+const LEAST = { table: { length: 0.08, straight: 0.6 }, anything: { length: 0.45, straight: 0.88 } };
+const DARK_TABLE = 0.25;
+/** This share of a table is within this gap of one tint, or dark. */
+const PLAIN_TABLE = { share: 0.7, tintGap: 0.25 };
 const MOST_SLOPE = 1;
 const TRIED_POINTS = 16;
 /** The edge itself, and the thin shadow under it, are no part of the sheet. */
@@ -26,6 +32,13 @@ interface Side {
 /** How many cells in from its side the edge lies, at each place along it. */
 type Edge = (along: number) => number;
 
+/** An edge, the number of places at which the paper starts on it, and how many lie from the first to the last. */
+interface FoundEdge {
+  edge: Edge;
+  on: number;
+  span: number;
+}
+
 /** The cells that lie on the sheet. Only a straight edge ends it, so a drawing that runs off the picture stays. */
 export function* findSheet(cells: Cells, isBlank: Uint8Array, litRgb: Rgb): Task<Uint8Array> {
   const { width, height } = cells;
@@ -36,6 +49,9 @@ export function* findSheet(cells: Cells, isBlank: Uint8Array, litRgb: Rgb): Task
   const isLarge = areas.map((area) => Number(area >= leastArea));
   yield* paintComponents(found, isLarge, paper);
 
+  // Where the drawing or a shadow hides the paper's edge, a dark table still shows it.
+  const notDark = isBlank.map((_, cell) => Number(cells.rgb[3 * cell + 1] > DARK_TABLE * litRgb[1]));
+
   const isOnSheet = new Uint8Array(isBlank.length).fill(1);
   const sides: Side[] = [
     { length: width, depth: height, cellAt: (x, y) => y * width + x },
@@ -44,14 +60,17 @@ export function* findSheet(cells: Cells, isBlank: Uint8Array, litRgb: Rgb): Task
     { length: height, depth: width, cellAt: (y, x) => y * width + width - 1 - x },
   ];
   for (const side of sides) {
-    const best = straightestEdge(paperDepths(side, paper));
-    yield;
-    if (!best) continue;
-    const beyond = cellsBeyond(side, best.edge, -STRAIGHT_CELLS / 2);
-    if (best.straightness < LEAST_STRAIGHT[looksLikeTable(cells, beyond, litRgb) ? 'table' : 'colourful']) continue;
-    const enclosed = beyond.filter((cell) => isBlank[cell]).length;
-    if (4 * enclosed > beyond.length) continue;
-    for (const cell of cellsBeyond(side, best.edge, RIM_CELLS)) isOnSheet[cell] = 0;
+    for (const inside of [paper, notDark]) {
+      const best = straightestEdge(paperDepths(side, inside));
+      yield;
+      if (!best) continue;
+      const beyond = cellsBeyond(side, best.edge, -STRAIGHT_CELLS / 2);
+      const least = LEAST[inside === paper && looksLikeTable(cells, beyond, litRgb) ? 'table' : 'anything'];
+      if (best.on < least.length * side.length || best.on < least.straight * best.span) continue;
+      if (4 * beyond.filter((cell) => isBlank[cell]).length > beyond.length) continue;
+      for (const cell of cellsBeyond(side, best.edge, RIM_CELLS)) isOnSheet[cell] = 0;
+      break;
+    }
   }
   return isOnSheet;
 }
@@ -65,12 +84,12 @@ function paperDepths({ length, depth, cellAt }: Side, paper: Uint8Array): number
 }
 
 /** The line on which most of the paper starts, with next to none outside it. */
-function straightestEdge(depths: number[]): { edge: Edge; straightness: number } | undefined {
+function straightestEdge(depths: number[]): FoundEdge | undefined {
   const places = [...depths.keys()].filter((along) => depths[along] > 0 && depths[along] < Infinity);
   const count = Math.min(TRIED_POINTS, places.length);
   const tried = Array.from({ length: count }, (_, i) => places[Math.floor(((i + 0.5) * places.length) / count)]);
-  let best: { edge: Edge; straightness: number } | undefined;
-  let most = Math.max(4, LEAST_EDGE_SHARE * depths.length);
+  let best: FoundEdge | undefined;
+  let most = Math.max(4, LEAST.table.length * depths.length);
   tried.forEach((from, index) => {
     for (const to of tried.slice(index + 1)) {
       const slope = (depths[to] - depths[from]) / (to - from);
@@ -79,7 +98,7 @@ function straightestEdge(depths: number[]): { edge: Edge; straightness: number }
       const { on, outside, span } = countAlong(depths, start, slope);
       if (on <= most || outside > 0.08 * on) continue;
       most = on;
-      best = { edge: (along) => start + slope * along, straightness: on / span };
+      best = { edge: (along) => start + slope * along, on, span };
     }
   });
   return best;
@@ -110,7 +129,7 @@ function cellsBeyond({ length, depth, cellAt }: Side, edge: Edge, marginCells: n
   return beyond;
 }
 
-/** Dark, grey or the colour of wood. */
+/** Of one colour, and that dark, grey or wooden. */
 function looksLikeTable({ rgb }: Cells, beyond: number[], litRgb: Rgb): boolean {
   const [red, green, blue] = litRgb.map((lit, channel) =>
     quantile(
@@ -118,6 +137,11 @@ function looksLikeTable({ rgb }: Cells, beyond: number[], litRgb: Rgb): boolean 
       0.5,
     ),
   );
+  const usual = [red * litRgb[0], green * litRgb[1], blue * litRgb[2]];
+  const isUsual = (cell: number): boolean =>
+    rgb[3 * cell + 1] < DARK_TABLE * litRgb[1] || tintGap(rgb, 3 * cell, usual, 0) < PLAIN_TABLE.tintGap;
+  if (beyond.filter(isUsual).length < PLAIN_TABLE.share * beyond.length) return false;
   const most = Math.max(red, green, blue);
-  return most < 0.4 || most - Math.min(red, green, blue) < 0.15 || (red >= green && green >= blue);
+  const isGrey = most < 0.85 && most - Math.min(red, green, blue) < 0.15;
+  return most < 0.4 || isGrey || (red >= green && green >= blue);
 }

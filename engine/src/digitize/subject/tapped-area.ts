@@ -7,6 +7,7 @@ import type { Mask } from '../../lib/raster/grid';
 import type { Picture } from '../../lib/raster/picture';
 import { SUBJECT_ALPHA } from '../../lib/raster/subject-bounds';
 import { inBands, type Task } from '../../lib/tasks/task';
+import { isMark } from '../paper/mark-codes';
 import { medianColour, rgbAt } from '../picture/pixels';
 import { componentAt, touchesBorder } from './nesting';
 
@@ -41,6 +42,10 @@ function nearestChangeable({ width, height, values }: Mask, point: Point): numbe
 
 function markChangeable(rgba: Uint8Array, keep: boolean, out: Uint8Array, start: number, end: number): void {
   for (let i = start; i < end; i++) if (rgba[4 * i + 3] < SUBJECT_ALPHA === keep) out[i] = 1;
+}
+
+function unmarkPaper(lifted: Uint8Array, out: Uint8Array, start: number, end: number): void {
+  for (let i = start; i < end; i++) if (!isMark(lifted[4 * i + 3])) out[i] = 0;
 }
 
 function markAlike(
@@ -103,7 +108,10 @@ function* alikeArea(source: Picture, stretches: Stretch[], seed: number, style: 
   return stretchesOf(found, componentAt(found, seed));
 }
 
-/** What a tap means: a whole hole or stray piece, or else the patch of one colour under the finger. */
+/**
+ * What a tap means: a whole hole, stray piece or left-out mark, or else the patch of one colour under the finger.
+ * For a drawing, `source` is the lifted one.
+ */
 export function* tappedArea(
   source: Picture,
   cutOut: CutPicture,
@@ -112,14 +120,17 @@ export function* tappedArea(
   const { width, height, rgba } = cutOut.picture;
   const { keep, point } = tap;
   const changeable = { width, height, values: new Uint8Array(width * height) };
-  yield* inBands(width, height, (top, bottom) =>
-    markChangeable(rgba, keep, changeable.values, top * width, bottom * width),
-  );
+  const keepsInk = keep && cutOut.method === 'ink';
+  yield* inBands(width, height, (top, bottom) => {
+    markChangeable(rgba, keep, changeable.values, top * width, bottom * width);
+    if (keepsInk) unmarkPaper(source.rgba, changeable.values, top * width, bottom * width);
+  });
   const seed = nearestChangeable(changeable, point);
   if (seed === undefined) return [];
 
-  const found = yield* findComponents(changeable);
+  const found = yield* findComponents(changeable, { diagonals: keepsInk });
   const id = componentAt(found, seed);
+  if (keepsInk) return stretchesOf(found, id);
   const isPhoto = cutOut.style === 'photo';
   const isWhole = keep
     ? !touchesBorder(found.components[id], found)

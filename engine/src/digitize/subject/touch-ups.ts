@@ -2,6 +2,7 @@ import type { TouchUp } from '../../design/recipe';
 import type { Point } from '../../lib/geometry/point';
 import type { Picture } from '../../lib/raster/picture';
 import { inChunks, type Task } from '../../lib/tasks/task';
+import { isMark, Mark } from '../paper/mark-codes';
 import { tappedArea, type CutPicture } from './tapped-area';
 
 type Brush = Extract<TouchUp, { kind: 'brush' }>;
@@ -44,17 +45,32 @@ function brush(picture: Picture, { points, radius }: Brush, paint: PaintStretch)
   });
 }
 
+/** Brings back a lifted drawing's marks and never its paper. A brush is wider than a line, so it passes ruling by. */
+function inkRestorer({ rgba: lifted }: Picture, rgba: Uint8Array, { kind }: TouchUp): PaintStretch {
+  return (from, to) => {
+    for (let at = 4 * from; at < 4 * to; at += 4) {
+      const code = lifted[at + 3];
+      if (kind === 'tap' ? !isMark(code) : code !== Mark.Speck && code !== Mark.Ink) continue;
+      for (let channel = 0; channel < 3; channel++) rgba[at + channel] = lifted[at + channel];
+      rgba[at + 3] = Mark.Kept;
+    }
+  };
+}
+
 /** The cut-out after the user's corrections, in their order, framed like the source. */
 export function* applyTouchUps(source: Picture, cutOut: CutPicture, touchUps: TouchUp[]): Task<Picture> {
   if (touchUps.length === 0) return cutOut.picture;
   const rgba = new Uint8Array(cutOut.picture.rgba);
   const edited = { ...cutOut, picture: { ...source, rgba } };
   const restore: PaintStretch = (from, to) => rgba.set(source.rgba.subarray(4 * from, 4 * to), 4 * from);
+  const isDrawing = cutOut.method === 'ink';
   const clear: PaintStretch = (from, to) => rgba.fill(0, 4 * from, 4 * to);
   for (const touchUp of touchUps) {
-    const paint = touchUp.keep ? restore : clear;
+    const keep = isDrawing ? inkRestorer(cutOut.picture, rgba, touchUp) : restore;
+    const paint = touchUp.keep ? keep : clear;
     if (touchUp.kind === 'brush') yield* brush(source, touchUp, paint);
-    else for (const [from, to] of yield* tappedArea(source, edited, touchUp)) paint(from, to);
+    else
+      for (const [from, to] of yield* tappedArea(isDrawing ? cutOut.picture : source, edited, touchUp)) paint(from, to);
   }
   return edited.picture;
 }

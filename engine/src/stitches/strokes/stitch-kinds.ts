@@ -5,16 +5,15 @@ import { PUSH_MM } from './sweep';
 type Kind = Station['kind'];
 
 /** The usual widths from which a network is sewn as bean stitch and as satin. Letters are always satin. */
-const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number }> = {
-  lettering: { bean: 0, satin: 0 },
-  logo: { bean: 0.3, satin: 0.55 },
-  drawing: { bean: 0.35, satin: 0.62 },
+const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number; hairline: number }> = {
+  lettering: { bean: 0, satin: 0, hairline: 0 },
+  logo: { bean: 0.3, satin: 0.55, hairline: 0.3 },
+  drawing: { bean: 0.3, satin: 0.62, hairline: 0.5 },
 };
 /**
  * A line that keeps changing its stitch looks patched, so a stretch differs from its network only when it is far off:
  * a hairline among satins, or a blot among lines.
  */
-const HAIRLINE_SHARE = 0.55;
 const BLOT_MM = 1.25;
 const WIDEST_LINE_MM = 1.7;
 /** A line this wide with more blots than this, as in handwriting, is satin throughout. */
@@ -52,7 +51,7 @@ export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle):
   const usualMm = medianWidthMm(everyStation);
   const blotShare = everyStation.filter(({ widthMm }) => widthMm >= BLOT_MM).length / everyStation.length;
   const isSatin = usualMm >= limits.satin || (usualMm >= BLOTTED_LINE_MM && blotShare > MOST_BLOT_SHARE);
-  const satinFromMm = isSatin ? HAIRLINE_SHARE * limits.satin : BLOT_MM;
+  const satinFromMm = isSatin ? limits.hairline : BLOT_MM;
   const lineKind: Kind = usualMm >= limits.bean || fabric === 'towel' ? 'bean' : 'run';
   for (const stroke of strokes) {
     const stretches = stretchesOf(stroke);

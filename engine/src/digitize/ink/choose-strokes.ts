@@ -1,0 +1,111 @@
+import { quantile } from '../../lib/raster/quantile';
+import { sumOf } from '../../lib/sum';
+import { Mark } from '../paper/mark-codes';
+import type { InkField } from './ink-field';
+import { crayonColour, isGrey, toneGapSquared, toneOf } from './pen-colour';
+import type { PenStroke, Stretch } from './pen-strokes';
+
+export interface ChosenStrokes {
+  sewn: PenStroke[];
+  /** Marks on bare paper that are too slight to be meant. */
+  specks: PenStroke[];
+}
+
+/** Strokes that touch. */
+interface Whole {
+  lengthMm: number;
+  areaMm2: number;
+  peak: number;
+  longest: PenStroke;
+}
+
+/** In tone. A line over colouring stands out from it by this, and by more the shorter it is. */
+const LINE_OVER_COLOUR = { gap: 15, shortGap: 27, longMm: 7 };
+/** A line with less than this share of its ground's hue is no streak of the same crayon, and counts for more. */
+const OTHER_PEN = { chromaShare: 0.6, factor: 1.7 };
+/** A mark by itself is meant when it is this share as dark as the drawing's lines: a dot must be nearly as dark. */
+const LEAST_STRENGTH = { dot: 0.55, long: 0.2, longMm: 7 };
+/** A dot is about as wide as the pen that made it, and larger than a camera's noise. */
+const LEAST_DOT_MM2 = 0.1;
+const SURE_DOT_MM2 = 0.6;
+const LEAST_DOT_SOURCE_PX = 8;
+
+const densityOf = ({ seen }: Stretch): number => 255 - Math.min(...seen);
+
+/** Tells lines from a crayon's streaks and from dirt. */
+export function chooseStrokes(strokes: PenStroke[], field: InkField): ChosenStrokes {
+  const { density: usualDensity, widthMm } = usualLine(strokes, field);
+  const noiseMm2 = LEAST_DOT_SOURCE_PX * (field.sourcePixelPx / field.pxPerMm) ** 2;
+  const leastDotMm2 = Math.max(LEAST_DOT_MM2, noiseMm2, Math.min(SURE_DOT_MM2, widthMm ** 2));
+  const neededDensity = (lengthMm: number): number => {
+    const { dot, long, longMm } = LEAST_STRENGTH;
+    return usualDensity * (dot + Math.min(1, lengthMm / longMm) * (long - dot));
+  };
+  const wholes = measureWholes(strokes);
+  const chosen: ChosenStrokes = { sewn: [], specks: [] };
+  for (const stroke of strokes) {
+    const { stretches, lengthMm, isFree } = stroke;
+    for (const stretch of stretches) {
+      if (stretch.ground || !isGrey(stretch.rgb)) continue;
+      stretch.certainty = Math.min(1, densityOf(stretch) / usualDensity) ** 3;
+      stretch.areaMm2 *= stretch.certainty;
+    }
+    const overColour = stretches.filter(({ ground }) => ground);
+    if (2 * overColour.length > stretches.length) {
+      if (standsOut(stroke, overColour)) chosen.sewn.push(stroke);
+      continue;
+    }
+    const whole = wholes.get(stroke.group)!;
+    const peak = Math.max(...stretches.map(densityOf));
+    // A line that joins two others need only be seen, while a dead end must be plain for its length.
+    const isSeen = peak >= neededDensity(isFree[0] || isFree[1] ? lengthMm + LEAST_STRENGTH.longMm / 2 : Infinity);
+    const isPlain = whole.peak >= neededDensity(whole.lengthMm) && whole.areaMm2 >= leastDotMm2;
+    const isAskedFor = whole.areaMm2 >= noiseMm2 && stroke.pixels.every((at) => field.rgba[4 * at + 3] === Mark.Kept);
+    if ((isPlain && isSeen) || isAskedFor) chosen.sewn.push(stroke);
+    else if (whole.longest === stroke) chosen.specks.push(stroke);
+  }
+  return chosen;
+}
+
+function measureWholes(strokes: PenStroke[]): Map<number, Whole> {
+  const wholes = new Map<number, Whole>();
+  for (const stroke of strokes) {
+    const whole = wholes.get(stroke.group) ?? { lengthMm: 0, areaMm2: 0, peak: 0, longest: stroke };
+    wholes.set(stroke.group, whole);
+    if (stroke.lengthMm > whole.longest.lengthMm) whole.longest = stroke;
+    // A tangle of grain has much line in it, and gets nowhere.
+    const { xs, ys } = stroke;
+    const spanPx = Math.max(...[xs.length >> 1, xs.length - 1].map((i) => Math.hypot(xs[i] - xs[0], ys[i] - ys[0])));
+    whole.lengthMm += (stroke.lengthMm * spanPx) / Math.max(xs.length, spanPx) / (stroke.lengthMm < 2 ? 3 : 1);
+    whole.areaMm2 += stroke.lengthMm * stroke.usualWidthMm;
+    whole.peak = Math.max(whole.peak, ...stroke.stretches.map(densityOf));
+  }
+  return wholes;
+}
+
+/** Judged by the long lines and the colouring, since dirt may outnumber the lines. */
+function usualLine(strokes: PenStroke[], { marked, density }: InkField): { density: number; widthMm: number } {
+  const [densities, widthsMm, everywhere]: number[][] = [[], [], []];
+  for (const { lengthMm, usualWidthMm, stretches } of strokes) {
+    for (const stretch of lengthMm >= LEAST_STRENGTH.longMm ? stretches : []) {
+      densities.push(densityOf(stretch));
+      widthsMm.push(usualWidthMm);
+    }
+  }
+  for (let i = 0; i < marked.length; i += Math.ceil(marked.length / 2000)) everywhere.push(density[marked[i]]);
+  const usual = Math.max(quantile(densities, 0.4), 0.75 * quantile(everywhere, 0.5));
+  return { density: usual, widthMm: quantile(widthsMm, 0.4) };
+}
+
+function standsOut({ lengthMm, usualWidthMm }: PenStroke, stretches: Stretch[]): boolean {
+  const { gap, shortGap, longMm } = LINE_OVER_COLOUR;
+  const otherPenFactor = 1 + (OTHER_PEN.factor - 1) * Math.min(1, lengthMm / longMm) ** 2;
+  const gaps = stretches.map(({ seen, tone, ground: under }) => {
+    const [line, ground] = [toneOf(seen), toneOf(crayonColour(under!))];
+    const isOtherPen =
+      tone[1] * ground[1] + tone[2] * ground[2] < OTHER_PEN.chromaShare * (ground[1] ** 2 + ground[2] ** 2);
+    return line[0] < ground[0] ? Math.sqrt(toneGapSquared(line, ground)) * (isOtherPen ? otherPenFactor : 1) : 0;
+  });
+  const size = Math.min(1, (lengthMm * Math.max(1, usualWidthMm / 0.5)) / longMm);
+  return lengthMm * usualWidthMm > 0.4 && sumOf(gaps) / gaps.length >= shortGap + size * (gap - shortGap);
+}

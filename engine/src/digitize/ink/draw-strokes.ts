@@ -1,0 +1,138 @@
+import { quantile } from '../../lib/raster/quantile';
+import type { Task } from '../../lib/tasks/task';
+import { BARE, type LabelMap } from '../trace/label-map';
+import type { Swatch } from './find-pens';
+import { toneGapSquared } from './pen-colour';
+import type { PenStroke } from './pen-strokes';
+
+/** In squared tone: what it costs to change pen in the middle of a stroke. */
+const PEN_CHANGE_COST = 450;
+/** No stretch may cost more than this, so that a line keeps its pen where it crosses another. */
+const MOST_STRETCH_COST = 600;
+/** Lines that measure less than this become a bean stitch, and are drawn this wide to say so. */
+const FINE_PEN_MM = 0.78;
+/** A pen with this share of its lines close together is writing, whose loops a satin would close. */
+const CROWDED = { share: 0.045, fineMm: 1.05 };
+const FINE_LINE_MM = 0.42;
+const FINEST_LINE_PX = 2.3;
+/** A line within this ratio of its pen's usual width takes the same stitch as the rest. */
+const SAME_WEIGHT = 1.45;
+/** A fine line that is wide for less than this was only gone over twice. */
+const SWELLING_MM = 6;
+const THINNEST_SATIN_MM = 0.75;
+/** The least dot whose stitches hold. Any smaller is a knot that sinks into the cloth or pulls out. */
+const DOT_MM = 1;
+const LONGEST_DOT_MM = 1.7;
+/** A line that ends this near colouring is carried on to it. */
+const JOINING_MM = 0.9;
+
+/** The likeliest pen for each stretch of a stroke, given that a hand seldom changes pen in mid-line. */
+function pensAlong({ stretches }: PenStroke, pens: Swatch[]): number[] {
+  let costs = pens.map(() => 0);
+  const cameFrom = stretches.map(({ tone, certainty }) => {
+    const least = Math.min(...costs);
+    const best = costs.indexOf(least);
+    const from = costs.map((cost, pen) => (cost <= least + PEN_CHANGE_COST ? pen : best));
+    const gaps = pens.map((pen) => certainty * toneGapSquared(pen.tone, tone));
+    const most = Math.min(...gaps) + MOST_STRETCH_COST;
+    costs = costs.map((cost, pen) => Math.min(cost, least + PEN_CHANGE_COST) + Math.min(most, gaps[pen]));
+    return from;
+  });
+  const chosen = [costs.indexOf(Math.min(...costs))];
+  for (let i = stretches.length - 1; i > 0; i--) chosen.push(cameFrom[i][chosen[chosen.length - 1]]);
+  return chosen.reverse();
+}
+
+/** Draws the strokes again over the colouring, smooth and each in one stitch. */
+export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatch[], pxPerMm: number): Task<void> {
+  const drawn: { stroke: PenStroke; along: number[] }[] = [];
+  const widthsByPen: number[][] = pens.map(() => []);
+  const crowding = pens.map(() => 0);
+  for (const [index, stroke] of strokes.entries()) {
+    const along = pensAlong(stroke, pens);
+    drawn.push({ stroke, along });
+    for (const pen of along) {
+      widthsByPen[pen].push(stroke.usualWidthMm);
+      crowding[pen] += stroke.crowdedShare;
+    }
+    if (index % 32 === 31) yield;
+  }
+  const usualMm = widthsByPen.map((widths) => quantile(widths, 0.5));
+  const colouring = labels.values.slice();
+  // Short strokes first, so that the long one runs through a crossing.
+  drawn.sort((one, other) => one.stroke.lengthMm - other.stroke.lengthMm);
+  let points = 0;
+  for (const { stroke, along } of drawn) {
+    const { xs, ys, widthsPx, stretches, lengthMm, usualWidthMm, isFree } = stroke;
+    const pen = along[along.length >> 1];
+    const penMm = usualMm[pen];
+    const isUsual = usualWidthMm < SAME_WEIGHT * penMm && penMm < SAME_WEIGHT * usualWidthMm;
+    const fineMm = crowding[pen] > CROWDED.share * widthsByPen[pen].length ? CROWDED.fineMm : FINE_PEN_MM;
+    const isFine = (isUsual ? penMm : usualWidthMm) < fineMm;
+    const isDot = isFree[0] && isFree[1] && lengthMm < Math.max(LONGEST_DOT_MM, 1.8 * usualWidthMm);
+    const swells = isFine ? longRunsOver(widthsPx, SAME_WEIGHT * fineMm * pxPerMm, SWELLING_MM * pxPerMm) : undefined;
+    const radiusAt = (i: number): number => {
+      if (isDot) return Math.max(DOT_MM * pxPerMm, widthsPx[i]) / 2;
+      if (isFine && !swells?.[i]) return Math.max(FINEST_LINE_PX, FINE_LINE_MM * pxPerMm) / 2;
+      return Math.max(FINEST_LINE_PX, THINNEST_SATIN_MM * pxPerMm, widthsPx[i]) / 2;
+    };
+    stretches.forEach(({ start, end }, index) => {
+      for (let i = start; i < end; i++) {
+        if (isDot && Math.abs(2 * i - xs.length) > xs.length / 2 + 1) continue;
+        const next = Math.min(i + 1, xs.length - 1);
+        drawLine(labels, [xs[i], ys[i], xs[next], ys[next]], radiusAt(i), along[index] + 1);
+      }
+    });
+    for (const side of [0, 1]) {
+      const end = side * (xs.length - 1);
+      const line = isFree[side] && !isDot && onwardsTo(colouring, labels.width, stroke, side, JOINING_MM * pxPerMm);
+      if (line) drawLine(labels, line, radiusAt(end), along[side * (along.length - 1)] + 1);
+    }
+    points += xs.length;
+    if (points < 1000) continue;
+    points = 0;
+    yield;
+  }
+}
+
+/** Marks the values that are over a limit for at least `count` in a row. */
+function longRunsOver(values: Float32Array, limit: number, count: number): Uint8Array {
+  const marks = new Uint8Array(values.length);
+  for (let i = 0, start = 0; i <= values.length; i++) {
+    if (values[i] > limit) continue;
+    if (i - start >= count) marks.fill(1, start, i);
+    start = i + 1;
+  }
+  return marks;
+}
+
+/** The way from a stroke's end, straight on, to colouring within reach of its cap. */
+function onwardsTo(colouring: Uint8Array, width: number, stroke: PenStroke, side: number, reachPx: number) {
+  const { xs, ys, widthsPx } = stroke;
+  const end = side * (xs.length - 1);
+  const inner = side ? Math.max(0, end - 5) : Math.min(xs.length - 1, 5);
+  const apart = Math.hypot(xs[end] - xs[inner], ys[end] - ys[inner]);
+  for (let reach = 0; apart > 0 && reach <= reachPx + widthsPx[end] / 2; reach++) {
+    const x = xs[end] + (reach * (xs[end] - xs[inner])) / apart;
+    const y = ys[end] + (reach * (ys[end] - ys[inner])) / apart;
+    if ((colouring[(y | 0) * width + (x | 0)] ?? BARE) !== BARE) return [xs[end], ys[end], x, y];
+  }
+  return undefined;
+}
+
+function drawLine(labels: LabelMap, [fromX, fromY, toX, toY]: number[], radius: number, label: number): void {
+  const dabs = Math.max(1, Math.ceil(Math.hypot(toX - fromX, toY - fromY) / Math.max(0.75, radius / 3)));
+  for (let i = 0; i < dabs; i++)
+    dab(labels, fromX + ((toX - fromX) * i) / dabs, fromY + ((toY - fromY) * i) / dabs, radius, label);
+}
+
+/** Presses a round nib on the map. Its outermost pixels stay bare. */
+export function dab({ width, height, values }: LabelMap, x: number, y: number, radius: number, label: number): void {
+  const bottom = Math.min(height - 3, y + radius - 0.5);
+  for (let row = Math.max(2, Math.ceil(y - radius - 0.5)); row <= bottom; row++) {
+    const rise = row + 0.5 - y;
+    const half = Math.sqrt(Math.max(0, radius * radius - rise * rise));
+    const end = row * width + Math.min(width - 3, x + half - 0.5);
+    for (let at = row * width + Math.max(2, Math.ceil(x - half - 0.5)); at <= end; at++) values[at] = label;
+  }
+}

@@ -1,0 +1,179 @@
+import type { Rgb } from '../../lib/colour/lab';
+import { quantile } from '../../lib/raster/quantile';
+import { inChunks, type Task } from '../../lib/tasks/task';
+import type { LabelMap } from '../trace/label-map';
+import { centreLines } from './centre-lines';
+import { cellOf, type Areas } from './find-areas';
+import { swatchOf, type Swatch } from './find-pens';
+import { followLines, type Path } from './follow-lines';
+import type { InkField } from './ink-field';
+import { fullStrength, greyLike, isGrey, WHITE } from './pen-colour';
+import { LINE, type Layers } from './split-layers';
+
+/** A few millimetres of a stroke, over which its colour is judged. */
+export interface Stretch extends Swatch {
+  /** Its points, up to but not including `end`. */
+  start: number;
+  end: number;
+  /** Its colour as the camera saw it. */
+  seen: Rgb;
+  /** From 0 to 1. Compression drains the colour from a faint, fine line, so its tone counts for less. */
+  certainty: number;
+  /** The colouring that it lies on, unless it is on paper. */
+  ground?: Rgb;
+}
+
+/** One movement of a pen, in pixels, with a point about every pixel. */
+export interface PenStroke extends Path {
+  xs: Float32Array;
+  ys: Float32Array;
+  widthsPx: Float32Array;
+  usualWidthMm: number;
+  lengthMm: number;
+  /** The share of it that has another line so close beside it that two satins would meet. */
+  crowdedShare: number;
+  stretches: Stretch[];
+}
+
+const WIDEST_MM = 4;
+/** A dead end that reaches less than this past the edge of its line is the line's roughness. */
+const SPUR_MM = 0.45;
+const HEADING_MM = 1.5;
+const SMOOTHING_MM = 0.35;
+/** Widths are evened over this length, so that a crossing makes no bulge and a swelling is still followed. */
+const EVENING_MM = 1.4;
+const STRETCH_MM = 2.5;
+const CROWDED_GAP_MM = 0.75;
+/** How much a line may be deepened: a broad one shows nearly its true colour, and a fine one is mixed with paper. */
+const MOST_GAIN = { broad: 1.3, fine: 2.3, pencil: 6, overColour: 2.5 };
+const BROAD_MM = 1.4;
+const FINE_MM = 0.7;
+
+export function* findPenStrokes(field: InkField, areas: Areas, layers: Layers): Task<PenStroke[]> {
+  const { width, height, pxPerMm } = field;
+  const skeleton = yield* centreLines(layers.lines, width, height);
+  const isSpur = (fork: number, lengthPx: number): boolean => {
+    const [x, y] = [(fork % width) + 0.5, Math.floor(fork / width) + 0.5];
+    const reaches = [0, 1, 2, 3, 4, 5, 6, 7].map((eighth) =>
+      reachPx(layers.map, x, y, Math.cos((eighth * Math.PI) / 4), Math.sin((eighth * Math.PI) / 4), lengthPx),
+    );
+    return lengthPx < 1.3 * Math.min(...reaches) + SPUR_MM * pxPerMm + 1;
+  };
+  const paths = yield* followLines(skeleton, isSpur, Math.round(HEADING_MM * pxPerMm));
+  const strokes: PenStroke[] = [];
+  for (let next = 0; next < paths.length; yield) {
+    for (let points = 0; next < paths.length && points < 600; next++) {
+      const stroke = shapeOf(paths[next], layers.map, pxPerMm);
+      points += stroke.xs.length + 10;
+      strokes.push(stroke);
+    }
+  }
+  yield* inChunks(strokes.length, 16, (start, end) => {
+    for (const stroke of strokes.slice(start, end)) stroke.stretches = stretchesOf(stroke, field, areas, layers);
+  });
+  return strokes;
+}
+
+/** How far the line goes on from a point, along a unit vector. */
+function reachPx({ width, values }: LabelMap, x: number, y: number, wayX: number, wayY: number, most: number): number {
+  let reach = 0.5;
+  while (reach < most && values[((y + reach * wayY) | 0) * width + ((x + reach * wayX) | 0)] === LINE) reach += 0.5;
+  return reach - 0.25;
+}
+
+/** A running mean that narrows towards the ends, so that they stay where they are. */
+function smoothed(values: Float32Array, radius: number): Float32Array {
+  const sums = new Float64Array(values.length + 1);
+  for (let i = 0; i < values.length; i++) sums[i + 1] = sums[i] + values[i];
+  const means = new Float32Array(values.length);
+  for (let i = 0; i < values.length; i++) {
+    const reach = Math.min(radius, i, values.length - 1 - i);
+    means[i] = (sums[i + reach + 1] - sums[i - reach]) / (2 * reach + 1);
+  }
+  return means;
+}
+
+function shapeOf(path: Path, map: LabelMap, pxPerMm: number): PenStroke {
+  const { pixels } = path;
+  const radius = Math.max(1, Math.round(SMOOTHING_MM * pxPerMm));
+  const places = (placeOf: (at: number) => number): Float32Array =>
+    smoothed(new Float32Array(pixels.map(placeOf)), radius);
+  const xs = places((at) => (at % map.width) + 0.5);
+  const ys = places((at) => Math.floor(at / map.width) + 0.5);
+  const last = pixels.length - 1;
+  const measured = new Float32Array(pixels.length);
+  const most = (WIDEST_MM / 2) * pxPerMm;
+  let lengthPx = 0;
+  let crowded = 0;
+  for (let i = 0; i <= last; i++) {
+    const [before, after] = [Math.max(0, i - 2), Math.min(last, i + 2)];
+    const apart = Math.hypot(xs[after] - xs[before], ys[after] - ys[before]);
+    const acrossX = apart ? (ys[after] - ys[before]) / apart : 1;
+    const acrossY = apart ? (xs[before] - xs[after]) / apart : 0;
+    const left = reachPx(map, xs[i], ys[i], acrossX, acrossY, most);
+    const right = reachPx(map, xs[i], ys[i], -acrossX, -acrossY, Math.min(most, left + 2));
+    measured[i] = Math.min(left + right, 2 * right + 1.5);
+    // A short path may lie across a thick line, not along it.
+    if (last < 2 * most) {
+      const [ahead, behind] = [1, -1].map((way) => reachPx(map, xs[i], ys[i], way * acrossY, -way * acrossX, most));
+      measured[i] = Math.min(measured[i], ahead + behind);
+    }
+    const beyond = (i & 1 ? left + 1 : -right - 1) + (i & 1 ? 1 : -1) * ((i % 3) / 3 + 0.33) * CROWDED_GAP_MM * pxPerMm;
+    if (map.values[((ys[i] + beyond * acrossY) | 0) * map.width + ((xs[i] + beyond * acrossX) | 0)] === LINE) crowded++;
+    lengthPx += after > before ? apart / (after - before) : 0;
+  }
+  const usualWidthMm = quantile(measured, 0.5) / pxPerMm;
+  const widthsPx = evened(measured, Math.round(EVENING_MM * pxPerMm));
+  const lengthMm = lengthPx / pxPerMm + usualWidthMm;
+  return { ...path, xs, ys, widthsPx, usualWidthMm, lengthMm, crowdedShare: crowded / pixels.length, stretches: [] };
+}
+
+/** The median over each `reach` to either side, joined up by straight slopes. */
+function evened(widths: Float32Array, reach: number): Float32Array {
+  const count = Math.max(1, Math.round((widths.length - 1) / reach));
+  const step = (widths.length - 1) / count || 1;
+  const knots = Array.from({ length: count + 1 }, (_, knot) =>
+    quantile(widths.subarray(Math.max(0, knot * step - reach), knot * step + reach + 1), 0.45),
+  );
+  return widths.map((_, i) => {
+    const knot = Math.min(count - 1, Math.floor(i / step));
+    return knots[knot] + (knots[knot + 1] - knots[knot]) * (i / step - knot);
+  });
+}
+
+function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundCells }: Layers): Stretch[] {
+  const { pixels, widthsPx, lengthMm } = stroke;
+  const { rgba, density, pxPerMm } = field;
+  const count = Math.min(pixels.length, Math.max(1, Math.round(lengthMm / STRETCH_MM)));
+  return Array.from({ length: count }, (_, index) => {
+    const [start, end] = [index, index + 1].map((n) => Math.round((n * pixels.length) / count));
+    const [sum, under]: Rgb[] = [
+      [0, 0, 0],
+      [0, 0, 0],
+    ];
+    let overColour = 0;
+    let total = 0;
+    for (let i = start; i < end; i++) {
+      const weight = density[pixels[i]] + 1;
+      const cell = groundCells[cellOf(areas, pixels[i], field.width)];
+      if (cell >= 0) overColour++;
+      total += weight;
+      for (let channel = 0; channel < 3; channel++) {
+        sum[channel] += weight * rgba[4 * pixels[i] + channel];
+        if (cell >= 0) under[channel] += areas.rgb[3 * cell + channel];
+      }
+    }
+    const seen = sum.map((value) => Math.round(value / total)) as Rgb;
+    const ground = 2 * overColour > end - start ? (under.map((value) => value / overColour) as Rgb) : undefined;
+    const widthMm = widthsPx[(start + end) >> 1] / pxPerMm;
+    const rgb = ground ? fullStrength(seen, ground, MOST_GAIN.overColour) : colourOnPaper(seen, widthMm);
+    const areaMm2 = (lengthMm / count) * Math.max(widthMm, FINE_MM) * (ground ? 0.5 : 1);
+    return { ...swatchOf(rgb, areaMm2, Number(widthMm < FINE_MM || !!ground)), start, end, seen, ground, certainty: 1 };
+  });
+}
+
+function colourOnPaper(seen: Rgb, widthMm: number): Rgb {
+  const breadth = Math.max(0, Math.min(1, (widthMm - FINE_MM) / (BROAD_MM - FINE_MM)));
+  if (isGrey(seen)) return greyLike(fullStrength(seen, WHITE, breadth < 1 ? MOST_GAIN.pencil : MOST_GAIN.fine));
+  return fullStrength(seen, WHITE, MOST_GAIN.fine + breadth * (MOST_GAIN.broad - MOST_GAIN.fine));
+}

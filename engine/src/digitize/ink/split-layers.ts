@@ -1,0 +1,150 @@
+import { inChunks, type Task } from '../../lib/tasks/task';
+import { LISTED_PER_CHUNK, MARGIN_PX, type LabelMap } from '../trace/label-map';
+import { cellOf, type Areas } from './find-areas';
+import type { InkField } from './ink-field';
+
+/** A drawing as a child makes it: colouring, with lines beside it and over it. */
+export interface Layers {
+  /** For each pixel: COLOURED, LINE or zero. */
+  map: LabelMap;
+  coloured: number[];
+  lines: number[];
+  /** For each cell of an area, the cell whose colour a line there lies on. -1 on bare paper. */
+  groundCells: Int32Array;
+}
+
+export const [COLOURED, LINE] = [1, 2];
+
+/** A line over colouring is looked for between sides this far from it. */
+const SIDES_MM = [1, 1.8];
+/** It is darker than its ground by this share plus this many levels. */
+const LINE_DARKENING = 0.1;
+const LEAST_LINE_LEVELS = 16;
+const PINHOLE_MM2 = 0.2;
+
+/** Falls where black or a deeper hue is laid over a crayon, and hardly where the crayon is only pressed harder. */
+function brightness(rgb: ArrayLike<number>, at: number): number {
+  const red = rgb[at];
+  const green = rgb[at + 1];
+  const blue = rgb[at + 2];
+  return 0.6 * Math.max(red, green, blue) + 0.12 * red + 0.24 * green + 0.04 * blue;
+}
+
+export function* splitLayers(field: InkField, areas: Areas): Task<Layers> {
+  const { width, height, rgba, marked } = field;
+  const values = new Uint8Array(width * height);
+  const levels = new Float32Array(areas.isArea.length).fill(255);
+  const groundCells = new Int32Array(levels.length).fill(-1);
+  yield* inChunks(levels.length, 2 * LISTED_PER_CHUNK, (start, end) => {
+    for (let cell = start; cell < end; cell++) levels[cell] = brightness(areas.rgb, 3 * cell);
+  });
+  const reaches = SIDES_MM.map((mm) => Math.max(1, Math.round((mm * field.pxPerMm) / areas.cellPx)));
+  yield* inChunks(levels.length, LISTED_PER_CHUNK / 2, (start, end) => {
+    for (let cell = start; cell < end; cell++)
+      if (areas.isArea[cell]) groundCells[cell] = groundOf(levels, areas, cell, reaches);
+  });
+
+  const layers: Layers = { map: { width, height, values }, coloured: [], lines: [], groundCells };
+  const stepPx = Math.round(2 * Math.min(3, field.sourcePixelPx));
+  yield* inChunks(marked.length, LISTED_PER_CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const at = marked[i];
+      const ground = groundCells[cellOf(areas, at, width)];
+      const isLine = ground < 0 || isDarkerThan(levels[ground], rgba, at, stepPx, width);
+      values[at] = isLine ? LINE : COLOURED;
+      (isLine ? layers.lines : layers.coloured).push(at);
+    }
+  });
+  yield* closePinholes(layers, PINHOLE_MM2 * field.pxPerMm ** 2);
+  yield* inChunks(levels.length, LISTED_PER_CHUNK / 4, (start, end) => {
+    for (let cell = start; cell < end; cell++) if (areas.isArea[cell]) closeGrain(areas, cell, layers);
+  });
+  return layers;
+}
+
+/** A line's centre would go round each pinhole in it as if that were a loop. */
+function* closePinholes(layers: Layers, mostPx: number): Task<void> {
+  const { width, values } = layers.map;
+  const hole: number[] = [];
+  const fillFrom = (seed: number): void => {
+    hole.length = 0;
+    hole.push(seed);
+    for (let head = 0; head < hole.length; head++) {
+      if (hole.length > mostPx) return;
+      for (let side = 0; side < 4; side++) {
+        const next = hole[head] + (side & 1 ? 1 : -1) * (side & 2 ? width : 1);
+        if (values[next] !== LINE && !hole.includes(next)) hole.push(next);
+      }
+    }
+    for (const at of hole) values[at] = LINE;
+    layers.lines.push(...hole);
+  };
+  const widest = Math.ceil(Math.sqrt(mostPx)) + 1;
+  yield* inChunks(layers.lines.length, LISTED_PER_CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) {
+      // Only a hole's top left corner is tried, and only with more line close by to its right.
+      const seed = layers.lines[i] + 1;
+      if (values[seed] === LINE || values[seed - width] !== LINE) continue;
+      let across = 1;
+      while (across <= widest && values[seed + across] !== LINE) across++;
+      if (across <= widest) fillFrom(seed);
+    }
+  });
+  layers.coloured = layers.coloured.filter((at) => values[at] === COLOURED);
+}
+
+/**
+ * The darker of a cell's two sides, in the direction in which that is lightest. Where both are paper, it is the
+ * lightest colouring in reach, so that the edge of a plain area is no line.
+ */
+function groundOf(levels: Float32Array, { width, isFull }: Areas, cell: number, [near, far]: number[]): number {
+  let ground = cell;
+  let lightestFull = isFull[cell] ? cell : -1;
+  for (let way = 0; way < 4; way++) {
+    const step = way === 0 ? 1 : width + way - 2;
+    const shortened = way & 1 ? 0.72 : 1;
+    let darkerSide = -1;
+    for (let side = -1; side <= 1; side += 2) {
+      const nearCell = cell + side * step * Math.round(near * shortened);
+      const farCell = cell + side * step * Math.round(far * shortened);
+      if (isFull[nearCell] && !(levels[nearCell] <= levels[lightestFull])) lightestFull = nearCell;
+      if (isFull[farCell] && !(levels[farCell] <= levels[lightestFull])) lightestFull = farCell;
+      const lighter = levels[farCell] > levels[nearCell] ? farCell : nearCell;
+      if (levels[lighter] < (levels[darkerSide] ?? Infinity)) darkerSide = lighter;
+    }
+    if (levels[darkerSide] > levels[ground]) ground = darkerSide;
+  }
+  return lightestFull < 0 || levels[lightestFull] < levels[ground] ? lightestFull : ground;
+}
+
+/** Whether a pixel is on a dark line, and nearer to the line's darkest than to the ground. */
+function isDarkerThan(ground: number, rgba: Uint8Array, at: number, stepPx: number, width: number): boolean {
+  const own = brightness(rgba, 4 * at);
+  if (ground - own < LEAST_LINE_LEVELS + LINE_DARKENING * ground) return false;
+  const least = 2.2 * own - 1.2 * ground;
+  if (least <= 0) return true;
+  for (let side = 0; side < 4; side++) {
+    const next = 4 * (at + (side & 1 ? stepPx : -stepPx) * (side & 2 ? width : 1));
+    if (rgba[next + 3] > 127 && brightness(rgba, next) < least) return false;
+  }
+  return true;
+}
+
+/** Colours the bare pixels of a cell where the colouring around them is solid enough. */
+function closeGrain({ width, cellPx, solidity }: Areas, cell: number, { map, coloured }: Layers): void {
+  const own = solidity[cell];
+  if (own < 0.7) return;
+  const perX = (solidity[cell + 1] - solidity[cell - 1]) / (2 * cellPx) || 0;
+  const perY = (solidity[cell + width] - solidity[cell - width]) / (2 * cellPx) || 0;
+  const left = (cell % width) * cellPx;
+  const top = Math.floor(cell / width) * cellPx;
+  const middle = (cellPx - 1) / 2;
+  const right = Math.min(left + cellPx, map.width - MARGIN_PX);
+  for (let y = Math.max(MARGIN_PX, top); y < Math.min(top + cellPx, map.height - MARGIN_PX); y++) {
+    for (let x = Math.max(MARGIN_PX, left), at = y * map.width + x; x < right; x++, at++) {
+      if (map.values[at] !== 0 || own + perX * (x - left - middle) + perY * (y - top - middle) <= 1) continue;
+      map.values[at] = COLOURED;
+      coloured.push(at);
+    }
+  }
+}

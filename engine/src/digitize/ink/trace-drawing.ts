@@ -1,0 +1,84 @@
+import type { ShapeArtwork, ShapePart } from '../../design/artwork';
+import { outlineSizeMm } from '../../design/design-box';
+import { hexOfRgb } from '../../lib/colour/lab';
+import { centreOf, joinBounds, longestSide, transformBounds, type Bounds } from '../../lib/geometry/bounds';
+import { ringBounds, transformRing } from '../../lib/geometry/rings';
+import { InputError } from '../../lib/input-error';
+import type { Picture } from '../../lib/raster/picture';
+import { pictureWithin } from '../../lib/raster/subject-bounds';
+import { mapInTurns, type Task } from '../../lib/tasks/task';
+import type { DigitizeOptions } from '../picture/digitize-options';
+import { MARGIN_PX } from '../trace/label-map';
+import { outlineRegions } from '../trace/outline-regions';
+import { removeSpecks } from '../trace/remove-specks';
+import { isCleanLineArt, labelCleanLines } from './clean-lines';
+import { fineDetailNotes } from './fine-detail';
+import { inkFieldOf } from './ink-field';
+import { detailOf, labelDrawing } from './label-drawing';
+import { leftOutParts } from './left-out-parts';
+import type { PenStroke } from './pen-strokes';
+import { scribbleDirectionDeg } from './scribble-direction';
+
+/** Anything smaller is a stray pixel. */
+const LEAST_MARK_MM2 = 0.1;
+const MOST_SHOWN_SPECKS = 40;
+const SPECK_RADIUS_MM = 0.5;
+
+/** Turns the ink in `boxPx` of a lifted drawing into Parts, judging its detail at the size that it is sewn. */
+export function* traceDrawing(lifted: Picture, boxPx: Bounds, options: DigitizeOptions): Task<ShapeArtwork> {
+  const { sizeMm, threadCount } = options;
+  yield { step: 'Finding the colouring', fraction: 0 };
+  const subject = pictureWithin(lifted, boxPx);
+  const field = yield* inkFieldOf(subject, sizeMm);
+  const isClean = isCleanLineArt(subject);
+  const { labels, colours, specks, isColouredIn } = yield* isClean
+    ? labelCleanLines(field)
+    : labelDrawing(field, threadCount);
+  const notes = isClean ? yield* fineDetailNotes(labels, field.pxPerMm, sizeMm) : [];
+  const detail = { ...detailOf(field, colours, LEAST_MARK_MM2), isDrawing: isColouredIn };
+  yield* removeSpecks(labels, detail);
+
+  yield { step: 'Tracing outlines', fraction: 0.7 };
+  const regions = (yield* outlineRegions(labels, detail)).sort((one, other) => other.areaPx - one.areaPx);
+  if (regions.length === 0) throw new InputError('Nothing to stitch: the subject is too fine to sew.');
+  const sewn = yield* mapInTurns(regions, (region): ShapePart => {
+    const directionDeg = isClean ? undefined : scribbleDirectionDeg(region, labels, field);
+    const part = { rgb: hexOfRgb(...colours[region.label - 1]), rings: region.rings };
+    return directionDeg === undefined ? part : { ...part, directionDeg };
+  });
+  const dirt = specks.slice(0, MOST_SHOWN_SPECKS).map((speck) => speckPart(speck, field.pxPerMm));
+
+  const bounds = joinBounds(regions.map(({ rings }) => ringBounds(rings[0])));
+  const mmPerPx = outlineSizeMm(sizeMm) / longestSide(bounds);
+  const centre = centreOf(bounds);
+  const sourcePxPerMm = longestSide(boxPx) / sizeMm;
+  const mmPerSourcePx = (mmPerPx * field.pxPerMm) / sourcePxPerMm;
+  const sourceCentre = {
+    x: boxPx.minX + ((centre.x - MARGIN_PX) * mmPerPx) / mmPerSourcePx,
+    y: boxPx.minY + ((centre.y - MARGIN_PX) * mmPerPx) / mmPerSourcePx,
+  };
+  const inMm = (parts: ShapePart[], { x, y }: typeof centre, scale: number): ShapePart[] =>
+    parts.map((part) => ({
+      ...part,
+      rings: part.rings.map((ring) => transformRing(ring, scale, -scale * x, -scale * y)),
+    }));
+  const leftOut = yield* leftOutParts(lifted, boxPx, sourcePxPerMm);
+  return {
+    kind: 'shapes',
+    source: 'drawing',
+    frameMm: transformBounds(boxPx, sourceCentre, mmPerSourcePx),
+    notes,
+    parts: [...inMm([...sewn, ...dirt], centre, mmPerPx), ...inMm(leftOut, sourceCentre, mmPerSourcePx)],
+  };
+}
+
+/** A slight mark as a dash from its first point to its last, wide enough to hold if it is brought back. */
+function speckPart({ xs, ys, stretches }: PenStroke, pxPerMm: number): ShapePart {
+  const last = xs.length - 1;
+  const heading = Math.atan2(ys[last] - ys[0], xs[last] - xs[0]);
+  const corners = [0, 1, 2, 3, 4, 5, 6, 7].flatMap((corner) => {
+    const [end, turn] = [corner < 4 ? last : 0, heading + ((corner - 1.5) * Math.PI) / 4];
+    return [xs[end] + SPECK_RADIUS_MM * pxPerMm * Math.cos(turn), ys[end] + SPECK_RADIUS_MM * pxPerMm * Math.sin(turn)];
+  });
+  return { rgb: hexOfRgb(...stretches[0].rgb), rings: [Float32Array.from(corners)], leftOut: 'speck' };
+}

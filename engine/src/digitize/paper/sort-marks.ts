@@ -1,0 +1,146 @@
+import { joinBounds, longestSide, type Bounds } from '../../lib/geometry/bounds';
+import { findComponents, type Components } from '../../lib/raster/components';
+import { quantile } from '../../lib/raster/quantile';
+import { maskAbove } from '../../lib/raster/threshold';
+import { sumOf } from '../../lib/sum';
+import { inChunks, type Task } from '../../lib/tasks/task';
+import { Mark } from './mark-codes';
+import type { Ink } from './measure-ink';
+
+/** One connected patch that is darker than the paper. */
+interface Patch {
+  bounds: Bounds;
+  areaPx: number;
+  /** The sum of its densities, and the greatest. */
+  mass: number;
+  peak: number;
+  /** Its pixels at the sheet's very edge, those near it, and those in a colour that no table or shadow has. */
+  cutPx: number;
+  rimPx: number;
+  vividPx: number;
+  code: number;
+}
+
+/** A mark must somewhere be this many times darker than the faintest ink, and this share of the drawing's usual. */
+const LEAST_PEAK = { ofFaintest: 1.6, ofUsual: 0.22 };
+const GRAIN_PX = 4;
+/** Shares of the picture's longest side. */
+const CUT_SHARE = 0.004;
+const RIM_SHARE = 0.09;
+const LEAST_RIM_PART = 0.9;
+const VIVID_LEVELS = 50;
+const FIGURE = { mostSideShare: 0.15, leastPeakShare: 0.7, mostCover: 0.48 };
+/** A mark with this share of the ink, or as long as this share of the longest, is part of the drawing anywhere. */
+const BODY_MASS_SHARE = 0.01;
+const BODY_LENGTH_SHARE = 0.12;
+const BODY_PEAK_SHARE = 0.4;
+/** A slighter mark belongs when it is within this share of the drawing's length of the rest. */
+const NEAR_SHARE = 0.05;
+const GROWTH_ROUNDS = 3;
+
+/** Gives each marked pixel its code: ink, a speck of dirt, or a part of the sheet's surroundings. */
+export function* sortMarks(ink: Ink, rulingDepth: number): Task<void> {
+  const found = yield* findComponents(yield* maskAbove(ink.density, ink.faintest), { diagonals: true });
+  const patches = yield* measurePatches(found, ink);
+  const marks = patches.filter(({ code, areaPx }) => code === Mark.Speck && areaPx >= GRAIN_PX);
+  const plain = marks.filter(({ peak }) => peak >= LEAST_PEAK.ofFaintest * Math.max(ink.faintest, rulingDepth));
+  if (ink.grain > 0) leaveOutSurroundings(plain, Math.max(found.width, found.height));
+  yield;
+  keepDrawing(plain.filter(({ code }) => code === Mark.Speck));
+  const { starts, owners } = found.runs;
+  const { rgba } = ink.onWhite;
+  yield* inChunks(owners.length, 2048, (start, end) => {
+    for (let run = start; run < end; run++) {
+      const { code } = patches[owners[run]];
+      if (code !== Mark.Nothing) for (let at = 4 * starts[run] + 3; at < 4 * starts[run + 1]; at += 4) rgba[at] = code;
+    }
+  });
+}
+
+function* measurePatches({ components, runs: { starts, owners } }: Components, ink: Ink): Task<Patch[]> {
+  const patches = components.map(({ value, bounds, areaPx }): Patch => {
+    const code = value ? Mark.Speck : Mark.Nothing;
+    return { bounds, areaPx, mass: 0, peak: 0, cutPx: 0, rimPx: 0, vividPx: 0, code };
+  });
+  yield* inChunks(owners.length, 1024, (start, end) => {
+    for (let run = start; run < end; run++) {
+      const patch = patches[owners[run]];
+      if (patch.code !== Mark.Nothing) addRun(patch, starts[run], starts[run + 1], ink);
+    }
+  });
+  return patches;
+}
+
+function addRun(patch: Patch, from: number, to: number, { density, onWhite: { width, height, rgba } }: Ink): void {
+  const { values } = density;
+  let { mass, peak } = patch;
+  for (let at = from; at < to; at++) {
+    mass += values[at];
+    if (values[at] > peak) peak = values[at];
+  }
+  patch.mass = mass;
+  patch.peak = peak;
+  const y = Math.floor(from / width);
+  const isOff = (x: number, row: number): boolean =>
+    x < 0 || x >= width || row < 0 || row >= height || rgba[4 * (row * width + x) + 3] === Mark.Nothing;
+  const isNearEdge = (x: number, share: number): boolean => {
+    const px = Math.ceil(share * Math.max(width, height));
+    return isOff(x - px, y) || isOff(x + px, y) || isOff(x, y - px) || isOff(x, y + px);
+  };
+  const middle = (from + to) >> 1;
+  const [red, green, blue] = [rgba[4 * middle], rgba[4 * middle + 1], rgba[4 * middle + 2]];
+  const isBrown = red >= green && green >= blue && red < 200;
+  if (!isBrown && Math.max(red, green, blue) - Math.min(red, green, blue) > VIVID_LEVELS) patch.vividPx += to - from;
+  const [left, right] = [from - y * width, to - 1 - y * width];
+  const rimEnds = Number(isNearEdge(left, RIM_SHARE)) + Number(isNearEdge(right, RIM_SHARE));
+  patch.rimPx += (rimEnds * (to - from)) / 2;
+  if (rimEnds > 0 && (isNearEdge(left, CUT_SHARE) || isNearEdge(right, CUT_SHARE))) patch.cutPx++;
+}
+
+/** The density that most of the drawing's marks reach. */
+function usualPeak(marks: Patch[]): number {
+  const heaviest = [...marks].sort((one, other) => other.mass - one.mass).slice(0, 5);
+  const peaks = heaviest.filter(({ mass }) => mass > heaviest[0].mass / 10).map(({ peak }) => peak);
+  return quantile(peaks, 0.5);
+}
+
+/**
+ * What is cut by the sheet's edge, stays close to it and has no crayon's colour was not drawn, unless it is a small
+ * figure in bold lines.
+ */
+function leaveOutSurroundings(marks: Patch[], sidePx: number): void {
+  const isAround = ({ areaPx, cutPx, rimPx, vividPx }: Patch): boolean =>
+    cutPx > 0 && rimPx >= LEAST_RIM_PART * areaPx && vividPx < areaPx / 4;
+  if (marks.every(isAround)) return;
+  const boldPeak = FIGURE.leastPeakShare * usualPeak(marks.filter((mark) => !isAround(mark)));
+  const isFigure = ({ bounds, areaPx, peak }: Patch): boolean => {
+    const [across, down] = [bounds.maxX - bounds.minX, bounds.maxY - bounds.minY];
+    const isCompact = Math.max(across, down) < Math.min(FIGURE.mostSideShare * sidePx, 3 * Math.min(across, down));
+    return isCompact && peak >= boldPeak && areaPx < FIGURE.mostCover * across * down;
+  };
+  for (const mark of marks) if (isAround(mark) && !isFigure(mark)) mark.code = Mark.Surroundings;
+}
+
+/** Keeps the substantial marks, and then the slight ones among and beside them, such as dots and commas. */
+function keepDrawing(marks: Patch[]): void {
+  const usual = usualPeak(marks);
+  const mass = sumOf(marks.map((mark) => mark.mass));
+  const longestPx = marks.reduce((most, { bounds }) => Math.max(most, longestSide(bounds)), 0);
+  const isSubstantial = (mark: Patch): boolean =>
+    mark.mass >= BODY_MASS_SHARE * mass ||
+    (longestSide(mark.bounds) >= BODY_LENGTH_SHARE * longestPx && mark.peak >= BODY_PEAK_SHARE * usual);
+  const visible = marks.filter(({ peak }) => peak >= LEAST_PEAK.ofUsual * usual);
+  let kept = visible.filter(isSubstantial);
+  if (kept.length === 0) kept = visible;
+  for (let round = 0; round < GROWTH_ROUNDS; round++) {
+    const body = joinBounds(kept.map(({ bounds }) => bounds));
+    const reach = NEAR_SHARE * longestSide(body);
+    const isNear = ({ minX, minY, maxX, maxY }: Bounds): boolean =>
+      maxX > body.minX - reach && minX < body.maxX + reach && maxY > body.minY - reach && minY < body.maxY + reach;
+    const isInside = ({ minX, minY, maxX, maxY }: Bounds): boolean =>
+      maxX > body.minX && minX < body.maxX && maxY > body.minY && minY < body.maxY;
+    // Only a plain mark may widen the drawing, or dirt would lead on to more dirt.
+    kept = visible.filter(({ bounds, peak }) => (peak >= BODY_PEAK_SHARE * usual ? isNear : isInside)(bounds));
+  }
+  for (const mark of kept) mark.code = Mark.Ink;
+}
