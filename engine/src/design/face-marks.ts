@@ -1,5 +1,6 @@
 import { distanceToBounds } from '../lib/geometry/bounds';
 import { distanceBetween, type Point } from '../lib/geometry/point';
+import type { SizePx } from '../lib/raster/resample';
 import type { Face } from './face';
 
 /** What is known of who is in a picture. */
@@ -51,4 +52,31 @@ export function faceMarks(found: Face[] = [], tappedEyes?: Point[]): FaceMarks {
     return markers.length > 0 ? [withEyesAt(face, markers)] : [];
   });
   return { faces, eyes: tappedEyes };
+}
+
+/** The eyes that are in no person's face. */
+export function petEyes({ faces, eyes }: FaceMarks): Point[] {
+  return eyes.filter((eye) => faces.every(({ box }) => distanceToBounds(box, eye) > 0));
+}
+
+/** One eye says nothing of a head's size, so a head in profile is taken to have eyes this share of the picture apart. */
+const LONE_EYE_SPAN_SHARE = 0.11;
+
+/** Sorts eyes, in a picture's pixels, into heads: the nearest two first, left then right. One may be left alone. */
+export function pairEyes(eyes: Point[], picture: SizePx): { eyes: Point[]; spanPx: number }[] {
+  const pairs = eyes.flatMap((a, index) =>
+    eyes.slice(index + 1).map((b) => ({ eyes: a.x <= b.x ? [a, b] : [b, a], spanPx: distanceBetween(a, b) })),
+  );
+  const [nearest] = pairs.filter(({ spanPx }) => spanPx > 0).sort((one, other) => one.spanPx - other.spanPx);
+  if (nearest)
+    return [
+      nearest,
+      ...pairEyes(
+        eyes.filter((eye) => !nearest.eyes.includes(eye)),
+        picture,
+      ),
+    ];
+  return eyes
+    .slice(0, 1)
+    .map((eye) => ({ eyes: [eye], spanPx: LONE_EYE_SPAN_SHARE * Math.max(picture.width, picture.height) }));
 }

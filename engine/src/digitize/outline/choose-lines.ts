@@ -7,17 +7,17 @@ import type { Sheet } from './sheet';
 /** From the least detail to the most. Each is passed through in equal ratios. */
 const LIMITS = {
   /** The least worth of a line. */
-  worth: [95, 9],
+  worth: [130, 9],
   /** All inner lines together, in lengths of the design. */
-  length: [1.6, 14],
+  length: [4, 17],
   /** Lines that touch no other, each of which costs a trim. */
-  loose: [3, 26],
+  loose: [7, 28],
 };
 /** A line's worth grows with its length, and with its strength to this power: long and faint beats short and sharp. */
 const STRENGTH_POWER = 0.75;
-const LOOSE_WORTH_SHARE = 0.6;
+const LOOSE_WORTH_SHARE = 0.8;
 const SHORTEST_PX = 9;
-const SMOOTHING_PX = 6;
+const SMOOTHING_PX = 8;
 
 interface Choice {
   sheet: Sheet;

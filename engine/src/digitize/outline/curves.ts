@@ -42,6 +42,9 @@ export function smoothed(line: Point[], reach: number, isClosed = false): Point[
   });
 }
 
+/** A line through a few points, with its corners eased over `reach`. */
+export const flowing = (line: Point[], reach = 3): Point[] => smoothed(evenlySpaced(line, 1), reach);
+
 export const closed = (ring: Point[]): Point[] => [...ring, ring[0]];
 
 /** Where the points of half a round cap lie, as shares of a half turn. */

@@ -2,19 +2,21 @@ import type { Face } from '../../design/face';
 import { longestSide } from '../../lib/geometry/bounds';
 import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { heading, pointBetween } from '../../lib/geometry/vectors';
-import { bandAlong, closed, evenlySpaced, smoothed } from './curves';
+import { sumOf } from '../../lib/sum';
+import { bandAlong, closed, flowing } from './curves';
+import { bestOf, pointOfOval, ringOfOval, spread } from './ovals';
 import type { Sheet } from './sheet';
-import { valueAt, type Study } from './study';
+import { toneAt, type Study } from './study';
 
 /** A face with less than this between its eyes has room for only one line to each feature. */
 const LEAST_FULL_SPAN_MM = 11;
 /** Two lines nearer than this at their widest are drawn as one. */
 const LEAST_OPENING_MM = 1.3;
-/** As shares of an eye's width: the iris, and how far it may look aside. */
+/** As a share of the eye's width. */
 const IRIS_RADIUS_SHARE = 0.21;
-const GAZE_SHARES = [-0.16, -0.12, -0.08, -0.04, 0, 0.04, 0.08, 0.12, 0.16];
+/** How far it may look aside, in its own radii. */
+const GAZES = spread(-0.75, 0.75, 9);
 const LEAST_IRIS_RADIUS_MM = 0.6;
-const IRIS_POINTS = 12;
 /** The mesh guesses at the brow's place even under a fringe or a frame, so little else is drawn this near a feature. */
 const HALO_SHARE = 0.1;
 /** The jaw runs from ear to ear, over this part of the face's oval. */
@@ -28,33 +30,27 @@ function sidesOf(ring: Point[]): [upper: Point[], lower: Point[]] {
 
 const lineBetween = (one: Point[], other: Point[]): Point[] =>
   one.map((point, i) => pointBetween(point, other[i], 0.5));
-const flowing = (line: Point[], reach = 3): Point[] => smoothed(evenlySpaced(line, 1), reach);
 
 function openingPx(one: Point[], other: Point[]): number {
   return distanceBetween(one[one.length >> 1], other[other.length >> 1]);
 }
 
 /** A disc at the darkest place between the lids, no taller than they allow. */
-function irisOf({ fineTone, cover, pixelMm }: Study, upper: Point[], lower: Point[]): Point[] {
+function irisOf(study: Study, upper: Point[], lower: Point[]): Point[] {
   const [outer, inner] = [upper[0], upper[upper.length - 1]];
-  const [widthPx, way] = [distanceBetween(outer, inner), heading(outer, inner)];
-  const middle = pointBetween(upper[upper.length >> 1], lower[lower.length >> 1], 0.45);
-  const aside = (share: number): Point => ({
-    x: middle.x + share * widthPx * way.x,
-    y: middle.y + share * widthPx * way.y,
-  });
-  const toneAt = ({ x, y }: Point): number => (valueAt(cover, x, y) > 0.5 ? valueAt(fineTone, x, y) : Infinity);
+  const widthPx = distanceBetween(outer, inner);
+  const leastPx = LEAST_IRIS_RADIUS_MM / study.pixelMm;
+  const halfWidthPx = Math.max(IRIS_RADIUS_SHARE * widthPx, leastPx);
+  const ahead = {
+    centre: pointBetween(upper[upper.length >> 1], lower[lower.length >> 1], 0.45),
+    way: heading(outer, inner),
+    halfWidthPx,
+    halfHeightPx: Math.min(halfWidthPx, Math.max(0.55 * openingPx(upper, lower), leastPx)),
+  };
   // Read on both sides of the middle too, where a glint may lie.
-  const toneOf = (share: number): number =>
-    toneAt(aside(share - 0.13)) + toneAt(aside(share)) + toneAt(aside(share + 0.13));
-  const centre = aside(GAZE_SHARES.reduce((best, share) => (toneOf(share) < toneOf(best) ? share : best), 0));
-  const radiusPx = Math.max(IRIS_RADIUS_SHARE * widthPx, LEAST_IRIS_RADIUS_MM / pixelMm);
-  const tallPx = Math.min(radiusPx, Math.max(0.55 * openingPx(upper, lower), LEAST_IRIS_RADIUS_MM / pixelMm));
-  return Array.from({ length: IRIS_POINTS }, (_, i) => {
-    const angle = (2 * Math.PI * i) / IRIS_POINTS;
-    const [along, down] = [radiusPx * Math.cos(angle), tallPx * Math.sin(angle)];
-    return { x: centre.x + along * way.x - down * way.y, y: centre.y + along * way.y + down * way.x };
-  });
+  const darkness = (gaze: number): number =>
+    -sumOf([-0.6, 0, 0.6].map((aside) => toneAt(study, pointOfOval(ahead, gaze + aside, 0))));
+  return ringOfOval({ ...ahead, centre: pointOfOval(ahead, bestOf(GAZES, darkness), 0) });
 }
 
 function drawMouth(sheet: Sheet, { lines }: Face, leastOpeningPx: number, isFull: boolean): void {

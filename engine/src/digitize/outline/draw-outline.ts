@@ -2,22 +2,18 @@ import type { ShapeArtwork } from '../../design/artwork';
 import { DEFAULT_DETAIL_PCT } from '../../design/choices';
 import { outlineSizeMm } from '../../design/design-box';
 import { mapMarks } from '../../design/face-marks';
-import { levelOfDepth } from '../../design/painting-outline';
 import { centreOf, joinBounds, longestSide, transformBounds } from '../../lib/geometry/bounds';
 import type { Point } from '../../lib/geometry/point';
 import { ringBounds, signedRingArea, transformRing } from '../../lib/geometry/rings';
 import { InputError } from '../../lib/input-error';
-import { distanceTransform } from '../../lib/raster/distance-transform';
 import type { Picture } from '../../lib/raster/picture';
-import { maskAbove } from '../../lib/raster/threshold';
 import { traceContours } from '../../lib/raster/trace-contours';
-import { inBands, type Task } from '../../lib/tasks/task';
-import { guessEyes } from '../photo/guess-eyes';
+import type { Task } from '../../lib/tasks/task';
 import type { DigitizeOptions } from '../picture/digitize-options';
 import { chooseLines } from './choose-lines';
 import { closed, evenlySpaced, pointsOfRing, smoothed } from './curves';
-import { drawDarkMarks } from './dark-marks';
 import { drawFace } from './draw-face';
+import { drawPets } from './draw-pets';
 import { findEdges } from './edge-field';
 import { followEdges } from './follow-edges';
 import { interestMap } from './interest';
@@ -26,18 +22,10 @@ import { sheetParts } from './sheet-parts';
 import { MARGIN_PX, studySubject, valueAt, type Study } from './study';
 
 const STEP = 'Drawing the outline';
+const NO_FACE = 'No face was found to draw. If this is a pet, mark its eyes.';
 const SILHOUETTE_SMOOTHING_PX = 8;
 /** A smaller piece or hole would be sewn shut by its own outline. */
 const LEAST_RING_PX = 120;
-
-function* likelyEyes({ cover, lightness }: Study): Task<Point[]> {
-  const depths = yield* distanceTransform(yield* maskAbove(cover, 0.5));
-  const levels = new Uint8Array(depths.values.length);
-  yield* inBands(depths.width, depths.height, (top, bottom) => {
-    for (let i = top * depths.width; i < bottom * depths.width; i++) levels[i] = levelOfDepth(depths.values[i] - 0.5);
-  });
-  return (yield* guessEyes(lightness, { ...depths, values: levels })).eyes;
-}
 
 function* drawSilhouette(sheet: Sheet, { cover }: Study): Task<void> {
   for (const ring of (yield* traceContours(cover, 0.5)).flat()) {
@@ -61,9 +49,7 @@ export function* drawOutline(
   const { scale, pixelMm } = study;
   const sidePx = Math.max(study.width, study.height);
   const toStudy = ({ x, y }: Point): Point => ({ x: x * scale + MARGIN_PX, y: y * scale + MARGIN_PX });
-  const known = mapMarks(options.marks ?? { faces: [], eyes: [] }, toStudy);
-  const marks = known.eyes.length > 0 ? known : { faces: [], eyes: yield* likelyEyes(study) };
-  const interestAt = interestMap(marks, sidePx);
+  const marks = mapMarks(options.marks ?? { faces: [], eyes: [] }, toStudy);
 
   yield { step: STEP, fraction: 0.35 };
   const sheet = new Sheet(study);
@@ -72,7 +58,8 @@ export function* drawOutline(
     drawFace(sheet, study, face);
     yield;
   }
-  if (marks.faces.length === 0) yield* drawDarkMarks(sheet, study, interestAt);
+  const pets = yield* drawPets(sheet, study, marks);
+  const interestAt = interestMap(study, marks.faces, pets);
 
   yield { step: STEP, fraction: 0.5 };
   const edges = yield* findEdges(study);
@@ -94,7 +81,7 @@ export function* drawOutline(
     kind: 'shapes',
     source: 'drawing',
     frameMm: transformBounds(subjectMm, centre, fit),
-    notes: [],
+    notes: marks.eyes.length + pets.length > 0 ? [] : [{ message: NO_FACE }],
     parts: parts.map((part) => ({
       ...part,
       rings: part.rings.map((ring) => transformRing(ring, fit, -fit * centre.x, -fit * centre.y)),

@@ -9,6 +9,9 @@ const HUE_WEIGHT = 1.1;
 /** What turns the curve of tone across a dark line into the slope of an edge that is as plain to see. */
 const FINE_LINE_GAIN_PX = 2.2;
 const COARSE_LINE_GAIN_PX = 5;
+/** A sharp edge is this many times steeper at the fine blur than at the coarse. Shading is as steep at both. */
+const SHARP_EDGE_RATIO = 2.5;
+const SHADING_SHARE = 0.8;
 /** An edge among many, as in a tabby's coat, says less than one alone. This share of their mean is taken off. */
 const CROWD_SHARE = 0.6;
 const CROWD_SIGMA_PX = 12;
@@ -32,9 +35,9 @@ function addSlopes({ width, values }: Field, weight: number, [cosines, sines]: F
   }
 }
 
-function measureRow({ width, cover, fineTone, coarse }: Study, edges: EdgeField, y: number): void {
+function measureRow({ width, cover, fineTone, coarseTone, fineHues }: Study, edges: EdgeField, y: number): void {
   const { acrossX, acrossY } = edges;
-  const [fine, tone, reds, yellows] = [fineTone, ...coarse].map(({ values }) => values);
+  const [fine, tone, reds, yellows] = [fineTone, coarseTone, ...fineHues].map(({ values }) => values);
   const [covers, strengths] = [cover.values, edges.strength.values];
   const { sqrt } = Math;
   for (let i = y * width + MARGIN_PX, end = i + width - 2 * MARGIN_PX; i < end; i++) {
@@ -48,9 +51,10 @@ function measureRow({ width, cover, fineTone, coarse }: Study, edges: EdgeField,
     const yellow = x * (yellows[i + 1] - yellows[i - 1]) + down * (yellows[below] - yellows[above]);
     const hue = (HUE_WEIGHT * HUE_WEIGHT * (red * red + yellow * yellow)) / 4;
     const fineEnergy = toneEnergy(fine, i, width, x, down, FINE_LINE_GAIN_PX) + hue;
-    const coarseEnergy = toneEnergy(tone, i, width, x, down, COARSE_LINE_GAIN_PX) + hue;
+    const coarseEnergy = toneEnergy(tone, i, width, x, down, COARSE_LINE_GAIN_PX) + hue / SHARP_EDGE_RATIO ** 2;
     // Fur has only the one, and soft shading only the other.
-    strengths[i] = sqrt(sqrt(fineEnergy * coarseEnergy));
+    const sharpness = sqrt(fineEnergy) - SHADING_SHARE * sqrt(coarseEnergy);
+    if (sharpness > 0) strengths[i] = sqrt(sharpness * sqrt(coarseEnergy));
   }
 }
 
@@ -66,12 +70,13 @@ function toneEnergy(tones: Float32Array, i: number, width: number, x: number, y:
 }
 
 export function* findEdges(study: Study): Task<EdgeField> {
-  const { width, height, fineTone, coarse } = study;
+  const { width, height, fineTone, coarseTone, fineHues } = study;
   const doubled = [0, 1].map(() => new Float32Array(width * height));
   yield* inBands(4 * width, height - 2, (top, bottom) => {
     for (let y = top + 1; y <= bottom; y++) {
       addSlopes(fineTone, 0.5, doubled, y);
-      for (const plane of coarse) addSlopes(plane, 1, doubled, y);
+      addSlopes(coarseTone, 1, doubled, y);
+      for (const plane of fineHues) addSlopes(plane, 0.5, doubled, y);
     }
   });
   const acrossX = (yield* blur({ width, height, values: doubled[0] }, FLOW_SIGMA_PX)).values;

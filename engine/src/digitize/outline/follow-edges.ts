@@ -6,13 +6,15 @@ import { MARGIN_PX, valueAt } from './study';
 /** In tone a pixel: where a line may start, and where it fades out. */
 const LEAST_SEED_STRENGTH = 0.55;
 const LEAST_STRENGTH = 0.22;
+/** A bold edge has ended when it is down to this share. Going on would wander into the fur. */
+const FADED_SHARE = 0.2;
 /** A line carries on through so long a faint stretch, as a hand would. */
 const LONGEST_GAP_PX = 9;
 /** A pen keeps this share of its heading at each pixel, and stops where the edge turns off it by more than 55°. */
-const INERTIA = 0.5;
+const INERTIA = 0.6;
 const LEAST_AGREEMENT = 0.57;
 /** How far a pen drifts towards the crest at each step. */
-const MOST_DRIFT_PX = 0.35;
+const MOST_DRIFT_PX = 0.25;
 const SHORTEST_PX = 8;
 
 /** One for each pixel that a line has passed, and two beside it, where no other starts. */
@@ -25,6 +27,7 @@ function walk(edges: EdgeField, visits: Uint8Array, seed: number, sign: number):
   const points: Point[] = [];
   let [x, y] = [(seed % width) + 0.5, Math.floor(seed / width) + 0.5];
   let [wayX, wayY] = [-sign * acrossY[seed], sign * acrossX[seed]];
+  const firmStrength = Math.max(LEAST_STRENGTH, FADED_SHARE * strength.values[seed]);
   let [at, firmCount] = [seed, 0];
   while (points.length - firmCount < LONGEST_GAP_PX) {
     const agreement = wayY * acrossX[at] - wayX * acrossY[at];
@@ -45,7 +48,7 @@ function walk(edges: EdgeField, visits: Uint8Array, seed: number, sign: number):
     if (next !== at && visits[next] === PASSED) break;
     visits[(at = next)] = PASSED;
     points.push({ x, y });
-    if (here >= LEAST_STRENGTH) firmCount = points.length;
+    if (here >= firmStrength) firmCount = points.length;
   }
   return points.slice(0, firmCount);
 }

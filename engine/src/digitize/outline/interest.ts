@@ -1,39 +1,41 @@
-import type { FaceMarks } from '../../design/face-marks';
-import { centreOf, distanceToBounds, longestSide } from '../../lib/geometry/bounds';
-import { distanceBetween, type Point } from '../../lib/geometry/point';
+import type { Face } from '../../design/face';
+import { centreOf, longestSide } from '../../lib/geometry/bounds';
+import type { Point } from '../../lib/geometry/point';
+import { pointBetween } from '../../lib/geometry/vectors';
+import { ringOfOval, type Oval } from './ovals';
+import { paintRing, type Study } from './study';
 
-/** Round an animal's eyes an edge counts up to this many times as much, over this many of their distances. */
-const PET_FACE_INTEREST = 2.2;
-const PET_FACE_SPANS = 1.2;
-/** One eye says nothing of a head's size, so it is taken to be this share of the design from the other. */
-const LONE_EYE_SPAN_SHARE = 0.12;
-/** On a person's cheeks and brow a line reads as age or a scar, so only a beard or spectacles get through. */
-const SKIN_INTEREST = 0.45;
-/** Hair, ears and a collar tell who it is. In heights of the face. */
-const HEAD_INTEREST = 1.4;
-const HEAD_REACH = 0.9;
-const SKIN_REACH = 0.36;
+/** In hundredths of the usual. Hair, ears, a jaw and a collar tell who it is. */
+const HEAD_INTEREST = 140;
+/** On a cheek a line reads as age or a scar, so only a beard, spectacles or a bold marking get through. */
+const SKIN_INTEREST = 35;
+const PET_FACE_INTEREST = 70;
+/** Light on the rim, or a little background, would give the silhouette an echo. */
+const RIM_INTEREST = 0.3;
+const RIM_COVER = 0.98;
+/** A head's radius in the face's height or in spans between the eyes, and how much of each is face. */
+const PERSON = { head: 0.9, face: 0.93 };
+const PET = { head: 2.4, face: 0.9 };
 
-/** How much a line or a mark at each point says about who this is, where 1 is usual. */
-export function interestMap({ faces, eyes }: FaceMarks, sidePx: number): (point: Point) => number {
-  const petEyes = eyes.filter((eye) => faces.every(({ box }) => distanceToBounds(box, eye) > 0));
-  const pets = petEyes.map((eye) => {
-    const spans = petEyes.filter((other) => other !== eye).map((other) => distanceBetween(eye, other));
-    const spanPx = spans.length > 0 ? Math.min(...spans) : LONE_EYE_SPAN_SHARE * sidePx;
-    return { centre: { x: eye.x, y: eye.y + spanPx / 3 }, reachPx: PET_FACE_SPANS * spanPx };
-  });
-  const people = faces.map(({ box }) => ({ centre: centreOf(box), heightPx: longestSide(box) }));
-  return (point) => {
-    let interest = 1;
-    for (const { centre, heightPx } of people) {
-      const reach = distanceBetween(centre, point) / heightPx;
-      if (reach < SKIN_REACH) return SKIN_INTEREST;
-      if (reach < HEAD_REACH) interest = HEAD_INTEREST;
-    }
-    for (const { centre, reachPx } of pets) {
-      const share = distanceBetween(centre, point) / reachPx;
-      interest = Math.max(interest, 1 + (PET_FACE_INTEREST - 1) / (1 + share ** 4));
-    }
-    return interest;
+const circle = (centre: Point, radiusPx: number): Point[] =>
+  ringOfOval({ centre, way: { x: 1, y: 0 }, halfWidthPx: radiusPx, halfHeightPx: radiusPx });
+
+/** How much a line at each point says about who this is, where 1 is usual. */
+export function interestMap(study: Study, people: Face[], pets: Oval[]): (point: Point) => number {
+  const { width, height, coarseCover } = study;
+  const map = { width, height, values: new Uint8Array(width * height).fill(100) };
+  for (const { box } of people) paintRing(map, circle(centreOf(box), PERSON.head * longestSide(box)), HEAD_INTEREST);
+  for (const pet of pets) paintRing(map, circle(pet.centre, PET.head * pet.halfWidthPx), HEAD_INTEREST);
+  for (const pet of pets) paintRing(map, circle(pet.centre, PET.face * pet.halfWidthPx), PET_FACE_INTEREST);
+  for (const { nose, lines } of people) {
+    paintRing(
+      map,
+      lines.oval.map((point) => pointBetween(nose, point, PERSON.face)),
+      SKIN_INTEREST,
+    );
+  }
+  return ({ x, y }) => {
+    const at = (y | 0) * width + (x | 0);
+    return (map.values[at] / 100) * (coarseCover.values[at] < RIM_COVER ? RIM_INTEREST : 1);
   };
 }

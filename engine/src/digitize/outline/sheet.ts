@@ -1,13 +1,12 @@
 import type { Point } from '../../lib/geometry/point';
 import { heading } from '../../lib/geometry/vectors';
-import { paintRings } from '../../lib/raster/rasterize';
-import { closed, evenlySpaced, ringOfPoints } from './curves';
-import type { Study } from './study';
+import { closed, evenlySpaced } from './curves';
+import { paintRing, type Study } from './study';
 
 /** Lines that run closer than this would sew as one blot. */
 const CLEARANCE_PX = 5;
 /** A line's end reaches this far to meet another, which saves a trim and closes the drawing. */
-const JOIN_REACH_PX = 10;
+const JOIN_REACH_PX = 4;
 /** The end's heading is taken over this many points. */
 const HEADING_POINTS = 5;
 
@@ -66,8 +65,7 @@ export class Sheet {
 
   /** Keeps later lines out of an area. */
   reserve(ring: Point[]): void {
-    const { width, height } = this.study;
-    paintRings({ width, height, originX: 0, originY: 0, pixelSize: 1, values: this.nearest }, [ringOfPoints(ring)], -1);
+    paintRing({ width: this.width, height: this.study.height, values: this.nearest }, ring, -1);
   }
 
   hasRoom({ x, y }: Point): boolean {

@@ -1,10 +1,13 @@
 import { labPixels } from '../../lib/colour/lab';
+import type { Point } from '../../lib/geometry/point';
 import { blur } from '../../lib/raster/blur';
 import type { Grid } from '../../lib/raster/grid';
 import type { Picture } from '../../lib/raster/picture';
+import { paintRings } from '../../lib/raster/rasterize';
 import { resamplePicture, sizeWithLongestSide } from '../../lib/raster/resample';
 import { pictureWithin } from '../../lib/raster/subject-bounds';
 import { inBands, type Task } from '../../lib/tasks/task';
+import { ringOfPoints } from './curves';
 
 /** Lengths in this folder are in pixels of this side, a little more than a thread is wide. */
 const PIXEL_MM = 0.28;
@@ -18,6 +21,7 @@ const SIGMAS_PX = { fine: 1.2, coarse: 3.2, broad: 11 };
 /** A step in lightness tells more on a dark coat, so tone is the root of lightness plus this. */
 const DARK_COAT_LIGHTNESS = 6;
 const TONE_PER_ROOT = 13;
+const LIGHTEST_TONE = TONE_PER_ROOT * Math.sqrt(100 + DARK_COAT_LIGHTNESS);
 
 export type Field = Grid<Float32Array>;
 
@@ -30,11 +34,13 @@ export interface Study {
   scale: number;
   /** From 0 to 1, smoothed. */
   cover: Field;
+  coarseCover: Field;
   lightness: Field;
-  /** Tone runs to about 100 like lightness. */
+  /** Tone spans about 100, like lightness. */
   fineTone: Field;
-  /** Tone, and CIELAB's a and b. */
-  coarse: [Field, Field, Field];
+  /** CIELAB's a and b. */
+  fineHues: [Field, Field];
+  coarseTone: Field;
   broadTone: Field;
 }
 
@@ -73,17 +79,20 @@ export function* studySubject(subject: Picture, sizeMm: number): Task<Study> {
   const [alpha, tone, a, b, lightness] = yield* weightedPlanes(pictureWithin(inner, framed));
   const fineCover = yield* blur(alpha, SIGMAS_PX.fine);
   const cover = yield* blur(alpha, SIGMAS_PX.coarse);
-  const coarse: Field[] = [];
-  for (const plane of [tone, a, b]) coarse.push(yield* dividedBy(yield* blur(plane, SIGMAS_PX.coarse), cover));
+  const fine = function* (plane: Field): Task<Field> {
+    return yield* dividedBy(yield* blur(plane, SIGMAS_PX.fine), fineCover);
+  };
   return {
     width: alpha.width,
     height: alpha.height,
     pixelMm: sizeMm / sidePx,
     scale: sidePx / Math.max(subject.width, subject.height),
     cover: fineCover,
+    coarseCover: cover,
     lightness,
-    fineTone: yield* dividedBy(yield* blur(tone, SIGMAS_PX.fine), fineCover),
-    coarse: [coarse[0], coarse[1], coarse[2]],
+    fineTone: yield* fine(tone),
+    fineHues: [yield* fine(a), yield* fine(b)],
+    coarseTone: yield* dividedBy(yield* blur(tone, SIGMAS_PX.coarse), cover),
     broadTone: yield* dividedBy(yield* blur(tone, SIGMAS_PX.broad), yield* blur(alpha, SIGMAS_PX.broad)),
   };
 }
@@ -97,4 +106,13 @@ export function valueAt({ width, values }: Field, x: number, y: number): number 
   const upper = values[at] + right * (values[at + 1] - values[at]);
   const lower = values[at + width] + right * (values[at + width + 1] - values[at + width]);
   return upper + (y - 0.5 - top) * (lower - upper);
+}
+
+/** As light as can be off the subject, so that a search for something dark stays on it. */
+export function toneAt({ cover, fineTone }: Study, { x, y }: Point): number {
+  return valueAt(cover, x, y) > 0.5 ? valueAt(fineTone, x, y) : LIGHTEST_TONE;
+}
+
+export function paintRing(grid: Grid<Uint8Array | Int32Array>, ring: Point[], value: number): void {
+  paintRings({ ...grid, originX: 0, originY: 0, pixelSize: 1 }, [ringOfPoints(ring)], value);
 }
