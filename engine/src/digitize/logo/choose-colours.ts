@@ -10,9 +10,9 @@ import { findFades, softSeams } from './merge-shades';
 import { relabel, standing, type Patch, type Patchwork } from './patchwork';
 
 /** Without a count from the user. Each is a change of thread by hand on most machines. */
-const MOST_COLOURS = 9;
+const MOST_COLOURS = 10;
 /** In CIEDE2000: the gap that earns a thread for a shade of a gradient, and that no small area needs more than. */
-const SAME_SHADE = 11;
+const SAME_SHADE = 8.5;
 const ALWAYS_DISTINCT = 22;
 /** A colour with less area must differ more, the smaller it is. */
 const MINOR_FLAT_MM2 = 40;
@@ -22,6 +22,8 @@ const SHADING_SOFT_SHARE = 0.12;
 /** A colour that covers less is not worth a change of thread. */
 const LEAST_COLOUR_MM2 = 0.5;
 const MOST_TRACE_SHARE = 0.02;
+/** A shade that reaches no deeper than this from its soft seams is texture. */
+const MOTTLED_DEPTH_MM = 2.5;
 const WIDEST_LINE_MM = 1.3;
 
 export interface LogoColour {
@@ -34,6 +36,8 @@ export interface LogoColour {
 
 interface UsedInk extends PictureColour {
   label: number;
+  /** From 0 for broad bands to 1 for blotches and flecks. */
+  mottling: number;
   /** If it is found only in lines, the labels that they mostly lie against. */
   groundsOfLines?: number[];
 }
@@ -54,6 +58,7 @@ function surveyInk(own: Patch[], ink: PictureColour, rgbs: Rgb[], pxPerMm: numbe
   const isLines = (2 * areaPx) / borderPx < WIDEST_LINE_MM * pxPerMm;
   return {
     label: own[0].label,
+    mottling: Math.min(1, ((MOTTLED_DEPTH_MM * pxPerMm * softPx) / areaPx) ** 2),
     lab: isShading && !isLines ? labOfRgb(red, green, blue) : ink.lab,
     share,
     evenShare: share,
@@ -95,7 +100,7 @@ export function* chooseColours(
     const isTrue = minor.isFlat && (minor.groundsOfLines?.includes(major.label) ?? true);
     const gap = isTrue
       ? SAME_FLAT_COLOUR * Math.max(1, MINOR_FLAT_MM2 / areaMm2) ** 0.4
-      : SAME_SHADE * (count ? 0.6 : 1) * Math.max(0.8, (MINOR_SHADE_MM2 / areaMm2) ** 0.2);
+      : SAME_SHADE * (count ? 0.7 : 1) * (1 + minor.mottling) * Math.max(0.8, (MINOR_SHADE_MM2 / areaMm2) ** 0.2);
     return Math.min(ALWAYS_DISTINCT, gap);
   };
   const { colours, indices } = yield* joinClosest(used, neededGap, count ?? MOST_COLOURS);

@@ -19,8 +19,11 @@ const LEAST_LONE_PIXELS = 3;
 /** How far from a dot or comma its letter lies. */
 const COMPANY_MM = [0.5, 0.8, 1.1, 1.5, 2, 2.6];
 const COMPASS = Array.from({ length: 16 }, (_, i) => [Math.sin((i * Math.PI) / 8), Math.cos((i * Math.PI) / 8)]);
-/** Thread is wider than this, so a thinner strip along the edge between two colours is sewn only if it is a dark outline. */
+/** Thread is wider than this, so a thinner strip along the edge between two colours is sewn only if it stands out from both. */
 const FRINGE_MM = 0.42;
+/** A pale rim that is thinner than either of these is what a poor cut-out left of the background. */
+const WIDEST_HALO_MM = 0.25;
+const WIDEST_HALO_PX = 1.7;
 const OUTLINE_DARKNESS = 14;
 const LEAST_OUTLINE_MM = 5;
 /** A line has this share of its border on one colour, and this contrast. */
@@ -65,7 +68,8 @@ function hasCompany({ patches, found, pxPerMm }: Patchwork, patch: Patch): boole
 }
 
 function isFringe(patch: Patch, { pxPerMm }: Patchwork, { labs, contrasts }: Colours): boolean {
-  if (meanWidthPx(patch) >= FRINGE_MM * pxPerMm) return false;
+  const widthPx = meanWidthPx(patch);
+  if (widthPx >= FRINGE_MM * pxPerMm) return false;
   const border = borderPx(patch);
   const lengths = labs.map(() => 0);
   patch.seams.forEach(({ lengthPx }, { label }) => (lengths[label] += lengthPx));
@@ -74,9 +78,7 @@ function isFringe(patch: Patch, { pxPerMm }: Patchwork, { labs, contrasts }: Col
   if (patch.label === BARE) return false;
   const standsOut = (sign: number): boolean => {
     const isBehind = (label: number): boolean =>
-      label === BARE
-        ? sign > 0
-        : sign * (labs[label][0] - labs[patch.label][0]) >= OUTLINE_DARKNESS * (sign > 0 ? 1 : 2);
+      label === BARE ? sign > 0 || widthPx >= Math.max(WIDEST_HALO_PX, WIDEST_HALO_MM * pxPerMm) : sign * (labs[label][0] - labs[patch.label][0]) >= OUTLINE_DARKNESS * (sign > 0 ? 1 : 2);
     return (
       lengths.reduce((sum, length, label) => sum + (isBehind(label) ? length : 0), 0) >= LINE_GROUND_SHARE * border
     );

@@ -1,4 +1,4 @@
-import { quickDifferenceSquared } from '../../lib/colour/difference';
+import { chroma, quickDifferenceSquared } from '../../lib/colour/difference';
 import { isBlack } from '../../lib/colour/family';
 import { labOfRgb, rgbOfLab, type Lab, type Rgb } from '../../lib/colour/lab';
 import { groupShades, type PictureColour } from '../../lib/colour/picture-colour';
@@ -18,6 +18,7 @@ const MOST_INKS = 20;
 export const SAME_FLAT_COLOUR = 4.5;
 const SAME_SHADE = 9;
 const SAME_TINT = 20;
+const TINTED_WHITE = { lightness: 86, chroma: 17 };
 /** Thread shows no difference between blacks. */
 export const SAME_BLACK = 20;
 /** A shade with this part and this much of it in even areas is really there. Any other may be a faded line. */
@@ -105,6 +106,12 @@ function* withoutFaded(
   return kept.length > 0 ? kept.map((index) => shades[index]) : shades.slice(0, 1);
 }
 
+/** A lossy file tints thin white lines with the colour of their ground. */
+function untinted(ink: PictureColour): PictureColour {
+  const isTinted = ink.evenShare < PROOFS[0].evenPart * ink.share && ink.lab[0] > TINTED_WHITE.lightness && chroma(ink.lab) < TINTED_WHITE.chroma;
+  return isTinted ? { ...ink, lab: [ink.lab[0], 0, 0] } : ink;
+}
+
 function neededGap(minor: PictureColour, major: PictureColour): number {
   if (isBlack(minor.lab) && isBlack(major.lab)) return SAME_BLACK;
   // Lossy files smear the colour of thin lines, so there a difference must be more than a tint.
@@ -118,5 +125,5 @@ function neededGap(minor: PictureColour, major: PictureColour): number {
 export function* findInks(picture: GroundedPicture, slopes: Slopes, subjectMm2: number): Task<PictureColour[]> {
   const shades = yield* groupShades(yield* countShades(picture, slopes));
   const inks = yield* withoutFaded(shades, picture, slopes, subjectMm2);
-  return (yield* joinClosest(inks, neededGap, MOST_INKS)).colours;
+  return (yield* joinClosest(inks.map(untinted), neededGap, MOST_INKS)).colours;
 }

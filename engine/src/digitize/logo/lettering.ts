@@ -1,7 +1,9 @@
+import type { StitchType } from '../../design/choices';
 import type { Rgb } from '../../lib/colour/lab';
 import { centreOf, longestSide, type Bounds } from '../../lib/geometry/bounds';
 import { distanceBetween } from '../../lib/geometry/point';
 import { rootOf } from '../../lib/raster/components';
+import { quantile } from '../../lib/raster/quantile';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { rgbGap } from '../picture/pixels';
 import { BARE } from '../trace/label-map';
@@ -19,6 +21,13 @@ const MOST_PITCH_SIZES = 1.5;
 const MOST_COLOUR_SHARE = 0.3;
 const LEAST_LETTERS = 3;
 const MOST_LETTERS = 600;
+/** Satin is a millimetre wide at least, which would close the counters of anything smaller and thinner than these. */
+const SATIN_FROM = [
+  { heightMm: 3.8, strokeMm: 0.38 },
+  { heightMm: 3.2, strokeMm: 0.6 },
+  { heightMm: 0, strokeMm: 0.8 },
+];
+const SURELY_SATIN_MM = 1.5;
 
 interface Letter {
   patch: Patch;
@@ -33,7 +42,7 @@ function letterOf(patch: Patch, pxPerMm: number): Letter[] {
     other[1].lengthPx > one[1].lengthPx ? other : one,
   );
   const countersPx = [...patch.seams].reduce(
-    (sum, [{ areaPx }, seam]) => sum + (areaPx < patch.areaPx ? seam.lengthPx : 0),
+    (sum, [{ bounds }, seam]) => sum + (longestSide(bounds) < sizePx ? seam.lengthPx : 0),
     0,
   );
   const isOnGround =
@@ -78,4 +87,14 @@ export function unifyRows(patchwork: Patchwork, rows: Patch[][]): void {
     const { label } = row.reduce((one, other) => (areaOf(other) > areaOf(one) ? other : one));
     for (const patch of row) if (!patch.host && patch.label !== label) relabel(patchwork, patch, label);
   }
+}
+
+/** One stitch for all of a row, so that no letter is bolder than the next: a line along their middles, or satin. */
+export function stitchOfRow(row: Patch[], pxPerMm: number): StitchType | undefined {
+  const strokeMm = quantile(row.map(meanWidthPx), 0.5) / pxPerMm;
+  const heightMm =
+    quantile(
+      row.map(({ bounds }) => longestSide(bounds)), 0.85) / pxPerMm;
+  if (strokeMm >= SURELY_SATIN_MM) return undefined;
+  return SATIN_FROM.some((least) => heightMm >= least.heightMm && strokeMm >= least.strokeMm) ? 'satin' : 'outline';
 }

@@ -1,4 +1,5 @@
 import type { ShapePart } from '../../design/artwork';
+import type { StitchType } from '../../design/choices';
 import { hexOfRgb } from '../../lib/colour/lab';
 import type { Bounds } from '../../lib/geometry/bounds';
 import { ringBounds, type Ring } from '../../lib/geometry/rings';
@@ -8,6 +9,7 @@ import { BARE } from '../trace/label-map';
 import { outlineRegions } from '../trace/outline-regions';
 import type { Speck } from './drop-specks';
 import { enlargeLabels } from './enlarge-labels';
+import { stitchOfRow } from './lettering';
 import { paintPatches } from './patchwork';
 import type { TracedPatches } from './trace-patches';
 
@@ -20,6 +22,7 @@ const MOST_ENLARGEMENT = 8;
 const MOST_LEFT_OUT = 40;
 const LEAST_SPECK_MM2 = 0.08;
 const SPECK_CORNERS = 8;
+const SAME_BOX_PX = 2.5;
 /** The ground reaches this far round the design. */
 const GROUND_MARGIN_MM = 3;
 
@@ -48,6 +51,20 @@ function frameRound(rings: Ring[], marginPx: number): Ring {
   const { minX, minY, maxX, maxY } = ringBounds(rings.flatMap((ring) => [...ring]));
   const [left, top, right, bottom] = [minX - marginPx, minY - marginPx, maxX + marginPx, maxY + marginPx];
   return Float32Array.of(left, top, right, top, right, bottom, left, bottom);
+}
+
+/** Finds the stitch of the letter that has a label and about a box. */
+function letterStitches({ rows, patchwork }: TracedPatches): (label: number, box: Bounds) => StitchType | undefined {
+  const letters = rows.flatMap((row) => {
+    const stitchType = stitchOfRow(row, patchwork.pxPerMm);
+    return stitchType ? row.map(({ label, bounds }) => ({ label, bounds, stitchType })) : [];
+  });
+  const sides = ['minX', 'minY', 'maxX', 'maxY'] as const;
+  return (label, box) =>
+    letters.find(
+      (letter) =>
+        letter.label === label && sides.every((side) => Math.abs(letter.bounds[side] - box[side]) < SAME_BOX_PX),
+    )?.stitchType;
 }
 
 /** The patches as Parts in the label map's pixels, largest first, and then what was left out. */
@@ -82,14 +99,17 @@ export function* outlinePatches(traced: TracedPatches, groundRgb?: string): Task
   for (const region of regions) region.rings = region.rings.map((ring) => ring.map((value) => value / factor));
   const [outside, ...holes] = regions.filter(({ label }) => label === groundLabel);
   const largestFirst = (some: typeof regions): typeof regions => some.sort((one, other) => other.areaPx - one.areaPx);
+  const stitchOf = letterStitches(traced);
   const hexOf = (label: number): string => hexOfRgb(...colours[label - 1].rgb);
   const parts = largestFirst(regions.filter(({ label }) => label !== groundLabel)).map(
     ({ label, rings }): ShapePart => {
       const { isFlat, fadesInto } = colours[label - 1];
+      const stitchType = stitchOf(label, ringBounds(rings[0]));
       return {
         rgb: hexOf(label),
         rings,
         isShading: !isFlat,
+        ...(stitchType && { stitchType }),
         ...(fadesInto.length > 0 && { fadesInto: fadesInto.map(hexOf) }),
       };
     },

@@ -94,10 +94,10 @@ export function* tracePatches(
   yield* mergeShades(patchwork, rgbs);
   yield* joinFaded(patchwork, rgbs, sourcePixelPx);
   if (groundLabel) settleGround(patchwork, groundLabel, inks, ground);
-  const rows = yield* findRows(patchwork, rgbs);
-  unifyRows(patchwork, rows);
+  unifyRows(patchwork, yield* findRows(patchwork, rgbs));
   const specks = yield* dropSpecks(patchwork, { ...labelColours(labs), rgbs });
   const colours = yield* chooseColours(patchwork, inks, rgbs, threadCount);
+  const rows = yield* findRows(patchwork, [picture.ground, ...colours.map(({ rgb }) => rgb)]);
   const { width, height } = sizeWithLongestSide(subject, sidePx);
   const subjectPx = transformBounds(
     { minX: 0, minY: 0, maxX: width, maxY: height },

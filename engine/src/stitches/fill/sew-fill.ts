@@ -8,7 +8,7 @@ import { runHoles } from '../run';
 import { placeHoles } from './place-holes';
 import { locate, mapRows, rowY, scanRows, type RowMap, type Section } from './row-map';
 import { travelLine } from './row-travel';
-import { addTatami } from './tatami';
+import { addTatami, type RowStyle } from './tatami';
 import { addUnderlay, type Underlay } from './underlay';
 
 /** Half the trade's 0.4 mm spacing, because the return row lies between two that go the same way. */
@@ -25,6 +25,8 @@ export interface FillOptions {
   rowPitchMm?: number;
   /** Each row is one stitch from edge to edge, split only where it would snag. */
   isSatin?: boolean;
+  /** How far the row that ends at (x, y), heading along the unit vector (wayX, wayY), runs on past the edge. */
+  overrunMm?: (x: number, y: number, wayX: number, wayY: number, row: number) => number;
   underlay?: Underlay;
   /** The outline grown under its neighbours, by `offsetRing`. The top stitching fills it; the underlay does not. */
   lappedRings?: number[][];
@@ -107,6 +109,15 @@ function nearestMap(maps: RowMap[], point: Point): RowMap {
   return maps[gaps.indexOf(Math.min(...gaps))];
 }
 
+function rowStyleOf({ angleRad, isSatin, overrunMm }: FillOptions): RowStyle {
+  const [cos, sin] = [Math.cos(angleRad), Math.sin(angleRad)];
+  return {
+    isSatin,
+    overrunMm:
+      overrunMm && ((x, y, way, row) => overrunMm(x * cos - y * sin, x * sin + y * cos, way * cos, way * sin, row)),
+  };
+}
+
 /** Left free, a thread starts in the top row and ends in the bottom one. */
 function* sewPart(
   map: RowMap,
@@ -127,7 +138,7 @@ function* sewPart(
     map,
     locate(map, { x: level[level.length - 2], y: level[level.length - 1] }),
     exit,
-    options.isSatin,
+    rowStyleOf(options),
   );
   return yield* placeHoles(level, angleRad);
 }

@@ -16,6 +16,12 @@ const STEP_MM = 1;
 const LEAST_LAPPED_ROWS = 4;
 const ROWS_PER_CHUNK = 48;
 
+export interface RowStyle {
+  isSatin?: boolean;
+  /** How far the row that ends at (x, y), going right (1) or left (-1), runs on past the edge. */
+  overrunMm?: (x: number, y: number, way: number, row: number) => number;
+}
+
 interface Row {
   row: number;
   span: number;
@@ -77,10 +83,7 @@ function rowEnd(row: Row, next: Row, goesRight: boolean): number {
 }
 
 /** Sews a row from the last hole, where the row before it ended: the turn takes one hole, right on the edge. */
-function addTatamiRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: boolean): void {
-  const y = rowY(map, row.row);
-  const endX = rowEnd(row, next, goesRight);
-  const way = goesRight ? 1 : -1;
+function addTatamiRow(holes: number[], map: RowMap, y: number, endX: number, way: number): void {
   const start = holes[holes.length - 2] * way + TURN_CLEARANCE_MM;
   const end = endX * way - TURN_CLEARANCE_MM;
   const shift = ((Math.floor(y / map.pitch) % STAGGER_ROWS) / STAGGER_ROWS) * TATAMI_STITCH_MM * way;
@@ -91,8 +94,13 @@ function addTatamiRow(holes: number[], map: RowMap, row: Row, next: Row, goesRig
   holes.push(endX, y);
 }
 
-function addSatinRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: boolean): void {
-  addLongStitch(holes, rowEnd(row, next, goesRight), rowY(map, row.row), row.row);
+function addRow(holes: number[], map: RowMap, row: Row, next: Row, goesRight: boolean, style: RowStyle): void {
+  const y = rowY(map, row.row);
+  const way = goesRight ? 1 : -1;
+  const edgeX = rowEnd(row, next, goesRight);
+  const endX = style.overrunMm && next !== row ? edgeX + way * style.overrunMm(edgeX, y, way, row.row) : edgeX;
+  if (style.isSatin) addLongStitch(holes, endX, y, row.row);
+  else addTatamiRow(holes, map, y, endX, way);
 }
 
 function endOf({ row, span, left, right }: Row, isRight: boolean): RowPlace {
@@ -104,8 +112,13 @@ function isNearerRight({ left, right }: Row, x: number): boolean {
 }
 
 /** Adds the top stitching of the sections that are connected to `exit`, as one thread from `start` to there. */
-export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: RowPlace, isSatin = false): Task<void> {
-  const addRow = isSatin ? addSatinRow : addTatamiRow;
+export function* addTatami(
+  holes: number[],
+  map: RowMap,
+  start: RowPlace,
+  exit: RowPlace,
+  style: RowStyle = {},
+): Task<void> {
   const root = splitSection(map, map.sectionOfSpan[exit.span], exit.row);
   const fedBy = feeders(root);
   const sewn = new Set<Section>();
@@ -120,7 +133,7 @@ export function* addTatami(holes: number[], map: RowMap, start: RowPlace, exit: 
     appendPoints(holes, runHoles(travelLine(map, here, endOf(rows[0], startsRight), sewn)!));
     yield* inChunks(rows.length, ROWS_PER_CHUNK, (from, to) => {
       for (let i = from; i < to; i++)
-        addRow(holes, map, rows[i], rows[Math.min(last, i + 1)], (i % 2 === 1) === startsRight);
+        addRow(holes, map, rows[i], rows[Math.min(last, i + 1)], (i % 2 === 1) === startsRight, style);
     });
     sewn.add(section);
     here = endOf(rows[last], startsRight !== keepsWay);

@@ -1,5 +1,6 @@
 import type { Task } from '../../../lib/tasks/task';
 import type { Border, Edge } from './borders';
+import { findGradients } from './fades';
 import type { Piece } from './piece';
 import { NO_PIECE, pieceAt, type PieceMap } from './piece-map';
 
@@ -85,6 +86,16 @@ export function* chooseAngles(pieces: Piece[], borders: Border[], map: PieceMap)
   const fills = pieces.filter(({ network }) => !network).sort((a, b) => b.areaMm2 - a.areaMm2);
   const anglesRad = pieces.map(() => 0);
   const chosen = new Map<number, number>();
+  for (const { fills: bands, angleRad } of findGradients(pieces, borders)) {
+    const across = Math.round(angleRad / STEP_RAD) + STEPS;
+    const [step] = [across, across + 1, across - 1]
+      .map((each) => each % STEPS)
+      .sort((a, b) => STEP_COSTS[a] - STEP_COSTS[b]);
+    for (const index of bands) {
+      chosen.set(index, step);
+      anglesRad[index] = step * STEP_RAD;
+    }
+  }
   for (const { index, directionDeg } of fills) {
     if (directionDeg === undefined) continue;
     anglesRad[index] = ((((directionDeg % 180) + 180) % 180) * Math.PI) / 180;

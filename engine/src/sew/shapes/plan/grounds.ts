@@ -1,7 +1,9 @@
+import { quantile } from '../../../lib/raster/quantile';
 import type { Task } from '../../../lib/tasks/task';
+import type { StrokeNetwork } from '../../../stitches/strokes/stroke-network';
 import type { Border, Edge } from './borders';
 import { joinAreas } from './join-areas';
-import { pieceOf, type Piece } from './piece';
+import { cutOf, type Piece } from './piece';
 import { NO_PIECE } from './piece-map';
 
 /** An arm with this much of its sides under later colours is background showing between details, not a stroke. */
@@ -10,6 +12,8 @@ const GROUND_SHARE = 0.65;
 const BACKDROP_SHARE = 0.3;
 const NARROWEST_BACKDROP_MM = 3.5;
 const DETAIL_WIDTH_SHARE = 0.6;
+const NARROWEST_SETTING_MM = 2.6;
+const UNEVEN_WIDTHS = 1.9;
 
 function isBackdrop(widthMm: number, pieces: Piece[], { edges }: Border): boolean {
   if (widthMm < NARROWEST_BACKDROP_MM) return false;
@@ -17,6 +21,18 @@ function isBackdrop(widthMm: number, pieces: Piece[], { edges }: Border): boolea
   const isByDetail = ({ neighbour }: Edge): boolean =>
     neighbour !== NO_PIECE && (pieces[neighbour].network?.widthMm ?? Infinity) < DETAIL_WIDTH_SHARE * widthMm;
   return lengthOf(edges.slice(1).flat().filter(isByDetail)) >= BACKDROP_SHARE * lengthOf(edges.flat());
+}
+
+/** The disc round an emblem swells and narrows, where an outline keeps its width. */
+function isSetting({ widthMm, strokes }: StrokeNetwork, { edges }: Border): boolean {
+  const holes = edges.slice(1).flat();
+  if (
+    widthMm < NARROWEST_SETTING_MM ||
+    2 * holes.filter(({ neighbour }) => neighbour !== NO_PIECE).length <= holes.length
+  )
+    return false;
+  const widthsMm = strokes.flatMap(({ stations }) => stations.map((station) => station.widthMm));
+  return quantile(widthsMm, 0.9) > UNEVEN_WIDTHS * quantile(widthsMm, 0.1);
 }
 
 function isCoveredArm(piece: Piece, pieces: Piece[], { sharedMm }: Border, ranks: Int32Array): boolean {
@@ -39,7 +55,9 @@ export function* joinGrounds(pieces: Piece[], borders: Border[], ranks: Int32Arr
     return (
       !!network &&
       !stitchType &&
-      (isCoveredArm(piece, pieces, borders[index], ranks) || isBackdrop(network.widthMm, pieces, borders[index]))
+      (isCoveredArm(piece, pieces, borders[index], ranks) ||
+        isBackdrop(network.widthMm, pieces, borders[index]) ||
+        isSetting(network, borders[index]))
     );
   };
   const grounds = new Set(pieces.filter(isGround));
@@ -53,7 +71,7 @@ export function* joinGrounds(pieces: Piece[], borders: Border[], ranks: Int32Arr
   const joined = kept.map((piece, index) => ({ ...piece, index }));
   for (const parts of partsByShape.values()) {
     for (const area of yield* joinAreas(parts.map(({ outline }) => outline))) {
-      joined.push(pieceOf(area, { ...parts[0], index: joined.length, network: undefined }));
+      joined.push({ ...parts[0], ...cutOf(area), index: joined.length });
     }
   }
   return joined;

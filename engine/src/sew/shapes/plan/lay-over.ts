@@ -9,7 +9,8 @@ const LEAST_OVERLAP_SHARE = 0.05;
 
 interface Layer {
   rings: Ring[];
-  isOnTop?: boolean;
+  threadIndex: number;
+  overThreads?: number[];
 }
 
 function mayOverlap([first]: Ring[], [second]: Ring[]): boolean {
@@ -22,7 +23,7 @@ export function* layOver<Shape extends Layer>(shapes: Shape[], added: Shape[]): 
   for (const top of added) {
     const covering = orientRings(top.rings);
     const laid: Shape[] = [];
-    let isOnTop = false;
+    const overThreads: number[] = [];
     for (const shape of shapes) {
       const rest = mayOverlap(shape.rings, covering)
         ? subtractRings(orientRings(shape.rings), covering)
@@ -30,10 +31,10 @@ export function* layOver<Shape extends Layer>(shapes: Shape[], added: Shape[]): 
       const hiddenMm2 = rest.reduce((left, rings) => left - areaOfRings(rings), areaOfRings(shape.rings));
       const isHidden = hiddenMm2 > LEAST_OVERLAP_SHARE * Math.min(areaOfRings(covering), areaOfRings(shape.rings));
       laid.push(...(isHidden ? rest.map((rings) => ({ ...shape, rings })) : [shape]));
-      isOnTop ||= isHidden;
+      if (isHidden) overThreads.push(shape.threadIndex);
       yield;
     }
-    shapes = [...laid, { ...top, isOnTop }];
+    shapes = [...laid, overThreads.length > 0 ? { ...top, overThreads } : top];
   }
   return shapes;
 }

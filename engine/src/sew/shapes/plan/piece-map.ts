@@ -17,7 +17,8 @@ export function* mapPieces(pieces: Piece[], { widthMm, heightMm }: SizeMm): Task
   const box = { minX: -widthMm / 2, minY: -heightMm / 2, maxX: widthMm / 2, maxY: heightMm / 2 };
   const frame = frameAround(box, Math.max(FINEST_PIXEL_MM, Math.sqrt((widthMm * heightMm) / MOST_PIXELS)), MARGIN_PX);
   const map = { ...frame, values: new Int32Array(frame.width * frame.height) };
-  for (const piece of pieces) {
+  const isOverlay = ({ overThreads }: Piece): number => Number(!!overThreads);
+  for (const piece of [...pieces].sort((one, other) => isOverlay(one) - isOverlay(other))) {
     yield;
     paintRings(map, piece.outline, piece.index + 1);
   }

@@ -1,18 +1,19 @@
+import { sumOf } from '../../../lib/sum';
 import type { Task } from '../../../lib/tasks/task';
 import type { Border } from './borders';
 import { findInlays } from './inlays';
 import type { Piece } from './piece';
 import { NO_PIECE } from './piece-map';
+import { spareBlocks } from './spare-blocks';
 
 // What it costs, for each millimetre of their border, to sew a piece before the neighbour that belongs under it.
 const STROKE_UNDER_FILL = 1;
 const LINE_UNDER_ANYTHING = 2;
+const OVERLAY_UNDER_GROUND = 40;
 const STROKE_UNDER_STROKE = 0.3;
 const SMALL_FILL_UNDER_LARGE = 0.1;
 /** In the same units: a thread is sewn a second time only to save more than this. */
 const COLOUR_CHANGE_COST = 90;
-/** In the same units, for a whole border however short: what must lie on top is worth a colour change. */
-const BURIED_COST = 2 * COLOUR_CHANGE_COST;
 /** In the same units: a piece with nothing later around it cannot be reached without a trim. */
 const TRIM_COST = 6;
 /** A stroke this thin would be buried by a neighbour's compensation. */
@@ -34,7 +35,12 @@ interface Scene {
   groundThreads: (number | undefined)[];
 }
 
+function liesOn({ overThreads }: Piece, { threadIndex }: Piece): boolean {
+  return !!overThreads?.includes(threadIndex);
+}
+
 function gainOnTop(piece: Piece, other: Piece, { lightness, groundThreads }: Scene): number {
+  if (liesOn(piece, other) !== liesOn(other, piece)) return (liesOn(piece, other) ? 1 : -1) * OVERLAY_UNDER_GROUND;
   if (!piece.network && !other.network) return Math.sign(other.areaMm2 - piece.areaMm2) * SMALL_FILL_UNDER_LARGE;
   // The gaps between small letters are as thin as the letters, and may be darker, but they are no outlines.
   const inlaid =
@@ -55,10 +61,7 @@ function gainsOf(piece: Piece, { sharedMm }: Border, scene: Scene): Map<number, 
   const borderMm = [...sharedMm.values()].reduce((sum, lengthMm) => sum + lengthMm, 0);
   for (const [neighbour, lengthMm] of sharedMm) {
     if (neighbour === NO_PIECE || pieces[neighbour].threadIndex === piece.threadIndex) continue;
-    const other = pieces[neighbour];
-    const layer = Number(!!piece.isOnTop) - Number(!!other.isOnTop);
-    const gain = lengthMm * (gainOnTop(piece, other, scene) - (2 * TRIM_COST) / borderMm);
-    gains.set(neighbour, layer === 0 ? gain : layer * (BURIED_COST + lengthMm));
+    gains.set(neighbour, lengthMm * (gainOnTop(piece, pieces[neighbour], scene) - (2 * TRIM_COST) / borderMm));
   }
   return gains;
 }
@@ -108,15 +111,31 @@ function raiseBuriedStrokes(blocks: Block[], gains: Gains): Block[] {
   const ranks = blockRanks(blocks);
   const gainAtEnd = ({ index }: Piece): number =>
     [...gains[index]].reduce((sum, [neighbour, gain]) => sum + (ranks[neighbour] > ranks[index] ? gain : 0), 0);
-  const raised: Block[] = [];
-  const kept = blocks.map((block) => {
-    const buried = new Set(block.filter((piece) => (piece.network || piece.isOnTop) && gainAtEnd(piece) > 0));
-    const gain = [...buried].reduce((sum, piece) => sum + gainAtEnd(piece), 0);
-    if (gain < COLOUR_CHANGE_COST || buried.size === block.length) return block;
-    raised.push([...buried]);
-    return block.filter((piece) => !buried.has(piece));
-  });
-  return [...kept, ...raised];
+  const raised = blocks
+    .map((block) => ({ block, buried: block.filter((piece) => piece.network && gainAtEnd(piece) > 0) }))
+    .map(({ block, buried }) => ({ buried, gain: buried.length < block.length ? sumOf(buried.map(gainAtEnd)) : 0 }))
+    .filter(({ gain }) => gain >= COLOUR_CHANGE_COST)
+    .sort((one, other) => other.gain - one.gain)
+    .slice(0, spareBlocks(blocks.length))
+    .map(({ buried }) => buried);
+  const moved = new Set(raised.flat());
+  return [...blocks.map((block) => block.filter((piece) => !moved.has(piece))), ...raised];
+}
+
+/** A ground is sewn right under what lies on it, so that must come later, whatever it costs. */
+function raiseOverlays(blocks: Block[], pieces: Piece[], borders: Border[]): Block[] {
+  const ranks = blockRanks(blocks);
+  const raised = blocks.map((): Block => []);
+  const added: Block = [];
+  for (const piece of blocks.flat()) {
+    const grounds = [...borders[piece.index].sharedMm.keys()].filter(
+      (other) => other !== NO_PIECE && liesOn(piece, pieces[other]),
+    );
+    const least = Math.max(ranks[piece.index], ...grounds.map((ground) => ranks[ground]));
+    const rank = blocks.findIndex(([{ threadIndex }], place) => place >= least && threadIndex === piece.threadIndex);
+    (raised[rank] ?? added).push(piece);
+  }
+  return [...raised.filter((block) => block.length > 0), ...blocksByThread(added)];
 }
 
 function joinSameThreads(blocks: Block[]): Block[] {
@@ -143,5 +162,5 @@ export function* orderBlocks(pieces: Piece[], borders: Border[], lightness: numb
   yield;
   const once = arrange(blocksByThread(pieces), gains);
   yield;
-  return joinSameThreads(arrange(raiseBuriedStrokes(once, gains), gains));
+  return joinSameThreads(raiseOverlays(arrange(raiseBuriedStrokes(once, gains), gains), pieces, borders));
 }

@@ -12,6 +12,7 @@ const TOUCHING_MM = 0.45;
 const PLAIN_HOP_MM: Record<StitchPlan['source'], number> = { logo: 0.8, drawing: 1.2, lettering: 0.8 };
 /** A thread between two separate letters shows unless their satins meet. */
 const LETTERS_MEET_MM = 0.25;
+const DOT_MM2 = 0.8;
 /** A link may be longer over a later colour, or an earlier one of about its own lightness. */
 const FAINT_HOP_MM = 2;
 const FAINT_LIGHTNESS_GAP = 15;
@@ -29,8 +30,12 @@ function isFaint(
   });
 }
 
-function bridgesLetters({ source, pieces }: StitchPlan, { from, to, gapMm }: NearPair): boolean {
-  return source === 'lettering' && pieces[from].shapeIndex !== pieces[to].shapeIndex && gapMm > LETTERS_MEET_MM;
+/** Between a logo's single-line letters a thread reads as one more stroke, and from a dot it makes an l of an i. */
+function bridgesLetters(plan: StitchPlan, pair: NearPair): boolean {
+  const ends = [plan.pieces[pair.from], plan.pieces[pair.to]];
+  if (ends[0].shapeIndex === ends[1].shapeIndex || pair.gapMm <= LETTERS_MEET_MM) return false;
+  const isFine = ends.some(({ stitchType, areaMm2 }) => stitchType === 'outline' || areaMm2 < DOT_MM2);
+  return plan.source === 'lettering' || (plan.source === 'logo' && isFine && !isFaint(plan, pair));
 }
 
 function joinPairs(forest: LinkForest, pairs: NearPair[], canJoin: (pair: NearPair) => boolean): void {

@@ -6,6 +6,7 @@ import { FILL_UNDERLAY } from '../../../stitches/fill/underlay';
 import { crossNetwork } from '../../../stitches/strokes/cross-network';
 import { sewNetwork } from '../../../stitches/strokes/sew-network';
 import type { StrokeNetwork } from '../../../stitches/strokes/stroke-network';
+import { overrunOf } from '../plan/fades';
 import { lapFill, lapSatin } from '../plan/laps';
 import type { Piece } from '../plan/piece';
 import type { StitchPlan } from '../plan/stitch-plan';
@@ -33,5 +34,6 @@ export function* sewerOf(plan: StitchPlan, piece: Piece): Task<Sewer> {
     isSatin: piece.stitchType === 'satin',
     underlay: FILL_UNDERLAY[plan.fabric],
     lappedRings,
+    overrunMm: piece.fadeThreads && overrunOf(piece, plan.pieces, plan.map, plan.ranks),
   });
 }
