@@ -30,7 +30,7 @@ interface Props<Item> {
 }
 
 const SNAP_POINTS = ['88%'];
-const LOW_SNAP_POINTS = ['58%', '88%'];
+const LOW_SNAP_POINTS = ['62%', '88%'];
 /** Over the side panel of a working screen. */
 const PANEL_STYLE = { position: 'absolute', top: 0, bottom: 0, right: 0, width: 360 } as const;
 

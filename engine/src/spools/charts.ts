@@ -1,4 +1,5 @@
 import type { ChartId } from '../design/choices';
+import { spoolKey } from '../design/same-spool';
 import type { Thread } from '../design/thread';
 import brother from './charts/brother-61.json';
 import janome from './charts/janome-78.json';
@@ -29,11 +30,14 @@ const ROBISON_ANTON_CAST: CastAnchor[] = [
 ];
 
 const formerRgbs = new Map<Thread, string>();
+const byFormerKey = new Map<string, Thread>();
 
 function chartOf(chartName: string, brand: string, rows: ChartRow[], cast: CastAnchor[] = []): ThreadChart {
   const threads = rows.map(({ code, name, rgb, formerRgb = rgb }) => {
     const thread = { code, name, rgb: correctCast(code, rgb, cast), brand };
-    if (thread.rgb !== formerRgb) formerRgbs.set(thread, formerRgb);
+    if (thread.rgb === formerRgb) return thread;
+    formerRgbs.set(thread, formerRgb);
+    byFormerKey.set(spoolKey({ ...thread, rgb: formerRgb }), thread);
     return thread;
   });
   return { name: chartName, brand, threads, matchable: threads.filter((_, index) => !rows[index].doubtful) };
@@ -56,8 +60,5 @@ export function formerRgb(spool: Thread): string | undefined {
 
 /** A saved thread as its chart lists it today, so that one spool is never two. */
 export function asListedToday(thread: Thread): Thread {
-  for (const [spool, rgb] of formerRgbs) {
-    if (rgb === thread.rgb && spool.code === thread.code && spool.brand === thread.brand) return spool;
-  }
-  return thread;
+  return byFormerKey.get(spoolKey(thread)) ?? thread;
 }

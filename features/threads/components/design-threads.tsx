@@ -65,7 +65,7 @@ export function DesignThreads(props: DesignThreadsProps): ReactElement {
     else choose(row, { isSewn: !row.isSewn });
   }
 
-  const unswapped = swap && withoutSwap(element, swap.row);
+  const unswapped = swap && recipe.kind !== 'text' ? withoutSwap(element, swap.row) : undefined;
   return (
     <>
       <View>
