@@ -46,8 +46,9 @@ export function* eraseRuling(ink: Ink): Task<number> {
     for (const line of lines) {
       const edges = edgesReached(line, view, ink);
       const isMargin = edges === 2 && lengthShare(line, view) >= MARGIN_LENGTH_SHARE;
-      if (!isMargin && !(ruling && isLike(line, ruling) && (edges > 0 || ruling.depth < PEN_DEPTH))) continue;
-      eraseLine(line, view, ink);
+      const isRuled = ruling && isLike(line, ruling) && (edges > 0 || ruling.depth < PEN_DEPTH);
+      // A pen may have followed the line for most of its length, so a margin is judged by its faintest stretch.
+      if (isRuled || isMargin) eraseLine(line, isRuled ? depthOf(line) : 1.3 * quantile(line.depths, 0.08), view, ink);
       yield;
     }
   }
@@ -84,10 +85,10 @@ function rulingAmong(long: StraightLine[], view: View): Ruling | undefined {
 }
 
 /** Leaves the line wherever a stroke crosses it or is darker than it. */
-function eraseLine(line: StraightLine, view: View, { onWhite, faintest }: Ink): void {
+function eraseLine(line: StraightLine, depth: number, view: View, { onWhite, faintest }: Ink): void {
   const { alongs, acrosses } = line;
   const { values, across: step } = view;
-  const mostDensity = DRAWN_DEPTH * depthOf(line) + faintest / 2;
+  const mostDensity = DRAWN_DEPTH * depth + faintest / 2;
   const overshootPx = Math.ceil(view.length * EDGE_SHARE * 0.5);
   const end = Math.min(view.length - 1, alongs[alongs.length - 1] + overshootPx);
   const slope = slopeOf(line);

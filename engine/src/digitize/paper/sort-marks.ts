@@ -89,7 +89,7 @@ function addRun(patch: Patch, from: number, to: number, { density, onWhite: { wi
   };
   const middle = (from + to) >> 1;
   const [red, green, blue] = [rgba[4 * middle], rgba[4 * middle + 1], rgba[4 * middle + 2]];
-  const isBrown = red >= green && green >= blue && red < 200;
+  const isBrown = red >= green && green >= blue && (red < 200 || red - blue < 2 * VIVID_LEVELS);
   if (!isBrown && Math.max(red, green, blue) - Math.min(red, green, blue) > VIVID_LEVELS) patch.vividPx += to - from;
   const [left, right] = [from - y * width, to - 1 - y * width];
   const rimEnds = Number(isNearEdge(left, RIM_SHARE)) + Number(isNearEdge(right, RIM_SHARE));

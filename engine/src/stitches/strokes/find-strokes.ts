@@ -1,4 +1,5 @@
 import type { Point } from '../../lib/geometry/point';
+import { along, heading } from '../../lib/geometry/vectors';
 import type { Task } from '../../lib/tasks/task';
 import type { Arm, Joint } from './joints';
 import { resolveJoint, type Resolution } from './resolve-joint';
@@ -13,6 +14,10 @@ import type { Rung, Station, Stroke, StrokeStyle } from './stroke-network';
 const SEAM_RUNGS = 2;
 /** A place this few stations from a stroke's end counts as the end. */
 const END_STATIONS = 5;
+/** A line's lap under another is this many stations long. */
+const LAP_STATIONS = 2;
+/** Half the way between two stations. */
+const MOST_SLIDE_MM = 0.12;
 
 export function nearestStation(stations: Station[], { x, y }: Point): number {
   let nearest = 0;
@@ -50,9 +55,26 @@ function* strokeOver(rungs: Rung[]): Task<Stroke> {
   return { stations: placeStations(smooth), links: [] };
 }
 
+/** Two lines meet in one hole, since there is no satin's width to hide a gap or a step between them. */
+function joinLineEnd({ stations: line, links }: Stroke, at: number, { stations }: Stroke, nearEnd: number): void {
+  const end = stations[nearEnd];
+  if (end.kind === 'satin' || line[at].kind === 'satin' || (nearEnd > 0 && nearEnd < stations.length - 1)) return;
+  if (at > 0 && at < line.length - 1 && !links.some(({ station }) => station === at)) {
+    const way = heading(line[at - 1], line[at + 1]);
+    const slideMm = Math.max(-MOST_SLIDE_MM, Math.min(MOST_SLIDE_MM, along(way, line[at], end)));
+    line[at].x += way.x * slideMm;
+    line[at].y += way.y * slideMm;
+  }
+  end.x = line[at].x;
+  end.y = line[at].y;
+}
+
 function link(over: Stroke, under: Stroke, at: Point): void {
-  const underStation = nearestStation(under.stations, at);
+  const nearest = nearestStation(under.stations, at);
+  const last = under.stations.length - 1;
+  const underStation = Math.min(nearest, last - nearest) > LAP_STATIONS ? nearest : nearest < last - nearest ? 0 : last;
   const overStation = nearestStation(over.stations, at);
+  joinLineEnd(over, overStation, under, underStation);
   over.links.push({ station: overStation, other: under, otherStation: underStation, liesOverOther: true });
   under.links.push({ station: underStation, other: over, otherStation: overStation, liesOverOther: false });
 }

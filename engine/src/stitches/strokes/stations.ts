@@ -26,6 +26,7 @@ function stationOn({ left, right }: Rung): Station {
     widthMm,
     leftPullMm: left.pullMm,
     rightPullMm: right.pullMm,
+    fullness: 1,
     kind: 'satin',
   };
 }

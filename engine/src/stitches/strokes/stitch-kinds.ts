@@ -1,6 +1,6 @@
 import { distanceBetween } from '../../lib/geometry/point';
+import { heading } from '../../lib/geometry/vectors';
 import type { Station, Stroke, StrokeStyle } from './stroke-network';
-import { PUSH_MM } from './sweep';
 
 type Kind = Station['kind'];
 
@@ -23,6 +23,12 @@ const MOST_BLOT_SHARE = 0.08;
 const STRETCH_STATIONS = 12;
 /** Anything shorter has no room for a run, and is sewn as a dot. */
 const SPECK_MM = 0.8;
+const LINE_END_MM = 0.15;
+/** A swelling stays satin down to this width, and gives up its extra width over this many stations. */
+const TAPER_END_MM = 0.46;
+const TAPER_STATIONS = 14;
+const LONGEST_TAPER_STATIONS = 48;
+const STILL_NARROWING_MM = 0.05;
 
 function medianWidthMm(stations: Station[]): number {
   return Float32Array.from(stations, ({ widthMm }) => widthMm).sort()[stations.length >> 1];
@@ -34,12 +40,26 @@ function stretchesOf({ stations }: Stroke): Station[][] {
   return Array.from({ length: count }, (_, n) => stations.slice(start(n), start(n + 1)));
 }
 
-/** A line is drawn in lengthwise where it turns back, which would open a gap at each junction. */
-function lengthenLineEnd(end: Station, outwards: 1 | -1): void {
+/** A line is drawn in lengthwise where it turns back, so its end reaches a little further. */
+function lengthenLineEnd(end: Station, inner: Station): void {
   if (end.kind === 'satin') return;
-  const byMm = outwards * (PUSH_MM + Math.max(end.leftPullMm, end.rightPullMm));
-  end.x += end.acrossY * byMm;
-  end.y -= end.acrossX * byMm;
+  const outwards = heading(inner, end);
+  end.x += outwards.x * LINE_END_MM;
+  end.y += outwards.y * LINE_END_MM;
+}
+
+/** Carries the satin of a swelling on into its line for as long as that is wide, and narrows it to meet the line. */
+function taperSwellings(stations: Station[]): void {
+  for (const way of [stations, [...stations].reverse()]) {
+    for (let i = 1; i < way.length; i++) {
+      if (way[i].kind === 'satin' || way[i - 1].kind !== 'satin') continue;
+      const limit = Math.min(way.length, i + LONGEST_TAPER_STATIONS);
+      while (i < limit && way[i].widthMm >= TAPER_END_MM && way[i].widthMm < way[i - 1].widthMm + STILL_NARROWING_MM)
+        way[i++].kind = 'satin';
+      for (let n = 1; i < way.length && n <= Math.min(i, TAPER_STATIONS); n++)
+        way[i - n].fullness = Math.min(way[i - n].fullness, n / (TAPER_STATIONS + 1));
+    }
+  }
 }
 
 /** Turns satin into run or bean stitch where a network's strokes are thin lines. */
@@ -62,7 +82,10 @@ export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle):
       const isBriefNeck = isSatin && !isLine[n - 1] && !isLine[n + 1];
       if (isLine[n] && !isBriefNeck) for (const station of stretch) station.kind = lineKind;
     });
-    lengthenLineEnd(stroke.stations[0], -1);
-    lengthenLineEnd(stroke.stations[stroke.stations.length - 1], 1);
+    const { stations } = stroke;
+    const last = stations.length - 1;
+    taperSwellings(stations);
+    lengthenLineEnd(stations[0], stations[Math.min(last, 3)]);
+    lengthenLineEnd(stations[last], stations[Math.max(0, last - 3)]);
   }
 }

@@ -30,6 +30,8 @@ export interface Station extends Point {
   widthMm: number;
   leftPullMm: number;
   rightPullMm: number;
+  /** The share of its compensation and widening that a satin takes here: under 1 as it tapers into a line. */
+  fullness: number;
   kind: 'run' | 'bean' | 'satin';
 }
 

@@ -13,6 +13,8 @@ const THINNEST_LETTER_MM = 1.15;
 const SMALL_LETTER_MM = 10;
 /** Towel loops swallow anything thinner. */
 const THINNEST_ON_TOWEL_MM = 1.5;
+/** The narrowest that a satin can be and still have two holes. */
+const TAPERED_SATIN_MM = 0.65;
 
 function thinnestSatinMm({ leftPullMm, rightPullMm }: Station, style: StrokeStyle): number {
   const { fabric, source, letterHeightMm = 0 } = style;
@@ -26,7 +28,7 @@ function thinnestSatinMm({ leftPullMm, rightPullMm }: Station, style: StrokeStyl
 
 /** The signed distance from the centre to the hole on one side: 1 is right and -1 is left. */
 function reachMm(station: Station, side: number, style: StrokeStyle): number {
-  const { widthMm, leftPullMm, rightPullMm } = station;
+  const { widthMm, leftPullMm, rightPullMm, fullness } = station;
   const widening =
     widthMm < THINNEST_ON_TOWEL_MM
       ? Math.max(0, thinnestSatinMm(station, style) - widthMm - leftPullMm - rightPullMm)
@@ -34,7 +36,8 @@ function reachMm(station: Station, side: number, style: StrokeStyle): number {
   const pullMm = side > 0 ? rightPullMm : leftPullMm;
   // The side with less pull faces a narrow gap, so the widening goes mostly the other way.
   const share = (pullMm * pullMm) / (leftPullMm * leftPullMm + rightPullMm * rightPullMm);
-  return side * (widthMm / 2 + pullMm + widening * share);
+  const fullMm = widthMm / 2 + pullMm + widening * share;
+  return side * (fullMm - (1 - fullness) * Math.max(0, fullMm - Math.max(widthMm, TAPERED_SATIN_MM) / 2));
 }
 
 /** The share of the width by which a hole on one side stays in from the edge. */
