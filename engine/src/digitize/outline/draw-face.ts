@@ -4,7 +4,7 @@ import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { heading, pointBetween } from '../../lib/geometry/vectors';
 import { sumOf } from '../../lib/sum';
 import { bandAlong, closed, flowing } from './curves';
-import { bestOf, pointOfOval, ringOfOval, spread } from './ovals';
+import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from './ovals';
 import type { Sheet } from './sheet';
 import { toneAt, type Study } from './study';
 
@@ -16,6 +16,8 @@ const LEAST_OPENING_MM = 1.3;
 const IRIS_RADIUS_SHARE = 0.21;
 /** How far it may look aside, in its own radii. */
 const GAZES = spread(-0.75, 0.75, 9);
+/** How much plainer in tone a glance of one radius must be, since most people look at the camera. */
+const ASIDE_TONE = 20;
 const LEAST_IRIS_RADIUS_MM = 0.6;
 /** The mesh guesses at the brow's place even under a fringe or a frame, so little else is drawn this near a feature. */
 const HALO_SHARE = 0.1;
@@ -35,22 +37,30 @@ function openingPx(one: Point[], other: Point[]): number {
   return distanceBetween(one[one.length >> 1], other[other.length >> 1]);
 }
 
-/** A disc at the darkest place between the lids, no taller than they allow. */
-function irisOf(study: Study, upper: Point[], lower: Point[]): Point[] {
-  const [outer, inner] = [upper[0], upper[upper.length - 1]];
-  const widthPx = distanceBetween(outer, inner);
-  const leastPx = LEAST_IRIS_RADIUS_MM / study.pixelMm;
-  const halfWidthPx = Math.max(IRIS_RADIUS_SHARE * widthPx, leastPx);
-  const ahead = {
+/** Where the iris of an eye that looks straight ahead lies, no taller than the lids allow. */
+function irisAhead(lids: Point[], way: Point, leastPx: number): Oval {
+  const [upper, lower] = sidesOf(lids);
+  const halfWidthPx = Math.max(IRIS_RADIUS_SHARE * distanceBetween(upper[0], upper[upper.length - 1]), leastPx);
+  const halfHeightPx = Math.min(halfWidthPx, Math.max(0.55 * openingPx(upper, lower), leastPx));
+  return {
     centre: pointBetween(upper[upper.length >> 1], lower[lower.length >> 1], 0.45),
-    way: heading(outer, inner),
+    way,
     halfWidthPx,
-    halfHeightPx: Math.min(halfWidthPx, Math.max(0.55 * openingPx(upper, lower), leastPx)),
+    halfHeightPx,
   };
-  // Read on both sides of the middle too, where a glint may lie.
-  const darkness = (gaze: number): number =>
-    -sumOf([-0.6, 0, 0.6].map((aside) => toneAt(study, pointOfOval(ahead, gaze + aside, 0))));
-  return ringOfOval({ ...ahead, centre: pointOfOval(ahead, bestOf(GAZES, darkness), 0) });
+}
+
+/** Both irises move together, to where they are darkest beside the whites. */
+function irisesOf(study: Study, { eyes, lines }: Face): Point[][] {
+  const irises = lines.eyes.map((lids) => irisAhead(lids, heading(...eyes), LEAST_IRIS_RADIUS_MM / study.pixelMm));
+  const toneAlong = (places: number[]): number =>
+    sumOf(irises.flatMap((iris) => places.map((along) => toneAt(study, pointOfOval(iris, along, 0))))) /
+    (2 * places.length);
+  const gaze = bestOf(
+    GAZES,
+    (at) => toneAlong([at - 1.4, at + 1.4]) - toneAlong([at - 0.6, at, at + 0.6]) - ASIDE_TONE * Math.abs(at),
+  );
+  return irises.map((iris) => ringOfOval({ ...iris, centre: pointOfOval(iris, gaze, 0) }));
 }
 
 function drawMouth(sheet: Sheet, { lines }: Face, leastOpeningPx: number, isFull: boolean): void {
@@ -80,8 +90,8 @@ export function drawFace(sheet: Sheet, study: Study, face: Face): void {
     const [upper, lower] = sidesOf(lids);
     sheet.drawLine(flowing(upper));
     if (isFull && openingPx(upper, lower) >= leastOpeningPx) sheet.drawLine(flowing(lower));
-    sheet.drawSolid([irisOf(study, upper, lower)]);
   }
+  for (const iris of irisesOf(study, face)) sheet.drawSolid([iris]);
   for (const brow of brows) {
     const middle = flowing(lineBetween(brow.slice(0, brow.length / 2), brow.slice(brow.length / 2).reverse()), 6);
     if (isFull) sheet.drawBoldLine(middle);

@@ -16,23 +16,27 @@ import { drawFace } from './draw-face';
 import { drawPets } from './draw-pets';
 import { findEdges } from './edge-field';
 import { followEdges } from './follow-edges';
-import { interestMap } from './interest';
+import { mapInterest } from './interest';
 import { Sheet } from './sheet';
 import { sheetParts } from './sheet-parts';
-import { MARGIN_PX, studySubject, valueAt, type Study } from './study';
+import { MARGIN_PX, studySubject, type Study } from './study';
 
 const STEP = 'Drawing the outline';
 const NO_FACE = 'No face was found to draw. If this is a pet, mark its eyes.';
 const SILHOUETTE_SMOOTHING_PX = 8;
-/** A smaller piece or hole would be sewn shut by its own outline. */
+/** A smaller piece or hole would be sewn shut by its own outline, and one under the second would draw the eye if it were bold. */
 const LEAST_RING_PX = 120;
+const LEAST_BOLD_RING_PX = 900;
 
 function* drawSilhouette(sheet: Sheet, { cover }: Study): Task<void> {
   for (const ring of (yield* traceContours(cover, 0.5)).flat()) {
-    if (Math.abs(signedRingArea(ring)) < LEAST_RING_PX) continue;
+    const areaPx = Math.abs(signedRingArea(ring));
+    if (areaPx < LEAST_RING_PX) continue;
     const points = evenlySpaced(closed(pointsOfRing(ring)), 1).slice(1);
     yield;
-    sheet.drawBoldLine(closed(smoothed(points, SILHOUETTE_SMOOTHING_PX, true)));
+    const line = closed(smoothed(points, SILHOUETTE_SMOOTHING_PX, true));
+    if (areaPx >= LEAST_BOLD_RING_PX) sheet.drawBoldLine(line);
+    else sheet.drawLine(line);
     yield;
   }
 }
@@ -47,7 +51,6 @@ export function* drawOutline(
   yield { step: STEP, fraction: 0 };
   const study = yield* studySubject(subject, sizeMm);
   const { scale, pixelMm } = study;
-  const sidePx = Math.max(study.width, study.height);
   const toStudy = ({ x, y }: Point): Point => ({ x: x * scale + MARGIN_PX, y: y * scale + MARGIN_PX });
   const marks = mapMarks(options.marks ?? { faces: [], eyes: [] }, toStudy);
 
@@ -59,12 +62,10 @@ export function* drawOutline(
     yield;
   }
   const pets = yield* drawPets(sheet, study, marks);
-  const interestAt = interestMap(study, marks.faces, pets);
 
   yield { step: STEP, fraction: 0.5 };
-  const edges = yield* findEdges(study);
-  const strengthAt = (point: Point): number => valueAt(edges.strength, point.x, point.y) * interestAt(point);
-  yield* chooseLines({ sheet, candidates: yield* followEdges(edges), strengthAt, sidePx, detailPct });
+  const edges = yield* findEdges(study, yield* mapInterest(study, marks.faces, pets));
+  yield* chooseLines(sheet, edges, yield* followEdges(edges), detailPct);
 
   yield { step: STEP, fraction: 0.9 };
   const parts = yield* sheetParts(sheet, pixelMm);

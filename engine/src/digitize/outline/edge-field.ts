@@ -1,3 +1,4 @@
+import type { Point } from '../../lib/geometry/point';
 import { blur } from '../../lib/raster/blur';
 import { inBands, type Task } from '../../lib/tasks/task';
 import { MARGIN_PX, type Field, type Study } from './study';
@@ -23,6 +24,14 @@ export interface EdgeField {
   /** The unit vector across the edge, of either sign. */
   acrossX: Float32Array;
   acrossY: Float32Array;
+  /** How much an edge counts at each pixel, in hundredths. It decides where a line ends, but never steers it. */
+  interest: Uint8Array;
+}
+
+/** How plain and how telling an edge is at a point. */
+export function worthAt({ strength: { width, values }, interest }: EdgeField, { x, y }: Point): number {
+  const at = (y | 0) * width + (x | 0);
+  return (Math.max(0, values[at]) * interest[at]) / 100;
 }
 
 /** The steepest way at each pixel, as a doubled angle, so that the two sides of a line add up. */
@@ -69,7 +78,7 @@ function toneEnergy(tones: Float32Array, i: number, width: number, x: number, y:
   return slope * slope + (curve > 0 ? gainPx * gainPx * curve * curve : 0);
 }
 
-export function* findEdges(study: Study): Task<EdgeField> {
+export function* findEdges(study: Study, interest: Uint8Array): Task<EdgeField> {
   const { width, height, fineTone, coarseTone, fineHues } = study;
   const doubled = [0, 1].map(() => new Float32Array(width * height));
   yield* inBands(4 * width, height - 2, (top, bottom) => {
@@ -81,7 +90,7 @@ export function* findEdges(study: Study): Task<EdgeField> {
   });
   const acrossX = (yield* blur({ width, height, values: doubled[0] }, FLOW_SIGMA_PX)).values;
   const acrossY = (yield* blur({ width, height, values: doubled[1] }, FLOW_SIGMA_PX)).values;
-  const edges = { strength: { width, height, values: new Float32Array(width * height) }, acrossX, acrossY };
+  const edges = { strength: { width, height, values: new Float32Array(width * height) }, acrossX, acrossY, interest };
   yield* inBands(6 * width, height - 2 * MARGIN_PX, (top, bottom) => {
     for (let y = top; y < bottom; y++) measureRow(study, edges, y + MARGIN_PX);
   });

@@ -3,7 +3,7 @@ import { sumOf } from '../../lib/sum';
 import { mapInTurns, type Task } from '../../lib/tasks/task';
 import { faceFrame, fitNose, USUAL_EYE_HALF_WIDTH } from './fit-pet-face';
 import { bestOf, pointOfOval, spread, type Oval } from './ovals';
-import type { RoundSpot } from './round-spots';
+import { findRoundSpots, type RoundSpot } from './round-spots';
 import { toneAt, valueAt, type Study } from './study';
 
 // Lengths here are in spans, the distance between the eyes.
@@ -32,7 +32,7 @@ const WEIGHTS = {
 };
 type Signs = Partial<typeof WEIGHTS>;
 /** A face drawn on a car or a house is worse than none, so this errs towards none. */
-const LEAST_SCORE = 13.2;
+const LEAST_SCORE = 13.1;
 /** Each round looks more closely at fewer pairs. */
 const MOST_PAIRS = { compared: 40, searchedForNose: 3 };
 
@@ -116,7 +116,8 @@ function headSigns(study: Study, frame: Oval): Signs {
 const bestFew = (pairs: Pair[], count: number): Pair[] => pairs.sort((a, b) => b.score - a.score).slice(0, count);
 
 /** The eyes of an animal that plainly faces the camera: two like round spots over a nose, in a mirrored head. */
-export function* findPetEyes(study: Study, spots: RoundSpot[]): Task<Point[]> {
+export function* findPetEyes(study: Study): Task<Point[]> {
+  const spots = yield* findRoundSpots(study);
   const pairs = yield* mapInTurns(spots, (left) => spots.flatMap((right) => pairOf(study, left, right) ?? []));
   const heads = yield* mapInTurns(bestFew(pairs.flat(), MOST_PAIRS.compared), (pair) => ({
     ...pair,

@@ -22,12 +22,12 @@ const [PASSED, BESIDE] = [1, 2];
 
 /** The points, a pixel apart, from a seed one way along its edge. */
 function walk(edges: EdgeField, visits: Uint8Array, seed: number, sign: number): Point[] {
-  const { strength, acrossX, acrossY } = edges;
+  const { strength, acrossX, acrossY, interest } = edges;
   const { width } = strength;
   const points: Point[] = [];
   let [x, y] = [(seed % width) + 0.5, Math.floor(seed / width) + 0.5];
   let [wayX, wayY] = [-sign * acrossY[seed], sign * acrossX[seed]];
-  const firmStrength = Math.max(LEAST_STRENGTH, FADED_SHARE * strength.values[seed]);
+  const firmStrength = Math.max(LEAST_STRENGTH, (FADED_SHARE * strength.values[seed] * interest[seed]) / 100);
   let [at, firmCount] = [seed, 0];
   while (points.length - firmCount < LONGEST_GAP_PX) {
     const agreement = wayY * acrossX[at] - wayX * acrossY[at];
@@ -48,7 +48,7 @@ function walk(edges: EdgeField, visits: Uint8Array, seed: number, sign: number):
     if (next !== at && visits[next] === PASSED) break;
     visits[(at = next)] = PASSED;
     points.push({ x, y });
-    if (here >= firmStrength) firmCount = points.length;
+    if ((here * interest[at]) / 100 >= firmStrength) firmCount = points.length;
   }
   return points.slice(0, firmCount);
 }
@@ -62,14 +62,15 @@ function isCrest({ strength, acrossX, acrossY }: EdgeField, at: number): boolean
 /** Every line that a pen could follow, strongest first. */
 export function* followEdges(edges: EdgeField): Task<Point[][]> {
   const { width, height, values } = edges.strength;
+  const { interest } = edges;
   const seeds: number[] = [];
   yield* inBands(width, height, (top, bottom) => {
     // Every other pixel will do.
     for (let at = top * width; at < bottom * width; at += 2) {
-      if (values[at] >= LEAST_SEED_STRENGTH && isCrest(edges, at)) seeds.push(at);
+      if (values[at] * interest[at] >= 100 * LEAST_SEED_STRENGTH && isCrest(edges, at)) seeds.push(at);
     }
   });
-  seeds.sort((a, b) => values[b] - values[a]);
+  seeds.sort((a, b) => values[b] * interest[b] - values[a] * interest[a]);
   const visits = new Uint8Array(width * height);
   const around = [-1, 1, -width, width, -width - 1, -width + 1, width - 1, width + 1];
   const lines: Point[][] = [];

@@ -1,6 +1,7 @@
 import type { Point } from '../../lib/geometry/point';
+import { signedRingArea } from '../../lib/geometry/rings';
 import { heading } from '../../lib/geometry/vectors';
-import { closed, evenlySpaced } from './curves';
+import { closed, evenlySpaced, ringOfPoints } from './curves';
 import { paintRing, type Study } from './study';
 
 /** Lines that run closer than this would sew as one blot. */
@@ -9,6 +10,10 @@ const CLEARANCE_PX = 5;
 const JOIN_REACH_PX = 4;
 /** The end's heading is taken over this many points. */
 const HEADING_POINTS = 5;
+const MARK_SPACING_PX = 1.5;
+
+/** At 600 stitches a minute, for a pixel of each kind of line and of filled area, and for the trim before a new piece. */
+const SECONDS = { line: 0.06, boldLine: 0.14, solid: 0.02, trim: 6 };
 
 /** What has been drawn so far, in a study's pixels, and where there is still room. */
 export class Sheet {
@@ -18,6 +23,8 @@ export class Sheet {
   readonly boldLines: Point[][] = [];
   /** Each is an outer ring and its holes. */
   readonly solids: Point[][][] = [];
+  /** An estimate. */
+  sewingSeconds = 0;
   private readonly width: number;
   /** For each pixel near a line, one more than the index of a point of that line; -1 where a line may only end. */
   private readonly nearest: Int32Array;
@@ -30,9 +37,12 @@ export class Sheet {
     this.gapsSquared = new Uint8Array(study.width * study.height).fill(CLEARANCE_PX * CLEARANCE_PX);
   }
 
-  private occupy(line: Point[]): void {
+  private occupy(line: Point[], secondsPerPx: number): void {
     const { width, nearest, gapsSquared } = this;
-    for (const point of evenlySpaced(line, 1.5)) {
+    const points = evenlySpaced(line, MARK_SPACING_PX);
+    const touches = points.some(({ x, y }) => gapsSquared[(y | 0) * width + (x | 0)] <= 2);
+    this.sewingSeconds += secondsPerPx * MARK_SPACING_PX * points.length + (touches ? 0 : SECONDS.trim);
+    for (const point of points) {
       const mark = this.drawn.push(point);
       const [centreX, centreY] = [point.x | 0, point.y | 0];
       const [left, right] = [Math.max(0, centreX - CLEARANCE_PX + 1), Math.min(width, centreX + CLEARANCE_PX)];
@@ -49,18 +59,19 @@ export class Sheet {
 
   drawLine(line: Point[]): void {
     this.lines.push(line);
-    this.occupy(line);
+    this.occupy(line, SECONDS.line);
   }
 
   drawBoldLine(line: Point[]): void {
     this.boldLines.push(line);
-    this.occupy(line);
+    this.occupy(line, SECONDS.boldLine);
   }
 
   drawSolid(rings: Point[][]): void {
     this.solids.push(rings);
     this.reserve(rings[0]);
-    this.occupy(closed(rings[0]));
+    this.occupy(closed(rings[0]), 0);
+    this.sewingSeconds += SECONDS.solid * Math.abs(signedRingArea(ringOfPoints(rings[0])));
   }
 
   /** Keeps later lines out of an area. */
