@@ -5,7 +5,7 @@ import { sumOf } from '../../lib/sum';
 import { mapInTurns, type Task } from '../../lib/tasks/task';
 import { BARE } from '../trace/label-map';
 import { SAME_BLACK, SAME_FLAT_COLOUR } from './find-inks';
-import { joinClosest } from './join-colours';
+import { joinAlike } from './join-colours';
 import { findFades, softSeams } from './merge-shades';
 import { relabel, standing, type Patch, type Patchwork } from './patchwork';
 
@@ -103,7 +103,7 @@ export function* chooseColours(
       : SAME_SHADE * (count ? 0.7 : 1) * (1 + minor.mottling) * Math.max(0.8, (MINOR_SHADE_MM2 / areaMm2) ** 0.2);
     return Math.min(ALWAYS_DISTINCT, gap);
   };
-  const { colours, indices } = yield* joinClosest(used, neededGap, count ?? MOST_COLOURS);
+  const { colours, indices } = yield* joinAlike(used, neededGap, count ?? MOST_COLOURS);
   for (const patch of patches) patch.label = 1 + indices[labels.indexOf(patch.label)];
   for (const patch of patches) if (!patch.host) relabel(patchwork, patch, patch.label);
   const chosenRgbs = [rgbs[BARE], ...colours.map(({ lab }) => rgbOfLab(lab))];

@@ -29,9 +29,14 @@ const LEAST_OUTLINE_MM = 5;
 /** A line has this share of its border on one colour, and this contrast. */
 const LINE_GROUND_SHARE = 0.72;
 const LEAST_LINE_CONTRAST = 12;
-/** More small patches than this are texture, which would sew as lumps and trims. The least visible of them go. */
-const MOST_SMALL_PATCHES = 110;
-const SMALL_MM2 = 2;
+/**
+ * A crowd of small patches is texture, which would sew as lumps and trims, so the least visible go. Within the design
+ * and apart from lettering there is less room for them than for dots on the cloth.
+ */
+const CROWDS = [
+  { isInlaid: true, areaMm2: 6, mostCount: 40 },
+  { isInlaid: false, areaMm2: 2, mostCount: 110 },
+];
 const ROUNDS = [0.3, 1, 1];
 
 /** A mark that is plain to see, and was left out for its size. */
@@ -55,14 +60,16 @@ function likeliestHost(patch: Patch, { contrasts }: Colours): Patch {
   return host;
 }
 
-function hasCompany({ patches, found, pxPerMm }: Patchwork, patch: Patch): boolean {
+function hasCompany({ patches, found, pxPerMm }: Patchwork, patch: Patch, among?: Set<Patch>): boolean {
   const { x, y } = centreOf(patch.bounds);
   return COMPANY_MM.some((reachMm) =>
     COMPASS.some(([across, down]) => {
       const [column, row] = [x + across * reachMm * pxPerMm, y + down * reachMm * pxPerMm].map(Math.floor);
       if (column < 0 || row < 0 || column >= found.width || row >= found.height) return false;
       const other = hostOf(patches[componentAt(found, row * found.width + column)]);
-      return other !== patch && other.label === patch.label && other.areaPx >= patch.areaPx;
+      return (
+        other !== patch && other.label === patch.label && other.areaPx >= patch.areaPx && (among?.has(other) ?? true)
+      );
     }),
   );
 }
@@ -78,7 +85,9 @@ function isFringe(patch: Patch, { pxPerMm }: Patchwork, { labs, contrasts }: Col
   if (patch.label === BARE) return false;
   const standsOut = (sign: number): boolean => {
     const isBehind = (label: number): boolean =>
-      label === BARE ? sign > 0 || widthPx >= Math.max(WIDEST_HALO_PX, WIDEST_HALO_MM * pxPerMm) : sign * (labs[label][0] - labs[patch.label][0]) >= OUTLINE_DARKNESS * (sign > 0 ? 1 : 2);
+      label === BARE
+        ? sign > 0 || widthPx >= Math.max(WIDEST_HALO_PX, WIDEST_HALO_MM * pxPerMm)
+        : sign * (labs[label][0] - labs[patch.label][0]) >= OUTLINE_DARKNESS * (sign > 0 ? 1 : 2);
     return (
       lengths.reduce((sum, length, label) => sum + (isBehind(label) ? length : 0), 0) >= LINE_GROUND_SHARE * border
     );
@@ -96,7 +105,7 @@ function visibility(patch: Patch, host: Patch, { pxPerMm }: Patchwork, { contras
 }
 
 /** Gives to a neighbour each patch that thread cannot show or that is not part of the design. Returns the bold ones. */
-export function* dropSpecks(patchwork: Patchwork, colours: Colours): Task<Speck[]> {
+export function* dropSpecks(patchwork: Patchwork, colours: Colours, letters: Set<Patch>): Task<Speck[]> {
   const { pxPerMm } = patchwork;
   const specks: Speck[] = [];
   const largestPx = standing(patchwork).reduce((most, { label, areaPx }) => (label === BARE ? most : areaPx), 0);
@@ -120,9 +129,20 @@ export function* dropSpecks(patchwork: Patchwork, colours: Colours): Task<Speck[
     );
   for (const strictness of ROUNDS) yield* dropAll(standing(patchwork), strictness);
 
-  const small = standing(patchwork).filter(({ areaPx, label }) => label !== BARE && areaPx < SMALL_MM2 * pxPerMm ** 2);
-  if (small.length <= MOST_SMALL_PATCHES) return specks;
-  const visibilities = small.map((patch) => visibility(patch, likeliestHost(patch, colours), patchwork, colours));
-  yield* dropAll(small, visibilities.sort((one, other) => other - one)[MOST_SMALL_PATCHES]);
+  for (const { isInlaid, areaMm2, mostCount } of CROWDS) {
+    const small = standing(patchwork).filter((patch) => {
+      if (patch.label === BARE || patch.areaPx >= areaMm2 * pxPerMm ** 2 || letters.has(patch)) return false;
+      const host = likeliestHost(patch, colours);
+      return !letters.has(host) && (host.label !== BARE) === isInlaid;
+    });
+    yield;
+    if (small.length <= mostCount) continue;
+    const visibilities = small.map((patch) => visibility(patch, likeliestHost(patch, colours), patchwork, colours));
+    const isDot = (patch: Patch): boolean => hasCompany(patchwork, patch, letters);
+    yield* dropAll(
+      small.filter((patch) => !isInlaid || !isDot(patch)),
+      visibilities.sort((one, other) => other - one)[mostCount],
+    );
+  }
   return specks;
 }

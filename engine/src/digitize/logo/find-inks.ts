@@ -7,7 +7,7 @@ import { SUBJECT_ALPHA } from '../../lib/raster/subject-bounds';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { rgbAt, rgbGap } from '../picture/pixels';
 import { countShades } from './count-shades';
-import { joinClosest } from './join-colours';
+import { joinAlike } from './join-colours';
 import { rgbOfWord, type GroundedPicture } from './on-ground';
 import type { Slopes } from './slopes';
 import { inkOfCrest, mixingSpace } from './unmix';
@@ -108,7 +108,10 @@ function* withoutFaded(
 
 /** A lossy file tints thin white lines with the colour of their ground. */
 function untinted(ink: PictureColour): PictureColour {
-  const isTinted = ink.evenShare < PROOFS[0].evenPart * ink.share && ink.lab[0] > TINTED_WHITE.lightness && chroma(ink.lab) < TINTED_WHITE.chroma;
+  const isTinted =
+    ink.evenShare < PROOFS[0].evenPart * ink.share &&
+    ink.lab[0] > TINTED_WHITE.lightness &&
+    chroma(ink.lab) < TINTED_WHITE.chroma;
   return isTinted ? { ...ink, lab: [ink.lab[0], 0, 0] } : ink;
 }
 
@@ -125,5 +128,5 @@ function neededGap(minor: PictureColour, major: PictureColour): number {
 export function* findInks(picture: GroundedPicture, slopes: Slopes, subjectMm2: number): Task<PictureColour[]> {
   const shades = yield* groupShades(yield* countShades(picture, slopes));
   const inks = yield* withoutFaded(shades, picture, slopes, subjectMm2);
-  return (yield* joinClosest(inks.map(untinted), neededGap, MOST_INKS)).colours;
+  return (yield* joinAlike(inks.map(untinted), neededGap, MOST_INKS)).colours;
 }

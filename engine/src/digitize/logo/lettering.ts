@@ -10,7 +10,7 @@ import { BARE } from '../trace/label-map';
 import { borderPx, meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from './patchwork';
 
 const SMALLEST_LETTER_MM = 0.9;
-const LARGEST_LETTER_MM = 12;
+const LARGEST_LETTER_MM = 16;
 /** A letter is made of strokes, at most this share of its size wide, and has this share of its border on one ground. */
 const WIDEST_STROKE_SHARE = 0.36;
 const LEAST_GROUND_SHARE = 0.7;

@@ -9,7 +9,7 @@ import { pictureWithin } from '../../lib/raster/subject-bounds';
 import type { Task } from '../../lib/tasks/task';
 import type { DigitizeOptions } from '../picture/digitize-options';
 import { BARE } from '../trace/label-map';
-import { letteringNotes } from './lettering-notes';
+import { letteringNotes } from '../trace/lettering-notes';
 import { outlinePatches } from './outline-patches';
 import { standing } from './patchwork';
 import { tracePatches, type TracedPatches } from './trace-patches';

@@ -94,8 +94,9 @@ export function* tracePatches(
   yield* mergeShades(patchwork, rgbs);
   yield* joinFaded(patchwork, rgbs, sourcePixelPx);
   if (groundLabel) settleGround(patchwork, groundLabel, inks, ground);
-  unifyRows(patchwork, yield* findRows(patchwork, rgbs));
-  const specks = yield* dropSpecks(patchwork, { ...labelColours(labs), rgbs });
+  const words = yield* findRows(patchwork, rgbs);
+  unifyRows(patchwork, words);
+  const specks = yield* dropSpecks(patchwork, { ...labelColours(labs), rgbs }, new Set(words.flat()));
   const colours = yield* chooseColours(patchwork, inks, rgbs, threadCount);
   const rows = yield* findRows(patchwork, [picture.ground, ...colours.map(({ rgb }) => rgb)]);
   const { width, height } = sizeWithLongestSide(subject, sidePx);

@@ -16,8 +16,6 @@ import { contentBounds } from './screenshot-bars';
 const STEP = 'Removing the background';
 /** Fewer clear pixels than this are an accident of some editor, not an outline. */
 const LEAST_CLEAR_SHARE = 0.002;
-/** Smaller squares are a camera's noise. */
-const LEAST_SQUARE_PX = 5;
 
 interface Content {
   /** The picture without a screenshot's bars, and without a checkerboard that only imitates transparency. */
@@ -32,8 +30,7 @@ function* contentOf(picture: Picture): Task<Content> {
   const isTransparent = subjectShare(picture) < 1 - LEAST_CLEAR_SHARE;
   const bounds = isTransparent ? boundsOfPicture(picture) : contentBounds(picture);
   const inside = pictureWithin(picture, bounds);
-  const found = isTransparent ? undefined : findBackdrop(inside);
-  const backdrop = found?.squarePx && found.squarePx < LEAST_SQUARE_PX ? undefined : found;
+  const backdrop = isTransparent ? undefined : findBackdrop(inside);
   yield;
   const seen = backdrop?.squarePx ? yield* cutByColour(inside, backdrop) : inside;
   return { seen, isTransparent, backdrop, reframe: (part) => framedLike(picture, part, bounds) };

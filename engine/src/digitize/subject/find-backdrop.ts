@@ -33,6 +33,8 @@ const LEAST_WHITE = 235;
 const TONE_TOLERANCE = 6;
 const LEAST_TONE_SHARE = 0.15;
 const LEAST_SQUARES = 10;
+const LEAST_SQUARE_PX = 4.5;
+const LEAST_CHECKERED_SHARE = 0.35;
 const MOST_TONE_GAP = 110;
 
 /** The colours along each side, starting from its corner, and how many pixels apart they were taken. */
@@ -79,6 +81,9 @@ function findCheckerboard(sides: ReturnType<typeof borderSides>): Backdrop | und
   const squares = stretches.filter((lengthPx) => Math.abs(lengthPx - typicalPx) <= slackPx);
   if (squares.length < Math.max(LEAST_SQUARES, 0.75 * stretches.length)) return undefined;
   const squarePx = squares.reduce((sum, side) => sum + side) / squares.length;
+  // Noise on a grey gradient crosses the middle tone too, but only here and there, and every few samples.
+  const rimPx = sides.reduce((sum, { colours, stepPx }) => sum + colours.length * stepPx, 0);
+  if (squarePx < LEAST_SQUARE_PX || squarePx * squares.length < LEAST_CHECKERED_SHARE * rimPx) return undefined;
   return { dark, light, noise: TONE_TOLERANCE, squarePx };
 }
 

@@ -1,4 +1,3 @@
-import type { ColourBin } from '../../lib/colour/colour-histogram';
 import { colourDifference } from '../../lib/colour/difference';
 import type { Lab } from '../../lib/colour/lab';
 
@@ -17,21 +16,6 @@ export interface Detail {
 }
 
 const BARE_CONTRAST = 100;
-
-/** A colour with less than this part in even areas is texture, such as the stones of a wall. */
-const TEXTURE_EVEN_PART = 0.6;
-const MOST_TEXTURE_CONTRAST = 26;
-const TEXTURE_CONTRAST_SHARE = 0.35;
-
-/** Contrasts in which the shades of one texture count as alike, so that their flecks join into plain areas. */
-export function calmedContrasts({ contrasts }: Detail, colours: ColourBin[]): number[][] {
-  const isTexture = [false, ...colours.map(({ share, evenShare }) => evenShare < TEXTURE_EVEN_PART * share)];
-  return contrasts.map((row, i) =>
-    row.map((contrast, j) =>
-      isTexture[i] && isTexture[j] && contrast < MOST_TEXTURE_CONTRAST ? TEXTURE_CONTRAST_SHARE * contrast : contrast,
-    ),
-  );
-}
 
 /** The colours' part of a Detail, for labels from 1 up. */
 export function labelColours(colours: Lab[]): Pick<Detail, 'labs' | 'contrasts'> {

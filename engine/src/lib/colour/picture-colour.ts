@@ -1,8 +1,14 @@
 import { inChunks, type Task } from '../tasks/task';
-import type { ColourBin } from './colour-histogram';
-export type { ColourBin };
 import { quickDifferenceSquared } from './difference';
 import type { Lab } from './lab';
+
+export interface ColourBin {
+  lab: Lab;
+  /** Of all the subject's samples. */
+  share: number;
+  /** The part of `share` that lay in an even area, not on a thin line. */
+  evenShare: number;
+}
 
 export interface PictureColour extends ColourBin {
   /** The part of `share` that is exactly this colour, give or take noise. */

@@ -9,6 +9,8 @@ const LARGEST_LETTER_MM = 16;
 /** An overlay has this share of its border on its ground, which is this many times its area. */
 const LEAST_GROUND_SHARE = 0.85;
 const LEAST_GROUND_AREAS = 1.5;
+/** Anything narrower is an outline, and belongs on top itself. */
+const NARROWEST_GROUND_MM = 3.2;
 /** Overlays decide the order of two threads, which less border than this does not justify. */
 const LEAST_BORDER_MM = 36;
 const LEAST_REPEAT_BORDER_MM = 70;
@@ -17,10 +19,25 @@ function mainNeighbour({ sharedMm }: Cluster): Cluster | undefined {
   return [...sharedMm].sort((one, other) => other[1] - one[1])[0]?.[0];
 }
 
+function meanWidthMm({ areaMm2, borderMm }: Cluster): number {
+  return (2 * areaMm2) / borderMm;
+}
+
+/** Its mean width with the thin marks in it filled in. */
+function fieldWidthMm(ground: Cluster, scale: number): number {
+  let { areaMm2, borderMm } = ground;
+  ground.sharedMm.forEach((lengthMm, mark) => {
+    if (scale * meanWidthMm(mark) > WIDEST_LETTER_STROKE_MM || mark.sideMm >= ground.sideMm) return;
+    areaMm2 += (mark.areaMm2 * lengthMm) / mark.borderMm;
+    borderMm -= lengthMm;
+  });
+  return (2 * scale * areaMm2) / borderMm;
+}
+
 function groundOf(cluster: Cluster, scale: number): Cluster | undefined {
   const { areaMm2, borderMm, sideMm, sharedMm, stitching } = cluster;
   const isLetterSized = (some: Cluster): boolean => some.sideMm * scale <= LARGEST_LETTER_MM;
-  if ((2 * scale * areaMm2) / borderMm > (isLetterSized(cluster) ? WIDEST_LETTER_STROKE_MM : WIDEST_LINE_MM))
+  if (scale * meanWidthMm(cluster) > (isLetterSized(cluster) ? WIDEST_LETTER_STROKE_MM : WIDEST_LINE_MM))
     return undefined;
   const main = mainNeighbour(cluster);
   if (!main || main.stitching.stitchType === 'outline' || main.stitching.threadIndex === stitching.threadIndex)
@@ -29,7 +46,8 @@ function groundOf(cluster: Cluster, scale: number): Cluster | undefined {
   if (sumOf(sides.map((side) => sharedMm.get(side)!)) < LEAST_GROUND_SHARE * borderMm) return undefined;
   const ground = sides.reduce((one, other) => (other.areaMm2 > one.areaMm2 ? other : one));
   const isCounter = mainNeighbour(ground)?.key === cluster.key && ground.sideMm < 8 * sideMm && isLetterSized(ground);
-  return !isCounter && sumOf(sides.map((side) => side.areaMm2)) >= LEAST_GROUND_AREAS * areaMm2 ? ground : undefined;
+  const isField = fieldWidthMm(ground, scale) >= NARROWEST_GROUND_MM;
+  return isField && !isCounter && sumOf(sides.map((side) => side.areaMm2)) >= LEAST_GROUND_AREAS * areaMm2 ? ground : undefined;
 }
 
 /** The overlays of one thread on another. */
