@@ -18,7 +18,7 @@ const { outputFiles } = await build({
   platform: 'browser',
   alias: { 'onnxruntime-web': resolve('onnxruntime-web') },
   // Besides Node's own, these are the dependencies in cli/package.json.
-  external: ['node:*', 'module', 'canvaskit-wasm', 'commander'],
+  external: ['node:*', 'module', '@napi-rs/canvas', 'canvaskit-wasm', 'commander'],
   banner: { js: '#!/usr/bin/env node' },
 });
 
