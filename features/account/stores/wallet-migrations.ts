@@ -15,6 +15,7 @@ function addCreditDates(saved: unknown): object {
   };
 }
 
-export const WALLET_MIGRATIONS: Migration[] = [
-  (all) => Object.fromEntries(Object.entries(all).map(([accountId, wallet]) => [accountId, addCreditDates(wallet)])),
-];
+const toVersion2: Migration = (all) =>
+  Object.fromEntries(Object.entries(all).map(([accountId, wallet]) => [accountId, addCreditDates(wallet)]));
+
+export const WALLET_MIGRATIONS = [toVersion2];
