@@ -8,6 +8,7 @@ import { reframed } from '../design/source-place';
 import { longestSide, transformBounds } from '../lib/geometry/bounds';
 import { boundsOfPicture, type Picture } from '../lib/raster/picture';
 import { portion, type Task } from '../lib/tasks/task';
+import { boldInk } from './ink/drawing-notes';
 import { traceDrawing } from './ink/trace-drawing';
 import { traceLogo } from './logo/trace-logo';
 import { drawOutline } from './outline/draw-outline';
@@ -57,6 +58,8 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
     ],
   };
   if (artwork.kind === 'shapes' && recipe.style !== 'outline')
-    artwork.notes.push(...(yield* missingNotes(found.picture, artwork)));
+    artwork.notes.push(
+      ...(yield* missingNotes(cutOut.method === 'ink' ? boldInk(found.picture) : found.picture, artwork)),
+    );
   return { artwork, cutOut };
 }

@@ -49,6 +49,7 @@ export function chooseStrokes(strokes: PenStroke[], field: InkField): ChosenStro
       if (stretch.ground || !isGrey(stretch.rgb)) continue;
       stretch.certainty = Math.min(1, densityOf(stretch) / usualDensity) ** 3;
       stretch.areaMm2 *= stretch.certainty;
+      stretch.doubt += 2 * (1 - stretch.certainty);
     }
     const overColour = stretches.filter(({ ground }) => ground);
     if (2 * overColour.length > stretches.length) {

@@ -1,5 +1,5 @@
 import { quantile } from '../../lib/raster/quantile';
-import type { Task } from '../../lib/tasks/task';
+import { inChunks, type Task } from '../../lib/tasks/task';
 import { BARE, type LabelMap } from '../trace/label-map';
 import type { Swatch } from './find-pens';
 import { toneGapSquared } from './pen-colour';
@@ -19,12 +19,23 @@ const FINEST_LINE_PX = 2.3;
 const SAME_WEIGHT = 1.45;
 /** A fine line that is wide for less than this was only gone over twice. */
 const SWELLING_MM = 6;
+const BLOT_FACTOR = 1.35;
 const THINNEST_SATIN_MM = 0.75;
 /** The least dot whose stitches hold. Any smaller is a knot that sinks into the cloth or pulls out. */
 const DOT_MM = 1;
-const LONGEST_DOT_MM = 1.7;
-/** A line that ends this near colouring is carried on to it. */
-const JOINING_MM = 0.9;
+const LONGEST_DOT_MM = 1.8;
+/** A line that stops this short of another mark faded or was lifted too soon, and is carried on to it. */
+const JOINING_MM = { faded: 1.3, lifted: 0.4 };
+const HEADING_PX = 6;
+
+interface LooseEnd {
+  stroke: PenStroke;
+  /** 0 for the stroke's first point and 1 for its last. */
+  side: number;
+  label: number;
+  radius: number;
+  mayFade: boolean;
+}
 
 /** The likeliest pen for each stretch of a stroke, given that a hand seldom changes pen in mid-line. */
 function pensAlong({ stretches }: PenStroke, pens: Swatch[]): number[] {
@@ -51,14 +62,14 @@ export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatc
   for (const [index, stroke] of strokes.entries()) {
     const along = pensAlong(stroke, pens);
     drawn.push({ stroke, along });
-    for (const pen of along) {
+    for (const [stretch, pen] of along.entries()) {
       widthsByPen[pen].push(stroke.usualWidthMm);
-      crowding[pen] += stroke.crowdedShare;
+      if (!stroke.stretches[stretch].ground) crowding[pen] += stroke.crowdedShare;
     }
     if (index % 32 === 31) yield;
   }
   const usualMm = widthsByPen.map((widths) => quantile(widths, 0.5));
-  const colouring = labels.values.slice();
+  const looseEnds: LooseEnd[] = [];
   // Short strokes first, so that the long one runs through a crossing.
   drawn.sort((one, other) => one.stroke.lengthMm - other.stroke.lengthMm);
   let points = 0;
@@ -67,10 +78,11 @@ export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatc
     const pen = along[along.length >> 1];
     const penMm = usualMm[pen];
     const isUsual = usualWidthMm < SAME_WEIGHT * penMm && penMm < SAME_WEIGHT * usualWidthMm;
-    const fineMm = crowding[pen] > CROWDED.share * widthsByPen[pen].length ? CROWDED.fineMm : FINE_PEN_MM;
+    const isWriting = crowding[pen] > CROWDED.share * widthsByPen[pen].length;
+    const fineMm = isWriting ? CROWDED.fineMm : FINE_PEN_MM;
     const isFine = (isUsual ? penMm : usualWidthMm) < fineMm;
     const isDot = isFree[0] && isFree[1] && lengthMm < Math.max(LONGEST_DOT_MM, 1.8 * usualWidthMm);
-    const swells = isFine ? longRunsOver(widthsPx, SAME_WEIGHT * fineMm * pxPerMm, SWELLING_MM * pxPerMm) : undefined;
+    const swells = isFine ? swellings(widthsPx, SAME_WEIGHT * fineMm * pxPerMm, SWELLING_MM * pxPerMm) : undefined;
     const radiusAt = (i: number): number => {
       if (isDot) return Math.max(DOT_MM * pxPerMm, widthsPx[i]) / 2;
       if (isFine && !swells?.[i]) return Math.max(FINEST_LINE_PX, FINE_LINE_MM * pxPerMm) / 2;
@@ -85,37 +97,52 @@ export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatc
     });
     for (const side of [0, 1]) {
       const end = side * (xs.length - 1);
-      const line = isFree[side] && !isDot && onwardsTo(colouring, labels.width, stroke, side, JOINING_MM * pxPerMm);
-      if (line) drawLine(labels, line, radiusAt(end), along[side * (along.length - 1)] + 1);
+      const mayFade = isFine && !isWriting && lengthMm > SWELLING_MM;
+      const label = along[side * (along.length - 1)] + 1;
+      if (isFree[side] && !isDot) looseEnds.push({ stroke, side, label, radius: radiusAt(end), mayFade });
     }
     points += xs.length;
     if (points < 1000) continue;
     points = 0;
     yield;
   }
+  yield* inChunks(looseEnds.length, 128, (start, end) => {
+    for (const loose of looseEnds.slice(start, end)) {
+      const line = onwards(labels, loose, JOINING_MM[loose.mayFade ? 'faded' : 'lifted'] * pxPerMm);
+      if (line) drawLine(labels, line, loose.radius, loose.label);
+    }
+  });
 }
 
-/** Marks the values that are over a limit for at least `count` in a row. */
-function longRunsOver(values: Float32Array, limit: number, count: number): Uint8Array {
+/** Marks where the widths are over a limit for `count` in a row, or far over it as in a blot. */
+function swellings(values: Float32Array, limit: number, count: number): Uint8Array {
   const marks = new Uint8Array(values.length);
-  for (let i = 0, start = 0; i <= values.length; i++) {
+  for (let i = 0, start = 0, isBlot = false; i <= values.length; i++) {
+    if (values[i] > BLOT_FACTOR * limit) isBlot = true;
     if (values[i] > limit) continue;
-    if (i - start >= count) marks.fill(1, start, i);
+    if (isBlot || i - start >= count) marks.fill(1, start, i);
     start = i + 1;
+    isBlot = false;
   }
   return marks;
 }
 
-/** The way from a stroke's end, straight on, to colouring within reach of its cap. */
-function onwardsTo(colouring: Uint8Array, width: number, stroke: PenStroke, side: number, reachPx: number) {
-  const { xs, ys, widthsPx } = stroke;
+/** The way from a stroke's end, about straight on, to a mark within reach of its cap. */
+function onwards(
+  { width, values }: LabelMap,
+  { stroke, side, radius }: LooseEnd,
+  reachPx: number,
+): number[] | undefined {
+  const { xs, ys } = stroke;
   const end = side * (xs.length - 1);
-  const inner = side ? Math.max(0, end - 5) : Math.min(xs.length - 1, 5);
-  const apart = Math.hypot(xs[end] - xs[inner], ys[end] - ys[inner]);
-  for (let reach = 0; apart > 0 && reach <= reachPx + widthsPx[end] / 2; reach++) {
-    const x = xs[end] + (reach * (xs[end] - xs[inner])) / apart;
-    const y = ys[end] + (reach * (ys[end] - ys[inner])) / apart;
-    if ((colouring[(y | 0) * width + (x | 0)] ?? BARE) !== BARE) return [xs[end], ys[end], x, y];
+  const inner = side ? Math.max(0, end - HEADING_PX) : Math.min(xs.length - 1, HEADING_PX);
+  const heading = Math.atan2(ys[end] - ys[inner], xs[end] - xs[inner]);
+  for (let reach = radius + 1; reach <= radius + reachPx + 1; reach++) {
+    for (let turn = -1; turn <= 1; turn++) {
+      const x = xs[end] + reach * Math.cos(heading + 0.3 * turn);
+      const y = ys[end] + reach * Math.sin(heading + 0.3 * turn);
+      if ((values[(y | 0) * width + (x | 0)] ?? BARE) !== BARE) return [xs[end], ys[end], x, y];
+    }
   }
   return undefined;
 }

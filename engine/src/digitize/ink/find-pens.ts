@@ -9,25 +9,26 @@ export interface Swatch {
   rgb: Rgb;
   tone: PenTone;
   areaMm2: number;
-  /** The share of it that is fine line, whose colour a camera sees badly. */
-  fineShare: number;
+  /** How badly a camera sees its colour: 0 for an area, a half for a broad line, 1 or more for a fine one. */
+  doubt: number;
 }
 
 const MOST_PENS = 9;
 /** Distances between tones: swatches this near start as one, and pens this near end as one. */
 const SHADE_GAP = 7;
-const SAME_PEN_GAP = 15;
+const SAME_PEN_GAP = 15.5;
 /** A pen that drew less than this share must differ more, the less it drew, to earn a change of thread. */
 const MINOR_SHARE = 0.025;
-const MOST_MINOR_FACTOR = 1.8;
-const FINE_LINE_DOUBT = 0.65;
+const MOST_MINOR_FACTOR = 2;
+const GAP_PER_DOUBT = 0.65;
 const LEAST_PEN_MM2 = 2.5;
+const LIGHTER_TOUCH = { leastDoubt: 0.3, mostShare: 0.25, leastCosine: 0.985 };
 const STRAY_SAY = 0.4;
 const MOST_SHADES = 60;
 
-export function swatchOf(rgb: Rgb, areaMm2: number, fineShare = 0): Swatch {
+export function swatchOf(rgb: Rgb, areaMm2: number, doubt = 0): Swatch {
   const own = isGrey(rgb) ? greyLike(rgb) : rgb;
-  return { rgb: own, tone: toneOf(own), areaMm2, fineShare };
+  return { rgb: own, tone: toneOf(own), areaMm2, doubt };
 }
 
 export function nearestPen(pens: Swatch[], tone: PenTone): number {
@@ -53,7 +54,8 @@ export function* findPens(swatches: Swatch[], count = MOST_PENS): Task<Swatch[]>
   }
   const totalMm2 = sumOf(pens.map(({ areaMm2 }) => areaMm2));
   const { colours } = yield* joinClosest(pens, {
-    distinctness: (one, other) => gapBetween(one, other) / neededGap(byArea(one, other)[1], totalMm2),
+    distinctness: (one, other) =>
+      isLighterTouch(...byArea(one, other)) ? 0.5 : gapBetween(one, other) / neededGap(byArea(one, other)[1], totalMm2),
     // Shades of one pen meet at their mean, but a stray colour that is given up must not muddy the one that takes it.
     join: (one, other) => blend(...byArea(one, other), gapBetween(one, other) < SAME_PEN_GAP ? 1 : STRAY_SAY),
     mostCount: count,
@@ -69,16 +71,25 @@ function byArea(one: Swatch, other: Swatch): [major: Swatch, minor: Swatch] {
   return one.areaMm2 >= other.areaMm2 ? [one, other] : [other, one];
 }
 
-function neededGap({ areaMm2, fineShare }: Swatch, totalMm2: number): number {
+/** Whether a few lines are only the other pen, pressed less hard: they take less light, in the same proportions. */
+function isLighterTouch(major: Swatch, minor: Swatch): boolean {
+  if (minor.doubt < LIGHTER_TOUCH.leastDoubt || minor.areaMm2 > LIGHTER_TOUCH.mostShare * major.areaMm2) return false;
+  const [bold, light] = [major, minor].map(({ rgb }) => rgb.map((level) => 255 - level));
+  const [boldLoss, lightLoss] = [Math.hypot(...bold), Math.hypot(...light)];
+  const alike = sumOf(bold.map((loss, channel) => loss * light[channel])) / (boldLoss * lightLoss);
+  return lightLoss < boldLoss && alike > LIGHTER_TOUCH.leastCosine;
+}
+
+function neededGap({ areaMm2, doubt }: Swatch, totalMm2: number): number {
   if (areaMm2 < Math.min(LEAST_PEN_MM2, MINOR_SHARE * totalMm2)) return 100 * SAME_PEN_GAP;
   const minor = Math.max(1, Math.min(MOST_MINOR_FACTOR, ((MINOR_SHARE * totalMm2) / areaMm2) ** 0.25));
-  return SAME_PEN_GAP * (minor + FINE_LINE_DOUBT * fineShare);
+  return SAME_PEN_GAP * (minor + GAP_PER_DOUBT * doubt);
 }
 
 function blend(one: Swatch, other: Swatch, say: number): Swatch {
   const areaMm2 = one.areaMm2 + other.areaMm2;
-  const fineShare = (one.fineShare * one.areaMm2 + other.fineShare * other.areaMm2) / areaMm2;
+  const doubt = (one.doubt * one.areaMm2 + other.doubt * other.areaMm2) / areaMm2;
   const share = (say * other.areaMm2) / (one.areaMm2 + say * other.areaMm2);
   const mix = (from: number[], to: number[]): Rgb => from.map((value, i) => value + share * (to[i] - value)) as Rgb;
-  return { rgb: mix(one.rgb, other.rgb), tone: mix(one.tone, other.tone), areaMm2, fineShare };
+  return { rgb: mix(one.rgb, other.rgb), tone: mix(one.tone, other.tone), areaMm2, doubt };
 }

@@ -69,14 +69,20 @@ function isWithinMark({ width, density, rgba }: InkField, at: number, across: nu
   const isCrest = isCrestAcross(density, at, across) || isCrestAcross(density, at, down);
   if (!isCrest && (isFlank(density, at, across, most) || isFlank(density, at, down, most))) return false;
   if (!isCrest && (isHalo(density, at, across) || isHalo(density, at, down))) return false;
-  const greyLoss = 255 - Math.max(rgba[4 * at], rgba[4 * at + 1], rgba[4 * at + 2]);
-  const mostLoss = 255 - Math.min(rgba[4 * at], rgba[4 * at + 1], rgba[4 * at + 2]);
-  if (mostLoss >= SMUDGE_DENSITY || 2 * greyLoss < mostLoss) return true;
+  if (!isSmudge(rgba[4 * at], rgba[4 * at + 1], rgba[4 * at + 2])) return true;
   const paper = SMUDGE_SIDE_SHARE * own;
   return (
     (density[at + 4 * across] < paper && density[at - 4 * across] < paper) ||
     (density[at + 4 * down] < paper && density[at - 4 * down] < paper)
   );
+}
+
+/** Faint, and either grey or only as much warmer or cooler as light in a shadow is. */
+function isSmudge(red: number, green: number, blue: number): boolean {
+  const mostLoss = 255 - Math.min(red, green, blue);
+  if (mostLoss >= SMUDGE_DENSITY) return false;
+  const isCast = Math.abs(red - green) < 0.45 * Math.abs(green - blue) + 3;
+  return (isCast ? 4.5 : 2) * (255 - Math.max(red, green, blue)) >= mostLoss;
 }
 
 /** The middle of a faint line belongs to it even where it meets a bold one. */

@@ -8,6 +8,7 @@ import { flagThinPixels } from '../trace/thin-pixels';
 import { chooseStrokes } from './choose-strokes';
 import { areaSwatches, labelAreas, measureColouring } from './colour-areas';
 import { dab, drawStrokes } from './draw-strokes';
+import { fillGaps } from './fill-gaps';
 import { cellOf, findAreas, type Areas } from './find-areas';
 import { findPens } from './find-pens';
 import type { InkField } from './ink-field';
@@ -57,7 +58,9 @@ export function* labelDrawing(field: InkField, threadCount?: number): Task<Label
     yield* removeSpecks(labels, detailOf(field, colours, LEAST_AREA_MM2), FLECK_STRICTNESS);
   }
   yield* drawStrokes(labels, sewn, pens, field.pxPerMm);
-  return { labels, colours, specks, isColouredIn: pixels.coloured.length > LEAST_COLOURING * field.marked.length };
+  const isColouredIn = pixels.coloured.length > LEAST_COLOURING * field.marked.length;
+  if (isColouredIn) yield* fillGaps(labels, colours, field.pxPerMm);
+  return { labels, colours, specks, isColouredIn };
 }
 
 interface AreaPixels {

@@ -8,10 +8,11 @@ const FULL_LOSS = 220;
 const MOST_CRAYON_GAIN = 1.35;
 /** Channels that differ by less than this share of the loss, plus a camera's cast, are pencil or black ink. */
 const NEUTRAL_SPREAD = { share: 0.12, levels: 7 };
-const LIGHTNESS_WEIGHT = 0.65;
+/** Less pressure makes a pen paler and never darker, so lightness says more among dark colours, down to black. */
+const LIGHTNESS = { black: 16, dark: 45, darkWeight: 0.95, paleWeight: 0.58 };
 /** Chroma counts for less and less beyond this, since it follows pressure. */
-const HALF_CHROMA = 24;
-const FULL_CHROMA = 58;
+const HALF_CHROMA = 26;
+const FULL_CHROMA = 68;
 /** A camera gives grey this much chroma. */
 const CAST_CHROMA = 4;
 
@@ -46,7 +47,8 @@ export function toneOf(rgb: Rgb): PenTone {
   const chroma = Math.sqrt(a * a + b * b);
   const own = Math.max(0, chroma - CAST_CHROMA);
   const scale = (FULL_CHROMA * own) / ((own + HALF_CHROMA) * chroma || 1);
-  return [LIGHTNESS_WEIGHT * lightness, scale * a, scale * b];
+  const overDark = Math.max(lightness, LIGHTNESS.black) - LIGHTNESS.dark;
+  return [overDark * (overDark < 0 ? LIGHTNESS.darkWeight : LIGHTNESS.paleWeight), scale * a, scale * b];
 }
 
 export function toneGapSquared(one: PenTone, other: PenTone): number {

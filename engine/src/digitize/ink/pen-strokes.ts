@@ -168,7 +168,7 @@ function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundC
     const widthMm = widthsPx[(start + end) >> 1] / pxPerMm;
     const rgb = ground ? fullStrength(seen, ground, MOST_GAIN.overColour) : colourOnPaper(seen, widthMm);
     const areaMm2 = (lengthMm / count) * Math.max(widthMm, FINE_MM) * (ground ? 0.5 : 1);
-    return { ...swatchOf(rgb, areaMm2, Number(widthMm < FINE_MM || !!ground)), start, end, seen, ground, certainty: 1 };
+    return { ...swatchOf(rgb, areaMm2, widthMm < FINE_MM || ground ? 1 : 0.5), start, end, seen, ground, certainty: 1 };
   });
 }
 

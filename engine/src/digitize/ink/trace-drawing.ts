@@ -4,7 +4,7 @@ import { hexOfRgb } from '../../lib/colour/lab';
 import { centreOf, joinBounds, longestSide, transformBounds, type Bounds } from '../../lib/geometry/bounds';
 import { ringBounds, transformRing } from '../../lib/geometry/rings';
 import { InputError } from '../../lib/input-error';
-import type { Picture } from '../../lib/raster/picture';
+import { boundsOfPicture, type Picture } from '../../lib/raster/picture';
 import { pictureWithin } from '../../lib/raster/subject-bounds';
 import { mapInTurns, type Task } from '../../lib/tasks/task';
 import type { DigitizeOptions } from '../picture/digitize-options';
@@ -12,7 +12,7 @@ import { MARGIN_PX } from '../trace/label-map';
 import { outlineRegions } from '../trace/outline-regions';
 import { removeSpecks } from '../trace/remove-specks';
 import { isCleanLineArt, labelCleanLines } from './clean-lines';
-import { fineDetailNotes } from './fine-detail';
+import { fineDetailNotes, smallWritingNotes } from './drawing-notes';
 import { inkFieldOf } from './ink-field';
 import { detailOf, labelDrawing } from './label-drawing';
 import { leftOutParts } from './left-out-parts';
@@ -21,6 +21,8 @@ import { scribbleDirectionDeg } from './scribble-direction';
 
 /** Anything smaller is a stray pixel. */
 const LEAST_MARK_MM2 = 0.1;
+/** Among lines alone, holes and marks count from this share of the usual size, so that the eye of an e stays open. */
+const LINE_DETAIL_SHARE = 0.5;
 const MOST_SHOWN_SPECKS = 40;
 const SPECK_RADIUS_MM = 0.5;
 
@@ -36,7 +38,8 @@ export function* traceDrawing(lifted: Picture, boxPx: Bounds, options: DigitizeO
     : labelDrawing(field, threadCount);
   const notes = isClean ? yield* fineDetailNotes(labels, field.pxPerMm, sizeMm) : [];
   const detail = { ...detailOf(field, colours, LEAST_MARK_MM2), isDrawing: isColouredIn };
-  yield* removeSpecks(labels, detail);
+  const share = isColouredIn ? 1 : LINE_DETAIL_SHARE;
+  yield* removeSpecks(labels, { ...detail, pxPerMm: share * field.pxPerMm }, 1 / share ** 2);
 
   yield { step: 'Tracing outlines', fraction: 0.7 };
   const regions = (yield* outlineRegions(labels, detail)).sort((one, other) => other.areaPx - one.areaPx);
@@ -62,13 +65,16 @@ export function* traceDrawing(lifted: Picture, boxPx: Bounds, options: DigitizeO
       ...part,
       rings: part.rings.map((ring) => transformRing(ring, scale, -scale * x, -scale * y)),
     }));
+  const sewnMm = inMm(sewn, centre, mmPerPx);
+  const sourceMm = transformBounds(boundsOfPicture(lifted), sourceCentre, mmPerSourcePx);
+  if (!isColouredIn && !isClean) notes.push(...smallWritingNotes(sewnMm, { sizeMm, pixelMm: mmPerSourcePx, sourceMm }));
   const leftOut = yield* leftOutParts(lifted, boxPx, sourcePxPerMm);
   return {
     kind: 'shapes',
     source: 'drawing',
     frameMm: transformBounds(boxPx, sourceCentre, mmPerSourcePx),
     notes,
-    parts: [...inMm([...sewn, ...dirt], centre, mmPerPx), ...inMm(leftOut, sourceCentre, mmPerSourcePx)],
+    parts: [...sewnMm, ...inMm(dirt, centre, mmPerPx), ...inMm(leftOut, sourceCentre, mmPerSourcePx)],
   };
 }
 

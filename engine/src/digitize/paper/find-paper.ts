@@ -34,7 +34,7 @@ const ROUNDS = 2;
 /** A shadow's rim falls off by up to this share a cell, while a pen's edge is steeper still. */
 const MOST_RIM_STEP = 0.16;
 const MOST_RIM_TINT_STEP = 0.06;
-const RIM_TINT_GAP = 0.04;
+const RIM_TINT_GAP = 0.09;
 const RIM = 2;
 
 /** Cells that run into each other with no step between them, as the light on a sheet does. */
