@@ -36,6 +36,9 @@ const MOST_SHADING_GAP = 17;
 const SHADING_PART = 0.5;
 const REVERSED_SHADING_COST = 45;
 const REVERSED_HUES_COST = 1.5;
+/** A line this much lighter or darker than its ground, in CIELAB, should keep this share of the contrast. */
+const LEAST_LINE_CONTRAST = 20;
+const KEPT_CONTRAST_SHARE = 0.6;
 
 /**
  * A spool for each colour, commonest first. Each keeps its hue family, and within that, colours that meet and differ
@@ -53,23 +56,31 @@ export function* matchSpools(
   });
   const looks = colours.map(({ rgb }) => describeColour(labOfHex(rgb)));
   const gaps = yield* mapInTurns(looks, (one) => looks.map((other) => designGap(one, other)));
+  const meetings = colours.map((_, i) =>
+    colours.map((__, j) => Math.min(1, Math.max(borderShare(i, j), borderShare(j, i)) / MEETING_SHARE)),
+  );
   const clash: Clash = (i, mine, j, theirs) => {
     const gap = gaps[i][j];
     const minor = colours[i].share < colours[j].share ? colours[i] : colours[j];
     const areFlat = !colours[i].isShading && !colours[j].isShading;
+    const meeting = meetings[i][j];
     const spoolGap = Math.sqrt(quickDifferenceSquared(mine.lab, theirs.lab));
     // Two spools that look alike hide a difference as well as one does.
     if (spoolGap < Math.min(ALIKE_SPOOLS, gap / 3)) {
       // An outline draws a shape, however little it differs.
       const isMeant = areFlat ? gap >= DISTINCT_FLAT || minor.isNarrow : gap >= DISTINCT_BANDS;
       if (!isMeant) return weightOf(minor) * MERGING_COST.apart * Math.max(0, gap - SAME_BAND);
-      const meeting = Math.min(1, Math.max(borderShare(i, j), borderShare(j, i)) / MEETING_SHARE);
       const costPerGap = MERGING_COST.apart + meeting * (MERGING_COST.meeting - MERGING_COST.apart);
       return weightOf(minor) * costPerGap * Math.max(DISTINCT_FLAT, gap);
     }
-    if (gap > DISTINCT_BANDS) return 0;
-    // A shadow should not come out lighter than what it falls on, nor a soft gradient as a hard step.
     const lighter = looks[i].lab[0] - looks[j].lab[0];
+    if (gap > DISTINCT_BANDS) {
+      // Thin lines are read by their lightness, whatever their hue.
+      if (!minor.isNarrow || Math.abs(lighter) < LEAST_LINE_CONTRAST) return 0;
+      const lost = KEPT_CONTRAST_SHARE * Math.abs(lighter) - Math.sign(lighter) * (mine.lab[0] - theirs.lab[0]);
+      return weightOf(minor) * meeting * MERGING_COST.meeting * Math.max(0, lost);
+    }
+    // A shadow should not come out lighter than what it falls on, nor a soft gradient as a hard step.
     const isReversed = lighter * (mine.lab[0] - theirs.lab[0]) < -8;
     const isShading = gap <= MOST_SHADING_GAP && Math.abs(lighter) >= SHADING_PART * gap;
     const reversal = isShading ? REVERSED_SHADING_COST : REVERSED_HUES_COST;

@@ -24,8 +24,8 @@ export interface RankedSpool {
 /** The cost of leaving a family that the set has: black, grey and white misname a colour less than another hue does. */
 const LEAVING_COST = { toNeutral: 20, toOtherHue: 100 };
 
-/** Red is meant to be the spool called Red, though Vermilion's screen colour may measure a little nearer. */
-const PLAIN_RED_BONUS = 3;
+/** Scarlet and crimson are meant to be the spool called Red, though an orange or dusty red may measure nearer. */
+const PLAIN_RED_BONUS = 4;
 
 const FULL_CHROMA = 20;
 const SAME_HUE_DEG = 3;
@@ -67,7 +67,7 @@ function indexOfExact({ rgb, code, brand }: WantedColour, spools: Thread[]): num
 /** Every spool, the best for a colour first: the very spool, then its hue family, then the nearest shade. */
 export function rankSpools(wanted: WantedColour, spools: Thread[]): RankedSpool[] {
   const colour = describeColour(labOfHex(wanted.rgb));
-  const isRed = plainColourName(colour.lab) === 'Red';
+  const isRed = ['Red', 'Dark red'].includes(plainColourName(colour.lab));
   const exact = indexOfExact(wanted, spools);
   const looks = spools.map(describeSpool);
   const drifts = looks.map(driftFrom(colour));

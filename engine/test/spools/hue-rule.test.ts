@@ -88,6 +88,7 @@ test.each([
   ['#0033cc', 'Ultramarine'],
   ['#b10525', 'Red'],
   ['#a9242a', 'Red'],
+  ['#ad162a', 'Red'],
   ['#800000', 'Amber Red'],
   ['#7b3f00', 'Light Brown'],
   ['#865b51', 'Light Brown'],

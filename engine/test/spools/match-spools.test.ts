@@ -68,6 +68,15 @@ test('with one blue in the drawer, navy letters on pale blue turn black, unless 
   expect(rgbsOf(0)).toEqual(['#3070d0', '#3070d0']);
 });
 
+test('a thin pale line on a dark ground stays pale', () => {
+  const colours = [
+    { rgb: '#a01050', share: 0.9 },
+    { rgb: '#48a8d8', share: 0.1, isNarrow: true },
+  ];
+  const [ground, line] = finish(matchSpools(colours, THREAD_CHARTS.brother.matchable)).map(({ rgb }) => labOfHex(rgb));
+  expect(line[0] - ground[0]).toBeGreaterThan(18);
+});
+
 test("a logo is sewn in its true colours, or from the user's five spools", () => {
   const logo = bars(['#123456', '#d02030', '#f4f4f0']);
   const spools = ['#000000', '#ffffff', '#102a6a', '#e02020', '#f0d020'].map(trueColourThread);
