@@ -9,8 +9,8 @@ import { quantile } from '../../lib/raster/quantile';
 import { sizeWithin } from '../../lib/raster/resample';
 import { SUBJECT_ALPHA } from '../../lib/raster/subject-bounds';
 import type { Task } from '../../lib/tasks/task';
-import { letteringNotes } from '../logo/lettering-notes';
 import { BARE, type LabelMap } from '../trace/label-map';
+import { letteringNotes } from '../trace/lettering-notes';
 
 /** Thread closes a space between lines that is smaller than this. */
 const CLOSED_MM2 = 1.5;
