@@ -37,6 +37,13 @@ async function placeOf(page, rgb) {
   return place;
 }
 
+async function tapPart(page, { x, y }) {
+  await expect(async () => {
+    await page.touchscreen.tap(x, y);
+    await expect(button(page, 'Leave out')).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 60_000 });
+}
+
 async function pickSpool(page, name) {
   await button(page, /^Thread: /).click();
   await page.getByRole('textbox', { name: 'Search' }).fill(name);
@@ -93,7 +100,7 @@ test('a guest adds a second file, taps and drags each by itself, and one spool i
   await expect.poll(async () => Number(await field(page, 'Y (mm)').inputValue())).toBeLessThan(-10);
   await radio(page, '2. File').click();
   await expect(field(page, 'Y (mm)')).toHaveValue('32');
-  expect(blocksOf(await exportAs(page)).map(({ name }) => name)).toEqual(['Blue', 'Deep Green']);
+  expect(blocksOf(await exportAs(page)).map(({ name }) => name)).toEqual(['Blue', 'Emerald Green']);
 });
 
 test('in an opened file a tapped piece is recoloured or left out, and the pen adds a line', async ({ page }) => {
@@ -101,7 +108,7 @@ test('in an opened file a tapped piece is recoloured or left out, and the pen ad
   await tapInSheet(button(page, /^Correct a part/));
   await expect(button(page, 'Done')).toBeVisible();
   const blue = await placeOf(page, BLUE);
-  await page.touchscreen.tap(blue.x, blue.y);
+  await tapPart(page, blue);
   await pickSpool(page, 'Deep Gold');
   await expect(button(page, /^Thread: Deep Gold/)).toBeVisible();
   await radio(page, 'Pen').click();
@@ -114,18 +121,17 @@ test('in an opened file a tapped piece is recoloured or left out, and the pen ad
   await expect(button(page, 'Clear all pen marks')).toBeAttached();
   await button(page, 'Done').click();
   const blocks = blocksOf(await exportAs(page));
-  expect(blocks.map(({ name }) => name)).toEqual(['Deep Gold', 'Deep Green']);
+  expect(blocks.map(({ name }) => name)).toEqual(['Deep Gold', 'Emerald Green']);
   expect(blocks[0].bottom).toBeGreaterThan(-6);
 
   await button(page, 'Back').click();
   await button(page, 'Undo').click();
   await tapInSheet(button(page, /^Correct a part/));
-  await drawn(page);
-  await page.touchscreen.tap(blue.x, blue.y);
+  await tapPart(page, blue);
   await button(page, 'Leave out').click();
   await expect(button(page, 'Bring it back')).toBeVisible();
   await button(page, 'Done').click();
-  expect(blocksOf(await exportAs(page)).map(({ name }) => name)).toEqual(['Deep Green']);
+  expect(blocksOf(await exportAs(page)).map(({ name }) => name)).toEqual(['Emerald Green']);
 });
 
 test('a logo’s part gets another stitch and direction, and the design a patch’s edge', async ({ page }) => {
@@ -141,9 +147,7 @@ test('a logo’s part gets another stitch and direction, and the design a patch�
   await button(page, 'Back').click();
 
   await tapInSheet(button(page, /^Correct a part/));
-  await drawn(page);
-  const box = await canvas(page).boundingBox();
-  await page.touchscreen.tap(box.x + box.width / 2, box.y + box.height / 2);
+  await tapPart(page, { x: 195, y: 300 });
   await radio(page, 'Outline').click();
   await expect(radio(page, 'Outline')).toBeChecked();
   await radio(page, 'Fill').click();

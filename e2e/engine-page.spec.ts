@@ -20,25 +20,28 @@ async function openPage(page) {
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => toApp(text) }');
   await page.goto(PAGE);
   await expect.poll(() => messages).toEqual([{ kind: 'ready' }]);
-  const send = async (message) => {
-    const script = deliveryScript(await messageText(message, (bytes) => Buffer.from(bytes).toString('base64')));
+  const send = async (...sent) => {
+    const texts = await Promise.all(
+      sent.map((message) => messageText(message, (bytes) => Buffer.from(bytes).toString('base64'))),
+    );
+    const script = texts.map(deliveryScript).join('');
     await page.evaluate(script);
     return script.length;
   };
-  const start = (id, name, request) => send({ kind: 'start', id, name, data: held.wrap(request) });
+  const start = (id, name, request, ...after) => send({ kind: 'start', id, name, data: held.wrap(request) }, ...after);
   const ending = async (id) => {
     const isEnd = (message) => message.id === id && ['done', 'failed'].includes(message.kind);
     await expect.poll(() => messages.some(isEnd)).toBe(true);
     const message = messages.find(isEnd);
     return message.kind === 'done' ? held.unwrap(message.data) : message;
   };
-  return { send, start, ending, requests };
+  return { start, ending, requests };
 }
 
 test("the phone's hidden page digitizes and sews offline, keeps the Parts, and gives up a cancelled job", async ({
   page,
 }) => {
-  const { send, start, ending, requests } = await openPage(page);
+  const { start, ending, requests } = await openPage(page);
   const recipe = { kind: 'picture', removeBackground: true, style: 'logo', sizeMm: 50 };
   await start(1, 'digitize', { picture: await readPicture(SAMPLE_LOGO), recipe });
   const { artwork } = await ending(1);
@@ -46,10 +49,7 @@ test("the phone's hidden page digitizes and sews offline, keeps the Parts, and g
   expect(await start(2, 'sew', { artwork, settings })).toBeLessThan(300);
   expect((await ending(2)).pattern.x.length).toBeGreaterThan(2000);
 
-  await Promise.all([
-    start(3, 'sew', { artwork, settings: { ...settings, scalePct: 200 } }),
-    send({ kind: 'cancel', id: 3 }),
-  ]);
+  await start(3, 'sew', { artwork, settings: { ...settings, scalePct: 200 } }, { kind: 'cancel', id: 3 });
   expect(await ending(3)).toMatchObject({ kind: 'failed', reason: 'Cancelled' });
   await start(4, 'read', { bytes: new Uint8Array(), fileName: '"); alert(1); ("' });
   expect(await ending(4)).toMatchObject({ isInputError: true, reason: expect.stringContaining('could not be read') });

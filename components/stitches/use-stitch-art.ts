@@ -1,7 +1,9 @@
 import type { Pattern } from '@embroidery/engine/design';
 import { CancelledError, runTask, type Task } from '@embroidery/engine/lib';
 import { useEffect, useRef, useState } from 'react';
+import { Dimensions } from 'react-native';
 import type { StitchArt } from './draw-stitches';
+import { OFFSCREEN_SIDE_PX } from './offscreen';
 import { makeStitchArt, type StitchLook } from './stitch-art';
 
 export interface Drawn<Source> {
@@ -9,6 +11,12 @@ export interface Drawn<Source> {
   look: StitchLook;
   /** For each source. */
   arts: StitchArt[];
+}
+
+/** Finer than this, a snapshot only takes longer to draw and to read back. A low density gets its smoothing from it. */
+function snapshotSidePx(): number {
+  const { width, height, scale } = Dimensions.get('window');
+  return Math.min(OFFSCREEN_SIDE_PX, Math.min(width, height) * Math.max(2, scale));
 }
 
 function* drawAll<Source extends { pattern: Pattern }>(
@@ -19,7 +27,7 @@ function* drawAll<Source extends { pattern: Pattern }>(
   const arts: StitchArt[] = [];
   for (const { pattern } of sources) {
     const kept = last?.look === look && last.arts[last.sources.findIndex((other) => other.pattern === pattern)];
-    arts.push(kept || (yield* makeStitchArt(pattern, look)));
+    arts.push(kept || (yield* makeStitchArt(pattern, look, snapshotSidePx())));
   }
   return { sources, look, arts };
 }

@@ -1,7 +1,7 @@
 import { designSizeMm, turnOf, type DesignExtent, type Pose } from '@embroidery/engine/design';
 import type { SkRect } from '@shopify/react-native-skia';
 import type { Hoop } from '@/features/machines/types';
-import { hoopShape, SCREW_HEIGHT_MM } from './drawing/hoop-shape';
+import { hoopShape, SCREW_HEIGHT_MM } from './scene/hoop-shape';
 import type { Camera, Point, ViewMode } from './types';
 
 const CLOSE_UP_SHARE = 0.88;

@@ -1,6 +1,6 @@
 import { CENTRED, tidyPose } from '@embroidery/engine/design';
 import fc from 'fast-check';
-import { projection } from '../drawing/projection';
+import { projection } from '../scene/projection';
 import { gripOf } from './grip';
 import { hasSnapped, heldGroup, hoopPointAt, movedPose } from './move-design';
 import { movedCamera, movedTilt } from './move-view';

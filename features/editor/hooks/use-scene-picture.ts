@@ -1,7 +1,7 @@
 import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
-import { drawScene } from '../drawing/draw-scene';
-import type { Frame, Scene } from '../drawing/scene';
+import { drawScene } from '../scene/draw-scene';
+import type { Frame, Scene } from '../scene/scene';
 
 type LiveParts = { [Part in keyof Frame]: SharedValue<Frame[Part]> };
 

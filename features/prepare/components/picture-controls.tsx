@@ -67,26 +67,21 @@ function ThreadCount({ count, onChange }: { count: number; onChange: (count: num
 }
 
 /** It shows and sets the longest side of the stitches as they are, after drops and the editor's scale. */
-function LongestSide({ preview, onChange }: Pick<Props, 'onChange'> & { preview: Preview }): ReactElement {
-  const {
-    sewn,
-    artwork,
-    choices: {
-      element: { recipe },
-      sewing,
-    },
-  } = preview;
+function LongestSide({ recipe, preview, onChange }: Pick<Props, 'recipe' | 'preview' | 'onChange'>): ReactElement {
+  const field = { label: 'Longest side', unit: 'mm', least: MIN_SIZE_MM, most: MAX_SIZE_MM, className: 'flex-1' };
+  // Without stitches it must still be there, since the size may be why there are none.
+  if (!preview) return <NumberField {...field} value={recipe.sizeMm} onChange={(sizeMm) => onChange({ sizeMm })} />;
+  const { sewn, artwork, choices } = preview;
   const { widthMm, heightMm } = designSizeMm(sewn.extent, sewn.settings.scalePct);
-  const digitizedMm = artwork.finishedSideMm ?? (recipe as PictureRecipe).sizeMm!;
+  const digitizedMm = artwork.finishedSideMm ?? (choices.element.recipe as PictureRecipe).sizeMm!;
   return (
     <NumberField
-      label="Longest side"
-      unit="mm"
+      {...field}
       least={MIN_SIZE_MM + 2 * Math.floor(sewn.extent.marginMm)}
-      most={MAX_SIZE_MM}
       value={Math.max(widthMm, heightMm)}
-      onChange={(typedMm) => onChange({ sizeMm: recipeSizeMm(typedMm, sewn.extent, digitizedMm, sewing.fabric) })}
-      className="flex-1"
+      onChange={(typedMm) =>
+        onChange({ sizeMm: recipeSizeMm(typedMm, sewn.extent, digitizedMm, choices.sewing.fabric) })
+      }
     />
   );
 }
@@ -148,7 +143,7 @@ export function PictureControls({ source, recipe, preview, onChange, onFrame, on
         )}
       </View>
       <View className="flex-row gap-3">
-        {preview && <LongestSide preview={preview} onChange={onChange} />}
+        <LongestSide recipe={recipe} preview={preview} onChange={onChange} />
         {threadCount !== undefined && style !== 'outline' && (
           <View className="flex-1">
             <ThreadCount count={threadCount} onChange={(count) => onChange({ threadCount: count })} />
