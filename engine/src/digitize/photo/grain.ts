@@ -1,15 +1,14 @@
 import { EDGE_LEVEL, GRAIN_CELL_PX } from '../../design/painting-outline';
-import { blur } from '../../lib/raster/blur';
+import { blur, boxBlur } from '../../lib/raster/blur';
 import type { Grid, Mask } from '../../lib/raster/grid';
 import { inBands, type Task } from '../../lib/tasks/task';
 import type { FramedSubject } from './frame-subject';
-import { Zone } from './zones';
 
-/** Strong edges steer the stitches beside them; elsewhere the wider neighbourhood does. */
+/** Strong edges steer the stitches beside them; elsewhere the wider neighbourhood does. Each scale blurs the last. */
 const SCALES = [
-  { sigmaMm: 0.6, weight: 1, needsStrength: 8 },
-  { sigmaMm: 2, weight: 1, needsStrength: 0 },
-  { sigmaMm: 7, weight: 0.5, needsStrength: 0 },
+  { radiusMm: 0.75, weight: 1, needsStrength: 8 },
+  { radiusMm: 3, weight: 1, needsStrength: 0 },
+  { radiusMm: 11, weight: 0.5, needsStrength: 0 },
 ];
 /** The silhouette steers like an edge with this step in lightness over two pixels. */
 const SILHOUETTE_STEP = 40;
@@ -80,33 +79,37 @@ function packCells([cosines, sines]: Doubled, skin: Float32Array, values: Int8Ar
   }
 }
 
-function* skinShares(zones: Mask, width: number, height: number, sigmaCells: number): Task<Float32Array> {
+function* skinShares(skin: Mask, width: number, height: number, sigmaCells: number): Task<Float32Array> {
   const values = new Float32Array(width * height);
-  if (!zones.values.includes(Zone.Skin)) return values;
+  if (!skin.values.includes(1)) return values;
   yield* inBands(width, height, (top, bottom) => {
     for (let y = top; y < bottom; y++) {
-      for (let x = 0; x < width; x++)
-        values[y * width + x] = zones.values[GRAIN_CELL_PX * (y * zones.width + x)] === Zone.Skin ? 1 : 0;
+      for (let x = 0; x < width; x++) values[y * width + x] = skin.values[GRAIN_CELL_PX * (y * skin.width + x)];
     }
   });
   return (yield* blur({ width, height, values }, sigmaCells)).values;
 }
 
 /** The way that fur, feathers, petals and edges run at each place. */
-export function* findGrain({ outline, pixelMm }: FramedSubject, lab: Float32Array, zones: Mask): Task<Grid<Int8Array>> {
+export function* findGrain(
+  { outline, pixelMm }: FramedSubject,
+  lab: Float32Array,
+  skinMask: Mask,
+): Task<Grid<Int8Array>> {
   const [width, height] = [Math.ceil(outline.width / GRAIN_CELL_PX), Math.ceil(outline.height / GRAIN_CELL_PX)];
   const edges: Doubled = [new Float32Array(width * height), new Float32Array(width * height)];
   const sum: Doubled = [new Float32Array(width * height), new Float32Array(width * height)];
   yield* inBands(3 * outline.width, outline.height, (top, bottom) => {
     for (let y = top; y < bottom; y++) addEdges(lab, outline, edges, y);
   });
+  let [cosines, sines] = edges;
   for (const scale of SCALES) {
-    const sigmaCells = scale.sigmaMm / pixelMm / GRAIN_CELL_PX;
-    const cosines = (yield* blur({ width, height, values: edges[0] }, sigmaCells)).values;
-    const sines = (yield* blur({ width, height, values: edges[1] }, sigmaCells)).values;
+    const radiusCells = scale.radiusMm / pixelMm / GRAIN_CELL_PX;
+    cosines = (yield* boxBlur({ width, height, values: cosines }, radiusCells)).values;
+    sines = (yield* boxBlur({ width, height, values: sines }, radiusCells)).values;
     yield* inBands(width, height, (top, bottom) => addScale(sum, [cosines, sines], scale, top * width, bottom * width));
   }
-  const skin = yield* skinShares(zones, width, height, SKIN_FEATHER_MM / pixelMm / GRAIN_CELL_PX);
+  const skin = yield* skinShares(skinMask, width, height, SKIN_FEATHER_MM / pixelMm / GRAIN_CELL_PX);
   const values = new Int8Array(2 * width * height);
   yield* inBands(width, height, (top, bottom) => packCells(sum, skin, values, top * width, bottom * width));
   return { width, height, values };

@@ -15,32 +15,41 @@ const RESERVED = { skin: 0.5, feature: 0.15, eye: 0.2 };
 /** The finishing stitches of an eye or a mouth blend little, so streaks count this many times there. */
 const FEATURE_EMPHASIS = 1.5;
 
-/** Shades of about one colour in one zone. The sums are weighted by area. */
+/** What a colour is counted under. The last three have a reserved say. */
+const Kind = { Other: 0, Skin: 1, Feature: 2, Eye: 3 } as const;
+
+/** Shades of about one colour and of one kind. The sums are weighted by area. */
 interface Group {
   sums: Lab;
   areaPx: number;
-  zone: number;
+  kind: number;
 }
 
-function addShade(groups: Map<number, Group>, { shadeTable, areasPx, zones }: Shades, shade: number): void {
+function kindOf({ zones, skinShades }: Shades, shade: number): number {
+  if (skinShades[shade] !== 0) return Kind.Skin;
+  return zones[shade] === Zone.Eye ? Kind.Eye : zones[shade] === Zone.Feature ? Kind.Feature : Kind.Other;
+}
+
+function addShade(groups: Map<number, Group>, shades: Shades, shade: number): void {
+  const { shadeTable, areasPx } = shades;
   const at = 4 * shade;
-  const zone = zones[shade] === Zone.Face ? Zone.Body : zones[shade];
+  const kind = kindOf(shades, shade);
   const colour = 32 * colourBin(shadeTable[at + 1], COLOUR_STEP) + colourBin(shadeTable[at + 2], COLOUR_STEP);
-  const bin = 8 * (1024 * Math.floor(shadeTable[at] / LIGHTNESS_STEP) + colour) + zone;
-  const group = groups.get(bin) ?? { sums: [0, 0, 0], areaPx: 0, zone };
+  const bin = 8 * (1024 * Math.floor(shadeTable[at] / LIGHTNESS_STEP) + colour) + kind;
+  const group = groups.get(bin) ?? { sums: [0, 0, 0], areaPx: 0, kind };
   groups.set(bin, group);
   for (let axis = 0; axis < 3; axis++) group.sums[axis] += areasPx[shade] * shadeTable[at + axis];
   group.areaPx += areasPx[shade];
 }
 
-/** Each group's weight: by its area, then raised for a zone that would have less than its reserved say. */
+/** Each group's weight: by its area, then raised for a kind that would have less than its reserved say. */
 function weigh(groups: Group[]): number[] {
   const weights = groups.map(({ areaPx }) => areaPx ** AREA_EXPONENT);
   const total = sumOf(weights);
-  const factors = [0, 0, RESERVED.skin, RESERVED.feature, RESERVED.eye].map((share, zone) =>
-    Math.max(1, (share * total) / sumOf(weights.filter((_, i) => groups[i].zone === zone))),
+  const factors = [0, RESERVED.skin, RESERVED.feature, RESERVED.eye].map((share, kind) =>
+    Math.max(1, (share * total) / sumOf(weights.filter((_, i) => groups[i].kind === kind))),
   );
-  return weights.map((weight, i) => weight * factors[groups[i].zone]);
+  return weights.map((weight, i) => weight * factors[groups[i].kind]);
 }
 
 export function* findKeyColours(shades: Shades): Task<KeyColours> {
@@ -54,13 +63,13 @@ export function* findKeyColours(shades: Shades): Task<KeyColours> {
     .sort((one, other) => other.weight - one.weight)
     .slice(0, MOST_KEY_COLOURS);
   const total = sumOf(keys.map(({ weight }) => weight));
-  const entries = keys.flatMap(({ sums, areaPx, zone }) => [
+  const entries = keys.flatMap(({ sums, areaPx, kind }) => [
     ...sums.map((sum) => sum / areaPx),
-    zone >= Zone.Feature ? FEATURE_EMPHASIS : 1,
+    kind >= Kind.Feature ? FEATURE_EMPHASIS : 1,
   ]);
   return {
     shadeTable: Float32Array.from(entries),
-    skinShades: Uint8Array.from(keys, ({ zone }) => (zone === Zone.Skin ? 1 : 0)),
+    skinShades: Uint8Array.from(keys, ({ kind }) => (kind === Kind.Skin ? 1 : 0)),
     weights: Float32Array.from(keys, ({ weight }) => weight / total),
   };
 }

@@ -31,9 +31,9 @@ export function* paintPhoto(
   const colours = yield* findPixelColours(framed);
   const known = mapMarks(marks, (point) => pointOfPlace(placeOfPoint(point, boundsOfPicture(subject)), subjectPx));
   const guess = known.eyes.length > 0 ? { spots: [] } : yield* guessEyes(colours.lightness, outline);
-  const zones = yield* findZones({ ...known, ...guess }, colours.lab, outline);
+  const zones = yield* findZones({ ...known, ...guess }, colours, outline);
   yield { step: 'Following the shapes', fraction: 0.45 };
-  const grain = yield* findGrain(framed, colours.lab, zones);
+  const grain = yield* findGrain(framed, colours.lab, zones.skin);
   yield { step: 'Finding the shades', fraction: 0.7 };
   const shades = yield* findShades(colours, outline, zones);
   const toneFamily = recipe.style === 'tones' ? (recipe.toneFamily ?? DEFAULT_TONE_FAMILY) : undefined;

@@ -1,13 +1,14 @@
 import { CLEAR_LEVEL, deepestNeighbour, EDGE_LEVEL, levelOfDepth } from '../../design/painting-outline';
 import { labPixels } from '../../lib/colour/lab';
-import { blur } from '../../lib/raster/blur';
+import { boxBlur } from '../../lib/raster/blur';
 import type { Grid } from '../../lib/raster/grid';
 import { inBands, type Task } from '../../lib/tasks/task';
 import type { FramedSubject } from './frame-subject';
 
 /** A cut-out's rim is tinted by the background, so it takes the colour from this far in. */
 const RIM_PX = 3;
-const SURROUND_MM = 1.2;
+/** A pixel's surroundings reach this far each way. */
+const SURROUND_MM = 1.6;
 
 /** A photo's colours, pixel by pixel. */
 export interface PixelColours {
@@ -44,8 +45,8 @@ export function* findPixelColours({ picture, outline, pixelMm }: FramedSubject):
       values[i] = lab[3 * i];
     }
   });
-  const contrast = (yield* blur(lightness, SURROUND_MM / pixelMm)).values;
-  const weight = (yield* blur({ width, height, values: inside }, SURROUND_MM / pixelMm)).values;
+  const contrast = (yield* boxBlur(lightness, SURROUND_MM / pixelMm)).values;
+  const weight = (yield* boxBlur({ width, height, values: inside }, SURROUND_MM / pixelMm)).values;
   yield* inBands(width, height, (top, bottom) => {
     for (let i = top * width, end = bottom * width; i < end; i++) {
       contrast[i] = inside[i] === 0 ? 0 : values[i] - contrast[i] / weight[i];

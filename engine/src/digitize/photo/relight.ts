@@ -12,7 +12,7 @@ const BLACK_COAT = [30, 16];
 /** The power to which lightness is raised on a black coat. It spreads the dark shades over more threads. */
 const BLACK_GAMMA = 0.72;
 /** In tones, lightness is drawn this share of the way towards using every tone equally. */
-const EQUALIZING = 0.3;
+const EQUALIZING = 0.2;
 /** And no picture's range is stretched by more than this, or a plain wall would turn to noise. */
 const MOST_STRETCH = 2.2;
 

@@ -1,22 +1,23 @@
 import type { ShadeList } from '../../design/artwork';
 import { CLEAR_LEVEL, EDGE_LEVEL } from '../../design/painting-outline';
-import type { Grid, Mask } from '../../lib/raster/grid';
+import type { Grid } from '../../lib/raster/grid';
 import { inBands, inChunks, type Task } from '../../lib/tasks/task';
 import type { PixelColours } from './pixel-colours';
-import { Zone, ZONE_COUNT } from './zones';
+import { Zone, ZONE_COUNT, type Zones } from './zones';
 
 const LIGHTNESS_STEP = 2.5;
 /** Colour steps are this wide at grey and widen away from it, as the eye's do. */
 const COLOUR_STEP = 3;
 const COLOUR_BINS = 36;
 const BIN_OF_COLOUR = Uint8Array.from({ length: 256 }, (_, i) => colourBin(i - 127.5, COLOUR_STEP) + COLOUR_BINS / 2);
-const BIN_COUNT = ZONE_COUNT * (100 / LIGHTNESS_STEP + 1) * COLOUR_BINS ** 2;
+const BIN_COUNT = 2 * ZONE_COUNT * (100 / LIGHTNESS_STEP + 1) * COLOUR_BINS ** 2;
 const MOST_SHADES = 0xffff;
 
 /** For each Zone, how many times an error counts there. */
-const EMPHASES = { body: 1, face: 1.4, skin: 1.2, feature: 2.5, eye: 6 };
-/** Thread blurs fine detail, so a pixel gains this share of its contrast. */
+const EMPHASES = { body: 1, face: 1.2, detail: 1.6, feature: 2.5, eye: 6 };
+/** Thread blurs fine detail, so a pixel gains this share of its contrast, and in a black feature this much more. */
 const SHARPENING = 0.15;
+const DARK_FEATURE_SHARPENING = 0.8;
 /** On skin, contrast well under this is pores and fine lines, and loses this share: a thread would make scars of them. */
 const BLEMISH_CONTRAST = 7;
 const SMOOTHING = 0.5;
@@ -34,32 +35,37 @@ export function colourBin(value: number, step: number): number {
   return Math.round((Math.sign(value) * Math.log1p(Math.abs(value) / 25) * 25) / step);
 }
 
-const SUM_FIELDS = 6;
+const SUM_FIELDS = 7;
 
 interface Tally {
   levels: Uint8Array;
   zones: Uint8Array;
+  skin: Uint8Array;
   shadeOfBin: Uint16Array;
-  /** For each shade: the sums of L, a and b, its pixel count, the count inside the silhouette, and its zone. */
+  /** For each shade: the sums of L, a and b, its pixel count, the count inside the silhouette, its zone, and whether it is skin. */
   sums: number[];
   values: Uint16Array;
 }
 
 function tallyPixels({ lab, contrast }: PixelColours, tally: Tally, start: number, end: number): void {
-  const { levels, zones, shadeOfBin, sums, values } = tally;
-  const [binOf, bins, skin, blemish] = [BIN_OF_COLOUR, COLOUR_BINS, Zone.Skin, BLEMISH_CONTRAST ** 2];
+  const { levels, zones, skin, shadeOfBin, sums, values } = tally;
+  const [binOf, bins, blemish] = [BIN_OF_COLOUR, COLOUR_BINS, BLEMISH_CONTRAST ** 2];
+  const { Detail: detail, Feature: feature } = Zone;
   for (let i = start; i < end; i++) {
     if (levels[i] <= CLEAR_LEVEL) continue;
     const step = contrast[i];
-    const retouched =
-      lab[3 * i] + step * (zones[i] === skin ? (-SMOOTHING * blemish) / (blemish + step * step) : SHARPENING);
+    let sharpening = SHARPENING;
+    if (skin[i] !== 0 && zones[i] < detail) sharpening = (-SMOOTHING * blemish) / (blemish + step * step);
+    else if (zones[i] >= feature && lab[3 * i] - step < 50)
+      sharpening += DARK_FEATURE_SHARPENING * (1 - (lab[3 * i] - step) / 50);
+    const retouched = lab[3 * i] + sharpening * step;
     const lightness = retouched < 0 ? 0 : retouched > 100 ? 100 : retouched;
     const a = lab[3 * i + 1];
     const b = lab[3 * i + 2];
     const colour = (((lightness / LIGHTNESS_STEP) | 0) * bins + binOf[(a + 128) | 0]) * bins + binOf[(b + 128) | 0];
-    const bin = ZONE_COUNT * colour + zones[i];
+    const bin = 2 * (ZONE_COUNT * colour + zones[i]) + skin[i];
     if (shadeOfBin[bin] === 0) {
-      if (sums.length < SUM_FIELDS * MOST_SHADES) sums.push(0, 0, 0, 0, 0, zones[i]);
+      if (sums.length < SUM_FIELDS * MOST_SHADES) sums.push(0, 0, 0, 0, 0, zones[i], skin[i]);
       shadeOfBin[bin] = sums.length / SUM_FIELDS;
     }
     const at = SUM_FIELDS * (values[i] = shadeOfBin[bin] - 1);
@@ -72,23 +78,31 @@ function tallyPixels({ lab, contrast }: PixelColours, tally: Tally, start: numbe
 }
 
 /** Retouches each pixel for thread, and sorts it into a shade. */
-export function* findShades(colours: PixelColours, outline: Grid<Uint8Array>, zoneMap: Mask): Task<Shades> {
+export function* findShades(colours: PixelColours, outline: Grid<Uint8Array>, maps: Zones): Task<Shades> {
   const { width, height, values: levels } = outline;
   const values = new Uint16Array(width * height);
   const sums: number[] = [];
-  const tally: Tally = { levels, zones: zoneMap.values, shadeOfBin: new Uint16Array(BIN_COUNT), sums, values };
+  const tally: Tally = {
+    levels,
+    zones: maps.zones.values,
+    skin: maps.skin.values,
+    shadeOfBin: new Uint16Array(BIN_COUNT),
+    sums,
+    values,
+  };
   yield* inBands(3 * width, height, (top, bottom) => tallyPixels(colours, tally, top * width, bottom * width));
   const count = sums.length / SUM_FIELDS;
   const [shadeTable, areasPx, zones] = [new Float32Array(4 * count), new Float32Array(count), new Uint8Array(count)];
+  const skinShades = new Uint8Array(count);
   const emphases = Object.values(EMPHASES);
   yield* inChunks(count, 4096, (start, end) => {
     for (let shade = start, at = SUM_FIELDS * start; shade < end; shade++, at += SUM_FIELDS) {
       for (let axis = 0; axis < 3; axis++) shadeTable[4 * shade + axis] = sums[at + axis] / sums[at + 3];
       areasPx[shade] = sums[at + 4];
       zones[shade] = sums[at + 5];
+      skinShades[shade] = sums[at + 6];
       shadeTable[4 * shade + 3] = emphases[zones[shade]];
     }
   });
-  const skinShades = zones.map((zone) => (zone === Zone.Skin ? 1 : 0));
   return { shades: { width, height, values }, shadeTable, skinShades, zones, areasPx };
 }

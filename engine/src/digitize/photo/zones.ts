@@ -7,10 +7,18 @@ import { quantile } from '../../lib/raster/quantile';
 import { paintRings, type FramedGrid } from '../../lib/raster/rasterize';
 import { inBands, type Task } from '../../lib/tasks/task';
 import type { Guess } from './guess-eyes';
+import type { PixelColours } from './pixel-colours';
 
-/** What a pixel is to a likeness. A Feature is a nose, a mouth, a brow or the lids round an eye. */
-export const Zone = { Body: 0, Face: 1, Skin: 2, Feature: 3, Eye: 4 } as const;
+/** What a pixel is to a likeness. A Detail is any line or mark that stands out. A Feature is a nose, a mouth, a brow or the lids round an eye. */
+export const Zone = { Body: 0, Face: 1, Detail: 2, Feature: 3, Eye: 4 } as const;
 export const ZONE_COUNT = 5;
+
+export interface Zones {
+  /** Each pixel's Zone. */
+  zones: Mask;
+  /** One where a person's skin is, in whichever zone; else zero. */
+  skin: Mask;
+}
 
 /** An animal's face, as shares of the distance between its eyes: how far below them each part is, and its radius. */
 const PET_FACE = { down: 0.4, radius: 1.3 };
@@ -32,6 +40,9 @@ const FEATURE_MARGIN = 0.04;
 const SKIN_REACH = 1.15;
 /** How far from a face's own colour its skin may be, in CIELAB: in shade, in light, and in tint inside and outside the face. */
 const SKIN_RANGE = { darker: 48, lighter: 30, tintInFace: 13, tintOutside: 7 };
+
+/** A pixel stands out if it differs this much in lightness from its surroundings. A step tells more on a dark coat. */
+const DETAIL_CONTRAST = { least: 6, perLightness: 0.1 };
 
 type Sheet = FramedGrid<Uint8Array>;
 
@@ -75,7 +86,7 @@ function complexionOf({ eyes, mouth, nose }: Face, lab: Float32Array, { width, h
 }
 
 /** Skin is told by the face's own colour, so that light and dark complexions are treated alike. */
-function paintSkin(sheet: Sheet, face: Face, lab: Float32Array): Task<void> {
+function paintSkin(skin: Uint8Array, sheet: Sheet, face: Face, lab: Float32Array): Task<void> {
   const { width, height, values } = sheet;
   const [lightness, a, b] = complexionOf(face, lab, sheet);
   const middle = centreOf(face.box);
@@ -94,8 +105,18 @@ function paintSkin(sheet: Sheet, face: Face, lab: Float32Array): Task<void> {
         const offA = lab[3 * i + 1] - richness * a;
         const offB = lab[3 * i + 2] - richness * b;
         const room = values[i] === Zone.Face ? SKIN_RANGE.tintInFace : SKIN_RANGE.tintOutside;
-        if (offA * offA + offB * offB < room * room) values[i] = Zone.Skin;
+        if (offA * offA + offB * offB < room * room) skin[i] = 1;
       }
+    }
+  });
+}
+
+function paintDetails({ width, height, values }: Sheet, lab: Float32Array, contrast: Float32Array): Task<void> {
+  return inBands(width, height, (top, bottom) => {
+    const { least, perLightness } = DETAIL_CONTRAST;
+    for (let i = top * width, end = bottom * width; i < end; i++) {
+      const enough = least + perLightness * (lab[3 * i] - contrast[i]);
+      if (contrast[i] > enough || contrast[i] < -enough) values[i] = Zone.Detail;
     }
   });
 }
@@ -108,40 +129,56 @@ function paintPerson(sheet: Sheet, { eyes, lines }: Face): void {
   for (const ring of lines.eyes) paintGrown(sheet, ring, EYE_MARGIN * spanPx, Zone.Eye);
 }
 
-function paintPets(sheet: Sheet, eyes: Point[]): void {
+/** An animal's head, seen from one of its eyes. */
+interface Head {
+  eye: Point;
+  twin?: Point;
+  spanPx: number;
+}
+
+function petHeads(sheet: Sheet, eyes: Point[]): Head[] {
   const sidePx = Math.max(sheet.width, sheet.height);
-  const heads = eyes.map((eye) => {
+  return eyes.map((eye) => {
     const [twin] = eyes
       .filter((other) => other.x !== eye.x && distanceBetween(eye, other) < WIDEST_PAIR * sidePx)
       .sort((one, other) => distanceBetween(eye, one) - distanceBetween(eye, other));
     return { eye, twin, spanPx: twin ? distanceBetween(eye, twin) : LONE_EYE_SPAN * sidePx };
   });
-  for (const [{ down, radius }, zone] of [[PET_FACE, Zone.Face] as const, [PET_MUZZLE, Zone.Feature] as const]) {
-    for (const { eye, twin, spanPx } of heads) {
-      if (!twin) continue;
-      const way = Math.sign(twin.x - eye.x) * down;
-      const x = (eye.x + twin.x) / 2 - way * (twin.y - eye.y);
-      paintDisc(sheet, { x, y: (eye.y + twin.y) / 2 + way * (twin.x - eye.x) }, radius * spanPx, zone);
-    }
-  }
-  for (const { eye, spanPx } of heads) paintDisc(sheet, eye, PET_LID_RADIUS * spanPx, Zone.Feature);
-  for (const { eye, spanPx } of heads) paintDisc(sheet, eye, PET_EYE_RADIUS * spanPx, Zone.Eye);
 }
 
-/** Each pixel's Zone. An eye that is in no person's face is an animal's. */
+function paintBelowEyes(
+  sheet: Sheet,
+  { eye, twin, spanPx }: Head,
+  { down, radius }: typeof PET_FACE,
+  zone: number,
+): void {
+  if (!twin) return;
+  const way = Math.sign(twin.x - eye.x) * down;
+  const x = (eye.x + twin.x) / 2 - way * (twin.y - eye.y);
+  paintDisc(sheet, { x, y: (eye.y + twin.y) / 2 + way * (twin.x - eye.x) }, radius * spanPx, zone);
+}
+
+/** An eye that is in no person's face is an animal's. */
 export function* findZones(
   { faces, eyes, spots }: FaceMarks & Guess,
-  lab: Float32Array,
+  { lab, contrast }: PixelColours,
   { width, height }: Mask,
-): Task<Mask> {
+): Task<Zones> {
   const sheet = { width, height, values: new Uint8Array(width * height), originX: 0, originY: 0, pixelSize: 1 };
   for (const face of faces) paintGrown(sheet, face.lines.oval, 0, Zone.Face);
-  for (const face of faces) yield* paintSkin(sheet, face, lab);
-  for (const face of faces) paintPerson(sheet, face);
-  for (const spot of spots) paintDisc(sheet, spot, SPOT_RADIUS * Math.max(width, height), Zone.Feature);
-  paintPets(
+  const skin = { ...sheet, values: new Uint8Array(width * height) };
+  for (const face of faces) yield* paintSkin(skin.values, sheet, face, lab);
+  for (const { lines } of faces) for (const ring of [...lines.eyes, lines.lips]) paintGrown(skin, ring, 0, 0);
+  const heads = petHeads(
     sheet,
     eyes.filter((eye) => faces.every(({ box }) => distanceToBounds(box, eye) > 0)),
   );
-  return sheet;
+  for (const head of heads) paintBelowEyes(sheet, head, PET_FACE, Zone.Face);
+  yield* paintDetails(sheet, lab, contrast);
+  for (const spot of spots) paintDisc(sheet, spot, SPOT_RADIUS * Math.max(width, height), Zone.Feature);
+  for (const head of heads) paintBelowEyes(sheet, head, PET_MUZZLE, Zone.Feature);
+  for (const { eye, spanPx } of heads) paintDisc(sheet, eye, PET_LID_RADIUS * spanPx, Zone.Feature);
+  for (const { eye, spanPx } of heads) paintDisc(sheet, eye, PET_EYE_RADIUS * spanPx, Zone.Eye);
+  for (const face of faces) paintPerson(sheet, face);
+  return { zones: sheet, skin };
 }

@@ -1,22 +1,43 @@
-import type { Task } from '../../lib/tasks/task';
+import { inChunks, type Task } from '../../lib/tasks/task';
 import type { BlendTable } from '../../spools/blends/blend-table';
 import type { Lanes } from './lanes';
 
-/** How much the eye mixes a lane with each of the next few on either side. */
-const MIXING = Float32Array.of(0.9, 0.68, 0.42, 0.2);
-const MIXING_TOTAL = 1 + 2 * MIXING.reduce((sum, weight) => sum + weight);
+/** How much the eye mixes a lane with each of the next few on either side: partly close up, partly at arm's length. */
+const MIXING = Float32Array.of(0.66, 0.3, 0.17, 0.08);
+/** The share of a lone lane's squared error that is seen, as one in this many. */
+const MIXING_TOTAL = 3;
 /** Thread is wider than a lane, so it hides this share of a neighbour that was sewn before it. */
-const OVERHANG = 0.3;
+const OVERHANG = 0.33;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
-const CHANGE_COST = 100;
+const CHANGE_COST = 140;
 const FEATURE_CHANGE_COST = 50;
 /** Each end of a stroke needs a link to the next, which shows about as much as this many steps of its thread. */
 const LINK_STEPS = 3;
-/** A thread that streaks this much more than the plainest one cannot help a blend, so its errors are not worked out. */
+/** A stroke may start in any of this many plainest threads of its shade, if it streaks at most this much more than the best. */
+const CANDIDATES = 4;
 const HOPELESS_STREAK = 160;
 const PASSES = 2;
 const POINTS_PER_CHUNK = 800;
 const UNPAINTED = 255;
+
+/** For each byte, its lowest set bit. */
+const LOWEST_BIT = Uint8Array.from({ length: 256 }, (_, bits) => 31 - Math.clz32(bits & -bits));
+
+/** A bit for each thread in which a stroke may start on a shade. */
+function candidatesFor({ values, threadCount, leastStreaks }: BlendTable, shade: number): number {
+  let bits = 0;
+  for (let rank = 0; rank < CANDIDATES; rank++) {
+    let least = leastStreaks[shade] + HOPELESS_STREAK;
+    let next = 0;
+    for (let bit = 1, at = 4 * shade * threadCount + 3; bit < 1 << threadCount; bit <<= 1, at += 4) {
+      if (values[at] > least || (bits & bit) !== 0) continue;
+      least = values[at];
+      next = bit;
+    }
+    bits |= next;
+  }
+  return bits;
+}
 
 /** Chooses the threads along one lane at a time, to make up for the errors of the lanes on either side. */
 class LanePainter {
@@ -32,6 +53,7 @@ class LanePainter {
     private readonly lanes: Lanes,
     private readonly shades: Uint16Array,
     private readonly table: BlendTable,
+    private readonly candidates: Uint16Array,
   ) {
     this.layers = new Uint8Array(shades.length).fill(UNPAINTED);
     this.costs = new Float64Array(table.threadCount);
@@ -86,34 +108,39 @@ class LanePainter {
 
   /** Viterbi's method: for each layer, the cost of the cheapest way to paint the lane so far that ends in it. */
   private priceChoices(first: number, count: number): void {
-    const { layers, shades, around, costs, cheapest, carriedOn } = this;
+    const { layers, shades, around, costs, cheapest, carriedOn, candidates } = this;
     const { sides } = this.lanes;
-    const { values, threadCount, leastStreaks, emphases } = this.table;
+    const { values, threadCount, emphases } = this.table;
     const overhang = OVERHANG;
     const linkSteps = LINK_STEPS;
     const mixingTotal = MIXING_TOTAL;
     const unpainted = UNPAINTED;
-    costs.fill(Infinity);
-    for (let step = 0, point = first, costOfChange = 0; step < count; step++, point++) {
+    const lowestBit = LOWEST_BIT;
+    for (let step = 0, point = first, costOfChange = 0, alive = 0; step < count; step++, point++) {
       const row = 4 * shades[point] * threadCount;
-      const hopeless = leastStreaks[shades[point]] + HOPELESS_STREAK;
       const left = sides[2 * point] < 0 ? unpainted : layers[sides[2 * point]];
       const right = sides[2 * point + 1] < 0 ? unpainted : layers[sides[2 * point + 1]];
       const aroundX = around[3 * step];
       const aroundY = around[3 * step + 1];
       const aroundZ = around[3 * step + 2];
       let least = Infinity;
+      // A second pass only tries the threads that the first left here and on either side.
+      const own = layers[point];
+      const starts = own === unpainted ? candidates[shades[point]] : (1 << own) | (1 << left) | (1 << right);
+      const priced = alive;
       let carried = 0;
-      for (let layer = 0, from = row; layer < threadCount; layer++, from += 4) {
+      alive = 0;
+      for (let bits = (priced | starts) & 0xffff; bits !== 0; bits &= bits - 1) {
+        const layer = (bits & 255) !== 0 ? lowestBit[bits & 255] : 8 + lowestBit[bits >> 8];
+        const bit = 1 << layer;
+        const from = row + 4 * layer;
         const streak = values[from + 3];
         const link = linkSteps * streak;
         let cost = costs[layer];
-        if (cost <= costOfChange + link) carried |= 1 << layer;
-        else cost = costOfChange + link;
-        if (streak > hopeless) {
-          costs[layer] = cost + 2 * streak;
-          continue;
-        }
+        if ((priced & bit) !== 0 && cost <= costOfChange + link) carried |= bit;
+        else if ((starts & bit) !== 0) cost = costOfChange + link;
+        else continue;
+        alive |= bit;
         let x = values[from];
         let y = values[from + 1];
         let z = values[from + 2];
@@ -142,7 +169,11 @@ class LanePainter {
 
 /** For each point of the lanes, the layer that shows there. `shades` is the colour wanted at each point. */
 export function* colourLanes(lanes: Lanes, shades: Uint16Array, table: BlendTable): Task<Uint8Array> {
-  const painter = new LanePainter(lanes, shades, table);
+  const candidates = new Uint16Array(table.emphases.length);
+  yield* inChunks(candidates.length, 1024, (start, end) => {
+    for (let shade = start; shade < end; shade++) candidates[shade] = candidatesFor(table, shade);
+  });
+  const painter = new LanePainter(lanes, shades, table, candidates);
   const { starts } = lanes;
   for (let pass = 0; pass < PASSES; pass++) {
     for (let lane = 0, pauseAt = 0; lane < starts.length - 1; lane++) {

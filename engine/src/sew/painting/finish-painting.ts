@@ -4,7 +4,8 @@ import type { Block, Canvas } from './canvas';
 import { FinishingNeedle } from './finishing-needle';
 import { findFlaws, patchesOf, type Flaw, type Patch } from './flaws';
 import { Mender } from './mender';
-import { DOT_MM, MARGIN_DOTS, SewnView } from './sewn-view';
+import { mmOfDots, SewnView } from './sewn-view';
+import { addSpurs } from './spurs';
 
 export const MOST_BLOCKS = 16;
 const MOST_LAST_BLOCKS = 3;
@@ -12,7 +13,7 @@ const MOST_LAST_BLOCKS = 3;
 const LEAST_PATCH_GAIN = 20_000;
 const LEAST_BLOCK_GAIN = 120_000;
 /** Trims for each millimetre of the painting's side: in all, and at least for the finishing. */
-const TRIMS_PER_MM = 0.42;
+const TRIMS_PER_MM = 0.52;
 const LEAST_TRIMS_PER_MM = 0.15;
 /** A run is kept if it gains this share of what a patch had to promise. */
 const KEPT_SHARE = 0.4;
@@ -65,7 +66,7 @@ function* mendPatches(mender: Mender, patches: Patch[], leastGain: number): Task
     const promises = flaws.map((flaw) => mender.promiseOf(flaw));
     if (sumOf(promises) < leastGain) continue;
     const holes = yield* mender.runFrom(flaws[promises.indexOf(Math.max(...promises))], leastGain);
-    if (holes) runs.push(holes.flatMap(({ x, y }) => [x, y].map((dots) => (dots + 0.5 - MARGIN_DOTS) * DOT_MM)));
+    if (holes) runs.push(holes.flatMap(({ x, y }) => [mmOfDots(x), mmOfDots(y)]));
   }
   return runs;
 }
@@ -80,7 +81,8 @@ export function* finishPainting(canvas: Canvas, underlay: Block, layers: Block[]
   const ground = [underlay, ...layers].filter(({ runs }) => runs.length > 0);
   const view = new SewnView(canvas);
   yield* view.show(ground);
-  const flaws = yield* findFlaws(view, layers.length);
+  const everyFlaw = yield* findFlaws(view, layers.length);
+  const flaws = everyFlaw.filter(({ isDetail }) => isDetail);
   const sideMm = Math.sqrt(canvas.lanes.areaMm2);
   const trims = sumOf(ground.map(({ runs }) => runs.length - 1));
   const runCount = Math.ceil(Math.max(LEAST_TRIMS_PER_MM * sideMm, TRIMS_PER_MM * sideMm - trims));
@@ -103,18 +105,19 @@ export function* finishPainting(canvas: Canvas, underlay: Block, layers: Block[]
   const leastGain = KEPT_SHARE * Math.min(...patches.map(({ gain }) => gain));
   const needle = new FinishingNeedle(view, canvas);
   const blocks = [underlay, ...layers.map((block) => ({ ...block }))];
-  const order = [
-    ...Array.from(layers.keys()).filter((layer) => !last.includes(layer)),
-    ...last.sort((one, other) => other - one),
-  ];
+  const nearby = shareOut(everyFlaw, layers.length, (layer, { shown }) => inGround[layer] && layer > shown);
+  for (const { layer, runs } of layers.filter((block) => block.runs.length > 0)) {
+    needle.thread(layer, false);
+    const own = last.includes(layer) ? [] : patches.filter((patch) => patch.layer === layer);
+    const spurred = yield* addSpurs(needle, runs, nearby[layer], view);
+    blocks[layer + 1].runs = [...spurred, ...(yield* mendPatches(new Mender(needle, shares[layer]), own, leastGain))];
+  }
+  const order = last.sort((one, other) => other - one);
   for (const [turn, layer] of order.entries()) {
     yield { step, fraction: (turn + 1) / (order.length + 1) };
     const own = patches.filter((patch) => patch.layer === layer);
-    if (own.length === 0) continue;
-    needle.thread(layer, last.includes(layer));
-    const runs = yield* mendPatches(new Mender(needle, shares[layer]), own, leastGain);
-    if (last.includes(layer)) blocks.push({ layer, runs });
-    else blocks[layer + 1].runs = [...layers[layer].runs, ...runs];
+    needle.thread(layer, true);
+    blocks.push({ layer, runs: yield* mendPatches(new Mender(needle, shares[layer]), own, leastGain) });
   }
   return blocks;
 }

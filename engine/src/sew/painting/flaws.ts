@@ -6,7 +6,8 @@ import { DOT_MM, MARGIN_DOTS, type SewnView } from './sewn-view';
 const SAMPLE_DOTS = 4;
 /** A squared, weighted error under this is not worth a stitch, and neither is this gain. */
 const LEAST_ERROR = 110;
-const LEAST_GAIN = 60;
+const LEAST_MENDING = 60;
+const DETAIL_EMPHASIS = 1.5;
 /** A patch is the flaws in a square of three tiles each way. */
 const TILE_DOTS = 2.5 / DOT_MM;
 
@@ -17,6 +18,8 @@ export interface Flaw extends Point {
   gains: number[];
   /** The layer on top, or -1 for bare cloth. */
   shown: number;
+  /** Whether the photo has a feature or a line here, and not just a plain surface. */
+  isDetail: boolean;
 }
 
 /** Flaws that lie together and that one thread would mend. */
@@ -41,7 +44,8 @@ function surveyRow(view: SewnView, y: number, layerCount: number, flaws: Flaw[])
       if (gain > most) most = gain;
       gains.push(gain > 0 ? gain * SAMPLE_DOTS * SAMPLE_DOTS : 0);
     }
-    if (most >= LEAST_GAIN) flaws.push({ x, y, dot, gains, shown: view.top[dot] - 1 });
+    if (most >= LEAST_MENDING)
+      flaws.push({ x, y, dot, gains, shown: view.top[dot] - 1, isDetail: view.emphasisAt(dot) >= DETAIL_EMPHASIS });
   }
 }
 

@@ -12,6 +12,15 @@ export class LaneIndex extends PointGrid {
     super({ minX: 0, minY: 0, maxX: widthMm, maxY: heightMm }, SEARCHED_MM, capacity);
   }
 
+  /** Whether a point is within half a step along the line through (x, y) in the direction (dx, dy), and `reachMm` across it. */
+  isBeside(point: number, x: number, y: number, dx: number, dy: number, reachMm: number): boolean {
+    const offX = this.x[point] - x;
+    const offY = this.y[point] - y;
+    const across = offX * dy - offY * dx;
+    const along = offX * dx + offY * dy;
+    return point < this.count && across * across < reachMm * reachMm && along * along <= HALF_STEP_MM * HALF_STEP_MM;
+  }
+
   /** The point nearest the line through (x, y) along (dx, dy): within half a step along it and `reachMm` across. Else -1. */
   beside(x: number, y: number, dx: number, dy: number, reachMm: number): number {
     const { x: xs, y: ys, near } = this;

@@ -6,7 +6,7 @@ import { LaneIndex, STEP_MM } from './lane-index';
 
 /** Lanes start this far apart in white, and closer towards black, through which the least gap glares. */
 const WHITE_PITCH_MM = 0.24;
-const BLACK_PITCH_MM = 0.18;
+const BLACK_PITCH_MM = 0.185;
 /** In pitches: a lane ends when it comes this close to another, and a new one starts where there is this much room. */
 const CROWDED = 0.42;
 const ROOM = 0.5;
@@ -90,8 +90,8 @@ class LaneTracer {
 
   /** Finds or makes the neighbours of each point of a lane. */
   flank(lane: number): void {
-    const { x, y } = this.index;
-    const { sides } = this;
+    const { index, sides } = this;
+    const { x, y } = index;
     const first = this.starts[lane];
     const last = this.starts[lane + 1] - 1;
     for (let point = first; point <= last; point++) {
@@ -101,7 +101,12 @@ class LaneTracer {
       const pitchMm = this.pitchAt(x[point], y[point]);
       for (let side = 0, offMm = pitchMm; side < 2; side++, offMm = -offMm) {
         if (sides[2 * point + side] >= 0) continue;
-        const other = this.laneAt(x[point] + dy * offMm, y[point] - dx * offMm, dx, dy, pitchMm);
+        const besideX = x[point] + dy * offMm;
+        const besideY = y[point] - dx * offMm;
+        // Mostly it is the point after the last one's neighbour.
+        const likely = point > first ? sides[2 * point - 2 + side] + 1 : 0;
+        const isLikely = likely > 0 && index.isBeside(likely, besideX, besideY, dx, dy, ROOM * pitchMm);
+        const other = isLikely ? likely : this.laneAt(besideX, besideY, dx, dy, pitchMm);
         sides[2 * point + side] = other;
         // Where its lane runs the same way, this point is that one's neighbour too, which saves a search.
         const ahead = other > last ? (x[other + 1] - x[other]) * dx + (y[other + 1] - y[other]) * dy : 0;

@@ -20,8 +20,10 @@ const OUTSIDE_COST = 3000;
 const OUTSIDE = 0xffff;
 /** How much a dot's own streak counts beside the mixed error. More makes flatter, crisper shapes. */
 const FLATNESS = 1;
+/** Light and dark draw a likeness, and a poor thread set cannot mend colour anyway, so that counts only this much. */
+const TINT_SHARE = 0.5;
 /** A lone stitch of a thread that only blends to the right colour looks like a scribble, so its streak counts extra. */
-const SCRIBBLE = 4;
+const SCRIBBLE = 6;
 /** Each thread on a dot beyond this many costs more than the last: about six would break a needle. */
 const EASY_PLIES = 3;
 const PLY_COST = 40;
@@ -34,6 +36,11 @@ const CURVE = Float32Array.from({ length: 3 * CURVE_STEPS + 2 }, (_, step) => {
 });
 /** For each shade: its X, Y and Z, their cube roots, and the weights of squared errors in lightness and colour. */
 const SHADE_FIELDS = 8;
+
+/** The canvas's millimetres at the middle of a column or row of dots. */
+export function mmOfDots(dots: number): number {
+  return (dots + 0.5 - MARGIN_DOTS) * DOT_MM;
+}
 
 /** Stitches in one layer's thread: either last of all, or in the layer's own block, under the darker ones. */
 export interface Pass {
@@ -188,7 +195,7 @@ export class SewnView {
     return (
       (this.errorOf(shade, seenX, seenY, seenZ) - after) / THREAD_SHARE +
       FLATNESS * emphases[shade] * (streakNow - values[streaks + 4 * layer]) -
-      (SCRIBBLE * values[streaks + 4 * layer]) / emphases[shade] -
+      (SCRIBBLE * values[streaks + 4 * layer]) / (emphases[shade] * emphases[shade]) -
       bulk
     );
   }
@@ -243,7 +250,7 @@ export class SewnView {
       // As in CIEDE2000, the eye forgives more in a vivid colour.
       const forgiveness = 1 + 0.03 * Math.sqrt(lab[1] * lab[1] + lab[2] * lab[2]);
       this.shadeFacts[at + 6] = 116 * 116 * table.emphases[shade];
-      this.shadeFacts[at + 7] = table.emphases[shade] / (forgiveness * forgiveness);
+      this.shadeFacts[at + 7] = (TINT_SHARE * table.emphases[shade]) / (forgiveness * forgiveness);
     }
   }
 

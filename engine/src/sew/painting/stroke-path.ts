@@ -4,10 +4,10 @@ import { STEP_MM } from './lane-index';
 import type { Lanes } from './lanes';
 import type { Strokes } from './strokes';
 
-const LONGEST_MM = 4.2;
+const LONGEST_MM = 5;
 const SHORTEST_MM = 1.1;
 /** How far a stitch may cut inside a bend. More would open gaps between the lanes. */
-const SAG_MM = 0.065;
+const SAG_MM = 0.08;
 /** Two ends closer than this always share one hole. */
 const SHARED_HOLE_MM = 0.6;
 /** A hole may move this far and still cover its lane. */

@@ -1,7 +1,7 @@
 import type { ShadeList } from '../../design/artwork';
 import type { Lab } from '../../lib/colour/lab';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { streakOf, streakRules } from './streak';
+import { isOnSkinLadder, priceStreaks, shadeScales, type StreakThreads } from './streak';
 
 /** How each thread looks where each shade is wanted. */
 export interface BlendTable {
@@ -18,6 +18,8 @@ export interface BlendTable {
   isSkin: Uint8Array;
 }
 
+/** Skin is blended mostly by lightness. An even tint passes for a complexion, and streaks that correct it do not. */
+const SKIN_TINT_SHARE = 0.8;
 /** How much of its squared error is left of a single line once the eye has blurred it. */
 const LINE_SHARE = 0.2;
 /** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */
@@ -42,26 +44,33 @@ export function lightOf(lab: Lab): number[] {
   return curvesOf(lab[0], lab[1], lab[2]).map(linearOfCurve);
 }
 
-/** `threads` holds six numbers a thread: its CIELAB and its XYZ. */
-function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Float32Array): void {
+interface Threads extends StreakThreads {
+  /** X, Y and Z for each. */
+  light: Float32Array;
+}
+
+function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Threads): void {
+  const { light, streaks } = threads;
   const { values, leastStreaks } = table;
   const curves = curvesOf(lab[0], lab[1], lab[2]);
   const linear = curves.map(linearOfCurve);
   const slopes = curves.map(slopeOfCurve);
-  const rules = streakRules(lab, table.isSkin[shade] !== 0);
-  const { hueA, hueB, chromaScale, hueScale, chroma } = rules;
-  // As in CIEDE2000, a tinge of red or green tells more in a neutral colour.
-  const redScale = 1 + 0.5 / (1 + (chroma / 25) ** 4);
-  for (let at = 0, to = 4 * shade * table.threadCount; at < threads.length; at += 6, to += 4) {
-    const curveY = (threads[at + 4] - linear[1]) * slopes[1];
-    const errorA = 500 * redScale * ((threads[at + 3] - linear[0]) * slopes[0] - curveY);
-    const errorB = 200 * (curveY - (threads[at + 5] - linear[2]) * slopes[2]);
+  const scales = shadeScales(lab);
+  const { chroma, hueA, hueB, redScale } = scales;
+  // As in CIEDE2000, the eye forgives more in a vivid colour.
+  const tint = table.isSkin[shade] === 0 ? 1 : SKIN_TINT_SHARE;
+  const [chromaScale, hueScale] = [tint / (1 + 0.045 * chroma), tint / (1 + 0.015 * chroma)];
+  priceStreaks(lab, scales, table.isSkin[shade] !== 0, threads);
+  for (let at = 0, to = 4 * shade * table.threadCount; at < light.length; at += 3, to += 4) {
+    const curveY = (light[at + 1] - linear[1]) * slopes[1];
+    const errorA = 500 * redScale * ((light[at] - linear[0]) * slopes[0] - curveY);
+    const errorB = 200 * (curveY - (light[at + 2] - linear[2]) * slopes[2]);
     const along = (errorA * hueA + errorB * hueB) * chromaScale;
     const across = (errorB * hueA - errorA * hueB) * hueScale;
     values[to] = 116 * curveY;
     values[to + 1] = along * hueA - across * hueB;
     values[to + 2] = along * hueB + across * hueA;
-    values[to + 3] = streakOf(rules, threads[at], threads[at + 1], threads[at + 2]);
+    values[to + 3] = streaks[at / 3];
     if (values[to + 3] < leastStreaks[shade]) leastStreaks[shade] = values[to + 3];
   }
 }
@@ -73,7 +82,12 @@ export function shadeLab({ shadeTable }: ShadeList, shade: number): Lab {
 export function* tabulateBlends(shades: ShadeList, threadLabs: Lab[]): Task<BlendTable> {
   const { shadeTable, skinShades } = shades;
   const [shadeCount, threadCount] = [shadeTable.length / 4, threadLabs.length];
-  const threads = Float32Array.from(threadLabs.flatMap((lab) => [...lab, ...lightOf(lab)]));
+  const threads = {
+    labs: Float32Array.from(threadLabs.flat()),
+    light: Float32Array.from(threadLabs.flatMap(lightOf)),
+    onSkinLadder: threadLabs.map(isOnSkinLadder),
+    streaks: new Float32Array(threadCount),
+  };
   const table = {
     threadCount,
     values: new Float32Array(4 * shadeCount * threadCount),

@@ -1,0 +1,84 @@
+import type { Point } from '../../lib/geometry/point';
+import { PointGrid } from '../../lib/geometry/point-grid';
+import { inChunks, type Task } from '../../lib/tasks/task';
+import type { FinishingNeedle } from './finishing-needle';
+import type { Flaw } from './flaws';
+import { DOT_MM, MARGIN_DOTS, mmOfDots, type SewnView } from './sewn-view';
+
+/** A spur starts at one of this many nearest holes, at most this far from its flaw, and ends this far past it. */
+const TRIED_HOLES = 3;
+const REACH_DOTS = 2.5 / DOT_MM;
+const PAST_DOTS = 2;
+const NEAREST_DOTS = 3;
+/** In the view's units: what a flaw must still promise, and what a spur must gain to pay for its way back. */
+const LEAST_PROMISE = 100;
+const LEAST_SPUR_GAIN = 600;
+
+function* indexHoles(runs: number[][], { width, height }: SewnView): Task<PointGrid> {
+  const count = runs.reduce((sum, holes) => sum + holes.length / 2, 0);
+  const grid = new PointGrid({ minX: 0, minY: 0, maxX: width, maxY: height }, REACH_DOTS, count);
+  for (const holes of runs) {
+    yield* inChunks(holes.length, 8192, (start, end) => {
+      for (let i = start; i < end; i += 2)
+        grid.add((holes[i] / DOT_MM + MARGIN_DOTS) | 0, (holes[i + 1] / DOT_MM + MARGIN_DOTS) | 0);
+    });
+  }
+  return grid;
+}
+
+function bestSpur(
+  needle: FinishingNeedle,
+  grid: PointGrid,
+  flaw: Flaw,
+  tips: Map<number, Point>,
+): { hole: number; tip: Point } | undefined {
+  const { x, y, near } = grid;
+  const tried: { hole: number; distance: number }[] = [];
+  for (let i = 0, count = grid.gather(flaw.x, flaw.y); i < count; i++) {
+    const hole = near[i];
+    const distance = Math.sqrt((x[hole] - flaw.x) * (x[hole] - flaw.x) + (y[hole] - flaw.y) * (y[hole] - flaw.y));
+    if (distance >= NEAREST_DOTS && distance <= REACH_DOTS && !tips.has(hole)) tried.push({ hole, distance });
+  }
+  let best: { hole: number; tip: Point } | undefined;
+  let most = LEAST_SPUR_GAIN;
+  for (const { hole, distance } of tried.sort((one, other) => one.distance - other.distance).slice(0, TRIED_HOLES)) {
+    const past = PAST_DOTS / distance;
+    const tip = {
+      x: Math.round(flaw.x + past * (flaw.x - x[hole])),
+      y: Math.round(flaw.y + past * (flaw.y - y[hole])),
+    };
+    const gain = needle.gainBetween({ x: x[hole], y: y[hole] }, tip);
+    if (gain > most) [best, most] = [{ hole, tip }, gain];
+  }
+  return best;
+}
+
+/**
+ * A layer's runs, with a stitch out and back from the nearest hole to each flaw that is worth two stitches. It costs no
+ * trim, so it can close a slit of bare cloth or hide a stray link anywhere.
+ */
+export function* addSpurs(needle: FinishingNeedle, runs: number[][], flaws: Flaw[], view: SewnView): Task<number[][]> {
+  if (flaws.length === 0) return runs;
+  const grid = yield* indexHoles(runs, view);
+  const tips = new Map<number, Point>();
+  yield* inChunks(flaws.length, 32, (start, end) => {
+    for (const flaw of flaws.slice(start, end)) {
+      const spur = needle.gainAt(flaw.dot) >= LEAST_PROMISE ? bestSpur(needle, grid, flaw, tips) : undefined;
+      if (!spur) continue;
+      const root = { x: grid.x[spur.hole], y: grid.y[spur.hole] };
+      needle.stitch(root, spur.tip);
+      needle.stitch(spur.tip, root);
+      tips.set(spur.hole, spur.tip);
+    }
+  });
+  let hole = 0;
+  return runs.map((holes) => {
+    const spurred: number[] = [];
+    for (let i = 0; i < holes.length; i += 2) {
+      const tip = tips.get(hole++);
+      spurred.push(holes[i], holes[i + 1]);
+      if (tip) spurred.push(mmOfDots(tip.x), mmOfDots(tip.y), holes[i], holes[i + 1]);
+    }
+    return spurred;
+  });
+}
