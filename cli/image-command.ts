@@ -59,7 +59,7 @@ async function digitizeFile(path: string, options: ImageOptions): Promise<void> 
 
 export const imageCommand = new Command('image')
   .description('digitizes a photo, drawing or logo')
-  .argument('<picture>', 'a JPEG, PNG, WebP, GIF or BMP file')
+  .argument('<picture>', 'a JPEG, PNG, WebP, GIF, BMP or SVG file')
   .addOption(outputOption())
   .option('--size <mm>', 'the longest side of the stitches', numberBetween(MIN_SIZE_MM, MAX_SIZE_MM), DEFAULT_SIZE_MM)
   .option('--keep-background', 'stitch the background too')

@@ -4,6 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { svgWorkingCopy } from './svg-picture';
 
 const DECODED_SIDE_PX = 2 * WORKING_SIDE_PX;
 
@@ -41,7 +42,9 @@ async function saveAtWorkingSize(upright: ImageRef): Promise<File> {
 export async function workingCopy({ uri }: ImagePickerAsset): Promise<Uint8Array<ArrayBuffer>> {
   const copies = [new File(uri)];
   try {
-    const file = checkPictureFile(await copies[0].bytes());
+    const bytes = await copies[0].bytes();
+    const file = checkPictureFile(bytes);
+    if (file.format === 'SVG') return await svgWorkingCopy(bytes);
     const upright = await uprightImage(uri, file).catch(() => Promise.reject(undecodablePictureError(file)));
     copies.push(await saveAtWorkingSize(upright));
     return await copies[1].bytes();

@@ -1,6 +1,7 @@
 import { checkPictureFile, notAPictureError, undecodablePictureError } from '@embroidery/engine/formats';
 import { sizeWithin, WORKING_SIDE_PX } from '@embroidery/engine/lib';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { svgWorkingCopy } from './svg-picture';
 
 export async function chooseFromGallery(): Promise<ImagePickerAsset | undefined> {
   // The picker rejects only a file that the browser does not take for a picture.
@@ -14,7 +15,9 @@ export async function chooseFromGallery(): Promise<ImagePickerAsset | undefined>
 export async function workingCopy({ uri }: ImagePickerAsset): Promise<Uint8Array<ArrayBuffer>> {
   const blob = await (await fetch(uri)).blob();
   URL.revokeObjectURL(uri);
-  const file = checkPictureFile(new Uint8Array(await blob.arrayBuffer()));
+  const bytes = new Uint8Array(await blob.arrayBuffer());
+  const file = checkPictureFile(bytes);
+  if (file.format === 'SVG') return svgWorkingCopy(bytes);
   const upright = await createImageBitmap(blob).catch(() => Promise.reject(undecodablePictureError(file)));
   const { width, height } = sizeWithin(upright, WORKING_SIDE_PX);
   const canvas = new OffscreenCanvas(width, height);

@@ -1,2 +1,3 @@
 export { pickPicture, type PickOutcome } from './pick-picture';
 export { decodeAsStored, decodePicture, pictureImage } from './skia-pictures';
+export { svgWorkingCopy } from './svg-picture';

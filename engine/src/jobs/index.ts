@@ -12,13 +12,14 @@ import { digitizeText, type TextRequest } from '../digitize/text/set-text';
 import { decodeFile, type DecodeOptions } from '../formats/decode';
 import { encodePattern, type EncodedDesign, type EncodeOptions } from '../formats/encode';
 import type { MachineFormat } from '../formats/machine-format';
+import { prepareSvg } from '../formats/pictures/prepare-svg';
 import { writeSheet } from '../formats/sheet/write-sheet';
 import { openZip } from '../formats/zip/open-zip';
 import type { Task } from '../lib/tasks/task';
+import { adviseThreads } from '../sew/advise-threads';
 import { composePattern } from '../sew/compose/compose-pattern';
 import { withHandwork } from '../sew/handwork';
 import { describePart, pickPart, unsewnParts } from '../sew/inspect';
-import { adviseThreads } from '../sew/advise-threads';
 import { sewElement } from '../sew/sew-element';
 
 export type { ShownPart } from '../sew/inspect';
@@ -50,6 +51,7 @@ function* write({ elements, ...options }: EncodeOptions & { elements: PlacedPatt
 
 /** Everything that the app and the command ask of the engine. Requests and results are plain data. */
 export const JOBS = {
+  svg: prepareSvg,
   subject: findSubject,
   digitize,
   sew,

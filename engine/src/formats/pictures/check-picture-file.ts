@@ -1,11 +1,12 @@
 import { imageSize } from 'image-size';
 import { InputError } from '../../lib/input-error';
+import { WORKING_SIDE_PX } from '../../lib/raster/picture';
 import type { SizePx } from '../../lib/raster/resample';
 import { isCutShort } from './is-cut-short';
 
 const MAX_MEGAPIXELS = 120;
 
-export type PictureFormat = 'JPEG' | 'PNG' | 'WebP' | 'GIF' | 'BMP' | 'HEIC' | 'AVIF' | 'TIFF';
+export type PictureFormat = 'JPEG' | 'PNG' | 'WebP' | 'GIF' | 'BMP' | 'HEIC' | 'AVIF' | 'TIFF' | 'SVG';
 
 const FORMAT_OF_TYPE: Record<string, PictureFormat | undefined> = {
   jpg: 'JPEG',
@@ -15,6 +16,7 @@ const FORMAT_OF_TYPE: Record<string, PictureFormat | undefined> = {
   bmp: 'BMP',
   avif: 'AVIF',
   tiff: 'TIFF',
+  svg: 'SVG',
   ...Object.fromEntries(['heic', 'heix', 'hevc', 'hevx', 'heif', 'mif1', 'msf1'].map((brand) => [brand, 'HEIC'])),
 };
 const PLATFORM_FORMATS: PictureFormat[] = ['HEIC', 'AVIF', 'TIFF'];
@@ -25,7 +27,7 @@ export interface PictureFile extends SizePx {
 }
 
 export function notAPictureError(): InputError {
-  return new InputError('This file is not a picture that can be read. Use a JPEG, PNG, WebP, GIF or BMP.');
+  return new InputError('This file is not a picture that can be read. Use a JPEG, PNG, WebP, GIF, BMP or SVG.');
 }
 
 /** What to tell the user when a file passed the check but would not decode. */
@@ -46,7 +48,28 @@ export function checkPictureSize({ width, height }: SizePx): void {
   }
 }
 
+const HEAD_BYTES = 4096;
+/** Vector files that cannot be drawn here, by how they begin. Illustrator's own are PDFs. */
+const UNREAD_FORMATS = [
+  { name: 'PDF', start: /^\s*%PDF-/ },
+  { name: 'EPS', start: /^(%!PS|\xc5\xd0\xd3\xc6)/ },
+];
+
+function headOf(bytes: Uint8Array): string {
+  return String.fromCharCode(...bytes.subarray(0, HEAD_BYTES));
+}
+
+export function isSvgFile(bytes: Uint8Array): boolean {
+  const head = headOf(bytes);
+  return /^(\xef\xbb\xbf)?\s*</.test(head) && /<(svg|!DOCTYPE svg)[\s>]/.test(head) && !/<html/i.test(head);
+}
+
 function readHeader(bytes: Uint8Array): SizePx & { type?: string } {
+  const unread = UNREAD_FORMATS.find(({ start }) => start.test(headOf(bytes)));
+  if (unread)
+    throw new InputError(`${unread.name} files cannot be read here. Save the logo as an SVG or PNG and try again.`);
+  // It is drawn at the working size, whatever its own.
+  if (isSvgFile(bytes)) return { width: WORKING_SIDE_PX, height: WORKING_SIDE_PX, type: 'svg' };
   try {
     return imageSize(bytes);
   } catch {
