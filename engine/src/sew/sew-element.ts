@@ -88,5 +88,6 @@ export function* sewElement(artwork: Artwork, settings: SewSettings): Task<SewnE
   const sewing = lastSewing(artwork, own, () => sewParts(artwork, own));
   if (!edge) return yield* sewing;
   const sewn = yield* portion(0, PARTS_SHARE, sewing);
-  return { ...(yield* portion(PARTS_SHARE, 1, addEdge(sewn, edge))), settings };
+  const isLettering = artwork.kind === 'shapes' && artwork.source === 'lettering';
+  return { ...(yield* portion(PARTS_SHARE, 1, addEdge(sewn, edge, isLettering))), settings };
 }

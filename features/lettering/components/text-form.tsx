@@ -1,8 +1,8 @@
 import { FABRIC_TRAITS, leastCapHeightMm, LETTER_RGB, smallLetterWarning } from '@embroidery/engine/design';
 import { threadFor } from '@embroidery/engine/spools';
 import { countCharacters, MAX_CHARACTERS } from '@embroidery/engine/text';
-import { useMemo, type ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -19,12 +19,22 @@ import { TextSample } from './text-sample';
 import { ThreadField } from './thread-field';
 import { WeightField } from './weight-field';
 
-/** From this height, the sample can stay in view with the keyboard open and still leave room for a field. */
-const PINNED_SAMPLE_FROM_PX = 760;
+/** In a lower window, the sample and the keyboard together would leave no room for the field. */
+const ROOMY_WINDOW_PX = 760;
+
+function useHasRoomForSample(): boolean {
+  const [isTyping, setIsTyping] = useState(false);
+  useEffect(() => {
+    const showing = Keyboard.addListener('keyboardDidShow', () => setIsTyping(true));
+    const hiding = Keyboard.addListener('keyboardDidHide', () => setIsTyping(false));
+    return () => [showing, hiding].forEach((listener) => listener.remove());
+  }, []);
+  return useWindowDimensions().height >= ROOMY_WINDOW_PX || !isTyping;
+}
 
 export function TextForm({ opened }: { opened: TextEntry }): ReactElement {
   const { entry, fields, change, previewing, toPrepare, isBusy, hasUnsaved } = useTextEntry(opened);
-  const isSamplePinned = useWindowDimensions().height >= PINNED_SAMPLE_FROM_PX;
+  const showsSample = useHasRoomForSample();
   const { recipe, font, fabric } = fields;
   const { threadSet, saved } = entry;
   const changeRecipe = (part: Partial<TextFields['recipe']>): void => change({ recipe: { ...recipe, ...part } });
@@ -36,7 +46,6 @@ export function TextForm({ opened }: { opened: TextEntry }): ReactElement {
   const tooSmall = smallLetterWarning(recipe.capHeightMm, fabric, preview?.letterWidths);
   const leastMm = leastCapHeightMm(fabric, preview?.letterWidths);
   const marginMm = FABRIC_TRAITS[fabric].pullMm + entry.edgeReachMm;
-  const sample = <TextSample preview={preview} threadRgb={thread.rgb} marginMm={marginMm} hoop={entry.hoop} />;
 
   return (
     <Screen
@@ -46,9 +55,8 @@ export function TextForm({ opened }: { opened: TextEntry }): ReactElement {
         <Button label="Preview stitches" onPress={toPrepare} isBusy={isBusy} isDisabled={!recipe.text || !!problem} />
       }
     >
-      {isSamplePinned && sample}
+      {showsSample && <TextSample preview={preview} threadRgb={thread.rgb} marginMm={marginMm} hoop={entry.hoop} />}
       <ScrollView className="flex-1" keyboardShouldPersistTaps="handled">
-        {!isSamplePinned && sample}
         <View className="gap-6 px-5 pb-6 pt-2">
           <TextField
             label="Your text"

@@ -29,7 +29,7 @@ const spokes = <Spoke>(count: number, reach: number, draw: (x: number, y: number
   round(count, () => reach).map(({ x, y }) => draw(x, y));
 
 const heart = (): Ring[] => merged(bothSides((side) => blob([25 * side, -21, 29], [0, 47, 3])));
-const star = (): Ring[] => [ringOf(round(10, (index) => (index % 2 ? 25 : 57), { x: 0, y: 4 }))];
+const star = (): Ring[] => [ringOf(round(10, (index) => (index % 2 ? 22 : 57), { x: 0, y: 4 }))];
 const disc = (): Ring[] => [blob([0, 0, 40])];
 const stalk = (): Ring => blob([0, 5, 3], [-13, 48, 2], [13, 48, 2]);
 const snowArm = (x: number, y: number): Ring[] => [

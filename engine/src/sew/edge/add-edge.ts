@@ -30,11 +30,12 @@ function* patternOf(runs: Runs, spool: Thread, size: SizeMm): Task<Pattern> {
 }
 
 /** Puts an edge round stitches that are already made, and leaves those as they are. */
-export function* addEdge(sewn: SewnElement, edge: EdgeSettings): Task<SewnElement> {
+export function* addEdge(sewn: SewnElement, edge: EdgeSettings, isLettering: boolean): Task<SewnElement> {
   const { kind, fabric } = edge;
   const { pattern } = sewn;
   yield { step: 'Finishing the edge', fraction: 0 };
-  const { before, after } = yield* lastEdge(pattern, [kind, fabric], () => edgeStitches(pattern, kind, fabric));
+  const style = { kind, fabric, isLettering };
+  const { before, after } = yield* lastEdge(pattern, style, () => edgeStitches(pattern, style));
   const spool = edgeSpool(pattern, edge);
   const extent = { ...sewn.extent, marginMm: sewn.extent.marginMm + EDGE_REACH_MM[kind] };
   const size = designSizeMm(extent, sewn.settings.scalePct);

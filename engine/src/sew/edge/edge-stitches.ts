@@ -2,7 +2,6 @@ import { EDGE_REACH_MM, type EdgeKind } from '../../design/choices';
 import { FABRIC_TRAITS, type Fabric } from '../../design/fabric';
 import { patternBoundsMm } from '../../design/parts';
 import type { Pattern } from '../../design/pattern';
-import { longestSide } from '../../lib/geometry/bounds';
 import { areaOfRings } from '../../lib/geometry/ring-queries';
 import type { Ring } from '../../lib/geometry/rings';
 import { frameAround } from '../../lib/raster/rasterize';
@@ -17,6 +16,8 @@ import { coverPlainShape, mapBareCloth, stitchedAreaMm2, type BareCloth } from '
 /** The silhouette is smooth, so a grid of this many pixels across places it to a fraction of a stitch. */
 const GRID_PX = 380;
 const FINEST_PIXEL_MM = 0.25;
+/** The thinnest border stays two pixels wide. */
+const COARSEST_PIXEL_MM = 0.6;
 
 /** The radius of the tightest inward bend of each edge. A patch is cut out with scissors, so its bends are wide. */
 const BAY_RADIUS_MM: Record<EdgeKind, number> = { satin: 9, patch: 9, knockdown: 7 };
@@ -27,6 +28,8 @@ const HUGGING_BAY_RADIUS_MM = 1;
 const BORDER_LAP_MM = 0.3;
 /** It stands clear of lettering and line art, which it would otherwise swallow. */
 const BORDER_CLEARANCE_MM = 1.4;
+/** A border comes this near a letter's corner for the sake of being a true oval. */
+const LEAST_CLEARANCE_MM = 0.6;
 /** A design is solid when thread covers this share of its silhouette. */
 const SOLID_SHARE = 0.92;
 
@@ -42,6 +45,13 @@ const KNOCKDOWN_MESH = { turnsRad: [Math.PI / 4, -Math.PI / 4], rowPitchMm: 1.2,
 /** Runs of holes (x0, y0, x1, y1, … in mm), with a trim after each. */
 export type Runs = number[][];
 
+export interface EdgeStyle {
+  kind: EdgeKind;
+  fabric: Fabric;
+  /** However bold a letter is, an edge keeps clear of it. */
+  isLettering: boolean;
+}
+
 export interface EdgeStitches {
   /** The steps sewn before the design. */
   before: Runs[];
@@ -50,7 +60,8 @@ export interface EdgeStitches {
 
 function bareClothAround(pattern: Pattern, growthMm: number): Task<BareCloth> {
   const bounds = patternBoundsMm(pattern);
-  const pixelMm = Math.max(FINEST_PIXEL_MM, (longestSide(bounds) + 4 * growthMm) / GRID_PX);
+  const areaMm2 = (bounds.maxX - bounds.minX + 4 * growthMm) * (bounds.maxY - bounds.minY + 4 * growthMm);
+  const pixelMm = Math.min(COARSEST_PIXEL_MM, Math.max(FINEST_PIXEL_MM, Math.sqrt(areaMm2) / GRID_PX));
   return mapBareCloth(pattern, frameAround(bounds, pixelMm, silhouetteMarginPx(growthMm, pixelMm)));
 }
 
@@ -70,26 +81,31 @@ function* isSolid(bare: BareCloth, silhouette: Silhouette): Task<boolean> {
   return (yield* stitchedAreaMm2(bare)) > SOLID_SHARE * pieces.reduce((sum, rings) => sum + areaOfRings(rings), 0);
 }
 
-function* satinBorder(bare: BareCloth, growthMm: number, fabric: Fabric): Task<EdgeStitches> {
+function* satinBorder(bare: BareCloth, growthMm: number, { fabric, isLettering }: EdgeStyle): Task<EdgeStitches> {
   const outerMm = EDGE_REACH_MM.satin;
-  const close = yield* findSilhouette(bare, outerMm + HUGGING_BAY_RADIUS_MM);
-  const after = (yield* isSolid(bare, close))
-    ? yield* satinBand(close, -BORDER_LAP_MM, outerMm, fabric)
-    : yield* satinBand(yield* findSilhouette(bare, growthMm), BORDER_CLEARANCE_MM, outerMm, fabric);
-  return { before: [], after };
+  const close = isLettering ? undefined : yield* findSilhouette(bare, outerMm + HUGGING_BAY_RADIUS_MM);
+  if (close && (yield* isSolid(bare, close))) {
+    return { before: [], after: yield* satinBand(close, -BORDER_LAP_MM, outerMm, fabric) };
+  }
+  coverPlainShape(bare, { slackMm: BORDER_CLEARANCE_MM - LEAST_CLEARANCE_MM });
+  const wide = yield* findSilhouette(bare, growthMm);
+  return { before: [], after: yield* satinBand(wide, BORDER_CLEARANCE_MM, outerMm, fabric) };
 }
 
 function laps(ring: Ring, count: number): number[] {
   return [...Array.from({ length: count }, () => [...ring]).flat(), ring[0], ring[1]];
 }
 
-function* patch(bare: BareCloth, growthMm: number, fabric: Fabric): Task<EdgeStitches> {
-  let silhouette = yield* findSilhouette(bare, growthMm);
-  // A patch is one piece of fabric. Only a single solid shape gives it an outline worth following.
-  if ((yield* areaWithin(silhouette, 0)).length !== 1 || !(yield* isSolid(bare, silhouette))) {
-    coverPlainShape(bare);
-    silhouette = yield* findSilhouette(bare, growthMm);
-  }
+/** A patch is one piece of fabric. Only a single solid shape gives it an outline worth following. */
+function* patchSilhouette(bare: BareCloth, growthMm: number, isLettering: boolean): Task<Silhouette> {
+  const own = isLettering ? undefined : yield* findSilhouette(bare, growthMm);
+  if (own && (yield* areaWithin(own, 0)).length === 1 && (yield* isSolid(bare, own))) return own;
+  coverPlainShape(bare, { slackMm: EDGE_REACH_MM.patch - PATCH_BORDER_MM - LEAST_CLEARANCE_MM, orBox: true });
+  return yield* findSilhouette(bare, growthMm);
+}
+
+function* patch(bare: BareCloth, growthMm: number, { fabric, isLettering }: EdgeStyle): Task<EdgeStitches> {
+  const silhouette = yield* patchSilhouette(bare, growthMm, isLettering);
   const outerMm = EDGE_REACH_MM.patch;
   const placement = yield* areaWithin(silhouette, outerMm - PLACEMENT_INSET_MM);
   const tackDown = yield* areaWithin(silhouette, outerMm - TACK_DOWN_INSET_MM);
@@ -111,9 +127,10 @@ function* knockdown(bare: BareCloth, growthMm: number): Task<EdgeStitches> {
   return { before: [runs] };
 }
 
-/** An edge's stitches, found from the sewn design alone, so that any kind of source can have one. */
-export function* edgeStitches(pattern: Pattern, kind: EdgeKind, fabric: Fabric): Task<EdgeStitches> {
+/** An edge's stitches, found from the sewn design, so that any kind of source can have one. */
+export function* edgeStitches(pattern: Pattern, style: EdgeStyle): Task<EdgeStitches> {
+  const { kind } = style;
   const growthMm = EDGE_REACH_MM[kind] + BAY_RADIUS_MM[kind];
   const bare = yield* bareClothAround(pattern, growthMm);
-  return yield* { satin: satinBorder, patch, knockdown }[kind](bare, growthMm, fabric);
+  return yield* { satin: satinBorder, patch, knockdown }[kind](bare, growthMm, style);
 }

@@ -1,13 +1,17 @@
 import { Command, UNITS_PER_MM, type Pattern } from '../../design/pattern';
+import { longestSide, type Bounds } from '../../lib/geometry/bounds';
 import { convexHull } from '../../lib/geometry/convex-hull';
 import type { Point } from '../../lib/geometry/point';
-import { ringBounds } from '../../lib/geometry/rings';
+import { ringBounds, signedRingArea, type Ring } from '../../lib/geometry/rings';
 import { paintRings, type Frame, type FramedGrid } from '../../lib/raster/rasterize';
 import { inBands, inChunks, type Task } from '../../lib/tasks/task';
 
 const HOLES_PER_CHUNK = 2048;
 /** A round design reaches no farther than this many times the oval in its box. */
 const ROUND_REACH = 1.07;
+/** A diamond fills 64% of that oval. */
+const OVAL_SHARE = 0.8;
+const OVAL_POINTS = 120;
 
 /** One where the cloth is bare and zero under thread, which is how a distance transform wants it. */
 export type BareCloth = FramedGrid<Uint8Array>;
@@ -51,21 +55,43 @@ function rowEnds({ width, height, values }: BareCloth): Point[] {
   const ends: Point[] = [];
   for (let row = 0; row < height; row++) {
     const pixels = values.subarray(row * width, (row + 1) * width);
-    const [first, y] = [pixels.indexOf(0), row + 0.5];
-    if (first >= 0) ends.push({ x: first, y }, { x: pixels.lastIndexOf(0) + 1, y });
+    const [first, last] = [pixels.indexOf(0), pixels.lastIndexOf(0)];
+    if (first >= 0) for (const y of [row, row + 1]) ends.push({ x: first, y }, { x: last + 1, y });
   }
   return ends;
 }
 
-/** Counts a plain shape round the stitches as stitched: their hull where they are round, and otherwise their box. */
-export function coverPlainShape(bare: BareCloth): void {
+function ovalIn({ minX, minY, maxX, maxY }: Bounds): Point[] {
+  return Array.from({ length: OVAL_POINTS }, (_, i) => ({
+    x: (minX + maxX + (maxX - minX) * Math.cos((2 * Math.PI * i) / OVAL_POINTS)) / 2,
+    y: (minY + maxY + (maxY - minY) * Math.sin((2 * Math.PI * i) / OVAL_POINTS)) / 2,
+  }));
+}
+
+/** The stitches' hull, made an oval where they about fill one. Nothing, if they reach into the corners of their box. */
+function roundShape(ends: Point[], hull: Ring, slackPx: number): Ring | undefined {
+  const box = ringBounds(hull);
+  const { minX, minY, maxX, maxY } = box;
+  const fromMiddle = (value: number, min: number, max: number): number => (2 * value - min - max) / (max - min);
+  const reachOf = ({ x, y }: Point): number => Math.hypot(fromMiddle(x, minX, maxX), fromMiddle(y, minY, maxY));
+  const reach = ends.reduce((most, end) => Math.max(most, reachOf(end)), 0);
+  if (reach > ROUND_REACH) return undefined;
+  const isWithinSlack = ((reach - 1) * longestSide(box)) / 2 < slackPx;
+  const oval = convexHull([...ovalIn(box), ...(isWithinSlack ? [] : ends)]);
+  return signedRingArea(hull) > OVAL_SHARE * signedRingArea(oval) ? oval : hull;
+}
+
+/**
+ * Replaces the stitches by the oval or diamond that they make, or failing that, if asked, by their box.
+ * A corner may stand `slackMm` outside an oval, which then stays a true one.
+ */
+export function coverPlainShape(bare: BareCloth, { slackMm, orBox }: { slackMm: number; orBox?: boolean }): void {
   const ends = rowEnds(bare);
   const hull = convexHull(ends);
   const { minX, minY, maxX, maxY } = ringBounds(hull);
-  const fromMiddle = (value: number, min: number, max: number): number => (2 * value - min - max) / (max - min);
-  const isRound = ends.every(
-    ({ x, y }) => Math.hypot(fromMiddle(x, minX, maxX), fromMiddle(y, minY, maxY)) < ROUND_REACH,
-  );
-  const box = [minX, minY - 0.5, maxX, minY - 0.5, maxX, maxY + 0.5, minX, maxY + 0.5];
-  paintRings({ ...bare, originX: 0, originY: 0, pixelSize: 1 }, [isRound ? hull : box], 0);
+  const box = [minX, minY, maxX, minY, maxX, maxY, minX, maxY];
+  const shape = roundShape(ends, hull, slackMm / bare.pixelSize) ?? (orBox ? box : undefined);
+  if (!shape) return;
+  bare.values.fill(1);
+  paintRings({ ...bare, originX: 0, originY: 0, pixelSize: 1 }, [shape], 0);
 }

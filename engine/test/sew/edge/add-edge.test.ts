@@ -60,6 +60,17 @@ describe('a satin border', () => {
     expect(border.least).toBeGreaterThan(design.most + 0.7);
   });
 
+  it('stands clear of a letter, however solid', () => {
+    const [design, border] = radiiOf(sew({ ...solid, source: 'lettering' }, { edge }).pattern);
+    expect(border.least).toBeGreaterThan(design.most + 0.7);
+  });
+
+  it('is unbroken round a very large design', () => {
+    const { pattern } = sew(shapes([disc(0, 0, 240), disc(0, 0, 238.5)]), { edge });
+    const { start, end } = colourBlocks(pattern)[1];
+    expect(pattern.commands.subarray(start, end)).not.toContain(Command.Trim);
+  });
+
   it("goes on in the design's last block when the spool is the same", () => {
     expect(sew(solid, { edge: { kind: 'satin' } }).pattern.blockThreads).toHaveLength(1);
   });
@@ -80,6 +91,13 @@ describe('a patch', () => {
     const { pattern } = sew(shapes([disc(-35, 0, 4)], [disc(35, 10, 4)]), { edge });
     const [{ start, end }] = colourBlocks(pattern);
     expect(pattern.commands.subarray(start, end)).not.toContain(Command.Trim);
+  });
+
+  it('is round about a ring of marks', () => {
+    const marks = Array.from({ length: 8 }, (_, i) => [disc(25 * Math.cos(i * 0.785), 25 * Math.sin(i * 0.785), 2)]);
+    const [placement] = radiiOf(sew(shapes(...marks), { edge }).pattern);
+    // Their hull would be an octagon, 2 mm out of round.
+    expect(placement.most - placement.least).toBeLessThan(1);
   });
 
   it.each(MACHINE_FORMATS)('stops twice in %s, though one spool sews it all', (format) => {
