@@ -4,6 +4,7 @@ import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { heading, pointBetween } from '../../lib/geometry/vectors';
 import { sumOf } from '../../lib/sum';
 import { bandAlong, closed, flowing } from './curves';
+import { drawBeard } from './draw-beard';
 import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from './ovals';
 import type { Sheet } from './sheet';
 import { toneAt, type Study } from './study';
@@ -21,8 +22,10 @@ const ASIDE_TONE = 20;
 const LEAST_IRIS_RADIUS_MM = 0.6;
 /** The mesh guesses at the brow's place even under a fringe or a frame, so little else is drawn this near a feature. */
 const HALO_SHARE = 0.1;
-/** The jaw runs from ear to ear, over this part of the face's oval. */
-const JAW_SHARES = [0.25, 0.75];
+/** How far each point of the nose's line moves towards its tip, from the middle outwards. */
+const NOSE_LIFTS = [0, 0.25, 0.05, -0.05, 0, 0.2];
+/** The jaw runs from temple to temple, over this part of the face's oval. */
+const JAW_SHARES = [1 / 6, 5 / 6];
 
 /** A ring's two sides, both from its first point to its middle one. */
 function sidesOf(ring: Point[]): [upper: Point[], lower: Point[]] {
@@ -63,6 +66,12 @@ function irisesOf(study: Study, { eyes, lines }: Face): Point[][] {
   return irises.map((iris) => ringOfOval({ ...iris, centre: pointOfOval(iris, gaze, 0) }));
 }
 
+/** The base of the nose, lifted over each nostril. As the mesh has it, it reads as a box. */
+function withNostrils({ lines, nose: tip }: Face): Point[] {
+  const middle = (lines.nose.length - 1) / 2;
+  return lines.nose.map((point, i) => pointBetween(point, tip, NOSE_LIFTS[Math.abs(i - middle)]));
+}
+
 function drawMouth(sheet: Sheet, { lines }: Face, leastOpeningPx: number, isFull: boolean): void {
   const [top, bottom] = sidesOf(lines.lips);
   const [upper, lower] = sidesOf(lines.betweenLips).map((side) => [top[0], ...side.slice(1, -1), top[top.length - 1]]);
@@ -97,10 +106,11 @@ export function drawFace(sheet: Sheet, study: Study, face: Face): void {
     if (isFull) sheet.drawBoldLine(middle);
     else sheet.drawLine(middle);
   }
-  sheet.drawLine(flowing(isFull ? nose : nose.slice(2, -2)));
+  sheet.drawLine(flowing(isFull ? withNostrils(face) : nose.slice(2, -2), 4));
   drawMouth(sheet, face, leastOpeningPx, isFull);
   for (const ring of [...eyes, ...brows, lips, nose]) {
     sheet.reserve(ring);
     sheet.reserve(bandAlong(closed(ring), HALO_SHARE * spanPx));
   }
+  if (isFull) drawBeard(sheet, study, face, jaw);
 }

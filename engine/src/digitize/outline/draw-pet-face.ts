@@ -24,12 +24,12 @@ const HALO_SHARE = 0.9;
 
 /** Half a nose, from the top of its middle to its point, in half widths and half heights. */
 const NOSE_SIDE = [
-  [0, -0.85],
-  [0.6, -0.85],
-  [1.05, -0.5],
-  [0.95, 0.15],
-  [0.45, 0.75],
-  [0, 1.1],
+  [0, -0.75],
+  [0.5, -0.75],
+  [0.92, -0.45],
+  [0.85, 0.15],
+  [0.4, 0.65],
+  [0, 0.95],
 ];
 /** Half an upper lip, from under the nose, in half widths of the mouth. */
 const LIP_SIDE = [
@@ -39,12 +39,30 @@ const LIP_SIDE = [
   [0.75, 0.22],
   [1, 0.02],
 ];
+/** From the middle of the nose, in spans between the eyes. */
+const WHISKERS = [
+  [
+    [0.45, 0.13],
+    [0.8, 0.05],
+    [1.15, 0.06],
+  ],
+  [
+    [0.45, 0.13],
+    [0.8, 0.2],
+    [1.1, 0.36],
+  ],
+];
 /** In spans between the eyes: from the nose to the lip, and the mouth's half width. */
-const LIP_DROPS = spread(0.08, 0.32, 7);
+const LIP_DROPS = spread(0.07, 0.22, 6);
 const MOUTH_HALF_WIDTH = { spans: 0.16, noses: 1.2 };
 
 function scaled(oval: Oval, along: number, down = along): Oval {
   return { ...oval, halfWidthPx: along * oval.halfWidthPx, halfHeightPx: down * oval.halfHeightPx };
+}
+
+/** Lays half a shape on an oval's left, at -1, or right. */
+function sideOf(oval: Oval, shape: number[][], side: number): Point[] {
+  return shape.map(([along, down]) => pointOfOval(oval, side * along, down));
 }
 
 function keepClear(sheet: Sheet, oval: Oval): void {
@@ -91,13 +109,11 @@ export function drawPetEyes(sheet: Sheet, study: Study, fits: Fit[]): void {
 
 /** The nose, and under it the upper lip at the height where the photo is darkest. */
 export function drawMuzzle(sheet: Sheet, study: Study, nose: Oval, spanPx: number): void {
-  const half = (oval: Oval, shape: number[][], side: number): Point[] =>
-    shape.map(([along, down]) => pointOfOval(oval, side * along, down));
   const mouthPx = MOUTH_HALF_WIDTH.spans * spanPx + MOUTH_HALF_WIDTH.noses * nose.halfWidthPx;
   const mouths = LIP_DROPS.map((drop) => {
     const centre = pointOfOval(nose, 0, 1 + (drop * spanPx) / nose.halfHeightPx);
     return [-1, 1].map((side) =>
-      half({ ...nose, centre, halfWidthPx: mouthPx, halfHeightPx: mouthPx }, LIP_SIDE, side),
+      sideOf({ ...nose, centre, halfWidthPx: mouthPx, halfHeightPx: mouthPx }, LIP_SIDE, side),
     );
   });
   const lips = bestOf(mouths, (sides) => -sides.flat().reduce((sum, point) => sum + toneAt(study, point), 0));
@@ -105,11 +121,21 @@ export function drawMuzzle(sheet: Sheet, study: Study, nose: Oval, spanPx: numbe
     sheet.stretchesWithRoom(flowing(line, 4)),
   );
   sheet.drawSolid([
-    flowing(closed([...half(nose, NOSE_SIDE, 1), ...half(nose, NOSE_SIDE, -1).slice(1, -1).reverse()]), 2).slice(1),
+    flowing(closed([...sideOf(nose, NOSE_SIDE, 1), ...sideOf(nose, NOSE_SIDE, -1).slice(1, -1).reverse()]), 2).slice(1),
   ]);
   keepClear(sheet, nose);
   for (const line of lines) {
     sheet.drawLine(line);
     sheet.reserve(bandAlong(line, HALO_SHARE * nose.halfWidthPx));
   }
+}
+
+/** Two on each side, from one root so that they cost one trim. They are too fine for a photo to show for sure. */
+export function drawWhiskers(sheet: Sheet, nose: Oval, spanPx: number): void {
+  const muzzle = { ...nose, halfWidthPx: spanPx, halfHeightPx: spanPx };
+  const whiskers = [-1, 1].flatMap((side) => WHISKERS.map((shape) => flowing(sideOf(muzzle, shape, side), 12)));
+  const drawn = whiskers.flatMap((line) =>
+    sheet.stretchesWithRoom(line).filter(({ length }) => length > line.length / 2),
+  );
+  for (const line of drawn) sheet.drawLine(line);
 }

@@ -1,6 +1,6 @@
 import { pairEyes, petEyes, type FaceMarks } from '../../design/face-marks';
 import type { Task } from '../../lib/tasks/task';
-import { drawMuzzle, drawPetEyes, hasLightIris } from './draw-pet-face';
+import { drawMuzzle, drawPetEyes, drawWhiskers, hasLightIris } from './draw-pet-face';
 import { findPetEyes } from './find-pet-eyes';
 import { faceFrame, fitEyes, fitNose } from './fit-pet-face';
 import type { Oval } from './ovals';
@@ -19,7 +19,9 @@ export function* drawPets(sheet: Sheet, study: Study, marks: FaceMarks): Task<Ov
     }
     const fits = yield* fitEyes(study, eyes, faceFrame(eyes));
     const frame = faceFrame(fits.map(({ oval }) => oval.centre));
-    const nose = yield* fitNose(study, frame, hasLightIris(study, fits));
+    const isCat = hasLightIris(study, fits);
+    const nose = yield* fitNose(study, frame, isCat);
+    if (isCat) drawWhiskers(sheet, nose.oval, spanPx);
     drawMuzzle(sheet, study, nose.oval, spanPx);
     drawPetEyes(sheet, study, fits);
     frames.push(frame);

@@ -4,6 +4,7 @@ import type { Point } from '../../lib/geometry/point';
 import { pointBetween } from '../../lib/geometry/vectors';
 import { sumOf } from '../../lib/sum';
 import { inBands, type Task } from '../../lib/tasks/task';
+import { cheeksOf } from './draw-beard';
 import { ringOfOval, type Oval } from './ovals';
 import { paintRing, valueAt, type Study } from './study';
 
@@ -26,9 +27,9 @@ const circle = (centre: Point, radiusPx: number): Point[] =>
   ringOfOval({ centre, way: { x: 1, y: 0 }, halfWidthPx: radiusPx, halfHeightPx: radiusPx });
 
 /** A bald crown, a neck and ears are skin by their colour. Fair hair may be taken for it, so it is not shut out. */
-function markSkin(study: Study, { nose, eyes }: Face, values: Uint8Array): Task<void> {
+function markSkin(study: Study, face: Face, values: Uint8Array): Task<void> {
   const { width, height, coarseTone, fineHues } = study;
-  const cheeks = eyes.map((eye) => pointBetween(eye, { x: eye.x, y: nose.y }, 0.8));
+  const cheeks = cheeksOf(face);
   const [tone, red, yellow] = [coarseTone, ...fineHues].map(
     (field) => sumOf(cheeks.map(({ x, y }) => valueAt(field, x, y))) / 2,
   );
