@@ -3,11 +3,11 @@ import { newId } from './crypto';
 import { writeWhole } from './write-whole';
 
 // Base64 in JavaScript costs Hermes about 200 ms a megabyte. The file API does it natively, by way of a passing file.
-async function throughFile<Result>(use: (file: File) => Promise<Result>): Promise<Result> {
+async function throughFile<Result>(work: (file: File) => Promise<Result>): Promise<Result> {
   const file = new File(Paths.cache, `${newId()}.bridge`);
   file.create();
   try {
-    return await use(file);
+    return await work(file);
   } finally {
     file.delete();
   }

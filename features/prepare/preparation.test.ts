@@ -5,10 +5,12 @@ import { openStitched } from '@/features/projects/design';
 import { reopenElement, startDraft } from '@/features/projects/drafts';
 import { openProject } from '@/features/projects/repository';
 import { askModel } from '@/services/cutout-model';
-import { pictureImage } from '@/services/pictures';
+import { decodeAsStored, pictureImage } from '@/services/pictures';
 import { BLUE, cornerArtwork } from '@/test/designs';
+import { P3_CODE_CHUNK } from '@/test/display-p3';
 import { disk } from '@/test/phone-disk';
 import { saveElement } from '@/test/projects';
+import { pictureHash } from './content-hash';
 import { keepDesign } from './keep-design';
 import { openPreparation } from './preparation';
 
@@ -97,4 +99,17 @@ test('a picture that is added is charged by its own hash, and stays a draft whil
     ['first', preview.choices.element.id],
     undefined,
   ]);
+});
+
+test('a Display P3 picture is hashed as it was stored, not as it is sewn', async () => {
+  const { source, ...plain } = photo();
+  const HEADER_BYTES = 33;
+  const marked = Uint8Array.from([
+    ...source.subarray(0, HEADER_BYTES),
+    ...P3_CODE_CHUNK,
+    ...source.subarray(HEADER_BYTES),
+  ]);
+  const { preparation, preview } = await prepare((await startDraft({ name: 'Ball' }, { ...plain, source: marked })).id);
+  expect(preview.contentHash).toBe(await pictureHash(decodeAsStored(marked), true));
+  expect(preview.contentHash).not.toBe(await pictureHash(preparation.picture.source, true));
 });
