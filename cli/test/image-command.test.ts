@@ -75,3 +75,9 @@ test('the model finds the cat in a photo, and the mask shows it in white', async
   expect([rgba[4 * (150 * width + 200)], rgba[4 * (200 * width + 430)]]).toEqual([255, 0]);
   expect(notes).not.toHaveBeenCalled();
 });
+
+test('--size includes the edge, and must leave room for the picture', async () => {
+  const { heightMm } = await digitize('really-png.jpg', '--size', '50', '--edge', 'patch');
+  expect(Math.abs(heightMm - 50)).toBeLessThanOrEqual(0.6);
+  await expect(digitize('really-png.jpg', '--size', '20', '--edge', 'patch')).rejects.toThrow(/at least 22/);
+});

@@ -1,6 +1,6 @@
 import type { LetterWidths } from '../../design/artwork';
 import { turnPoints } from '../../lib/geometry/polyline';
-import { areaOfRings } from '../../lib/geometry/ring-queries';
+import { areaOfRings, meanWidthMm, ringLength } from '../../lib/geometry/ring-queries';
 import { ringBounds, signedRingArea, type Ring } from '../../lib/geometry/rings';
 import { scanRings } from '../../lib/geometry/scanlines';
 import { quantile } from '../../lib/raster/quantile';
@@ -17,21 +17,9 @@ const NARROW_COUNTER_SHARE = 0.15;
 /** Taken for letters that have no counter, such as I and L. */
 const WIDEST_COUNTER_CAPS = 0.5;
 
-function perimeter(ring: Ring): number {
-  let length = 0;
-  for (let i = 0, before = ring.length - 2; i < ring.length; before = i, i += 2) {
-    length += Math.hypot(ring[i] - ring[before], ring[i + 1] - ring[before + 1]);
-  }
-  return length;
-}
-
-function strokeMm(piece: Piece): number {
-  return (2 * areaOfRings(piece)) / piece.reduce((sum, ring) => sum + perimeter(ring), 0);
-}
-
 /** About the widest circle that a hole holds: it is a slit's width, and a disc's diameter. */
 function holeMm(hole: Ring): number {
-  const aroundMm = perimeter(hole);
+  const aroundMm = ringLength(hole);
   const areaMm2 = Math.abs(signedRingArea(hole));
   // The width of the stadium that has this area and perimeter.
   return (aroundMm - Math.sqrt(Math.max(0, aroundMm ** 2 - 4 * Math.PI * areaMm2))) / Math.PI;
@@ -61,7 +49,7 @@ export function* measureLetters(glyphs: Piece[][], capHeightMm: number): Task<Le
     Math.min(WIDEST_COUNTER_CAPS, counterMm(body, LEAST_COUNTER_CAPS * capHeightMm) / capHeightMm),
   );
   return {
-    strokeCaps: quantile(bodies.map(strokeMm), 0.5) / capHeightMm,
+    strokeCaps: quantile(bodies.map(meanWidthMm), 0.5) / capHeightMm,
     counterCaps: quantile(counters, NARROW_COUNTER_SHARE),
   };
 }

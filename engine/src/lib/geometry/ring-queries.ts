@@ -9,6 +9,19 @@ export function areaOfRings([outer, ...holes]: Ring[]): number {
   return holes.reduce((rest, hole) => rest - Math.abs(signedRingArea(hole)), Math.abs(signedRingArea(outer)));
 }
 
+export function ringLength(ring: Ring): number {
+  let length = 0;
+  for (let i = 0, previous = ring.length - 2; i < ring.length; previous = i, i += 2) {
+    length += Math.hypot(ring[i] - ring[previous], ring[i + 1] - ring[previous + 1]);
+  }
+  return length;
+}
+
+/** The width of a long strip that has this area and this much outline. */
+export function meanWidthMm(rings: Ring[]): number {
+  return (2 * areaOfRings(rings)) / rings.reduce((sum, ring) => sum + ringLength(ring), 0);
+}
+
 /** The middle of the widest stretch that a few level lines have inside the rings. */
 export function innerPoint(rings: Ring[]): Point {
   const { minY, maxY } = ringBounds(rings[0]);

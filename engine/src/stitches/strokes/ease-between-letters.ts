@@ -1,4 +1,4 @@
-import { distanceToBounds, type Bounds } from '../../lib/geometry/bounds';
+import { boundsOverlap, distanceToBounds, type Bounds } from '../../lib/geometry/bounds';
 import { PointGrid } from '../../lib/geometry/point-grid';
 import { divideRing } from '../../lib/geometry/polyline';
 import { ringBounds, type Ring } from '../../lib/geometry/rings';
@@ -23,10 +23,6 @@ interface LetterPiece {
 
 function grownBy({ minX, minY, maxX, maxY }: Bounds, byMm: number): Bounds {
   return { minX: minX - byMm, minY: minY - byMm, maxX: maxX + byMm, maxY: maxY + byMm };
-}
-
-function overlap(a: Bounds, b: Bounds): boolean {
-  return a.minX < b.maxX && b.minX < a.maxX && a.minY < b.maxY && b.minY < a.maxY;
 }
 
 function wallsWithin(box: Bounds, rings: Ring[], reachMm: number): PointGrid {
@@ -82,7 +78,7 @@ export function* easeBetweenLetters(pieces: LetterPiece[]): Task<void> {
     if (!network) continue;
     const reachMm = roomyGapMm(network.style);
     const box = grownBy(boxes[index], reachMm);
-    const neighbours = pieces.filter((other, at) => other.shapeIndex !== shapeIndex && overlap(box, boxes[at]));
+    const neighbours = pieces.filter((other, at) => other.shapeIndex !== shapeIndex && boundsOverlap(box, boxes[at]));
     if (neighbours.length === 0) continue;
     const rings = neighbours.flatMap(({ outline }) => outline);
     easeNetwork(network, wallsWithin(box, rings, reachMm));

@@ -1,4 +1,5 @@
 import { mergeRings } from '../../lib/geometry/merge-rings';
+import { meanWidthMm } from '../../lib/geometry/ring-queries';
 import { signedRingArea, type Ring } from '../../lib/geometry/rings';
 import type { Task } from '../../lib/tasks/task';
 import { CoreFinder } from './cores';
@@ -23,19 +24,6 @@ export interface WidthSplit {
   /** Areas for tatami, each with its outer ring first. */
   wide: Ring[][];
   networks: StrokeNetwork[];
-}
-
-function ringLength(ring: Ring): number {
-  let length = 0;
-  for (let i = 0, previous = ring.length - 2; i < ring.length; previous = i, i += 2) {
-    length += Math.hypot(ring[i] - ring[previous], ring[i + 1] - ring[previous + 1]);
-  }
-  return length;
-}
-
-function meanWidthMm(rings: Ring[]): number {
-  const area = rings.reduce((sum, ring, i) => sum + (i === 0 ? 1 : -1) * Math.abs(signedRingArea(ring)), 0);
-  return (2 * area) / rings.reduce((sum, ring) => sum + ringLength(ring), 0);
 }
 
 /** Thread closes such a hole anyway, and turning stitches round it would pile them up. */
