@@ -21,29 +21,45 @@ export interface Skeleton {
 /** Wears the listed pixels down to their centre lines, which stay joined as they were. */
 export function* centreLines(pixels: number[], width: number, height: number): Task<Skeleton> {
   const around = [1, width + 1, width, width - 1, -1, -width - 1, -width, 1 - width];
-  const skeleton = { width, values: new Uint8Array(width * height), around, pixels };
-  for (let i = 0; i < pixels.length; i++) skeleton.values[pixels[i]] = 1;
-  for (let count = Infinity; skeleton.pixels.length < count;) {
-    count = skeleton.pixels.length;
-    for (const side of [-width, width, 1, -1]) skeleton.pixels = yield* wearSide(skeleton, side);
+  const values = new Uint8Array(width * height);
+  for (let i = 0; i < pixels.length; i++) values[pixels[i]] = 1;
+  // A pixel is looked at again only when a neighbour has gone, so a thick line costs no more than its area.
+  const listedIn = new Uint8Array(values.length);
+  for (let round = 1, waiting = pixels; waiting.length > 0; round = (round % 255) + 1) {
+    const worn: number[] = [];
+    for (const side of [-width, width, 1, -1]) yield* wearSide(values, width, waiting, side, worn);
+    const next: number[] = [];
+    yield* inChunks(worn.length, 2 * LISTED_PER_CHUNK, (start, end) => {
+      for (let i = start; i < end; i++) {
+        for (let side = 0; side < 8; side++) {
+          const at = worn[i] + around[side];
+          if (values[at] === 0 || listedIn[at] === round) continue;
+          listedIn[at] = round;
+          next.push(at);
+        }
+      }
+    });
+    waiting = next;
   }
-  return skeleton;
+  return { width, values, around, pixels: pixels.filter((at) => values[at]) };
 }
 
-function* wearSide({ values, width, pixels }: Skeleton, side: number): Task<number[]> {
+function* wearSide(values: Uint8Array, width: number, pixels: number[], side: number, worn: number[]): Task<void> {
   const exposed: number[] = [];
-  const kept: number[] = [];
   yield* inChunks(pixels.length, 8 * LISTED_PER_CHUNK, (start, end) => {
-    for (let i = start; i < end; i++) (values[pixels[i] + side] ? kept : exposed).push(pixels[i]);
+    for (let i = start; i < end; i++) {
+      const at = pixels[i];
+      if (values[at + side] < values[at]) exposed.push(at);
+    }
   });
   yield* inChunks(exposed.length, 2 * LISTED_PER_CHUNK, (start, end) => {
     for (let i = start; i < end; i++) {
       const at = exposed[i];
       const below = (values[at + width + 1] << 1) | (values[at + width] << 2) | (values[at + width - 1] << 3);
       const above = (values[at - width - 1] << 5) | (values[at - width] << 6) | (values[at - width + 1] << 7);
-      if (IS_SPARE[values[at + 1] | below | (values[at - 1] << 4) | above]) values[at] = 0;
-      else kept.push(at);
+      if (IS_SPARE[values[at + 1] | below | (values[at - 1] << 4) | above] === 0) continue;
+      values[at] = 0;
+      worn.push(at);
     }
   });
-  return kept;
 }

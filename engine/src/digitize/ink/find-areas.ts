@@ -1,4 +1,4 @@
-import { blur, boxBlur } from '../../lib/raster/blur';
+import { boxBlur } from '../../lib/raster/blur';
 import { findComponents, paintComponents } from '../../lib/raster/components';
 import { distanceTransform } from '../../lib/raster/distance-transform';
 import type { Grid } from '../../lib/raster/grid';
@@ -31,6 +31,8 @@ const RIM_MM = 0.6;
 /** A scribble covers this much of the paper close by, and this much further round, which writing never does. */
 const NEAR = { sigmaMm: 0.7, crayonCover: 0.6, darkCover: 0.76 };
 const WIDE = { sigmaMm: 1.8, crayonCover: 0.52, darkCover: 0.7, pittedCover: 0.68 };
+/** The least that the smallest area covers of its surroundings. */
+const LEAST_WIDE_COVER = 0.3;
 const FULL_COVER = 0.85;
 /** A pale pixel beside a darker one counts for this much cover. */
 const FLANK_COVER = 0.3;
@@ -59,9 +61,12 @@ export function* findAreas(field: InkField): Task<Areas> {
       addCover(field, areas, pixels.slice(start, end), { weight, cover: cover.values, dark: dark.values }),
     );
   }
-  const near = (yield* blur(cover, NEAR.sigmaMm * cellsPerMm)).values;
-  const widePx = Math.sqrt(3) * WIDE.sigmaMm * cellsPerMm - 0.5;
+  const boxRadius = (sigmaMm: number): number => Math.max(0.5, Math.sqrt(3) * sigmaMm * cellsPerMm - 0.5);
+  const near = (yield* boxBlur(cover, boxRadius(NEAR.sigmaMm))).values;
+  const widePx = boxRadius(WIDE.sigmaMm);
   const wide = (yield* boxBlur({ width, height, values: near }, widePx)).values;
+  // Most line drawings end here.
+  if (!wide.some((share) => share > LEAST_WIDE_COVER)) return areas;
   const wideDark = (yield* boxBlur(dark, widePx)).values;
   const solid = { width, height, values: new Uint8Array(count) };
   yield* inChunks(count, 2 * LISTED_PER_CHUNK, (start, end) => {

@@ -8,8 +8,8 @@ import { traceContours } from '../../lib/raster/trace-contours';
 import { inBands, type Task } from '../../lib/tasks/task';
 import { Mark, REASON_OF_MARK } from '../paper/mark-codes';
 
-const CELL_MM = 0.5;
-const MOST_CELLS_PER_SIDE = 300;
+const CELL_MM = 0.7;
+const MOST_CELLS_PER_SIDE = 180;
 /** For each code, the least that is worth showing, and how many of the largest. */
 const SHOWN = new Map<number, { leastMm2: number; count: number }>([
   [Mark.Paper, { leastMm2: 12, count: 40 }],

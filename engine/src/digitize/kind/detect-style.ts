@@ -43,8 +43,8 @@ export function* detectStyle(picture: Picture): Task<(typeof KINDS)[number]> {
   const thumbnail = yield* thumbnailOf(picture);
   const ink = yield* readAsInk(thumbnail);
   const evidence = { ...ink.evidence, ...(yield* readAsFlatArt(thumbnail, ink.kinds)), prior: 1 };
-  if (evidence.plainRim >= LEAST_CLEAN_RIM && (yield* isLineArt(picture))) return 'drawing';
   const names = Object.keys(WEIGHTS) as (keyof typeof WEIGHTS)[];
   const scores = KINDS.map((_, kind) => names.reduce((sum, name) => sum + WEIGHTS[name][kind] * evidence[name], 0));
-  return KINDS[scores.indexOf(Math.max(...scores))];
+  const kind = KINDS[scores.indexOf(Math.max(...scores))];
+  return kind !== 'drawing' && evidence.plainRim >= LEAST_CLEAN_RIM && (yield* isLineArt(picture)) ? 'drawing' : kind;
 }

@@ -24,26 +24,45 @@ const SHADOW_LIGHT = 0.72;
 const BESIDE_CELLS = 0.6;
 const BESIDE_TRUST = 0.97;
 const FAINTEST_DENSITY = 20;
+const IGNORED_DENSITY = 5;
 const GRAINS_TO_INK = 3.5;
 const BLURRED_FROM_GRAIN = 5;
-const GRAIN_SAMPLES = 3000;
+const GRAIN_SAMPLES = 2000;
 
 export function* measureInk(picture: Picture, paper: Paper): Task<Ink> {
   const { width, height } = picture;
   const density = { width, height, values: new Uint8Array(width * height) };
   const onWhite = { width, height, rgba: new Uint8Array(4 * width * height) };
+  const out = { rgba: onWhite.rgba, words: new Int32Array(onWhite.rgba.buffer), density: density.values };
+  out.words.fill(wordOf(Mark.Paper));
+  let bare = bareDensity(paper, picture, (pixel, cell) => roughDensity(picture.rgba, 4 * pixel, paper.rgb, 3 * cell));
+  const isGrainy = bare.grain > BLURRED_FROM_GRAIN;
+  // Most pixels are plainly paper, and need no dividing.
+  const ignored = isGrainy ? 0 : Math.max(IGNORED_DENSITY, bare.usual + bare.grain);
   yield* inChunks(paper.isOnSheet.length, Math.ceil(12_000 / paper.sidePx ** 2), (start, end) => {
-    for (let cell = start; cell < end; cell++)
-      if (paper.isOnSheet[cell]) divideCell(picture, paper, cell, onWhite.rgba, density.values);
+    for (let cell = start; cell < end; cell++) divideCell(picture, paper, cell, ignored, out);
   });
-  let bare = bareDensity(density, paper);
-  if (bare.grain > BLURRED_FROM_GRAIN) {
+  if (isGrainy) {
     density.values.set((yield* boxBlur(density, 0.8)).values);
-    bare = bareDensity(density, paper);
+    bare = bareDensity(paper, picture, (pixel) => density.values[pixel]);
     yield* calmMarks(onWhite, density.values, bare.usual + 2 * bare.grain);
   }
   const faintest = Math.max(FAINTEST_DENSITY, bare.usual + GRAINS_TO_INK * bare.grain);
   return { density, onWhite, grain: bare.grain, faintest };
+}
+
+/** A white pixel with this code, as four bytes at once. */
+function wordOf(code: number): number {
+  return new Int32Array(Uint8Array.of(255, 255, 255, code).buffer)[0];
+}
+
+function roughDensity(rgba: Uint8Array, at: number, paperRgb: Float32Array, cell: number): number {
+  const passed = Math.min(
+    rgba[at] / paperRgb[cell],
+    rgba[at + 1] / paperRgb[cell + 1],
+    rgba[at + 2] / paperRgb[cell + 2],
+  );
+  return Math.round(rgba[at + 3] * Math.max(0, 1 - passed));
 }
 
 /** Averages each marked pixel with its four neighbours, in place. */
@@ -60,12 +79,16 @@ function* calmMarks({ width, height, rgba }: Picture, density: Uint8Array, faint
   });
 }
 
-function bareDensity({ width, height, values }: Grid<Uint8Array>, paper: Paper): { usual: number; grain: number } {
+function bareDensity(
+  paper: Paper,
+  { width, height }: Picture,
+  densityAt: (pixel: number, cell: number) => number,
+): { usual: number; grain: number } {
   const samples: number[] = [];
   for (let i = 0; i < GRAIN_SAMPLES; i++) {
     const [x, y] = [Math.floor(((i * 0.6180339887) % 1) * width), Math.floor((i / GRAIN_SAMPLES) * height)];
-    if (paper.isBlank[Math.floor(y / paper.sidePx) * paper.width + Math.floor(x / paper.sidePx)])
-      samples.push(values[y * width + x]);
+    const cell = Math.floor(y / paper.sidePx) * paper.width + Math.floor(x / paper.sidePx);
+    if (paper.isBlank[cell]) samples.push(densityAt(y * width + x, cell));
   }
   // The middle of the spread, which lines and ruling do not reach.
   return { usual: quantile(samples, 0.5), grain: 1.25 * (quantile(samples, 0.75) - quantile(samples, 0.45)) };
@@ -95,19 +118,43 @@ function paperAround({ width, height, rgb }: Paper, cell: number): { colour: num
   return { colour: [rgb[darkest], rgb[darkest + 1], rgb[darkest + 2]], headroom };
 }
 
-function divideCell(picture: Picture, paper: Paper, cell: number, out: Uint8Array, density: Uint8Array): void {
+interface Output {
+  rgba: Uint8Array;
+  words: Int32Array;
+  density: Uint8Array;
+}
+
+function divideCell(
+  picture: Picture,
+  paper: Paper,
+  cell: number,
+  ignored: number,
+  { rgba: out, words, density }: Output,
+): void {
   const { width, height, rgba } = picture;
   const { colour, headroom } = paperAround(paper, cell);
   const perRed = 255 / colour[0];
   const perGreen = 255 / colour[1];
   const perBlue = 255 / colour[2];
-  const code = colour[1] < SHADOW_LIGHT * paper.litRgb[1] ? Mark.Shadow : Mark.Paper;
+  const isInShadow = colour[1] < SHADOW_LIGHT * paper.litRgb[1];
+  const code = !paper.isOnSheet[cell] ? Mark.Nothing : isInShadow ? Mark.Shadow : Mark.Paper;
   const besidePx = Math.ceil(BESIDE_CELLS * paper.sidePx);
   const left = (cell % paper.width) * paper.sidePx;
   const top = Math.floor(cell / paper.width) * paper.sidePx;
   const count = Math.min(paper.sidePx, width - left);
-  for (let y = top, bottom = Math.min(height, top + paper.sidePx); y < bottom; y++) {
-    for (let pixel = y * width + left, at = 4 * pixel, end = pixel + count; pixel < end; pixel++, at += 4) {
+  const bottom = Math.min(height, top + paper.sidePx);
+  if (code !== Mark.Paper) {
+    for (let y = top, word = wordOf(code); y < bottom; y++)
+      words.fill(word, y * width + left, y * width + left + count);
+    if (code === Mark.Nothing) return;
+  }
+  const leastRed = Math.ceil((headroom * (255 - ignored)) / perRed);
+  const leastGreen = Math.ceil((headroom * (255 - ignored)) / perGreen);
+  const leastBlue = Math.ceil((headroom * (255 - ignored)) / perBlue);
+  for (let y = top; y < bottom; y++) {
+    for (let at = 4 * (y * width + left), end = at + 4 * count; at < end; at += 4) {
+      if (rgba[at + 1] >= leastGreen && rgba[at] >= leastRed && rgba[at + 2] >= leastBlue) continue;
+      if (rgba[at + 3] === 0) continue;
       let red = rgba[at] * perRed;
       let green = rgba[at + 1] * perGreen;
       let blue = rgba[at + 2] * perBlue;
@@ -124,11 +171,10 @@ function divideCell(picture: Picture, paper: Paper, cell: number, out: Uint8Arra
         blue = 255 - opacity * (255 - blue);
       }
       const least = red < green ? (red < blue ? red : blue) : green < blue ? green : blue;
-      if (least < 255) density[pixel] = 255 - least;
+      if (least < 255) density[at >> 2] = 255 - least;
       out[at] = red < 255 ? red : 255;
       out[at + 1] = green < 255 ? green : 255;
       out[at + 2] = blue < 255 ? blue : 255;
-      out[at + 3] = code;
     }
   }
 }

@@ -1,7 +1,7 @@
 import { joinBounds, longestSide, type Bounds } from '../../lib/geometry/bounds';
 import { findComponents, type Components } from '../../lib/raster/components';
+import type { Mask } from '../../lib/raster/grid';
 import { quantile } from '../../lib/raster/quantile';
-import { maskAbove } from '../../lib/raster/threshold';
 import { sumOf } from '../../lib/sum';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { Mark } from './mark-codes';
@@ -40,7 +40,7 @@ const GROWTH_ROUNDS = 3;
 
 /** Gives each marked pixel its code: ink, a speck of dirt, or a part of the sheet's surroundings. */
 export function* sortMarks(ink: Ink, rulingDepth: number): Task<void> {
-  const found = yield* findComponents(yield* maskAbove(ink.density, ink.faintest), { diagonals: true });
+  const found = yield* findComponents(yield* markedPixels(ink), { diagonals: true });
   const patches = yield* measurePatches(found, ink);
   const marks = patches.filter(({ code, areaPx }) => code === Mark.Speck && areaPx >= GRAIN_PX);
   const plain = marks.filter(({ peak }) => peak >= LEAST_PEAK.ofFaintest * Math.max(ink.faintest, rulingDepth));
@@ -55,6 +55,18 @@ export function* sortMarks(ink: Ink, rulingDepth: number): Task<void> {
       if (code !== Mark.Nothing) for (let at = 4 * starts[run] + 3; at < 4 * starts[run + 1]; at += 4) rgba[at] = code;
     }
   });
+}
+
+function* markedPixels({ density: { width, height, values }, faintest }: Ink): Task<Mask> {
+  const marks = new Uint8Array(values.length);
+  const words = new Int32Array(values.buffer, 0, values.length >> 2);
+  yield* inChunks(Math.ceil(values.length / 4), 8192, (start, end) => {
+    for (let word = start; word < end; word++) {
+      if (words[word] === 0) continue;
+      for (let at = 4 * word; at < 4 * word + 4; at++) if (values[at] > faintest) marks[at] = 1;
+    }
+  });
+  return { width, height, values: marks };
 }
 
 function* measurePatches({ components, runs: { starts, owners } }: Components, ink: Ink): Task<Patch[]> {

@@ -4,6 +4,7 @@ import type { PictureRecipe } from '../../design/recipe';
 import { hexOfRgb } from '../../lib/colour/lab';
 import { boundsOfPicture, type Picture } from '../../lib/raster/picture';
 import { framedLike, pictureWithin } from '../../lib/raster/subject-bounds';
+import { rememberEach } from '../../lib/tasks/remember';
 import type { Task } from '../../lib/tasks/task';
 import { detectStyle } from '../kind/detect-style';
 import { liftInk } from '../paper/lift-ink';
@@ -26,7 +27,13 @@ interface Content {
   reframe: (part: Picture) => Picture;
 }
 
-function* contentOf(picture: Picture): Task<Content> {
+const lastContent = rememberEach<Content>();
+
+function contentOf(picture: Picture): Task<Content> {
+  return lastContent(picture, [], () => findContent(picture));
+}
+
+function* findContent(picture: Picture): Task<Content> {
   const isTransparent = subjectShare(picture) < 1 - LEAST_CLEAR_SHARE;
   const bounds = isTransparent ? boundsOfPicture(picture) : contentBounds(picture);
   const inside = pictureWithin(picture, bounds);

@@ -33,7 +33,9 @@ const RUNS_PER_CHUNK = 8192;
 /** Finds the connected areas of equal value. Pixels that touch only at a corner join when `diagonals` is set. */
 export function* findComponents(grid: Grid<Uint8Array>, { diagonals = false } = {}): Task<Components> {
   const { width, height } = grid;
-  const scan: Scan = { grid, starts: [], firstOfRow: [], parents: [], reach: diagonals ? 1 : 0 };
+  const { buffer, byteOffset, length } = grid.values;
+  const words = byteOffset % 4 === 0 ? new Int32Array(buffer, byteOffset, length >> 2) : undefined;
+  const scan: Scan = { grid, words, starts: [], firstOfRow: [], parents: [], reach: diagonals ? 1 : 0 };
   yield* inChunks(height, Math.ceil(PIXELS_PER_CHUNK / width), (top, bottom) => {
     for (let y = top; y < bottom; y++) {
       addRow(scan, y);
@@ -76,20 +78,26 @@ export function rootOf(parents: number[] | Int32Array, item: number): number {
 
 interface Scan {
   grid: Grid<Uint8Array>;
+  /** The grid's values, four to a word, where they are aligned for that. */
+  words?: Int32Array;
   starts: number[];
   firstOfRow: number[];
   parents: number[];
   reach: number;
 }
 
-function addRow({ grid: { width, values }, starts, firstOfRow, parents }: Scan, y: number): void {
+function addRow({ grid: { width, values }, words, starts, firstOfRow, parents }: Scan, y: number): void {
   firstOfRow.push(starts.length);
   const end = (y + 1) * width;
   for (let at = y * width; at < end;) {
     parents.push(starts.length);
     starts.push(at);
     const value = values[at++];
-    while (values[at] === value && at < end) at++;
+    while (values[at] === value && at < end) {
+      // Long runs are most of any mask, and pass four pixels at a time.
+      if ((++at & 3) !== 0 || !words) continue;
+      for (const four = Math.imul(value, 0x01010101); at + 4 <= end && words[at >> 2] === four;) at += 4;
+    }
   }
 }
 

@@ -14,6 +14,8 @@ import type { Rung, Station, Stroke, StrokeStyle } from './stroke-network';
 const SEAM_RUNGS = 2;
 /** A place this few stations from a stroke's end counts as the end. */
 const END_STATIONS = 5;
+const WIDEST_STEP_MM = 0.45;
+const ROUGH_STEP_STATIONS = 32;
 /** A line's lap under another is this many stations long. */
 const LAP_STATIONS = 2;
 /** Half the way between two stations. */
@@ -21,13 +23,23 @@ const MOST_SLIDE_MM = 0.12;
 
 export function nearestStation(stations: Station[], { x, y }: Point): number {
   let nearest = 0;
-  let nearestSquared = Infinity;
+  // A rough first answer lets the search below take long steps from the start.
+  let nearestMm = Infinity;
+  for (let i = 0; i < stations.length; i += ROUGH_STEP_STATIONS) {
+    const distanceMm = Math.hypot(stations[i].x - x, stations[i].y - y);
+    if (distanceMm < nearestMm) nearest = i;
+    nearestMm = Math.min(nearestMm, distanceMm);
+  }
   for (let i = 0; i < stations.length; i++) {
     const dx = stations[i].x - x;
     const dy = stations[i].y - y;
-    if (dx * dx + dy * dy < nearestSquared) {
+    const distanceMm = Math.sqrt(dx * dx + dy * dy);
+    if (distanceMm < nearestMm) {
       nearest = i;
-      nearestSquared = dx * dx + dy * dy;
+      nearestMm = distanceMm;
+    } else {
+      // The next few stations are too close to this one to be nearer.
+      i += ((distanceMm - nearestMm) / WIDEST_STEP_MM) | 0;
     }
   }
   const last = stations.length - 1;
