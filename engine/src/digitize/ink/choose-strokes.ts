@@ -1,5 +1,6 @@
 import { quantile } from '../../lib/raster/quantile';
 import { sumOf } from '../../lib/sum';
+import type { Task } from '../../lib/tasks/task';
 import { Mark } from '../paper/mark-codes';
 import type { InkField } from './ink-field';
 import { crayonColour, isGrey, toneGapSquared, toneOf } from './pen-colour';
@@ -30,10 +31,12 @@ const LEAST_DOT_MM2 = 0.1;
 const SURE_DOT_MM2 = 0.6;
 const LEAST_DOT_SOURCE_PX = 8;
 
+const STROKES_PER_PAUSE = 200;
+
 const densityOf = ({ seen }: Stretch): number => 255 - Math.min(...seen);
 
 /** Tells lines from a crayon's streaks and from dirt. */
-export function chooseStrokes(strokes: PenStroke[], field: InkField): ChosenStrokes {
+export function* chooseStrokes(strokes: PenStroke[], field: InkField): Task<ChosenStrokes> {
   const { density: usualDensity, widthMm } = usualLine(strokes, field);
   const noiseMm2 = LEAST_DOT_SOURCE_PX * (field.sourcePixelPx / field.pxPerMm) ** 2;
   const leastDotMm2 = Math.max(LEAST_DOT_MM2, noiseMm2, Math.min(SURE_DOT_MM2, widthMm ** 2));
@@ -41,9 +44,10 @@ export function chooseStrokes(strokes: PenStroke[], field: InkField): ChosenStro
     const { dot, long, longMm } = LEAST_STRENGTH;
     return usualDensity * (dot + Math.min(1, lengthMm / longMm) * (long - dot));
   };
-  const wholes = measureWholes(strokes);
+  const wholes = yield* measureWholes(strokes);
   const chosen: ChosenStrokes = { sewn: [], specks: [] };
-  for (const stroke of strokes) {
+  for (const [index, stroke] of strokes.entries()) {
+    if (index % STROKES_PER_PAUSE === 0) yield;
     const { stretches, lengthMm, isFree } = stroke;
     for (const stretch of stretches) {
       if (stretch.ground || !isGrey(stretch.rgb)) continue;
@@ -68,9 +72,10 @@ export function chooseStrokes(strokes: PenStroke[], field: InkField): ChosenStro
   return chosen;
 }
 
-function measureWholes(strokes: PenStroke[]): Map<number, Whole> {
+function* measureWholes(strokes: PenStroke[]): Task<Map<number, Whole>> {
   const wholes = new Map<number, Whole>();
-  for (const stroke of strokes) {
+  for (const [index, stroke] of strokes.entries()) {
+    if (index % STROKES_PER_PAUSE === 0) yield;
     const whole = wholes.get(stroke.group) ?? { lengthMm: 0, areaMm2: 0, peak: 0, longest: stroke };
     wholes.set(stroke.group, whole);
     if (stroke.lengthMm > whole.longest.lengthMm) whole.longest = stroke;

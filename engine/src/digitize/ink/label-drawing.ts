@@ -42,7 +42,7 @@ export function* labelDrawing(field: InkField, threadCount?: number): Task<Label
   const areas = yield* findAreas(field);
   const layers = yield* splitLayers(field, areas);
   yield { step: 'Following the lines', fraction: 0.25 };
-  const { sewn, specks } = chooseStrokes(yield* findPenStrokes(field, areas, layers), field);
+  const { sewn, specks } = yield* chooseStrokes(yield* findPenStrokes(field, areas, layers), field);
   yield { step: 'Telling the pens apart', fraction: 0.45 };
   const pixels = yield* areaPixels(layers, areas, sewn);
   const colouring = yield* measureColouring(field, areas, pixels.coloured);

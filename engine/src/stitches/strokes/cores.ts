@@ -93,18 +93,22 @@ function plainCores(mesh: Mesh, group: number[], wallOf: Int32Array): Core[] {
 }
 
 /** A core of one rung at the narrowest place of each loop that has none, so that no joint has a hole. */
-function loopCores(mesh: Mesh, group: number[], isCoreEdge: Uint8Array, parents: Int32Array): Core[] {
+function* loopCores(mesh: Mesh, group: number[], isCoreEdge: Uint8Array, parents: Int32Array): Task<Core[]> {
   const { twins, zones } = mesh;
   const inner: { edge: number; lengthMm: number }[] = [];
-  for (const triangle of group) {
-    parents[triangle] = triangle;
-    for (let edge = 3 * triangle; edge < 3 * triangle + 3; edge++) {
-      if (isCoreEdge[edge] || twins[edge] < edge || zones[triangleOf(twins[edge])] !== Zone.Narrow) continue;
-      inner.push({ edge, lengthMm: edgeLength(mesh, edge) });
+  yield* inChunks(group.length, TRIANGLES_PER_CHUNK, (start, end) => {
+    for (const triangle of group.slice(start, end)) {
+      parents[triangle] = triangle;
+      for (let edge = 3 * triangle; edge < 3 * triangle + 3; edge++) {
+        if (isCoreEdge[edge] || twins[edge] < edge || zones[triangleOf(twins[edge])] !== Zone.Narrow) continue;
+        inner.push({ edge, lengthMm: edgeLength(mesh, edge) });
+      }
     }
-  }
+  });
+  inner.sort((a, b) => b.lengthMm - a.lengthMm);
+  yield;
   const cores: Core[] = [];
-  for (const { edge } of inner.sort((a, b) => b.lengthMm - a.lengthMm)) {
+  for (const { edge } of inner) {
     const root = rootOf(parents, triangleOf(edge));
     const otherRoot = rootOf(parents, triangleOf(twins[edge]));
     if (root === otherRoot) cores.push([edge]);
@@ -130,9 +134,11 @@ export class CoreFinder {
     yield* inChunks(group.length, TRIANGLES_PER_CHUNK, (start, end) =>
       findPlainTriangles(mesh, group.slice(start, end), wallOf),
     );
-    const plain = this.claim(plainCores(mesh, group, wallOf));
-    yield;
-    return [...plain, ...this.claim(loopCores(mesh, group, this.isCoreEdge, this.parents))];
+    const plain: Core[] = [];
+    yield* inChunks(group.length, TRIANGLES_PER_CHUNK, (start, end) => {
+      for (const core of this.claim(plainCores(mesh, group.slice(start, end), wallOf))) plain.push(core);
+    });
+    return [...plain, ...this.claim(yield* loopCores(mesh, group, this.isCoreEdge, this.parents))];
   }
 
   private claim(cores: Core[]): Core[] {

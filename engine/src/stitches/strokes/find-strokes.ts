@@ -123,7 +123,7 @@ export function* findStrokes(joints: Joint[], style: StrokeStyle): Task<Stroke[]
     yield;
   }
   const strokes = [...new Set(strokeOf.values())];
-  chooseKinds(strokes, style);
+  yield* chooseKinds(strokes, style);
   for (const { over, under, at } of meetings) {
     if (strokeOf.get(over) !== strokeOf.get(under)) link(strokeOf.get(over)!, strokeOf.get(under)!, at);
     yield;

@@ -1,4 +1,5 @@
 import type { Point } from '../../lib/geometry/point';
+import type { Task } from '../../lib/tasks/task';
 import type { Core } from './cores';
 import { rungAt, traceBorder, triangleOf, Zone, type Mesh } from './mesh';
 import { directionTo, reverseRungs, rungHeading, rungLength } from './rungs';
@@ -6,6 +7,7 @@ import type { Vertex } from './sample-outline';
 import type { EdgePoint, Rung } from './stroke-network';
 
 const WIDE_LAP_MM = 0.7;
+const JOINTS_PER_PAUSE = 256;
 /** An arm's heading is judged over this many of its widths. */
 const HEADING_WIDTHS = 0.5;
 const LEAST_HEADING_MM = 0.8;
@@ -72,9 +74,10 @@ export function armsOf(rungs: Rung[], stepMm: number): [Arm, Arm] {
 }
 
 /** Both arms of every core, by the half-edge that is their mouth. */
-export function findArms(mesh: Mesh, cores: Core[]): Map<number, Arm> {
+export function* findArms(mesh: Mesh, cores: Core[]): Task<Map<number, Arm>> {
   const arms = new Map<number, Arm>();
-  for (const core of cores) {
+  for (const [index, core] of cores.entries()) {
+    if (index % JOINTS_PER_PAUSE === 0) yield;
     const [head, tail] = armsOf(
       core.map((edge) => rungAt(mesh, edge)),
       mesh.stepMm,
@@ -85,7 +88,7 @@ export function findArms(mesh: Mesh, cores: Core[]): Map<number, Arm> {
 }
 
 /** The outlines of the joints in a group of narrow triangles. */
-export function findJoints(mesh: Mesh, group: number[], arms: Map<number, Arm>, traced: Uint8Array): Joint[] {
+export function* findJoints(mesh: Mesh, group: number[], arms: Map<number, Arm>, traced: Uint8Array): Task<Joint[]> {
   const { vertices, starts, twins, zones } = mesh;
   const meetsFill = (edge: number): boolean => twins[edge] >= 0 && zones[triangleOf(twins[edge])] === Zone.Wide;
   const isBorder = (edge: number): boolean => twins[edge] < 0 || arms.has(edge) || meetsFill(edge);
@@ -94,6 +97,7 @@ export function findJoints(mesh: Mesh, group: number[], arms: Map<number, Arm>, 
   const joints: Joint[] = [];
   for (const first of firstEdges) {
     if (traced[first]) continue;
+    if (joints.length % JOINTS_PER_PAUSE === 0) yield;
     joints.push(
       traceBorder(mesh, first, isBorder, traced).map((edge) => ({
         from: vertices[starts[edge]],

@@ -62,10 +62,9 @@ function* strokesByGroup(mesh: Mesh, style: StrokeStyle): Task<StrokeGroup[]> {
   for (const triangles of narrowGroups) {
     yield;
     const cores = yield* coreFinder.find(triangles);
-    yield;
-    const arms = findArms(mesh, cores);
-    yield;
-    groups.push({ triangles, strokes: yield* findStrokes(findJoints(mesh, triangles, arms, traced), style) });
+    const arms = yield* findArms(mesh, cores);
+    const joints = yield* findJoints(mesh, triangles, arms, traced);
+    groups.push({ triangles, strokes: yield* findStrokes(joints, style) });
   }
   return groups;
 }

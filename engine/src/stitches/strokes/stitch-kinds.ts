@@ -1,5 +1,6 @@
 import { distanceBetween } from '../../lib/geometry/point';
 import { heading } from '../../lib/geometry/vectors';
+import type { Task } from '../../lib/tasks/task';
 import type { Station, Stroke, StrokeStyle } from './stroke-network';
 
 type Kind = Station['kind'];
@@ -23,6 +24,7 @@ const MOST_BLOT_SHARE = 0.08;
 const STRETCH_STATIONS = 12;
 /** Anything shorter has no room for a run, and is sewn as a dot. */
 const SPECK_MM = 0.8;
+const MOST_SAMPLED_STATIONS = 2000;
 const LINE_END_MM = 0.15;
 /** A swelling stays satin down to this width, and gives up its extra width over this many stations. */
 const TAPER_END_MM = 0.46;
@@ -63,17 +65,20 @@ function taperSwellings(stations: Station[]): void {
 }
 
 /** Turns satin into run or bean stitch where a network's strokes are thin lines. */
-export function chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle): void {
+export function* chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle): Task<void> {
   const limits = LIMITS_MM[source];
   if (limits.satin === 0) return;
   const everyStation = strokes.flatMap(({ stations }) => stations);
   if (everyStation.every((station) => distanceBetween(station, everyStation[0]) < SPECK_MM)) return;
-  const usualMm = medianWidthMm(everyStation);
-  const blotShare = everyStation.filter(({ widthMm }) => widthMm >= BLOT_MM).length / everyStation.length;
+  const stride = Math.ceil(everyStation.length / MOST_SAMPLED_STATIONS);
+  const sampled = everyStation.filter((_, i) => i % stride === 0);
+  const usualMm = medianWidthMm(sampled);
+  const blotShare = sampled.filter(({ widthMm }) => widthMm >= BLOT_MM).length / sampled.length;
   const isSatin = usualMm >= limits.satin || (usualMm >= BLOTTED_LINE_MM && blotShare > MOST_BLOT_SHARE);
   const satinFromMm = isSatin ? limits.hairline : BLOT_MM;
   const lineKind: Kind = usualMm >= limits.bean || fabric === 'towel' ? 'bean' : 'run';
-  for (const stroke of strokes) {
+  for (const [index, stroke] of strokes.entries()) {
+    if (index % 64 === 0) yield;
     const stretches = stretchesOf(stroke);
     const isLine = stretches.map(
       (stretch) => medianWidthMm(stretch) < satinFromMm && stretch.every(({ widthMm }) => widthMm < WIDEST_LINE_MM),
