@@ -18,8 +18,6 @@ test.beforeEach(async ({ page }) => {
   await expect(continueButton(page)).toHaveText('Continue · 1 credit');
 });
 
-const thread = (page, index) => page.getByRole('checkbox').nth(index);
-
 async function type(page, label, text) {
   await page.getByLabel(label).fill(text);
   await page.keyboard.press('Enter');
@@ -29,7 +27,7 @@ test('a picture becomes a PES file, and its project outlasts a reload', async ({
   await continueToEditor(page);
   const file = await exportAs(page);
   const design = readBack(file);
-  expect(file.name).toBe('logo-mon.pes');
+  expect(file.name).toBe('LogoMonk.pes');
   expect(design.heightMm).toBeCloseTo(90, 0);
   expect(design.x.length).toBeGreaterThan(4000);
   expect(design.threads.map(({ name }) => name)).toEqual(expect.arrayContaining(['Black', 'White']));
@@ -62,7 +60,7 @@ test('the last thread cannot be dropped', async ({ page }) => {
     await expect(kept).toHaveCount(count - 1);
   }
   await expect(continueButton(page)).toBeEnabled();
-  await thread(page, 0).dispatchEvent('click');
+  await kept.dispatchEvent('click');
   await expect(shown(page, 'At least one thread must stay')).toBeVisible();
   await expect(kept).toHaveCount(1);
 });
