@@ -4,7 +4,7 @@ import { makeSubject } from '../../src/digitize/subject/subject';
 import { subjectNotes } from '../../src/digitize/subject/subject-notes';
 import { applyTouchUps } from '../../src/digitize/subject/touch-ups';
 import { finish } from '../../src/lib/tasks/task';
-import { BIRD, box, cut, disc, grass, isSubject, overlap, RED, ring, scene, WHITE } from './scenes';
+import { BIRD, box, cut, disc, grass, isSubject, overlap, RED, ring, scene, WHITE } from '../support/scenes';
 
 const at = (x, y) => ({ x: x / 240, y: y / 200 });
 const tap = (keep, x, y) => ({ kind: 'tap', keep, point: at(x, y) });

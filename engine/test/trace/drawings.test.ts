@@ -23,7 +23,7 @@ import {
   withNoise,
   YELLOW,
   type Painter,
-} from './pictures';
+} from '../support/pictures';
 
 const PENCIL = [85, 85, 90];
 const radius = (x: number, y: number) => Math.hypot(x - 340, y - 300);

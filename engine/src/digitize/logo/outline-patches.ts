@@ -2,7 +2,7 @@ import type { ShapePart } from '../../design/artwork';
 import type { StitchType } from '../../design/choices';
 import { hexOfRgb } from '../../lib/colour/lab';
 import type { Bounds } from '../../lib/geometry/bounds';
-import { ringBounds, type Ring } from '../../lib/geometry/rings';
+import { ringBounds, signedRingArea, type Ring } from '../../lib/geometry/rings';
 import type { Task } from '../../lib/tasks/task';
 import { labelColours } from '../trace/detail';
 import { BARE } from '../trace/label-map';
@@ -21,6 +21,8 @@ const MOST_ENLARGEMENT = 8;
 /** Of each kind of thing that is left out, the largest this many can be brought back. */
 const MOST_LEFT_OUT = 40;
 const LEAST_SPECK_MM2 = 0.08;
+/** Placing edges between the pixels can pinch this much off a thin shape. */
+const CRUMB_MM2 = 0.11;
 const SPECK_CORNERS = 8;
 const SAME_BOX_PX = 2.5;
 /** The ground reaches this far round the design. */
@@ -91,12 +93,18 @@ export function* outlinePatches(traced: TracedPatches, groundRgb?: string): Task
     labs,
     contrasts,
     pxPerMm: pxPerMm * factor,
-    sourcePixelPx: factor * Math.sqrt(sourcePixelPx),
+    sourcePixelPx: factor * sourcePixelPx,
     isDrawing: false,
     leastIslandMm2: 0,
   };
-  const regions = yield* outlineRegions(fine, detail);
-  for (const region of regions) region.rings = region.rings.map((ring) => ring.map((value) => value / factor));
+  const isCrumb = (ring: Ring): boolean => Math.abs(signedRingArea(ring)) < CRUMB_MM2 * detail.pxPerMm ** 2;
+  const outlined = yield* outlineRegions(fine, detail);
+  const hasMore = outlined.some(({ label, rings }) => label !== groundLabel && !isCrumb(rings[0]));
+  const regions = hasMore ? outlined.filter(({ rings }) => !isCrumb(rings[0])) : outlined;
+  for (const region of regions)
+    region.rings = region.rings
+      .filter((ring, i) => i === 0 || !hasMore || !isCrumb(ring))
+      .map((ring) => ring.map((value) => value / factor));
   const [outside, ...holes] = regions.filter(({ label }) => label === groundLabel);
   const largestFirst = (some: typeof regions): typeof regions => some.sort((one, other) => other.areaPx - one.areaPx);
   const stitchOf = letterStitches(traced);

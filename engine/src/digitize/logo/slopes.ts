@@ -2,11 +2,12 @@ import { inBands, inChunks, type Task } from '../../lib/tasks/task';
 import { wordGapSquared, type GroundedPicture } from './on-ground';
 
 /** In RGB. A smaller step between neighbours is noise or shading, not an edge. */
-const EDGE_STEP = 12;
+const EDGE_STEP = 14;
 /** Pixels that agree in these bits differ by less than an edge's step. */
 const COARSE_BITS = 0xf8f8f8;
 /** A slope ends where it has eased to this share of its steepest step, or turns to another colour by over 60°. */
 const SLOPE_END_SHARE = 0.14;
+const FLAT_SHARE = 0.04;
 const LEAST_COSINE_SQUARED = 0.25;
 const MOST_SLOPE_STEPS = 6;
 /** A crest falls again on its other side: by this much in RGB, and by this share of its rise. Ringing falls less. */
@@ -65,9 +66,10 @@ function slopeEnd(
     const g = ((next >> 8) & 255) - ((word >> 8) & 255);
     const b = ((next >> 16) & 255) - ((word >> 16) & 255);
     const rise = r * red + g * green + b * blue;
-    if (rise <= SLOPE_END_SHARE * steepest || rise * rise < LEAST_COSINE_SQUARED * (r * r + g * g + b * b)) break;
+    if (rise <= FLAT_SHARE * steepest || rise * rise < LEAST_COSINE_SQUARED * (r * r + g * g + b * b)) break;
     // A slope that steepens again has passed a narrow band of a third colour.
     if (2 * last < steepest && rise > 1.5 * last) break;
+    if (rise <= SLOPE_END_SHARE * steepest) return at + step;
     if (rise > steepest) steepest = rise;
     last = rise;
     word = next;
@@ -112,7 +114,7 @@ function followSlope(words: Int32Array, width: number, slopes: Slopes, at: numbe
 
   // A crest's top may be two pixels wide.
   let beyond = slopeEnd(words, at, -step, red, green, blue, steepest);
-  if (beyond === at && 4 * wordGapSquared(word, words[at - step]) < steepest * steepest)
+  if (Math.abs(beyond - at) <= Math.abs(step) && 4 * wordGapSquared(word, words[at - step]) < steepest * steepest)
     beyond = slopeEnd(words, at - step, -step, red, green, blue, steepest / 2);
   const fall = levelOf(words[beyond], red, green, blue) - level;
   if (fall < LEAST_FALL || fall < LEAST_FALL_SHARE * toAhead) return;

@@ -23,7 +23,7 @@ const DRAWING_ROUGHNESS = 1.7;
 /** A shorter border, such as a small letter's, is smoothed less, down to this share. */
 const SMALL_BORDER_MM = 60;
 const LEAST_ROUGHNESS = 0.5;
-const TOLERANCE_MM = 0.03;
+const TOLERANCE_MM = 0.045;
 /** A border that crosses another is fitted again with less of everything. Plain pixel steps never cross. */
 const RETREATS = [1, 0.5, 0.25, 0];
 
@@ -55,11 +55,12 @@ function fitFor({ labels, corners }: Border, detail: Detail, share: number): Fit
   const roughness = isDrawing
     ? DRAWING_ROUGHNESS
     : Math.max(LEAST_ROUGHNESS, Math.min(1, corners.length / pxPerMm / SMALL_BORDER_MM));
+  const pixelPx = Math.min(1, roughness) * sourcePixelPx;
   const smoothingMm =
     isCrayon || contrasts[labels[0]][labels[1]] < FAINT_CONTRAST ? FAINT_SMOOTHING_MM : roughness * SMOOTHING_MM;
   return {
-    smoothingPx: share * Math.max(isDrawing ? 3 : 2, 1.5 * sourcePixelPx, smoothingMm * pxPerMm),
-    cornerReachPx: Math.round(Math.max(5, 3 * sourcePixelPx, roughness * CORNER_REACH_MM * pxPerMm)),
+    smoothingPx: share * Math.max(isDrawing ? 3 : 2, 1.5 * pixelPx, smoothingMm * pxPerMm),
+    cornerReachPx: Math.round(Math.max(5, 3 * pixelPx, roughness * CORNER_REACH_MM * pxPerMm)),
     tolerancePx: share * Math.max(0.25, TOLERANCE_MM * pxPerMm),
   };
 }

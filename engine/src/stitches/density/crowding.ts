@@ -27,6 +27,8 @@ export class Crowding {
   private readonly holes: Int16Array;
   /** For each cell, the most crowded patch over it when last marked; zero where none was over the limit. */
   private readonly worstPatch: Int32Array;
+  /** For each patch, whether this round of marking has seen it. */
+  private readonly isWeighed: Uint8Array;
 
   constructor(pattern: Pattern, bounds: Bounds, limits = OWN_LIMITS) {
     this.mostPatchUnits = limits.threadMm * PATCH_MM2 * UNITS_PER_MM;
@@ -38,6 +40,7 @@ export class Crowding {
     this.thread = new Float32Array(this.cellCount);
     this.holes = new Int16Array(this.cellCount);
     this.worstPatch = new Int32Array(this.cellCount);
+    this.isWeighed = new Uint8Array(this.cellCount);
   }
 
   /** Adds, or with a sign of -1 takes away, the stitch between two of the pattern's holes and the hole where it ends. */
@@ -54,18 +57,20 @@ export class Crowding {
     this.holes[grid.cellAt(x[to], y[to])] += sign;
   }
 
-  /** Finds the patches over the limit that hold any of these cells, and says whether there were any. */
+  /** Finds the patches over the limit that hold any of these cells, and says whether there were any. A round starts at 0. */
   mark(start: number, end: number): boolean {
-    const { thread, holes, width } = this;
+    const { thread, holes, width, isWeighed } = this;
     // A crowded patch has at least one crowded cell.
     const mostUnits = this.mostPatchUnits / PATCH_CELLS ** 2;
     const mostHoles = this.mostPatchHoles / PATCH_CELLS ** 2;
+    if (start === 0) isWeighed.fill(0);
     let hasFound = false;
     for (let cell = start; cell < end; cell++) {
       if (thread[cell] <= mostUnits && holes[cell] <= mostHoles) continue;
       for (let shift = 0; shift < PATCH_CELLS ** 2; shift++) {
         const patch = cell - Math.floor(shift / PATCH_CELLS) * width - (shift % PATCH_CELLS);
-        if (this.markPatch(patch)) hasFound = true;
+        if (!isWeighed[patch] && this.markPatch(patch)) hasFound = true;
+        isWeighed[patch] = 1;
       }
     }
     return hasFound;

@@ -1,9 +1,10 @@
 import { quantile } from '../../../lib/raster/quantile';
+import { rememberEach } from '../../../lib/tasks/remember';
 import type { Task } from '../../../lib/tasks/task';
 import type { StrokeNetwork } from '../../../stitches/strokes/stroke-network';
 import type { Border, Edge } from './borders';
 import { joinAreas } from './join-areas';
-import { cutOf, type Piece } from './piece';
+import { cutOf, type Cut, type Piece } from './piece';
 import { NO_PIECE } from './piece-map';
 
 /** An arm with this much of its sides under later colours is background showing between details, not a stroke. */
@@ -14,6 +15,8 @@ const NARROWEST_BACKDROP_MM = 3.5;
 const DETAIL_WIDTH_SHARE = 0.6;
 const NARROWEST_SETTING_MM = 2.6;
 const UNEVEN_WIDTHS = 1.9;
+
+const lastJoined = rememberEach<Cut[]>();
 
 function isBackdrop(widthMm: number, pieces: Piece[], { edges }: Border): boolean {
   if (widthMm < NARROWEST_BACKDROP_MM) return false;
@@ -70,9 +73,15 @@ export function* joinGrounds(pieces: Piece[], borders: Border[], ranks: Int32Arr
   }
   const joined = kept.map((piece, index) => ({ ...piece, index }));
   for (const parts of partsByShape.values()) {
-    for (const area of yield* joinAreas(parts.map(({ outline }) => outline))) {
-      joined.push({ ...parts[0], ...cutOf(area), index: joined.length });
-    }
+    const outlines = parts.map(({ outline }) => outline);
+    const cuts = yield* lastJoined(
+      outlines[0],
+      parts.map(({ areaMm2 }) => areaMm2),
+      function* () {
+        return (yield* joinAreas(outlines)).map((area) => cutOf(area));
+      },
+    );
+    for (const cut of cuts) joined.push({ ...parts[0], ...cut, index: joined.length });
   }
   return joined;
 }

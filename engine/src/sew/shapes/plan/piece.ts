@@ -26,7 +26,7 @@ export interface Piece extends Omit<Shape, 'rings'> {
   network?: StrokeNetwork;
 }
 
-type Cut = Pick<Piece, 'outline' | 'rings' | 'areaMm2' | 'network'>;
+export type Cut = Pick<Piece, 'outline' | 'rings' | 'areaMm2' | 'network'>;
 
 export function cutOf(area: Ring[], network?: StrokeNetwork): Cut {
   const outline = orientRings(area);

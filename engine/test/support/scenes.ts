@@ -1,4 +1,4 @@
-import { cutOut } from '../../src/digitize/subject/cut-out';
+import { findSubject } from '../../src/digitize/subject/subject';
 import { finish } from '../../src/lib/tasks/task';
 
 export const WHITE = [255, 255, 255];
@@ -38,11 +38,12 @@ export const BIRD = [
   [disc(116, 72, 7), BLACK],
 ];
 
-const noModel = () => Promise.reject(new Error('no WebAssembly'));
-
-export function cut(picture, options = {}) {
-  const run = async (task) => finish(task);
-  return cutOut(picture, { style: 'logo', removeBackground: true, model: noModel, run, ...options });
+/** Finds the subject as a logo's, without any model, unless `changes` to the recipe say otherwise. */
+export function cut(picture, changes = {}) {
+  const found = finish(
+    findSubject({ picture, recipe: { kind: 'picture', style: 'logo', removeBackground: true, ...changes } }),
+  );
+  return { ...found.cutOut, picture: found.picture };
 }
 
 export const isSubject = ({ rgba, width }, x, y) => rgba[4 * (y * width + x) + 3] >= 128;

@@ -1,12 +1,11 @@
-import type { Shape, ShapeArtwork } from '../../src/design/artwork';
+import type { ShapeArtwork, ShapePart } from '../../src/design/artwork';
 import { digitizePicture } from '../../src/digitize/digitize-picture';
-import type { DigitizeOptions } from '../../src/digitize/picture/digitize-options';
 import { rgbOfHex } from '../../src/lib/colour/lab';
 import { seededRandom } from '../../src/lib/geometry/random';
 import { signedRingArea } from '../../src/lib/geometry/rings';
 import type { Picture } from '../../src/lib/raster/picture';
 import { finish } from '../../src/lib/tasks/task';
-import { THREAD_CHARTS } from '../../src/spools/charts';
+import { sew } from './sew';
 
 export const [BLACK, WHITE, RED, BLUE, YELLOW, GREEN, GREY] = [
   '#000000',
@@ -54,14 +53,19 @@ export function withNoise(picture: Picture, levels: number) {
   return picture;
 }
 
-export const OPTIONS: DigitizeOptions = { style: 'logo', sizeMm: 100, fabric: 'woven', chart: THREAD_CHARTS.brother };
+/** A logo of 100 mm that keeps its background. */
+export const RECIPE = { kind: 'picture', style: 'logo', removeBackground: false, sizeMm: 100 };
 
-export const trace = (picture: Picture, options: Partial<DigitizeOptions> = {}) =>
-  finish(digitizePicture(picture, { ...OPTIONS, ...options })) as ShapeArtwork;
+export const trace = (picture: Picture, changes = {}) =>
+  finish(digitizePicture({ picture, recipe: { ...RECIPE, ...changes } })).artwork as ShapeArtwork;
 
-export const threadNames = ({ threads }: ShapeArtwork) => threads.map(({ name }) => name).sort();
+export const sewnParts = ({ parts }: ShapeArtwork) => parts.filter(({ leftOut }) => !leftOut);
 
-export const areaOf = ({ rings }: Shape) => rings.reduce((sum, ring) => sum + signedRingArea(ring), 0);
+/** Brother's spools for an Artwork. */
+export const threadNames = (artwork: ShapeArtwork, changes = {}) =>
+  [...new Set(sew(artwork, changes).rows.map(({ thread }) => thread.name))].sort();
+
+export const areaOf = ({ rings }: ShapePart) => rings.reduce((sum, ring) => sum + signedRingArea(ring), 0);
 
 export const pointsOf = (ring: Float32Array) =>
   Array.from({ length: ring.length / 2 }, (_, i) => [ring[2 * i], ring[2 * i + 1]]);
