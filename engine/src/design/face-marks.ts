@@ -60,7 +60,7 @@ export function petEyes({ faces, eyes }: FaceMarks): Point[] {
 }
 
 /** One eye says nothing of a head's size, so a head in profile is taken to have eyes this share of the picture apart. */
-const LONE_EYE_SPAN_SHARE = 0.11;
+const LONE_EYE_SPAN_SHARE = 0.14;
 
 /** Sorts eyes, in a picture's pixels, into heads: the nearest two first, left then right. One may be left alone. */
 export function pairEyes(eyes: Point[], picture: SizePx): { eyes: Point[]; spanPx: number }[] {

@@ -40,7 +40,7 @@ export function* digitizePicture(request: PictureRequest): Task<{ artwork: Artwo
   const marks = subjectFaces(subject, sourcePx, cutOut, recipe);
   const options = { style: cutOut.style, sizeMm, threadCount: recipe.threadCount, groundRgb: cutOut.groundRgb, marks };
   const digitize = (): Task<Artwork> => {
-    if (recipe.style === 'outline') return drawOutline(subject, options, recipe.detailPct);
+    if (recipe.style === 'outline') return drawOutline(subject, options, recipe);
     if (cutOut.style === 'photo') return paintPhoto(subject, options, recipe);
     // A drawing that keeps its paper is flat art like any other.
     if (cutOut.method === 'ink') return traceDrawing(found.picture, boundsPx, options);

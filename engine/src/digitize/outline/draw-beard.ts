@@ -9,8 +9,8 @@ import { valueAt, type Study } from './study';
 
 /** Hair has far less colour than skin for its tone, which a shadow on skin has not. In shares of the cheeks'. */
 const MOST_COLOUR_SHARE = 0.72;
-/** So has a sheen on skin, but that is no darker than the cheeks. */
-const LIGHTEST_SHARE = 0.97;
+/** So has a sheen on skin, but that is lighter than the cheeks. */
+const LIGHTEST_SHARE = 1.03;
 /** A black-and-white photo cannot say. In CIELAB. */
 const LEAST_CHEEK_CHROMA = 14;
 /** A beard on someone who has none is the worse mistake, so this much of the chin must be hair. */

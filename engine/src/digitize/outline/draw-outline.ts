@@ -1,7 +1,8 @@
 import type { ShapeArtwork } from '../../design/artwork';
 import { DEFAULT_DETAIL_PCT } from '../../design/choices';
 import { outlineSizeMm } from '../../design/design-box';
-import { mapMarks } from '../../design/face-marks';
+import { mapMarks, petEyes } from '../../design/face-marks';
+import type { PictureRecipe } from '../../design/recipe';
 import { centreOf, joinBounds, longestSide, transformBounds } from '../../lib/geometry/bounds';
 import type { Point } from '../../lib/geometry/point';
 import { ringBounds, signedRingArea, transformRing } from '../../lib/geometry/rings';
@@ -15,6 +16,7 @@ import { closed, evenlySpaced, pointsOfRing, smoothed } from './curves';
 import { drawFace } from './draw-face';
 import { drawPets } from './draw-pets';
 import { findEdges } from './edge-field';
+import { findPetEyes } from './find-pet-eyes';
 import { followEdges } from './follow-edges';
 import { mapInterest } from './interest';
 import { Sheet } from './sheet';
@@ -24,20 +26,23 @@ import { MARGIN_PX, studySubject, type Study } from './study';
 const STEP = 'Drawing the outline';
 const NO_FACE = 'No face was found to draw. If this is a pet, mark its eyes.';
 const SILHOUETTE_SMOOTHING_PX = 8;
-/** A smaller piece or hole would be sewn shut by its own outline, and one under the second would draw the eye if it were bold. */
+/** A smaller piece or hole would be sewn shut by its own outline. */
 const LEAST_RING_PX = 120;
-const LEAST_BOLD_RING_PX = 900;
+/** A hole under this share of its piece would draw the eye if it were bold. */
+const LEAST_BOLD_HOLE_SHARE = 0.015;
 
 function* drawSilhouette(sheet: Sheet, { cover }: Study): Task<void> {
-  for (const ring of (yield* traceContours(cover, 0.5)).flat()) {
-    const areaPx = Math.abs(signedRingArea(ring));
-    if (areaPx < LEAST_RING_PX) continue;
-    const points = evenlySpaced(closed(pointsOfRing(ring)), 1).slice(1);
-    yield;
-    const line = closed(smoothed(points, SILHOUETTE_SMOOTHING_PX, true));
-    if (areaPx >= LEAST_BOLD_RING_PX) sheet.drawBoldLine(line);
-    else sheet.drawLine(line);
-    yield;
+  for (const rings of yield* traceContours(cover, 0.5)) {
+    const areasPx = rings.map((ring) => Math.abs(signedRingArea(ring)));
+    for (const [index, ring] of rings.entries()) {
+      if (areasPx[index] < LEAST_RING_PX) continue;
+      const points = evenlySpaced(closed(pointsOfRing(ring)), 1).slice(1);
+      yield;
+      const line = closed(smoothed(points, SILHOUETTE_SMOOTHING_PX, true));
+      if (index === 0 || areasPx[index] >= LEAST_BOLD_HOLE_SHARE * areasPx[0]) sheet.drawBoldLine(line);
+      else sheet.drawLine(line);
+      yield;
+    }
   }
 }
 
@@ -45,7 +50,7 @@ function* drawSilhouette(sheet: Sheet, { cover }: Study): Task<void> {
 export function* drawOutline(
   subject: Picture,
   options: DigitizeOptions,
-  detailPct = DEFAULT_DETAIL_PCT,
+  { detailPct = DEFAULT_DETAIL_PCT, eyes: markedEyes }: Pick<PictureRecipe, 'detailPct' | 'eyes'>,
 ): Task<ShapeArtwork> {
   const { sizeMm } = options;
   yield { step: STEP, fraction: 0 };
@@ -57,11 +62,13 @@ export function* drawOutline(
   yield { step: STEP, fraction: 0.35 };
   const sheet = new Sheet(study);
   yield* drawSilhouette(sheet, study);
+  if (sheet.boldLines.length === 0) throw new InputError('Nothing to stitch: the subject is too small to outline.');
   for (const face of marks.faces) {
     drawFace(sheet, study, face);
     yield;
   }
-  const pets = yield* drawPets(sheet, study, marks);
+  const isKnown = markedEyes !== undefined || marks.faces.length > 0;
+  const pets = yield* drawPets(sheet, study, isKnown ? petEyes(marks) : yield* findPetEyes(study));
 
   yield { step: STEP, fraction: 0.5 };
   const edges = yield* findEdges(study, yield* mapInterest(study, marks.faces, pets));
@@ -69,7 +76,6 @@ export function* drawOutline(
 
   yield { step: STEP, fraction: 0.9 };
   const parts = yield* sheetParts(sheet, pixelMm);
-  if (parts.length === 0) throw new InputError('Nothing to stitch: the subject is too fine to draw.');
   const drawn = joinBounds(parts.map(({ rings }) => ringBounds(rings[0])));
   const [centre, fit] = [centreOf(drawn), outlineSizeMm(sizeMm) / longestSide(drawn)];
   const [least, most] = [toStudy({ x: 0, y: 0 }), toStudy({ x: subject.width, y: subject.height })];
@@ -82,7 +88,7 @@ export function* drawOutline(
     kind: 'shapes',
     source: 'drawing',
     frameMm: transformBounds(subjectMm, centre, fit),
-    notes: marks.eyes.length + pets.length > 0 ? [] : [{ message: NO_FACE }],
+    notes: isKnown || pets.length > 0 ? [] : [{ message: NO_FACE }],
     parts: parts.map((part) => ({
       ...part,
       rings: part.rings.map((ring) => transformRing(ring, fit, -fit * centre.x, -fit * centre.y)),

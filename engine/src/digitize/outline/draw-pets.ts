@@ -1,17 +1,16 @@
-import { pairEyes, petEyes, type FaceMarks } from '../../design/face-marks';
+import { pairEyes } from '../../design/face-marks';
+import type { Point } from '../../lib/geometry/point';
 import type { Task } from '../../lib/tasks/task';
 import { drawMuzzle, drawPetEyes, drawWhiskers, hasLightIris } from './draw-pet-face';
-import { findPetEyes } from './find-pet-eyes';
 import { faceFrame, fitEyes, fitNose } from './fit-pet-face';
 import type { Oval } from './ovals';
 import type { Sheet } from './sheet';
 import type { Study } from './study';
 
-/** Draws the animals' faces whose eyes were marked, or else one that is plain to see. Returns where each whole one is. */
-export function* drawPets(sheet: Sheet, study: Study, marks: FaceMarks): Task<Oval[]> {
-  const found = marks.eyes.length > 0 ? petEyes(marks) : yield* findPetEyes(study);
+/** Draws the animals' faces that these eyes belong to. Returns where each whole one is. */
+export function* drawPets(sheet: Sheet, study: Study, allEyes: Point[]): Task<Oval[]> {
   const frames: Oval[] = [];
-  for (const { eyes, spanPx } of pairEyes(found, study)) {
+  for (const { eyes, spanPx } of pairEyes(allEyes, study)) {
     if (eyes.length === 1) {
       const frame = { centre: eyes[0], way: { x: 1, y: 0 }, halfWidthPx: spanPx, halfHeightPx: spanPx };
       drawPetEyes(sheet, study, yield* fitEyes(study, eyes, frame));
