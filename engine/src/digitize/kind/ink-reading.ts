@@ -19,6 +19,8 @@ export interface InkEvidence {
   sudden: number;
   /** Of the middle of the picture: paper seen between marks. */
   paperBetween: number;
+  /** Of the edges of broad marks: as dark as the inside, as an outline or a pen's edge is. A thing's edge is blurred. */
+  outlined: number;
 }
 
 export interface InkReading {
@@ -39,8 +41,9 @@ const COLOURED_SPREAD = 0.12;
 const TRANSLUCENT_LIGHT = 0.8;
 const BLACK_LIGHT = 0.25;
 const SUDDEN_LOSS = 0.2;
+const INSIDE_PX = 5;
 
-type Counts = InkEvidence & { marks: number; changes: number };
+type Counts = Omit<InkEvidence, 'paperBetween' | 'outlined'> & { marks: number; changes: number };
 
 export function* readAsInk(thumbnail: Picture): Task<InkReading> {
   const { width, height } = thumbnail;
@@ -48,7 +51,7 @@ export function* readAsInk(thumbnail: Picture): Task<InkReading> {
   const kinds = { width, height, values: new Uint8Array(width * height) };
   const losses = new Float32Array(width * height);
   const ofMarks = { marks: 0, thin: 0, translucent: 0, cool: 0, black: 0 };
-  const counts = { ...ofMarks, offSheet: 0, bare: 0, glare: 0, changes: 0, sudden: 0, paperBetween: 0 };
+  const counts = { ...ofMarks, offSheet: 0, bare: 0, glare: 0, changes: 0, sudden: 0 };
   yield* inChunks(height, 32, (top, bottom) => {
     for (let y = top; y < bottom; y++) divideRow(thumbnail, paper, y, { losses, kinds: kinds.values, counts });
   });
@@ -67,6 +70,7 @@ export function* readAsInk(thumbnail: Picture): Task<InkReading> {
     black: amongMarks(counts.black),
     sudden: counts.sudden / Math.max(1, counts.changes),
     paperBetween: paperBetweenMarks(kinds),
+    outlined: outlinedShare(thumbnail, kinds),
   };
   return { evidence, kinds };
 }
@@ -130,4 +134,27 @@ function paperBetweenMarks({ width, height, values }: Mask): number {
       if (row[x] === PAPER) paper++;
   }
   return Math.sqrt(paper / between);
+}
+
+function outlinedShare({ rgba }: Picture, { width, height, values }: Mask): number {
+  const light = (at: number): number => rgba[4 * at] + rgba[4 * at + 1] + rgba[4 * at + 2];
+  // With no broad marks at all, the answer is that of a drawing.
+  const counts = { edges: 4, outlined: 3 };
+  const look = (at: number, step: number): void => {
+    if (values[at + INSIDE_PX * step] !== MARK || (values[at + step] !== MARK && values[at + 2 * step] !== MARK))
+      return;
+    counts.edges++;
+    const darkest = Math.min(light(at + step), light(at + 2 * step), light(at + 3 * step));
+    if (darkest < light(at + INSIDE_PX * step) + 10) counts.outlined++;
+  };
+  for (let y = INSIDE_PX; y < height - INSIDE_PX; y++) {
+    for (let at = y * width + INSIDE_PX, end = (y + 1) * width - INSIDE_PX; at < end; at++) {
+      if (values[at] !== PAPER) continue;
+      if (values[at + 1] !== PAPER) look(at, 1);
+      if (values[at - 1] !== PAPER) look(at, -1);
+      if (values[at + width] !== PAPER) look(at, width);
+      if (values[at - width] !== PAPER) look(at, -width);
+    }
+  }
+  return counts.outlined / counts.edges;
 }
