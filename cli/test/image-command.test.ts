@@ -21,7 +21,7 @@ async function digitize(name, ...words) {
   notes.mockClear();
   const output = inFolder(`${name.replace(/\W/g, '-')}.pes`);
   await imageCommand.parseAsync([existsSync(name) ? name : inFolder(name), '-o', output, ...words], { from: 'user' });
-  const pattern = (await readDesign(output)).stitches;
+  const pattern = (await readDesign(output, {})).stitches;
   const { minX, minY, maxX, maxY } = patternBounds(pattern);
   return { threads: pattern.threads, widthMm: (maxX - minX) / 10, heightMm: (maxY - minY) / 10 };
 }

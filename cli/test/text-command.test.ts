@@ -17,7 +17,7 @@ test.each([
 ])('writes black capitals with %j', async (words, heightMm) => {
   const output = join(folder, 'name.pes');
   await stitch('HE', output, ...words);
-  const pattern = (await readDesign(output)).stitches;
+  const pattern = (await readDesign(output, {})).stitches;
   const { minY, maxY } = patternBounds(pattern);
   expect(Math.abs((maxY - minY) / 10 - heightMm)).toBeLessThanOrEqual(0.5);
   expect(pattern.threads.map(({ rgb }) => rgb)).toEqual(['#000000']);
@@ -37,7 +37,7 @@ test.each([
 async function sizeMm(text, ...words) {
   const output = join(folder, 'sized.dst');
   await stitch(text, output, ...words);
-  const { minX, minY, maxX, maxY } = patternBounds((await readDesign(output)).stitches);
+  const { minX, minY, maxX, maxY } = patternBounds((await readDesign(output, {})).stitches);
   return { width: (maxX - minX) / 10, height: (maxY - minY) / 10 };
 }
 
