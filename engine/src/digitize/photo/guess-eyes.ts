@@ -18,7 +18,7 @@ const WEIGHTS = { strength: 1.6, mirror: 3, tilt: 4, low: 4, offSubject: 3, oddS
 /** Under this score a pair is not taken for a face. */
 const LEAST_SCORE = 4.5;
 /** So many other spots are noted, since a profile has no pair and the best pair is not always the eyes. */
-const OTHER_SPOTS = 7;
+const OTHER_SPOTS = 10;
 
 /** Places on one side of a face, in spans: out from the middle, and down from the eyes. */
 const FACE = [0.1, 0.3, 0.5, 0.7].flatMap((out) => [-0.5, -0.25, 0, 0.25, 0.5, 0.75, 1].map((down) => [out, down]));

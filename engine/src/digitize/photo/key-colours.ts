@@ -12,8 +12,11 @@ const COLOUR_STEP = 7;
 const AREA_EXPONENT = 0.7;
 /** However small they are, these zones have at least this say in the choice of threads, against 1 for the whole. */
 const RESERVED = { skin: 0.5, feature: 0.15, eye: 0.2 };
+/** There a colour counts for more the further it lies from the picture's mean, in steps of this size: an iris, a tongue. */
+const ACCENT_STEP = 10;
+const MOST_ACCENT = 2.5;
 /** The finishing stitches of an eye or a mouth blend little, so streaks count this many times there. */
-const FEATURE_EMPHASIS = 1.5;
+const FEATURE_EMPHASIS = 2.5;
 
 /** What a colour is counted under. The last three have a reserved say. */
 const Kind = { Other: 0, Skin: 1, Feature: 2, Eye: 3 } as const;
@@ -44,7 +47,15 @@ function addShade(groups: Map<number, Group>, shades: Shades, shade: number): vo
 
 /** Each group's weight: by its area, then raised for a kind that would have less than its reserved say. */
 function weigh(groups: Group[]): number[] {
-  const weights = groups.map(({ areaPx }) => areaPx ** AREA_EXPONENT);
+  const totalPx = sumOf(groups.map(({ areaPx }) => areaPx));
+  const [meanA, meanB] = [1, 2].map((axis) => sumOf(groups.map(({ sums }) => sums[axis])) / totalPx);
+  const weights = groups.map(({ areaPx, sums, kind }) => {
+    const accent =
+      kind >= Kind.Feature
+        ? Math.min(MOST_ACCENT, Math.hypot(sums[1] / areaPx - meanA, sums[2] / areaPx - meanB) / ACCENT_STEP)
+        : 0;
+    return areaPx ** AREA_EXPONENT * (1 + accent * accent);
+  });
   const total = sumOf(weights);
   const factors = [0, RESERVED.skin, RESERVED.feature, RESERVED.eye].map((share, kind) =>
     Math.max(1, (share * total) / sumOf(weights.filter((_, i) => groups[i].kind === kind))),

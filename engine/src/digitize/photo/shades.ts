@@ -18,6 +18,8 @@ const EMPHASES = { body: 1, face: 1.2, detail: 1.6, feature: 2.5, eye: 6 };
 /** Thread blurs fine detail, so a pixel gains this share of its contrast, and in a black feature this much more. */
 const SHARPENING = 0.15;
 const DARK_FEATURE_SHARPENING = 0.8;
+/** In lightness. More would swell a glint. */
+const MOST_ADDED = 4;
 /** On skin, contrast well under this is pores and fine lines, and loses this share: a thread would make scars of them. */
 const BLEMISH_CONTRAST = 7;
 const SMOOTHING = 0.5;
@@ -58,7 +60,8 @@ function tallyPixels({ lab, contrast }: PixelColours, tally: Tally, start: numbe
     if (skin[i] !== 0 && zones[i] < detail) sharpening = (-SMOOTHING * blemish) / (blemish + step * step);
     else if (zones[i] >= feature && lab[3 * i] - step < 50)
       sharpening += DARK_FEATURE_SHARPENING * (1 - (lab[3 * i] - step) / 50);
-    const retouched = lab[3 * i] + sharpening * step;
+    const added = sharpening * step;
+    const retouched = lab[3 * i] + (added > MOST_ADDED ? MOST_ADDED : added < -MOST_ADDED ? -MOST_ADDED : added);
     const lightness = retouched < 0 ? 0 : retouched > 100 ? 100 : retouched;
     const a = lab[3 * i + 1];
     const b = lab[3 * i + 2];

@@ -50,6 +50,6 @@ export function* planCanvas(artwork: PaintingArtwork, scale: number, layerLabs: 
   const table = yield* tabulateBlends(shadeList, threadLabs);
   const lanes = yield* portion(0, 0.45, traceLanes(artwork, pixelMm));
   const shades = yield* shadesUnder(lanes, picture, pixelMm);
-  const layers = yield* portion(0.45, 1, colourLanes(lanes, shades, table));
+  const layers = yield* portion(0.45, 1, colourLanes(lanes, shades, table, shadeList.shadeTable));
   return { outline, picture, grain, pixelMm, shadeList, threadLabs, table, lanes, shades, layers };
 }

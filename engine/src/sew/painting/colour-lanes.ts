@@ -10,7 +10,9 @@ const MIXING_TOTAL = 3;
 const OVERHANG = 0.33;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
 const CHANGE_COST = 140;
-const FEATURE_CHANGE_COST = 50;
+/** It falls with this power of a shade's emphasis, and to this share in black, where a faint step is all that shows. */
+const EMPHASIS_POWER = 2.4;
+const BLACK_SHARE = 0.25;
 /** Each end of a stroke needs a link to the next, which shows about as much as this many steps of its thread. */
 const LINK_STEPS = 3;
 /** A stroke may start in any of this many plainest threads of its shade, if it streaks at most this much more than the best. */
@@ -54,6 +56,7 @@ class LanePainter {
     private readonly shades: Uint16Array,
     private readonly table: BlendTable,
     private readonly candidates: Uint16Array,
+    private readonly changeCosts: Float32Array,
   ) {
     this.layers = new Uint8Array(shades.length).fill(UNPAINTED);
     this.costs = new Float64Array(table.threadCount);
@@ -108,9 +111,9 @@ class LanePainter {
 
   /** Viterbi's method: for each layer, the cost of the cheapest way to paint the lane so far that ends in it. */
   private priceChoices(first: number, count: number): void {
-    const { layers, shades, around, costs, cheapest, carriedOn, candidates } = this;
+    const { layers, shades, around, costs, cheapest, carriedOn, candidates, changeCosts } = this;
     const { sides } = this.lanes;
-    const { values, threadCount, emphases } = this.table;
+    const { values, threadCount } = this.table;
     const overhang = OVERHANG;
     const linkSteps = LINK_STEPS;
     const mixingTotal = MIXING_TOTAL;
@@ -162,18 +165,28 @@ class LanePainter {
         cheapest[step] = layer;
       }
       carriedOn[step] = carried;
-      costOfChange = least + (emphases[shades[point]] > 2 ? FEATURE_CHANGE_COST : CHANGE_COST);
+      costOfChange = least + changeCosts[shades[point]];
     }
   }
 }
 
 /** For each point of the lanes, the layer that shows there. `shades` is the colour wanted at each point. */
-export function* colourLanes(lanes: Lanes, shades: Uint16Array, table: BlendTable): Task<Uint8Array> {
+export function* colourLanes(
+  lanes: Lanes,
+  shades: Uint16Array,
+  table: BlendTable,
+  shadeTable: Float32Array,
+): Task<Uint8Array> {
   const candidates = new Uint16Array(table.emphases.length);
+  const changeCosts = new Float32Array(candidates.length);
   yield* inChunks(candidates.length, 1024, (start, end) => {
-    for (let shade = start; shade < end; shade++) candidates[shade] = candidatesFor(table, shade);
+    for (let shade = start; shade < end; shade++) {
+      candidates[shade] = candidatesFor(table, shade);
+      const share = Math.min(1, BLACK_SHARE + shadeTable[4 * shade] / 50);
+      changeCosts[shade] = (share * CHANGE_COST) / table.emphases[shade] ** EMPHASIS_POWER;
+    }
   });
-  const painter = new LanePainter(lanes, shades, table, candidates);
+  const painter = new LanePainter(lanes, shades, table, candidates, changeCosts);
   const { starts } = lanes;
   for (let pass = 0; pass < PASSES; pass++) {
     for (let lane = 0, pauseAt = 0; lane < starts.length - 1; lane++) {

@@ -16,7 +16,7 @@ const LEAST_BLOCK_GAIN = 120_000;
 const TRIMS_PER_MM = 0.52;
 const LEAST_TRIMS_PER_MM = 0.15;
 /** A run is kept if it gains this share of what a patch had to promise. */
-const KEPT_SHARE = 0.4;
+const KEPT_SHARE = 0.3;
 
 /** For each layer, the flaws that it mends best. It can reach those that show a lighter one, or any if it is sewn last. */
 function shareOut(flaws: Flaw[], layerCount: number, reaches: (layer: number, flaw: Flaw) => boolean): Flaw[][] {

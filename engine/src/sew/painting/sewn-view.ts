@@ -19,7 +19,9 @@ const RIM_MM = 0.15;
 const OUTSIDE_COST = 3000;
 const OUTSIDE = 0xffff;
 /** How much a dot's own streak counts beside the mixed error. More makes flatter, crisper shapes. */
-const FLATNESS = 1;
+const FLATNESS = 0.3;
+/** Past this, an error's cost grows only in step with it, so that one glint does not outbid a whole eye. */
+const GLARING = 40;
 /** Light and dark draw a likeness, and a poor thread set cannot mend colour anyway, so that counts only this much. */
 const TINT_SHARE = 0.5;
 /** A lone stitch of a thread that only blends to the right colour looks like a scribble, so its streak counts extra. */
@@ -34,7 +36,7 @@ const CURVE = Float32Array.from({ length: 3 * CURVE_STEPS + 2 }, (_, step) => {
   const light = Math.max(-0.002, step / CURVE_STEPS - 1);
   return light > 0.008856 ? Math.cbrt(light) : 7.787 * light + 16 / 116;
 });
-/** For each shade: its X, Y and Z, their cube roots, and the weights of squared errors in lightness and colour. */
+/** For each shade: its X, Y and Z, their cube roots, its emphasis, and the weight of squared errors in colour. */
 const SHADE_FIELDS = 8;
 
 /** The canvas's millimetres at the middle of a column or row of dots. */
@@ -215,7 +217,8 @@ export class SewnView {
     const z = curve[((facts[at + 2] + excessZ + 1) * steps) | 0] - facts[at + 5];
     const a = 500 * (x - y);
     const b = 200 * (y - z);
-    return facts[at + 6] * y * y + facts[at + 7] * (a * a + b * b);
+    const squared = 116 * 116 * y * y + facts[at + 7] * (a * a + b * b);
+    return (facts[at + 6] * squared) / Math.sqrt(1 + squared / (GLARING * GLARING));
   }
 
   private refresh(cell: number): void {
@@ -249,8 +252,8 @@ export class SewnView {
       });
       // As in CIEDE2000, the eye forgives more in a vivid colour.
       const forgiveness = 1 + 0.03 * Math.sqrt(lab[1] * lab[1] + lab[2] * lab[2]);
-      this.shadeFacts[at + 6] = 116 * 116 * table.emphases[shade];
-      this.shadeFacts[at + 7] = (TINT_SHARE * table.emphases[shade]) / (forgiveness * forgiveness);
+      this.shadeFacts[at + 6] = table.emphases[shade];
+      this.shadeFacts[at + 7] = TINT_SHARE / (forgiveness * forgiveness);
     }
   }
 

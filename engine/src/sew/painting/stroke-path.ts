@@ -13,7 +13,7 @@ const SHARED_HOLE_MM = 0.6;
 /** A hole may move this far and still cover its lane. */
 const LANE_SLACK_MM = 0.2;
 /** Where an earlier thread can fill in beneath, an end stitch may lean this far for each millimetre of its length. */
-const SLANT = 0.35;
+const SLANT = 0.15;
 /** The share of a leaning stitch's lane that it no longer covers. */
 const VACATED_SHARE = 0.75;
 

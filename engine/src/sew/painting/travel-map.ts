@@ -12,9 +12,9 @@ const HIDDEN_COST = 15;
 const CROSSING_COST = 40;
 const CROSSING_FACTOR = 2;
 /** Among the features even a near colour draws a line that the photo does not have. */
-const FACE_COST = 200;
+const FACE_COST = 300;
 /** Hidden or not, travel keeps out of the features, which need room for their finishing. For each unit of emphasis. */
-const FEATURE_COST = 20;
+const FEATURE_COST = 45;
 /** A little of any thread shows between the stitches over it. */
 const PEEPING_SHARE = 0.02;
 /** Near the silhouette a link could stick out. */
@@ -178,7 +178,7 @@ export class TravelMap {
       if (points[cell] === 0) continue;
       const uncovered = 1 - later[cell] / points[cell];
       const overOthers = uncovered - own[cell] / points[cell];
-      const colourCost = lineCost(table, shades[cell], layer) / STEP_MM;
+      const colourCost = (table.emphases[shades[cell]] * lineCost(table, shades[cell], layer)) / STEP_MM;
       const faceCost = table.emphases[shades[cell]] > 1 ? overOthers * FACE_COST : 0;
       const featureCost = FEATURE_COST * (table.emphases[shades[cell]] - 1);
       const crowding = loads[cell] / CROWDED_LOAD;
