@@ -1,5 +1,6 @@
 import { colourBlocks, patternFacts, type Pattern } from '@embroidery/engine/design';
 import { shownColours, type MachineFormat } from '@embroidery/engine/formats';
+import { describeStitchedSize } from '@/features/projects/pattern-words';
 import { spoolNumber, threadName } from '@/features/threads/spool-words';
 import { formatCount } from '@/utils/format';
 
@@ -9,11 +10,14 @@ export interface SpoolLine {
   detail: string;
 }
 
-/** `stitchCount` is the file's, where that is known. */
-export function describeSewing(placed: Pattern, stitchCount = placed.x.length): string {
+/** In two lines. `stitchCount` is the file's, where that is known. */
+export function describeSewing(placed: Pattern, stitchCount = placed.x.length): string[] {
   const { colourCount, colourChangeCount } = patternFacts(placed);
-  const counts = [formatCount(stitchCount, 'stitch', 'stitches'), formatCount(colourCount, 'colour')];
-  return [...counts, ...(colourChangeCount > 0 ? [formatCount(colourChangeCount, 'change')] : [])].join(' · ');
+  const changes = colourChangeCount > 0 ? ` · ${formatCount(colourChangeCount, 'colour change')}` : '';
+  return [
+    `${describeStitchedSize(placed)} · ${formatCount(stitchCount, 'stitch', 'stitches')}`,
+    `${formatCount(colourCount, 'colour')}${changes}`,
+  ];
 }
 
 /** A line for each colour block in sewing order, with what the machine will call it where that differs. */

@@ -4,7 +4,6 @@ import { strToU8 } from 'fflate';
 import { describeChoice } from '@/features/machines/catalogue';
 import { FABRIC_WORDS } from '@/features/machines/fabric-words';
 import { machineOf } from '@/features/projects/design';
-import { describeStitchedSize } from '@/features/projects/pattern-words';
 import { readAsset } from '@/services/assets';
 import { runJob } from '@/services/engine';
 import type { Delivery } from '@/services/outgoing-file';
@@ -22,7 +21,7 @@ export async function shareSheet(request: ExportRequest): Promise<Delivery> {
   const offset = offsetAdvice(written);
   const facts = [
     { label: 'File', value: `${baseName}.${written.files[0].extension}` },
-    { label: 'Size', value: `${describeStitchedSize(placed)} · ${describeSewing(placed, written.stitchCount)}` },
+    { label: 'Size', value: describeSewing(placed, written.stitchCount).join(' · ') },
     { label: 'Time', value: `About ${formatMinutes(patternFacts(placed).sewingMinutes)}` },
     { label: 'Hoop', value: describeChoice(machineOf(project)) },
     ...(offset ? [{ label: 'Position', value: offset }] : []),

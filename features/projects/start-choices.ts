@@ -18,6 +18,6 @@ export const START_CHOICES: StartChoice[] = [
     sourceType: 'file',
     icon: FileUp,
     label: 'Embroidery file',
-    detail: 'Resize or convert for free: PES, JEF, EXP, VP3, XXX, ZHS, DST',
+    detail: 'Resize or convert for free: PES, JEF, EXP, VP3, XXX, ZHS, DST or a ZIP. SVG logos open here too',
   },
 ];

@@ -10,6 +10,7 @@ export interface PlacedPattern {
 
 /** Turns a centred pattern and shifts it, so that its origin is the hoop's centre. No stitch is added or removed. */
 export function placePattern(pattern: Pattern, { xMm, yMm, angleDeg }: Position): Pattern {
+  if (xMm === 0 && yMm === 0 && angleDeg === 0) return pattern;
   const { cos, sin } = turnOf(angleDeg);
   const shiftX = Math.round(xMm * UNITS_PER_MM);
   const shiftY = Math.round(yMm * UNITS_PER_MM);

@@ -9,7 +9,6 @@ import { Text } from '@/components/ui/text';
 import { describeChoice, machineById } from '@/features/machines/catalogue';
 import { ProjectThumbnail } from '@/features/projects/components/project-thumbnail';
 import { machineOf, type StitchedProject } from '@/features/projects/design';
-import { describeStitchedSize } from '@/features/projects/pattern-words';
 import { useJob } from '@/hooks/use-job';
 import { errorMessage } from '@/utils/error-message';
 import { describeSewing } from '../design-words';
@@ -34,10 +33,7 @@ export function ExportForm(stitched: StitchedProject): ReactElement {
   );
   const written = trial.status === 'done' ? trial.result : undefined;
   const stitchCount = written?.stitchCount;
-  const facts = useMemo(
-    () => [describeSewing(placed, stitchCount), describeStitchedSize(placed)],
-    [placed, stitchCount],
-  );
+  const facts = useMemo(() => describeSewing(placed, stitchCount), [placed, stitchCount]);
   const ownWarnings = useMemo(() => machineWarnings({ project, elements, placed }), [project, elements, placed]);
   const warnings = [...fileNotes, ...ownWarnings, ...(written?.warnings ?? [])];
   const advice = [...(written ? [offsetAdvice(written), ...written.notes] : []), machine.usbAdvice];
@@ -74,8 +70,8 @@ export function ExportForm(stitched: StitchedProject): ReactElement {
         ))}
         {advice.map((message) => message && <Banner key={message} message={message} />)}
       </View>
-      <SewingOrder pattern={placed} format={format} />
       <PaperButtons request={request} isDisabled={isDisabled} />
+      <SewingOrder pattern={placed} format={format} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ZippedDesign } from '@embroidery/engine/formats';
+import { isSvgFile, type ZippedDesign } from '@embroidery/engine/formats';
 import { useEffect, useRef, useState } from 'react';
 import { showNotice } from '@/components/ui/toast';
 import type { SourceType } from '@/constants/routes';
@@ -9,7 +9,7 @@ import { warmModels } from '@/services/cutout-model';
 import { pickDocuments } from '@/services/documents';
 import { warmEngine } from '@/services/engine';
 import { incomingDocument } from '@/services/incoming-files';
-import { pickPicture } from '@/services/pictures';
+import { pickPicture, svgWorkingCopy } from '@/services/pictures';
 import { errorMessage } from '@/utils/error-message';
 import type { ZipQuestion } from '../components/zip-picker';
 import { chooseMachineFile, importMachineFile } from '../import-file';
@@ -38,13 +38,17 @@ export function useStart(addTo?: string): Start {
 
   useEffect(warmEngine, []);
 
+  async function prepare(png: Uint8Array, fileName?: string): Promise<void> {
+    const { id } = await importPicture(png, fileName, addTo);
+    if (navigation.isFocused()) navigation.replace('Prepare', { projectId: id });
+  }
+
   async function fromPicture(): Promise<void> {
     warmModels();
     const picked = await pickPicture();
     if (picked.status === 'refused') setProblem({ kind: 'photos-refused' });
     if (picked.status !== 'picked') return;
-    const { id } = await importPicture(picked.png, picked.fileName, addTo);
-    if (navigation.isFocused()) navigation.replace('Prepare', { projectId: id });
+    await prepare(picked.png, picked.fileName);
   }
 
   async function askWhich(choices: ZippedDesign[]): Promise<string | undefined> {
@@ -57,6 +61,11 @@ export function useStart(addTo?: string): Start {
     const documents = incomingUrl ? [incomingDocument(incomingUrl)] : await pickDocuments({ multiple: true });
     const file = documents.length > 0 ? await chooseMachineFile(documents, askWhich) : undefined;
     if (!file) return;
+    // A phone's gallery lists no SVG, so one arrives as a file. It is still a new design.
+    if (isSvgFile(file.bytes)) {
+      if (!isSignedIn) return navigation.navigate('SignIn', { resume: 'file' });
+      return prepare(await svgWorkingCopy(file.bytes), file.fileName);
+    }
     const { project, notes } = await importMachineFile(file, addTo);
     if (notes.length > 0) showNotice(notes.map(({ message }) => message).join('\n'), NOTES_MS);
     if (!navigation.isFocused()) return;

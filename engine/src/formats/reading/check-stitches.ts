@@ -19,33 +19,35 @@ const CLEARLY_LARGER_MM = 3;
 const RUNAWAY = { sideMm: 360, timesPromised: 1.5 };
 /** Of stitches made from random bytes, three in five are erratic. In real designs it is at most one in five. */
 const ERRATIC = { window: 64, most: 27 };
-const LEAST_ERRATIC_MM = 4.5;
+const LEAST_ERRATIC_SQUARED = (4.5 * UNITS_PER_MM) ** 2;
 const LIKE_LENGTH_MM = 0.6;
 /** The cosine past which a stitch turns back, as in satin of any width. */
 const TURNS_BACK = -0.9;
 const HOLES_PER_CHUNK = 8192;
 
 /** Runs of one move of at most a tenth of a millimetre each way: the longest, and the one that ends the design. */
-function* creeping({ x, y }: Holes): Task<{ longest: number; last: number }> {
-  const found = { longest: 0, last: 0 };
-  yield* inChunks(x.length, 2 * HOLES_PER_CHUNK, (start, end) => {
-    let run = found.last;
-    for (let i = start; i < end; i++) {
-      const dx = x[i] - x[i - 1];
-      const dy = y[i] - y[i - 1];
-      run = dx * dx + dy * dy <= 2 && dx === x[i - 1] - x[i - 2] && dy === y[i - 1] - y[i - 2] ? run + 1 : 0;
-      if (run > found.longest) found.longest = run;
-    }
-    found.last = run;
-  });
-  return found;
+interface Creep {
+  longest: number;
+  last: number;
+}
+
+function followCreep({ x, y }: Holes, start: number, end: number, creep: Creep): void {
+  let run = creep.last;
+  for (let i = start, fromX = x[start - 1]; i < end; i++) {
+    const dx = x[i] - fromX;
+    fromX += dx;
+    const dy = dx * dx > 1 ? Infinity : y[i] - y[i - 1];
+    run = dy * dy <= 1 && dx === x[i - 1] - x[i - 2] && dy === y[i - 1] - y[i - 2] ? run + 1 : 0;
+    if (run !== 0 && run > creep.longest) creep.longest = run;
+  }
+  creep.last = run;
 }
 
 /** Long, unlike the two before it in length, and not a turn back. */
 function isErratic({ x, y, commands }: Holes, i: number): boolean {
   const dx = x[i] - x[i - 1];
   const dy = y[i] - y[i - 1];
-  if (dx * dx + dy * dy < (LEAST_ERRATIC_MM * UNITS_PER_MM) ** 2 || commands[i] !== Command.Stitch) return false;
+  if (dx * dx + dy * dy < LEAST_ERRATIC_SQUARED || commands[i] !== Command.Stitch) return false;
   const lastX = x[i - 1] - x[i - 2];
   const lastY = y[i - 1] - y[i - 2];
   const length = Math.hypot(dx, dy);
@@ -73,7 +75,10 @@ function excessMm({ minX, minY, maxX, maxY }: Bounds, promised: number[]): numbe
 /** Throws unless the holes that were read can be what the file's maker saved. */
 export function* checkStitches(holes: Holes, bounds: Bounds, evidence: Evidence): Task<void> {
   const sideMm = longestSide(bounds) / UNITS_PER_MM;
-  const creep = yield* creeping(holes);
+  const creep = { longest: 0, last: 0 };
+  yield* inChunks(holes.x.length - 1, 2 * HOLES_PER_CHUNK, (start, end) =>
+    followCreep(holes, start + 1, end + 1, creep),
+  );
   const creepInDoubt = evidence.isWhole === false ? creep.longest : evidence.isWhole ? 0 : creep.last;
   if (
     (yield* longestStay(holes)) > MOST_IN_A_ROW_ON_ONE_SPOT ||
