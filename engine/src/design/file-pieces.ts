@@ -1,4 +1,5 @@
 import { boundsOverlap, joinBounds, type Bounds } from '../lib/geometry/bounds';
+import { finish, type Task } from '../lib/tasks/task';
 import { Command, patternBounds, type Pattern } from './pattern';
 
 /** Runs of thread that follow each other in one colour block and lie together, such as a letter or a leaf. */
@@ -10,9 +11,13 @@ export interface FilePiece {
   bounds: Bounds;
 }
 
+const HOLES_PER_PAUSE = 16_384;
+
 const found = new WeakMap<Pattern, FilePiece[]>();
 
-function findPieces(stitches: Pattern): FilePiece[] {
+/** In sewing order. */
+export function* findPieces(stitches: Pattern): Task<FilePiece[]> {
+  if (found.has(stitches)) return found.get(stitches)!;
   const { commands } = stitches;
   const pieces: FilePiece[] = [];
   let block = -1;
@@ -25,12 +30,13 @@ function findPieces(stitches: Pattern): FilePiece[] {
       last.end = end;
       last.bounds = joinBounds([last.bounds, bounds]);
     } else pieces.push({ block, start, end, bounds });
+    if (Math.floor(start / HOLES_PER_PAUSE) < Math.floor(end / HOLES_PER_PAUSE)) yield;
   }
+  found.set(stitches, pieces);
   return pieces;
 }
 
-/** In sewing order. */
+/** As `findPieces`, at once if that has been run. */
 export function filePieces(stitches: Pattern): FilePiece[] {
-  if (!found.has(stitches)) found.set(stitches, findPieces(stitches));
-  return found.get(stitches)!;
+  return finish(findPieces(stitches));
 }

@@ -62,8 +62,8 @@ export function pieceParts({ stitches }: ImportedArtwork): Part[] {
   }));
 }
 
-export function importedArtwork(stitches: Pattern): ImportedArtwork {
-  return { kind: 'imported', stitches, frameMm: patternBoundsMm(stitches), notes: [] };
+export function importedArtwork(stitches: Pattern, bounds = patternBounds(stitches)): ImportedArtwork {
+  return { kind: 'imported', stitches, frameMm: inMm(bounds), notes: [] };
 }
 
 export function boundsOfParts(parts: Part[]): Bounds {

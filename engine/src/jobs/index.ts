@@ -1,4 +1,5 @@
 import type { Artwork, ImportedArtwork } from '../design/artwork';
+import { measureBounds } from '../design/centre-pattern';
 import type { CutOut } from '../design/cut-out';
 import { importedArtwork } from '../design/parts';
 import type { Pattern } from '../design/pattern';
@@ -42,7 +43,7 @@ function* read({
   ...options
 }: DecodeOptions & { bytes: Uint8Array }): Task<{ artwork: ImportedArtwork; format: MachineFormat }> {
   const { pattern, format, notes } = yield* decodeFile(bytes, options);
-  return { artwork: { ...importedArtwork(pattern), notes }, format };
+  return { artwork: { ...importedArtwork(pattern, yield* measureBounds(pattern)), notes }, format };
 }
 
 function* write({ elements, ...options }: EncodeOptions & { elements: PlacedPattern[] }): Task<EncodedDesign> {

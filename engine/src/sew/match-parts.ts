@@ -1,4 +1,5 @@
 import type { Artwork } from '../design/artwork';
+import { findPieces } from '../design/file-pieces';
 import { layerParts, pieceParts, shapeParts, type Part } from '../design/parts';
 import type { SewSettings } from '../design/sewn-element';
 import type { Thread } from '../design/thread';
@@ -42,6 +43,7 @@ function* matchAnew(artwork: Artwork, { threadSet, threadCount }: SewSettings): 
     }
     case 'imported': {
       const ofBlocks = yield* matchBlocks(artwork.stitches, threadSet && offered);
+      yield* findPieces(artwork.stitches);
       const parts = pieceParts(artwork);
       return { parts, spools: parts.map(({ block }) => ofBlocks[block!]) };
     }

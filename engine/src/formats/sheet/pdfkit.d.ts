@@ -4,7 +4,7 @@ declare module 'pdfkit' {
     constructor(options: {
       size: [number, number];
       margin: number;
-      font: Uint8Array;
+      font: import('fontkit').Font;
       compress: boolean;
       pdfVersion: string;
       info: { Title: string; Creator: string };

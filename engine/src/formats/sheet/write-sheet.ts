@@ -66,7 +66,7 @@ class Sheet {
     this.doc = new Collecting({
       size: [widthMm * POINTS_PER_MM, heightMm * POINTS_PER_MM],
       margin: 0,
-      font,
+      font: this.face,
       // Packing a large design's page is one step of several seconds on a phone.
       compress: false,
       pdfVersion: '1.5',

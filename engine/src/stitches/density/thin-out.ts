@@ -12,7 +12,7 @@ const LOOP_GAP_UNITS = 0.9 * UNITS_PER_MM;
 const LOCK_HOLES = 4;
 const SAMPLES_PER_STITCH = 3;
 const HOLES_PER_CHUNK = 2048;
-const CELLS_PER_CHUNK = 4096;
+const CELLS_PER_CHUNK = 1024;
 
 interface Thinning {
   pattern: Pattern;
