@@ -16,8 +16,8 @@ export function* surveyContacts(areas: Ring[][]): Task<Contacts[]> {
   const owners = new Map<number, number>();
   const share = (one: number, other: number, lengthMm: number): unknown =>
     contacts[one].sharedMm.set(other, (contacts[one].sharedMm.get(other) ?? 0) + lengthMm);
-  yield* mapInTurns([...areas.keys()], (area) => {
-    for (const ring of areas[area]) {
+  for (const [area, rings] of areas.entries()) {
+    yield* mapInTurns(rings, (ring) => {
       for (let i = 0, previous = ring.length - 2; i < ring.length; previous = i, i += 2) {
         const lengthMm = Math.sqrt((ring[i] - ring[previous]) ** 2 + (ring[i + 1] - ring[previous + 1]) ** 2);
         const key = edgeKey(ring[previous], ring[previous + 1], ring[i], ring[i + 1]);
@@ -28,7 +28,7 @@ export function* surveyContacts(areas: Ring[][]): Task<Contacts[]> {
         share(area, twin, lengthMm);
         share(twin, area, lengthMm);
       }
-    }
-  });
+    });
+  }
   return contacts;
 }

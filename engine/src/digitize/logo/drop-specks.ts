@@ -37,7 +37,7 @@ const CROWDS = [
   { isInlaid: true, areaMm2: 6, mostCount: 40 },
   { isInlaid: false, areaMm2: 2, mostCount: 110 },
 ];
-/** This many small patches of little contrast are the grain of a surface, which is sewn plain. */
+/** This many small patches of one shade on a like one are the grain of a surface, which is sewn plain. */
 const GRAIN = { areaMm2: 15, contrast: 26, leastCount: 120 };
 const ROUNDS = [0.3, 1, 1];
 
@@ -131,12 +131,13 @@ export function* dropSpecks(patchwork: Patchwork, colours: Colours, letters: Set
     );
   for (const strictness of ROUNDS) yield* dropAll(standing(patchwork), strictness);
 
-  const grain = standing(patchwork).filter(
-    (patch) =>
-      patch.areaPx < GRAIN.areaMm2 * pxPerMm ** 2 &&
-      colours.contrasts[patch.label][likeliestHost(patch, colours).label] < GRAIN.contrast,
-  );
-  if (grain.length > GRAIN.leastCount) yield* dropAll(grain, Infinity);
+  const grains = new Map<string, Patch[]>();
+  for (const patch of standing(patchwork).filter(({ areaPx }) => areaPx < GRAIN.areaMm2 * pxPerMm ** 2)) {
+    const [own, host] = [patch.label, likeliestHost(patch, colours).label];
+    if (colours.contrasts[own][host] < GRAIN.contrast)
+      grains.set(`${own} ${host}`, [...(grains.get(`${own} ${host}`) ?? []), patch]);
+  }
+  for (const grain of grains.values()) if (grain.length > GRAIN.leastCount) yield* dropAll(grain, Infinity);
   for (const { isInlaid, areaMm2, mostCount } of CROWDS) {
     const small = standing(patchwork).filter((patch) => {
       if (patch.label === BARE || patch.areaPx >= areaMm2 * pxPerMm ** 2 || letters.has(patch)) return false;

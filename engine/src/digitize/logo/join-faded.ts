@@ -6,7 +6,7 @@ import { inkOfCrest, mixingSpace } from './unmix';
 
 /** Any wider, and a patch shows its true colour. */
 const WIDEST_FADED_PX = 2.4;
-const FADED = { leastCover: 0.15, mostMiss: 26 };
+const FADED = { leastCover: 0.27, mostMiss: 26 };
 /** With this share of its border on the stronger patch it runs beside it, and does not continue it. */
 const BESIDE_SHARE = 0.33;
 

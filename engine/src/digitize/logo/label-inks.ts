@@ -14,7 +14,7 @@ const NEW_BIN_COST_PIXELS = 100;
 const MOST_GAP_ALPHA = 200;
 
 /** A fainter crest is noise or texture. */
-const LINE = { leastCover: 0.22, mostMiss: 30 };
+const LINE = { leastCover: 0.25, mostMiss: 30 };
 
 interface Labelling {
   /** Little-endian, so alpha is the top byte and a subject pixel is negative. */

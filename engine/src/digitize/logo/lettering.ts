@@ -16,10 +16,13 @@ const WIDEST_STROKE_SHARE = 0.36;
 const LEAST_GROUND_SHARE = 0.7;
 /** Neighbours in a row differ at most this many times in size, and lie at most this many sizes apart. */
 const MOST_SIZE_RATIO = 2.2;
-const MOST_PITCH_SIZES = 1.5;
+const MOST_PITCH_SIZES = 2.3;
 /** Their colours differ by at most this share of their contrast with the ground. */
 const MOST_COLOUR_SHARE = 0.3;
 const LEAST_LETTERS = 3;
+/** A broader letter, or one further in RGB from all the others, has a colour of its own. */
+const WIDEST_TIPPED_MM = 2;
+const MOST_TIPPED_GAP = 55;
 const MOST_LETTERS = 600;
 /** Satin is a millimetre wide at least, which would close the counters of anything smaller and thinner than these. */
 const SATIN_FROM = [
@@ -85,7 +88,12 @@ export function unifyRows(patchwork: Patchwork, rows: Patch[][]): void {
     const areaOf = ({ label }: Patch): number =>
       row.reduce((sum, other) => sum + (other.label === label ? other.areaPx : 0), 0);
     const { label } = row.reduce((one, other) => (areaOf(other) > areaOf(one) ? other : one));
-    for (const patch of row) if (!patch.host && patch.label !== label) relabel(patchwork, patch, label);
+    const colours = row.filter((patch) => patch.label === label).map(meanColour);
+    for (const patch of row) {
+      if (patch.host || patch.label === label || meanWidthPx(patch) > WIDEST_TIPPED_MM * patchwork.pxPerMm) continue;
+      if (colours.some((colour) => rgbGap(colour, meanColour(patch)) < MOST_TIPPED_GAP))
+        relabel(patchwork, patch, label);
+    }
   }
 }
 
@@ -94,7 +102,9 @@ export function stitchOfRow(row: Patch[], pxPerMm: number): StitchType | undefin
   const strokeMm = quantile(row.map(meanWidthPx), 0.5) / pxPerMm;
   const heightMm =
     quantile(
-      row.map(({ bounds }) => longestSide(bounds)), 0.85) / pxPerMm;
+      row.map(({ bounds }) => longestSide(bounds)),
+      0.85,
+    ) / pxPerMm;
   if (strokeMm >= SURELY_SATIN_MM) return undefined;
   return SATIN_FROM.some((least) => heightMm >= least.heightMm && strokeMm >= least.strokeMm) ? 'satin' : 'outline';
 }

@@ -6,7 +6,7 @@ import { divideRing } from '../../lib/geometry/polyline';
 import type { Ring } from '../../lib/geometry/rings';
 import { findComponents } from '../../lib/raster/components';
 import type { Picture } from '../../lib/raster/picture';
-import { frameAround, paintRings, type FramedGrid } from '../../lib/raster/rasterize';
+import { frameAround, paintInTurns, type FramedGrid } from '../../lib/raster/rasterize';
 import { SUBJECT_ALPHA } from '../../lib/raster/subject-bounds';
 import { inBands, mapInTurns, type Task } from '../../lib/tasks/task';
 import { rgbAt } from '../picture/pixels';
@@ -38,9 +38,9 @@ function* mapColours({ parts, frameMm }: ShapeArtwork, colours: string[], cellMm
   const cells = { ...frame, values: new Int32Array(frame.width * frame.height).fill(GROUND_BIT) };
   const sewn = parts.filter(({ leftOut }) => !leftOut);
   const bitOf = (rgb: string): number => 2 << (colours.indexOf(rgb) % 31);
-  yield* mapInTurns(sewn, ({ rings, rgb }) => paintRings(cells, rings, bitOf(rgb)));
+  for (const { rings, rgb } of sewn) yield* paintInTurns(cells, rings, bitOf(rgb));
   // A thin line may pass between the cells' centres.
-  yield* mapInTurns(sewn, ({ rings, rgb }) => rings.forEach((ring) => markOutline(cells, ring, bitOf(rgb))));
+  for (const { rings, rgb } of sewn) yield* mapInTurns(rings, (ring) => markOutline(cells, ring, bitOf(rgb)));
   return cells;
 }
 

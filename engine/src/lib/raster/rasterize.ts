@@ -1,6 +1,7 @@
 import { joinBounds, type Bounds } from '../geometry/bounds';
 import { ringBounds } from '../geometry/rings';
 import { scanRings } from '../geometry/scanlines';
+import { inChunks, mapInTurns, type Task } from '../tasks/task';
 import type { Grid, Mask } from './grid';
 
 /** Where a grid lies: its top left corner and the side of a pixel, in the rings' own units. */
@@ -45,6 +46,31 @@ export function paintRings(
       if (from < to) values.fill(value, offset + from, offset + to);
     }
   }
+}
+
+/** A shape with more numbers in its rings is painted a band of rows at a time. */
+const NUMBERS_PER_BAND = 6000;
+
+/** As `paintRings`, for a shape that may have thousands of holes. */
+export function* paintInTurns(
+  grid: Parameters<typeof paintRings>[0],
+  rings: readonly ArrayLike<number>[],
+  value: number,
+): Task<void> {
+  const { width, height, originY, pixelSize } = grid;
+  const bandCount = Math.ceil(rings.slice(1).reduce((sum, ring) => sum + ring.length, 1) / NUMBERS_PER_BAND);
+  const boxes = bandCount > 1 ? yield* mapInTurns(rings, ringBounds) : undefined;
+  yield* inChunks(height, Math.ceil(height / bandCount), (top, bottom) => {
+    const [minY, maxY] = [originY + top * pixelSize, originY + bottom * pixelSize];
+    const near = boxes ? rings.filter((_, index) => boxes[index].minY < maxY && boxes[index].maxY > minY) : rings;
+    const band = {
+      ...grid,
+      height: bottom - top,
+      originY: minY,
+      values: grid.values.subarray(top * width, bottom * width),
+    };
+    paintRings(band, near, value);
+  });
 }
 
 export function rasterize(rings: readonly ArrayLike<number>[], frame: Frame): Mask & Frame {

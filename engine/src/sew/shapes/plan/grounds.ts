@@ -1,4 +1,6 @@
+import { signedRingArea } from '../../../lib/geometry/rings';
 import { quantile } from '../../../lib/raster/quantile';
+import { sumOf } from '../../../lib/sum';
 import { rememberEach } from '../../../lib/tasks/remember';
 import type { Task } from '../../../lib/tasks/task';
 import type { StrokeNetwork } from '../../../stitches/strokes/stroke-network';
@@ -15,6 +17,9 @@ const NARROWEST_BACKDROP_MM = 3.5;
 const DETAIL_WIDTH_SHARE = 0.6;
 const NARROWEST_SETTING_MM = 2.6;
 const UNEVEN_WIDTHS = 1.9;
+const MOST_SETTING_HOLES = 3;
+/** Area over the rim's length squared: a disc has 0.08, and a square 0.0625. */
+const LEAST_PLUMPNESS = 0.055;
 
 const lastJoined = rememberEach<Cut[]>();
 
@@ -27,12 +32,15 @@ function isBackdrop(widthMm: number, pieces: Piece[], { edges }: Border): boolea
 }
 
 /** The disc round an emblem swells and narrows, where an outline keeps its width. */
-function isSetting({ widthMm, strokes }: StrokeNetwork, { edges }: Border): boolean {
+function isSetting({ widthMm, strokes, rings }: StrokeNetwork, { edges }: Border): boolean {
   const holes = edges.slice(1).flat();
   if (
     widthMm < NARROWEST_SETTING_MM ||
     2 * holes.filter(({ neighbour }) => neighbour !== NO_PIECE).length <= holes.length
   )
+    return false;
+  const rimMm = sumOf(edges[0].map(({ lengthMm }) => lengthMm));
+  if (edges.length > MOST_SETTING_HOLES + 1 || Math.abs(signedRingArea(rings[0])) < LEAST_PLUMPNESS * rimMm ** 2)
     return false;
   const widthsMm = strokes.flatMap(({ stations }) => stations.map((station) => station.widthMm));
   return quantile(widthsMm, 0.9) > UNEVEN_WIDTHS * quantile(widthsMm, 0.1);

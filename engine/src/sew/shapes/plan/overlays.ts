@@ -11,6 +11,9 @@ const LEAST_GROUND_SHARE = 0.85;
 const LEAST_GROUND_AREAS = 1.5;
 /** Anything narrower is an outline, and belongs on top itself. */
 const NARROWEST_GROUND_MM = 3.2;
+/** So is a web of lines, though its cells are thin too. Between its marks, a ground is this wide, and this many times theirs. */
+const NARROWEST_WEB_MM = 1;
+const LEAST_GROUND_WIDTHS = 1.5;
 /** Overlays decide the order of two threads, which less border than this does not justify. */
 const LEAST_BORDER_MM = 36;
 const LEAST_REPEAT_BORDER_MM = 70;
@@ -46,8 +49,11 @@ function groundOf(cluster: Cluster, scale: number): Cluster | undefined {
   if (sumOf(sides.map((side) => sharedMm.get(side)!)) < LEAST_GROUND_SHARE * borderMm) return undefined;
   const ground = sides.reduce((one, other) => (other.areaMm2 > one.areaMm2 ? other : one));
   const isCounter = mainNeighbour(ground)?.key === cluster.key && ground.sideMm < 8 * sideMm && isLetterSized(ground);
-  const isField = fieldWidthMm(ground, scale) >= NARROWEST_GROUND_MM;
-  return isField && !isCounter && sumOf(sides.map((side) => side.areaMm2)) >= LEAST_GROUND_AREAS * areaMm2 ? ground : undefined;
+  const leastWidthMm = Math.max(LEAST_GROUND_WIDTHS * scale * meanWidthMm(cluster), NARROWEST_WEB_MM);
+  const isField = fieldWidthMm(ground, scale) >= NARROWEST_GROUND_MM && scale * meanWidthMm(ground) >= leastWidthMm;
+  return isField && !isCounter && sumOf(sides.map((side) => side.areaMm2)) >= LEAST_GROUND_AREAS * areaMm2
+    ? ground
+    : undefined;
 }
 
 /** The overlays of one thread on another. */

@@ -1,5 +1,5 @@
 import type { SizeMm } from '../../../design/design-box';
-import { frameAround, paintRings, type FramedGrid } from '../../../lib/raster/rasterize';
+import { frameAround, paintInTurns, type FramedGrid } from '../../../lib/raster/rasterize';
 import type { Task } from '../../../lib/tasks/task';
 import type { Piece } from './piece';
 
@@ -19,8 +19,7 @@ export function* mapPieces(pieces: Piece[], { widthMm, heightMm }: SizeMm): Task
   const map = { ...frame, values: new Int32Array(frame.width * frame.height) };
   const isOverlay = ({ overThreads }: Piece): number => Number(!!overThreads);
   for (const piece of [...pieces].sort((one, other) => isOverlay(one) - isOverlay(other))) {
-    yield;
-    paintRings(map, piece.outline, piece.index + 1);
+    yield* paintInTurns(map, piece.outline, piece.index + 1);
   }
   return map;
 }

@@ -9,6 +9,7 @@ import { spareBlocks } from './spare-blocks';
 // What it costs, for each millimetre of their border, to sew a piece before the neighbour that belongs under it.
 const STROKE_UNDER_FILL = 1;
 const LINE_UNDER_ANYTHING = 2;
+const LETTER_UNDER_ANYTHING = 3;
 const OVERLAY_UNDER_GROUND = 40;
 const STROKE_UNDER_STROKE = 0.3;
 const SMALL_FILL_UNDER_LARGE = 0.1;
@@ -35,12 +36,18 @@ interface Scene {
   groundThreads: (number | undefined)[];
 }
 
+/** The tracer gives small lettering its stitch. A stroke that the user chose one for belongs on top just as much. */
+function isLetter({ network, stitchType }: Piece): boolean {
+  return !!network && !!stitchType;
+}
+
 function liesOn({ overThreads }: Piece, { threadIndex }: Piece): boolean {
   return !!overThreads?.includes(threadIndex);
 }
 
 function gainOnTop(piece: Piece, other: Piece, { lightness, groundThreads }: Scene): number {
   if (liesOn(piece, other) !== liesOn(other, piece)) return (liesOn(piece, other) ? 1 : -1) * OVERLAY_UNDER_GROUND;
+  if (isLetter(piece) !== isLetter(other)) return (isLetter(piece) ? 1 : -1) * LETTER_UNDER_ANYTHING;
   if (!piece.network && !other.network) return Math.sign(other.areaMm2 - piece.areaMm2) * SMALL_FILL_UNDER_LARGE;
   // The gaps between small letters are as thin as the letters, and may be darker, but they are no outlines.
   const inlaid =
