@@ -1,6 +1,6 @@
 import type { StitchType } from '../../design/choices';
 import type { Rgb } from '../../lib/colour/lab';
-import { centreOf, longestSide, type Bounds } from '../../lib/geometry/bounds';
+import { centreOf, longestSide } from '../../lib/geometry/bounds';
 import { distanceBetween } from '../../lib/geometry/point';
 import { rootOf } from '../../lib/raster/components';
 import { quantile } from '../../lib/raster/quantile';
