@@ -1,4 +1,5 @@
 import { FABRIC_TRAITS } from '../../design/fabric';
+import { inChunks, type Task } from '../../lib/tasks/task';
 import { FRAME_POINTS } from './delaunay';
 import { edgeLength, nextEdge, Zone, type Mesh } from './mesh';
 import type { StrokeStyle } from './stroke-network';
@@ -12,6 +13,7 @@ const LETTER_EASING = { leastGapMm: 0.8, leastShare: 0.1 };
 /** An edge at least this share of its circle's diameter joins two facing walls. */
 const FACING_SHARE = 0.85;
 const SPREAD_VERTICES = 2;
+const ITEMS_PER_CHUNK = 4096;
 
 function easingOf({ source }: StrokeStyle): typeof LETTER_EASING {
   return source === 'lettering' ? LETTER_EASING : PICTURE_EASING;
@@ -29,33 +31,46 @@ export function pullBeside(gapMm: number, style: StrokeStyle): number {
 }
 
 /** Not every vertex of a gap has an edge across it, so each limit also holds for its neighbours. */
-function spreadLimits({ vertices }: Mesh, pullMm: number): void {
-  const before = vertices.map((vertex) => vertex.pullMm);
-  for (let i = FRAME_POINTS; i < vertices.length; i++) {
-    const vertex = vertices[i];
-    if (before[i] === pullMm && before[vertex.next] === pullMm) continue;
-    const next = vertices[vertex.next];
-    vertex.pullMm = Math.min(vertex.pullMm, before[vertex.next]);
-    next.pullMm = Math.min(next.pullMm, before[i]);
-  }
+function* spreadLimits({ vertices }: Mesh, pullMm: number): Task<void> {
+  const before = new Float64Array(vertices.length);
+  yield* inChunks(vertices.length, ITEMS_PER_CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) before[i] = vertices[i].pullMm;
+  });
+  yield* inChunks(vertices.length, ITEMS_PER_CHUNK, (start, end) => {
+    for (let i = Math.max(FRAME_POINTS, start); i < end; i++) {
+      const vertex = vertices[i];
+      if (before[i] === pullMm && before[vertex.next] === pullMm) continue;
+      const next = vertices[vertex.next];
+      vertex.pullMm = Math.min(vertex.pullMm, before[vertex.next]);
+      next.pullMm = Math.min(next.pullMm, before[i]);
+    }
+  });
 }
 
-/** Gives each vertex its pull compensation, less where another wall of the shape faces it closely. */
-export function assignPull(mesh: Mesh, style: StrokeStyle): void {
+function limitBesideGaps(mesh: Mesh, style: StrokeStyle, firstTriangle: number, endTriangle: number): void {
   const { vertices, starts, twins, zones, radiusMm } = mesh;
-  const { pullMm } = FABRIC_TRAITS[style.fabric];
   const roomyMm = roomyGapMm(style);
-  for (const vertex of vertices) vertex.pullMm = pullMm;
-  for (let triangle = 0; triangle < zones.length; triangle++) {
+  for (let triangle = firstTriangle; triangle < endTriangle; triangle++) {
     if (zones[triangle] !== Zone.Outside || radiusMm[triangle] > roomyMm) continue;
     for (let edge = 3 * triangle; edge < 3 * triangle + 3; edge++) {
       const gapMm = edgeLength(mesh, edge);
       if (twins[edge] < 0 || gapMm < 2 * radiusMm[triangle] * FACING_SHARE) continue;
       const limitMm = pullBeside(gapMm, style);
-      for (const vertex of [vertices[starts[edge]], vertices[starts[nextEdge(edge)]]]) {
-        vertex.pullMm = Math.min(vertex.pullMm, limitMm);
-      }
+      const from = vertices[starts[edge]];
+      const to = vertices[starts[nextEdge(edge)]];
+      from.pullMm = Math.min(from.pullMm, limitMm);
+      to.pullMm = Math.min(to.pullMm, limitMm);
     }
   }
-  for (let round = 0; round < SPREAD_VERTICES; round++) spreadLimits(mesh, pullMm);
+}
+
+/** Gives each vertex its pull compensation, less where another wall of the shape faces it closely. */
+export function* assignPull(mesh: Mesh, style: StrokeStyle): Task<void> {
+  const { vertices, zones } = mesh;
+  const { pullMm } = FABRIC_TRAITS[style.fabric];
+  yield* inChunks(vertices.length, ITEMS_PER_CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) vertices[i].pullMm = pullMm;
+  });
+  yield* inChunks(zones.length, ITEMS_PER_CHUNK, (start, end) => limitBesideGaps(mesh, style, start, end));
+  for (let round = 0; round < SPREAD_VERTICES; round++) yield* spreadLimits(mesh, pullMm);
 }

@@ -55,7 +55,7 @@ function* strokesByGroup(mesh: Mesh, style: StrokeStyle): Task<StrokeGroup[]> {
   const narrowGroups = groupsIn(mesh, Zone.Narrow);
   if (narrowGroups.length === 0) return [];
   yield;
-  assignPull(mesh, style);
+  yield* assignPull(mesh, style);
   const coreFinder = new CoreFinder(mesh);
   const traced = new Uint8Array(mesh.twins.length);
   const groups: StrokeGroup[] = [];
