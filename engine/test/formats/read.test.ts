@@ -131,6 +131,7 @@ describe('a file that cannot be read', () => {
 
   it.each([
     ['a.bin', '5bafc800', 'HUS'],
+    ['a', '5dfcc800', 'HUS'],
     ['a.pes', '5dfc9001', 'VIP'],
     ['a', '32021000', 'PCS'],
     ['a', '23504843', 'PHC'],

@@ -4,13 +4,13 @@ import { unreadable } from './unreadable';
 
 /** By extension. Most have no signature to go by. */
 const FOREIGN_FORMATS: Record<string, { maker: string; signatures?: string[] } | undefined> = {
-  HUS: { maker: 'Husqvarna', signatures: ['\x5b\xaf\xc8\0'] },
+  HUS: { maker: 'Husqvarna', signatures: ['\x5b\xaf\xc8\0', '\x5d\xfc\xc8\0'] },
   VIP: { maker: 'Pfaff', signatures: ['\x5d\xfc\x90\x01'] },
   SHV: { maker: 'Husqvarna', signatures: ['Embroidery disk created using'] },
   VP4: { maker: 'Husqvarna or Pfaff' },
   SEW: { maker: 'Janome' },
   JPX: { maker: 'Janome' },
-  PCS: { maker: 'Pfaff', signatures: [0, 1, 2, 3].map((hoop) => String.fromCharCode(0x32, hoop, 0x10, 0)) },
+  PCS: { maker: 'Pfaff', signatures: ['2\x02\x10\0', '2\x03\x10\0', '2\x02\x0f\0', '2\x03\x0f\0'] },
   PHC: { maker: 'Brother', signatures: ['#PHC'] },
   PHB: { maker: 'Brother', signatures: ['#PHB'] },
   ART: { maker: 'Bernina' },
