@@ -38,8 +38,8 @@ export type LetterWidths = z.infer<typeof letterWidthsSchema>;
 const shapeArtworkSchema = z.object({
   ...common,
   kind: z.literal('shapes'),
-  /** Decides how thin parts are sewn: letters widen to satin, pen lines stay runs. */
-  source: z.enum(['logo', 'drawing', 'lettering']),
+  /** Decides how thin parts are sewn: letters widen to satin, pen lines stay runs, and writing's marks stay apart. */
+  source: z.enum(['logo', 'drawing', 'writing', 'lettering']),
   /** For lettering, the height of a capital. */
   capHeightMm: z.number().optional(),
   letterWidths: letterWidthsSchema.optional(),

@@ -2,12 +2,15 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FABRICS } from '../../src/design/fabric';
 import { mergeRings } from '../../src/lib/geometry/merge-rings';
+import { distanceBetween } from '../../src/lib/geometry/point';
 import type { Ring } from '../../src/lib/geometry/rings';
+import { distanceToPath } from '../../src/lib/geometry/vectors';
 import { finish } from '../../src/lib/tasks/task';
 import { crossNetwork } from '../../src/stitches/strokes/cross-network';
 import { sewNetwork } from '../../src/stitches/strokes/sew-network';
 import { splitByWidth } from '../../src/stitches/strokes/split-by-width';
 import type { StrokeStyle } from '../../src/stitches/strokes/stroke-network';
+import { nearestPlace } from '../../src/stitches/strokes/stroke-tree';
 import { arc, box, disc, ring } from '../stitch/outlines';
 import { measureStrokes } from './measure-strokes';
 import { penLine } from './pen-line';
@@ -60,6 +63,17 @@ describe('choosing by width', () => {
   it('keeps one stitch along a line whose width wavers round a limit', () => {
     const edge = (sign: number) => Array.from({ length: 61 }, (_, x) => [x, sign * (0.42 + 0.1 * Math.sin(x / 2))]);
     expect(kindsOf([ring(...edge(1).flat(), ...edge(-1).reverse().flat())], DRAWING)).toHaveLength(1);
+  });
+
+  it('tapers the satin of a swelling into its hairline', () => {
+    const xs = Array.from({ length: 161 }, (_, i) => i / 2 - 40);
+    const halfMm = (x: number) => 0.17 + 0.75 * Math.exp(-((x / 6) ** 2));
+    const swelling = [ring(...xs.flatMap((x) => [x, -halfMm(x)]), ...xs.flatMap((x) => [-x, halfMm(x)]))];
+    const satin = holesOf(swelling, DRAWING).filter(({ y }) => Math.abs(y) > 0.2);
+    const outermost = satin.reduce((one, other) => (other.x > one.x ? other : one));
+    expect(halfMm(outermost.x)).toBeLessThan(0.26);
+    expect(Math.abs(outermost.y)).toBeLessThan(0.4);
+    expect(kindsOf(swelling, DRAWING).sort()).toEqual(['bean', 'satin']);
   });
 
   it('fills the head of a lollipop and laps a satin stick onto it', () => {
@@ -147,6 +161,53 @@ describe('walking a network', () => {
     expect(networks).toHaveLength(1);
     expect(offGridMm(holes)).toBeLessThan(0.35);
     expect(Math.hypot(holes[holes.length - 2] - 12, holes[holes.length - 1] - 15)).toBeLessThan(0.3);
+  });
+
+  it('lets every line of a hairline grid reach the lines that it crosses', () => {
+    const places = [0, 10, 20, 30];
+    const holes = holesOf(
+      drawn(
+        0.45,
+        ...places.flatMap((at) => [
+          [at, 0, at, 30],
+          [0, at, 30, at],
+        ]),
+      ),
+      DRAWING,
+    );
+    for (const x of [10, 20]) {
+      for (const y of [10, 20]) {
+        for (const [dx, dy] of [
+          [1, 0],
+          [-1, 0],
+          [0, 1],
+          [0, -1],
+        ])
+          expect(distanceToPath({ x: x + 0.25 * dx, y: y + 0.25 * dy }, holes, 0, holes.length - 1)).toBeLessThan(0.13);
+      }
+    }
+  });
+
+  it('finds the nearest place of a large network as a search of every station would', () => {
+    const places = Array.from({ length: 13 }, (_, i) => 5 * i);
+    const network = networkOf(
+      drawn(
+        0.45,
+        ...places.flatMap((at) => [
+          [at, 0, at, 60],
+          [0, at, 60, at],
+        ]),
+      ),
+      DRAWING,
+    );
+    const stations = network.strokes.flatMap((stroke) => stroke.stations);
+    const along = fc.double({ min: -20, max: 80, noNaN: true });
+    const property = fc.property(fc.record({ x: along, y: along }), (point) => {
+      const { stroke, station } = nearestPlace(network, point);
+      const leastMm = Math.min(...stations.map((other) => distanceBetween(other, point)));
+      expect(distanceBetween(stroke.stations[station], point)).toBeLessThan(leastMm + 0.3);
+    });
+    fc.assert(property, { numRuns: 60, seed: 5 });
   });
 
   it('crosses a network along its centre lines', () => {

@@ -31,12 +31,14 @@ const LEAST_DOT_MM2 = 0.1;
 const SURE_DOT_MM2 = 0.6;
 const LEAST_DOT_SOURCE_PX = 8;
 
+/** More dots than this around colouring are mostly the crayon's crumbs, so each must be this much plainer. */
+const CRUMBS = { count: 12, lengthMm: 2, factor: 1.6 };
 const STROKES_PER_PAUSE = 200;
 
 const densityOf = ({ seen }: Stretch): number => 255 - Math.min(...seen);
 
 /** Tells lines from a crayon's streaks and from dirt. */
-export function* chooseStrokes(strokes: PenStroke[], field: InkField): Task<ChosenStrokes> {
+export function* chooseStrokes(strokes: PenStroke[], field: InkField, isColouredIn: boolean): Task<ChosenStrokes> {
   const { density: usualDensity, widthMm } = usualLine(strokes, field);
   const noiseMm2 = LEAST_DOT_SOURCE_PX * (field.sourcePixelPx / field.pxPerMm) ** 2;
   const leastDotMm2 = Math.max(LEAST_DOT_MM2, noiseMm2, Math.min(SURE_DOT_MM2, widthMm ** 2));
@@ -44,7 +46,11 @@ export function* chooseStrokes(strokes: PenStroke[], field: InkField): Task<Chos
     const { dot, long, longMm } = LEAST_STRENGTH;
     return usualDensity * (dot + Math.min(1, lengthMm / longMm) * (long - dot));
   };
+  const isPlain = ({ peak, lengthMm, areaMm2 }: Whole, factor: number): boolean =>
+    peak >= factor * neededDensity(lengthMm) && areaMm2 >= factor * leastDotMm2;
   const wholes = yield* measureWholes(strokes);
+  const dotCount = [...wholes.values()].filter((whole) => whole.lengthMm < CRUMBS.lengthMm && isPlain(whole, 1)).length;
+  const crumbFactor = isColouredIn && dotCount > CRUMBS.count ? CRUMBS.factor : 1;
   const chosen: ChosenStrokes = { sewn: [], specks: [] };
   for (const [index, stroke] of strokes.entries()) {
     if (index % STROKES_PER_PAUSE === 0) yield;
@@ -64,9 +70,9 @@ export function* chooseStrokes(strokes: PenStroke[], field: InkField): Task<Chos
     const peak = Math.max(...stretches.map(densityOf));
     // A line that joins two others need only be seen, while a dead end must be plain for its length.
     const isSeen = peak >= neededDensity(isFree[0] || isFree[1] ? lengthMm + LEAST_STRENGTH.longMm / 2 : Infinity);
-    const isPlain = whole.peak >= neededDensity(whole.lengthMm) && whole.areaMm2 >= leastDotMm2;
     const isAskedFor = whole.areaMm2 >= noiseMm2 && stroke.pixels.every((at) => field.rgba[4 * at + 3] === Mark.Kept);
-    if ((isPlain && isSeen) || isAskedFor) chosen.sewn.push(stroke);
+    if ((isSeen && isPlain(whole, whole.lengthMm < CRUMBS.lengthMm ? crumbFactor : 1)) || isAskedFor)
+      chosen.sewn.push(stroke);
     else if (whole.longest === stroke) chosen.specks.push(stroke);
   }
   return chosen;

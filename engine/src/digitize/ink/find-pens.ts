@@ -22,7 +22,7 @@ const MINOR_SHARE = 0.025;
 const MOST_MINOR_FACTOR = 2;
 const GAP_PER_DOUBT = 0.65;
 const LEAST_PEN_MM2 = 2.5;
-const LIGHTER_TOUCH = { leastDoubt: 0.3, mostShare: 0.25, leastCosine: 0.985 };
+const LIGHTER_TOUCH = { areaFactor: 1.45, perDoubt: 2, mostShare: 0.25, leastCosine: 0.985 };
 const STRAY_SAY = 0.4;
 const MOST_SHADES = 60;
 
@@ -54,8 +54,7 @@ export function* findPens(swatches: Swatch[], count = MOST_PENS): Task<Swatch[]>
   }
   const totalMm2 = sumOf(pens.map(({ areaMm2 }) => areaMm2));
   const { colours } = yield* joinClosest(pens, {
-    distinctness: (one, other) =>
-      isLighterTouch(...byArea(one, other)) ? 0.5 : gapBetween(one, other) / neededGap(byArea(one, other)[1], totalMm2),
+    distinctness: (one, other) => gapBetween(one, other) / neededGap(...byArea(one, other), totalMm2),
     // Shades of one pen meet at their mean, but a stray colour that is given up must not muddy the one that takes it.
     join: (one, other) => blend(...byArea(one, other), gapBetween(one, other) < SAME_PEN_GAP ? 1 : STRAY_SAY),
     mostCount: count,
@@ -71,19 +70,21 @@ function byArea(one: Swatch, other: Swatch): [major: Swatch, minor: Swatch] {
   return one.areaMm2 >= other.areaMm2 ? [one, other] : [other, one];
 }
 
-/** Whether a few lines are only the other pen, pressed less hard: they take less light, in the same proportions. */
+/** Whether a few marks may be only the other pen, pressed less hard: they take less light, in the same proportions. */
 function isLighterTouch(major: Swatch, minor: Swatch): boolean {
-  if (minor.doubt < LIGHTER_TOUCH.leastDoubt || minor.areaMm2 > LIGHTER_TOUCH.mostShare * major.areaMm2) return false;
+  if (minor.areaMm2 > LIGHTER_TOUCH.mostShare * major.areaMm2) return false;
   const [bold, light] = [major, minor].map(({ rgb }) => rgb.map((level) => 255 - level));
   const [boldLoss, lightLoss] = [Math.hypot(...bold), Math.hypot(...light)];
   const alike = sumOf(bold.map((loss, channel) => loss * light[channel])) / (boldLoss * lightLoss);
   return lightLoss < boldLoss && alike > LIGHTER_TOUCH.leastCosine;
 }
 
-function neededGap({ areaMm2, doubt }: Swatch, totalMm2: number): number {
+function neededGap(major: Swatch, minor: Swatch, totalMm2: number): number {
+  const { areaMm2, doubt } = minor;
   if (areaMm2 < Math.min(LEAST_PEN_MM2, MINOR_SHARE * totalMm2)) return 100 * SAME_PEN_GAP;
-  const minor = Math.max(1, Math.min(MOST_MINOR_FACTOR, ((MINOR_SHARE * totalMm2) / areaMm2) ** 0.25));
-  return SAME_PEN_GAP * (minor + GAP_PER_DOUBT * doubt);
+  const touch = isLighterTouch(major, minor) ? LIGHTER_TOUCH.areaFactor + LIGHTER_TOUCH.perDoubt * doubt : 1;
+  const rarity = Math.max(1, Math.min(MOST_MINOR_FACTOR, ((MINOR_SHARE * totalMm2) / areaMm2) ** 0.25));
+  return SAME_PEN_GAP * touch * (rarity + GAP_PER_DOUBT * doubt);
 }
 
 function blend(one: Swatch, other: Swatch, say: number): Swatch {

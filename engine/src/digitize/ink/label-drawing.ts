@@ -41,8 +41,9 @@ export function detailOf({ pxPerMm, sourcePixelPx }: InkField, colours: Rgb[], l
 export function* labelDrawing(field: InkField, threadCount?: number): Task<LabelledDrawing> {
   const areas = yield* findAreas(field);
   const layers = yield* splitLayers(field, areas);
+  const isColouredIn = layers.coloured.length > LEAST_COLOURING * field.marked.length;
   yield { step: 'Following the lines', fraction: 0.25 };
-  const { sewn, specks } = yield* chooseStrokes(yield* findPenStrokes(field, areas, layers), field);
+  const { sewn, specks } = yield* chooseStrokes(yield* findPenStrokes(field, areas, layers), field, isColouredIn);
   yield { step: 'Telling the pens apart', fraction: 0.45 };
   const pixels = yield* areaPixels(layers, areas, sewn);
   const colouring = yield* measureColouring(field, areas, pixels.coloured);
@@ -58,7 +59,6 @@ export function* labelDrawing(field: InkField, threadCount?: number): Task<Label
     yield* removeSpecks(labels, detailOf(field, colours, LEAST_AREA_MM2), FLECK_STRICTNESS);
   }
   yield* drawStrokes(labels, sewn, pens, field.pxPerMm);
-  const isColouredIn = pixels.coloured.length > LEAST_COLOURING * field.marked.length;
   if (isColouredIn) yield* fillGaps(labels, colours, field.pxPerMm);
   return { labels, colours, specks, isColouredIn };
 }

@@ -13,7 +13,7 @@ const MOST_CELLS_PER_SIDE = 180;
 /** For each code, the least that is worth showing, and how many of the largest. */
 const SHOWN = new Map<number, { leastMm2: number; count: number }>([
   [Mark.Paper, { leastMm2: 12, count: 40 }],
-  [Mark.Shadow, { leastMm2: 40, count: 8 }],
+  [Mark.Shadow, { leastMm2: 20, count: 20 }],
   [Mark.Ruling, { leastMm2: 2, count: 60 }],
   [Mark.Speck, { leastMm2: 0.4, count: 40 }],
   [Mark.Surroundings, { leastMm2: 2, count: 20 }],

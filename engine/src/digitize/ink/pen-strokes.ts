@@ -7,7 +7,7 @@ import { cellOf, type Areas } from './find-areas';
 import { swatchOf, type Swatch } from './find-pens';
 import { followLines, type Path } from './follow-lines';
 import type { InkField } from './ink-field';
-import { fullStrength, greyLike, isGrey, WHITE } from './pen-colour';
+import { fullStrength, greyLike, isGrey, toneOf, WHITE } from './pen-colour';
 import { LINE, type Layers } from './split-layers';
 
 /** A few millimetres of a stroke, over which its colour is judged. */
@@ -46,6 +46,7 @@ const STRETCH_MM = 2.5;
 const CROWDED_GAP_MM = 0.75;
 /** How much a line may be deepened: a broad one shows nearly its true colour, and a fine one is mixed with paper. */
 const MOST_GAIN = { broad: 1.3, fine: 2.3, pencil: 6, overColour: 2.5 };
+const SHOW_THROUGH = { mostLevel: 95, leastCosine: 0.85 };
 const BROAD_MM = 1.4;
 const FINE_MM = 0.7;
 
@@ -144,6 +145,7 @@ function evened(widths: Float32Array, reach: number): Float32Array {
 function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundCells }: Layers): Stretch[] {
   const { pixels, widthsPx, lengthMm } = stroke;
   const { rgba, density, pxPerMm } = field;
+  const beside = [0, -3, 3, -3 * areas.width, 3 * areas.width];
   const count = Math.min(pixels.length, Math.max(1, Math.round(lengthMm / STRETCH_MM)));
   return Array.from({ length: count }, (_, index) => {
     const [start, end] = [index, index + 1].map((n) => Math.round((n * pixels.length) / count));
@@ -166,10 +168,23 @@ function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundC
     const seen = sum.map((value) => Math.round(value / total)) as Rgb;
     const ground = 2 * overColour > end - start ? (under.map((value) => value / overColour) as Rgb) : undefined;
     const widthMm = widthsPx[(start + end) >> 1] / pxPerMm;
-    const rgb = ground ? fullStrength(seen, ground, MOST_GAIN.overColour) : colourOnPaper(seen, widthMm);
+    const rgb = ground ? colourOver(seen, ground) : colourOnPaper(seen, widthMm);
+    const firstCell = cellOf(areas, pixels[start], field.width);
+    const isDarkBesideColour =
+      Math.max(...rgb) < SHOW_THROUGH.mostLevel && beside.some((step) => areas.isArea[firstCell + step]);
+    const doubt = isDarkBesideColour ? 2 : widthMm < FINE_MM || ground ? 1 : 0.5;
     const areaMm2 = (lengthMm / count) * Math.max(widthMm, FINE_MM) * (ground ? 0.5 : 1);
-    return { ...swatchOf(rgb, areaMm2, widthMm < FINE_MM || ground ? 1 : 0.5), start, end, seen, ground, certainty: 1 };
+    return { ...swatchOf(rgb, areaMm2, doubt), start, end, seen, ground, certainty: 1 };
   });
+}
+
+/** A dark line that has only the hue of the colouring under it is pencil or black ink, which the colouring shows through. */
+function colourOver(seen: Rgb, ground: Rgb): Rgb {
+  const rgb = fullStrength(seen, ground, MOST_GAIN.overColour);
+  const [own, under] = [toneOf(rgb), toneOf(ground)];
+  const sameHue =
+    (own[1] * under[1] + own[2] * under[2]) / (Math.hypot(own[1], own[2]) * Math.hypot(under[1], under[2]));
+  return Math.max(...rgb) < SHOW_THROUGH.mostLevel && sameHue > SHOW_THROUGH.leastCosine ? greyLike(rgb) : rgb;
 }
 
 function colourOnPaper(seen: Rgb, widthMm: number): Rgb {

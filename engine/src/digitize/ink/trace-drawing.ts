@@ -67,11 +67,13 @@ export function* traceDrawing(lifted: Picture, boxPx: Bounds, options: DigitizeO
     }));
   const sewnMm = inMm(sewn, centre, mmPerPx);
   const sourceMm = transformBounds(boundsOfPicture(lifted), sourceCentre, mmPerSourcePx);
-  if (!isColouredIn && !isClean) notes.push(...smallWritingNotes(sewnMm, { sizeMm, pixelMm: mmPerSourcePx, sourceMm }));
+  // Pen lines alone may be words, whose dots and commas must not be joined to their letters.
+  const mayBeWriting = !isColouredIn && !isClean;
+  if (mayBeWriting) notes.push(...smallWritingNotes(sewnMm, { sizeMm, pixelMm: mmPerSourcePx, sourceMm }));
   const leftOut = yield* leftOutParts(lifted, boxPx, sourcePxPerMm);
   return {
     kind: 'shapes',
-    source: 'drawing',
+    source: mayBeWriting ? 'writing' : 'drawing',
     frameMm: transformBounds(boxPx, sourceCentre, mmPerSourcePx),
     notes,
     parts: [...sewnMm, ...inMm(dirt, centre, mmPerPx), ...inMm(leftOut, sourceCentre, mmPerSourcePx)],

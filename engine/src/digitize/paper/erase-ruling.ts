@@ -52,7 +52,7 @@ export function* eraseRuling(ink: Ink): Task<number> {
       yield;
     }
   }
-  return Math.max(...found.map(({ ruling }) => (ruling && ruling.depth < PEN_DEPTH ? ruling.depth : 0)));
+  return Math.max(...found.map(({ ruling }) => ruling?.depth ?? 0));
 }
 
 function lengthShare({ alongs }: StraightLine, { length }: View): number {
@@ -84,11 +84,19 @@ function rulingAmong(long: StraightLine[], view: View): Ruling | undefined {
   return places.length >= LEAST_LINES && isSpread ? ruling : undefined;
 }
 
+function isCrossedAslant({ values, along, across }: View, middle: number, leastDensity: number): boolean {
+  for (let shift = -2 * SIDE_PX; shift <= 2 * SIDE_PX; shift += 2) {
+    const step = (SIDE_PX + 1) * across + shift * along;
+    if (values[middle - step] > leastDensity && values[middle + step] > leastDensity) return true;
+  }
+  return false;
+}
+
 /** Leaves the line wherever a stroke crosses it or is darker than it. */
 function eraseLine(line: StraightLine, depth: number, view: View, { onWhite, faintest }: Ink): void {
   const { alongs, acrosses } = line;
   const { values, across: step } = view;
-  const mostDensity = DRAWN_DEPTH * depth + faintest / 2;
+  const mostDensity = Math.min(DRAWN_DEPTH * depth, depth + PEN_DEPTH / 2) + faintest / 2;
   const overshootPx = Math.ceil(view.length * EDGE_SHARE * 0.5);
   const end = Math.min(view.length - 1, alongs[alongs.length - 1] + overshootPx);
   const slope = slopeOf(line);
@@ -102,6 +110,7 @@ function eraseLine(line: StraightLine, depth: number, view: View, { onWhite, fai
     const before = values[middle - (SIDE_PX + 1) * step];
     const after = values[middle + (SIDE_PX + 1) * step];
     const under = Math.min(before, after);
+    if (isCrossedAslant(view, middle, mostDensity / 2)) continue;
     for (let offset = -SIDE_PX; offset <= SIDE_PX; offset++) {
       const at = middle + offset * step;
       const beside = Math.abs(offset) < SIDE_PX - 1 ? under : offset < 0 ? before : after;

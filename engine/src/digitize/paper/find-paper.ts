@@ -30,11 +30,14 @@ const LEAST_SHADOW_EDGE_SHARE = 0.02;
 /** Paper inside an outline is as light as this share of the paper outside it. */
 const LEAST_ENCLOSED_LIGHT = 0.93;
 const ENCLOSED_TINT_GAP = 0.055;
+/** A shadow inside an outline matches the paper just outside it along this share of its border. */
+const LEAST_CARRYING_SHARE = 0.3;
+const ACROSS_LINE_CELLS = 3;
 const ROUNDS = 2;
 /** A shadow's rim falls off by up to this share a cell, while a pen's edge is steeper still. */
 const MOST_RIM_STEP = 0.16;
 const MOST_RIM_TINT_STEP = 0.06;
-const RIM_TINT_GAP = 0.09;
+const RIM_TINT_GAP = 0.04;
 const RIM = 2;
 
 /** Cells that run into each other with no step between them, as the light on a sheet does. */
@@ -154,22 +157,31 @@ function* addShadows(cells: Cells, { roughest }: Patches, isBlank: Uint8Array, l
   yield* paintComponents(found, isPaper, isBlank);
 }
 
-/** Adds the patches that look like the paper nearest to them. Returns whether there were any. */
+/** Adds the patches that look like the paper nearest to them, or carry it on beyond a line. Returns whether any did. */
 function addEnclosedPaper(
-  { rgb }: Cells,
+  { width, rgb }: Cells,
   { patchOf, sizes }: Patches,
   expected: Float32Array,
   { isBlank, isOnSheet }: Pick<Paper, 'isBlank' | 'isOnSheet'>,
 ): boolean {
-  const alike = new Int32Array(sizes.length);
+  const [alike, facing, carrying] = [0, 1, 2].map(() => new Int32Array(sizes.length));
   const isOpen = (cell: number): boolean => patchOf[cell] >= 0 && !isBlank[cell] && isOnSheet[cell] === 1;
+  const steps = [1, -1, width, -width].map((step) => ACROSS_LINE_CELLS * step);
   for (let cell = 0; cell < sizes.length; cell++) {
-    if (!isOpen(cell) || lightOf(rgb, cell) < LEAST_ENCLOSED_LIGHT * lightOf(expected, cell)) continue;
-    if (tintGap(rgb, 3 * cell, expected, 3 * cell) < ENCLOSED_TINT_GAP) alike[patchOf[cell]]++;
+    if (!isOpen(cell)) continue;
+    const isLike = (paper: ArrayLike<number>, other: number): boolean =>
+      lightOf(rgb, cell) >= LEAST_ENCLOSED_LIGHT * lightOf(paper, other) &&
+      tintGap(rgb, 3 * cell, paper, 3 * other) < ENCLOSED_TINT_GAP;
+    if (isLike(expected, cell)) alike[patchOf[cell]]++;
+    const beyond = steps.filter((step) => isBlank[cell + step]);
+    if (beyond.length > 0) facing[patchOf[cell]]++;
+    if (beyond.some((step) => isLike(rgb, cell + step))) carrying[patchOf[cell]]++;
   }
   let hasAdded = false;
   for (let cell = 0; cell < sizes.length; cell++) {
-    if (!isOpen(cell) || 2 * alike[patchOf[cell]] <= sizes[patchOf[cell]]) continue;
+    const patch = patchOf[cell];
+    if (!isOpen(cell)) continue;
+    if (2 * alike[patch] <= sizes[patch] && carrying[patch] <= LEAST_CARRYING_SHARE * facing[patch] + 2) continue;
     isBlank[cell] = 1;
     hasAdded = true;
   }

@@ -17,8 +17,8 @@ const LEAST = { table: { length: 0.08, straight: 0.6 }, anything: { length: 0.45
 const DARK_TABLE = 0.25;
 /** This share of a table is within this gap of one tint, or dark. */
 const PLAIN_TABLE = { share: 0.7, tintGap: 0.25 };
-/** Lengths are shares of the picture's longest side, and `cover` is of the thing's box. */
-const THING = { light: 0.45, tintGap: 0.2, lengthShare: 0.05, depthShare: 0.09, cover: 0.4 };
+const FRAME_CELLS = 2;
+const PURE_WHITE = 252;
 const MOST_SLOPE = 1;
 const TRIED_POINTS = 16;
 /** The edge itself, and the thin shadow under it, are no part of the sheet. */
@@ -70,46 +70,13 @@ export function* findSheet(cells: Cells, isBlank: Uint8Array, litRgb: Rgb): Task
       const least = LEAST[inside === paper && looksLikeTable(cells, beyond, litRgb) ? 'table' : 'anything'];
       if (best.on < least.length * side.length || best.on < least.straight * best.span) continue;
       if (4 * beyond.filter((cell) => isBlank[cell]).length > beyond.length) continue;
+      // A thin frame round a picture on pure white is part of it.
+      if (beyond.length < FRAME_CELLS * side.length && litRgb.every((level) => level > PURE_WHITE)) continue;
       for (const cell of cellsBeyond(side, best.edge, RIM_CELLS)) isOnSheet[cell] = 0;
       break;
     }
   }
-  for (const cell of yield* thingsAtRim(cells, isBlank, isOnSheet, litRgb)) isOnSheet[cell] = 0;
   return isOnSheet;
-}
-
-/** The cells on and beside a finger, a clip or a corner of table: solid, dull, and only just in the picture. */
-function* thingsAtRim(cells: Cells, isBlank: Uint8Array, isOnSheet: Uint8Array, litRgb: Rgb): Task<number[]> {
-  const { width, height, rgb } = cells;
-  const isThing = (cell: number): boolean =>
-    rgb[3 * cell + 1] < THING.light * litRgb[1] || tintGap(rgb, 3 * cell, litRgb, 0) > THING.tintGap;
-  const values = isOnSheet.map((isOn, cell) => Number(isOn && !isBlank[cell] && isThing(cell)));
-  const { components, runs } = yield* findComponents({ width, height, values });
-  const sidePx = Math.max(width, height);
-  const members = new Map<number, number[]>();
-  components.forEach(({ value, areaPx, bounds: { minX, minY, maxX, maxY } }, id) => {
-    const [across, down] = [maxX - minX, maxY - minY];
-    const liesAlong = (isAtEdge: boolean, length: number, depth: number): boolean =>
-      isAtEdge && length >= THING.lengthShare * sidePx && depth <= Math.min(length, THING.depthShare * sidePx);
-    const isAtRim =
-      liesAlong(minY === 0 || maxY === height, across, down) || liesAlong(minX === 0 || maxX === width, down, across);
-    if (value && isAtRim && areaPx >= THING.cover * across * down) members.set(id, []);
-  });
-  runs.owners.forEach((id, run) => {
-    for (let cell = runs.starts[run]; members.has(id) && cell < runs.starts[run + 1]; cell++)
-      members.get(id)!.push(cell);
-  });
-  const isAtEdge = (cell: number): boolean => cell < width || cell >= (height - 1) * width || (cell + 1) % width < 2;
-  return [...members.values()]
-    .filter((own) => own.filter(isAtEdge).length >= THING.lengthShare * sidePx && looksLikeTable(cells, own, litRgb))
-    .flat()
-    .flatMap((cell) => [
-      cell,
-      cell - width,
-      cell + width,
-      cell - Math.sign(cell % width),
-      cell + Math.sign((cell + 1) % width),
-    ]);
 }
 
 /** For each place along a side, how far in the paper starts. Infinite where it never does. */

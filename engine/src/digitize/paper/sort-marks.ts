@@ -21,8 +21,11 @@ interface Patch {
   code: number;
 }
 
-/** A mark must somewhere be this many times darker than the faintest ink, and this share of the drawing's usual. */
-const LEAST_PEAK = { ofFaintest: 1.6, ofUsual: 0.22 };
+/** A mark must somewhere be this many times darker than the faintest ink and the ruling, and this share of the drawing's usual. */
+const LEAST_PEAK = { ofFaintest: 1.6, ofRuling: 2, ofUsual: 0.22 };
+/** However dark the ruling, a mark this dark is plain. */
+const PLAIN_PEAK = 100;
+const SCRAP_PEAK = 3.2;
 const GRAIN_PX = 4;
 /** Shares of the picture's longest side. */
 const CUT_SHARE = 0.004;
@@ -43,7 +46,12 @@ export function* sortMarks(ink: Ink, rulingDepth: number): Task<void> {
   const found = yield* findComponents(yield* markedPixels(ink), { diagonals: true });
   const patches = yield* measurePatches(found, ink);
   const marks = patches.filter(({ code, areaPx }) => code === Mark.Speck && areaPx >= GRAIN_PX);
-  const plain = marks.filter(({ peak }) => peak >= LEAST_PEAK.ofFaintest * Math.max(ink.faintest, rulingDepth));
+  const plain = marks.filter(
+    ({ peak }) =>
+      peak >= Math.max(LEAST_PEAK.ofFaintest * ink.faintest, Math.min(PLAIN_PEAK, LEAST_PEAK.ofRuling * rulingDepth)),
+  );
+  // A ruled line that only clips a corner of the picture is too short to be found as one.
+  for (const mark of plain) if (hugsEdge(mark) && mark.peak < SCRAP_PEAK * rulingDepth) mark.code = Mark.Ruling;
   if (ink.grain > 0) leaveOutSurroundings(plain, Math.max(found.width, found.height));
   yield;
   keepDrawing(plain.filter(({ code }) => code === Mark.Speck));
@@ -104,9 +112,13 @@ function addRun(patch: Patch, from: number, to: number, { density, onWhite: { wi
   const isBrown = red >= green && green >= blue && (red < 200 || red - blue < 2 * VIVID_LEVELS);
   if (!isBrown && Math.max(red, green, blue) - Math.min(red, green, blue) > VIVID_LEVELS) patch.vividPx += to - from;
   const [left, right] = [from - y * width, to - 1 - y * width];
-  const rimEnds = Number(isNearEdge(left, RIM_SHARE)) + Number(isNearEdge(right, RIM_SHARE));
-  patch.rimPx += (rimEnds * (to - from)) / 2;
-  if (rimEnds > 0 && (isNearEdge(left, CUT_SHARE) || isNearEdge(right, CUT_SHARE))) patch.cutPx++;
+  const nearRim = [left, (left + right) >> 1, right].filter((x) => isNearEdge(x, RIM_SHARE)).length;
+  patch.rimPx += (nearRim * (to - from)) / 3;
+  if (nearRim > 0 && (isNearEdge(left, CUT_SHARE) || isNearEdge(right, CUT_SHARE))) patch.cutPx++;
+}
+
+function hugsEdge({ areaPx, cutPx, rimPx }: Patch): boolean {
+  return cutPx > 0 && rimPx >= LEAST_RIM_PART * areaPx;
 }
 
 /** The density that most of the drawing's marks reach. */
@@ -121,8 +133,7 @@ function usualPeak(marks: Patch[]): number {
  * figure in bold lines.
  */
 function leaveOutSurroundings(marks: Patch[], sidePx: number): void {
-  const isAround = ({ areaPx, cutPx, rimPx, vividPx }: Patch): boolean =>
-    cutPx > 0 && rimPx >= LEAST_RIM_PART * areaPx && vividPx < areaPx / 4;
+  const isAround = (mark: Patch): boolean => hugsEdge(mark) && mark.vividPx < mark.areaPx / 4;
   if (marks.every(isAround)) return;
   const boldPeak = FIGURE.leastPeakShare * usualPeak(marks.filter((mark) => !isAround(mark)));
   const isFigure = ({ bounds, areaPx, peak }: Patch): boolean => {

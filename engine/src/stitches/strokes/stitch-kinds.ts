@@ -9,6 +9,7 @@ type Kind = Station['kind'];
 const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number; hairline: number }> = {
   lettering: { bean: 0, satin: 0, hairline: 0 },
   logo: { bean: 0.3, satin: 0.55, hairline: 0.3 },
+  writing: { bean: 0.3, satin: 0.62, hairline: 0.5 },
   drawing: { bean: 0.3, satin: 0.62, hairline: 0.5 },
 };
 /**

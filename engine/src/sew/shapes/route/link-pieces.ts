@@ -9,7 +9,7 @@ import { nearPairs, type NearPair } from './near-pairs';
 /** Outlines this close touch, given how far apart their points are. */
 const TOUCHING_MM = 0.45;
 /** The longest link that may lie in plain sight. Compensation covers its ends. */
-const PLAIN_HOP_MM: Record<StitchPlan['source'], number> = { logo: 0.8, drawing: 0.6, lettering: 0.8 };
+const PLAIN_HOP_MM: Record<StitchPlan['source'], number> = { logo: 0.8, drawing: 1.2, writing: 0.6, lettering: 0.8 };
 /** A thread between two separate letters shows unless their satins meet. */
 const LETTERS_MEET_MM = 0.25;
 const DOT_MM2 = 0.8;

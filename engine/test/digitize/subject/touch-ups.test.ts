@@ -1,15 +1,19 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { makeSubject } from '../../src/digitize/subject/subject';
-import { subjectNotes } from '../../src/digitize/subject/subject-notes';
-import { applyTouchUps } from '../../src/digitize/subject/touch-ups';
-import { finish } from '../../src/lib/tasks/task';
-import { BIRD, box, cut, disc, grass, isSubject, overlap, RED, ring, scene, WHITE } from '../support/scenes';
+import { findSubject, trimSubject } from '../../../src/digitize/subject/subject';
+import { subjectNotes } from '../../../src/digitize/subject/subject-notes';
+import { applyTouchUps } from '../../../src/digitize/subject/touch-ups';
+import { finish } from '../../../src/lib/tasks/task';
+import { BIRD, box, cut, disc, grass, isSubject, overlap, RED, ring, scene, WHITE } from '../../support/scenes';
 
 const at = (x, y) => ({ x: x / 240, y: y / 200 });
 const tap = (keep, x, y) => ({ kind: 'tap', keep, point: at(x, y) });
+const subjectOf = (picture, changes) => {
+  const recipe = { kind: 'picture', style: 'logo', removeBackground: true, ...changes };
+  return finish(trimSubject(finish(findSubject({ picture, recipe })), recipe)).subject;
+};
 const bird = scene(WHITE, BIRD);
-const birdCut = await cut(bird);
+const birdCut = cut(bird);
 const touched = (...touchUps) => finish(applyTouchUps(bird, birdCut, touchUps));
 
 test('a tap removes the patch of one colour under it', () => {
@@ -21,9 +25,9 @@ test('a tap removes the patch of one colour under it', () => {
   ]);
 });
 
-test('a tap keeps a hole, right up to its edge', async () => {
+test('a tap keeps a hole, right up to its edge', () => {
   const letter = scene(WHITE, [[ring(120, 100, 30, 70), RED]]);
-  const picture = finish(applyTouchUps(letter, await cut(letter), [tap(true, 120, 100)]));
+  const picture = finish(applyTouchUps(letter, cut(letter), [tap(true, 120, 100)]));
   expect(overlap(picture, disc(120, 100, 70))).toBeGreaterThan(0.99);
   expect(picture.rgba.subarray(4 * (100 * 240 + 120)).slice(0, 4)).toEqual(Uint8Array.of(255, 255, 255, 255));
 });
@@ -73,24 +77,24 @@ test('touch-ups anywhere, also off the picture, leave the cut-out itself as it w
 });
 
 test('the subject is trimmed to what the crop leaves', () => {
-  const sizeOf = (edits) => Object.values(finish(makeSubject(bird, birdCut, edits))).slice(0, 2);
+  const sizeOf = (changes) => Object.values(subjectOf(bird, changes)).slice(0, 2);
   expect(sizeOf({})).toEqual([170, 140]);
   expect(sizeOf({ crop: { minX: 0.5, minY: -1, maxX: 2, maxY: 0.5 } })).toEqual([70, 70]);
 });
 
-test('there is nothing to stitch in a plain picture or an empty crop, unless the background is kept', async () => {
+test('there is nothing to stitch in a plain picture or an empty crop, unless the background is kept', () => {
   const red = scene(RED, []);
-  const [removed, kept] = [await cut(red, { style: 'auto' }), await cut(red, { removeBackground: false })];
-  expect(() => finish(makeSubject(red, removed))).toThrow(/^Nothing to stitch.*Keep the background/);
-  expect(overlap(finish(makeSubject(red, kept)), box(0, 0, 240, 200))).toBe(1);
+  expect(() => subjectOf(red, { style: 'auto' })).toThrow(/^Nothing to stitch.*Keep the background/);
+  expect(overlap(subjectOf(red, { removeBackground: false }), box(0, 0, 240, 200))).toBe(1);
   for (const maxX of [0, 0.05]) {
     const crop = { minX: 0, minY: 0, maxX, maxY: 1 };
-    expect(() => finish(makeSubject(bird, birdCut, { crop }))).toThrow(/^Nothing to stitch: the crop/);
+    expect(() => subjectOf(bird, { crop })).toThrow(/^Nothing to stitch: the crop/);
   }
 });
 
 test('notes warn of a very small picture and of detail too small to stitch', () => {
-  expect(subjectNotes({ width: 600, height: 400 }, 100)).toEqual([]);
-  expect(subjectNotes({ width: 30, height: 30 }, 100)).toEqual([expect.stringContaining('very small')]);
-  expect(subjectNotes({ width: 1024, height: 10 }, 100)).toEqual([expect.stringContaining('about 1 mm tall')]);
+  const messages = (width, height) => subjectNotes({ width, height }, birdCut, 100).map(({ message }) => message);
+  expect(messages(600, 400)).toEqual([]);
+  expect(messages(30, 30)).toEqual([expect.stringContaining('very small')]);
+  expect(messages(1024, 10)).toEqual([expect.stringContaining('about 1 mm tall')]);
 });
