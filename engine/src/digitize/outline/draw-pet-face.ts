@@ -89,7 +89,7 @@ export function hasLightIris(study: Study, fits: Fit[]): boolean {
 export function drawPetEyes(sheet: Sheet, study: Study, fits: Fit[]): void {
   const { pixelMm } = study;
   const halfMm = fits[0].oval.halfWidthPx * pixelMm;
-  const isOpen = halfMm >= EYE_MM.iris && hasLightIris(study, fits);
+  const isOpen = fits.length > 1 && halfMm >= EYE_MM.iris && hasLightIris(study, fits);
   for (const { oval } of fits) {
     const eye = scaled(oval, Math.max(1, EYE_MM.least / halfMm));
     const [upper, lower] = lidsOf(eye);

@@ -14,7 +14,7 @@ const CELL_PX = 4;
 const REACH_CELLS = 1.5;
 /** Colours this close together say little about which side a pixel is on. */
 const VAGUE_COLOUR_GAP = 30;
-const COLOUR_WEIGHT = 0.7;
+const COLOUR_WEIGHT = 0.4;
 const SURE = 0.02;
 const OUTLINE_SIGMA_PX = 0.8;
 const EDGE_STEEPNESS = 4;

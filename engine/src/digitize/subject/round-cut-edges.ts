@@ -1,9 +1,9 @@
 import type { Mask } from '../../lib/raster/grid';
 
 /** How far the curve rises at its ends, as a share of the cut's length: a bust's hem. */
-const RISE_SHARE = 0.14;
+const RISE_SHARE = 0.13;
 /** But no farther than this share of the picture, so that it stays clear of a face. */
-const MOST_RISE_SHARE = 0.15;
+const MOST_RISE_SHARE = 0.12;
 /** The model grows unsure at the frame, so a subject this near it, as a share of the picture, is cut by it. */
 const TOUCH_SHARE = 0.008;
 
