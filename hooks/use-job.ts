@@ -1,5 +1,5 @@
 import type { Progress, RunOptions } from '@embroidery/engine/lib';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 
 export type Job<Result> = (options: RunOptions) => Promise<Result>;
 
@@ -27,7 +27,8 @@ export function useJob<Result>(job: Job<Result>): JobState<Result> {
       if (!controller.signal.aborted) setReport(({ result }) => ({ result, job, ...news }));
     };
     job({ signal: controller.signal, onProgress: (progress) => tell({ status: 'running', progress }) }).then(
-      (result) => tell({ status: 'done', result }),
+      // A result often brings a whole screen, which React then builds in slices.
+      (result) => startTransition(() => tell({ status: 'done', result })),
       (error: unknown) => tell({ status: 'failed', error }),
     );
     return () => controller.abort();

@@ -10,7 +10,7 @@ const THUMBNAIL_PX = 256;
 
 /** A square PNG of a centred pattern in thread on cloth. */
 export async function renderThumbnail(pattern: Pattern, fabric: Fabric, clothRgb?: string): Promise<Uint8Array> {
-  const art = await runTask(makeStitchArt(pattern, 'thread', 3 * THUMBNAIL_PX));
+  const art = await runTask(makeStitchArt(pattern, 'thread', 2 * THUMBNAIL_PX));
   const cloth = makeCloth(fabric, clothRgb ?? defaultClothColour(pattern, fabric));
   const frame = { width: THUMBNAIL_PX, height: THUMBNAIL_PX, density: 1 };
   return drawOffscreen(THUMBNAIL_PX, THUMBNAIL_PX, (canvas) => drawSample(canvas, art, cloth, frame)).encodeToBytes();
