@@ -18,6 +18,8 @@ const LEAST_LONE_INLAY_MM2 = 0.6;
 const LEAST_LONE_PIXELS = 3;
 /** How far from a dot or comma its letter lies. */
 const COMPANY_MM = [0.5, 0.8, 1.1, 1.5, 2, 2.6];
+/** A lossy file gives a dot another tint than its letter. */
+const COMPANY_CONTRAST = 22;
 const COMPASS = Array.from({ length: 16 }, (_, i) => [Math.sin((i * Math.PI) / 8), Math.cos((i * Math.PI) / 8)]);
 /** Thread is wider than this, so a thinner strip along the edge between two colours is sewn only if it stands out from both. */
 const FRINGE_MM = 0.42;
@@ -34,7 +36,7 @@ const LEAST_LINE_CONTRAST = 12;
  * and apart from lettering there is less room for them than for dots on the cloth.
  */
 const CROWDS = [
-  { isInlaid: true, areaMm2: 6, mostCount: 40 },
+  { isInlaid: true, areaMm2: 6, mostCount: 32 },
   { isInlaid: false, areaMm2: 2, mostCount: 110 },
 ];
 /** This many small patches of one shade on a like one are the grain of a surface, which is sewn plain. */
@@ -62,7 +64,8 @@ function likeliestHost(patch: Patch, { contrasts }: Colours): Patch {
   return host;
 }
 
-function hasCompany({ patches, found, pxPerMm }: Patchwork, patch: Patch, among?: Set<Patch>): boolean {
+function hasCompany({ patches, found, pxPerMm }: Patchwork, patch: Patch, { contrasts }: Colours, among?: Set<Patch>): boolean {
+  const isAlike = ({ label }: Patch): boolean => label === patch.label || contrasts[patch.label][label] < COMPANY_CONTRAST;
   const { x, y } = centreOf(patch.bounds);
   return COMPANY_MM.some((reachMm) =>
     COMPASS.some(([across, down]) => {
@@ -70,7 +73,7 @@ function hasCompany({ patches, found, pxPerMm }: Patchwork, patch: Patch, among?
       if (column < 0 || row < 0 || column >= found.width || row >= found.height) return false;
       const other = hostOf(patches[componentAt(found, row * found.width + column)]);
       return (
-        other !== patch && other.label === patch.label && other.areaPx >= patch.areaPx && (among?.has(other) ?? true)
+        other !== patch && isAlike(other) && other.areaPx >= patch.areaPx && (among?.has(other) ?? true)
       );
     }),
   );
@@ -119,7 +122,7 @@ export function* dropSpecks(patchwork: Patchwork, colours: Colours, letters: Set
     const isVisible = visibility(patch, host, patchwork, colours) >= strictness;
     const leastLoneMm2 = host.label === BARE ? LEAST_LONE_ISLAND_MM2 : LEAST_LONE_INLAY_MM2;
     const isSlight = strictness >= 1 && areaPx < Math.max(LEAST_LONE_PIXELS, leastLoneMm2 * pxPerMm ** 2);
-    const isLone = isVisible && isSlight && !hasCompany(patchwork, patch);
+    const isLone = isVisible && isSlight && !hasCompany(patchwork, patch, colours);
     if (isVisible && !isLone && !(strictness >= 1 && isFringe(patch, patchwork, colours))) return;
     const isBold = colours.contrasts[label][host.label] >= BOLD_CONTRAST && patch.seams.size === 1;
     if (isBold && label !== BARE) specks.push({ rgb: colours.rgbs[label], bounds, areaPx, isLone });
@@ -147,7 +150,7 @@ export function* dropSpecks(patchwork: Patchwork, colours: Colours, letters: Set
     yield;
     if (small.length <= mostCount) continue;
     const visibilities = small.map((patch) => visibility(patch, likeliestHost(patch, colours), patchwork, colours));
-    const isDot = (patch: Patch): boolean => hasCompany(patchwork, patch, letters);
+    const isDot = (patch: Patch): boolean => hasCompany(patchwork, patch, colours, letters);
     yield* dropAll(
       small.filter((patch) => !isInlaid || !isDot(patch)),
       visibilities.sort((one, other) => other - one)[mostCount],

@@ -74,7 +74,7 @@ export function* mergeShades(patchwork: Patchwork, inks: Rgb[]): Task<void> {
   }
 }
 
-/** By label: the other labels that it meets mostly at soft seams. */
+/** By label: the other labels that it mostly meets with no edge at all. */
 export function* findFades(patchwork: Patchwork, inks: Rgb[]): Task<number[][]> {
   const surplusPx = inks.map(() => inks.map(() => 0));
   const patches = standing(patchwork);
@@ -82,7 +82,7 @@ export function* findFades(patchwork: Patchwork, inks: Rgb[]): Task<number[][]> 
     for (const patch of patches.slice(start, end)) {
       const row = surplusPx[patch.label];
       patch.seams.forEach(({ lengthPx }, { label }) => (row[label] -= FADING_SOFT_SHARE * lengthPx));
-      for (const [{ label }, { lengthPx }] of softSeams(patch, inks)) row[label] += lengthPx;
+      patch.seams.forEach(({ lengthPx, steps }, { label }) => (row[label] += steps < FAINTEST_EDGE * lengthPx ? lengthPx : 0));
     }
   });
   const labels = [...inks.keys()];

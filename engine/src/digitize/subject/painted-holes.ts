@@ -20,6 +20,8 @@ interface PieceTraits {
   aspect: number;
   /** Of it and all within it: 1, 2, or 3 for more. */
   colourCount: number;
+  /** It has two colours, and so has another piece beside it. */
+  isOutlinedLetter: boolean;
   holeCount: number;
   /** How much of their boxes its holes fill. */
   holeBoxiness: number;
@@ -40,13 +42,14 @@ const SAME_COLOUR_GAP = 48;
 /** What is left of a piece's colours once its main ones are counted may be this share. */
 const STRAY_COLOUR_SHARE = 0.06;
 const SAMPLES_PER_SIDE = 96;
-/** Nearer to an edge, a colour is mixed with the backdrop's. */
-const PURE_GAP_SHARE = 0.8;
+/** With a larger step to a neighbour, a colour is a blend. */
+const PURE_STEP = 30;
 const PLATE = { leastBoxiness: 0.68, mostEntriesPerRow: 1.5 };
 
 /** Ground is left bare, unless it is plainly paint. */
 function holesArePaint(piece: PieceTraits): boolean {
   const { size, wallShare, solidity, isPlate, aspect, colourCount, holeCount, holeBoxiness, islandShare } = piece;
+  if (piece.isOutlinedLetter && !(isPlate && islandShare > 0)) return false;
   const hasIslands = islandShare >= 0.025;
   // Eyes in a face or an emblem on a field, as against letters in a ring or the eyes of a QR code.
   if (hasIslands && colourCount > 1 && solidity > 0.75) return true;
@@ -83,10 +86,7 @@ function* colourSamples(picture: Picture, gaps: Uint8Array, found: Components, {
   const samples = components.map((): Rgb[] => []);
   const stepPx = Math.ceil(Math.sqrt(width * height) / SAMPLES_PER_SIDE);
   const isPure = (pixel: number): boolean =>
-    [1, -1, width, -width].every(
-      (step) =>
-        PURE_GAP_SHARE * gaps[pixel] <= gaps[pixel + step] && PURE_GAP_SHARE * gaps[pixel + step] <= gaps[pixel],
-    );
+    gaps[pixel] > SAME_COLOUR_GAP / 2 && [1, -1, width, -width].every((step) => channelGap(rgbAt(picture, pixel), rgbAt(picture, pixel + step)) <= PURE_STEP);
   yield* inChunks(Math.ceil(height / stepPx), 8, (firstRow, lastRow) => {
     for (let y = firstRow * stepPx; y < lastRow * stepPx; y += stepPx) {
       for (let run = runs.firstOfRow[y]; run < runs.firstOfRow[y + 1]; run++) {
@@ -103,14 +103,18 @@ function* colourSamples(picture: Picture, gaps: Uint8Array, found: Components, {
   return samples;
 }
 
-function countColours(samples: Rgb[]): number {
-  let rest = samples;
-  let count = 0;
-  for (; count < 3 && rest.length > STRAY_COLOUR_SHARE * samples.length; count++) {
+function mainColours(samples: Rgb[]): Rgb[] {
+  const colours: Rgb[] = [];
+  for (let rest = samples; colours.length < 3 && rest.length > STRAY_COLOUR_SHARE * samples.length; ) {
     const { rgb } = commonestColour(rest, SAME_COLOUR_GAP);
+    colours.push(rgb);
     rest = rest.filter((colour) => channelGap(colour, rgb) > SAME_COLOUR_GAP);
   }
-  return Math.max(1, count);
+  return colours;
+}
+
+function areAlike(some: Rgb[], others: Rgb[]): boolean {
+  return some.length === others.length && some.every((one) => others.some((other) => channelGap(one, other) <= SAME_COLOUR_GAP));
 }
 
 /** For each piece, how often a row enters it from outside. */
@@ -140,12 +144,18 @@ export function* paintedHoles(picture: Picture, gaps: Uint8Array, found: Compone
   const samples = yield* colourSamples(picture, gaps, found, nesting);
   const entries = countEntries(found, nesting);
   const allPiecesPx = sumOf(components.map(({ value, areaPx }) => value * areaPx));
+  const isSibling = (piece: number, other: number): boolean => {
+    const [own, its] = [components[piece].bounds, components[other].bounds];
+    const isLevel = Math.min(own.maxY, its.maxY) - Math.max(own.minY, its.minY) > (own.maxY - own.minY) / 2;
+    return other !== piece && around[other] === around[piece] && isLevel && filledPx[other] > filledPx[piece] / 8;
+  };
   const painted = new Set<number>();
   for (const [piece, allHoles] of holesOfPiece) {
     const { bounds, areaPx } = components[piece];
     const holes = allHoles.filter((id) => filledPx[id] >= GLINT_SHARE * filledPx[piece]);
     const holesPx = sumOf(holes.map((id) => filledPx[id]));
     const heightPx = bounds.maxY - bounds.minY;
+    const colours = mainColours(samples[piece]);
     const traits: PieceTraits = {
       size: subjectPx[piece] / allPiecesPx,
       wallShare: areaPx / filledPx[piece],
@@ -153,7 +163,8 @@ export function* paintedHoles(picture: Picture, gaps: Uint8Array, found: Compone
       isPlate:
         filledPx[piece] > PLATE.leastBoxiness * areaOf(bounds) && entries[piece] < PLATE.mostEntriesPerRow * heightPx,
       aspect: (bounds.maxX - bounds.minX) / heightPx,
-      colourCount: countColours(samples[piece]),
+      colourCount: Math.max(1, colours.length),
+      isOutlinedLetter: colours.length === 2 && components.some((_, other) => isSibling(piece, other) && areAlike(colours, mainColours(samples[other]))),
       holeCount: holes.length,
       holeBoxiness: holesPx / sumOf(holes.map((id) => areaOf(components[id].bounds))),
       islandShare: sumOf(holes.map((id) => subjectPx[id])) / holesPx,

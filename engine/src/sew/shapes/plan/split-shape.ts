@@ -1,10 +1,10 @@
 import { growRings, subtractRings } from '../../../lib/geometry/merge-rings';
 import { orientRings } from '../../../lib/geometry/offset-ring';
 import { areaOfRings } from '../../../lib/geometry/ring-queries';
-import type { Ring } from '../../../lib/geometry/rings';
+import { transformRing, type Ring } from '../../../lib/geometry/rings';
 import type { Task } from '../../../lib/tasks/task';
 import { splitByWidth, type WidthSplit } from '../../../stitches/strokes/split-by-width';
-import type { StrokeStyle } from '../../../stitches/strokes/stroke-network';
+import type { StrokeNetwork, StrokeStyle } from '../../../stitches/strokes/stroke-network';
 import { joinAreas } from './join-areas';
 import type { Shape } from './shapes-to-sew';
 
@@ -13,23 +13,43 @@ const OUTLINE_BAND_MM = 0.5;
 /** Two outlines with less cloth than this between them would run together, so there is one, along the middle. */
 const LEAST_OPENING_MM = 0.6;
 const SMALLEST_OUTLINED_MM2 = 8;
+const SMALL_ENLARGEMENT = 2.5;
 /** Rows across a thinner line would be shorter than a stitch. */
 const THINNEST_TURNED_MM = 1;
 /** From this width a ground or a band of a gradient is filled: satin would split under lettering, and cannot blend. */
 const NARROWEST_FIELD_MM = 2.8;
 
-function* splitOutline(rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
-  const area = orientRings(rings);
-  const isSmall = areaOfRings(area) < SMALLEST_OUTLINED_MM2;
-  const cores = isSmall ? [] : growRings(area, -OUTLINE_BAND_MM - LEAST_OPENING_MM / 2).flat();
-  yield;
-  const bands = cores.length > 0 ? subtractRings(area, growRings(cores, LEAST_OPENING_MM / 2).flat()) : [rings];
-  const split: WidthSplit = { wide: [], networks: [] };
-  for (const band of bands) split.networks.push(...(yield* splitByWidth(band, { ...style, source: 'logo' })).networks);
-  for (const { stations } of split.networks.flatMap(({ strokes }) => strokes)) {
-    for (const station of stations) station.kind = 'bean';
+/** Strokes are found at a fixed fineness, at which a small letter would lose its short bars. So it is enlarged meanwhile. */
+function* centreLines(rings: Ring[], style: StrokeStyle): Task<StrokeNetwork[]> {
+  const enlarged = rings.map((ring) => transformRing(ring, SMALL_ENLARGEMENT, 0, 0));
+  const { networks } = yield* splitByWidth(enlarged, { ...style, source: 'lettering' });
+  const reduced = (ring: Ring): Ring => transformRing(ring, 1 / SMALL_ENLARGEMENT, 0, 0);
+  for (const station of networks.flatMap(({ strokes }) => strokes.flatMap(({ stations }) => stations))) {
+    station.x /= SMALL_ENLARGEMENT;
+    station.y /= SMALL_ENLARGEMENT;
+    station.widthMm /= SMALL_ENLARGEMENT;
   }
-  return split;
+  return networks.map((network) => ({
+    ...network,
+    rings: network.rings.map(reduced),
+    spine: reduced(network.spine),
+    widthMm: network.widthMm / SMALL_ENLARGEMENT,
+  }));
+}
+
+function* edgeLines(area: Ring[], style: StrokeStyle): Task<StrokeNetwork[]> {
+  const cores = growRings(area, -OUTLINE_BAND_MM - LEAST_OPENING_MM / 2).flat();
+  yield;
+  const bands = cores.length > 0 ? subtractRings(area, growRings(cores, LEAST_OPENING_MM / 2).flat()) : [area];
+  const networks: StrokeNetwork[] = [];
+  for (const band of bands) networks.push(...(yield* splitByWidth(band, { ...style, source: 'logo' })).networks);
+  return networks;
+}
+
+function* splitOutline(rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
+  const networks = yield* (areaOfRings(rings) < SMALLEST_OUTLINED_MM2 ? centreLines : edgeLines)(orientRings(rings), style);
+  for (const { stations } of networks.flatMap(({ strokes }) => strokes)) for (const station of stations) station.kind = 'bean';
+  return { wide: [], networks };
 }
 
 function* fillBroadStrokes({ wide, networks }: WidthSplit, whole: Ring[]): Task<WidthSplit> {
