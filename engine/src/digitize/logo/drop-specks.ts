@@ -64,17 +64,21 @@ function likeliestHost(patch: Patch, { contrasts }: Colours): Patch {
   return host;
 }
 
-function hasCompany({ patches, found, pxPerMm }: Patchwork, patch: Patch, { contrasts }: Colours, among?: Set<Patch>): boolean {
-  const isAlike = ({ label }: Patch): boolean => label === patch.label || contrasts[patch.label][label] < COMPANY_CONTRAST;
+function hasCompany(
+  { patches, found, pxPerMm }: Patchwork,
+  patch: Patch,
+  { contrasts }: Colours,
+  among?: Set<Patch>,
+): boolean {
+  const isAlike = (other: Patch): boolean =>
+    other.label === patch.label || (contrasts[patch.label][other.label] < COMPANY_CONTRAST && !patch.seams.has(other));
   const { x, y } = centreOf(patch.bounds);
   return COMPANY_MM.some((reachMm) =>
     COMPASS.some(([across, down]) => {
       const [column, row] = [x + across * reachMm * pxPerMm, y + down * reachMm * pxPerMm].map(Math.floor);
       if (column < 0 || row < 0 || column >= found.width || row >= found.height) return false;
       const other = hostOf(patches[componentAt(found, row * found.width + column)]);
-      return (
-        other !== patch && isAlike(other) && other.areaPx >= patch.areaPx && (among?.has(other) ?? true)
-      );
+      return other !== patch && isAlike(other) && other.areaPx >= patch.areaPx && (among?.has(other) ?? true);
     }),
   );
 }

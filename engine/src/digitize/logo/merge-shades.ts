@@ -82,7 +82,9 @@ export function* findFades(patchwork: Patchwork, inks: Rgb[]): Task<number[][]> 
     for (const patch of patches.slice(start, end)) {
       const row = surplusPx[patch.label];
       patch.seams.forEach(({ lengthPx }, { label }) => (row[label] -= FADING_SOFT_SHARE * lengthPx));
-      patch.seams.forEach(({ lengthPx, steps }, { label }) => (row[label] += steps < FAINTEST_EDGE * lengthPx ? lengthPx : 0));
+      patch.seams.forEach(
+        ({ lengthPx, steps }, { label }) => (row[label] += steps < FAINTEST_EDGE * lengthPx ? lengthPx : 0),
+      );
     }
   });
   const labels = [...inks.keys()];

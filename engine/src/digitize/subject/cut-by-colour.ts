@@ -53,7 +53,7 @@ export function* cutByColour(picture: Picture, backdrop: Backdrop): Task<Picture
   const found = yield* findComponents(mask);
   const isSubject = solidPieces(found, gaps.values, backdrop);
   if (backdrop.squarePx) for (const rim of patchRims(found, gaps.values, backdrop, mask)) isSubject[rim] = true;
-  if (mayBePaint(backdrop)) for (const hole of yield* paintedHoles(picture, gaps.values, found)) isSubject[hole] = true;
+  if (mayBePaint(backdrop)) for (const hole of yield* paintedHoles(picture, found)) isSubject[hole] = true;
   const rgba = withoutBackdrop(picture, found, isSubject);
   yield* paintComponents(found, isSubject.map(Number), mask.values);
   yield* cleanRim(

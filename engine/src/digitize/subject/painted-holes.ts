@@ -81,12 +81,14 @@ function isNotch(hole: number, found: Components, { around, filledPx, subjectPx 
 }
 
 /** Colours from a lattice of points, listed for each piece and for the pieces around it. */
-function* colourSamples(picture: Picture, gaps: Uint8Array, found: Components, { around }: Nesting): Task<Rgb[][]> {
+function* colourSamples(picture: Picture, found: Components, { around }: Nesting): Task<Rgb[][]> {
   const { components, width, height, runs } = found;
   const samples = components.map((): Rgb[] => []);
   const stepPx = Math.ceil(Math.sqrt(width * height) / SAMPLES_PER_SIDE);
   const isPure = (pixel: number): boolean =>
-    gaps[pixel] > SAME_COLOUR_GAP / 2 && [1, -1, width, -width].every((step) => channelGap(rgbAt(picture, pixel), rgbAt(picture, pixel + step)) <= PURE_STEP);
+    [1, -1, width, -width].every(
+      (step) => channelGap(rgbAt(picture, pixel), rgbAt(picture, pixel + step)) <= PURE_STEP,
+    );
   yield* inChunks(Math.ceil(height / stepPx), 8, (firstRow, lastRow) => {
     for (let y = firstRow * stepPx; y < lastRow * stepPx; y += stepPx) {
       for (let run = runs.firstOfRow[y]; run < runs.firstOfRow[y + 1]; run++) {
@@ -105,7 +107,7 @@ function* colourSamples(picture: Picture, gaps: Uint8Array, found: Components, {
 
 function mainColours(samples: Rgb[]): Rgb[] {
   const colours: Rgb[] = [];
-  for (let rest = samples; colours.length < 3 && rest.length > STRAY_COLOUR_SHARE * samples.length; ) {
+  for (let rest = samples; colours.length < 3 && rest.length > STRAY_COLOUR_SHARE * samples.length;) {
     const { rgb } = commonestColour(rest, SAME_COLOUR_GAP);
     colours.push(rgb);
     rest = rest.filter((colour) => channelGap(colour, rgb) > SAME_COLOUR_GAP);
@@ -114,7 +116,10 @@ function mainColours(samples: Rgb[]): Rgb[] {
 }
 
 function areAlike(some: Rgb[], others: Rgb[]): boolean {
-  return some.length === others.length && some.every((one) => others.some((other) => channelGap(one, other) <= SAME_COLOUR_GAP));
+  return (
+    some.length === others.length &&
+    some.every((one) => others.some((other) => channelGap(one, other) <= SAME_COLOUR_GAP))
+  );
 }
 
 /** For each piece, how often a row enters it from outside. */
@@ -129,7 +134,7 @@ function areaOf({ minX, minY, maxX, maxY }: Bounds): number {
 }
 
 /** The holes that are paint of the backdrop's colour, like the white of an eye, rather than gaps, like the inside of an O. */
-export function* paintedHoles(picture: Picture, gaps: Uint8Array, found: Components): Task<number[]> {
+export function* paintedHoles(picture: Picture, found: Components): Task<number[]> {
   const { components } = found;
   const nesting = nestingOf(found);
   const { around, filledPx, subjectPx } = nesting;
@@ -141,12 +146,14 @@ export function* paintedHoles(picture: Picture, gaps: Uint8Array, found: Compone
   });
   if (holesOfPiece.size === 0) return [];
 
-  const samples = yield* colourSamples(picture, gaps, found, nesting);
+  const samples = yield* colourSamples(picture, found, nesting);
   const entries = countEntries(found, nesting);
   const allPiecesPx = sumOf(components.map(({ value, areaPx }) => value * areaPx));
   const isSibling = (piece: number, other: number): boolean => {
     const [own, its] = [components[piece].bounds, components[other].bounds];
-    const isLevel = Math.min(own.maxY, its.maxY) - Math.max(own.minY, its.minY) > (own.maxY - own.minY) / 2;
+    const isLevel =
+      Math.min(own.maxY, its.maxY) - Math.max(own.minY, its.minY) >
+      Math.min(own.maxY - own.minY, its.maxY - its.minY) / 2;
     return other !== piece && around[other] === around[piece] && isLevel && filledPx[other] > filledPx[piece] / 8;
   };
   const painted = new Set<number>();
@@ -164,7 +171,9 @@ export function* paintedHoles(picture: Picture, gaps: Uint8Array, found: Compone
         filledPx[piece] > PLATE.leastBoxiness * areaOf(bounds) && entries[piece] < PLATE.mostEntriesPerRow * heightPx,
       aspect: (bounds.maxX - bounds.minX) / heightPx,
       colourCount: Math.max(1, colours.length),
-      isOutlinedLetter: colours.length === 2 && components.some((_, other) => isSibling(piece, other) && areAlike(colours, mainColours(samples[other]))),
+      isOutlinedLetter:
+        colours.length === 2 &&
+        components.some((_, other) => isSibling(piece, other) && areAlike(colours, mainColours(samples[other]))),
       holeCount: holes.length,
       holeBoxiness: holesPx / sumOf(holes.map((id) => areaOf(components[id].bounds))),
       islandShare: sumOf(holes.map((id) => subjectPx[id])) / holesPx,

@@ -47,8 +47,12 @@ function* edgeLines(area: Ring[], style: StrokeStyle): Task<StrokeNetwork[]> {
 }
 
 function* splitOutline(rings: Ring[], style: StrokeStyle): Task<WidthSplit> {
-  const networks = yield* (areaOfRings(rings) < SMALLEST_OUTLINED_MM2 ? centreLines : edgeLines)(orientRings(rings), style);
-  for (const { stations } of networks.flatMap(({ strokes }) => strokes)) for (const station of stations) station.kind = 'bean';
+  const networks = yield* (areaOfRings(rings) < SMALLEST_OUTLINED_MM2 ? centreLines : edgeLines)(
+    orientRings(rings),
+    style,
+  );
+  for (const { stations } of networks.flatMap(({ strokes }) => strokes))
+    for (const station of stations) station.kind = 'bean';
   return { wide: [], networks };
 }
 
