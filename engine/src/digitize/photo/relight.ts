@@ -6,7 +6,7 @@ import type { Shades } from './shades';
 const WHITE_COAT = { lightness: [52, 64], chroma: [24, 16] };
 /** Where its brightest part ends up, which is about the whitest thread. */
 const WHITE_LIGHTNESS = 96;
-const MOST_BRIGHTENING = 1.5;
+const MOST_BRIGHTENING = 1.35;
 /** A coat is taken for black if its median lightness is under the first of these; fully so by the second. */
 const BLACK_COAT = [30, 16];
 /** The power to which lightness is raised on a black coat. It spreads the dark shades over more threads. */

@@ -6,7 +6,7 @@ import { LaneIndex, STEP_MM } from './lane-index';
 
 /** Lanes start this far apart in white, and closer towards black, through which the least gap glares. */
 const WHITE_PITCH_MM = 0.24;
-const BLACK_PITCH_MM = 0.185;
+const BLACK_PITCH_MM = 0.19;
 /** In pitches: a lane ends when it comes this close to another, and a new one starts where there is this much room. */
 const CROWDED = 0.42;
 const ROOM = 0.5;

@@ -1,7 +1,7 @@
-import { levelOfDepth } from '../../design/painting-outline';
-import { inChunks, type Task } from '../../lib/tasks/task';
-import { lightOf, shadeLab } from '../../spools/blends/blend-table';
-import type { Block, Canvas } from './canvas';
+import { levelOfDepth } from '../../../design/painting-outline';
+import { inChunks, type Task } from '../../../lib/tasks/task';
+import { lightOf, shadeLab } from '../../../spools/blends/blend-table';
+import type { Block, Canvas } from '../canvas';
 
 /** The view shows one thread in each dot. The eye mixes a cell, which is two dots each way, with the eight around it. */
 export const DOT_MM = 0.125;
@@ -16,7 +16,7 @@ const CLOTH_LIGHTNESS = 75;
 const BARE_COST = 30;
 /** The silhouette is the lanes' work: later stitches stay this far inside it, and pay this much for each dot beyond. */
 const RIM_MM = 0.15;
-const OUTSIDE_COST = 3000;
+const OUTSIDE_COST = 30_000;
 const OUTSIDE = 0xffff;
 /** How much a dot's own streak counts beside the mixed error. More makes flatter, crisper shapes. */
 const FLATNESS = 0.3;
@@ -200,6 +200,11 @@ export class SewnView {
       (SCRIBBLE * values[streaks + 4 * layer]) / (emphases[shade] * emphases[shade]) -
       bulk
     );
+  }
+
+  /** The top left dot of a dot's cell. */
+  cornerOf(dot: number): number {
+    return (dot & ~1) - ((dot / this.width) & 1) * this.width;
   }
 
   private cellOf(dot: number): number {

@@ -1,6 +1,6 @@
-import { GRAIN_CELL_PX } from '../../design/painting-outline';
-import type { Point } from '../../lib/geometry/point';
-import type { Canvas } from './canvas';
+import { GRAIN_CELL_PX } from '../../../design/painting-outline';
+import type { Point } from '../../../lib/geometry/point';
+import type { Canvas } from '../canvas';
 import { DOT_MM, MARGIN_DOTS, type Pass, type SewnView } from './sewn-view';
 
 const DIRECTIONS = 24;
@@ -51,6 +51,11 @@ function rayAt(angleRad: number, rowDots: number): Ray {
   };
 }
 
+/** What one dot of thread costs in a direction. `grain` is the cosine and sine of twice the grain's angle. */
+function costOfStep(grain: number[], cos: number, sin: number): number {
+  return THREAD_COST + (CROSSING_COST * (1 - grain[0] * (cos * cos - sin * sin) - grain[1] * 2 * cos * sin)) / 2;
+}
+
 /** Tries stitches of one thread against the view, lays them, and can take them out again. Places are whole dots. */
 export class FinishingNeedle {
   private pass: Pass = { layer: 0, isLast: false, widthMm: WIDTH_MM };
@@ -74,6 +79,7 @@ export class FinishingNeedle {
     return this.covered.length;
   }
 
+  /** Changes to a layer's thread, sewn last of all or in the layer's own block. */
   thread(layer: number, isLast: boolean): void {
     this.pass = { layer, isLast, widthMm: WIDTH_MM };
     this.gains.fill(UNKNOWN);
@@ -84,7 +90,7 @@ export class FinishingNeedle {
     const { gains, view, pass } = this;
     if (gains[dot] !== UNKNOWN) return gains[dot];
     const { width } = view;
-    const corner = (dot & ~1) - ((dot / width) & 1) * width;
+    const corner = view.cornerOf(dot);
     view.lookAt(corner);
     for (let quarter = 0; quarter < 4; quarter++) {
       const each = corner + (quarter >> 1) * width + (quarter & 1);
@@ -97,14 +103,13 @@ export class FinishingNeedle {
   bestMove(from: Point): Move {
     const { gains, rays } = this;
     const start = from.y * this.view.width + from.x;
-    const [grainCos, grainSin] = this.grainAt(from);
+    const grain = this.grainAt(from);
     const emphasis = this.view.emphasisAt(start) || 1;
     const hopeless = HOPELESS_LOSS * emphasis;
     const best = { x: from.x, y: from.y, gain: -Infinity };
     for (let way = 0; way < rays.length; way++) {
       const { cos, sin, offsets, stops } = rays[way];
-      const crossing = (1 - grainCos * (cos * cos - sin * sin) - grainSin * 2 * cos * sin) / 2;
-      const stepCost = THREAD_COST + CROSSING_COST * crossing;
+      const stepCost = costOfStep(grain, cos, sin);
       for (let step = 0, i = 0, total = -HOLE_COST, peak = total; step < stops.length; step++) {
         for (const stop = stops[step]; i < stop; i++)
           total += gains[start + offsets[i]] || this.gainAt(start + offsets[i]);
@@ -131,9 +136,7 @@ export class FinishingNeedle {
     const length = Math.sqrt(dx * dx + dy * dy);
     if (length < SHORTEST_DOTS) return -Infinity;
     const [cos, sin] = [dx / length, dy / length];
-    const [grainCos, grainSin] = this.grainAt(from);
-    const crossing = (1 - grainCos * (cos * cos - sin * sin) - grainSin * 2 * cos * sin) / 2;
-    let total = -HOLE_COST * Math.ceil(length / LONGEST_DOTS) - length * (THREAD_COST + CROSSING_COST * crossing);
+    let total = -HOLE_COST * Math.ceil(length / LONGEST_DOTS) - length * costOfStep(this.grainAt(from), cos, sin);
     for (let along = 0.5; along < length; along++) {
       const x = from.x + 0.5 + along * cos;
       const y = from.y + 0.5 + along * sin;
@@ -167,7 +170,7 @@ export class FinishingNeedle {
     const { gains, view } = this;
     if (!view.touch(dot)) return;
     const { width } = view;
-    const corner = (dot & ~1) - ((dot / width) & 1) * width;
+    const corner = view.cornerOf(dot);
     for (let row = corner - 2 * width - 2, end = row + 6 * width; row < end; row += width) {
       for (let each = row; each < row + 6; each++) gains[each] = UNKNOWN;
     }
@@ -177,8 +180,7 @@ export class FinishingNeedle {
     return (y >> 2) * this.view.width + (x >> 2);
   }
 
-  /** The cosine and sine of twice the grain's angle. */
-  private grainAt({ x, y }: Point): [number, number] {
+  private grainAt({ x, y }: Point): number[] {
     const { grain, pixelMm } = this.canvas;
     const cellsPerDot = DOT_MM / pixelMm / GRAIN_CELL_PX;
     const at = 2 * ((((y - MARGIN_DOTS) * cellsPerDot) | 0) * grain.width + (((x - MARGIN_DOTS) * cellsPerDot) | 0));

@@ -1,6 +1,6 @@
-import type { Point } from '../../lib/geometry/point';
-import { PointGrid } from '../../lib/geometry/point-grid';
-import { inChunks, type Task } from '../../lib/tasks/task';
+import type { Point } from '../../../lib/geometry/point';
+import { PointGrid } from '../../../lib/geometry/point-grid';
+import { inChunks, type Task } from '../../../lib/tasks/task';
 import type { FinishingNeedle } from './finishing-needle';
 import type { Flaw } from './flaws';
 import { DOT_MM, MARGIN_DOTS, mmOfDots, type SewnView } from './sewn-view';

@@ -1,5 +1,5 @@
-import type { Point } from '../../lib/geometry/point';
-import { inChunks, type Task } from '../../lib/tasks/task';
+import type { Point } from '../../../lib/geometry/point';
+import { inChunks, type Task } from '../../../lib/tasks/task';
 import { DOT_MM, MARGIN_DOTS, type SewnView } from './sewn-view';
 
 /** The view is sampled every half millimetre, so each sample stands for this many dots each way. */
@@ -7,6 +7,7 @@ const SAMPLE_DOTS = 4;
 /** A squared, weighted error under this is not worth a stitch, and neither is this gain. */
 const LEAST_ERROR = 110;
 const LEAST_MENDING = 60;
+/** Lines, marks and features have at least this emphasis. */
 const DETAIL_EMPHASIS = 1.5;
 /** A patch is the flaws in a square of three tiles each way. */
 const TILE_DOTS = 2.5 / DOT_MM;
@@ -26,7 +27,6 @@ export interface Flaw extends Point {
 export interface Patch {
   layer: number;
   gain: number;
-  /** The worst first. */
   flaws: Flaw[];
 }
 
@@ -64,13 +64,15 @@ const NEAR_TILES = [-1, 0, 1].flatMap((row) => [-1, 0, 1].map((column) => row * 
 /** Gathers one layer's flaws into patches, the richest first. */
 export function* patchesOf(flaws: Flaw[], layer: number): Task<Patch[]> {
   const tiles = new Map<number, Patch>();
-  for (const flaw of flaws) {
-    const key = ((flaw.y / TILE_DOTS) << 12) + ((flaw.x / TILE_DOTS) | 0);
-    const tile = tiles.get(key) ?? { layer, gain: 0, flaws: [] };
-    tiles.set(key, tile);
-    tile.gain += flaw.gains[layer];
-    tile.flaws.push(flaw);
-  }
+  yield* inChunks(flaws.length, 4096, (start, end) => {
+    for (const flaw of flaws.slice(start, end)) {
+      const key = ((flaw.y / TILE_DOTS) << 12) + ((flaw.x / TILE_DOTS) | 0);
+      const tile = tiles.get(key) ?? { layer, gain: 0, flaws: [] };
+      tiles.set(key, tile);
+      tile.gain += flaw.gains[layer];
+      tile.flaws.push(flaw);
+    }
+  });
   const patches: Patch[] = [];
   for (const [key] of [...tiles].sort((one, other) => other[1].gain - one[1].gain)) {
     if (!tiles.has(key)) continue;
@@ -82,7 +84,6 @@ export function* patchesOf(flaws: Flaw[], layer: number): Task<Patch[]> {
       patch.gain += tile.gain;
       patch.flaws.push(...tile.flaws);
     }
-    patch.flaws.sort((one, other) => other.gains[layer] - one.gains[layer]);
     if (patches.push(patch) % 64 === 0) yield;
   }
   return patches.sort((one, other) => other.gain - one.gain);

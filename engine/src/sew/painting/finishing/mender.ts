@@ -1,5 +1,5 @@
-import { distanceBetween, type Point } from '../../lib/geometry/point';
-import type { Task } from '../../lib/tasks/task';
+import { distanceBetween, type Point } from '../../../lib/geometry/point';
+import type { Task } from '../../../lib/tasks/task';
 import { LONGEST_DOTS, type FinishingNeedle } from './finishing-needle';
 import type { Flaw } from './flaws';
 import { DOT_MM } from './sewn-view';
