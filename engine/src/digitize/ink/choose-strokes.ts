@@ -33,6 +33,10 @@ const LEAST_DOT_SOURCE_PX = 8;
 
 /** More dots than this around colouring are mostly the crayon's crumbs, so each must be this much plainer. */
 const CRUMBS = { count: 12, lengthMm: 2, factor: 1.6 };
+/** A slight mark this near a letter is its dot, comma or accent, and need be only this share as plain. */
+const IN_WRITING = { nearMm: 1.5, letterMm: 2.5, factor: 0.6 };
+/** Among lines alone, fainter grey than this may be a coloured pen that the camera drained. */
+const SURE_GREY_DENSITY = 120;
 const STROKES_PER_PAUSE = 200;
 
 const densityOf = ({ seen }: Stretch): number => 255 - Math.min(...seen);
@@ -40,6 +44,7 @@ const densityOf = ({ seen }: Stretch): number => 255 - Math.min(...seen);
 /** Tells lines from a crayon's streaks and from dirt. */
 export function* chooseStrokes(strokes: PenStroke[], field: InkField, isColouredIn: boolean): Task<ChosenStrokes> {
   const { density: usualDensity, widthMm } = usualLine(strokes, field);
+  const sureGreyDensity = isColouredIn ? usualDensity : Math.max(usualDensity, SURE_GREY_DENSITY);
   const noiseMm2 = LEAST_DOT_SOURCE_PX * (field.sourcePixelPx / field.pxPerMm) ** 2;
   const leastDotMm2 = Math.max(LEAST_DOT_MM2, noiseMm2, Math.min(SURE_DOT_MM2, widthMm ** 2));
   const neededDensity = (lengthMm: number): number => {
@@ -51,13 +56,16 @@ export function* chooseStrokes(strokes: PenStroke[], field: InkField, isColoured
   const wholes = yield* measureWholes(strokes);
   const dotCount = [...wholes.values()].filter((whole) => whole.lengthMm < CRUMBS.lengthMm && isPlain(whole, 1)).length;
   const crumbFactor = isColouredIn && dotCount > CRUMBS.count ? CRUMBS.factor : 1;
+  const isBesideLine = nearnessTo(isColouredIn ? [] : strokes, field.pxPerMm);
+  const factorFor = ({ longest, lengthMm }: Whole): number =>
+    isBesideLine(longest) ? IN_WRITING.factor : lengthMm < CRUMBS.lengthMm ? crumbFactor : 1;
   const chosen: ChosenStrokes = { sewn: [], specks: [] };
   for (const [index, stroke] of strokes.entries()) {
     if (index % STROKES_PER_PAUSE === 0) yield;
     const { stretches, lengthMm, isFree } = stroke;
     for (const stretch of stretches) {
       if (stretch.ground || !isGrey(stretch.rgb)) continue;
-      stretch.certainty = Math.min(1, densityOf(stretch) / usualDensity) ** 3;
+      stretch.certainty = Math.min(1, densityOf(stretch) / sureGreyDensity) ** 3;
       stretch.areaMm2 *= stretch.certainty;
       stretch.doubt += 2 * (1 - stretch.certainty);
     }
@@ -71,11 +79,23 @@ export function* chooseStrokes(strokes: PenStroke[], field: InkField, isColoured
     // A line that joins two others need only be seen, while a dead end must be plain for its length.
     const isSeen = peak >= neededDensity(isFree[0] || isFree[1] ? lengthMm + LEAST_STRENGTH.longMm / 2 : Infinity);
     const isAskedFor = whole.areaMm2 >= noiseMm2 && stroke.pixels.every((at) => field.rgba[4 * at + 3] === Mark.Kept);
-    if ((isSeen && isPlain(whole, whole.lengthMm < CRUMBS.lengthMm ? crumbFactor : 1)) || isAskedFor)
-      chosen.sewn.push(stroke);
+    if ((isSeen && isPlain(whole, factorFor(whole))) || isAskedFor) chosen.sewn.push(stroke);
     else if (whole.longest === stroke) chosen.specks.push(stroke);
   }
   return chosen;
+}
+
+/** Asks whether a stroke starts within about `nearMm` of one of these that is long enough to be a letter. */
+function nearnessTo(strokes: PenStroke[], pxPerMm: number): (stroke: PenStroke) => boolean {
+  const cellPx = IN_WRITING.nearMm * pxPerMm;
+  const cellOf = ({ xs, ys }: PenStroke, i: number): number => ((ys[i] / cellPx) << 12) + ((xs[i] / cellPx) | 0);
+  const taken = new Map<number, number>();
+  for (const stroke of strokes) {
+    if (stroke.lengthMm < IN_WRITING.letterMm) continue;
+    for (let i = 0; i < stroke.xs.length; i += 4) taken.set(cellOf(stroke, i), stroke.group);
+  }
+  const steps = [-1, 0, 1].flatMap((down) => [-1, 0, 1].map((across) => down * 4096 + across));
+  return (stroke) => steps.some((step) => (taken.get(cellOf(stroke, 0) + step) ?? stroke.group) !== stroke.group);
 }
 
 function* measureWholes(strokes: PenStroke[]): Task<Map<number, Whole>> {

@@ -19,7 +19,7 @@ const SHADE_GAP = 7;
 const SAME_PEN_GAP = 15.5;
 /** A pen that drew less than this share must differ more, the less it drew, to earn a change of thread. */
 const MINOR_SHARE = 0.025;
-const MOST_MINOR_FACTOR = 2;
+const MOST_MINOR_FACTOR = 1.55;
 const GAP_PER_DOUBT = 0.65;
 const LEAST_PEN_MM2 = 2.5;
 const LIGHTER_TOUCH = { areaFactor: 1.45, perDoubt: 2, mostShare: 0.25, leastCosine: 0.985 };

@@ -25,7 +25,7 @@ const ROUGHNESS = { factor: 3.2, extra: 0.015 };
 const DEEPEST_SHADOW = 0.25;
 /** Shadows are lit by other light, so the tint strays this much further in full darkness. */
 const SHADOW_TINT_GAP = 0.3;
-/** A shadow falls from outside, so it lies along at least this share of the picture's edge. */
+/** A shadow falls from outside, so it lies along at least this share of the sheet's edge. */
 const LEAST_SHADOW_EDGE_SHARE = 0.02;
 /** Paper inside an outline is as light as this share of the paper outside it. */
 const LEAST_ENCLOSED_LIGHT = 0.93;
@@ -33,6 +33,7 @@ const ENCLOSED_TINT_GAP = 0.055;
 /** A shadow inside an outline matches the paper just outside it along this share of its border. */
 const LEAST_CARRYING_SHARE = 0.3;
 const ACROSS_LINE_CELLS = 3;
+const LEAST_SHADOW_CELLS = 50;
 const ROUNDS = 2;
 /** A shadow's rim falls off by up to this share a cell, while a pen's edge is steeper still. */
 const MOST_RIM_STEP = 0.16;
@@ -56,9 +57,19 @@ export function* findPaper(picture: Picture, cellsPerSide: number): Task<Paper> 
   const litRgb = litPaperColour(cells);
   yield;
   const patches = yield* smoothPatches(cells, litRgb);
-  const isBlank = openPaper(cells, patches, litRgb);
-  yield* addShadows(cells, patches, isBlank, litRgb);
-  const isOnSheet = yield* findSheet(cells, isBlank, litRgb);
+  function* paperWithin(isOnSheet: Uint8Array): Task<Uint8Array> {
+    const isAtEdge = edgeCellsOf(cells, isOnSheet);
+    const isBlank = openPaper(cells, patches, litRgb, isAtEdge);
+    yield* addShadows(cells, { ...patches, isAtEdge }, isBlank, litRgb);
+    return isBlank;
+  }
+  let isBlank = yield* paperWithin(new Uint8Array(patches.patchOf.length).fill(1));
+  // A shadow may hide much of the sheet's edge, so whatever could be paper counts in finding it.
+  const mayBePaper = isBlank.map(
+    (blank, cell) => blank || Number(patches.sizes[patches.patchOf[cell]] > LEAST_SHADOW_CELLS),
+  );
+  const isOnSheet = yield* findSheet(cells, { isBlank, mayBePaper }, litRgb);
+  if (isOnSheet.includes(0)) isBlank = yield* paperWithin(isOnSheet);
   for (let cell = 0; cell < isBlank.length; cell++) isBlank[cell] &= isOnSheet[cell];
   let rgb = yield* fillUnknown(cells, isBlank);
   for (let round = 0; round < ROUNDS; round++) {
@@ -68,6 +79,18 @@ export function* findPaper(picture: Picture, cellsPerSide: number): Task<Paper> 
   }
   if (!isBlank.includes(1)) rgb = rgb.map((_, at) => litRgb[at % 3]);
   return { ...cells, rgb, litRgb, isBlank, isOnSheet };
+}
+
+/** The sheet's outermost cells, where a shadow comes onto it. */
+function edgeCellsOf({ width, height }: Cells, isOnSheet: Uint8Array): Uint8Array {
+  const isAtEdge = new Uint8Array(isOnSheet.length);
+  for (let y = 0, cell = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, cell++) {
+      const isInner = x > 0 && x < width - 1 && isOnSheet[cell - 1] && isOnSheet[cell + 1];
+      if (isOnSheet[cell] && !(isInner && isOnSheet[cell - width] && isOnSheet[cell + width])) isAtEdge[cell] = 1;
+    }
+  }
+  return isAtEdge;
 }
 
 function* smoothPatches({ width, height, rgb, roughness }: Cells, litRgb: Rgb): Task<Patches> {
@@ -103,7 +126,12 @@ function* smoothPatches({ width, height, rgb, roughness }: Cells, litRgb: Rgb): 
 }
 
 /** The patches that are paper whatever lies around them: the largest, the fully lit, and shadows from outside. */
-function openPaper({ width, height, rgb }: Cells, { patchOf, sizes }: Patches, litRgb: Rgb): Uint8Array {
+function openPaper(
+  { width, height, rgb }: Cells,
+  { patchOf, sizes }: Patches,
+  litRgb: Rgb,
+  isAtEdge: Uint8Array,
+): Uint8Array {
   const edgeCells = new Int32Array(sizes.length);
   const litCells = new Int32Array(sizes.length);
   const leastLit = LEAST_ENCLOSED_LIGHT * lightOf(litRgb, 0);
@@ -112,7 +140,7 @@ function openPaper({ width, height, rgb }: Cells, { patchOf, sizes }: Patches, l
     const patch = patchOf[cell];
     if (patch < 0) continue;
     if (sizes[patch] > sizes[largest]) largest = patch;
-    if (cell < width || cell >= (height - 1) * width || (cell + 1) % width < 2) edgeCells[patch]++;
+    edgeCells[patch] += isAtEdge[cell];
     if (lightOf(rgb, cell) >= leastLit && tintGap(rgb, 3 * cell, litRgb, 0) < ENCLOSED_TINT_GAP) litCells[patch]++;
   }
   const leastEdge = LEAST_SHADOW_EDGE_SHARE * 2 * (width + height);
@@ -126,7 +154,12 @@ function openPaper({ width, height, rgb }: Cells, { patchOf, sizes }: Patches, l
 }
 
 /** Follows the paper down the rims of shadows and creases, which are too steep to join it as patches. */
-function* addShadows(cells: Cells, { roughest }: Patches, isBlank: Uint8Array, litRgb: Rgb): Task<void> {
+function* addShadows(
+  cells: Cells,
+  { roughest, isAtEdge }: Patches & { isAtEdge: Uint8Array },
+  isBlank: Uint8Array,
+  litRgb: Rgb,
+): Task<void> {
   const { width, height, rgb, roughness } = cells;
   const lit = lightOf(litRgb, 0);
   const queue: number[] = [];
@@ -151,9 +184,11 @@ function* addShadows(cells: Cells, { roughest }: Patches, isBlank: Uint8Array, l
   }
   // Grey pencil shading has such rims too, but it does not come from outside.
   const found = yield* findComponents({ width, height, values: isBlank });
-  const isPaper = found.components.map(({ value, bounds: { minX, minY, maxX, maxY } }) =>
-    value === RIM ? Number(minX === 0 || minY === 0 || maxX === width || maxY === height) : value,
-  );
+  const isPaper = found.components.map(({ value }) => Number(value === 1));
+  const { starts, owners } = found.runs;
+  owners.forEach((id, run) => {
+    if (isBlank[starts[run]] === RIM && isAtEdge.subarray(starts[run], starts[run + 1]).includes(1)) isPaper[id] = 1;
+  });
   yield* paintComponents(found, isPaper, isBlank);
 }
 

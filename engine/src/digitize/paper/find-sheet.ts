@@ -1,5 +1,6 @@
 import type { Rgb } from '../../lib/colour/lab';
 import { findComponents, paintComponents } from '../../lib/raster/components';
+import type { Mask } from '../../lib/raster/grid';
 import { quantile } from '../../lib/raster/quantile';
 import type { Task } from '../../lib/tasks/task';
 import type { Cells } from './cells';
@@ -42,15 +43,14 @@ interface FoundEdge {
 }
 
 /** The cells that lie on the sheet. Only a straight edge ends it, so a drawing that runs off the picture stays. */
-export function* findSheet(cells: Cells, isBlank: Uint8Array, litRgb: Rgb): Task<Uint8Array> {
+export function* findSheet(
+  cells: Cells,
+  { isBlank, mayBePaper }: { isBlank: Uint8Array; mayBePaper: Uint8Array },
+  litRgb: Rgb,
+): Task<Uint8Array> {
   const { width, height } = cells;
-  const found = yield* findComponents({ width, height, values: isBlank }, { diagonals: true });
-  const areas = found.components.map(({ value, areaPx }) => value * areaPx);
-  const leastArea = Math.max(1, LEAST_PATCH * areas.reduce((one, other) => Math.max(one, other)));
-  const paper = new Uint8Array(isBlank.length);
-  const isLarge = areas.map((area) => Number(area >= leastArea));
-  yield* paintComponents(found, isLarge, paper);
-
+  const paper = yield* largePatches({ width, height, values: isBlank });
+  const paperOrShadow = yield* largePatches({ width, height, values: mayBePaper });
   // Where the drawing or a shadow hides the paper's edge, a dark table still shows it.
   const notDark = isBlank.map((_, cell) => Number(cells.rgb[3 * cell + 1] > DARK_TABLE * litRgb[1]));
 
@@ -62,12 +62,14 @@ export function* findSheet(cells: Cells, isBlank: Uint8Array, litRgb: Rgb): Task
     { length: height, depth: width, cellAt: (y, x) => y * width + width - 1 - x },
   ];
   for (const side of sides) {
-    for (const inside of [paper, notDark]) {
+    for (const inside of [paper, paperOrShadow, notDark]) {
       const best = straightestEdge(paperDepths(side, inside));
       yield;
       if (!best) continue;
       const beyond = cellsBeyond(side, best.edge, -STRAIGHT_CELLS / 2);
-      const least = LEAST[inside === paper && looksLikeTable(cells, beyond, litRgb) ? 'table' : 'anything'];
+      // The cells on the edge itself show the paper, which is their lighter part.
+      const wellBeyond = cellsBeyond(side, best.edge, -STRAIGHT_CELLS - 0.3);
+      const least = LEAST[inside !== notDark && looksLikeTable(cells, wellBeyond, litRgb) ? 'table' : 'anything'];
       if (best.on < least.length * side.length || best.on < least.straight * best.span) continue;
       if (4 * beyond.filter((cell) => isBlank[cell]).length > beyond.length) continue;
       // A thin frame round a picture on pure white is part of it.
@@ -77,6 +79,16 @@ export function* findSheet(cells: Cells, isBlank: Uint8Array, litRgb: Rgb): Task
     }
   }
   return isOnSheet;
+}
+
+function* largePatches(mask: Mask): Task<Uint8Array> {
+  const found = yield* findComponents(mask, { diagonals: true });
+  const areas = found.components.map(({ value, areaPx }) => value * areaPx);
+  const leastArea = Math.max(1, LEAST_PATCH * areas.reduce((one, other) => Math.max(one, other)));
+  const large = new Uint8Array(mask.values.length);
+  const isLarge = areas.map((area) => Number(area >= leastArea));
+  yield* paintComponents(found, isLarge, large);
+  return large;
 }
 
 /** For each place along a side, how far in the paper starts. Infinite where it never does. */
@@ -111,17 +123,18 @@ function straightestEdge(depths: number[]): FoundEdge | undefined {
 function countAlong(depths: number[], start: number, slope: number): { on: number; outside: number; span: number } {
   let on = 0;
   let outside = 0;
-  let first = -1;
-  let last = 0;
+  let seen = 0;
+  let span = 0;
   for (let along = 0; along < depths.length; along++) {
     const miss = depths[along] - start - slope * along;
     if (miss < -STRAIGHT_CELLS) outside++;
+    // A place with no paper at all, as on a ruled line, says nothing.
+    if (on > 0 && depths[along] < Infinity) seen++;
     if (depths[along] === 0 || miss < -STRAIGHT_CELLS || miss > STRAIGHT_CELLS) continue;
     on++;
-    if (first < 0) first = along;
-    last = along;
+    span = seen + 1;
   }
-  return { on, outside, span: last - first + 1 };
+  return { on, outside, span };
 }
 
 function cellsBeyond({ length, depth, cellAt }: Side, edge: Edge, marginCells: number): number[] {

@@ -4,7 +4,7 @@ import { findSubject } from '../../../src/digitize/subject/subject';
 import { subjectBounds } from '../../../src/lib/raster/subject-bounds';
 import { finish } from '../../../src/lib/tasks/task';
 import { circle, draw, isSewnAt, multiply, partsAt, PENCIL, ruling, stroke } from '../../support/drawings';
-import { areaOf, BLUE, paint, photograph, RECIPE, sewnParts, WHITE } from '../../support/pictures';
+import { areaOf, BLUE, paint, photograph, RECIPE, sewnParts, WHITE, withNoise } from '../../support/pictures';
 import { isSubject } from '../../support/scenes';
 import { sew } from '../../support/sew';
 
@@ -35,6 +35,21 @@ test('a ceiling and a ground line from edge to edge are drawn, not ruled', () =>
 test('a ground line that follows a ruled line stays', () => {
   const artwork = draw(photograph(multiply(circle, ruling, stroke([120, 506.7, 540, 492.7], BLUE))));
   expect([isSewnAt(artwork, 300, 500.7), isSewnAt(artwork, 580, 491.4)]).toEqual([true, false]);
+});
+
+test('a shadow that comes onto the sheet from the table is no colouring', () => {
+  const picture = paint(
+    400,
+    (x, y) => {
+      const light = 1 - 0.4 * Math.max(0, Math.min(1, (150 - Math.hypot(x - 200, y - 380)) / 15));
+      const isTable = Math.min(x, y, 400 - x, 400 - y) < 30;
+      const ink = (isTable && [130, 85, 50]) ||
+        (Math.abs(Math.hypot(x - 200, y - 180) - 100) < 2 && BLUE) || [225, 225, 225];
+      return ink.map((level) => light * level);
+    },
+    1,
+  );
+  expect(sewnParts(draw(withNoise(picture, 3))).map(({ rings }) => rings.length)).toEqual([2]);
 });
 
 test('a crayon sky that runs off the top of the picture is no table', () => {
