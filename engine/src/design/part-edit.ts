@@ -17,6 +17,8 @@ export type EditTarget = z.infer<typeof editTargetSchema>;
 const partChoiceSchema = z.object({
   spool: threadSchema.optional(),
   isSewn: z.boolean().optional(),
+  /** A painting's layer that is not sewn leaves the cloth bare. Without this, the other layers take its place. */
+  isCloth: z.boolean().optional(),
   stitchType: z.enum(STITCH_TYPES).optional(),
   directionDeg: z.number().optional(),
 });

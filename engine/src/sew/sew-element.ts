@@ -15,6 +15,7 @@ import { asListedToday } from '../spools/charts';
 import { addEdge } from './edge/add-edge';
 import { resizeImport } from './imported/resize-import';
 import { matchParts } from './match-parts';
+import { withBareCloth } from './painting/bare-cloth';
 import { stitchPainting } from './painting/stitch-painting';
 import type { SewOrder } from './sewing';
 import { stitchShapes } from './shapes/stitch-shapes';
@@ -50,7 +51,9 @@ function* sewParts(artwork: Artwork, settings: SewSettings): Task<SewnElement> {
   yield;
   const { threads, indices } = spoolIndices(choices.map(({ spool }, index) => spool ?? spools[index]));
 
-  const kept = boundsOfParts(parts.filter((_, index) => choices[index].isSewn));
+  const layers = choices.map(({ isSewn, isCloth }, index) => ({ rgb: parts[index].rgb, isBare: !isSewn && !!isCloth }));
+  const remainder = artwork.kind === 'painting' ? yield* withBareCloth(artwork, layers) : undefined;
+  const kept = remainder?.boundsMm ?? boundsOfParts(parts.filter((_, index) => choices[index].isSewn));
   const forFabric = finishedSideMm ? outlineSizeMm(finishedSideMm, fabric) / outlineSizeMm(finishedSideMm) : 1;
   const extent = {
     widthMm: forFabric * (kept.maxX - kept.minX),
@@ -71,7 +74,7 @@ function* sewParts(artwork: Artwork, settings: SewSettings): Task<SewnElement> {
   };
   return {
     settings,
-    pattern: yield* portion(MATCHING_SHARE, 1, stitch(artwork, order)),
+    pattern: yield* portion(MATCHING_SHARE, 1, stitch(remainder?.painting ?? artwork, order)),
     extent,
     frameMm: transformBounds(frameMm, order.centreMm, order.scale),
     rows: threadRows(matched, choices, frameMm),

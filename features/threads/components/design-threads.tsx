@@ -9,7 +9,7 @@ import {
   type ThreadRow,
   type ThreadSet,
 } from '@embroidery/engine/design';
-import { hiddenRow, hiddenWarning } from '@embroidery/engine/spools';
+import { hiddenRow, hiddenWarning, vanishesOn } from '@embroidery/engine/spools';
 import Replace from 'lucide-react-native/icons/replace';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -62,7 +62,8 @@ export function DesignThreads(props: DesignThreadsProps): ReactElement {
 
   function toggle(row: ThreadRow): void {
     if (row.isSewn && isLast(row)) showNotice('At least one thread must stay');
-    else choose(row, { isSewn: !row.isSewn });
+    else if (!row.isBlended) choose(row, { isSewn: !row.isSewn });
+    else choose(row, { isSewn: !row.isSewn, isCloth: !!clothRgb && vanishesOn(row.thread.rgb, clothRgb) });
   }
 
   const unswapped = swap && recipe.kind !== 'text' ? withoutSwap(element, swap.row) : undefined;
@@ -98,7 +99,7 @@ export function DesignThreads(props: DesignThreadsProps): ReactElement {
       {hidden && (
         <Banner tone="notice" message={hiddenWarning(hidden)}>
           <Button label="Swap it" className="grow" onPress={() => setSwap({ row: hidden, againstRgb: clothRgb })} />
-          {!isLast(hidden) && !hidden.isEdge && !hidden.isBlended && (
+          {!isLast(hidden) && !hidden.isEdge && (
             <Button variant="soft" label="Let the cloth show" className="grow" onPress={() => toggle(hidden)} />
           )}
         </Banner>

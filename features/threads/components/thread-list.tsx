@@ -66,8 +66,7 @@ export function ThreadList({ rows, pattern, clothRgb, showsNearest, onToggle, on
   const keys = pattern.threads.map(spoolKey);
 
   function partOf(row: ThreadRow): string {
-    if (!row.isSewn)
-      return clothRgb && !row.isBlended && vanishesOn(row.thread.rgb, clothRgb) ? 'left to the cloth' : 'dropped';
+    if (!row.isSewn) return clothRgb && vanishesOn(row.thread.rgb, clothRgb) ? 'left to the cloth' : 'dropped';
     const key = spoolKey(row.thread);
     if (rows.find(({ thread, isSewn }) => isSewn && spoolKey(thread) === key) !== row) return 'same spool';
     const sharePct = threadSharesPct[keys.indexOf(key)];
