@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { unzipSync, zipSync } from 'fflate';
+import { signUp } from './support/account';
 import { button, chooseMachine, download, expect, pickFiles, shown, test } from './support/app';
-import { exportAs, readBack, startWith, stitchFile } from './support/designs';
+import { continueButton, exportAs, readBack, startWith, stitchFile } from './support/designs';
 
 let boughtDesign;
 test.beforeAll(() => {
@@ -134,4 +135,14 @@ test('a file with a blank sector is refused, and one that may be cut short opens
   await openDesign(page, file(Buffer.from(sewing)));
   await button(page, 'Export').click();
   await expect(page.getByRole('alert').filter({ hasText: 'may be incomplete' })).toBeVisible();
+});
+
+test('an SVG logo that is opened as a file is a new design', async ({ page }) => {
+  const svg =
+    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 9 9"><circle cx="4" cy="4" r="3" fill="red"/></svg>';
+  await page.goto('/');
+  await signUp(page);
+  await chooseMachine(page);
+  await startWith(page, 'Embroidery file', { name: 'dot.svg', mimeType: 'image/svg+xml', buffer: Buffer.from(svg) });
+  await expect(continueButton(page)).toHaveText(/1 credit/);
 });
