@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { showError } from '@/components/ui/toast';
@@ -39,7 +39,7 @@ function useNotice(): Notice | undefined {
 }
 
 /** The one thing that most needs putting right before the design is sewn. */
-export function CanvasNotice(): ReactElement | null {
+export function CanvasNotice({ className }: { className?: string }): ReactElement | null {
   const notice = useNotice();
   const message = notice?.message;
   useEffect(() => {
@@ -48,11 +48,13 @@ export function CanvasNotice(): ReactElement | null {
   if (!notice) return null;
 
   return (
-    <Banner isCompact tone={notice.tone} message={notice.message}>
-      {notice.actions.length > 0 &&
-        notice.actions.map((action, index) => (
-          <Button key={action.label} {...action} variant={index === 0 ? 'primary' : 'soft'} className="grow" />
-        ))}
-    </Banner>
+    <View className={className}>
+      <Banner isCompact tone={notice.tone} message={notice.message}>
+        {notice.actions.length > 0 &&
+          notice.actions.map((action, index) => (
+            <Button key={action.label} {...action} variant={index === 0 ? 'primary' : 'soft'} className="grow" />
+          ))}
+      </Banner>
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -41,10 +42,9 @@ function PenControls({ pen, setPen }: Correcting): ReactElement {
 }
 
 export function CorrectionControls({ correcting }: { correcting: Correcting }): ReactElement {
-  const { tool, setTool, picked } = correcting;
+  const { tool, picked } = correcting;
   return (
     <View className="gap-2">
-      <Segments label="Tool" options={TOOLS} value={tool} onChange={setTool} />
       {tool === 'pen' && <PenControls {...correcting} />}
       {picked && <PartControls {...correcting} picked={picked} />}
       {tool === 'correct' && !picked && (
@@ -52,6 +52,21 @@ export function CorrectionControls({ correcting }: { correcting: Correcting }): 
           Tap the part to change, and pinch to get closer. Dashed parts are not sewn: tap one to bring it back.
         </Text>
       )}
+    </View>
+  );
+}
+
+/** The tools sit beside "Done", which leaves a short phone's sheet to the tapped Part. */
+export function CorrectionFooter({ tool, setTool }: Pick<Correcting, 'tool' | 'setTool'>): ReactElement {
+  const finish = (): void => setTool('place');
+  // Back is "Done" too, since leaving the editor would end its undo.
+  usePreventRemove(true, finish);
+  return (
+    <View className="flex-row gap-2">
+      <View className="grow-[3]">
+        <Segments label="Tool" options={TOOLS} value={tool} onChange={setTool} />
+      </View>
+      <Button label="Done" onPress={finish} className="grow" />
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { openAttachment, openProject } from '@/features/projects/repository';
 import { cornerArtwork } from '@/test/designs';
 import { saveElement } from '@/test/projects';
 import { openEditorSession } from '../hooks/use-editor-session';
+import { useGestureEnds } from '../hooks/use-gesture-ends';
 import { SessionContext } from '../stores/session-context';
 import { Workbench } from './workbench';
 
@@ -31,7 +32,7 @@ async function open(artwork, second) {
   fireEvent(screen.getByTestId('hoop-room'), 'layout', { nativeEvent: { layout: { width: 390, height: 520 } } });
   const settle = () => act(() => session.getState().settle());
   await settle();
-  return { id, settle };
+  return { id, settle, session };
 }
 
 async function press(name, role = 'button') {
@@ -96,4 +97,15 @@ test('a fabric that was tried and undone is not the next design’s', async () =
   await press('Export');
   await settle();
   expect(useSewingDefaults.getState().fabric).toBe('woven');
+});
+
+test('tapping again reaches the Element underneath', async () => {
+  const { session } = await open(cornerArtwork(40, 30), cornerArtwork(12, 12));
+  const wrapper = ({ children }) => <SessionContext value={session}>{children}</SessionContext>;
+  const { result } = renderHook(() => useGestureEnds({ tool: 'place' }), { wrapper });
+  const selected = [1, 2, 3].map(() => {
+    act(() => result.current.ends.onTap({ x: 0, y: 0 }, 1));
+    return session.getState().selectedId;
+  });
+  expect(selected).toEqual(['second', 'first', 'second']);
 });

@@ -14,7 +14,7 @@ import { useIsWide } from '@/hooks/use-is-wide';
 import { useCorrecting } from '../hooks/use-correcting';
 import { useEdit, useEditor } from '../stores/session-context';
 import { CanvasNotice } from './canvas-notice';
-import { CorrectionControls } from './correction-controls';
+import { CorrectionControls, CorrectionFooter } from './correction-controls';
 import { ElementChips } from './element-chips';
 import { ExportButton } from './export-button';
 import { HoopCanvas } from './hoop-canvas';
@@ -26,10 +26,10 @@ import { SewingPlayer } from './sewing-player';
 const RESTING_PX = {
   one: { tall: 196, short: 124 },
   several: { tall: 252, short: 124 },
-  correcting: { tall: 258, short: 132 },
+  correcting: { tall: 206, short: 144 },
 };
 const TALL_PHONE_PX = 740;
-/** With less room than this, a notice would cover the hoop, and goes at the top of the sheet. */
+/** With less room than this, a notice would cover the hoop, and goes in the sheet: under the fields, so they stay put while typed in. */
 const LEAST_ROOM_FOR_NOTICE_PX = 440;
 const SHEET_OVERLAP_PX = 16;
 
@@ -50,10 +50,9 @@ function HistoryButtons(): ReactElement {
   );
 }
 
-function Footer({ onDone }: { onDone?: () => void }): ReactElement {
+function Footer(): ReactElement {
   const navigation = useAppNavigation();
   const addTo = useEditor((state) => state.project.id);
-  if (onDone) return <Button label="Done" onPress={onDone} />;
   return (
     <View className="flex-row gap-2">
       <Button variant="soft" icon={Plus} label="Add" onPress={() => navigation.navigate('Start', { addTo })} />
@@ -70,21 +69,22 @@ export function Workbench(): ReactElement {
   const sewnShare = useSharedValue(1);
   const [size, setSize] = useState<SkSize>();
   const [sheetTopPx, setSheetTopPx] = useState(Infinity);
+  const [sheetNoticePx, setSheetNoticePx] = useState(0);
   const isTall = useWindowDimensions().height >= TALL_PHONE_PX;
   const roomPx = Math.min(size?.height ?? Infinity, useIsWide() ? Infinity : sheetTopPx + SHEET_OVERLAP_PX);
   const hasRoomForNotice = roomPx >= LEAST_ROOM_FOR_NOTICE_PX;
+  const restingPx = RESTING_PX[!isPlacing ? 'correcting' : hasSeveral ? 'several' : 'one'][isTall ? 'tall' : 'short'];
+  const chips = hasSeveral && <ElementChips />;
 
   return (
     <WorkScreen
       title={project.name}
       subtitle={describeChoice(machineOf(project))}
       headerActions={<HistoryButtons />}
-      restingHeightPx={
-        RESTING_PX[!isPlacing ? 'correcting' : hasSeveral ? 'several' : 'one'][isTall ? 'tall' : 'short']
-      }
+      restingHeightPx={restingPx + (isPlacing && !isTall ? sheetNoticePx : 0)}
       contentKey={String(isPlacing)}
       onSheetMove={setSheetTopPx}
-      footer={<Footer onDone={isPlacing ? undefined : () => correcting.setTool('place')} />}
+      footer={isPlacing ? <Footer /> : <CorrectionFooter {...correcting} />}
       canvas={
         <View
           testID="hoop-room"
@@ -109,9 +109,14 @@ export function Workbench(): ReactElement {
       {isPlacing ? (
         <>
           <View className="gap-3">
-            {!hasRoomForNotice && <CanvasNotice />}
-            {hasSeveral && <ElementChips />}
-            <PoseFields />
+            {isTall && chips}
+            <View>
+              <PoseFields />
+              <View onLayout={({ nativeEvent: { layout } }) => setSheetNoticePx(layout.height)}>
+                {!hasRoomForNotice && <CanvasNotice className="mt-3" />}
+              </View>
+            </View>
+            {!isTall && chips}
             <SewingPlayer sewnShare={sewnShare} />
           </View>
           <SelectionControls onCorrect={() => correcting.setTool('correct')} />

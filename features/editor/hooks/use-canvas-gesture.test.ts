@@ -127,3 +127,13 @@ test('the pen draws a line with one finger, a dot with a tap, and nothing in a p
     [[{ x: 0, y: 0 }]],
   ]);
 });
+
+test('a line keeps its bends when the stitches of the one before arrive in mid-stroke', () => {
+  const { send, stroke, onDraw } = start('2D', false, 'pen');
+  send('onTouchesDown', [[0, 200, 200]]);
+  send('onTouchesMove', [[0, 220, 200]]);
+  stroke.set([]);
+  send('onTouchesMove', [[0, 220, 220]]);
+  send('onFinalize');
+  expect(onDraw.mock.calls[0][0]).toHaveLength(3);
+});

@@ -56,6 +56,8 @@ function dismissKeyboard(): void {
 export function useCanvasGesture({ mode, tool, held, live, view, ends }: Options): PanGesture {
   const hold = useSharedValue<Hold | null>(null);
   const doing = useSharedValue<Action | null>(null);
+  // Kept apart from the stroke that shows, which is wiped when the stitches of the line before arrive.
+  const penLine = useSharedValue<Point[]>([]);
   const { camera, limits, release } = view;
   const placesDesign = mode === '2D' && tool === 'place' && !view.isZoomedIn;
 
@@ -86,10 +88,11 @@ export function useCanvasGesture({ mode, tool, held, live, view, ends }: Options
 
     const extendStroke = (start: Hold, pointMm: Point): void => {
       'worklet';
-      const line = stroke.get().length > 0 ? stroke.get() : [hoopPointAt(start.grip, start.camera)];
+      const line = penLine.get().length > 0 ? penLine.get() : [hoopPointAt(start.grip, start.camera)];
       const last = line[line.length - 1];
-      if (Math.hypot(pointMm.x - last.x, pointMm.y - last.y) * start.camera.pointsPerMm >= PEN_STEP_POINTS)
-        stroke.set(line.concat([pointMm]));
+      if (Math.hypot(pointMm.x - last.x, pointMm.y - last.y) * start.camera.pointsPerMm < PEN_STEP_POINTS) return;
+      penLine.set(line.concat([pointMm]));
+      stroke.set(penLine.get());
     };
 
     const follow = (touches: TouchData[]): void => {
@@ -123,7 +126,7 @@ export function useCanvasGesture({ mode, tool, held, live, view, ends }: Options
       if (action === 'design') scheduleOnRN(onPlace, tidyPose(pose.get()));
       else if (action === 'camera') scheduleOnRN(release, camera.get());
       else if (action === 'handle') scheduleOnRN(onTurnHandle, handle.get()!.angleDeg);
-      else if (action === 'pen') scheduleOnRN(onDraw, stroke.get());
+      else if (action === 'pen') scheduleOnRN(onDraw, penLine.get());
       else if (!action && start && mode === '2D') {
         const pointMm = hoopPointAt(start.grip, start.camera);
         if (tool === 'pen') scheduleOnRN(onDraw, [pointMm]);
@@ -139,6 +142,7 @@ export function useCanvasGesture({ mode, tool, held, live, view, ends }: Options
       .minDistance(0)
       .onBegin(() => scheduleOnRN(dismissKeyboard))
       .onTouchesDown(({ allTouches }) => {
+        penLine.set([]);
         stroke.set([]);
         if (allTouches.length > 1) doing.set(placesDesign ? 'design' : 'camera');
         grab(allTouches);
@@ -148,5 +152,5 @@ export function useCanvasGesture({ mode, tool, held, live, view, ends }: Options
         grab(allTouches.filter((touch) => changedTouches.every(({ id }) => id !== touch.id))),
       )
       .onFinalize(finish);
-  }, [mode, tool, placesDesign, held, limits, live, camera, hold, doing, ends, release]);
+  }, [mode, tool, placesDesign, held, limits, live, camera, hold, doing, penLine, ends, release]);
 }

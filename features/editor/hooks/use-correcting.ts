@@ -150,7 +150,8 @@ export function useCorrecting(): Correcting {
   return {
     tool,
     setTool(next) {
-      if (next === 'pen' && !chosenPen && picked) setPen({ ...pen, spool: picked.part.choice.spool });
+      if (next === 'pen' && !chosenPen && picked?.part.choice.isSewn)
+        setPen({ ...pen, spool: picked.part.choice.spool });
       setTool(next);
       setAim(undefined);
     },

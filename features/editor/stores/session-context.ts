@@ -15,11 +15,19 @@ export function useEdit(): Edit {
   return useEditor((state) => state.history.present);
 }
 
+/** Every component gets the very same objects, so that one list can be searched for a member of another. */
+const lastStitched = new WeakMap<Edit['elements'], { sewn: EditorState['sewn']; all: Stitched[] }>();
+
+function stitchedOf({ history, sewn }: EditorState): Stitched[] {
+  const { elements } = history.present;
+  if (lastStitched.get(elements)?.sewn !== sewn)
+    lastStitched.set(elements, { sewn, all: elements.map((element) => ({ element, sewn: sewn[element.id] })) });
+  return lastStitched.get(elements)!.all;
+}
+
 /** Every Element, in sewing order. */
 export function useStitched(): Stitched[] {
-  const { elements } = useEdit();
-  const sewn = useEditor((state) => state.sewn);
-  return useMemo(() => elements.map((element) => ({ element, sewn: sewn[element.id] })), [elements, sewn]);
+  return useEditor(stitchedOf);
 }
 
 /** The Element that is selected, or else all of them. */
