@@ -85,7 +85,7 @@ export function IconButton({
     <BaseButton
       aria-label={label}
       isDisabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={useSettledPress(onPress)}
       className={surfaceClasses({ variant, isDimmed: isDisabled, class: `h-11 w-11 ${className}` })}
     >
       <Icon glyph={icon} colour={CONTENT[variant].colour} />

@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Button } from './button';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { Button, IconButton } from './button';
 import { NumberField } from './number-field';
+import { Row } from './row';
 
 function Form({ isLive, onSave }) {
   const [value, setValue] = useState(100);
@@ -9,6 +11,8 @@ function Form({ isLive, onSave }) {
     <>
       <NumberField label="Size" value={value} least={10} most={500} isLive={isLive} onChange={setValue} />
       <Button label="Save" onPress={() => onSave(value)} />
+      <IconButton label="Back" icon={ChevronLeft} onPress={() => onSave(value)} />
+      <Row label="Crop" onPress={() => onSave(value)} />
     </>
   );
 }
@@ -20,15 +24,15 @@ function typeInForm(text, isLive) {
   return onSave;
 }
 
-async function save() {
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+async function save(name = 'Save') {
+  fireEvent.press(screen.getByRole('button', { name }));
   await act(() => new Promise((resolve) => setTimeout(resolve, 5)));
 }
 
 describe.each([true, false])('with isLive %s', (isLive) => {
-  test('a button acts on the number that is still being typed', async () => {
+  test.each(['Save', 'Back', 'Crop'])('%s acts on the number that is still being typed', async (name) => {
     const onSave = typeInForm('127,5', isLive);
-    await save();
+    await save(name);
     expect(onSave.mock.calls).toEqual([[127.5]]);
   });
 

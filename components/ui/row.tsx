@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, Switch, View, type PressableProps } from 'react-native';
 import { usePalette } from '@/hooks/use-palette';
 import { Icon } from './icon';
+import { useSettledPress } from './pending-fields';
 import { Text } from './text';
 
 interface RowContent {
@@ -29,8 +30,8 @@ function Content({ label, detail, icon, leading }: RowContent): ReactElement {
   );
 }
 
-function Tappable(props: PressableProps): ReactElement {
-  return <Pressable className={`${ROW_CLASSES} active:opacity-60`} {...props} />;
+function Tappable({ onPress, ...props }: PressableProps & { onPress: () => void }): ReactElement {
+  return <Pressable className={`${ROW_CLASSES} active:opacity-60`} onPress={useSettledPress(onPress)} {...props} />;
 }
 
 interface RowProps extends RowContent {
@@ -50,7 +51,7 @@ export function Row({ onPress, trailing, ...content }: RowProps): ReactElement {
     );
   }
   return (
-    <Tappable role="button" onPress={() => onPress()}>
+    <Tappable role="button" onPress={onPress}>
       <Content {...content} />
       {trailing ?? <Icon glyph={ChevronRight} size={18} colour="muted" />}
     </Tappable>
@@ -64,7 +65,7 @@ export function ChoiceRow({
   ...content
 }: RowContent & { isChosen: boolean; onPress: () => void }): ReactElement {
   return (
-    <Tappable role="radio" aria-checked={isChosen} onPress={() => onPress()}>
+    <Tappable role="radio" aria-checked={isChosen} onPress={onPress}>
       <Content {...content} />
       {isChosen && <Icon glyph={Check} />}
     </Tappable>
