@@ -1,4 +1,5 @@
-import { colourBlocks, withChoice } from '@embroidery/engine/design';
+import { readFileSync } from 'node:fs';
+import { allFit, colourBlocks, withChoice } from '@embroidery/engine/design';
 import { payForDesign } from '@/features/account/pay-for-design';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { openStitched } from '@/features/projects/design';
@@ -99,6 +100,24 @@ test('a picture that is added is charged by its own hash, and stays a draft whil
     ['first', preview.choices.element.id],
     undefined,
   ]);
+});
+
+test.each([
+  [30, false],
+  [80, true],
+])('a name under a design %i mm tall fits the hoop (the design moves up: %s)', async (heightMm, movesUp) => {
+  const { id } = await saveElement(cornerArtwork(20, heightMm));
+  const source = new Uint8Array(
+    readFileSync('node_modules/@expo-google-fonts/oswald/600SemiBold/Oswald_600SemiBold.ttf'),
+  );
+  const recipe = { kind: 'text', text: 'I', capHeightMm: 10, fontId: 'oswald' };
+  await startDraft({ projectId: id }, { recipe, edits: [], source });
+  const { preparation, preview } = await prepare(id);
+  await keepDesign(preparation, preview);
+  const { project, elements } = await openStitched(id);
+  expect(allFit(elements, project.design.hoop)).toBe(true);
+  expect(elements[0].pose.yMm < 0).toBe(movesUp);
+  expect(elements[1].pose.yMm - elements[0].pose.yMm).toBeCloseTo(heightMm / 2 + 9.4, 0);
 });
 
 test('a Display P3 picture is hashed as it was stored, not as it is sewn', async () => {

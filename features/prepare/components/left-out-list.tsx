@@ -32,7 +32,7 @@ export function LeftOutList({ leftOut, onBringBack, onUndo }: Props): ReactEleme
           />
         );
       })}
-      {onUndo && <Button variant="soft" label="Leave the last one out again" onPress={onUndo} />}
+      {onUndo && <Button variant="soft" label="Leave it out again" onPress={onUndo} />}
     </Section>
   );
 }

@@ -2,8 +2,6 @@ import {
   DEFAULT_DETAIL_PCT,
   DEFAULT_TONE_FAMILY,
   designSizeMm,
-  faceMarks,
-  headCrop,
   MAX_SIZE_MM,
   MAX_THREAD_COUNT,
   MIN_SIZE_MM,
@@ -17,7 +15,6 @@ import Brush from 'lucide-react-native/icons/brush';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import ScanFace from 'lucide-react-native/icons/scan-face';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -28,9 +25,10 @@ import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
-import { isSameData } from '@/utils/same-data';
 import type { RecipeChange } from '../hooks/use-choices';
+import type { Tool } from '../touch-tools';
 import type { Framing, Preview } from '../types';
+import { HeadOnlyRow } from './head-only-row';
 
 const TONE_NAMES = { sepia: 'Sepia', grey: 'Grey' };
 const TONES = TONE_FAMILIES.map((value) => ({ value, label: TONE_NAMES[value] }));
@@ -41,7 +39,7 @@ interface Props {
   preview?: Preview;
   onChange: (part: RecipeChange) => void;
   onFrame: (framing: Framing) => void;
-  onTouchUp: () => void;
+  onTouchUp: (tool: Tool['kind']) => void;
 }
 
 function ThreadCount({ count, onChange }: { count: number; onChange: (count: number) => void }): ReactElement {
@@ -87,7 +85,6 @@ function LongestSide({ recipe, preview, onChange }: Pick<Props, 'recipe' | 'prev
 }
 
 export function PictureControls({ source, recipe, preview, onChange, onFrame, onTouchUp }: Props): ReactElement {
-  const head = headCrop(faceMarks(preview?.cutOut?.faces, recipe.eyes), source);
   const threadCount = recipe.threadCount ?? preview?.sewn.rows.filter(({ isEdge }) => !isEdge).length;
   const { style, detailPct = DEFAULT_DETAIL_PCT, toneFamily = DEFAULT_TONE_FAMILY, flatters = false } = recipe;
   return (
@@ -118,11 +115,13 @@ export function PictureControls({ source, recipe, preview, onChange, onFrame, on
           isOn={recipe.removeBackground}
           onChange={(removeBackground) => onChange({ removeBackground })}
         />
-        <Row
-          icon={Brush}
-          label="Touch up and crop"
-          detail={preview?.cutOut?.style === 'photo' ? 'Also marks the eyes' : undefined}
-          onPress={onTouchUp}
+        <Row icon={Brush} label="Touch up and crop" onPress={() => onTouchUp('tap')} />
+        <HeadOnlyRow
+          source={source}
+          cutOut={preview?.cutOut}
+          framing={recipe}
+          onFrame={onFrame}
+          onMarkEyes={() => onTouchUp('eyes')}
         />
         {preview?.artwork.kind === 'painting' && (
           <SwitchRow
@@ -131,14 +130,6 @@ export function PictureControls({ source, recipe, preview, onChange, onFrame, on
             detail="White coats in whites, black ones with their features"
             isOn={flatters}
             onChange={(isOn) => onChange({ flatters: isOn || undefined })}
-          />
-        )}
-        {head && !isSameData(head, recipe.crop) && (
-          <Row
-            icon={ScanFace}
-            label="Head only"
-            detail="A larger face holds a better likeness"
-            onPress={() => onFrame({ crop: head })}
           />
         )}
       </View>

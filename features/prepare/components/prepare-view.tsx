@@ -1,5 +1,4 @@
-import { designSizeMm, withChoice } from '@embroidery/engine/design';
-import type { ShownPart } from '@embroidery/engine/jobs';
+import { designSizeMm } from '@embroidery/engine/design';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,8 +12,9 @@ import { formatSizeMm } from '@/utils/format';
 import { useChoices } from '../hooks/use-choices';
 import { useDraftCleanUp } from '../hooks/use-draft-clean-up';
 import { useFramingUndo } from '../hooks/use-framing-undo';
-import { hasLeftOut, useLeftOut } from '../hooks/use-left-out';
+import { hasLeftOut, useBringingBack, useLeftOut } from '../hooks/use-left-out';
 import type { Preparation } from '../preparation';
+import type { Tool } from '../touch-tools';
 import type { Preview } from '../types';
 import { ContinueFooter } from './continue-footer';
 import { LeftOutList } from './left-out-list';
@@ -38,43 +38,37 @@ function describePreview({ sewn, choices }: Preview): string {
 
 export function PrepareView({ preparation }: { preparation: Preparation }): ReactElement {
   const { project, picture } = preparation;
-  const [isTouchingUp, setIsTouchingUp] = useState(false);
+  const [touchUpTool, setTouchUpTool] = useState<Tool['kind']>();
   const [isPaying, setIsPaying] = useState(false);
   const [wantedView, setView] = useState<(typeof VIEWS)[number]['value']>('stitched');
   const [roomPx, setRoomPx] = useState<number>();
-  const choosing = useChoices(preparation, isTouchingUp);
+  const choosing = useChoices(preparation, touchUpTool !== undefined);
   const { element, sewing, change, changeRecipe, previewing } = choosing;
-  const { recipe, edits } = element;
+  const { recipe } = element;
   const framing = useFramingUndo(recipe.kind === 'picture' ? recipe : {}, changeRecipe);
   const preview = previewing.status === 'failed' ? undefined : previewing.result;
   const settled = previewing.status === 'done' ? preview : undefined;
   const views = preview && hasLeftOut(preview) ? VIEWS : VIEWS.slice(0, 2);
   const view = views.some(({ value }) => value === wantedView) ? wantedView : 'stitched';
   const leftOut = useLeftOut(view === 'left-out' ? preview : undefined);
+  const { bringBack, undoBringBack } = useBringingBack(choosing);
   const subtitle = useMemo(() => preview && describePreview(preview), [preview]);
   const artwork = preview?.artwork;
   const openArtwork = useCallback(async () => artwork!, [artwork]);
   const isIdle = useIsFocused() && !isPaying;
   const isBackToText = useDraftCleanUp(preparation, previewing);
 
-  if (isTouchingUp && picture && recipe.kind === 'picture') {
-    return <TouchUpView picture={picture} recipe={recipe} framing={framing} onDone={() => setIsTouchingUp(false)} />;
+  if (touchUpTool && picture && recipe.kind === 'picture') {
+    return (
+      <TouchUpView
+        picture={picture}
+        recipe={recipe}
+        framing={framing}
+        firstTool={touchUpTool}
+        onDone={() => setTouchUpTool(undefined)}
+      />
+    );
   }
-
-  const bringBack = (parts: ShownPart[]): void =>
-    change({
-      element: {
-        ...element,
-        edits: withChoice(
-          edits,
-          parts.map(({ target }) => target),
-          { isSewn: true },
-        ),
-      },
-    });
-  const lastBrought = edits.filter(({ target, choice }) => target.reach === 'part' && choice.isSewn).pop();
-  const undoBringBack = (): void =>
-    change({ element: { ...element, edits: edits.filter((edit) => edit !== lastBrought) } });
 
   return (
     <WorkScreen
@@ -100,11 +94,12 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
         <View className="gap-3">
           <Segments label="View" options={views} value={view} onChange={setView} />
           {view === 'left-out' ? (
-            <LeftOutList leftOut={leftOut} onBringBack={bringBack} onUndo={lastBrought && undoBringBack} />
+            <LeftOutList leftOut={leftOut} onBringBack={bringBack} onUndo={undoBringBack} />
           ) : (
             <StyleChoices
               picture={picture}
               style={recipe.style === 'auto' ? preview?.cutOut?.style : recipe.style}
+              clothRgb={sewing.clothRgb}
               settled={isIdle ? settled?.choices : undefined}
               onChange={(style) => changeRecipe({ style })}
             />
@@ -119,7 +114,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
           preview={preview}
           onChange={changeRecipe}
           onFrame={framing.record}
-          onTouchUp={() => setIsTouchingUp(true)}
+          onTouchUp={setTouchUpTool}
         />
       )}
       {recipe.kind === 'text' && (

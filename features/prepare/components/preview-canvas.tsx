@@ -21,8 +21,14 @@ const UNDER_SHEET_PX = 16;
 const STARTING = { step: 'Starting', fraction: 0 };
 
 function CutSource({ picture, recipe }: { picture: PictureSteps; recipe: PictureRecipe }): ReactElement {
+  const { result } = useSubject(picture, recipe);
   return (
-    <SourceCanvas source={picture.source} subject={useSubject(picture, recipe).result?.picture} crop={recipe.crop} />
+    <SourceCanvas
+      source={picture.source}
+      subject={result?.picture}
+      isInk={result?.cutOut.style === 'drawing'}
+      crop={recipe.crop}
+    />
   );
 }
 

@@ -24,7 +24,7 @@ interface Props {
 export function PreviewMarks({ frame, sewn, leftOut, onBringBack }: Props): ReactElement {
   const { width, height, pointsPerMm, clothRgb } = frame;
   const pointMm = 1 / pointsPerMm;
-  const { ink, notice } = isDarkCloth(clothRgb) ? palettes.dark : palettes.light;
+  const { ink, notice, page } = isDarkCloth(clothRgb) ? palettes.dark : palettes.light;
   const paths = useMemo(() => leftOut.map(({ outlineMm }) => ringsPathData(outlineMm!)), [leftOut]);
 
   function tap({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
@@ -62,17 +62,12 @@ export function PreviewMarks({ frame, sewn, leftOut, onBringBack }: Props): Reac
             const corner = pointOfPlace({ x: around.maxX, y: around.maxY }, sewn.frameMm);
             const radius = (mm: number): number => 1.2 * Math.abs(mm) + RING_MARGIN_POINTS * pointMm;
             const [rx, ry] = [radius(corner.x - centre.x), radius(corner.y - centre.y)];
+            const ring = { cx: centre.x, cy: centre.y, rx, ry, fill: 'none' };
             return (
-              <Ellipse
-                key={index}
-                cx={centre.x}
-                cy={centre.y}
-                rx={rx}
-                ry={ry}
-                fill="none"
-                stroke={notice}
-                strokeWidth={2 * pointMm}
-              />
+              <G key={index}>
+                <Ellipse {...ring} stroke={page} strokeWidth={6 * pointMm} />
+                <Ellipse {...ring} stroke={notice} strokeWidth={2.5 * pointMm} />
+              </G>
             );
           })}
         </G>

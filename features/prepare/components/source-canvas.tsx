@@ -18,12 +18,14 @@ import { FITTED, zoomedFrame, type Zoom } from '../picture-zoom';
 const MARGIN_PX = 24;
 const REMOVED_OPACITY = 0.25;
 
-// Grey squares tell a removed area from a kept one of any colour, white included.
-const CHECKS: Picture = {
-  width: 2,
-  height: 2,
-  rgba: Uint8Array.from([170, 130, 130, 170].flatMap((grey) => [grey, grey, grey, 255])),
-};
+function checksOf(light: number, dark: number): Picture {
+  const greys = [light, dark, dark, light];
+  return { width: 2, height: 2, rgba: Uint8Array.from(greys.flatMap((grey) => [grey, grey, grey, 255])) };
+}
+
+// Grey squares tell a removed area from a kept one of any colour, white included. Pencil is that grey, so ink gets pale ones.
+const CHECKS = checksOf(170, 130);
+const PALE_CHECKS = checksOf(245, 222);
 const CHECK_SCALE = [{ scale: 8 }];
 const SHARP = { filter: FilterMode.Nearest, mipmap: MipmapMode.None };
 
@@ -31,6 +33,7 @@ interface Props {
   source: Picture;
   /** The source with only the subject left. Until it is known, all of the source shows. */
   subject?: Picture;
+  isInk?: boolean;
   crop?: Bounds;
   zoom?: Zoom;
   /** Layers above the picture, told where it lies. */
@@ -45,12 +48,13 @@ export function rectInFrame({ minX, minY, maxX, maxY }: Bounds, { x, y, width, h
 export function SourceCanvas({
   source,
   subject = source,
+  isInk,
   crop = WHOLE_SOURCE,
   zoom = FITTED,
   children,
 }: Props): ReactElement {
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const checksImage = usePictureImage(CHECKS);
+  const checksImage = usePictureImage(isInk ? PALE_CHECKS : CHECKS);
   const sourceImage = usePictureImage(source);
   const subjectImage = usePictureImage(subject);
   const scale = Math.min((room.width - 2 * MARGIN_PX) / source.width, (room.height - 2 * MARGIN_PX) / source.height);

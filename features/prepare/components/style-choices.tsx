@@ -19,11 +19,12 @@ interface Props {
   style?: StyleChoice;
   /** The choices, while no other work is under way. */
   settled?: Choices;
+  clothRgb?: string;
   onChange: (style: StyleChoice) => void;
 }
 
 /** The picture stitched in each style, so that a wrong guess costs one tap. */
-export function StyleChoices({ picture, style: chosen, settled, onChange }: Props): ReactElement {
+export function StyleChoices({ picture, style: chosen, settled, clothRgb, onChange }: Props): ReactElement {
   const chosenFirst = useMemo(() => [...STYLES].sort((a, b) => Number(b === chosen) - Number(a === chosen)), [chosen]);
   const samples = useStyleSamples(picture, chosenFirst, settled);
   const { muted } = usePalette();
@@ -49,7 +50,7 @@ export function StyleChoices({ picture, style: chosen, settled, onChange }: Prop
                   className="items-center justify-center overflow-hidden rounded-[10px] bg-card"
                   style={{ width: SIDE_PX, height: SIDE_PX }}
                 >
-                  {sample && <StitchSketch pattern={sample} sidePx={SIDE_PX} clothRgb={settled?.sewing.clothRgb} />}
+                  {sample && <StitchSketch pattern={sample} sidePx={SIDE_PX} clothRgb={clothRgb} />}
                   {sample === null && <Icon glyph={Ban} colour="muted" />}
                   {sample === undefined && settled && <ActivityIndicator color={muted} />}
                 </View>

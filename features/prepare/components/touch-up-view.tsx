@@ -34,10 +34,10 @@ const BRUSHES = [
   { value: 18, label: 'Broad' },
 ];
 const HINTS: Record<Tool['kind'], string> = {
-  tap: 'Tap an area of one colour. Faded parts are not sewn.',
-  brush: 'Paint over the picture. Two fingers zoom and move it.',
+  tap: 'Tap an area of one colour. What is faded is not sewn.',
+  brush: 'Paint over the picture. Two fingers zoom.',
   crop: 'Drag a corner or an edge.',
-  eyes: 'Tap each eye. Drag a ring to move it, or tap it away.',
+  eyes: 'Tap each eye. Drag a ring, or tap it away.',
 };
 const ZOOM_STEP = 2;
 
@@ -45,11 +45,12 @@ interface Props {
   picture: PictureSteps;
   recipe: PictureRecipe;
   framing: FramingUndo;
+  firstTool: Tool['kind'];
   onDone: () => void;
 }
 
-export function TouchUpView({ picture, recipe, framing: { record, undo }, onDone }: Props): ReactElement {
-  const [tool, setTool] = useState<Tool>({ kind: 'tap', keep: false, brushRadiusPx: BRUSHES[1].value });
+export function TouchUpView({ picture, recipe, framing: { record, undo }, firstTool, onDone }: Props): ReactElement {
+  const [tool, setTool] = useState<Tool>({ kind: firstTool, keep: false, brushRadiusPx: BRUSHES[1].value });
   const [zoom, setZoom] = useState(FITTED);
   const { result, status } = useSubject(picture, recipe);
   const { crop, touchUps, eyes } = recipe;
@@ -71,14 +72,23 @@ export function TouchUpView({ picture, recipe, framing: { record, undo }, onDone
   );
   return (
     <SafePage>
-      <Header title="Touch up and crop" headerActions={actions} />
-      <View className="flex-1">
-        <SourceCanvas source={picture.source} subject={result?.picture} crop={crop} zoom={zoom}>
-          {(frame) => (
-            <TouchUpLayer frame={frame} zoom={zoom} tool={tool} framing={shown} onEdit={record} onZoom={setZoom} />
-          )}
-        </SourceCanvas>
-        <View className="absolute right-3 top-3 flex-row rounded-[13px] border border-line bg-card p-0.5">
+      <Header title="Touch up" headerActions={actions} />
+      <SourceCanvas
+        source={picture.source}
+        subject={result?.picture}
+        isInk={result?.cutOut.style === 'drawing'}
+        crop={crop}
+        zoom={zoom}
+      >
+        {(frame) => (
+          <TouchUpLayer frame={frame} zoom={zoom} tool={tool} framing={shown} onEdit={record} onZoom={setZoom} />
+        )}
+      </SourceCanvas>
+      <View className="w-full max-w-2xl gap-3 self-center px-5 py-3">
+        <View className="-mr-2 flex-row items-center">
+          <Text variant="hint" className="flex-1">
+            {status === 'running' && !result ? 'Finding the subject…' : HINTS[tool.kind]}
+          </Text>
           <IconButton
             label="Zoom out"
             icon={ZoomOut}
@@ -92,11 +102,6 @@ export function TouchUpView({ picture, recipe, framing: { record, undo }, onDone
             onPress={() => zoomBy(ZOOM_STEP)}
           />
         </View>
-      </View>
-      <View className="w-full max-w-2xl gap-3 self-center px-5 py-3">
-        <Text variant="hint" numberOfLines={2} className="min-h-10">
-          {status === 'running' && !result ? 'Finding the subject…' : HINTS[tool.kind]}
-        </Text>
         <Segments label="Tool" options={kinds} value={tool.kind} onChange={(kind) => setTool({ ...tool, kind })} />
         <View className="min-h-12 flex-row gap-3">
           {(tool.kind === 'tap' || tool.kind === 'brush') && (

@@ -1,9 +1,11 @@
+import { withChoice } from '@embroidery/engine/design';
 import type { ShownPart } from '@embroidery/engine/jobs';
 import type { RunOptions } from '@embroidery/engine/lib';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useJob } from '@/hooks/use-job';
 import { runJob } from '@/services/engine';
 import type { Preview } from '../types';
+import type { Choosing } from './use-choices';
 
 const NONE: ShownPart[] = [];
 
@@ -23,4 +25,30 @@ export function useLeftOut(preview?: Preview): ShownPart[] {
   );
   const { result } = useJob(find);
   return (preview && result) ?? NONE;
+}
+
+interface BringingBack {
+  bringBack: (parts: ShownPart[]) => void;
+  /** Takes back the last tap, however many Parts it brought. Undefined while none has been brought back. */
+  undoBringBack?: () => void;
+}
+
+export function useBringingBack({ element, change }: Pick<Choosing, 'element' | 'change'>): BringingBack {
+  const [tapCounts, setTapCounts] = useState<number[]>([]);
+  const { edits } = element;
+  const brought = edits.filter(({ target, choice }) => target.reach === 'part' && choice.isSewn);
+
+  function bringBack(parts: ShownPart[]): void {
+    const targets = parts.map(({ target }) => target);
+    setTapCounts([...tapCounts, parts.length]);
+    change({ element: { ...element, edits: withChoice(edits, targets, { isSewn: true }) } });
+  }
+
+  function undoBringBack(): void {
+    const undone = brought.slice(-(tapCounts[tapCounts.length - 1] ?? 1));
+    setTapCounts(tapCounts.slice(0, -1));
+    change({ element: { ...element, edits: edits.filter((edit) => !undone.includes(edit)) } });
+  }
+
+  return { bringBack, undoBringBack: brought.length > 0 ? undoBringBack : undefined };
 }
