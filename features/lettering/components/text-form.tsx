@@ -33,7 +33,7 @@ function useHasRoomForSample(): boolean {
 }
 
 export function TextForm({ opened }: { opened: TextEntry }): ReactElement {
-  const { entry, fields, change, previewing, toPrepare, isBusy, hasUnsaved } = useTextEntry(opened);
+  const { entry, fields, change, previewing, toPrepare, isBusy, hasUnsaved, cleanUp } = useTextEntry(opened);
   const showsSample = useHasRoomForSample();
   const { recipe, font, fabric } = fields;
   const { threadSet, saved } = entry;
@@ -88,7 +88,11 @@ export function TextForm({ opened }: { opened: TextEntry }): ReactElement {
           <ThreadField thread={thread} threadSet={threadSet} onChange={(chosen) => change({ thread: chosen })} />
         </View>
       </ScrollView>
-      <LeaveGuard hasUnsaved={hasUnsaved} title={saved.recipe.text ? 'Discard these changes?' : 'Discard this text?'} />
+      <LeaveGuard
+        onLeave={cleanUp}
+        hasUnsaved={hasUnsaved}
+        title={saved.recipe.text ? 'Discard these changes?' : 'Discard this text?'}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,6 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { discardDraft } from '@/features/projects/drafts';
 import { useAction } from '@/hooks/use-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useGoingBack } from '@/hooks/use-going-back';
 import { useJob, type JobState } from '@/hooks/use-job';
 import { runJob } from '@/services/engine';
 import { readFontBytes } from '../font-library';
@@ -19,6 +18,7 @@ export interface TextEditing {
   isBusy: boolean;
   /** Going back would lose something that was typed. */
   hasUnsaved: boolean;
+  cleanUp: () => Promise<unknown> | undefined;
 }
 
 export function useTextEntry(opened: TextEntry): TextEditing {
@@ -60,7 +60,6 @@ export function useTextEntry(opened: TextEntry): TextEditing {
   useEffect(() => navigation.addListener('focus', () => onFocus()), [navigation]);
 
   const passingDraftOf = joinsDesign ? place.projectId : undefined;
-  useGoingBack(() => (passingDraftOf ? discardDraft(passingDraftOf) : undefined));
 
   return {
     entry,
@@ -70,5 +69,6 @@ export function useTextEntry(opened: TextEntry): TextEditing {
     toPrepare: leaving.run,
     isBusy: leaving.isBusy || returning.isBusy,
     hasUnsaved: recipe.text.trim() !== '' && (fields !== saved || passingDraftOf !== undefined),
+    cleanUp: () => (passingDraftOf ? discardDraft(passingDraftOf) : undefined),
   };
 }

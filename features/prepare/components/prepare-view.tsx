@@ -56,7 +56,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
   const artwork = preview?.artwork;
   const openArtwork = useCallback(async () => artwork!, [artwork]);
   const isIdle = useIsFocused() && !isPaying;
-  const isBackToText = useDraftCleanUp(preparation, previewing);
+  const { isBackToText, cleanUp } = useDraftCleanUp(preparation, previewing);
 
   if (touchUpTool && picture && recipe.kind === 'picture') {
     return (
@@ -131,7 +131,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
           onChange={change}
         />
       )}
-      <LeaveGuard hasUnsaved={choosing.hasUnkept && !isBackToText} title="Discard these changes?" />
+      <LeaveGuard hasUnsaved={choosing.hasUnkept && !isBackToText} title="Discard these changes?" onLeave={cleanUp} />
     </WorkScreen>
   );
 }
