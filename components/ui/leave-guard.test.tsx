@@ -6,7 +6,7 @@ import { OverlayHost } from './overlay';
 
 const Stack = createNativeStackNavigator();
 
-async function goBackFromGuarded(hasUnsaved) {
+async function goBackFromGuarded(hasUnsaved, isBusy) {
   const onLeave = jest.fn();
   const navigation = createNavigationContainerRef();
   render(
@@ -15,7 +15,7 @@ async function goBackFromGuarded(hasUnsaved) {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Behind">{() => null}</Stack.Screen>
           <Stack.Screen name="Guarded">
-            {() => <LeaveGuard hasUnsaved={hasUnsaved} title="Discard it?" onLeave={onLeave} />}
+            {() => <LeaveGuard hasUnsaved={hasUnsaved} isBusy={isBusy} title="Discard it?" onLeave={onLeave} />}
           </Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
@@ -34,4 +34,9 @@ test('with something to lose, it tidies up only after "Discard"', async () => {
   expect(state()).toEqual(['Guarded', 0]);
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Discard' })));
   expect(state()).toEqual(['Behind', 1]);
+});
+
+test('while a payment is under way, there is nothing to discard and no way back', async () => {
+  expect((await goBackFromGuarded(true, true))()).toEqual(['Guarded', 0]);
+  expect(screen.queryByText('Discard it?')).toBeNull();
 });

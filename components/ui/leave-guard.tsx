@@ -7,18 +7,20 @@ import { Dialog } from './dialog';
 
 interface Props {
   hasUnsaved: boolean;
+  /** Something is under way that can no longer be discarded, so there is no going back until it ends. */
+  isBusy?: boolean;
   title: string;
   /** Tidies up once the user does go back, asked or not. A failure changes nothing. */
   onLeave: () => Promise<unknown> | undefined;
 }
 
 /** Asks before going back would lose work. Moves that the app itself makes go through. */
-export function LeaveGuard({ hasUnsaved, title, onLeave }: Props): ReactElement | null {
+export function LeaveGuard({ hasUnsaved, isBusy = false, title, onLeave }: Props): ReactElement | null {
   const navigation = useAppNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(hasUnsaved, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') setLeaving(action);
-    else navigation.dispatch(action);
+  usePreventRemove(hasUnsaved || isBusy, ({ data: { action } }) => {
+    if (action.type !== 'GO_BACK' && action.type !== 'POP') navigation.dispatch(action);
+    else if (!isBusy) setLeaving(action);
   });
   useGoingBack(onLeave);
   if (!leaving) return null;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { Text } from '@/components/ui/text';
 import { elementName } from '../element-edits';
 import { useEditor, useSelection, useStitched } from '../stores/session-context';

@@ -86,7 +86,7 @@ export function HoopCanvas({ size, roomHeight, showsNotice, correcting, sewnShar
   // The pen's line stays until its stitches are there to take its place.
   useEffect(() => {
     if (!isBusy) live.stroke.set([]);
-  }, [isBusy, live]);
+  }, [isBusy, live, restCount]);
 
   const where = allFit(all.map(boxOf), hoop) ? 'inside' : 'outside';
   return (

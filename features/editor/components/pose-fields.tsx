@@ -27,7 +27,8 @@ export function PoseFields(): ReactElement {
     <View className="flex-row gap-2">
       {fields.map(({ name, meaning, ...field }) => (
         <NumberField
-          key={name}
+          // What was being typed for one Element must not carry over to the next.
+          key={`${name} ${selection.map(({ element }) => element.id).join()}`}
           {...field}
           isLive
           accessibilityHint={meaning}

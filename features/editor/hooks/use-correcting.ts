@@ -8,7 +8,7 @@ import {
 import type { ShownPart } from '@embroidery/engine/jobs';
 import type { RunOptions } from '@embroidery/engine/lib';
 import { useCallback, useMemo, useState } from 'react';
-import { showError } from '@/components/ui/toast';
+import { showError, showNotice } from '@/components/ui/toast';
 import { useJob } from '@/hooks/use-job';
 import { runJob } from '@/services/engine';
 import { hapticTick } from '@/services/haptics';
@@ -141,7 +141,9 @@ export function useCorrecting(): Correcting {
   }
 
   function draw(lineMm: Point[]): void {
-    const [stitched] = elementsAt(lineMm[0], 0, all).concat(selection);
+    const [stitched] = lineMm.flatMap((point) => elementsAt(point, pen.widthMm, all));
+    // Pressed against the nearest box, a stray touch would be sewn.
+    if (!stitched) return showNotice('The pen draws inside a box');
     const mark = { ...pen, places: lineMm.map((point) => placeWithin(point, stitched, pen.widthMm / 2)) };
     setPen(pen);
     changeElement({ ...stitched.element, marks: [...(stitched.element.marks ?? []), mark] });

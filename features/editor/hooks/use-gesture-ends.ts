@@ -28,7 +28,10 @@ export function useGestureEnds(correcting: Correcting): { ends: GestureEnds; res
       select(under[(place + 1) % under.length]?.element.id);
     },
     onTurnHandle: correcting.turnHandle,
-    onDraw: correcting.draw,
+    onDraw(lineMm) {
+      correcting.draw(lineMm);
+      setRestCount((count) => count + 1);
+    },
   };
   const latest = useRef(current);
   useEffect(() => void (latest.current = current));

@@ -131,7 +131,12 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
           onChange={change}
         />
       )}
-      <LeaveGuard hasUnsaved={choosing.hasUnkept && !isBackToText} title="Discard these changes?" onLeave={cleanUp} />
+      <LeaveGuard
+        hasUnsaved={choosing.hasUnkept && !isBackToText}
+        isBusy={isPaying}
+        title="Discard these changes?"
+        onLeave={cleanUp}
+      />
     </WorkScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { CENTRED, designSizeMm, liesInHoop, patternBounds, type SewnElement } from '@embroidery/engine/design';
+import { CENTRED, designSizeMm, patternBounds, type SewnElement } from '@embroidery/engine/design';
+import { liesInHoop } from '@embroidery/engine/formats';
 import { useMemo, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';

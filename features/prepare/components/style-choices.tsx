@@ -1,7 +1,8 @@
 import { STYLE_CHOICES, type StyleChoice } from '@embroidery/engine/design';
 import Ban from 'lucide-react-native/icons/ban';
 import { useMemo, type ReactElement } from 'react';
-import { ActivityIndicator, Pressable, ScrollView, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { StitchSketch } from '@/components/stitches/stitch-sketch';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
