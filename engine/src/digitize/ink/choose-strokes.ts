@@ -58,7 +58,11 @@ export function* chooseStrokes(strokes: PenStroke[], field: InkField, isColoured
   const crumbFactor = isColouredIn && dotCount > CRUMBS.count ? CRUMBS.factor : 1;
   const isBesideLine = nearnessTo(isColouredIn ? [] : strokes, field.pxPerMm);
   const factorFor = ({ longest, lengthMm }: Whole): number =>
-    isBesideLine(longest) ? IN_WRITING.factor : lengthMm < CRUMBS.lengthMm ? crumbFactor : 1;
+    lengthMm < IN_WRITING.letterMm && isBesideLine(longest)
+      ? IN_WRITING.factor
+      : lengthMm < CRUMBS.lengthMm
+        ? crumbFactor
+        : 1;
   const chosen: ChosenStrokes = { sewn: [], specks: [] };
   for (const [index, stroke] of strokes.entries()) {
     if (index % STROKES_PER_PAUSE === 0) yield;

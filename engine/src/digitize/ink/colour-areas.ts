@@ -11,7 +11,8 @@ export type Colouring = (Swatch | undefined)[];
 
 /** A cell whose tone is this far from a neighbour's lies on a border, and may be a mix of two crayons. */
 const BORDER_GAP = 9;
-const BORDER_WEIGHT = 0.08;
+const BORDER_WEIGHT = 0.18;
+const DARKNESS_SAY = 0.6;
 const MOST_SWATCHES = 2500;
 /** In squared tone: what it costs a cell to differ from each of its eight neighbours. */
 const DISAGREEMENT = 32;
@@ -26,8 +27,10 @@ export function* measureColouring(field: InkField, areas: Areas, coloured: numbe
     for (let i = start; i < end; i++) {
       const at = coloured[i];
       const cell = cellOf(areas, at, field.width);
-      // A crayon shows its true colour where it was pressed hard.
-      const weight = density[at] * density[at];
+      // A crayon shows its true colour where it was pressed hard, and not where a dark line's blur dulls it.
+      const spread = Math.abs(rgba[4 * at] - rgba[4 * at + 1]) + Math.abs(rgba[4 * at + 1] - rgba[4 * at + 2]);
+      const strength = spread + DARKNESS_SAY * density[at];
+      const weight = strength * strength;
       red[cell] += weight * rgba[4 * at];
       green[cell] += weight * rgba[4 * at + 1];
       blue[cell] += weight * rgba[4 * at + 2];
@@ -41,7 +44,7 @@ export function* measureColouring(field: InkField, areas: Areas, coloured: numbe
   yield* inChunks(colouring.length, 1024, (start, end) => {
     for (let cell = start; cell < end; cell++) {
       const total = sums[3][cell];
-      if (!isArea[cell] || total < 100) continue;
+      if (!isArea[cell] || total < 10) continue;
       const seen = [sums[0][cell] / total, sums[1][cell] / total, sums[2][cell] / total];
       colouring[cell] = swatchOf(crayonColour(seen), cellMm2);
     }

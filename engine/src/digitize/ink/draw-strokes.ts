@@ -12,7 +12,7 @@ const MOST_STRETCH_COST = 600;
 /** Lines that measure less than this become a bean stitch, and are drawn this wide to say so. */
 const FINE_PEN_MM = 0.78;
 /** A pen with this share of its lines close together is writing, whose loops a satin would close. */
-const CROWDED = { share: 0.045, fineMm: 1.05 };
+const CROWDED = { share: 0.045, fineMm: 0.92 };
 const FINE_LINE_MM = 0.42;
 const FINEST_LINE_PX = 2.3;
 /** A line within this ratio of its pen's usual width takes the same stitch as the rest. */
@@ -23,9 +23,10 @@ const BLOT_FACTOR = 1.35;
 const THINNEST_SATIN_MM = 0.75;
 /** The least dot whose stitches hold. Any smaller is a knot that sinks into the cloth or pulls out. */
 const DOT_MM = 1;
-const LONGEST_DOT_MM = 1.8;
+const LONGEST_DOT_MM = 2.1;
 /** A line that stops this short of another mark faded or was lifted too soon, and is carried on to it. */
 const JOINING_MM = { faded: 1.3, lifted: 0.4 };
+const STUBBY_WIDTHS = 3.5;
 const HEADING_PX = 6;
 
 interface LooseEnd {
@@ -70,6 +71,7 @@ export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatc
   }
   const usualMm = widthsByPen.map((widths) => quantile(widths, 0.5));
   const looseEnds: LooseEnd[] = [];
+  const colouring = { ...labels, values: labels.values.slice() };
   // Short strokes first, so that the long one runs through a crossing.
   drawn.sort((one, other) => one.stroke.lengthMm - other.stroke.lengthMm);
   let points = 0;
@@ -108,7 +110,13 @@ export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatc
   }
   yield* inChunks(looseEnds.length, 128, (start, end) => {
     for (const loose of looseEnds.slice(start, end)) {
-      const line = onwards(labels, loose, JOINING_MM[loose.mayFade ? 'faded' : 'lifted'] * pxPerMm);
+      // Two eyes side by side are not one broken line.
+      const isStubby = loose.stroke.lengthMm < STUBBY_WIDTHS * loose.stroke.usualWidthMm;
+      const line = onwards(
+        isStubby ? colouring : labels,
+        loose,
+        JOINING_MM[loose.mayFade ? 'faded' : 'lifted'] * pxPerMm,
+      );
       if (line) drawLine(labels, line, loose.radius, loose.label);
     }
   });
@@ -137,7 +145,7 @@ function onwards(
   const end = side * (xs.length - 1);
   const inner = side ? Math.max(0, end - HEADING_PX) : Math.min(xs.length - 1, HEADING_PX);
   const heading = Math.atan2(ys[end] - ys[inner], xs[end] - xs[inner]);
-  for (let reach = radius + 1; reach <= radius + reachPx + 1; reach++) {
+  for (let reach = radius + 1; reach <= 1.5 * radius + reachPx + 1; reach++) {
     for (let turn = -1; turn <= 1; turn++) {
       const x = xs[end] + reach * Math.cos(heading + 0.3 * turn);
       const y = ys[end] + reach * Math.sin(heading + 0.3 * turn);

@@ -38,6 +38,7 @@ export interface PenStroke extends Path {
 const WIDEST_MM = 4;
 /** A dead end that reaches less than this past the edge of its line is the line's roughness. */
 const SPUR_MM = 0.45;
+const BLOB_WIDTHS = 1.5;
 const HEADING_MM = 1.5;
 const SMOOTHING_MM = 0.35;
 /** Widths are evened over this length, so that a crossing makes no bulge and a swelling is still followed. */
@@ -46,7 +47,7 @@ const STRETCH_MM = 2.5;
 const CROWDED_GAP_MM = 0.75;
 /** How much a line may be deepened: a broad one shows nearly its true colour, and a fine one is mixed with paper. */
 const MOST_GAIN = { broad: 1.3, fine: 2.3, pencil: 6, overColour: 2.5 };
-const SHOW_THROUGH = { mostLevel: 95, leastCosine: 0.85 };
+const SHOW_THROUGH = { mostLevel: 95, leastCosine: 0.85, mostSpread: 0.75 };
 const BROAD_MM = 1.4;
 const FINE_MM = 0.7;
 
@@ -123,10 +124,28 @@ function shapeOf(path: Path, map: LabelMap, pxPerMm: number): PenStroke {
     if (map.values[((ys[i] + beyond * acrossY) | 0) * map.width + ((xs[i] + beyond * acrossX) | 0)] === LINE) crowded++;
     lengthPx += after > before ? apart / (after - before) : 0;
   }
-  const usualWidthMm = quantile(measured, 0.5) / pxPerMm;
+  // A blob such as an eye is as wide as its middle, where a line is as wide as most of it.
+  const widestPx = quantile(measured, 0.9);
+  const isBlob = path.isFree[0] && path.isFree[1] && lengthPx < BLOB_WIDTHS * widestPx;
+  const usualPx = isBlob ? widestPx : quantile(measured, 0.5);
+  const usualWidthMm = usualPx / pxPerMm;
   const widthsPx = evened(measured, Math.round(EVENING_MM * pxPerMm));
+  if (isBlob) widthsPx.fill(widestPx);
+  for (const values of [xs, ys]) straightenEnds(values, path.isFree, Math.round(0.8 * usualPx));
   const lengthMm = lengthPx / pxPerMm + usualWidthMm;
   return { ...path, xs, ys, widthsPx, usualWidthMm, lengthMm, crowdedShare: crowded / pixels.length, stretches: [] };
+}
+
+/** A centre line hooks into one corner of a blunt end. Its last `count` points go straight on instead, and stop short. */
+function straightenEnds(values: Float32Array, isFree: boolean[], count: number): void {
+  const last = values.length - 1;
+  for (const side of [0, 1]) {
+    if (!isFree[side] || count < 3) continue;
+    const at = (depth: number): number => (side ? last - depth : depth);
+    const hook = Math.min(count, last >> 1);
+    const step = (values[at(hook)] - values[at(2 * hook)]) / hook;
+    for (let depth = 0; depth < hook; depth++) values[at(depth)] = values[at(hook)] + 0.7 * step * (hook - depth);
+  }
 }
 
 /** The median over each `reach` to either side, joined up by straight slopes. */
@@ -166,7 +185,8 @@ function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundC
       }
     }
     const seen = sum.map((value) => Math.round(value / total)) as Rgb;
-    const ground = 2 * overColour > end - start ? (under.map((value) => value / overColour) as Rgb) : undefined;
+    const ground =
+      2 * overColour > end - start ? (under.map((value) => Math.round(value / overColour)) as Rgb) : undefined;
     const widthMm = widthsPx[(start + end) >> 1] / pxPerMm;
     const rgb = ground ? colourOver(seen, ground) : colourOnPaper(seen, widthMm);
     const firstCell = cellOf(areas, pixels[start], field.width);
@@ -181,10 +201,18 @@ function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundC
 /** A dark line that has only the hue of the colouring under it is pencil or black ink, which the colouring shows through. */
 function colourOver(seen: Rgb, ground: Rgb): Rgb {
   const rgb = fullStrength(seen, ground, MOST_GAIN.overColour);
-  const [own, under] = [toneOf(rgb), toneOf(ground)];
-  const sameHue =
-    (own[1] * under[1] + own[2] * under[2]) / (Math.hypot(own[1], own[2]) * Math.hypot(under[1], under[2]));
-  return Math.max(...rgb) < SHOW_THROUGH.mostLevel && sameHue > SHOW_THROUGH.leastCosine ? greyLike(rgb) : rgb;
+  const spreadOf = (colour: Rgb): number => Math.max(...colour) - Math.min(...colour);
+  const isDuller = spreadOf(seen) < SHOW_THROUGH.mostSpread * spreadOf(ground);
+  const showsThrough =
+    isDuller && Math.max(...rgb) < SHOW_THROUGH.mostLevel && hueCosine(rgb, ground) > SHOW_THROUGH.leastCosine;
+  // Taking the colouring's hue out of a grey line can overshoot into the opposite one.
+  const overshoots = hueCosine(rgb, ground) < 0 && hueCosine(seen, ground) > 0;
+  return showsThrough || overshoots ? greyLike(rgb) : rgb;
+}
+
+function hueCosine(one: Rgb, other: Rgb): number {
+  const [[, a, b], [, otherA, otherB]] = [one, other].map(toneOf);
+  return (a * otherA + b * otherB) / (Math.hypot(a, b) * Math.hypot(otherA, otherB));
 }
 
 function colourOnPaper(seen: Rgb, widthMm: number): Rgb {
