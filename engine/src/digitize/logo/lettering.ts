@@ -13,7 +13,7 @@ const SMALLEST_LETTER_MM = 0.9;
 const LARGEST_LETTER_MM = 16;
 /** A letter is made of strokes, at most this share of its size wide, and has this share of its border on one ground. */
 const WIDEST_STROKE_SHARE = 0.36;
-const LEAST_GROUND_SHARE = 0.7;
+const LEAST_GROUND_SHARE = 0.88;
 /** Neighbours in a row differ at most this many times in size, and lie at most this many sizes apart. */
 const MOST_SIZE_RATIO = 2.2;
 const MOST_PITCH_SIZES = 2.3;
