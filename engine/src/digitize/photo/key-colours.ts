@@ -12,7 +12,7 @@ const COLOUR_STEP = 7;
 const AREA_EXPONENT = 0.7;
 /** However small they are, these zones have at least this say in the choice of threads, against 1 for the whole. */
 const RESERVED = { skin: 0.5, feature: 0.15, eye: 0.2 };
-/** There a colour counts for more the further it lies from the picture's mean, in steps of this size: an iris, a tongue. */
+/** A colour counts for more the further it lies from the picture's mean, in steps of this size: an iris, a tongue. */
 const ACCENT_STEP = 10;
 const MOST_ACCENT = 2.5;
 /** The finishing stitches of an eye or a mouth blend little, so streaks count this many times there. */
@@ -49,11 +49,9 @@ function addShade(groups: Map<number, Group>, shades: Shades, shade: number): vo
 function weigh(groups: Group[]): number[] {
   const totalPx = sumOf(groups.map(({ areaPx }) => areaPx));
   const [meanA, meanB] = [1, 2].map((axis) => sumOf(groups.map(({ sums }) => sums[axis])) / totalPx);
-  const weights = groups.map(({ areaPx, sums, kind }) => {
-    const accent =
-      kind >= Kind.Feature
-        ? Math.min(MOST_ACCENT, Math.hypot(sums[1] / areaPx - meanA, sums[2] / areaPx - meanB) / ACCENT_STEP)
-        : 0;
+  const weights = groups.map(({ areaPx, sums }) => {
+    const gap = Math.hypot(sums[1] / areaPx - meanA, sums[2] / areaPx - meanB);
+    const accent = Math.min(MOST_ACCENT, gap / ACCENT_STEP);
     return areaPx ** AREA_EXPONENT * (1 + accent * accent);
   });
   const total = sumOf(weights);
