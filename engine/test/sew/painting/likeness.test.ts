@@ -37,6 +37,14 @@ describe('eyes', () => {
   });
 });
 
+it('keeps a thread for a small red patch where no face was found', () => {
+  const coat = (x, y) => [190, 150, 110].map((value) => value * (0.75 + 0.4 * x) + 14 * Math.sin(4 * y));
+  const patched = (x, y) =>
+    coat(x, y).map((value, i) => value + (Math.hypot(x, y - 0.5) < 0.055 ? [30, -22, -22][i] : 0));
+  const { threads } = stitch(paint(photoOf(patched)), { ...TRUE_COLOURS, threadCount: 5 });
+  expect(Math.max(...threads.map(({ rgb }) => labOfHex(rgb)[1]))).toBeGreaterThan(25);
+});
+
 it('finishes a thin line that runs across strong fur', () => {
   const striped = (x, y) =>
     Math.abs(y) < 0.011 && Math.abs(x) < 0.4
