@@ -1,6 +1,5 @@
 import { STITCH_TYPES, type EditTarget, type StitchType } from '@embroidery/engine/design';
 import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -49,7 +48,7 @@ export function PartControls({ picked: { part, reach, stitched }, choose, setRea
         <View className="flex-1">
           <SpoolRow spool={spool} onPick={(chosen) => choose({ spool: chosen })} />
         </View>
-        <Button icon={EyeOff} variant="soft" label="Leave out" onPress={() => choose({ isSewn: false })} />
+        <Button variant="soft" label="Leave out" onPress={() => choose({ isSewn: false })} />
       </View>
       {part.outlineMm && (
         <Segments

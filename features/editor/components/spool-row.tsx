@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Row } from '@/components/ui/row';
 import { Swatch } from '@/components/ui/swatch';
 import { SpoolPicker } from '@/features/threads/components/spool-picker';
-import { spoolNumber, threadName } from '@/features/threads/spool-words';
+import { threadName } from '@/features/threads/spool-words';
 import { useEdit } from '../stores/session-context';
 
 export function SpoolRow({ spool, onPick }: { spool: Thread; onPick: (spool: Thread) => void }): ReactElement {
@@ -13,8 +13,8 @@ export function SpoolRow({ spool, onPick }: { spool: Thread; onPick: (spool: Thr
     <>
       <Row
         leading={<Swatch rgb={spool.rgb} />}
-        label={`Thread: ${threadName(spool)}`}
-        detail={spoolNumber(spool)}
+        label="Thread"
+        detail={threadName(spool)}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
