@@ -1,5 +1,5 @@
 import { withElement } from '@embroidery/engine/design';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { FabricPicker } from '@/features/machines/components/fabric-picker';
@@ -16,8 +16,6 @@ function ElementThreads({ element, sewn }: Stitched): ReactElement {
   const edit = useEdit();
   const change = useEditor((state) => state.change);
   const changeElement = useEditor((state) => state.changeElement);
-  const open = useEditor((state) => state.openArtwork);
-  const openArtwork = useCallback(() => open(element.id), [open, element.id]);
   return (
     <>
       <UnappliedEdits element={element} sewn={sewn} onChange={changeElement} />
@@ -25,7 +23,6 @@ function ElementThreads({ element, sewn }: Stitched): ReactElement {
         sewing={edit}
         element={element}
         sewn={sewn}
-        openArtwork={openArtwork}
         onChange={({ sewing, element: changed = element }) => change({ ...withElement(edit, changed), ...sewing })}
       />
     </>

@@ -1,6 +1,6 @@
 import { designSizeMm } from '@embroidery/engine/design';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { WorkScreen } from '@/components/layout/work-screen';
 import { LeaveGuard } from '@/components/ui/leave-guard';
@@ -8,6 +8,7 @@ import { Segments } from '@/components/ui/segments';
 import { FabricPicker } from '@/features/machines/components/fabric-picker';
 import { describeStitchCounts } from '@/features/projects/pattern-words';
 import { DesignThreads } from '@/features/threads/components/design-threads';
+import { SetAdvice } from '@/features/threads/components/set-advice';
 import { formatSizeMm } from '@/utils/format';
 import { useChoices } from '../hooks/use-choices';
 import { useDraftCleanUp } from '../hooks/use-draft-clean-up';
@@ -53,8 +54,6 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
   const leftOut = useLeftOut(view === 'left-out' ? preview : undefined);
   const { bringBack, undoBringBack } = useBringingBack(choosing);
   const subtitle = useMemo(() => preview && describePreview(preview), [preview]);
-  const artwork = preview?.artwork;
-  const openArtwork = useCallback(async () => artwork!, [artwork]);
   const isIdle = useIsFocused() && !isPaying;
   const { isBackToText, cleanUp } = useDraftCleanUp(preparation, previewing);
 
@@ -107,6 +106,14 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
         </View>
       )}
       {preview && <PreviewNotes preparation={preparation} choosing={choosing} preview={preview} />}
+      {preview && recipe.kind === 'picture' && (
+        <SetAdvice
+          sewing={sewing}
+          threadCount={recipe.threadCount}
+          artwork={preview.artwork}
+          onChoose={(threadSet) => change({ sewing: { threadSet } })}
+        />
+      )}
       {picture && recipe.kind === 'picture' && (
         <PictureControls
           source={picture.source}
@@ -121,16 +128,7 @@ export function PrepareView({ preparation }: { preparation: Preparation }): Reac
         <TextControls projectId={project.id} recipe={recipe} scalePct={element.pose.scalePct} onChange={changeRecipe} />
       )}
       <FabricPicker fabric={sewing.fabric} onChange={(fabric) => change({ sewing: { fabric } })} />
-      {preview && (
-        <DesignThreads
-          sewing={sewing}
-          element={element}
-          sewn={preview.sewn}
-          openArtwork={openArtwork}
-          givesAdvice
-          onChange={change}
-        />
-      )}
+      {preview && <DesignThreads sewing={sewing} element={element} sewn={preview.sewn} onChange={change} />}
       <LeaveGuard
         hasUnsaved={choosing.hasUnkept && !isBackToText}
         isBusy={isPaying}

@@ -1,7 +1,6 @@
 import {
   rowsAhead,
   withRowChoice,
-  type Artwork,
   type Element,
   type PartChoice,
   type Sewing,
@@ -19,7 +18,6 @@ import { SwitchRow } from '@/components/ui/row';
 import { showNotice } from '@/components/ui/toast';
 import { withoutSwap } from '../without-swap';
 import { ClothColourPicker } from './cloth-colour-picker';
-import { SetAdvice } from './set-advice';
 import { SpoolPicker } from './spool-picker';
 import { ThreadList } from './thread-list';
 import { ThreadSetRow } from './thread-set-row';
@@ -29,12 +27,8 @@ export interface DesignThreadsProps {
   element: Element;
   /** The Element's latest stitches, which may be an edit behind. */
   sewn: SewnElement;
-  /** Gives the same object each time, so the engine can reuse its work on it. */
-  openArtwork: () => Promise<Artwork>;
   /** One step of undo. */
   onChange: (change: { sewing?: Partial<Sewing>; element?: Element }) => void;
-  /** Says when other threads would suit a picture better. */
-  givesAdvice?: boolean;
 }
 
 interface Swap {
@@ -43,8 +37,7 @@ interface Swap {
 }
 
 /** An Element's threads, the set that they are chosen from, and the cloth. Prepare and the editor both show it. */
-export function DesignThreads(props: DesignThreadsProps): ReactElement {
-  const { sewing, element, sewn, openArtwork, onChange, givesAdvice } = props;
+export function DesignThreads({ sewing, element, sewn, onChange }: DesignThreadsProps): ReactElement {
   const { threadSet, clothRgb } = sewing;
   const { recipe } = element;
   const [swap, setSwap] = useState<Swap>();
@@ -81,9 +74,6 @@ export function DesignThreads(props: DesignThreadsProps): ReactElement {
           />
         )}
       </View>
-      {givesAdvice && recipe.kind === 'picture' && (
-        <SetAdvice sewing={sewing} threadCount={recipe.threadCount} openArtwork={openArtwork} onChoose={chooseSet} />
-      )}
       <ThreadList
         rows={rows}
         pattern={sewn.pattern}

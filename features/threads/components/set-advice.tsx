@@ -15,7 +15,7 @@ const SKETCH_PX = 88;
 interface Props {
   sewing: Sewing;
   threadCount?: number;
-  openArtwork: () => Promise<Artwork>;
+  artwork: Artwork;
   onChoose: (threadSet: ThreadSet) => void;
 }
 
@@ -46,18 +46,19 @@ function Option({ label, pattern, clothRgb, isChosen, onPress }: OptionProps): R
 }
 
 /** Three small previews, shown only when the user's set is clearly worse for this picture than other threads. */
-export function SetAdvice({ sewing, threadCount, openArtwork, onChoose }: Props): ReactElement | null {
+export function SetAdvice({ sewing, threadCount, artwork, onChoose }: Props): ReactElement | null {
   // Taking a suggestion keeps all three on show. A set that is chosen elsewhere is judged afresh.
   const [judged, setJudged] = useState({ threadSet: sewing.threadSet, offered: [JSON.stringify(sewing.threadSet)] });
   const current = JSON.stringify(sewing.threadSet);
   if (!judged.offered.includes(current)) setJudged({ threadSet: sewing.threadSet, offered: [current] });
   const { threadSet } = judged;
   const advise = useCallback(
-    async (options: RunOptions) => runJob('advise', { artwork: await openArtwork(), threadSet, threadCount }, options),
-    [openArtwork, threadSet, threadCount],
+    (options: RunOptions) => runJob('advise', { artwork, threadSet, threadCount }, options),
+    [artwork, threadSet, threadCount],
   );
+  // The last advice stays while the next is made, so the controls under it do not jump.
   const { result, status } = useJob(advise);
-  if (status !== 'done' || !result) return null;
+  if (status === 'failed' || !result) return null;
 
   const { helpers, options } = result;
   const labels = { own: 'Your threads', helped: `Plus ${formatCount(helpers.length, 'spool')}`, true: 'True colours' };
