@@ -103,6 +103,26 @@ test('a guest adds a second file, taps and drags each by itself, and one spool i
   expect(blocksOf(await exportAs(page)).map(({ name }) => name)).toEqual(['Blue', 'Emerald Green']);
 });
 
+test('one patch goes round two files, in a thread of its own, and outlasts a restart', async ({ page }) => {
+  await openBars(page, 40);
+  await button(page, 'Add').click();
+  await pickFiles(page, button(page, /^Embroidery file /), barsFile(20));
+  await field(page, 'Y (mm)').fill('25');
+  await radio(page, /^All$/).click();
+  await tapInSheet(radio(page, 'Patch'));
+  await pickSpool(page, 'Deep Rose');
+  await drawn(page);
+  await page.screenshot({ path: '/tmp/lp/patch.png' });
+  await page.reload();
+  await button(page, /^Bars/).first().click();
+  await drawn(page);
+  await page.screenshot({ path: '/tmp/lp/patch2.png' });
+  const blocks = blocksOf(await exportAs(page));
+  expect(blocks.map(({ name }) => name)).toEqual(['Deep Rose', 'Deep Rose', 'Blue', 'Emerald Green', 'Deep Rose']);
+  expect(blocks[4].top).toBeLessThan(blocks[2].top - 5);
+  expect(blocks[4].bottom).toBeGreaterThan(blocks[3].bottom + 5);
+});
+
 test('in an opened file a tapped piece is recoloured or left out, and the pen adds a line', async ({ page }) => {
   await openBars(page, 60);
   await tapInSheet(button(page, /^Correct a part/));

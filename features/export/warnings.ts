@@ -1,4 +1,4 @@
-import type { Pattern } from '@embroidery/engine/design';
+import { withEdgeBox, type Pattern } from '@embroidery/engine/design';
 import type { FileOffset } from '@embroidery/engine/formats';
 import { machineById } from '@/features/machines/catalogue';
 import type { Machine } from '@/features/machines/types';
@@ -24,7 +24,7 @@ function modelLimits(pattern: Pattern, { brand, limits }: Machine): string[] {
 
 /** The limits of the hoop and of the brand's models that the design is past, in any format. */
 export function machineWarnings({ project, elements, placed }: Omit<StitchedProject, 'fileNotes'>): string[] {
-  const misfit = fitProblem(elements, project.design.hoop, placed);
+  const misfit = fitProblem(withEdgeBox(elements, project.design.edge), project.design.hoop, placed);
   return [
     ...(misfit ? [`${misfit.message} ${misfit.risk}`] : []),
     ...modelLimits(placed, machineById(project.machineId)),

@@ -1,5 +1,6 @@
 import {
   sewSettings,
+  sharedEdge,
   type Box,
   type Element,
   type Pattern,
@@ -57,6 +58,6 @@ export async function openStitched(projectId: string, options?: RunOptions): Pro
     project,
     elements,
     fileNotes: [...fileNotes],
-    placed: (await runJob('compose', { elements }, options)).pattern,
+    placed: (await runJob('compose', { elements, edge: sharedEdge(project.design) }, options)).pattern,
   };
 }

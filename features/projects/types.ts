@@ -33,7 +33,7 @@ export type Holding = z.infer<typeof holdingSchema>;
 const draftSchema = z.object({
   element: elementSchema,
   holding: holdingSchema,
-  sewing: designSchema.omit({ hoop: true, elements: true }),
+  sewing: designSchema.omit({ hoop: true, elements: true, edge: true }),
   /** The Element whose place it takes. */
   replaces: z.string().optional(),
 });

@@ -1,6 +1,8 @@
+import { EDGE_REACH_MM } from './choices';
 import type { HoopField, Pose } from './design';
 import { designSizeMm } from './design-box';
 import { MAX_SCALE_PCT, MIN_SCALE_PCT } from './digitize-limits';
+import type { Edge } from './edge';
 import { fitsHoop } from './fit';
 import type { DesignExtent } from './sewn-element';
 import { normalAngleDeg, turnOf } from './turn';
@@ -54,6 +56,13 @@ export function boxAround(boxes: Box[], angleDeg: number, scalePct: number): Box
 /** Several Elements as one thing to move. It has the angle and the scale of the first. */
 export function groupBox(boxes: Box[]): Box {
   return boxes.length === 1 ? boxes[0] : boxAround(boxes, boxes[0].pose.angleDeg, boxes[0].pose.scalePct);
+}
+
+/** The Elements' boxes, and then that of the edge round them all, which is fitted like one more Element. */
+export function withEdgeBox(boxes: Box[], edge?: Edge): Box[] {
+  if (!edge) return boxes;
+  const { extent, pose } = boxAround(boxes, boxes[0].pose.angleDeg, boxes[0].pose.scalePct);
+  return [...boxes, { extent: { ...extent, marginMm: EDGE_REACH_MM[edge.kind] }, pose }];
 }
 
 /** The scales of a group at which every member stays within its own limits. */

@@ -47,8 +47,10 @@ export const designSchema = z.object({
   threadSet: threadSetSchema,
   /** In sewing order. */
   elements: z.array(elementSchema),
+  /** Round all the Elements together. */
+  edge: edgeSchema.optional(),
 });
 export type Design = z.infer<typeof designSchema>;
 
 /** The choices that hold for every Element. */
-export type Sewing = Omit<Design, 'hoop' | 'elements'>;
+export type Sewing = Omit<Design, 'hoop' | 'elements' | 'edge'>;

@@ -4,7 +4,7 @@ import { FABRICS } from './fabric';
 import { rgbSchema } from './schema-parts';
 import { threadSchema, threadSetSchema } from './thread';
 
-/** How an Element is finished. Without a spool, the engine chooses one. */
+/** How an Element or a whole Design is finished. Without a spool, the engine chooses one. */
 export const edgeSchema = z.object({ kind: z.enum(EDGE_KINDS), spool: threadSchema.optional() });
 export type Edge = z.infer<typeof edgeSchema>;
 
@@ -15,3 +15,5 @@ export const edgeSettingsSchema = edgeSchema.extend({
   clothRgb: rgbSchema.optional(),
 });
 export type EdgeSettings = z.infer<typeof edgeSettingsSchema>;
+
+export type SharedEdge = EdgeSettings & { isLettering: boolean };

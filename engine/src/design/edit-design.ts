@@ -1,5 +1,6 @@
+import type { EdgeKind } from './choices';
 import type { Design, Element, Sewing } from './design';
-import type { Edge, EdgeSettings } from './edge';
+import type { Edge, EdgeSettings, SharedEdge } from './edge';
 import type { EditTarget, PartChoice, PartEdit } from './part-edit';
 import type { SewnElement, SewSettings, ThreadRow } from './sewn-element';
 
@@ -49,6 +50,22 @@ export function withRowChoice<Edited extends Pick<Element, 'edits' | 'edge'>>(
 
 function edgeSettings({ fabric, threadSet, clothRgb }: Sewing, edge: Edge): EdgeSettings {
   return { ...edge, fabric, threadSet, ...(edge.kind === 'knockdown' && clothRgb && { clothRgb }) };
+}
+
+/** The edge round a whole Design, as `compose` takes it. */
+export function sharedEdge(design: Omit<Design, 'hoop'>): SharedEdge | undefined {
+  const isLettering = design.elements.every(({ recipe }) => recipe.kind === 'text');
+  return design.edge && { ...edgeSettings(design, design.edge), isLettering };
+}
+
+/** Gives the whole Design an edge, in place of any of that kind on its Elements. */
+export function withSharedEdge(elements: Element[], kind?: EdgeKind): Pick<Design, 'elements' | 'edge'> {
+  return {
+    edge: kind && { kind },
+    elements: elements.map((element) =>
+      kind && element.edge?.kind === kind ? { ...element, edge: undefined } : element,
+    ),
+  };
 }
 
 export function sewSettings(design: Sewing, element: Omit<Element, 'id'>): SewSettings {

@@ -2,7 +2,6 @@ import type { Artwork, ImportedArtwork } from '../design/artwork';
 import { measureBounds } from '../design/centre-pattern';
 import type { CutOut } from '../design/cut-out';
 import { importedArtwork } from '../design/parts';
-import type { Pattern } from '../design/pattern';
 import type { PlacedPattern } from '../design/place-pattern';
 import type { SewnElement, SewSettings } from '../design/sewn-element';
 import { digitizePicture, type PictureRequest } from '../digitize/digitize-picture';
@@ -18,6 +17,7 @@ import { writeSheet } from '../formats/sheet/write-sheet';
 import { openZip } from '../formats/zip/open-zip';
 import type { Task } from '../lib/tasks/task';
 import { adviseThreads } from '../sew/advise-threads';
+import { composeDesign } from '../sew/compose/compose-design';
 import { composePattern } from '../sew/compose/compose-pattern';
 import { withHandwork } from '../sew/handwork';
 import { describePart, pickPart, unsewnParts } from '../sew/inspect';
@@ -32,10 +32,6 @@ function* digitize(request: PictureRequest | TextRequest): Task<{ artwork: Artwo
 
 function* sew({ artwork, settings }: { artwork: Artwork; settings: SewSettings }): Task<SewnElement> {
   return yield* withHandwork(yield* sewElement(artwork, settings));
-}
-
-function* compose({ elements }: { elements: PlacedPattern[] }): Task<{ pattern: Pattern }> {
-  return { pattern: yield* composePattern(elements) };
 }
 
 function* read({
@@ -60,7 +56,7 @@ export const JOBS = {
   pick: pickPart,
   describe: describePart,
   unsewn: unsewnParts,
-  compose,
+  compose: composeDesign,
   unzip: openZip,
   read,
   write,

@@ -19,7 +19,7 @@ import { withBareCloth } from './painting/bare-cloth';
 import { stitchPainting } from './painting/stitch-painting';
 import type { SewOrder } from './sewing';
 import { stitchShapes } from './shapes/stitch-shapes';
-import { threadRows } from './thread-rows';
+import { threadRows, withoutIdleRows } from './thread-rows';
 
 const MATCHING_SHARE = 0.1;
 const PARTS_SHARE = 0.85;
@@ -72,12 +72,13 @@ function* sewParts(artwork: Artwork, settings: SewSettings): Task<SewnElement> {
     centreMm: centreOf(kept),
     size: designSizeMm(extent, scalePct),
   };
+  const pattern = yield* portion(MATCHING_SHARE, 1, stitch(remainder?.painting ?? artwork, order));
   return {
     settings,
-    pattern: yield* portion(MATCHING_SHARE, 1, stitch(remainder?.painting ?? artwork, order)),
+    pattern,
     extent,
     frameMm: transformBounds(frameMm, order.centreMm, order.scale),
-    rows: threadRows(matched, choices, frameMm),
+    rows: withoutIdleRows(threadRows(matched, choices, frameMm), pattern),
     unapplied,
     notes: [...artwork.notes, ...sewingNotes(artwork, order)],
   };

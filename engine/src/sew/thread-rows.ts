@@ -1,5 +1,6 @@
 import type { EditTarget } from '../design/part-edit';
 import type { Part } from '../design/parts';
+import type { Pattern } from '../design/pattern';
 import type { ResolvedEdits } from '../design/resolve-edits';
 import { spoolKey } from '../design/same-spool';
 import type { ThreadRow } from '../design/sewn-element';
@@ -38,4 +39,10 @@ export function threadRows(
     }));
     return { thread: row.thread, isSewn: row.isSewn, targets, ...(!row.parts[0].distanceMm && { isBlended: true }) };
   });
+}
+
+/** A painting may find no place for a thread that was chosen for it, and then the list must not ask for that spool. */
+export function withoutIdleRows(rows: ThreadRow[], { threads, blockThreads }: Pattern): ThreadRow[] {
+  const used = new Set(blockThreads.map((index) => spoolKey(threads[index])));
+  return rows.filter(({ thread, isSewn, isBlended }) => !isBlended || !isSewn || used.has(spoolKey(thread)));
 }

@@ -1,8 +1,9 @@
-import { EDGE_KINDS, type EdgeKind, type Element } from '@embroidery/engine/design';
-import type { ReactElement } from 'react';
+import { EDGE_KINDS, withSharedEdge, type EdgeKind, type Element } from '@embroidery/engine/design';
+import type { ReactElement, ReactNode } from 'react';
 import { Chips } from '@/components/ui/chips';
 import { Section } from '@/components/ui/section';
-import { useEditor } from '../stores/session-context';
+import { useEdit, useEditor } from '../stores/session-context';
+import { SpoolRow } from './spool-row';
 
 const EDGE_WORDS: Record<EdgeKind, { name: string; hint: string }> = {
   satin: { name: 'Satin border', hint: 'A smooth rim around the design.' },
@@ -17,17 +18,45 @@ const OPTIONS = [
   ...EDGE_KINDS.map((value) => ({ value, label: EDGE_WORDS[value].name })),
 ];
 
-export function EdgePicker({ element }: { element: Element }): ReactElement {
-  const changeElement = useEditor((state) => state.changeElement);
-  const chosen = element.edge?.kind;
+interface Props {
+  title: string;
+  chosen?: EdgeKind;
+  onChange: (kind?: EdgeKind) => void;
+  children?: ReactNode;
+}
+
+function EdgePicker({ title, chosen, onChange, children }: Props): ReactElement {
   return (
-    <Section title="Edge" hint={chosen && EDGE_WORDS[chosen].hint}>
-      <Chips
-        label="Edge"
-        options={OPTIONS}
-        value={chosen}
-        onChange={(kind) => kind !== chosen && changeElement({ ...element, edge: kind && { kind } })}
-      />
+    <Section title={title} hint={chosen && EDGE_WORDS[chosen].hint}>
+      <Chips label={title} options={OPTIONS} value={chosen} onChange={(kind) => kind !== chosen && onChange(kind)} />
+      {children}
     </Section>
+  );
+}
+
+export function ElementEdge({ element }: { element: Element }): ReactElement {
+  const changeElement = useEditor((state) => state.changeElement);
+  return (
+    <EdgePicker
+      title="Edge"
+      chosen={element.edge?.kind}
+      onChange={(kind) => changeElement({ ...element, edge: kind && { kind } })}
+    />
+  );
+}
+
+export function SharedEdge(): ReactElement {
+  const { elements, edge } = useEdit();
+  const change = useEditor((state) => state.change);
+  const sewnSpool = useEditor((state) => state.composed?.edge?.spool);
+  const spool = edge?.spool ?? sewnSpool;
+  return (
+    <EdgePicker
+      title="Edge round everything"
+      chosen={edge?.kind}
+      onChange={(kind) => change(withSharedEdge(elements, kind))}
+    >
+      {edge && spool && <SpoolRow spool={spool} onPick={(picked) => change({ edge: { ...edge, spool: picked } })} />}
+    </EdgePicker>
   );
 }

@@ -8,7 +8,6 @@ import { SHADER_COLOUR_SPACE } from '@/components/stitches/colour-space';
 import { Text } from '@/components/ui/text';
 import { formatCount } from '@/utils/format';
 import { describePose } from '../describe-pose';
-import { boxOf } from '../element-space';
 import { heldGroup } from '../gestures/move-design';
 import { useCamera } from '../hooks/use-camera';
 import { useCanvasGesture } from '../hooks/use-canvas-gesture';
@@ -18,7 +17,7 @@ import { useLiveFrame } from '../hooks/use-live-frame';
 import { useScene } from '../hooks/use-scene';
 import { useScenePicture } from '../hooks/use-scene-picture';
 import type { TravelMarks } from '../scene/travel-marks';
-import { useEditor, useSelection, useStitched } from '../stores/session-context';
+import { useBoxes, useEditor, useSelection, useStitched } from '../stores/session-context';
 import { CanvasNotice } from './canvas-notice';
 import { CanvasTools, type ViewChoices } from './canvas-tools';
 import { SizeLabel } from './size-label';
@@ -63,9 +62,10 @@ export function HoopCanvas({ size, roomHeight, showsNotice, correcting, sewnShar
   const isStitching = useEditor((state) => state.isBusy);
   const all = useStitched();
   const selection = useSelection();
-  const whole = useMemo(() => groupBox(all.map(boxOf)), [all]);
+  const [boxes, selectedBoxes] = [useBoxes(all), useBoxes(selection)];
+  const whole = useMemo(() => groupBox(boxes), [boxes]);
   const held = useMemo(() => heldGroup(selection, all, hoop), [selection, all, hoop]);
-  const { extent } = useMemo(() => groupBox(selection.map(boxOf)), [selection]);
+  const { extent } = useMemo(() => groupBox(selectedBoxes), [selectedBoxes]);
   const { ends, restCount } = useGestureEnds(correcting);
   const live = useLiveFrame(all, held.pose, correcting.handle, restCount);
 
@@ -88,7 +88,7 @@ export function HoopCanvas({ size, roomHeight, showsNotice, correcting, sewnShar
     if (!isBusy) live.stroke.set([]);
   }, [isBusy, live, restCount]);
 
-  const where = allFit(all.map(boxOf), hoop) ? 'inside' : 'outside';
+  const where = allFit(boxes, hoop) ? 'inside' : 'outside';
   return (
     <>
       <GestureDetector gesture={gesture}>

@@ -6,15 +6,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { withBoxes } from '../element-edits';
-import { boxOf } from '../element-space';
-import { useEdit, useEditor, useSelection } from '../stores/session-context';
+import { useBoxes, useEdit, useEditor, useSelection } from '../stores/session-context';
 
 export function QuickMoves(): ReactElement {
   const edit = useEdit();
   const selection = useSelection();
   const change = useEditor((state) => state.change);
   const hoop = useEditor((state) => state.project.design.hoop);
-  const boxes = selection.map(boxOf);
+  const boxes = useBoxes(selection);
   const moves = [
     { label: 'Centre', icon: Crosshair, moved: () => movedGroup(boxes, { xMm: 0, yMm: 0 }) },
     { label: 'Turn', icon: RotateCw, moved: () => movedGroup(boxes, { angleDeg: boxes[0].pose.angleDeg + 90 }) },

@@ -7,7 +7,7 @@ import { UnappliedEdits } from '@/features/projects/components/unapplied-edits';
 import { DesignThreads } from '@/features/threads/components/design-threads';
 import { useEdit, useEditor, useSelection } from '../stores/session-context';
 import type { Stitched } from '../types';
-import { EdgePicker } from './edge-picker';
+import { ElementEdge, SharedEdge } from './edge-picker';
 import { ElementActions } from './element-actions';
 import { ProjectLinks } from './project-links';
 import { QuickMoves } from './quick-moves';
@@ -31,7 +31,7 @@ function ElementThreads({ element, sewn }: Stitched): ReactElement {
 
 /** What the sheet holds under the fields: for the selected Element, or for the whole design. */
 export function SelectionControls({ onCorrect }: { onCorrect: () => void }): ReactElement {
-  const { fabric, elements } = useEdit();
+  const { fabric, elements, edge } = useEdit();
   const selection = useSelection();
   const change = useEditor((state) => state.change);
   const only = selection.length === 1 ? selection[0] : undefined;
@@ -47,11 +47,12 @@ export function SelectionControls({ onCorrect }: { onCorrect: () => void }): Rea
         onChange={(chosen) => change({ fabric: chosen })}
       />
       <ProjectLinks element={only?.element} onCorrect={onCorrect} />
-      {only && <EdgePicker element={only.element} />}
+      {only && <ElementEdge element={only.element} />}
+      {selection.length === elements.length && (edge || !only) && <SharedEdge />}
       {only ? (
         <ElementThreads key={only.element.id} {...only} />
       ) : (
-        <Text variant="hint">Tap a picture, text or file for its threads and its edge.</Text>
+        <Text variant="hint">Tap a picture, text or file for its threads, or an edge of its own.</Text>
       )}
     </>
   );

@@ -13,6 +13,7 @@ import { travelMarks, type TravelMarks } from '../scene/travel-marks';
 import { useEdit, useEditor, useSelection, useStitched } from '../stores/session-context';
 import type { ViewMode } from '../types';
 import type { Correcting } from './use-correcting';
+import { useSources } from './use-sources';
 
 interface Options {
   mode: ViewMode;
@@ -76,15 +77,7 @@ export function useScene({ mode, showsTravel, correcting, eyePoints }: Options):
   );
   const palette = usePalette();
   const look = mode === '3D' ? 'thread' : 'plan';
-  const sources = useMemo(
-    () =>
-      all.map(({ element, sewn }) => ({
-        elementId: element.id,
-        pattern: sewn.pattern,
-        scalePct: sewn.settings.scalePct,
-      })),
-    [all],
-  );
+  const sources = useSources();
   const { drawn, hasFailed } = useStitchArt(sources, look);
 
   // The cloth changes with the stitches, not before them, so no frame mixes the two looks.

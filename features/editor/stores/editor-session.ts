@@ -1,4 +1,5 @@
-import { allFit, withElement, type Artwork, type Element, type Pattern } from '@embroidery/engine/design';
+import { allFit, withEdgeBox, withElement, type Artwork, type Element } from '@embroidery/engine/design';
+import type { JobResult } from '@embroidery/engine/jobs';
 import type { Progress } from '@embroidery/engine/lib';
 import { createStore, type StoreApi } from 'zustand';
 import { updateProject } from '@/features/projects/repository';
@@ -22,7 +23,7 @@ export interface EditorState {
   /** It has every Element that the history has. */
   sewn: SewnElements;
   /** The whole as Export will write it. It is of `edit`, which may be a step behind. */
-  composed?: { edit: Edit; pattern: Pattern };
+  composed?: JobResult<'compose'> & { edit: Edit };
   /** Without one, the whole design is selected. */
   selectedId?: string;
   /** Set while stitches are being made again. */
@@ -103,10 +104,9 @@ export function createEditorSession(opened: Project, stitcher: Stitcher, openedS
     retry: () => track(save(), restitch()),
     fitsNow() {
       const { history, sewn, project } = get();
-      return allFit(
-        history.present.elements.map((element) => boxOf({ element, sewn: sewn[element.id] })),
-        project.design.hoop,
-      );
+      const { elements, edge } = history.present;
+      const boxes = elements.map((element) => boxOf({ element, sewn: sewn[element.id] }));
+      return allFit(withEdgeBox(boxes, edge), project.design.hoop);
     },
     async settle() {
       const asked = get().history.present;
@@ -159,10 +159,10 @@ export function createEditorSession(opened: Project, stitcher: Stitcher, openedS
       });
       if (signal.aborted) return;
       setState((state) => ({ sewn: { ...state.sewn, ...sewn }, progress: undefined }));
-      const pattern = await stitcher.compose(edit, sewn, { signal });
+      const composed = await stitcher.compose(edit, sewn, { signal });
       if (signal.aborted) return;
-      setState({ composed: { edit, pattern }, isBusy: false });
-      if (needsThumbnail) refreshThumbnail(project.id, pattern, edit);
+      setState({ composed: { ...composed, edit }, isBusy: false });
+      if (needsThumbnail) refreshThumbnail(project.id, composed.pattern, edit);
       await stitcher.keep(sewn);
     } catch (error) {
       if (!signal.aborted) setState({ progress: undefined, isBusy: false, stitchError: errorMessage(error) });

@@ -1,5 +1,7 @@
+import { withEdgeBox, type Box } from '@embroidery/engine/design';
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { boxOf } from '../element-space';
 import type { Edit, Stitched } from '../types';
 import type { EditorSession, EditorState } from './editor-session';
 
@@ -38,4 +40,11 @@ export function useSelection(): Stitched[] {
     const selected = all.filter(({ element }) => element.id === selectedId);
     return selected.length > 0 ? selected : all;
   }, [all, selectedId]);
+}
+
+/** The boxes of these Elements and, if they are the whole design, that of the edge round it. */
+export function useBoxes(members: Stitched[]): Box[] {
+  const { edge, elements } = useEdit();
+  const around = members.length === elements.length ? edge : undefined;
+  return useMemo(() => withEdgeBox(members.map(boxOf), around), [members, around]);
 }

@@ -1,4 +1,5 @@
-import { sewSettings, type Pattern, type SewnElement } from '@embroidery/engine/design';
+import { sewSettings, sharedEdge, type SewnElement } from '@embroidery/engine/design';
+import type { JobResult } from '@embroidery/engine/jobs';
 import type { RunOptions } from '@embroidery/engine/lib';
 import { placedElement } from '@/features/projects/design';
 import { createStitchMaker, keepStitches, type StitchMaker } from '@/features/projects/stitch-maker';
@@ -16,7 +17,7 @@ export interface Stitcher {
   open: (edit: Edit, options?: RunOptions) => Promise<SewnElements>;
   /** Stitches only the Elements whose choices have changed. */
   sew: (edit: Edit, options: RunOptions) => Promise<SewnElements>;
-  compose: (edit: Edit, sewn: SewnElements, options: RunOptions) => Promise<Pattern>;
+  compose: (edit: Edit, sewn: SewnElements, options: RunOptions) => Promise<JobResult<'compose'>>;
   /** Saves those that are not the saved ones. */
   keep: (sewn: SewnElements) => Promise<void>;
 }
@@ -49,9 +50,9 @@ export function createStitcher(projectId: string): Stitcher {
     },
     open: (edit, options) => stitchesOf(edit, true, options),
     sew: (edit, options) => stitchesOf(edit, false, options),
-    async compose({ elements }, sewn, options) {
-      const placed = elements.map((element) => placedElement(element, sewn[element.id]));
-      return (await runJob('compose', { elements: placed }, options)).pattern;
+    compose(edit, sewn, options) {
+      const elements = edit.elements.map((element) => placedElement(element, sewn[element.id]));
+      return runJob('compose', { elements, edge: sharedEdge(edit) }, options);
     },
     async keep(sewn) {
       for (const [elementId, stitches] of Object.entries(sewn)) {
