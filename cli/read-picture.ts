@@ -1,7 +1,7 @@
 import { checkPictureFile, undecodablePictureError, type PictureFile } from '@embroidery/engine/formats';
+import { JOBS } from '@embroidery/engine/jobs';
 import { finish, resamplePicture, sizeWithin, WORKING_SIDE_PX, type Picture } from '@embroidery/engine/lib';
 import { readInput } from './read-input';
-import { runJob } from './run-job';
 import { loadSkia, pictureInfo } from './skia';
 
 /** A large picture is taken from Skia in strips of this many pixels, so that it is held only once. */
@@ -9,7 +9,7 @@ const STRIP_PIXELS = 2e6;
 
 /** CanvasKit is built without Skia's SVG renderer, which this package has. */
 async function drawSvg(bytes: Uint8Array, file: PictureFile): Promise<Picture> {
-  const { markup, width, height } = await runJob('svg', { bytes });
+  const { markup, width, height } = finish(JOBS.svg({ bytes }));
   const { createCanvas, loadImage } = await import('@napi-rs/canvas');
   const image = await loadImage(Buffer.from(markup)).catch(() => Promise.reject(undecodablePictureError(file)));
   const context = createCanvas(width, height).getContext('2d');
