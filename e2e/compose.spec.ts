@@ -140,7 +140,6 @@ test('in an opened file a tapped piece is recoloured or left out, and the pen ad
   await expect(button(page, 'Clear all pen marks')).toBeAttached();
   await button(page, 'Done').click();
   const blocks = blocksOf(await exportAs(page));
-  const bars = ['Blue', 'Emerald Green'];
   expect(blocks.map(({ name }) => name)).toEqual(['Deep Gold', 'Emerald Green']);
   expect(blocks[0].bottom).toBeGreaterThan(-6);
 

@@ -62,7 +62,7 @@ test('no request of a whole journey holds a picture, font, text or project name'
   await page.getByLabel('Your text').fill('Quillon');
   await button(page, /^Font: /).click();
   await pickFiles(page, button(page, 'Add font'), FONT);
-  await expect(button(page, 'Font: Zilla Slab')).toBeVisible();
+  await expect(button(page, /^Font: Zilla Slab.*Light Italic/)).toBeVisible();
   await expect(button(page, 'Add font')).toBeHidden();
   await button(page, 'Preview stitches').click();
   await page.route(/\/spend$/, (route) => route.abort());
