@@ -27,6 +27,5 @@ const walletSchema = z.object({
 export const walletsSchema = z.record(z.string(), walletSchema);
 
 export type Session = z.infer<typeof sessionSchema>;
-export type Sessions = z.infer<typeof sessionsSchema>;
 export type Wallet = z.infer<typeof walletSchema>;
 export type Wallets = z.infer<typeof walletsSchema>;

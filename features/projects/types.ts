@@ -27,7 +27,6 @@ const holdingSchema = z.object({
   artwork: z.string().optional(),
   stitches: z.string().optional(),
 });
-export type Holding = z.infer<typeof holdingSchema>;
 
 /** A picture or text that is in Prepare. It joins the design with "Continue", and its sewing choices with it. */
 const draftSchema = z.object({
@@ -46,7 +45,6 @@ export const exportRecordSchema = z.object({
   fileName: z.string(),
   exportedAt: z.string(),
 });
-export type ExportRecord = z.infer<typeof exportRecordSchema>;
 
 export const projectSchema = z.object({
   id: z.string(),

@@ -17,7 +17,6 @@ const faceLinesSchema = z.object({
   lips: line,
   betweenLips: line,
 });
-export type FaceLines = z.infer<typeof faceLinesSchema>;
 
 /** A person's face. Saved, it is in places from 0 to 1 across and down the whole source. */
 export const faceSchema = z.object({

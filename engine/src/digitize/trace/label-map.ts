@@ -57,15 +57,6 @@ function addBorderPixels({ width, values }: LabelMap, reach: number, [start, end
   }
 }
 
-/** Those of the listed pixels that are not bare. */
-export function* labelledOf({ values }: LabelMap, pixels: number[]): Task<number[]> {
-  const labelled: number[] = [];
-  yield* inChunks(pixels.length, 8 * LISTED_PER_CHUNK, (start, end) => {
-    for (let i = start; i < end; i++) if (values[pixels[i]] !== BARE) labelled.push(pixels[i]);
-  });
-  return labelled;
-}
-
 /** Index steps to the four side neighbours and then the four corner ones. */
 export function neighbourSteps({ width }: LabelMap): number[] {
   return [1, -1, width, -width, width + 1, width - 1, 1 - width, -1 - width];
