@@ -28,6 +28,7 @@ export interface EditorState {
   selectedId?: string;
   /** Set while stitches are being made again. */
   progress?: Progress;
+  /** Until the last change is both stitched and saved. */
   isBusy: boolean;
   stitchError?: string;
   saveError?: string;
@@ -101,7 +102,7 @@ export function createEditorSession(opened: Project, stitcher: Stitcher, openedS
       // Only Prepare changes what undo covers, and it always brings a new Element.
       if (added.length > 0) get().change(edit);
     },
-    retry: () => track(save(), restitch()),
+    retry: () => catchUp(save()),
     fitsNow() {
       const { history, sewn, project } = get();
       const { elements, edge } = history.present;
@@ -118,8 +119,8 @@ export function createEditorSession(opened: Project, stitcher: Stitcher, openedS
   }));
   const { getState, setState } = session;
 
-  function track(...jobs: Promise<unknown>[]): void {
-    work = Promise.all([work, ...jobs]);
+  function catchUp(saving?: Promise<void>): void {
+    work = Promise.all([work, saving, restitch(saving)]);
   }
 
   function moveTo(history: History<Edit>): void {
@@ -127,7 +128,7 @@ export function createEditorSession(opened: Project, stitcher: Stitcher, openedS
     lastTyping = { atMs: 0 };
     needsThumbnail = true;
     setState({ history });
-    track(save(), restitch());
+    catchUp(save());
   }
 
   async function save(): Promise<void> {
@@ -144,7 +145,7 @@ export function createEditorSession(opened: Project, stitcher: Stitcher, openedS
     }
   }
 
-  async function restitch(): Promise<void> {
+  async function restitch(saving?: Promise<void>): Promise<void> {
     stitching.abort();
     const { signal } = (stitching = new AbortController());
     const {
@@ -161,7 +162,10 @@ export function createEditorSession(opened: Project, stitcher: Stitcher, openedS
       setState((state) => ({ sewn: { ...state.sewn, ...sewn }, progress: undefined }));
       const composed = await stitcher.compose(edit, sewn, { signal });
       if (signal.aborted) return;
-      setState({ composed: { ...composed, edit }, isBusy: false });
+      setState({ composed: { ...composed, edit } });
+      await saving;
+      if (signal.aborted) return;
+      setState({ isBusy: false });
       if (needsThumbnail) refreshThumbnail(project.id, composed.pattern, edit);
       await stitcher.keep(sewn);
     } catch (error) {
@@ -169,6 +173,6 @@ export function createEditorSession(opened: Project, stitcher: Stitcher, openedS
     }
   }
 
-  track(restitch());
+  catchUp();
   return session;
 }
