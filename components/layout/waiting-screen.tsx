@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ProgressCard } from '@/components/ui/progress-card';
@@ -19,6 +20,7 @@ interface Props {
 /** Stands in for a screen while its project loads, or says why it did not. */
 export function WaitingScreen({ title, job, children }: Props): ReactElement {
   const palette = usePalette();
+  const hasReported = useStore(job.progress, ({ step }) => step !== undefined);
   return (
     <Screen title={title}>
       {job.status === 'failed' ? (
@@ -26,7 +28,7 @@ export function WaitingScreen({ title, job, children }: Props): ReactElement {
           {children}
           <Button variant="soft" label="Try again" onPress={job.restart} />
         </EmptyState>
-      ) : job.progress ? (
+      ) : hasReported ? (
         <ProgressCard progress={job.progress} />
       ) : (
         <ActivityIndicator aria-label="Opening" color={palette.muted} className="py-20" />

@@ -32,8 +32,9 @@ export function isDarkCloth(rgb: string): boolean {
 }
 
 /** The cloth to show until the user picks one: the fabric's usual colour, unless most of the design would vanish on it. */
-export function defaultClothColour(pattern: Pattern, fabric: Fabric): string {
+export function defaultClothColour(pattern: Pattern | undefined, fabric: Fabric): string {
   const usual = USUAL_COLOURS[fabric];
+  if (!pattern) return usual;
   const cloth = labOfHex(usual);
   const hiddenHoles = colourBlocks(pattern)
     .filter(({ thread }) => Math.hypot(...labOfHex(thread.rgb).map((value, i) => value - cloth[i])) < LEAST_DIFFERENCE)

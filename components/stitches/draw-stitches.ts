@@ -1,3 +1,4 @@
+import type { SizeMm } from '@embroidery/engine/design';
 import {
   BlendMode,
   FilterMode,
@@ -11,7 +12,7 @@ import {
 import type { Light } from './light';
 import type { StitchBatch } from './stitch-mesh';
 
-const SHADOW_REACH_MM = 0.55;
+export const SHADOW_REACH_MM = 0.55;
 /** A snapshot may be enlarged this much before it looks soft. */
 const MOST_ENLARGEMENT = 1.3;
 
@@ -23,14 +24,17 @@ export interface Snapshot {
   heightPx: number;
 }
 
+/** A pattern, ready to draw in one look. It holds no per-stitch JavaScript data, so a worklet can capture it. */
 export interface LiveStitches {
   batches: StitchBatch<SkVertices>[];
   effect: SkRuntimeEffect;
+  holeCount: number;
+  /** The box about the origin that holds the stitches and their shadow. */
+  size: SizeMm;
 }
 
-/** A pattern, ready to draw in one look. It holds no per-stitch JavaScript data, so a worklet can capture it. */
+/** With the snapshots that let it follow a finger. */
 export interface StitchArt extends LiveStitches {
-  holeCount: number;
   snapshot: Snapshot;
   /** Only the thread look has one. */
   shadow?: Snapshot;

@@ -1,13 +1,18 @@
 import type { Fabric, Pattern } from '@embroidery/engine/design';
-import type { Point } from '@embroidery/engine/lib';
-import { Canvas, createPicture, Picture, type SkSize } from '@shopify/react-native-skia';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { runTask, type Point, type RunOptions } from '@embroidery/engine/lib';
+import { Canvas, createPicture, Image, Picture, type SkImage, type SkSize } from '@shopify/react-native-skia';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
+import { useJob } from '@/hooks/use-job';
+import { blankStitches } from './blank-stitches';
 import { makeCloth } from './cloth';
 import { defaultClothColour } from './cloth-colours';
 import { SHADER_COLOUR_SPACE } from './colour-space';
 import { drawSample, fittedPointsPerMm } from './draw-sample';
-import { useStitchArt } from './use-stitch-art';
+import { makeLiveStitches } from './stitch-art';
+
+const WAITING_MARGIN_POINTS = 24;
+const WAITING_OPACITY = 0.6;
 
 /** The pattern's origin lies in the middle. */
 export interface PreviewFrame extends SkSize {
@@ -16,8 +21,10 @@ export interface PreviewFrame extends SkSize {
 }
 
 interface Props {
-  /** Centred on the origin. */
-  pattern: Pattern;
+  /** Centred on the origin. Until it comes the cloth is bare, and the GPU compiles its shaders meanwhile. */
+  pattern?: Pattern;
+  /** Lies on the bare cloth. */
+  waitingImage?: SkImage;
   fabric: Fabric;
   clothRgb?: string;
   /** How far from the origin must be in view besides the stitches. */
@@ -27,23 +34,41 @@ interface Props {
 }
 
 /** Fills its parent with cloth, and fits the design on it in thread. */
-export function StitchPreview({ pattern, fabric, clothRgb: chosenRgb, reachMm, children }: Props): ReactElement {
+export function StitchPreview({
+  pattern,
+  waitingImage,
+  fabric,
+  clothRgb: chosenRgb,
+  reachMm,
+  children,
+}: Props): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const { drawn, hasFailed } = useStitchArt(
-    useMemo(() => [{ pattern }], [pattern]),
-    'thread',
+  const { result: drawn, status } = useJob(
+    useCallback(
+      async ({ signal }: RunOptions) => ({
+        pattern,
+        stitches: await runTask(pattern ? makeLiveStitches(pattern, 'thread') : blankStitches(), { signal }),
+      }),
+      [pattern],
+    ),
   );
   const shown = useMemo(() => {
     if (!drawn || size.width === 0 || size.height === 0) return undefined;
-    const [art] = drawn.arts;
-    const clothRgb = chosenRgb ?? defaultClothColour(drawn.sources[0].pattern, fabric);
-    const frame = { ...size, density: PixelRatio.get(), pointsPerMm: fittedPointsPerMm(art, size, reachMm), clothRgb };
+    const { stitches } = drawn;
+    const clothRgb = chosenRgb ?? defaultClothColour(drawn.pattern, fabric);
+    const frame = {
+      ...size,
+      density: PixelRatio.get(),
+      pointsPerMm: fittedPointsPerMm(stitches, size, reachMm),
+      clothRgb,
+    };
     const cloth = makeCloth(fabric, clothRgb);
     return {
       frame,
-      picture: createPicture((canvas) => drawSample(canvas, art, cloth, frame, frame.pointsPerMm), size),
+      picture: createPicture((canvas) => drawSample(canvas, stitches, cloth, frame, frame.pointsPerMm), size),
     };
   }, [drawn, size, fabric, chosenRgb, reachMm]);
+  const isBare = !drawn?.pattern;
 
   return (
     <View
@@ -54,15 +79,25 @@ export function StitchPreview({ pattern, fabric, clothRgb: chosenRgb, reachMm, c
         accessible
         role="img"
         aria-label="Stitched preview"
-        aria-busy={drawn?.sources[0].pattern !== pattern}
+        aria-busy={isBare || drawn?.pattern !== pattern}
         style={StyleSheet.absoluteFill}
       >
         <Canvas colorSpace={SHADER_COLOUR_SPACE} style={StyleSheet.absoluteFill}>
           {shown && <Picture picture={shown.picture} />}
+          {isBare && waitingImage && (
+            <Image
+              image={waitingImage}
+              x={WAITING_MARGIN_POINTS}
+              y={WAITING_MARGIN_POINTS}
+              width={size.width - 2 * WAITING_MARGIN_POINTS}
+              height={size.height - 2 * WAITING_MARGIN_POINTS}
+              opacity={WAITING_OPACITY}
+            />
+          )}
         </Canvas>
       </View>
-      {shown && children?.(shown.frame)}
-      {hasFailed && <Text className="text-muted">The preview could not be drawn</Text>}
+      {shown && !isBare && children?.(shown.frame)}
+      {status === 'failed' && <Text className="text-muted">The preview could not be drawn</Text>}
     </View>
   );
 }

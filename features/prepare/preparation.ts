@@ -39,9 +39,10 @@ export async function openPreparation(projectId: string): Promise<Preparation> {
     await readIfWhole('stitches'),
   ];
   const opened = draft.element.recipe;
+  const stored = opened.kind === 'picture' ? decodeAsStored(source) : undefined;
   const picture =
     opened.kind === 'picture'
-      ? pictureSteps(decodePicture(source), project.design.hoop, cutOut && { recipe: opened, cutOut })
+      ? pictureSteps(decodePicture(source, stored), project.design.hoop, cutOut && { recipe: opened, cutOut })
       : undefined;
   let finishedRecipe = project.design.elements.find(({ id }) => id === draft.replaces)?.recipe;
   let savedCutOut = cutOut;
@@ -51,7 +52,7 @@ export async function openPreparation(projectId: string): Promise<Preparation> {
   function contentHashOf(recipe: Recipe): Promise<string> {
     if (recipe.kind === 'text') return lastHash(recipe.text, () => textHash(recipe.text, source));
     const removeBackground = recipe.kind === 'picture' && recipe.removeBackground;
-    return lastHash(removeBackground, () => pictureHash(decodeAsStored(source), removeBackground));
+    return lastHash(removeBackground, () => pictureHash(stored!, removeBackground));
   }
 
   async function digitize(recipe: Recipe, options: RunOptions): Promise<Digitized> {

@@ -46,8 +46,7 @@ function convertFromP3(picture: Picture): Picture {
 }
 
 /** The sRGB pixels of a working copy from `pickPicture`. A browser's copies are always in sRGB. */
-export function decodePicture(png: Uint8Array): Picture {
-  const stored = decodeAsStored(png);
+export function decodePicture(png: Uint8Array, stored = decodeAsStored(png)): Picture {
   return isDisplayP3(png) ? convertFromP3(stored) : stored;
 }
 

@@ -10,6 +10,7 @@ import { ProgressCard } from '@/components/ui/progress-card';
 import type { JobState } from '@/hooks/use-job';
 import { errorMessage } from '@/utils/error-message';
 import type { Choosing } from '../hooks/use-choices';
+import { usePictureImage } from '../hooks/use-picture-image';
 import { useSubject } from '../hooks/use-subject';
 import type { PictureSteps } from '../picture-steps';
 import type { Preview } from '../types';
@@ -18,7 +19,6 @@ import { SourceCanvas } from './source-canvas';
 
 const LEAST_ROOM_PX = 80;
 const UNDER_SHEET_PX = 16;
-const STARTING = { step: 'Starting', fraction: 0 };
 
 function CutSource({ picture, recipe }: { picture: PictureSteps; recipe: PictureRecipe }): ReactElement {
   const { result } = useSubject(picture, recipe);
@@ -34,7 +34,7 @@ function CutSource({ picture, recipe }: { picture: PictureSteps; recipe: Picture
 
 function Status({ job }: { job: JobState<unknown> }): ReactElement | null {
   if (job.status === 'done') return null;
-  if (job.status === 'running') return <ProgressCard progress={job.progress ?? STARTING} onCancel={job.cancel} />;
+  if (job.status === 'running') return <ProgressCard progress={job.progress} onCancel={job.cancel} />;
   if (job.status === 'failed') return <Banner tone="danger" message={errorMessage(job.error)} />;
   return (
     <Banner message="Stopped before the stitches were ready.">
@@ -69,6 +69,7 @@ export function PreviewCanvas({
     previewing,
   } = choosing;
   const hasPicture = picture !== undefined && recipe.kind === 'picture';
+  const waitingImage = usePictureImage(preview ? undefined : picture?.source);
   const reachMm = useMemo(() => {
     if (leftOut.length === 0) return undefined;
     const { minX, minY, maxX, maxY } = joinBounds(leftOut.map(({ outlineMm }) => ringBounds(outlineMm![0])));
@@ -76,24 +77,24 @@ export function PreviewCanvas({
   }, [leftOut]);
   return (
     <View className="flex-1" style={roomPx > LEAST_ROOM_PX && { maxHeight: roomPx + UNDER_SHEET_PX }}>
-      {preview && (
-        <StitchPreview
-          pattern={preview.sewn.pattern}
-          fabric={sewing.fabric}
-          clothRgb={sewing.clothRgb}
-          reachMm={reachMm}
-        >
-          {(frame) => (
+      <StitchPreview
+        pattern={preview?.sewn.pattern}
+        waitingImage={waitingImage}
+        fabric={sewing.fabric}
+        clothRgb={sewing.clothRgb}
+        reachMm={reachMm}
+      >
+        {(frame) =>
+          preview && (
             <PreviewMarks
               frame={frame}
               sewn={preview.sewn}
               leftOut={leftOut}
               onBringBack={(part) => onBringBack([part])}
             />
-          )}
-        </StitchPreview>
-      )}
-      {hasPicture && !preview && <SourceCanvas source={picture.source} crop={recipe.crop} />}
+          )
+        }
+      </StitchPreview>
       {hasPicture && preview && wantsSource && (
         <View className="absolute inset-0">
           <CutSource picture={picture} recipe={recipe} />
