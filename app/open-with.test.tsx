@@ -1,4 +1,4 @@
-import { CENTRED, PatternBuilder } from '@embroidery/engine/design';
+import { PatternBuilder } from '@embroidery/engine/design';
 import { JOBS } from '@embroidery/engine/jobs';
 import { finish } from '@embroidery/engine/lib';
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
@@ -16,8 +16,8 @@ const linkTo = (name) =>
 
 const builder = new PatternBuilder();
 for (let hole = 0; hole < 40; hole++) builder.hole(hole * 2, (hole % 2) * 30);
-const elements = [{ pattern: builder.build([{ rgb: '#000000', name: '', code: '', brand: '' }]), position: CENTRED }];
-const fileIn = (format) => finish(JOBS.write({ elements, format, name: '' })).files[0].bytes;
+const pattern = builder.build([{ rgb: '#000000', name: '', code: '', brand: '' }]);
+const fileIn = (format) => finish(JOBS.write({ pattern, format, name: '' })).files[0].bytes;
 
 const findButton = (name) => screen.findByRole('button', { name, disabled: false }, PATIENT);
 const press = async (name) => fireEventAsync.press(await findButton(name));

@@ -11,9 +11,11 @@ import {
   type StyleChoice,
   type ToneFamily,
 } from '@embroidery/engine/design';
+import { digitize, subject } from '@embroidery/engine/jobs';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { chartOption } from './chart-option';
 import { sizeInsideEdgeMm } from './edge-size';
+import { askModel } from './models';
 import { clothOption, edgeOption, fabricOption, numberBetween, outputOption } from './options';
 import { readPicture } from './read-picture';
 import { runJob } from './run-job';
@@ -49,8 +51,8 @@ async function digitizeFile(path: string, options: ImageOptions): Promise<void> 
     flatters,
   };
   const picture = await readPicture(path);
-  const { artwork, cutOut } = await runJob('digitize', { picture, recipe });
-  if (maskOut) await writeMask((await runJob('subject', { picture, recipe, cutOut })).picture, maskOut);
+  const { artwork, cutOut } = await runJob(digitize({ picture, recipe }), askModel);
+  if (maskOut) await writeMask((await runJob(subject({ picture, recipe, cutOut }), askModel)).picture, maskOut);
   await sewDesign(artwork, recipe, options).catch(async (error: unknown) => {
     if (maskOut) await rm(maskOut);
     throw error;

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 import type { ImportedArtwork } from '@embroidery/engine/design';
 import { checkDownloadSize, checkFileSize, isZip } from '@embroidery/engine/formats';
-import type { JobRequest } from '@embroidery/engine/jobs';
+import { read, unzip, type JobRequest } from '@embroidery/engine/jobs';
 import { InputError } from '@embroidery/engine/lib';
 import { Option } from 'commander';
 import { readInput } from './read-input';
@@ -24,7 +24,7 @@ export function entryOption(): Option {
 }
 
 async function readZipped(bytes: Uint8Array, fileName: string, path?: string): Promise<JobRequest<'read'>> {
-  const opened = await runJob('unzip', { bytes, fileName, path });
+  const opened = await runJob(unzip({ bytes, fileName, path }));
   if (!('choices' in opened)) return opened;
   const paths = opened.choices.map((choice) => JSON.stringify(choice.path));
   throw new InputError(`This ZIP holds ${paths.length} designs. Name one with --entry: ${paths.join(', ')}`);
@@ -36,5 +36,5 @@ export async function readDesign(fileName: string, { entry }: ReadOptions): Prom
   const file = isZip(bytes)
     ? await readZipped(bytes, fileName, entry)
     : { bytes, fileName, inf: await readInfBeside(fileName) };
-  return (await runJob('read', file)).artwork;
+  return (await runJob(read(file))).artwork;
 }

@@ -1,5 +1,5 @@
 import { checkPictureFile, undecodablePictureError, type PictureFile } from '@embroidery/engine/formats';
-import { JOBS } from '@embroidery/engine/jobs';
+import { svg } from '@embroidery/engine/jobs';
 import { finish, resamplePicture, sizeWithin, WORKING_SIDE_PX, type Picture } from '@embroidery/engine/lib';
 import { readInput } from './read-input';
 import { loadSkia, pictureInfo } from './skia';
@@ -9,7 +9,7 @@ const STRIP_PIXELS = 2e6;
 
 /** CanvasKit is built without Skia's SVG renderer, which this package has. */
 async function drawSvg(bytes: Uint8Array, file: PictureFile): Promise<Picture> {
-  const { markup, width, height } = finish(JOBS.svg({ bytes }));
+  const { markup, width, height } = finish(svg({ bytes }));
   const { createCanvas, loadImage } = await import('@napi-rs/canvas');
   const image = await loadImage(Buffer.from(markup)).catch(() => Promise.reject(undecodablePictureError(file)));
   const context = createCanvas(width, height).getContext('2d');

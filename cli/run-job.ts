@@ -1,6 +1,4 @@
-import { startJob, type JobName, type JobRequest, type JobResult } from '@embroidery/engine/jobs';
-import { runTask, type Progress } from '@embroidery/engine/lib';
-import { askModel } from './models';
+import { runTask, type AskModel, type Progress, type Task } from '@embroidery/engine/lib';
 
 const CLEAR_LINE = '\r\x1b[K';
 
@@ -9,10 +7,10 @@ function show(text: string): void {
 }
 
 /** Runs an engine job in this process, showing its steps when stderr is a terminal. */
-export async function runJob<Name extends JobName>(name: Name, request: JobRequest<Name>): Promise<JobResult<Name>> {
+export async function runJob<Result>(job: Task<Result>, askModel?: AskModel): Promise<Result> {
   const onProgress = ({ step, fraction }: Progress): void => show(`${step} ${Math.round(fraction * 100)}%`);
   try {
-    return await runTask(startJob(name, request), { onProgress, askModel, pause: () => Promise.resolve() });
+    return await runTask(job, { onProgress, askModel, pause: () => Promise.resolve() });
   } finally {
     show('');
   }

@@ -1,6 +1,7 @@
 import {
   CENTRED,
   DEFAULT_FABRIC,
+  placePattern,
   sewSettings,
   type Artwork,
   type EdgeKind,
@@ -8,6 +9,7 @@ import {
   type Recipe,
   type ThreadSet,
 } from '@embroidery/engine/design';
+import { sew } from '@embroidery/engine/jobs';
 import { DEFAULT_THREAD_SET, hiddenRow, hiddenWarning } from '@embroidery/engine/spools';
 import { runJob } from './run-job';
 import { writeDesign } from './write-design';
@@ -29,8 +31,8 @@ export async function sewDesign(artwork: Artwork, recipe: Recipe, options: SewOp
   const edge = options.edge && { kind: options.edge };
   const design = { fabric, clothRgb: options.cloth, threadSet: options.chart ?? DEFAULT_THREAD_SET };
   const settings = sewSettings(design, { recipe, edits: [], pose, edge });
-  const { pattern, rows, notes } = await runJob('sew', { artwork, settings });
-  await writeDesign([{ pattern, position: pose }], output);
+  const { pattern, rows, notes } = await runJob(sew({ artwork, settings }));
+  await writeDesign(placePattern(pattern, pose), output);
   for (const { message } of notes) console.error(`note: ${message}`);
   const hidden = options.cloth && hiddenRow({ rows, pattern }, options.cloth, edge);
   if (hidden) console.error(`note: ${hiddenWarning(hidden)}`);

@@ -12,6 +12,7 @@ import {
   type Alignment,
   type TextRecipe,
 } from '@embroidery/engine/design';
+import { digitizeText } from '@embroidery/engine/jobs';
 import { checkFontSize } from '@embroidery/engine/text';
 import { Command, Option } from 'commander';
 import { clothOption, edgeOption, fabricOption, numberBetween, outputOption } from './options';
@@ -48,10 +49,10 @@ function recipeOf(text: string, fontId: string, options: TextOptions): TextRecip
   };
 }
 
-async function digitizeText(text: string, options: TextOptions): Promise<void> {
+async function sewText(text: string, options: TextOptions): Promise<void> {
   const fontPath = options.font ?? createRequire(import.meta.url).resolve(DEFAULT_FONT);
   const recipe = recipeOf(text, fontPath, options);
-  const { artwork } = await runJob('digitize', { font: await readInput(fontPath, checkFontSize), recipe });
+  const artwork = await runJob(digitizeText({ font: await readInput(fontPath, checkFontSize), recipe }));
   await sewDesign(artwork, recipe, options);
 }
 
@@ -88,4 +89,4 @@ export const textCommand = new Command('text')
   .addOption(fabricOption())
   .addOption(clothOption())
   .addOption(edgeOption())
-  .action(digitizeText);
+  .action(sewText);

@@ -1,7 +1,8 @@
 import { rename, rm, writeFile } from 'node:fs/promises';
 import { parse } from 'node:path';
-import type { PlacedPattern } from '@embroidery/engine/design';
+import type { Pattern } from '@embroidery/engine/design';
 import { formatOfFileName, MACHINE_FORMATS, type MachineFormat } from '@embroidery/engine/formats';
+import { write } from '@embroidery/engine/jobs';
 import { InputError } from '@embroidery/engine/lib';
 import { fileError } from './file-error';
 import { runJob } from './run-job';
@@ -13,9 +14,9 @@ export function outputFormat(outputPath: string): MachineFormat {
 }
 
 /** Writes the design centred, with any companion files, and prints Export's warnings. A failure leaves no file behind. */
-export async function writeDesign(elements: PlacedPattern[], outputPath: string): Promise<void> {
+export async function writeDesign(pattern: Pattern, outputPath: string): Promise<void> {
   const { name, ext } = parse(outputPath);
-  const { files, warnings, notes } = await runJob('write', { elements, format: outputFormat(outputPath), name });
+  const { files, warnings, notes } = await runJob(write({ pattern, format: outputFormat(outputPath), name }));
   const paths = files.map(({ extension }, index) =>
     index === 0 ? outputPath : `${outputPath.slice(0, -ext.length)}.${extension}`,
   );

@@ -1,5 +1,6 @@
 // Bundles the `stitch` command with the engine. That takes a fraction of the time of loading its TypeScript.
 import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
@@ -9,9 +10,19 @@ const RUNTIME_FILES = ['ort-wasm-simd-threaded.mjs', 'ort-wasm-simd-threaded.was
 
 const resolve = (name) => fileURLToPath(import.meta.resolve(name));
 
+/** Each command is a bundle of its own, with only the part of the engine that it calls. */
+const commandsApart = {
+  name: 'commands-apart',
+  setup: ({ onResolve }) =>
+    onResolve({ filter: /^\.\/\w+-command$/ }, ({ path }) => ({ path: `${path}.mjs`, external: true })),
+};
+
 const { outputFiles } = await build({
-  entryPoints: ['cli/main.ts'],
+  entryPoints: [{ in: 'cli/main.ts', out: 'stitch' }, 'cli/*-command.ts'],
   bundle: true,
+  plugins: [commandsApart],
+  outdir: FOLDER,
+  outExtension: { '.js': '.mjs' },
   write: false,
   format: 'esm',
   // The same builds of the libraries as the app gets: fontkit's build for Node reads data files from its own folder.
@@ -19,7 +30,6 @@ const { outputFiles } = await build({
   alias: { 'onnxruntime-web': resolve('onnxruntime-web') },
   // Besides Node's own, these are the dependencies in cli/package.json.
   external: ['node:*', 'module', '@napi-rs/canvas', 'canvaskit-wasm', 'commander'],
-  banner: { js: '#!/usr/bin/env node' },
 });
 
 /** Renamed into place, because several commands may start at once. */
@@ -31,4 +41,4 @@ function write(name, bytes, mode) {
 
 mkdirSync(FOLDER, { recursive: true });
 for (const name of RUNTIME_FILES) write(name, readFileSync(resolve(`onnxruntime-web/${name}`)));
-write('stitch.mjs', outputFiles[0].contents, 0o755);
+for (const { path, contents } of outputFiles) write(basename(path), contents, 0o755);

@@ -83,7 +83,7 @@ test('in every bundled hoop the exported file, moved by the offset shown, is the
     const pose = pushedToEdge(extent, fitted(extent, angleDeg, hoop), hoop, wayDeg);
     const elements = [{ pattern: sewn(artwork, { scalePct: pose.scalePct, fabric }).pattern, position: pose }];
     const drawn = finish(JOBS.compose({ elements })).pattern;
-    const { files, offsetMm } = finish(JOBS.write({ elements, format, name: 'Test', hoop }));
+    const { files, offsetMm } = finish(JOBS.write({ pattern: drawn, format, name: 'Test', hoop }));
     const read = finish(JOBS.read({ bytes: files[0].bytes, fileName: `test.${files[0].extension}` })).artwork.stitches;
 
     // What a machine that centres the file shows, once the user has moved it by the offset.

@@ -1,4 +1,3 @@
-import { CENTRED } from '@embroidery/engine/design';
 import { unusedName, type MachineFormat } from '@embroidery/engine/formats';
 import type { JobResult } from '@embroidery/engine/jobs';
 import type { RunOptions } from '@embroidery/engine/lib';
@@ -19,8 +18,7 @@ export function writeDesign(
   format: MachineFormat,
   options?: RunOptions,
 ): Promise<JobResult<'write'>> {
-  const elements = [{ pattern: placed, position: CENTRED }];
-  return runJob('write', { elements, format, name: project.name, hoop: project.design.hoop }, options);
+  return runJob('write', { pattern: placed, format, name: project.name, hoop: project.design.hoop }, options);
 }
 
 async function machineFiles(request: ExportRequest, baseName: string): Promise<OutgoingFile[]> {

@@ -59,7 +59,7 @@ export async function openPreparation(projectId: string): Promise<Preparation> {
     if (artwork && isSameData(recipe, finishedRecipe)) return { artwork, cutOut };
     if (recipe.kind === 'file') throw new Error('An opened embroidery file needs no preparing.');
     return recipe.kind === 'text'
-      ? runJob('digitize', { font: source, recipe }, options)
+      ? { artwork: await runJob('digitizeText', { font: source, recipe }, options) }
       : picture!.digitize(recipe, options);
   }
 

@@ -55,10 +55,10 @@ test('Home lists every saved project', async () => {
 test.each(SAVED)(
   'the version $version $name opens with its own stitches, exports and resizes',
   async ({ id, name, version, stitchCount, threads }) => {
-    const { project, elements } = await openStitched(id);
+    const { project, elements, placed } = await openStitched(id);
     const { pattern } = elements[0];
     expect([pattern.x.length, pattern.threads.map(({ rgb }) => rgb)]).toEqual([stitchCount, threads]);
-    const { files } = await runJob('write', { elements, format: 'DST', name: project.name });
+    const { files } = await runJob('write', { pattern: placed, format: 'DST', name: project.name });
     expect(files[0].bytes.length).toBeGreaterThan(3 * stitchCount);
 
     await scaleTo(id, 150);

@@ -101,8 +101,8 @@ describe('a patch', () => {
   });
 
   it.each(MACHINE_FORMATS)('stops twice in %s, though one spool sews it all', (format) => {
-    const elements = [{ pattern: sew(solid, { edge }).pattern, position: CENTRED }];
-    const [{ bytes, extension }] = finish(startJob('write', { elements, format, name: 'patch' })).files;
+    const { pattern } = sew(solid, { edge });
+    const [{ bytes, extension }] = finish(startJob('write', { pattern, format, name: 'patch' })).files;
     const { artwork } = finish(startJob('read', { bytes, fileName: `patch.${extension}` }));
     expect(colourBlocks(artwork.stitches)).toHaveLength(3);
   });
