@@ -104,20 +104,22 @@ function findFlat(sides: ReturnType<typeof borderSides>): Backdrop | undefined {
 
 /**
  * Whether a colour is the field of a flag or label, which bands run across from edge to edge. A logo that is cropped
- * tight only touches the edges, and white is ground in any case.
+ * tight only touches the edges. White is ground, unless a cross quarters it.
  */
 function isField(picture: Picture, { light }: Backdrop): boolean {
-  if (Math.min(...light) >= LEAST_WHITE) return false;
   const [outer, inner] = [INSET_SHARE, BLEED_INSET_SHARE].map((insetShare) =>
-    borderSides(picture, insetShare).map(({ colours, stepPx }) => ({
-      bleedPx: stepPx * colours.filter((colour) => channelGap(colour, light) > 4 * FLAT_TOLERANCE).length,
-      sidePx: stepPx * colours.length,
-    })),
+    borderSides(picture, insetShare).map(({ colours, stepPx }) => {
+      const isArt = colours.map((colour) => channelGap(colour, light) > 4 * FLAT_TOLERANCE);
+      const count = isArt.filter(Boolean).length;
+      const isOneBand = !isArt[0] && isArt.lastIndexOf(true) - isArt.indexOf(true) < count;
+      return { bleedPx: stepPx * count, sidePx: stepPx * colours.length, isOneBand };
+    }),
   );
   const bleeds = outer.map(
     ({ bleedPx, sidePx }, side) =>
       bleedPx >= LEAST_BLEED_SHARE * sidePx && Math.abs(bleedPx - inner[side].bleedPx) <= BLEED_SLACK_SHARE * sidePx,
   );
+  if (Math.min(...light) >= LEAST_WHITE) return outer.every(({ isOneBand }, side) => isOneBand && bleeds[side]);
   return (bleeds[0] && bleeds[2]) || (bleeds[1] && bleeds[3]);
 }
 

@@ -1,7 +1,9 @@
+import { findComponents, paintComponents } from '../../lib/raster/components';
 import type { Grid, Mask } from '../../lib/raster/grid';
 import { maskAbove } from '../../lib/raster/threshold';
 import { inBands, type Task } from '../../lib/tasks/task';
 import type { Backdrop } from './find-backdrop';
+import { nestingOf } from './nesting';
 
 /** Gaps up to these are backdrop: anywhere in a clean picture, anywhere in a compressed one, and near its edges. */
 const CLEAN_GAP = 4;
@@ -75,6 +77,33 @@ function addPalePixels(
   }
 }
 
+/**
+ * A pale field is cut up by the lines on it into holes that are too narrow to have a heart. Blur can tint a small hole
+ * too, so those count only in a piece that has a broad one.
+ */
+function* addPaleHoles({ values }: Grid<Uint8Array>, tolerance: number, mask: Mask): Task<void> {
+  const found = yield* findComponents(mask);
+  const { components, runs } = found;
+  const [palePx, broadPx] = [0, 1].map(() => new Int32Array(components.length));
+  runs.owners.forEach((owner, run) => {
+    const lengthPx = runs.starts[run + 1] - runs.starts[run];
+    if (values[runs.starts[run] + (lengthPx >> 1)] <= tolerance) return;
+    palePx[owner] += lengthPx;
+    if (lengthPx >= 2 * CELL_PX) broadPx[owner] += lengthPx;
+  });
+  yield;
+  const { around } = nestingOf(found);
+  const isMostly = (areasPx: Int32Array, id: number): boolean =>
+    !components[id].value && around[id] >= 0 && areasPx[id] > components[id].areaPx / 2;
+  const fielded = new Set(around.filter((_, id) => isMostly(broadPx, id)));
+  const isSubject: number[] = [];
+  components.forEach(({ value }, id) => {
+    if (value && isSubject[around[id]]) fielded.add(id);
+    isSubject.push(value || Number(isMostly(palePx, id) && fielded.has(around[id])));
+  });
+  yield* paintComponents(found, isSubject, mask.values);
+}
+
 /** The pixels whose colour is not the backdrop's. In a noisy picture a faint colour counts only where it is widespread. */
 export function* subjectMask(gaps: Grid<Uint8Array>, { noise }: Backdrop): Task<Mask> {
   if (2 * noise <= CLEAN_GAP && !isCompressed(gaps)) return yield* maskAbove(gaps, CLEAN_GAP);
@@ -88,6 +117,7 @@ export function* subjectMask(gaps: Grid<Uint8Array>, { noise }: Backdrop): Task<
     });
   yield* eachRow((row) => markPaleCells(gaps, tolerance, pale, row));
   yield* eachRow((row) => markNearPale(pale, near.values, row));
+  if (near.values.includes(1)) yield* addPaleHoles(gaps, tolerance, mask);
   yield* eachRow((row) => addPalePixels(gaps, tolerance, near, row, mask.values));
   return mask;
 }

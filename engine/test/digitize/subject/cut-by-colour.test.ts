@@ -176,6 +176,20 @@ describe('by colour', () => {
     expect(overlap(cutScene(RED, layers), () => true)).toBe(1);
   });
 
+  test('a white flag keeps its field round a cross, and a white ground goes round a single band', () => {
+    const band = [box(0, 85, 240, 115), RED];
+    expect(overlap(cutScene(WHITE, [band, [box(70, 0, 100, 200), RED]]), () => true)).toBe(1);
+    expect(overlap(cutScene(WHITE, [band]), band[0])).toBeGreaterThan(0.98);
+  });
+
+  test('a white field on a pale, noisy ground is kept between the lines on it too', () => {
+    const lines = [20, 32, 44].map((radius) => [ring(120, 100, radius, radius + 5), RED]);
+    const badge = scene([225, 225, 225], [[disc(120, 100, 95), RED], [disc(120, 100, 90), WHITE], ...lines]);
+    const { picture } = cut(withNoise(badge, 4));
+    expect([28, 40].map((radius) => isSubject(picture, 120 + radius, 100))).toEqual([true, true]);
+    expect(overlap(picture, disc(120, 100, 95))).toBeGreaterThan(0.98);
+  });
+
   test('a disc that touches the edges does not make a flag of its ground', () => {
     const shape = disc(100, 100, 100);
     expect(overlap(cut(scene(RED, [[shape, WHITE]], { width: 200 })).picture, shape)).toBeGreaterThan(0.98);
