@@ -13,6 +13,9 @@ import { trueColourThread } from './true-colour';
 /** The strip along a Part's edge in which its colour is not seen as an even area. */
 const EDGE_STRIP_MM = 0.25;
 const NARROW_EVEN_SHARE = 0.85;
+/** The strip across a border in which the eye compares its two sides. A hairline counts for a few times its area. */
+const CONTRAST_STRIP_MM = 2.7;
+const MOST_EDGE_AREAS = 3;
 const LINE = { leastLengthMm: 6, leastWidthMm: 0.4, mostWidthMm: 2.5, leastSlenderness: 7 };
 /** A band of a gradient has another shade on each side. A line has this much of its border on one. */
 const LEAST_GROUND_SHARE = 0.75;
@@ -42,12 +45,14 @@ function* matchColours(
       for (const contact of own) borderByColour(contact, parts, sharedMm);
       const ownMm2 = sumOf(own.map(({ areaMm2 }) => areaMm2));
       const evenMm2 = sumOf(own.map(({ areaMm2, borderMm }) => Math.max(0, areaMm2 - EDGE_STRIP_MM * borderMm)));
+      const borderMm = sumOf(own.map((contact) => contact.borderMm));
       return {
         rgb,
         share: ownMm2 / totalMm2,
         isNarrow: evenMm2 < NARROW_EVEN_SHARE * ownMm2,
         isShading: !allDistinct && parts.some((part) => part.rgb === rgb && part.isShading),
-        borderMm: sumOf(own.map(({ borderMm }) => borderMm)),
+        edgeShare: allDistinct ? 0 : Math.min(MOST_EDGE_AREAS * ownMm2, CONTRAST_STRIP_MM * borderMm) / totalMm2,
+        borderMm,
         sharedMm,
       };
     })

@@ -12,6 +12,8 @@ export interface DesignColour extends WantedColour {
   isShading?: boolean;
   /** It lies mostly in lines and outlines. */
   isNarrow?: boolean;
+  /** The share of the design that lies along its borders, where its contrast with its neighbours is seen. */
+  edgeShare?: number;
 }
 
 /** The share of one colour's border that it has with another, by their indices. */
@@ -26,6 +28,7 @@ const DISTINCT_FLAT = 6;
 const DISTINCT_BANDS = 24;
 /** Bands closer than this share a spool at no cost. */
 const SAME_BAND = 10;
+const CLOSE_COLOURS = 14;
 const ALIKE_SPOOLS = 6;
 /** For each unit of difference that is lost where two colours meet, and where they lie apart or are bands. */
 const MERGING_COST = { meeting: 2.5, apart: 0.5 };
@@ -39,6 +42,12 @@ const REVERSED_HUES_COST = 1.5;
 /** A line this much lighter or darker than its ground, in CIELAB, should keep this share of the contrast. */
 const LEAST_LINE_CONTRAST = 20;
 const KEPT_CONTRAST_SHARE = 0.6;
+/** Shapes are read by the step in lightness at their borders. This is for losing or doubling all of those steps. */
+const LOST_CONTRAST_COST = 40;
+/** In CIELAB. A smaller step hardly shows in thread. */
+const FAINTEST_CONTRAST = 8;
+/** Even black thread is this light. */
+const SHEEN_LIGHTNESS = 10;
 
 /**
  * A spool for each colour, commonest first. Each keeps its hue family, and within that, colours that meet and differ
@@ -52,14 +61,25 @@ export function* matchSpools(
   const choices = yield* mapInTurns(colours, (colour) => {
     const ranked = rankSpools(colour, offered);
     const shortlist = ranked.slice(0, ranked[0].isExact ? 1 : CHOICES_PER_COLOUR + LAST_RESORTS);
-    return shortlist.map((choice) => ({ ...choice, cost: weightOf(colour) * choice.cost }));
+    return shortlist.map((choice) => ({
+      ...choice,
+      cost: weightOf(colour) * choice.cost + toneCost(colour, inFamily(choice, ranked)),
+    }));
   });
   const looks = colours.map(({ rgb }) => describeColour(labOfHex(rgb)));
   const gaps = yield* mapInTurns(looks, (one) => looks.map((other) => designGap(one, other)));
   const meetings = colours.map((_, i) =>
     colours.map((__, j) => Math.min(1, Math.max(borderShare(i, j), borderShare(j, i)) / MEETING_SHARE)),
   );
-  const clash: Clash = (i, mine, j, theirs) => {
+  const edgeShares = colours.map(({ edgeShare: own = 0 }, i) =>
+    colours.map(({ edgeShare: other = 0 }, j) => (own * borderShare(i, j) + other * borderShare(j, i)) / 2),
+  );
+  // Close colours are left to the rules below: two threads for the shades of a texture would make blotches.
+  const lostContrast: Clash = (i, mine, j, theirs) =>
+    gaps[i][j] < CLOSE_COLOURS
+      ? 0
+      : edgeShares[i][j] * mismatch(looks[i].lab[0] - looks[j].lab[0], mine.lab[0] - theirs.lab[0]);
+  const confusion: Clash = (i, mine, j, theirs) => {
     const gap = gaps[i][j];
     const minor = colours[i].share < colours[j].share ? colours[i] : colours[j];
     const areFlat = !colours[i].isShading && !colours[j].isShading;
@@ -87,7 +107,27 @@ export function* matchSpools(
     const excess = areFlat ? 0 : spoolGap - 2 * gap;
     return weightOf(minor) * ((isReversed ? reversal : 0) + 0.5 * Math.max(0, excess));
   };
+  const clash: Clash = (i, mine, j, theirs) =>
+    confusion(i, mine, j, theirs) +
+    LOST_CONTRAST_COST * lostContrast(i, inFamily(mine, choices[i]), j, inFamily(theirs, choices[j]));
   return (yield* cheapestChoices(choices, clash)).map(({ thread }) => thread);
+}
+
+/** Lightness is no reason to leave a family, so a spool outside it is credited with that of the best within. */
+function inFamily(choice: RankedSpool, [best]: RankedSpool[]): RankedSpool {
+  return choice.drift > best.drift ? best : choice;
+}
+
+/** Where a chart has a gap, a broad area is better a little too light than nearly black. */
+function toneCost({ rgb, share, edgeShare }: DesignColour, { lab }: RankedSpool): number {
+  if (edgeShare === undefined) return 0;
+  return LOST_CONTRAST_COST * share * mismatch(labOfHex(rgb)[0] + SHEEN_LIGHTNESS, lab[0] + SHEEN_LIGHTNESS);
+}
+
+/** From 0 where two steps in lightness are equal, through 1 where one is nothing, to 2 where they are opposed. */
+function mismatch(wanted: number, got: number): number {
+  const error = wanted - got;
+  return (error * error) / (wanted * wanted + got * got + FAINTEST_CONTRAST * FAINTEST_CONTRAST);
 }
 
 /** The eye gives small areas more than their share. */

@@ -90,3 +90,8 @@ test('a wall of small stones in two greys becomes one plain area, and keeps its 
   const { parts: shapes } = trace(paint(420, (x, y) => (Math.hypot(x - 210, y - 210) < 15 ? BLACK : wall(x, y)), 1));
   expect(shapes).toHaveLength(2);
 });
+
+test('gold lettering on cream takes the spool that keeps it readable', () => {
+  const picture = paint(420, (x, y) => rgbOfHex(y > 120 && y < 300 && x % 20 < 7 ? '#bd945b' : '#e5dcd3'), 1);
+  expect(threadNames(trace(picture))).toContain('Light Brown');
+});
