@@ -5,7 +5,7 @@ import { distanceBetween } from '../../lib/geometry/point';
 import { rootOf } from '../../lib/raster/components';
 import { quantile } from '../../lib/raster/quantile';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { rgbGap } from '../picture/pixels';
+import { medianColour, rgbGap, shareOf } from '../picture/pixels';
 import { BARE } from '../trace/label-map';
 import { borderPx, meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from './patchwork';
 
@@ -14,6 +14,8 @@ const LARGEST_LETTER_MM = 16;
 /** A letter is made of strokes, at most this share of its size wide, and has this share of its border on one ground. */
 const WIDEST_STROKE_SHARE = 0.36;
 const LEAST_GROUND_SHARE = 0.88;
+/** A narrower ground is a web of outlines, and what lies in it are its cells, such as feathers. */
+const LEAST_GROUND_STROKES = 0.8;
 /** Neighbours in a row differ at most this many times in size, and lie at most this many sizes apart. */
 const MOST_SIZE_RATIO = 2.2;
 const MOST_PITCH_SIZES = 2.3;
@@ -23,14 +25,18 @@ const LEAST_LETTERS = 3;
 /** A broader letter, or one further in RGB from all the others, has a colour of its own. */
 const WIDEST_TIPPED_MM = 2;
 const MOST_TIPPED_GAP = 55;
+/** So has a word: its letters mostly lie next to each other, and differ this much in RGB from the rest. */
+const OWN_WORD = { leastShare: 0.75, leastGap: 30 };
 const MOST_LETTERS = 600;
 /** Satin is a millimetre wide at least, which would close the counters of anything smaller and thinner than these. */
 const SATIN_FROM = [
-  { heightMm: 3.8, strokeMm: 0.38 },
+  { heightMm: 3.8, strokeMm: 0.42 },
   { heightMm: 3.2, strokeMm: 0.6 },
   { heightMm: 0, strokeMm: 0.8 },
 ];
 const SURELY_SATIN_MM = 1.5;
+/** A mark whose border is no longer than this many times its box's has no counter or bay to keep open. */
+const PLAIN_BORDER_BOXES = 1.05;
 
 interface Letter {
   patch: Patch;
@@ -50,9 +56,10 @@ function letterOf(patch: Patch, pxPerMm: number): Letter[] {
   );
   const isOnGround =
     lengthPx + countersPx >= LEAST_GROUND_SHARE * borderPx(patch) && longestSide(ground.bounds) > 3 * sizePx;
-  return isOnGround && meanWidthPx(patch) <= Math.max(2, WIDEST_STROKE_SHARE * sizePx)
-    ? [{ patch, ground, sizePx }]
-    : [];
+  if (!isOnGround) return [];
+  const strokePx = meanWidthPx(patch);
+  const isCell = ground.label !== BARE && meanWidthPx(ground) < LEAST_GROUND_STROKES * strokePx;
+  return !isCell && strokePx <= Math.max(2, WIDEST_STROKE_SHARE * sizePx) ? [{ patch, ground, sizePx }] : [];
 }
 
 function followEachOther(one: Letter, other: Letter, inks: Rgb[]): boolean {
@@ -82,6 +89,19 @@ export function* findRows(patchwork: Patchwork, inks: Rgb[]): Task<Patch[][]> {
   return rows.filter((row) => row.length >= LEAST_LETTERS);
 }
 
+function isOwnWord(row: Patch[], label: number, mainColours: Rgb[]): boolean {
+  const letters = row.filter((patch) => patch.label === label);
+  if (letters.length < LEAST_LETTERS) return false;
+  if (rgbGap(medianColour(letters.map(meanColour)), medianColour(mainColours)) < OWN_WORD.leastGap) return false;
+  const followsItsLike = (letter: Patch): boolean => {
+    const gapsPx = row.map((other) =>
+      other === letter ? Infinity : distanceBetween(centreOf(letter.bounds), centreOf(other.bounds)),
+    );
+    return row[gapsPx.indexOf(Math.min(...gapsPx))].label === label;
+  };
+  return shareOf(letters, followsItsLike) >= OWN_WORD.leastShare;
+}
+
 /** Blur and compression tip a word's letters to different inks. All take the one that most of the word has. */
 export function unifyRows(patchwork: Patchwork, rows: Patch[][]): void {
   for (const row of rows) {
@@ -89,12 +109,19 @@ export function unifyRows(patchwork: Patchwork, rows: Patch[][]): void {
       row.reduce((sum, other) => sum + (other.label === label ? other.areaPx : 0), 0);
     const { label } = row.reduce((one, other) => (areaOf(other) > areaOf(one) ? other : one));
     const colours = row.filter((patch) => patch.label === label).map(meanColour);
+    const words = [...new Set(row.map((patch) => patch.label))].filter((other) => isOwnWord(row, other, colours));
     for (const patch of row) {
+      if (words.includes(patch.label)) continue;
       if (patch.host || patch.label === label || meanWidthPx(patch) > WIDEST_TIPPED_MM * patchwork.pxPerMm) continue;
       if (colours.some((colour) => rgbGap(colour, meanColour(patch)) < MOST_TIPPED_GAP))
         relabel(patchwork, patch, label);
     }
   }
+}
+
+function borderBoxes(patch: Patch): number {
+  const { minX, minY, maxX, maxY } = patch.bounds;
+  return borderPx(patch) / (2 * (maxX - minX + maxY - minY));
 }
 
 /** One stitch for all of a row, so that no letter is bolder than the next: a line along their middles, or satin. */
@@ -105,6 +132,6 @@ export function stitchOfRow(row: Patch[], pxPerMm: number): StitchType | undefin
       row.map(({ bounds }) => longestSide(bounds)),
       0.85,
     ) / pxPerMm;
-  if (strokeMm >= SURELY_SATIN_MM) return undefined;
+  if (strokeMm >= SURELY_SATIN_MM || quantile(row.map(borderBoxes), 0.75) < PLAIN_BORDER_BOXES) return undefined;
   return SATIN_FROM.some((least) => heightMm >= least.heightMm && strokeMm >= least.strokeMm) ? 'satin' : 'outline';
 }

@@ -10,8 +10,8 @@ const FAINTEST_EDGE = 17;
 const SOFT_SHARE_OF_INKS = 0.55;
 const SOFT_SHARE_OF_BORDER = 0.6;
 /** A shade is sewn apart from the rest of its shape only from this area, and this depth from its soft seams. */
-const LEAST_SHADE_MM2 = 24;
-const LEAST_SHADE_DEPTH_MM = 1.1;
+const LEAST_SHADE_MM2 = 16;
+const LEAST_SHADE_DEPTH_MM = 0.9;
 const FADING_SOFT_SHARE = 0.6;
 /** The tiniest go first, so that the flecks of one shade can join up before it is judged. */
 const ROUNDS = [0.02, 0.1, 0.3, 0.6, 1, 1];

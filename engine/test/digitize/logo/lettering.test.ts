@@ -121,3 +121,16 @@ describe('what is left out', () => {
     ).toEqual([15, 5]);
   });
 });
+
+test('a line of letters in a second blue keeps it', () => {
+  const [name, tagline] = [word(30, 40, 36, 7), word(60, 110, 28, 6)];
+  const picture = paint(420, (x, y) => (name(x, y) ? [14, 80, 150] : tagline(x, y) ? [14, 35, 124] : WHITE));
+  const parts = sewnParts(trace(picture, { removeBackground: true }));
+  const rings = parts.filter((part) => part.rings.length > 1);
+  expect(rings.map(({ rgb }) => rgbOfHex(rgb)[1] < 55)).toEqual([...Array(4).fill(false), ...Array(4).fill(true)]);
+});
+
+test('a row of plain ticks is not taken for lettering', () => {
+  const picture = paint(800, (x, y) => (y > 300 || (y > 100 && y < 119 && x % 20 < 6) ? BLACK : false));
+  expect(new Set(sewnParts(trace(picture)).map(({ stitchType }) => stitchType))).toEqual(new Set([undefined]));
+});
