@@ -255,3 +255,16 @@ describe('awkward outlines', () => {
     );
   });
 });
+
+it('finds strokes in a web whose cells touch at their corners', () => {
+  const cell = (x: number, tipY: number, baseY: number) => Float32Array.of(x, tipY, x + 2, baseY, x - 2, baseY);
+  const cells = [4, 9, 14, 19, 24].flatMap((x) => [cell(x, 4, 1), cell(x, 4, 7)]);
+  const { wide, networks } = finish(splitByWidth([Float32Array.of(1, 0, 27, 0, 27, 8, 1, 8), ...cells], LOGO));
+  expect([wide.length, networks.length]).toEqual([0, 1]);
+});
+
+it("keeps a logo's thin satin near its own weight", () => {
+  const holes = holesOf(drawn(0.35, [0, 0, 20, 0]), { ...LOGO, source: 'lettering', keepsWeight: true });
+  const heights = holes.filter(({ x }) => x > 2 && x < 18).map(({ y }) => Math.abs(y));
+  expect(2 * Math.max(...heights)).toBeCloseTo(0.8, 1);
+});

@@ -25,6 +25,8 @@ export const FILL_UNDERLAY: Record<Fabric, Underlay> = {
 };
 
 const EDGE_RUN = { stitchMm: 3, toleranceMm: 0.15 };
+/** The edge run lies this much further out than the open rows, where it hides the cloth between the top rows' turns. */
+const EDGE_RUN_OUTSET_MM = 0.2;
 const OPEN_ROWS = { stitchMm: 4, toleranceMm: 0.3 };
 const EDGE_STEP_MM = 1;
 /** A ring with fewer usable steps than this is too small to need holding down. */
@@ -146,7 +148,7 @@ function* addOpenRows(holes: number[], map: RowMap, area: number[][], turnRad: n
 /** Adds a run just inside each ring, then the open rows, going on from the last of `holes`. The rings are oriented. */
 export function* addUnderlay(holes: number[], map: RowMap, rings: Ring[], underlay: Underlay): Task<void> {
   const { turnsRad, rowPitchMm, insetMm } = underlay;
-  yield* addEdgeRuns(holes, map, rings, insetMm);
+  yield* addEdgeRuns(holes, map, rings, insetMm - EDGE_RUN_OUTSET_MM);
   const inset = yield* mapInTurns(rings, (ring) => offsetRing(ring, () => -insetMm));
   for (const turnRad of turnsRad) yield* addOpenRows(holes, map, inset, turnRad, rowPitchMm);
 }

@@ -1,4 +1,5 @@
 import { signedRingArea, type Ring } from '../../lib/geometry/rings';
+import { sumOf } from '../../lib/sum';
 import type { EdgePoint } from './stroke-network';
 
 const CORNER_TURN_RAD = 0.6;
@@ -55,31 +56,41 @@ function cornerOf(turnRad: number): Vertex['corner'] {
   return turnRad > 0 ? 'inner' : 'outer';
 }
 
-function sampleRing(points: number[], wantedStepMm: number, vertices: Vertex[]): void {
+export interface Sampling {
+  stepMm: number;
+  /** Every point of the ring stays, so that no side can cut across a wall that lies close to it. */
+  keepsPoints?: boolean;
+}
+
+function sampleRing(points: number[], sampling: Sampling, vertices: Vertex[]): void {
   const { lengths, turns } = measureSides(points);
   const count = lengths.length;
-  const stepMm = Math.min(wantedStepMm, lengths.reduce((sum, length) => sum + length) / LEAST_STEPS_ROUND_A_RING);
-  const corners = turns.flatMap((turn, i) => (cornerOf(turn) ? [i] : []));
-  if (corners.length === 0) corners.push(0);
+  const stepMm = Math.min(sampling.stepMm, sumOf(lengths) / LEAST_STEPS_ROUND_A_RING);
+  const stops: number[] = [];
+  for (let i = 0; i < count; i++) if (sampling.keepsPoints || cornerOf(turns[i])) stops.push(i);
+  if (stops.length === 0) stops.push(0);
   const first = vertices.length;
-  corners.forEach((corner, n) => {
-    const end = n + 1 < corners.length ? corners[n + 1] : corners[0] + count;
+  stops.forEach((stop, n) => {
+    const end = n + 1 < stops.length ? stops[n + 1] : stops[0] + count;
     let stretchMm = 0;
-    for (let i = corner; i < end; i++) stretchMm += lengths[i % count];
+    for (let i = stop; i < end; i++) stretchMm += lengths[i % count];
     const steps = Math.max(1, Math.round(stretchMm / stepMm));
-    for (let step = 0, side = corner, alongMm = 0; step < steps; step++, alongMm += stretchMm / steps) {
+    for (let step = 0, side = stop, alongMm = 0; step < steps; step++, alongMm += stretchMm / steps) {
       while (alongMm > lengths[side % count]) alongMm -= lengths[side++ % count];
       const from = 2 * (side % count);
       const to = 2 * ((side + 1) % count);
       const dx = (points[to] - points[from]) / lengths[from / 2];
       const dy = (points[to + 1] - points[from + 1]) / lengths[from / 2];
       const nudgeMm = NUDGE_MM * (0.5 + ((vertices.length * vertices.length * Math.SQRT2) % 1));
+      // A bend's point moves into the bend, away from whatever touches its tip.
+      const onMm = alongMm + (step === 0 ? nudgeMm * Math.sin(Math.abs(turns[stop]) / 2) : 0);
+      const asideMm = step === 0 ? nudgeMm * Math.cos(turns[stop] / 2) * (turns[stop] > 0 ? -1 : 1) : nudgeMm;
       vertices.push({
-        x: points[from] + dx * alongMm + dy * nudgeMm,
-        y: points[from + 1] + dy * alongMm - dx * nudgeMm,
+        x: points[from] + dx * onMm + dy * asideMm,
+        y: points[from + 1] + dy * onMm - dx * asideMm,
         pullMm: 0,
         next: vertices.length + 1,
-        corner: step === 0 ? cornerOf(turns[corner]) : undefined,
+        corner: step === 0 ? cornerOf(turns[stop]) : undefined,
         tangentX: dx,
         tangentY: dy,
       });
@@ -90,9 +101,9 @@ function sampleRing(points: number[], wantedStepMm: number, vertices: Vertex[]):
 }
 
 /** Adds evenly spaced points round one of a shape's rings, with one on every corner. */
-export function sampleOutline(ring: Ring, options: { isHole: boolean; stepMm: number }, vertices: Vertex[]): void {
-  const points = woundPoints(ring, options.isHole);
-  if (points.length >= 6) sampleRing(points, options.stepMm, vertices);
+export function sampleOutline(ring: Ring, isHole: boolean, sampling: Sampling, vertices: Vertex[]): void {
+  const points = woundPoints(ring, isHole);
+  if (points.length >= 6) sampleRing(points, sampling, vertices);
 }
 
 /** A vertex halfway along the side from one to the next. */

@@ -31,13 +31,11 @@ function isPinhole(ring: Ring): boolean {
   return Math.abs(signedRingArea(ring)) < PINHOLE_MM2 && meanWidthMm([ring]) < PINHOLE_MEAN_WIDTH_MM;
 }
 
-function meshOf(rings: Ring[], { source }: StrokeStyle, finerBy = 1): Task<Mesh | undefined> {
+function* meshOf(rings: Ring[], { source }: StrokeStyle): Task<Mesh | undefined> {
   const finestMm = source === 'lettering' ? FINEST_LETTER_STEP_MM : FINEST_STEP_MM;
   const stepMm = Math.max(finestMm, Math.min(COARSEST_STEP_MM, meanWidthMm(rings) / STEPS_PER_WIDTH || 0));
-  return triangulate(
-    rings.filter((ring, i) => i === 0 || !isPinhole(ring)),
-    stepMm / finerBy,
-  );
+  const kept = rings.filter((ring, i) => i === 0 || !isPinhole(ring));
+  return (yield* triangulate(kept, { stepMm })) ?? (yield* triangulate(kept, { stepMm, keepsPoints: true }));
 }
 
 function spineOf(strokes: Stroke[]): Float32Array {
@@ -99,7 +97,7 @@ export function* splitByWidth(rings: Ring[], style: StrokeStyle): Task<WidthSpli
   if (mesh) return yield* splitMesh(mesh, rings, style);
   const split: WidthSplit = { wide: [], networks: [] };
   for (const piece of untangled(rings)) {
-    const pieceMesh = yield* meshOf(piece, style, 2);
+    const pieceMesh = yield* meshOf(piece, style);
     const { wide, networks } = pieceMesh ? yield* splitMesh(pieceMesh, piece, style) : { wide: [piece], networks: [] };
     split.wide.push(...wide);
     split.networks.push(...networks);

@@ -5,18 +5,18 @@ import type { Station, Stroke, StrokeStyle } from './stroke-network';
 
 type Kind = Station['kind'];
 
-/** The usual widths from which a network is sewn as bean stitch and as satin. Letters are always satin. */
-const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number; hairline: number }> = {
-  lettering: { bean: 0, satin: 0, hairline: 0 },
-  logo: { bean: 0.3, satin: 0.55, hairline: 0.3 },
-  writing: { bean: 0.3, satin: 0.62, hairline: 0.5 },
-  drawing: { bean: 0.3, satin: 0.62, hairline: 0.5 },
-};
-/**
- * A line that keeps changing its stitch looks patched, so a stretch differs from its network only when it is far off:
- * a hairline among satins, or a blot among lines.
- */
 const BLOT_MM = 1.25;
+/**
+ * The usual widths from which a network is sewn as bean stitch and as satin. Letters are always satin. A line that keeps
+ * changing its stitch looks patched, so a stretch differs from its network only as a hairline among satins, or as a
+ * swelling among lines.
+ */
+const LIMITS_MM: Record<StrokeStyle['source'], { bean: number; satin: number; hairline: number; swelling: number }> = {
+  lettering: { bean: 0, satin: 0, hairline: 0, swelling: 0 },
+  logo: { bean: 0.3, satin: 0.55, hairline: 0.3, swelling: 0.6 },
+  writing: { bean: 0.3, satin: 0.62, hairline: 0.5, swelling: BLOT_MM },
+  drawing: { bean: 0.3, satin: 0.62, hairline: 0.5, swelling: BLOT_MM },
+};
 const WIDEST_LINE_MM = 1.7;
 /** A line this wide with more blots than this, as in handwriting, is satin throughout. */
 const BLOTTED_LINE_MM = 0.55;
@@ -76,7 +76,7 @@ export function* chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle)
   const usualMm = medianWidthMm(sampled);
   const blotShare = sampled.filter(({ widthMm }) => widthMm >= BLOT_MM).length / sampled.length;
   const isSatin = usualMm >= limits.satin || (usualMm >= BLOTTED_LINE_MM && blotShare > MOST_BLOT_SHARE);
-  const satinFromMm = isSatin ? limits.hairline : BLOT_MM;
+  const satinFromMm = isSatin ? limits.hairline : limits.swelling;
   const lineKind: Kind = usualMm >= limits.bean || fabric === 'towel' ? 'bean' : 'run';
   for (const [index, stroke] of strokes.entries()) {
     if (index % 64 === 0) yield;

@@ -3,7 +3,7 @@ import { ringBounds, type Ring } from '../../lib/geometry/rings';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { Delaunay, FRAME_POINTS } from './delaunay';
 import { flood, Zone, type Mesh } from './mesh';
-import { midwayVertex, sampleOutline, type Vertex } from './sample-outline';
+import { midwayVertex, sampleOutline, type Sampling, type Vertex } from './sample-outline';
 
 const POINTS_PER_CHUNK = 800;
 const TRIANGLES_PER_CHUNK = 5000;
@@ -106,12 +106,13 @@ function measureCircles({ vertices, starts, centreX, centreY, radiusMm }: Mesh, 
 }
 
 /** Meshes a shape whose outer ring comes first. Gives nothing if its rings cross, or enclose nothing. */
-export function* triangulate(rings: Ring[], stepMm: number): Task<Mesh | undefined> {
+export function* triangulate(rings: Ring[], sampling: Sampling): Task<Mesh | undefined> {
+  const { stepMm } = sampling;
   const vertices = frameVertices(rings);
   let ringCount = 0;
   for (const [i, ring] of rings.entries()) {
     const before = vertices.length;
-    sampleOutline(ring, { isHole: i > 0, stepMm }, vertices);
+    sampleOutline(ring, i > 0, sampling, vertices);
     if (vertices.length > before) ringCount++;
     yield;
   }

@@ -169,5 +169,8 @@ export function* orderBlocks(pieces: Piece[], borders: Border[], lightness: numb
   yield;
   const once = arrange(blocksByThread(pieces), gains);
   yield;
-  return joinSameThreads(raiseOverlays(arrange(raiseBuriedStrokes(once, gains), gains), pieces, borders));
+  const settled = (blocks: Block[]): Block[] => joinSameThreads(raiseOverlays(blocks, pieces, borders));
+  const raised = settled(arrange(raiseBuriedStrokes(once, gains), gains));
+  // Overlays may have used up the spare blocks already.
+  return raised.length > once.length + spareBlocks(once.length) ? settled(once) : raised;
 }
