@@ -1,4 +1,4 @@
-import { PatternBuilder } from '@embroidery/engine/design';
+import { Command, type Pattern } from '@embroidery/engine/design';
 import type { Task } from '@embroidery/engine/lib';
 import type { LiveStitches } from './draw-stitches';
 import { makeLiveStitches } from './stitch-art';
@@ -6,11 +6,16 @@ import { makeLiveStitches } from './stitch-art';
 /** Half of an ordinary design, so that the cloth shows at its usual scale. */
 const REACH_UNITS = 500;
 
-/** A stitch that is not sewn yet. It shows nothing, but has the GPU compile all that real ones need. */
+/** One stitch: drawing it has the GPU compile all that a real pattern needs. */
+export const ONE_STITCH: Pattern = {
+  x: Int32Array.of(0, REACH_UNITS),
+  y: Int32Array.of(0, REACH_UNITS),
+  commands: Uint8Array.of(Command.ColourChange, Command.Stitch),
+  threads: [{ rgb: '#000000', name: '', code: '', brand: '' }],
+  blockThreads: [0],
+};
+
+/** That stitch before it is sewn, so that nothing shows. */
 export function* blankStitches(): Task<LiveStitches> {
-  const builder = new PatternBuilder();
-  builder.hole(0, 0);
-  builder.hole(REACH_UNITS, REACH_UNITS);
-  const pattern = builder.build([{ rgb: '#000000', name: '', code: '', brand: '' }]);
-  return { ...(yield* makeLiveStitches(pattern, 'thread')), holeCount: 1 };
+  return { ...(yield* makeLiveStitches(ONE_STITCH, 'thread')), holeCount: 1 };
 }

@@ -33,16 +33,18 @@ function fillWithShader(canvas: SkCanvas, shader: SkShader): void {
 
 const tiles = new Map<Fabric, SkShader>();
 
-function weaveTile(fabric: Fabric): SkShader {
+export function weaveTile(fabric: Fabric): SkShader {
+  const woven = tiles.get(fabric);
+  if (woven) return woven;
   const weave = compiledShader(weaveShader(fabric)).makeShader([TILE_PX]);
   const image = drawOffscreen(TILE_PX, TILE_PX, (canvas) => fillWithShader(canvas, weave));
-  return image.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.Linear);
+  const tile = image.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.Linear);
+  tiles.set(fabric, tile);
+  return tile;
 }
 
 export function makeCloth(fabric: Fabric, rgb: string): Cloth {
-  const tile = tiles.get(fabric) ?? weaveTile(fabric);
-  tiles.set(fabric, tile);
-  return { effect: compiledShader(CLOTH_SHADER), tile, colour: shaderColour(rgb) };
+  return { effect: compiledShader(CLOTH_SHADER), tile: weaveTile(fabric), colour: shaderColour(rgb) };
 }
 
 /** Covers a canvas whose units are millimetres. */

@@ -1,18 +1,15 @@
 import type { Fabric, Pattern } from '@embroidery/engine/design';
 import { runTask, type Point, type RunOptions } from '@embroidery/engine/lib';
-import { Canvas, createPicture, Image, Picture, type SkImage, type SkSize } from '@shopify/react-native-skia';
+import { createPicture, type SkCanvas, type SkImage, type SkSize } from '@shopify/react-native-skia';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import { useJob } from '@/hooks/use-job';
 import { blankStitches } from './blank-stitches';
 import { makeCloth } from './cloth';
 import { defaultClothColour } from './cloth-colours';
-import { SHADER_COLOUR_SPACE } from './colour-space';
-import { drawSample, fittedPointsPerMm } from './draw-sample';
+import { drawFaintly, drawSample, fittedPointsPerMm } from './draw-sample';
+import { PictureCanvas } from './picture-canvas';
 import { makeLiveStitches } from './stitch-art';
-
-const WAITING_MARGIN_POINTS = 24;
-const WAITING_OPACITY = 0.6;
 
 /** The pattern's origin lies in the middle. */
 export interface PreviewFrame extends SkSize {
@@ -52,6 +49,8 @@ export function StitchPreview({
       [pattern],
     ),
   );
+  const isBare = !drawn?.pattern;
+  const laidImage = isBare ? waitingImage : undefined;
   const shown = useMemo(() => {
     if (!drawn || size.width === 0 || size.height === 0) return undefined;
     const { stitches } = drawn;
@@ -63,12 +62,12 @@ export function StitchPreview({
       clothRgb,
     };
     const cloth = makeCloth(fabric, clothRgb);
-    return {
-      frame,
-      picture: createPicture((canvas) => drawSample(canvas, stitches, cloth, frame, frame.pointsPerMm), size),
+    const draw = (canvas: SkCanvas): void => {
+      drawSample(canvas, stitches, cloth, frame, frame.pointsPerMm);
+      if (laidImage) drawFaintly(canvas, laidImage, size);
     };
-  }, [drawn, size, fabric, chosenRgb, reachMm]);
-  const isBare = !drawn?.pattern;
+    return { frame, picture: createPicture(draw, size) };
+  }, [drawn, size, fabric, chosenRgb, reachMm, laidImage]);
 
   return (
     <View
@@ -82,19 +81,7 @@ export function StitchPreview({
         aria-busy={isBare || drawn?.pattern !== pattern}
         style={StyleSheet.absoluteFill}
       >
-        <Canvas colorSpace={SHADER_COLOUR_SPACE} style={StyleSheet.absoluteFill}>
-          {shown && <Picture picture={shown.picture} />}
-          {isBare && waitingImage && (
-            <Image
-              image={waitingImage}
-              x={WAITING_MARGIN_POINTS}
-              y={WAITING_MARGIN_POINTS}
-              width={size.width - 2 * WAITING_MARGIN_POINTS}
-              height={size.height - 2 * WAITING_MARGIN_POINTS}
-              opacity={WAITING_OPACITY}
-            />
-          )}
-        </Canvas>
+        <PictureCanvas picture={shown?.picture} />
       </View>
       {shown && !isBare && children?.(shown.frame)}
       {status === 'failed' && <Text className="text-muted">The preview could not be drawn</Text>}

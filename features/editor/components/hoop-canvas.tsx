@@ -1,12 +1,13 @@
 import { allFit, groupBox } from '@embroidery/engine/design';
-import { Canvas, Picture, type SkSize } from '@shopify/react-native-skia';
+import type { SkSize } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
-import { SHADER_COLOUR_SPACE } from '@/components/stitches/colour-space';
+import { PictureCanvas } from '@/components/stitches/picture-canvas';
 import { Text } from '@/components/ui/text';
 import { formatCount } from '@/utils/format';
+import { setIfChanged } from '@/utils/set-if-changed';
 import { describePose } from '../describe-pose';
 import { heldGroup } from '../gestures/move-design';
 import { useCamera } from '../hooks/use-camera';
@@ -85,7 +86,7 @@ export function HoopCanvas({ size, roomHeight, showsNotice, correcting, sewnShar
   const isBusy = isStitching || status === 'drawing';
   // The pen's line stays until its stitches are there to take its place.
   useEffect(() => {
-    if (!isBusy) live.stroke.set([]);
+    if (!isBusy) setIfChanged(live.stroke, []);
   }, [isBusy, live, restCount]);
 
   const where = allFit(boxes, hoop) ? 'inside' : 'outside';
@@ -101,9 +102,7 @@ export function HoopCanvas({ size, roomHeight, showsNotice, correcting, sewnShar
           accessibilityHint="Move, turn and resize it with the fields below"
           style={StyleSheet.absoluteFill}
         >
-          <Canvas colorSpace={SHADER_COLOUR_SPACE} style={size}>
-            <Picture picture={picture} />
-          </Canvas>
+          <PictureCanvas picture={picture} />
         </View>
       </GestureDetector>
       {hasTools && (

@@ -1,6 +1,7 @@
 import type { SkRect } from '@shopify/react-native-skia';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { isSameData } from '@/utils/same-data';
 import { restingCamera, sceneReachMm, type Subject } from '../framing';
 import { MOST_POINTS_PER_MM, type CameraLimits } from '../gestures/move-view';
 import type { Camera, ViewMode } from '../types';
@@ -34,7 +35,9 @@ export function useCamera(subject: Subject, mode: ViewMode, window: SkRect, isCl
 
   const camera = useSharedValue(resting);
   useEffect(() => {
-    camera.set(withTiming({ xMm, yMm, pointsPerMm, screenX, screenY }, GLIDE));
+    const wanted = { xMm, yMm, pointsPerMm, screenX, screenY };
+    // A glide to where it already is would still draw every frame. Setting it ends a glide that is under way.
+    camera.set(isSameData(camera.get(), wanted) ? wanted : withTiming(wanted, GLIDE));
     // `own` is here so that a pinch too small to keep also glides back.
   }, [camera, xMm, yMm, pointsPerMm, screenX, screenY, own]);
 

@@ -1,6 +1,7 @@
 import type { Pose } from '@embroidery/engine/design';
 import { useEffect, useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { setIfChanged } from '@/utils/set-if-changed';
 import type { Handle, Point, Poses, Stitched, Tilt } from '../types';
 
 const FIRST_TILT: Tilt = { x: 0, y: -10 };
@@ -33,8 +34,8 @@ export function useLiveFrame(
   const restingText = JSON.stringify({ pose: selectionPose, poses: resting });
   useEffect(() => {
     const saved = JSON.parse(restingText) as { pose: Pose; poses: Poses };
-    pose.set(saved.pose);
-    poses.set(saved.poses);
+    setIfChanged(pose, saved.pose);
+    setIfChanged(poses, saved.poses);
   }, [pose, poses, restingText, restCount]);
   useEffect(() => handle.set(restingHandle ?? null), [handle, restingHandle]);
   return useMemo(() => ({ pose, poses, tilt, handle, stroke }), [pose, poses, tilt, handle, stroke]);

@@ -69,7 +69,7 @@ export function PreviewCanvas({
     previewing,
   } = choosing;
   const hasPicture = picture !== undefined && recipe.kind === 'picture';
-  const waitingImage = usePictureImage(preview ? undefined : picture?.source);
+  const waitingImage = usePictureImage(picture?.source);
   const reachMm = useMemo(() => {
     if (leftOut.length === 0) return undefined;
     const { minX, minY, maxX, maxY } = joinBounds(leftOut.map(({ outlineMm }) => ringBounds(outlineMm![0])));

@@ -1,5 +1,6 @@
 import { isSvgFile, type ZippedDesign } from '@embroidery/engine/formats';
 import { useEffect, useRef, useState } from 'react';
+import { warmEditor, warmPreview } from '@/components/stitches/warm-drawing';
 import { showNotice } from '@/components/ui/toast';
 import type { SourceType } from '@/constants/routes';
 import { useIsSignedIn } from '@/features/account/hooks/use-account';
@@ -45,6 +46,7 @@ export function useStart(addTo?: string): Start {
 
   async function fromPicture(): Promise<void> {
     warmModels();
+    warmPreview(useSewingDefaults.getState().fabric);
     const picked = await pickPicture();
     if (picked.status === 'refused') setProblem({ kind: 'photos-refused' });
     if (picked.status !== 'picked') return;
@@ -58,6 +60,7 @@ export function useStart(addTo?: string): Start {
   }
 
   async function fromFile(incomingUrl?: string): Promise<void> {
+    warmEditor();
     const documents = incomingUrl ? [incomingDocument(incomingUrl)] : await pickDocuments({ multiple: true });
     const file = documents.length > 0 ? await chooseMachineFile(documents, askWhich) : undefined;
     if (!file) return;
