@@ -7,7 +7,7 @@ import { makeLiveStitches } from './stitch-art';
 const REACH_UNITS = 500;
 
 /** One stitch: drawing it has the GPU compile all that a real pattern needs. */
-export const ONE_STITCH: Pattern = {
+const ONE_STITCH: Pattern = {
   x: Int32Array.of(0, REACH_UNITS),
   y: Int32Array.of(0, REACH_UNITS),
   commands: Uint8Array.of(Command.ColourChange, Command.Stitch),

@@ -14,6 +14,8 @@ import { compiledShader, drawOffscreen } from './offscreen';
 import { shaderColour } from './stitch-mesh';
 
 const TILE_PX = 768;
+/** The keyboard or the picker comes first. */
+const ARRIVAL_MS = 700;
 
 export interface Cloth {
   effect: SkRuntimeEffect;
@@ -33,7 +35,7 @@ function fillWithShader(canvas: SkCanvas, shader: SkShader): void {
 
 const tiles = new Map<Fabric, SkShader>();
 
-export function weaveTile(fabric: Fabric): SkShader {
+function weaveTile(fabric: Fabric): SkShader {
   const woven = tiles.get(fabric);
   if (woven) return woven;
   const weave = compiledShader(weaveShader(fabric)).makeShader([TILE_PX]);
@@ -41,6 +43,11 @@ export function weaveTile(fabric: Fabric): SkShader {
   const tile = image.makeShaderOptions(TileMode.Repeat, TileMode.Repeat, FilterMode.Linear, MipmapMode.Linear);
   tiles.set(fabric, tile);
   return tile;
+}
+
+/** Weaves it while the user picks or types. A failure shows when the preview meets it too. */
+export function warmCloth(fabric: Fabric): void {
+  new Promise((resume) => setTimeout(resume, ARRIVAL_MS)).then(() => weaveTile(fabric)).catch(() => undefined);
 }
 
 export function makeCloth(fabric: Fabric, rgb: string): Cloth {

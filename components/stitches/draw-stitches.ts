@@ -13,6 +13,8 @@ import type { Light } from './light';
 import type { StitchBatch } from './stitch-mesh';
 
 export const SHADOW_REACH_MM = 0.55;
+/** Up to this many, a phone's GPU draws every stitch anew for each frame. */
+export const MOST_LIVE_HOLES = 60_000;
 /** A snapshot may be enlarged this much before it looks soft. */
 const MOST_ENLARGEMENT = 1.3;
 
@@ -33,9 +35,9 @@ export interface LiveStitches {
   size: SizeMm;
 }
 
-/** With the snapshots that let it follow a finger. */
+/** With the snapshots that let it follow a finger, once they are taken. */
 export interface StitchArt extends LiveStitches {
-  snapshot: Snapshot;
+  snapshot?: Snapshot;
   /** Only the thread look has one. */
   shadow?: Snapshot;
 }
@@ -89,7 +91,7 @@ export function drawStitches(canvas: SkCanvas, art: StitchArt, view: StitchView,
     drawSnapshot(canvas, art.shadow);
     canvas.restore();
   }
-  if (mayUseSnapshot && isWhole && view.pxPerMm <= art.snapshot.pxPerMm * MOST_ENLARGEMENT) {
+  if (mayUseSnapshot && isWhole && art.snapshot && view.pxPerMm <= art.snapshot.pxPerMm * MOST_ENLARGEMENT) {
     drawSnapshot(canvas, art.snapshot);
   } else {
     drawLiveStitches(canvas, art, view);

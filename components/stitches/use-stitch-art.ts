@@ -2,9 +2,12 @@ import type { Pattern } from '@embroidery/engine/design';
 import { CancelledError, runTask, type Task } from '@embroidery/engine/lib';
 import { useEffect, useRef, useState } from 'react';
 import { Dimensions } from 'react-native';
-import type { StitchArt } from './draw-stitches';
+import { MOST_LIVE_HOLES, type StitchArt } from './draw-stitches';
 import { OFFSCREEN_SIDE_PX } from './offscreen';
-import { makeStitchArt, type StitchLook } from './stitch-art';
+import { makeLiveStitches, makeStitchArt, type StitchLook } from './stitch-art';
+
+/** Reading a snapshot back holds up the screen's thread, so it waits until the change has been seen. */
+const SNAPSHOT_PAUSE_MS = 700;
 
 export interface Drawn<Source> {
   sources: Source[];
@@ -22,17 +25,26 @@ function snapshotSidePx(): number {
 function* drawAll<Source extends { pattern: Pattern }>(
   sources: Source[],
   look: StitchLook,
+  takesSnapshots: boolean,
   last?: Drawn<Source>,
 ): Task<Drawn<Source>> {
   const arts: StitchArt[] = [];
   for (const { pattern } of sources) {
-    const kept = last?.look === look && last.arts[last.sources.findIndex((other) => other.pattern === pattern)];
-    arts.push(kept || (yield* makeStitchArt(pattern, look, snapshotSidePx())));
+    const kept =
+      last?.look === look ? last.arts[last.sources.findIndex((other) => other.pattern === pattern)] : undefined;
+    if (kept?.snapshot) arts.push(kept);
+    else
+      arts.push(
+        yield* takesSnapshots ? makeStitchArt(pattern, look, snapshotSidePx()) : makeLiveStitches(pattern, look),
+      );
   }
   return { sources, look, arts };
 }
 
-/** Readies the patterns of memoized sources for drawing, in the background. Until that is done, the last ones stay. */
+/**
+ * Readies the patterns of memoized sources for drawing, in the background. Until that is done, the last ones stay.
+ * A plan that can be drawn live is shown at once, and its snapshots follow in a pause.
+ */
 export function useStitchArt<Source extends { pattern: Pattern }>(
   sources: Source[],
   look: StitchLook,
@@ -41,13 +53,22 @@ export function useStitchArt<Source extends { pattern: Pattern }>(
   const last = useRef<Drawn<Source>>(undefined);
   useEffect(() => {
     const controller = new AbortController();
-    runTask(drawAll(sources, look, last.current), { signal: controller.signal }).then(
-      (drawn) => setResult({ drawn: (last.current = drawn), hasFailed: false }),
-      (error) => {
-        if (!(error instanceof CancelledError)) setResult({ hasFailed: true });
-      },
-    );
-    return () => controller.abort();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const draw = (takesSnapshots: boolean): void =>
+      void runTask(drawAll(sources, look, takesSnapshots, last.current), { signal: controller.signal }).then(
+        (drawn) => {
+          setResult({ drawn: (last.current = drawn), hasFailed: false });
+          if (drawn.arts.some(({ snapshot }) => !snapshot)) timer = setTimeout(() => draw(true), SNAPSHOT_PAUSE_MS);
+        },
+        (error) => {
+          if (!(error instanceof CancelledError)) setResult({ hasFailed: true });
+        },
+      );
+    draw(look === 'thread' || sources.reduce((sum, { pattern }) => sum + pattern.x.length, 0) > MOST_LIVE_HOLES);
+    return () => {
+      controller.abort();
+      clearTimeout(timer);
+    };
   }, [sources, look]);
   return result;
 }

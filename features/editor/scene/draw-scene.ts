@@ -1,7 +1,7 @@
 import { designSizeMm, fitsHoop, tidyPose } from '@embroidery/engine/design';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { drawCloth } from '@/components/stitches/cloth';
-import { drawStitches } from '@/components/stitches/draw-stitches';
+import { drawStitches, MOST_LIVE_HOLES } from '@/components/stitches/draw-stitches';
 import { lightOnTurned, RESTING_LIGHT, type Light } from '@/components/stitches/light';
 import type { Tilt } from '../types';
 import { drawCorrections } from './draw-corrections';
@@ -10,8 +10,6 @@ import { inElement, withDashes, withPen } from './pens';
 import { lightOnTilted, projection } from './projection';
 import type { Frame, Scene, Travel } from './scene';
 
-/** Up to this many, the GPU lights every thread anew as the hoop tilts. Beyond it, only the cloth and shadows follow. */
-const MOST_RELIT_HOLES = 60_000;
 const NO_TILT: Tilt = { x: 0, y: 0 };
 
 function drawTravel(canvas: SkCanvas, { hoop }: Scene, travel: Travel, pointMm: number): void {
@@ -26,7 +24,8 @@ function drawTravel(canvas: SkCanvas, { hoop }: Scene, travel: Travel, pointMm: 
 function drawLayers(canvas: SkCanvas, scene: Scene, { poses, camera, sewnShare }: Frame, light: Light): void {
   'worklet';
   const holeCount = scene.layers.reduce((sum, { art }) => sum + art.holeCount, 0);
-  const mayUseSnapshots = !scene.cloth || holeCount > MOST_RELIT_HOLES;
+  // In 3D the sheen follows the tilt. With more stitches, only the cloth and shadows do.
+  const mayUseSnapshots = !scene.cloth || holeCount > MOST_LIVE_HOLES;
   let holesLeft = Math.round(sewnShare * holeCount);
   for (const { elementId, art, scalePct, travel } of scene.layers) {
     const holesSewn = Math.max(0, holesLeft);

@@ -1,7 +1,7 @@
 import type { RunOptions } from '@embroidery/engine/lib';
 import type { TextPreview } from '@embroidery/engine/text';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { warmPreview } from '@/components/stitches/warm-drawing';
+import { warmCloth } from '@/components/stitches/cloth';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
 import { discardDraft } from '@/features/projects/drafts';
 import { useAction } from '@/hooks/use-action';
@@ -39,7 +39,7 @@ export function useTextEntry(opened: TextEntry): TextEditing {
     [recipe, font],
   );
   const previewing = useJob(preview);
-  useEffect(() => warmPreview(useSewingDefaults.getState().fabric), []);
+  useEffect(() => warmCloth(useSewingDefaults.getState().fabric), []);
 
   const leaving = useAction(async () => {
     // A tap can come before the preview of the last key, and text that cannot be set must leave no draft.

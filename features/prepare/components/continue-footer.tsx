@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { warmEditor } from '@/components/stitches/warm-drawing';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { useIsPaid } from '@/features/account/hooks/use-account';
@@ -33,7 +32,6 @@ export function ContinueFooter({ preparation, preview, onPaying }: Props): React
   const keep = useAction(async () => {
     if (!preview) return;
     onPaying(true);
-    warmEditor();
     const payment = await keepDesign(preparation, preview).finally(() => onPaying(false));
     if (!payment.paid) return setRefusal(payment);
     if (!navigation.isFocused()) return;

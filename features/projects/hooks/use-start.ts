@@ -1,6 +1,6 @@
 import { isSvgFile, type ZippedDesign } from '@embroidery/engine/formats';
 import { useEffect, useRef, useState } from 'react';
-import { warmEditor, warmPreview } from '@/components/stitches/warm-drawing';
+import { warmCloth } from '@/components/stitches/cloth';
 import { showNotice } from '@/components/ui/toast';
 import type { SourceType } from '@/constants/routes';
 import { useIsSignedIn } from '@/features/account/hooks/use-account';
@@ -46,7 +46,7 @@ export function useStart(addTo?: string): Start {
 
   async function fromPicture(): Promise<void> {
     warmModels();
-    warmPreview(useSewingDefaults.getState().fabric);
+    warmCloth(useSewingDefaults.getState().fabric);
     const picked = await pickPicture();
     if (picked.status === 'refused') setProblem({ kind: 'photos-refused' });
     if (picked.status !== 'picked') return;
@@ -60,7 +60,6 @@ export function useStart(addTo?: string): Start {
   }
 
   async function fromFile(incomingUrl?: string): Promise<void> {
-    warmEditor();
     const documents = incomingUrl ? [incomingDocument(incomingUrl)] : await pickDocuments({ multiple: true });
     const file = documents.length > 0 ? await chooseMachineFile(documents, askWhich) : undefined;
     if (!file) return;
