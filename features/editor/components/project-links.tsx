@@ -10,6 +10,7 @@ import { machineOf } from '@/features/projects/design';
 import { reopenElement } from '@/features/projects/drafts';
 import { useAction } from '@/hooks/use-action';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDraftGuard } from '../hooks/use-draft-guard';
 import { useEditor } from '../stores/session-context';
 
 const PREPARE_DETAILS = { picture: 'Size, background and style', text: 'Wording, font, bend and spacing' };
@@ -27,6 +28,7 @@ export function ProjectLinks({ element, onCorrect }: Props): ReactElement {
   const prepare = useAction(() =>
     reopenElement(projectId, element!.id).then(() => navigation.navigate('Prepare', { projectId })),
   );
+  const reopening = useDraftGuard(prepare.run);
   return (
     <View>
       <Row
@@ -40,7 +42,7 @@ export function ProjectLinks({ element, onCorrect }: Props): ReactElement {
           icon={WandSparkles}
           label="Back to Prepare"
           detail={PREPARE_DETAILS[element.recipe.kind]}
-          onPress={prepare.run}
+          onPress={reopening.start}
         />
       )}
       <Row
@@ -49,6 +51,7 @@ export function ProjectLinks({ element, onCorrect }: Props): ReactElement {
         detail={describeChoice(machineOf(project))}
         onPress={() => navigation.navigate('Machine', { projectId })}
       />
+      {reopening.question}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { useSewingDefaults } from '@/features/machines/stores/sewing-defaults';
+import { reopenElement } from '@/features/projects/drafts';
 import { openAttachment, openProject } from '@/features/projects/repository';
 import { cornerArtwork } from '@/test/designs';
 import { saveElement } from '@/test/projects';
@@ -74,6 +75,18 @@ test('lettering that scaling makes too small for the fabric gets a warning', asy
   expect(screen.getByText(/ 5 mm/)).toBeTruthy();
   await press(/Back to Prepare/);
   await waitFor(() => expect(mockNavigation.navigate).toHaveBeenCalledWith('Prepare', { projectId: id }));
+});
+
+test.each([
+  ['Add', 'Start'],
+  [/Back to Prepare/, 'Prepare'],
+])('%s asks before it can replace a change that waits in Prepare', async (name, route) => {
+  const { id, session } = await open({ ...cornerArtwork(30, 8), source: 'lettering', capHeightMm: 8 });
+  await act(async () => session.getState().adopt(await reopenElement(id, 'first')));
+  await press(name);
+  expect(mockNavigation.navigate).not.toHaveBeenCalled();
+  await press('Go on anyway');
+  await waitFor(() => expect(mockNavigation.navigate).toHaveBeenCalledWith(route, expect.anything()));
 });
 
 test('the fields move one Element or the whole, and an angle past a full turn is that direction', async () => {

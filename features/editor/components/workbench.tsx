@@ -12,6 +12,7 @@ import { machineOf } from '@/features/projects/design';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsWide } from '@/hooks/use-is-wide';
 import { useCorrecting } from '../hooks/use-correcting';
+import { useDraftGuard } from '../hooks/use-draft-guard';
 import { useEdit, useEditor } from '../stores/session-context';
 import { CanvasNotice } from './canvas-notice';
 import { CorrectionControls, CorrectionFooter } from './correction-controls';
@@ -53,10 +54,12 @@ function HistoryButtons(): ReactElement {
 function Footer(): ReactElement {
   const navigation = useAppNavigation();
   const addTo = useEditor((state) => state.project.id);
+  const adding = useDraftGuard(() => navigation.navigate('Start', { addTo }));
   return (
     <View className="flex-row gap-2">
-      <Button variant="soft" icon={Plus} label="Add" onPress={() => navigation.navigate('Start', { addTo })} />
+      <Button variant="soft" icon={Plus} label="Add" onPress={adding.start} />
       <ExportButton />
+      {adding.question}
     </View>
   );
 }

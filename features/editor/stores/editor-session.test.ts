@@ -1,9 +1,10 @@
 import { importedArtwork, patternBounds } from '@embroidery/engine/design';
+import { waitFor } from '@testing-library/react-native';
 import { openStitched } from '@/features/projects/design';
 import { openAttachment, openProject } from '@/features/projects/repository';
 import { refreshThumbnail } from '@/features/projects/thumbnails';
 import { cornerArtwork } from '@/test/designs';
-import { disk } from '@/test/phone-disk';
+import { disk, File } from '@/test/phone-disk';
 import { saveElement, sewn } from '@/test/projects';
 import { openEditorSession } from '../hooks/use-editor-session';
 
@@ -41,6 +42,24 @@ test('after a burst of changes, Export gets the stitches of the last one', async
   expect(await settle()).toBe(true);
   expect(await savedStitches(id)).toEqual(sewn(ARTWORK, { scalePct: 150, fabric: 'knit' }));
   expect((await openStitched(id)).placed).toEqual(state().composed.pattern);
+});
+
+test('it is busy until a change is on the disk, however slow that is', async () => {
+  const { state, move, settle } = await start();
+  await settle();
+  let letThrough;
+  const slowDisk = new Promise((resolve) => (letThrough = resolve));
+  const { move: rename } = File.prototype;
+  jest.spyOn(File.prototype, 'move').mockImplementationOnce(async function (destination) {
+    await slowDisk;
+    return rename.call(this, destination);
+  });
+  move({ xMm: 7 });
+  await waitFor(() => expect(state().composed.edit).toBe(state().history.present));
+  expect(state().isBusy).toBe(true);
+  letThrough();
+  await settle();
+  expect(state().isBusy).toBe(false);
 });
 
 test('waiting for Export tells when the design was changed meanwhile', async () => {
