@@ -126,7 +126,7 @@ export function* dropSpecks(patchwork: Patchwork, colours: Colours, letters: Set
     const isVisible = visibility(patch, host, patchwork, colours) >= strictness;
     const leastLoneMm2 = host.label === BARE ? LEAST_LONE_ISLAND_MM2 : LEAST_LONE_INLAY_MM2;
     const isSlight = strictness >= 1 && areaPx < Math.max(LEAST_LONE_PIXELS, leastLoneMm2 * pxPerMm ** 2);
-    const isLone = isVisible && isSlight && !hasCompany(patchwork, patch, colours);
+    const isLone = isVisible && isSlight && !letters.has(patch) && !hasCompany(patchwork, patch, colours);
     if (isVisible && !isLone && !(strictness >= 1 && isFringe(patch, patchwork, colours))) return;
     const isBold = colours.contrasts[label][host.label] >= BOLD_CONTRAST && patch.seams.size === 1;
     if (isBold && label !== BARE) specks.push({ rgb: colours.rgbs[label], bounds, areaPx, isLone });

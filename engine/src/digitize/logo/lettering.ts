@@ -35,6 +35,8 @@ const SATIN_FROM = [
   { heightMm: 0, strokeMm: 0.8 },
 ];
 const SURELY_SATIN_MM = 1.5;
+/** One line would not cover a broader mark, such as the bold name above a tagline. */
+const WIDEST_LINE_LETTER_MM = 0.95;
 /** A mark whose border is no longer than this many times its box's has no counter or bay to keep open. */
 const PLAIN_BORDER_BOXES = 1.05;
 
@@ -125,7 +127,7 @@ function borderBoxes(patch: Patch): number {
 }
 
 /** One stitch for all of a row, so that no letter is bolder than the next: a line along their middles, or satin. */
-export function stitchOfRow(row: Patch[], pxPerMm: number): StitchType | undefined {
+function stitchOfRow(row: Patch[], pxPerMm: number): StitchType | undefined {
   const strokeMm = quantile(row.map(meanWidthPx), 0.5) / pxPerMm;
   const heightMm =
     quantile(
@@ -134,4 +136,13 @@ export function stitchOfRow(row: Patch[], pxPerMm: number): StitchType | undefin
     ) / pxPerMm;
   if (strokeMm >= SURELY_SATIN_MM || quantile(row.map(borderBoxes), 0.75) < PLAIN_BORDER_BOXES) return undefined;
   return SATIN_FROM.some((least) => heightMm >= least.heightMm && strokeMm >= least.strokeMm) ? 'satin' : 'outline';
+}
+
+/** The letters of a row that are given a stitch. */
+export function stitchedLetters(row: Patch[], pxPerMm: number): { letter: Patch; stitchType: StitchType }[] {
+  const stitchType = stitchOfRow(row, pxPerMm);
+  if (!stitchType) return [];
+  return row
+    .filter((letter) => stitchType === 'satin' || meanWidthPx(letter) <= WIDEST_LINE_LETTER_MM * pxPerMm)
+    .map((letter) => ({ letter, stitchType }));
 }

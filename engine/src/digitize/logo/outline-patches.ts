@@ -9,7 +9,7 @@ import { BARE } from '../trace/label-map';
 import { outlineRegions } from '../trace/outline-regions';
 import type { Speck } from './drop-specks';
 import { enlargeLabels } from './enlarge-labels';
-import { stitchOfRow } from './lettering';
+import { stitchedLetters } from './lettering';
 import { paintPatches } from './patchwork';
 import type { TracedPatches } from './trace-patches';
 
@@ -57,14 +57,11 @@ function frameRound(rings: Ring[], marginPx: number): Ring {
 
 /** Finds the stitch of the letter that has a label and about a box. */
 function letterStitches({ rows, patchwork }: TracedPatches): (label: number, box: Bounds) => StitchType | undefined {
-  const letters = rows.flatMap((row) => {
-    const stitchType = stitchOfRow(row, patchwork.pxPerMm);
-    return stitchType ? row.map(({ label, bounds }) => ({ label, bounds, stitchType })) : [];
-  });
+  const letters = rows.flatMap((row) => stitchedLetters(row, patchwork.pxPerMm));
   const sides = ['minX', 'minY', 'maxX', 'maxY'] as const;
   return (label, box) =>
     letters.find(
-      (letter) =>
+      ({ letter }) =>
         letter.label === label && sides.every((side) => Math.abs(letter.bounds[side] - box[side]) < SAME_BOX_PX),
     )?.stitchType;
 }

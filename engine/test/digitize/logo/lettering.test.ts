@@ -134,3 +134,11 @@ test('a row of plain ticks is not taken for lettering', () => {
   const picture = paint(800, (x, y) => (y > 300 || (y > 100 && y < 119 && x % 20 < 6) ? BLACK : false));
   expect(new Set(sewnParts(trace(picture)).map(({ stitchType }) => stitchType))).toEqual(new Set([undefined]));
 });
+
+test('a bold name right above a thin tagline is sewn solid, and the tagline keeps its slightest letters', () => {
+  const [name, tagline] = [word(100, 100, 44, 12, 3), word(100, 175, 24, 3, 22)];
+  const picture = paint(800, (x, y) => (y > 600 || name(x, y) || tagline(x, y) ? BLACK : false));
+  const types = sewnParts(trace(picture)).map(({ stitchType }) => stitchType);
+  expect(types.slice(1, 4)).toEqual([undefined, undefined, undefined]);
+  expect(types.filter((type) => type === 'outline')).toHaveLength(22);
+});
