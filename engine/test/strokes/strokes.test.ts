@@ -264,7 +264,7 @@ it('finds strokes in a web whose cells touch at their corners', () => {
 });
 
 it("keeps a logo's thin satin near its own weight", () => {
-  const holes = holesOf(drawn(0.35, [0, 0, 20, 0]), { ...LOGO, source: 'lettering', keepsWeight: true });
+  const holes = holesOf(drawn(0.35, [0, 0, 20, 0]), { ...LOGO, source: 'lettering', isLogo: true });
   const heights = holes.filter(({ x }) => x > 2 && x < 18).map(({ y }) => Math.abs(y));
   expect(2 * Math.max(...heights)).toBeCloseTo(0.8, 1);
 });

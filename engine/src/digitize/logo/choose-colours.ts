@@ -6,7 +6,7 @@ import { mapInTurns, type Task } from '../../lib/tasks/task';
 import { BARE } from '../trace/label-map';
 import { SAME_BLACK, SAME_FLAT_COLOUR } from './find-inks';
 import { joinAlike } from './join-colours';
-import { findFades, softSeams } from './merge-shades';
+import { eachSoftSeam, findFades } from './merge-shades';
 import { relabel, standing, type Patch, type Patchwork } from './patchwork';
 
 /** Without a count from the user. Each is a change of thread by hand on most machines. */
@@ -47,7 +47,8 @@ function surveyInk(own: Patch[], ink: PictureColour, rgbs: Rgb[], pxPerMm: numbe
   const lengthsPx = rgbs.map(() => 0);
   for (const { seams } of own) seams.forEach(({ lengthPx }, { label }) => (lengthsPx[label] += lengthPx));
   const borderPx = sumOf(lengthsPx);
-  const softPx = sumOf(own.flatMap((patch) => softSeams(patch, rgbs).map(([, { lengthPx }]) => lengthPx)));
+  let softPx = 0;
+  for (const patch of own) eachSoftSeam(patch, rgbs, (_, lengthPx) => (softPx += lengthPx));
   const isShading = softPx > SHADING_SOFT_SHARE * borderPx;
   const [red, green, blue] = [0, 1, 2].map((channel) =>
     Math.round(sumOf(own.map(({ colours }) => colours[channel])) / areaPx),

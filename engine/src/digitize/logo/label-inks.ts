@@ -96,7 +96,10 @@ export function* labelInks(picture: GroundedPicture, slopes: Slopes, inks: Lab[]
   yield* unmixCrests(values, picture, slopes, inks);
   const ends = values.slice();
   yield* inChunks(edgePixels.length, 4 * LISTED_PER_CHUNK, (start, end) => {
-    for (let i = start; i < end; i++) values[edgePixels[i]] = ends[edgePixels[i] + near[edgePixels[i]]];
+    for (let i = start; i < end; i++) {
+      const at = edgePixels[i];
+      values[at] = ends[at + near[at]];
+    }
   });
   const labels = { width, height, values };
   yield* inChunks(crestPixels.length, LISTED_PER_CHUNK, (start, end) => {

@@ -2,7 +2,7 @@ import type { Rgb } from '../../lib/colour/lab';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { rgbGap } from '../picture/pixels';
 import { BARE } from '../trace/label-map';
-import { meanColour, relabel, standing, type Patch, type Patchwork, type Seam } from './patchwork';
+import { meanColour, relabel, standing, type Patch, type Patchwork } from './patchwork';
 
 /** In RGB. A seam with a smaller step is no edge. */
 const FAINTEST_EDGE = 17;
@@ -16,44 +16,54 @@ const FADING_SOFT_SHARE = 0.6;
 /** The tiniest go first, so that the flecks of one shade can join up before it is judged. */
 const ROUNDS = [0.02, 0.1, 0.3, 0.6, 1, 1];
 
-/** The seams of a patch where the picture has no edge, only a gradient, noise or texture that tipped to another ink. */
-export function softSeams(patch: Patch, inks: Rgb[]): [Patch, Seam][] {
-  let [lengthPx, steps] = [0, 0];
-  patch.seams.forEach((seam) => {
-    lengthPx += seam.lengthPx;
-    steps += seam.steps;
+/** Visits the seams of a patch where the picture has no edge, only a gradient, noise or texture that tipped to another ink. */
+export function eachSoftSeam(patch: Patch, inks: Rgb[], visit: (other: Patch, lengthPx: number) => void): void {
+  let borderPx = 0;
+  let borderSteps = 0;
+  patch.seams.forEach(({ lengthPx, steps }) => {
+    borderPx += lengthPx;
+    borderSteps += steps;
   });
-  const soft: [Patch, Seam][] = [];
-  patch.seams.forEach((seam, other) => {
-    const step = seam.steps / seam.lengthPx;
-    const inkGap = rgbGap(inks[patch.label], inks[other.label]);
-    const isWeak = step < FAINTEST_EDGE || step < (SOFT_SHARE_OF_BORDER * steps) / lengthPx;
-    if (isWeak && step < SOFT_SHARE_OF_INKS * Math.max(inkGap, FAINTEST_EDGE)) soft.push([other, seam]);
+  const weakStep = Math.max(FAINTEST_EDGE, (SOFT_SHARE_OF_BORDER * borderSteps) / borderPx);
+  patch.seams.forEach(({ lengthPx, steps }, other) => {
+    const step = steps / lengthPx;
+    if (step >= weakStep) return;
+    if (step < SOFT_SHARE_OF_INKS * Math.max(rgbGap(inks[patch.label], inks[other.label]), FAINTEST_EDGE))
+      visit(other, lengthPx);
   });
-  return soft;
 }
 
 /** Of the inks that a patch was made from, the one that is least far from them all. */
-function middleInk({ inkAreasPx, label }: Patch, inks: Rgb[]): number {
-  let [middle, least] = [label, Infinity];
+function middleInk({ inkAreasPx, areaPx, label }: Patch, inks: Rgb[]): number {
+  if (!inkAreasPx || 2 * (inkAreasPx.get(label) ?? 0) > areaPx) return label;
+  let middle = label;
+  let least = Infinity;
   inkAreasPx.forEach((_, tried) => {
-    const error = inkAreasPx.reduce((sum, areaPx, other) => sum + areaPx * rgbGap(inks[tried], inks[other]), 0);
-    if (tried !== BARE && error < least) [middle, least] = [tried, error];
+    let error = 0;
+    inkAreasPx.forEach((partPx, other) => (error += partPx * rgbGap(inks[tried], inks[other])));
+    if (tried === BARE || error >= least) return;
+    middle = tried;
+    least = error;
   });
   return middle;
 }
 
 function mergeIfShade(patchwork: Patchwork, patch: Patch, inks: Rgb[], strictness: number): void {
   const { pxPerMm } = patchwork;
-  const soft = softSeams(patch, inks);
-  if (soft.length === 0) return;
-  const depthMm = patch.areaPx / soft.reduce((sum, [, { lengthPx }]) => sum + lengthPx, 0) / pxPerMm;
-  const isSmall = patch.areaPx < strictness * LEAST_SHADE_MM2 * pxPerMm ** 2;
-  if (!isSmall && depthMm >= strictness * LEAST_SHADE_DEPTH_MM) return;
   const colour = meanColour(patch);
-  const affinityOf = ([other, { lengthPx }]: [Patch, Seam]): number =>
-    Math.sqrt(lengthPx) / (FAINTEST_EDGE + rgbGap(colour, meanColour(other))) ** 2;
-  const [host] = soft.reduce((one, other) => (affinityOf(other) > affinityOf(one) ? other : one));
+  let host = patch;
+  let softPx = 0;
+  let best = 0;
+  eachSoftSeam(patch, inks, (other, lengthPx) => {
+    softPx += lengthPx;
+    const gap = FAINTEST_EDGE + rgbGap(colour, meanColour(other));
+    const affinity = Math.sqrt(lengthPx) / (gap * gap);
+    if (affinity <= best) return;
+    host = other;
+    best = affinity;
+  });
+  const isSmall = patch.areaPx < strictness * LEAST_SHADE_MM2 * pxPerMm * pxPerMm;
+  if (softPx === 0 || (!isSmall && patch.areaPx / softPx >= strictness * LEAST_SHADE_DEPTH_MM * pxPerMm)) return;
   const whole =
     host.areaPx >= patch.areaPx ? relabel(patchwork, patch, host.label) : relabel(patchwork, host, patch.label);
   if (whole.label === BARE) return;

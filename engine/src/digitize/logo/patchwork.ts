@@ -20,8 +20,9 @@ export interface Patch {
   bounds: Bounds;
   /** Its pure colours as the picture shows them, summed over its area. */
   colours: Rgb;
-  /** Its area by the label that each part first had. */
-  inkAreasPx: number[];
+  firstLabel: number;
+  /** Once others have joined it, its area by the label that each part first had. */
+  inkAreasPx?: Map<number, number>;
   seams: Map<Patch, Seam>;
   /** The patch that it became part of. */
   host?: Patch;
@@ -30,6 +31,8 @@ export interface Patch {
 export interface Patchwork {
   /** One for each component. The first is the margin, which stays. */
   patches: Patch[];
+  /** What `standing` last found. */
+  lastStanding: Patch[];
   found: Components;
   pxPerMm: number;
 }
@@ -53,12 +56,11 @@ function addSeam(one: Patch, other: Patch, lengthPx: number, steps: number): voi
 function measureRow({ patches, found }: Patchwork, words: Int32Array, near: Int16Array, y: number): void {
   const { width } = found;
   const { starts, firstOfRow, owners } = found.runs;
-  const stepBetween = (one: number, other: number): number =>
-    Math.sqrt(wordGapSquared(words[one + near[one]], words[other + near[other]]));
   const first = firstOfRow[y];
   let above = firstOfRow[y - 1];
   for (let run = first, end = firstOfRow[y + 1]; run < end; run++) {
-    const patch = patches[owners[run]];
+    const owner = owners[run];
+    const patch = patches[owner];
     const start = starts[run];
     const length = starts[run + 1] - start;
     const middle = start + (length >> 1);
@@ -67,13 +69,20 @@ function measureRow({ patches, found }: Patchwork, words: Int32Array, near: Int1
     colours[0] += length * (word & 255);
     colours[1] += length * ((word >> 8) & 255);
     colours[2] += length * ((word >> 16) & 255);
-    if (run > first) addSeam(patch, patches[owners[run - 1]], 1, stepBetween(start, start - 1));
+    if (run > first)
+      addSeam(
+        patch,
+        patches[owners[run - 1]],
+        1,
+        Math.sqrt(wordGapSquared(words[start + near[start]], words[start - 1 + near[start - 1]])),
+      );
     for (let at = start - width, last = at + length; at < last;) {
       const aboveEnd = starts[above + 1];
       const to = aboveEnd < last ? aboveEnd : last;
-      if (owners[above] !== owners[run]) {
+      if (owners[above] !== owner) {
         const sample = (at + to) >> 1;
-        addSeam(patch, patches[owners[above]], to - at, (to - at) * stepBetween(sample, sample + width));
+        const gap = wordGapSquared(words[sample + near[sample]], words[sample + width + near[sample + width]]);
+        addSeam(patch, patches[owners[above]], to - at, (to - at) * Math.sqrt(gap));
       }
       if (to === aboveEnd) above++;
       at = to;
@@ -88,12 +97,17 @@ export function* findPatches(
   pxPerMm: number,
 ): Task<Patchwork> {
   const found = yield* findComponents(labels);
-  const patches = found.components.map(({ value, areaPx, bounds }): Patch => {
-    const inkAreasPx: number[] = [];
-    inkAreasPx[value] = areaPx;
-    return { label: value, areaPx, bounds, colours: [0, 0, 0], inkAreasPx, seams: new Map() };
-  });
-  const patchwork = { patches, found, pxPerMm };
+  const patches = found.components.map(({ value, areaPx, bounds }): Patch => ({
+    label: value,
+    firstLabel: value,
+    areaPx,
+    bounds,
+    colours: [0, 0, 0],
+    seams: new Map(),
+    inkAreasPx: undefined,
+    host: undefined,
+  }));
+  const patchwork = { patches, lastStanding: patches.slice(1), found, pxPerMm };
   yield* inChunks(labels.height - 1, ROWS_PER_CHUNK, (top, bottom) => {
     for (let y = top; y < bottom; y++) measureRow(patchwork, words, near, y + 1);
   });
@@ -108,8 +122,16 @@ export function hostOf(patch: Patch): Patch {
 }
 
 /** The patches that are not part of another, smallest first, without the margin. */
-export function standing({ patches }: Patchwork): Patch[] {
-  return patches.filter(({ host }, index) => index > 0 && !host).sort((one, other) => one.areaPx - other.areaPx);
+export function standing(patchwork: Patchwork): Patch[] {
+  const left = patchwork.lastStanding.filter(({ host }) => !host);
+  const count = left.length;
+  // Sorting plain numbers needs no call for each comparison.
+  const keys = new Float64Array(count);
+  for (let i = 0; i < count; i++) keys[i] = left[i].areaPx * count + i;
+  keys.sort();
+  const sorted = left.slice();
+  for (let i = 0; i < count; i++) sorted[i] = left[keys[i] % count];
+  return (patchwork.lastStanding = sorted);
 }
 
 export function borderPx({ seams }: Patch): number {
@@ -129,9 +151,15 @@ export function meanColour({ colours, areaPx }: Patch): Rgb {
 function pourInto(patch: Patch, host: Patch): void {
   patch.host = host;
   host.areaPx += patch.areaPx;
-  host.bounds = joinBounds([host.bounds, patch.bounds]);
+  const { minX, minY, maxX, maxY } = patch.bounds;
+  const { bounds } = host;
+  if (minX < bounds.minX || minY < bounds.minY || maxX > bounds.maxX || maxY > bounds.maxY)
+    host.bounds = joinBounds([bounds, patch.bounds]);
   for (let channel = 0; channel < 3; channel++) host.colours[channel] += patch.colours[channel];
-  patch.inkAreasPx.forEach((areaPx, label) => (host.inkAreasPx[label] = (host.inkAreasPx[label] ?? 0) + areaPx));
+  const areasPx = (host.inkAreasPx ??= new Map([[host.firstLabel, host.areaPx - patch.areaPx]]));
+  const addArea = (areaPx: number, label: number): unknown => areasPx.set(label, (areasPx.get(label) ?? 0) + areaPx);
+  if (patch.inkAreasPx) patch.inkAreasPx.forEach(addArea);
+  else addArea(patch.areaPx, patch.firstLabel);
   patch.seams.forEach(({ lengthPx, steps }, other) => {
     other.seams.delete(patch);
     if (other !== host) addSeam(host, other, lengthPx, steps);
@@ -140,13 +168,19 @@ function pourInto(patch: Patch, host: Patch): void {
 }
 
 /** Gives a patch another label, and makes it one with the neighbours that have that label. Returns the whole. */
-export function relabel({ patches: [margin] }: Patchwork, patch: Patch, label: number): Patch {
+export function relabel({ patches }: Patchwork, patch: Patch, label: number): Patch {
+  const margin = patches[0];
   patch.label = label;
+  let host = patch;
   const alike = [patch];
-  patch.seams.forEach((_, other) => other.label === label && alike.push(other));
-  const weightOf = (one: Patch): number => (one === margin ? Infinity : one.seams.size + 1 - 1 / one.areaPx);
-  const host = alike.reduce((one, other) => (weightOf(other) > weightOf(one) ? other : one));
-  for (const other of alike) if (other !== host) pourInto(other, host);
+  patch.seams.forEach((_, other) => {
+    if (other.label !== label) return;
+    alike.push(other);
+    if (host === margin) return;
+    const moreSeams = other.seams.size - host.seams.size;
+    if (other === margin || (moreSeams || other.areaPx - host.areaPx) > 0) host = other;
+  });
+  alike.forEach((other) => other !== host && pourInto(other, host));
   return host;
 }
 

@@ -47,8 +47,12 @@ export function inkOfCrest(
     const along = (x * inkX + COLOUR_WEIGHT * colourAlong) / (inkX * inkX + COLOUR_WEIGHT * colourSquared);
     if (!(along >= leastCover)) continue;
     const cover = along > MOST_COVER ? MOST_COVER : along;
+    const missX = x - cover * inkX;
+    if (missX > mostMiss || missX < -mostMiss) continue;
     const tint = Math.max(LEAST_COLOUR_SHARE * cover, Math.min(MOST_COVER * cover, colourAlong / (colourSquared || 1)));
-    const miss = Math.sqrt((x - cover * inkX) ** 2 + (y - tint * inkY) ** 2 + (z - tint * inkZ) ** 2);
+    const missY = y - tint * inkY;
+    const missZ = z - tint * inkZ;
+    const miss = Math.sqrt(missX * missX + missY * missY + missZ * missZ);
     const cost = miss + FADING_COST * (Math.abs(1 - cover) + (Math.abs(cover - tint) * Math.sqrt(colourSquared)) / 200);
     if (miss > mostMiss || cost >= least) continue;
     least = cost;

@@ -12,7 +12,10 @@ export function channelGap(one: Rgb, other: Rgb): number {
 }
 
 export function rgbGap(one: Rgb, other: Rgb): number {
-  return Math.sqrt((one[0] - other[0]) ** 2 + (one[1] - other[1]) ** 2 + (one[2] - other[2]) ** 2);
+  const red = one[0] - other[0];
+  const green = one[1] - other[1];
+  const blue = one[2] - other[2];
+  return Math.sqrt(red * red + green * green + blue * blue);
 }
 
 export function isNeutral([red, green, blue]: Rgb): boolean {

@@ -7,8 +7,8 @@ export function findCorners(xs: Float32Array, ys: Float32Array, reach: number, i
   const count = xs.length - 1;
   if (count < (isLoop ? 6 : 2) * reach) return [];
   const turnAt = (at: number, span: number): number => {
-    const before = isLoop ? (at - span + count) % count : Math.max(0, at - span);
-    const after = isLoop ? (at + span) % count : Math.min(count, at + span);
+    const before = at >= span ? at - span : isLoop ? at - span + count : 0;
+    const after = at + span <= count ? at + span : isLoop ? at + span - count : count;
     const inX = xs[at] - xs[before];
     const inY = ys[at] - ys[before];
     const outX = xs[after] - xs[at];
@@ -19,7 +19,7 @@ export function findCorners(xs: Float32Array, ys: Float32Array, reach: number, i
   const candidates: { at: number; turn: number }[] = [];
   for (let at = isLoop ? 0 : reach, end = isLoop ? count : count - reach; at < end; at++) {
     const near = turnAt(at, reach);
-    if (Math.abs(near) < LEAST_TURN_RAD) continue;
+    if (near < LEAST_TURN_RAD && near > -LEAST_TURN_RAD) continue;
     const far = turnAt(at, 2 * reach) * Math.sign(near);
     if (far > LEAST_TURN_RAD * 0.8) candidates.push({ at, turn: Math.abs(near) + far / 4 });
   }

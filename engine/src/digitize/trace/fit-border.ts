@@ -33,10 +33,10 @@ export function* fitBorder(border: Border, width: number, fit: Fit): Task<number
 function placesOf({ corners }: Border, width: number): { xs: Float32Array; ys: Float32Array } {
   const xs = new Float32Array(corners.length);
   const ys = new Float32Array(corners.length);
-  for (let i = 0; i < corners.length; i++) {
-    const x = corners[i] % width;
-    xs[i] = x;
-    ys[i] = (corners[i] - x) / width;
+  for (let i = 0, count = corners.length; i < count; i++) {
+    const y = (corners[i] / width) | 0;
+    xs[i] = corners[i] - y * width;
+    ys[i] = y;
   }
   return { xs, ys };
 }
@@ -60,11 +60,11 @@ function fitSpan(xs: Float32Array, ys: Float32Array, fit: Fit, isLoop: boolean):
 /** Blurs, then adds back the blur of what was lost, so that curves do not shrink. Open ends stay where they are. */
 function smoothed(values: Float32Array, radius: number, isLoop: boolean): Float32Array {
   const blurred = boxed(boxed(values, radius, isLoop), radius, isLoop);
-  const lost = new Float32Array(values.length);
-  for (let i = 0; i < lost.length; i++) lost[i] = values[i] - blurred[i];
-  const regained = boxed(boxed(lost, radius, isLoop), radius, isLoop);
-  for (let i = 0; i < lost.length; i++) blurred[i] += regained[i];
   const last = values.length - 1;
+  const lost = new Float32Array(last + 1);
+  for (let i = 0; i <= last; i++) lost[i] = values[i] - blurred[i];
+  const regained = boxed(boxed(lost, radius, isLoop), radius, isLoop);
+  for (let i = 0; i <= last; i++) blurred[i] += regained[i];
   if (!isLoop) blurred[0] = values[0];
   blurred[last] = isLoop ? blurred[0] : values[last];
   return blurred;
@@ -92,9 +92,9 @@ function boxed(values: Float32Array, radius: number, isLoop: boolean): Float32Ar
 
 function simplified(xs: Float32Array, ys: Float32Array, stride: number, tolerancePx: number): number[] {
   const last = xs.length - 1;
-  const points: { x: number; y: number }[] = [];
-  for (let i = 0; i < last; i += stride) points.push({ x: xs[i], y: ys[i] });
-  points.push({ x: xs[last], y: ys[last] });
+  const points = new Array<{ x: number; y: number }>(Math.ceil(last / stride) + 1);
+  for (let i = 0, count = 0; i < last; i += stride) points[count++] = { x: xs[i], y: ys[i] };
+  points[points.length - 1] = { x: xs[last], y: ys[last] };
   const line: number[] = [];
   for (const { x, y } of simplify(points, tolerancePx, true)) line.push(x, y);
   return line;

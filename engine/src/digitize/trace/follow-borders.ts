@@ -5,7 +5,7 @@ import { BARE, type LabelMap } from './label-map';
 /** The line between two regions, from one junction to the next, or all the way round. */
 export interface Border {
   /** Pixel corners as indices into the label map, a step apart. A loop ends with its first corner. */
-  corners: number[];
+  corners: Int32Array;
   /** It meets no junction, so its ends are nothing special. */
   isLoop: boolean;
   labels: [number, number];
@@ -35,6 +35,8 @@ interface Walk extends Partition {
   /** Borders by their last two corners, which are the first two for the region on the other side. */
   byEnd: Map<number, number>;
   outlineOf: Outline[];
+  /** Room for the corners of one ring. */
+  trail: Int32Array;
 }
 
 const STEPS_PER_CHUNK = 8192;
@@ -44,7 +46,8 @@ export function* followBorders(labels: LabelMap): Task<Partition> {
   const found = yield* findComponents(labels);
   const ids = yield* componentIds(found);
   const walked = new Uint8Array(ids.length);
-  const walk: Walk = { labels, ids, walked, byEnd: new Map(), borders: [], outlines: [], outlineOf: [] };
+  const trail = new Int32Array(ids.length);
+  const walk: Walk = { labels, ids, walked, trail, byEnd: new Map(), borders: [], outlines: [], outlineOf: [] };
   for (let run = 0; run < found.runs.owners.length;) {
     run = walkFromRuns(walk, found, run);
     yield;
@@ -66,22 +69,22 @@ function walkFromRuns(walk: Walk, { runs: { starts, owners } }: Components, firs
 }
 
 interface WalkedRing {
-  corners: number[];
+  corners: Int32Array;
   /** Positions in `corners` where three or more regions meet. */
   junctions: number[];
-  /** The label on the far side of the step that leaves each corner. */
+  /** The label on the far side of the border that leaves each junction, or of the whole ring if it has none. */
   beyond: number[];
 }
 
 /** Starts up the left side of `pixel` and keeps its region on the right. Headings are up, right, down, left. */
-function walkRing({ labels: { width, values }, ids, walked }: Walk, pixel: number): WalkedRing {
+function walkRing({ labels: { width, values }, ids, walked, trail }: Walk, pixel: number): WalkedRing {
   const steps = [-width, 1, width, -1];
   // From a corner, the pixel ahead and to the right. Ahead and to the left is the entry before.
   const aheadRight = [-width, 0, -1, -width - 1];
   const id = ids[pixel];
-  const corners: number[] = [];
   const junctions: number[] = [];
   const beyond: number[] = [];
+  let count = 0;
   let corner = pixel + width;
   let heading = 0;
   let outside = ids[pixel - 1];
@@ -93,30 +96,37 @@ function walkRing({ labels: { width, values }, ids, walked }: Walk, pixel: numbe
     // Turning left first parts a hole from an edge that it touches, so each ring stays simple.
     if (left === id) heading = (heading + 3) & 3;
     else if (right !== id) heading = (heading + 1) & 3;
-    const isJunction = left === id ? right !== id : left !== outside || (right !== id && right !== left);
-    if (isJunction) junctions.push(corners.length);
-    const far = corner + aheadRight[(heading + 3) & 3];
-    outside = ids[far];
-    corners.push(corner);
-    beyond.push(values[far]);
+    if (left === id ? right !== id : left !== outside || (right !== id && right !== left)) {
+      const far = corner + aheadRight[(heading + 3) & 3];
+      outside = ids[far];
+      junctions.push(count);
+      beyond.push(values[far]);
+    }
+    trail[count++] = corner;
   } while (corner !== pixel + width || heading !== 0);
-  return { corners, junctions, beyond };
+  return { corners: trail.subarray(0, count), junctions, beyond: beyond.length > 0 ? beyond : [values[pixel - 1]] };
+}
+
+function indexOfLeast(values: Int32Array): number {
+  let least = 0;
+  for (let i = 1, count = values.length; i < count; i++) if (values[i] < values[least]) least = i;
+  return least;
 }
 
 function splitRing(walk: Walk, { corners, junctions, beyond }: WalkedRing, label: number): BorderUse[] {
   const isLoop = junctions.length === 0;
-  const cuts = isLoop ? [corners.indexOf(corners.reduce((one, other) => Math.min(one, other)))] : junctions;
+  const cuts = isLoop ? [indexOfLeast(corners)] : junctions;
   const keyOf = (corner: number, next: number): number => corner * walk.ids.length + next;
   return cuts.map((from, index) => {
     const known = walk.byEnd.get(keyOf(corners[from], corners[(from + 1) % corners.length]));
     if (known !== undefined) return { border: known, isReversed: true };
-    const path =
-      index + 1 < cuts.length
-        ? corners.slice(from, cuts[index + 1] + 1)
-        : corners.slice(from).concat(corners.slice(0, cuts[0] + 1));
-    walk.byEnd.set(keyOf(path[path.length - 1], path[path.length - 2]), walk.borders.length);
+    const to = index + 1 < cuts.length ? cuts[index + 1] : cuts[0] + corners.length;
+    const path = new Int32Array(to - from + 1);
+    path.set(corners.subarray(from, to + 1));
+    if (to >= corners.length) path.set(corners.subarray(0, cuts[0] + 1), corners.length - from);
+    walk.byEnd.set(keyOf(path[to - from], path[to - from - 1]), walk.borders.length);
     return {
-      border: walk.borders.push({ corners: path, isLoop, labels: [label, beyond[from]] }) - 1,
+      border: walk.borders.push({ corners: path, isLoop, labels: [label, beyond[index]] }) - 1,
       isReversed: false,
     };
   });

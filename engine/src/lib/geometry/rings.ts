@@ -8,7 +8,7 @@ export function ringBounds(ring: ArrayLike<number>): Bounds {
   let minY = Infinity;
   let maxX = -Infinity;
   let maxY = -Infinity;
-  for (let i = 0; i < ring.length; i += 2) {
+  for (let i = 0, count = ring.length; i < count; i += 2) {
     const x = ring[i];
     const y = ring[i + 1];
     if (x < minX) minX = x;
@@ -22,7 +22,7 @@ export function ringBounds(ring: ArrayLike<number>): Bounds {
 /** Positive for a ring that runs clockwise on screen. */
 export function signedRingArea(ring: ArrayLike<number>): number {
   let doubled = 0;
-  for (let i = 0, previous = ring.length - 2; i < ring.length; previous = i, i += 2) {
+  for (let i = 0, count = ring.length, previous = count - 2; i < count; previous = i, i += 2) {
     doubled += ring[previous] * ring[i + 1] - ring[i] * ring[previous + 1];
   }
   return doubled / 2;
@@ -31,7 +31,7 @@ export function signedRingArea(ring: ArrayLike<number>): number {
 /** Scales about the origin, then shifts. */
 export function transformRing(ring: Ring, scale: number, shiftX: number, shiftY: number): Ring {
   const moved = new Float32Array(ring.length);
-  for (let i = 0; i < ring.length; i += 2) {
+  for (let i = 0, count = ring.length; i < count; i += 2) {
     moved[i] = ring[i] * scale + shiftX;
     moved[i + 1] = ring[i + 1] * scale + shiftY;
   }

@@ -20,7 +20,7 @@ type Outline = readonly ArrayLike<number>[];
 /** Each vertex's first row at or below it, so that an edge owns the rows from one end's up to the other's. */
 function vertexRows(ring: ArrayLike<number>, { firstY, pitch, rowCount }: Scanlines): Int32Array {
   const rows = new Int32Array(ring.length / 2);
-  for (let i = 0; i < rows.length; i++) {
+  for (let i = 0, count = rows.length; i < count; i++) {
     const row = Math.ceil((ring[2 * i + 1] - firstY) / pitch);
     rows[i] = row < 0 ? 0 : row > rowCount ? rowCount : row;
   }
@@ -30,7 +30,7 @@ function vertexRows(ring: ArrayLike<number>, { firstY, pitch, rowCount }: Scanli
 function crossingStarts(ringRows: Int32Array[], rowCount: number): Int32Array {
   const change = new Int32Array(rowCount + 1);
   for (const rows of ringRows) {
-    for (let i = 0, previous = rows.length - 1; i < rows.length; previous = i++) {
+    for (let i = 0, count = rows.length, previous = count - 1; i < count; previous = i++) {
       const from = rows[previous];
       const to = rows[i];
       change[from < to ? from : to]++;
@@ -55,7 +55,7 @@ interface Crossings {
 function insertCrossings(ring: ArrayLike<number>, rows: Int32Array, lines: Scanlines, crossings: Crossings): void {
   const { firstY, pitch } = lines;
   const { starts, ends, x: xs, winding } = crossings;
-  for (let i = 0, previous = rows.length - 1; i < rows.length; previous = i++) {
+  for (let i = 0, count = rows.length, previous = count - 1; i < count; previous = i++) {
     const from = rows[previous];
     const to = rows[i];
     if (from === to) continue;
@@ -83,6 +83,7 @@ function pairCrossings({ starts, x, winding }: Crossings, lines: Scanlines, rule
   const left: number[] = [];
   const right: number[] = [];
   const needsPositive = rule === 'positive';
+  let count = 0;
   for (let row = 0; row < lines.rowCount; row++) {
     let turns = 0;
     let wasInside = false;
@@ -92,13 +93,13 @@ function pairCrossings({ starts, x, winding }: Crossings, lines: Scanlines, rule
       if (isInside === wasInside) continue;
       wasInside = isInside;
       if (!isInside) {
-        if (x[i] - left[left.length - 1] < TOUCHING) left.pop();
-        else right.push(x[i]);
-      } else if (right.length > rowStart[row] && x[i] - right[right.length - 1] < TOUCHING) right.pop();
-      else left.push(x[i]);
+        if (x[i] - left[count] >= TOUCHING) right[count++] = x[i];
+      } else if (count > rowStart[row] && x[i] - right[count - 1] < TOUCHING) count--;
+      else left[count] = x[i];
     }
-    rowStart[row + 1] = left.length;
+    rowStart[row + 1] = count;
   }
+  left.length = right.length = count;
   return { firstY: lines.firstY, pitch: lines.pitch, rowCount: lines.rowCount, rowStart, left, right };
 }
 

@@ -89,9 +89,10 @@ interface Scan {
 function addRow({ grid: { width, values }, words, starts, firstOfRow, parents }: Scan, y: number): void {
   firstOfRow.push(starts.length);
   const end = (y + 1) * width;
-  for (let at = y * width; at < end;) {
-    parents.push(starts.length);
-    starts.push(at);
+  for (let at = y * width, run = starts.length; at < end;) {
+    // On Hermes, `push` takes three times as long.
+    parents[run] = run;
+    starts[run++] = at;
     const value = values[at++];
     while (values[at] === value && at < end) {
       // Long runs are most of any mask, and pass four pixels at a time.
@@ -110,12 +111,11 @@ function joinToRowAbove({ grid: { width, values }, starts, firstOfRow, parents, 
     const to = (run + 1 < count ? starts[run + 1] : (y + 1) * width) - width + reach;
     const value = values[starts[run]];
     while (starts[above + 1] <= from) above++;
-    for (let other = above; other < first && starts[other] < to; other++) {
+    for (let other = above, mine = run; other < first && starts[other] < to; other++) {
       if (values[starts[other]] !== value) continue;
-      const mine = rootOf(parents, run);
-      const theirs = rootOf(parents, other);
+      const theirs = parents[other] === parents[parents[other]] ? parents[other] : rootOf(parents, other);
       if (mine < theirs) parents[theirs] = mine;
-      else parents[mine] = theirs;
+      else mine = parents[mine] = theirs;
     }
   }
 }
@@ -123,17 +123,19 @@ function joinToRowAbove({ grid: { width, values }, starts, firstOfRow, parents, 
 function gather({ grid, parents }: Scan, { width, components, runs }: Components, start: number, end: number): void {
   const { starts, owners } = runs;
   for (let run = start; run < end; run++) {
-    const root = rootOf(parents, run);
-    const length = starts[run + 1] - starts[run];
-    const x = starts[run] % width;
-    const y = (starts[run] - x) / width;
-    if (root === run) {
+    // A parent comes before its run, so it has its owner already.
+    const parent = parents[run];
+    const at = starts[run];
+    const length = starts[run + 1] - at;
+    const y = (at / width) | 0;
+    const x = at - y * width;
+    if (parent === run) {
       owners[run] = components.length;
       const bounds = { minX: x, minY: y, maxX: x + length, maxY: y + 1 };
-      components.push({ value: grid.values[starts[run]], areaPx: length, bounds });
+      components.push({ value: grid.values[at], areaPx: length, bounds });
       continue;
     }
-    const component = components[(owners[run] = owners[root])];
+    const component = components[(owners[run] = owners[parent])];
     const { bounds } = component;
     component.areaPx += length;
     bounds.maxY = y + 1;

@@ -10,9 +10,9 @@ export const Zone = { Outside: 0, Narrow: 1, Wide: 2 } as const;
 export interface Mesh {
   vertices: Vertex[];
   /** The vertex that each half-edge leaves. */
-  starts: number[];
+  starts: Int32Array;
   /** The same edge in the neighbouring triangle, or -1 where it is on the outline. */
-  twins: number[];
+  twins: Int32Array;
   zones: Uint8Array;
   centreX: Float32Array;
   centreY: Float32Array;
@@ -21,7 +21,7 @@ export interface Mesh {
 }
 
 export function nextEdge(edge: number): number {
-  return edge % 3 === 2 ? edge - 2 : edge + 1;
+  return 3 * ((edge / 3) | 0) + 2 === edge ? edge - 2 : edge + 1;
 }
 
 export function triangleOf(edge: number): number {
@@ -35,17 +35,17 @@ export function rungAt({ vertices, starts }: Mesh, edge: number): Rung {
 
 export function edgeLength({ vertices, starts }: Mesh, edge: number): number {
   const from = vertices[starts[edge]];
-  const to = vertices[starts[edge % 3 === 2 ? edge - 2 : edge + 1]];
+  const to = vertices[starts[3 * ((edge / 3) | 0) + 2 === edge ? edge - 2 : edge + 1]];
   return Math.sqrt((to.x - from.x) * (to.x - from.x) + (to.y - from.y) * (to.y - from.y));
 }
 
 /** Spreads from a triangle through its neighbours. `enter` is given the edge crossed, and must refuse a second visit. */
 export function flood({ twins }: Mesh, seeds: number[], enter: (triangle: number, edge: number) => boolean): number[] {
-  const reached = [...seeds];
-  for (let i = 0; i < reached.length; i++) {
+  const reached = seeds.slice();
+  for (let i = 0, count = reached.length; i < count; i++) {
     for (let edge = 3 * reached[i], end = edge + 3; edge < end; edge++) {
       const twin = twins[edge];
-      if (twin >= 0 && enter((twin / 3) | 0, twin)) reached.push((twin / 3) | 0);
+      if (twin >= 0 && enter((twin / 3) | 0, twin)) reached[count++] = (twin / 3) | 0;
     }
   }
   return reached;

@@ -11,7 +11,7 @@ export function railAdvances(rungs: Rung[]): { leftMm: Float64Array; rightMm: Fl
   const leftMm = new Float64Array(rungs.length);
   const rightMm = new Float64Array(rungs.length);
   const widthMm = new Float64Array(rungs.length);
-  for (let i = 1; i < rungs.length; i++) {
+  for (let i = 1, count = rungs.length; i < count; i++) {
     const { left, right } = rungs[i];
     const before = rungs[i - 1];
     const acrossX = right.x - left.x + before.right.x - before.left.x;
@@ -52,14 +52,21 @@ function windowMeans(at: Float64Array, values: Float64Array, reach: Float64Array
   return means;
 }
 
-/** The points of a rail at rising advances. */
-function railPoints(rail: EdgePoint[], advanceMm: Float64Array, wantedMm: Float64Array): EdgePoint[] {
-  const points: EdgePoint[] = [];
-  for (let i = 0, from = 0, reachedMm = 0; i < wantedMm.length; i++) {
-    if (wantedMm[i] > reachedMm) reachedMm = wantedMm[i];
-    while (from < rail.length - 2 && advanceMm[from + 1] < reachedMm) from++;
+/** The points of a rail that lead the middle, or with a side of -1 trail it, and never go back. */
+function railPoints(
+  rail: EdgePoint[],
+  advanceMm: Float64Array,
+  middleMm: Float64Array,
+  leadMm: Float64Array,
+  side: number,
+): EdgePoint[] {
+  const points = rail.slice();
+  for (let i = 0, count = rail.length, from = 0, reachedMm = 0; i < count; i++) {
+    const wantedMm = middleMm[i] + side * leadMm[i];
+    if (wantedMm > reachedMm) reachedMm = wantedMm;
+    while (from < count - 2 && advanceMm[from + 1] < reachedMm) from++;
     const share = (reachedMm - advanceMm[from]) / (advanceMm[from + 1] - advanceMm[from]);
-    points.push(pointBetween(rail[from], rail[from + 1], share < 1 ? share : 1));
+    points[i] = pointBetween(rail[from], rail[from + 1], share < 1 ? share : 1);
   }
   return points;
 }
@@ -68,9 +75,13 @@ function railPoints(rail: EdgePoint[], advanceMm: Float64Array, wantedMm: Float6
 export function* smoothRungs(rungs: Rung[]): Task<Rung[]> {
   if (rungs.length < 3) return rungs;
   const { leftMm, rightMm, widthMm } = railAdvances(rungs);
-  const middleMm = leftMm.map((left, i) => (left + rightMm[i]) / 2);
-  const leadMm = leftMm.map((left, i) => (left - rightMm[i]) / 2);
-  const spreadMm = widthMm.map((width) => Math.max(LEAST_SPREAD_MM, SPREAD_WIDTHS * width));
+  const count = rungs.length;
+  const [middleMm, leadMm, spreadMm] = [0, 1, 2].map(() => new Float64Array(count));
+  for (let i = 0; i < count; i++) {
+    middleMm[i] = (leftMm[i] + rightMm[i]) / 2;
+    leadMm[i] = middleMm[i] - rightMm[i];
+    spreadMm[i] = Math.max(LEAST_SPREAD_MM, SPREAD_WIDTHS * widthMm[i]);
+  }
   const evenSpreadMm = windowMeans(middleMm, spreadMm, spreadMm);
   yield;
   const evenLeadMm = windowMeans(middleMm, windowMeans(middleMm, leadMm, evenSpreadMm), evenSpreadMm);
@@ -78,12 +89,16 @@ export function* smoothRungs(rungs: Rung[]): Task<Rung[]> {
   const lefts = railPoints(
     rungs.map(({ left }) => left),
     leftMm,
-    middleMm.map((middle, i) => middle + evenLeadMm[i]),
+    middleMm,
+    evenLeadMm,
+    1,
   );
   const rights = railPoints(
     rungs.map(({ right }) => right),
     rightMm,
-    middleMm.map((middle, i) => middle - evenLeadMm[i]),
+    middleMm,
+    evenLeadMm,
+    -1,
   );
   return lefts.map((left, i) => ({ left, right: rights[i] }));
 }

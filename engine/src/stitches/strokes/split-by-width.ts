@@ -13,9 +13,9 @@ import { groupsIn, markPatchwork, markWideParts, ringsAround, type StrokeGroup }
 
 /** The outline is sampled this many times per mean width, within limits. */
 const STEPS_PER_WIDTH = 5;
-const FINEST_STEP_MM = 0.35;
-const FINEST_LETTER_STEP_MM = 0.22;
-const COARSEST_STEP_MM = 0.9;
+const STEPS_MM = { finest: 0.35, finestInLetters: 0.22, coarsest: 0.9 };
+/** A logo's outlines have been smoothed, so fewer points do. */
+const LOGO_STEPS_MM = { finest: 0.45, finestInLetters: 0.27, coarsest: 1.3 };
 const PINHOLE_MM2 = 1;
 const PINHOLE_MEAN_WIDTH_MM = 0.17;
 const STATIONS_PER_SPINE_POINT = 5;
@@ -31,9 +31,10 @@ function isPinhole(ring: Ring): boolean {
   return Math.abs(signedRingArea(ring)) < PINHOLE_MM2 && meanWidthMm([ring]) < PINHOLE_MEAN_WIDTH_MM;
 }
 
-function* meshOf(rings: Ring[], { source }: StrokeStyle): Task<Mesh | undefined> {
-  const finestMm = source === 'lettering' ? FINEST_LETTER_STEP_MM : FINEST_STEP_MM;
-  const stepMm = Math.max(finestMm, Math.min(COARSEST_STEP_MM, meanWidthMm(rings) / STEPS_PER_WIDTH || 0));
+function* meshOf(rings: Ring[], { source, isLogo }: StrokeStyle): Task<Mesh | undefined> {
+  const { finest, finestInLetters, coarsest } = isLogo ? LOGO_STEPS_MM : STEPS_MM;
+  const finestMm = source === 'lettering' ? finestInLetters : finest;
+  const stepMm = Math.max(finestMm, Math.min(coarsest, meanWidthMm(rings) / STEPS_PER_WIDTH || 0));
   const kept = rings.filter((ring, i) => i === 0 || !isPinhole(ring));
   return (yield* triangulate(kept, { stepMm })) ?? (yield* triangulate(kept, { stepMm, keepsPoints: true }));
 }

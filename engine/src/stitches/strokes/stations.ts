@@ -44,12 +44,12 @@ function evenStations(rungs: Rung[]): Station[] {
   }
   const total = crossings[rungs.length - 1];
   const count = Math.max(1, Math.round(total));
-  const stations: Station[] = [];
+  const stations = new Array<Station>(count + 1);
   for (let n = 0, from = 0; n <= count; n++) {
     const wanted = (total * n) / count;
     while (from < rungs.length - 2 && crossings[from + 1] < wanted) from++;
     const share = (wanted - crossings[from]) / (crossings[from + 1] - crossings[from]);
-    stations.push(stationOn(rungBetween(rungs[from], rungs[from + 1], share)));
+    stations[n] = stationOn(rungBetween(rungs[from], rungs[from + 1], share));
   }
   return stations;
 }

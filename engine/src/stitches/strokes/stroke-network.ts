@@ -8,8 +8,8 @@ export interface StrokeStyle {
   source: ShapeArtwork['source'];
   /** The finished height of a capital. */
   letterHeightMm?: number;
-  /** The strokes are a logo's, whose weight is part of the design, so a hairline is widened as little as can be. */
-  keepsWeight?: boolean;
+  /** They are a logo's strokes, even where they are sewn as lettering. */
+  isLogo?: boolean;
 }
 
 /** A point on a stroke's edge. */

@@ -40,9 +40,9 @@ function* insertAll(delaunay: Delaunay, count: number): Task<void> {
 }
 
 /** For each vertex, the half-edge along the side that leaves it, or -1. */
-function* findSides(vertices: Vertex[], starts: number[]): Task<Int32Array> {
+function* findSides(vertices: Vertex[], { starts, edgeCount }: Delaunay): Task<Int32Array> {
   const sides = new Int32Array(vertices.length).fill(-1);
-  yield* inChunks(starts.length / 3, 2 * TRIANGLES_PER_CHUNK, (start, end) => {
+  yield* inChunks(edgeCount / 3, 2 * TRIANGLES_PER_CHUNK, (start, end) => {
     for (let edge = 3 * start; edge < 3 * end; edge += 3) {
       const a = starts[edge];
       const b = starts[edge + 1];
@@ -58,7 +58,7 @@ function* findSides(vertices: Vertex[], starts: number[]): Task<Int32Array> {
 /** Halves the outline's sides until each is an edge of a triangle. That never happens where sides cross. */
 function* conform(delaunay: Delaunay, vertices: Vertex[]): Task<Int32Array | undefined> {
   for (let round = 0; round <= MOST_HALVINGS; round++) {
-    const sides = yield* findSides(vertices, delaunay.starts);
+    const sides = yield* findSides(vertices, delaunay);
     if (!sides.includes(-1)) return sides;
     for (let missing = sides.indexOf(-1); missing >= 0; missing = sides.indexOf(-1, missing + 1)) {
       const from = vertices[FRAME_POINTS + missing];
@@ -75,11 +75,12 @@ function markInside(mesh: Mesh, sides: Int32Array): number {
   const { twins, zones } = mesh;
   const enter = (triangle: number): boolean => !zones[triangle] && (zones[triangle] = Zone.Narrow) > 0;
   const seeds: number[] = [];
-  for (let i = 0; i < sides.length; i++) {
+  let seedCount = 0;
+  for (let i = 0, count = sides.length; i < count; i++) {
     const edge = sides[i];
     twins[twins[edge]] = -1;
     twins[edge] = -1;
-    if (enter((edge / 3) | 0)) seeds.push((edge / 3) | 0);
+    if (enter((edge / 3) | 0)) seeds[seedCount++] = (edge / 3) | 0;
   }
   return flood(mesh, seeds, enter).length;
 }
@@ -121,7 +122,8 @@ export function* triangulate(rings: Ring[], sampling: Sampling): Task<Mesh | und
   yield* insertAll(delaunay, vertices.length - FRAME_POINTS);
   const sides = yield* conform(delaunay, vertices);
   if (!sides) return undefined;
-  const { starts, twins } = delaunay;
+  const starts = delaunay.starts.subarray(0, delaunay.edgeCount);
+  const twins = delaunay.twins.subarray(0, delaunay.edgeCount);
   const count = starts.length / 3;
   const [centreX, centreY, radiusMm] = [0, 1, 2].map(() => new Float32Array(count));
   const mesh = { vertices, starts, twins, zones: new Uint8Array(count), centreX, centreY, radiusMm, stepMm };

@@ -43,7 +43,7 @@ export function groupsIn(mesh: Mesh, zone: number): number[][] {
   const seen = new Uint8Array(zones.length);
   const enter = (triangle: number): boolean => zones[triangle] === zone && !seen[triangle] && (seen[triangle] = 1) > 0;
   const groups: number[][] = [];
-  for (let triangle = 0; triangle < zones.length; triangle++) {
+  for (let triangle = 0, count = zones.length; triangle < count; triangle++) {
     if (zones[triangle] === zone && enter(triangle)) groups.push(flood(mesh, [triangle], enter));
   }
   return groups;
@@ -129,8 +129,8 @@ function widestOf({ radiusMm }: Mesh, triangles: number[]): number {
 export function markWideParts(mesh: Mesh, style: StrokeStyle): void {
   const { zones } = mesh;
   const inside: number[] = [];
-  for (let triangle = 0; triangle < zones.length; triangle++)
-    if (zones[triangle] !== Zone.Outside) inside.push(triangle);
+  for (let triangle = 0, count = zones.length, found = 0; triangle < count; triangle++)
+    if (zones[triangle] !== Zone.Outside) inside[found++] = triangle;
   const widestMm = widestOf(mesh, inside);
   if (widestMm > WIDEST_SATIN_MM && !staysSatin(mesh, inside, widestMm, style)) fillFrom(mesh, inside, WIDEST_SATIN_MM);
 }

@@ -21,17 +21,18 @@ export interface Border {
 }
 
 function edgesOf(ring: Ring, map: PieceMap): Edge[] {
-  const edges: Edge[] = [];
+  const edges = new Array<Edge>(ring.length / 2);
   const step = map.pixelSize;
   for (let i = 0, count = ring.length; i < count; i += 2) {
-    const dx = ring[(i + 2) % count] - ring[i];
-    const dy = ring[(i + 3) % count] - ring[i + 1];
+    const next = i + 2 < count ? i + 2 : 0;
+    const dx = ring[next] - ring[i];
+    const dy = ring[next + 1] - ring[i + 1];
     const lengthMm = Math.sqrt(dx * dx + dy * dy) || Number.MIN_VALUE;
     const x = ring[i] + dx / 2;
     const y = ring[i + 1] + dy / 2;
     const outX = dy / lengthMm;
     const outY = -dx / lengthMm;
-    edges.push({ x, y, outX, outY, lengthMm, neighbour: pieceAt(map, x + outX * step, y + outY * step) });
+    edges[i >> 1] = { x, y, outX, outY, lengthMm, neighbour: pieceAt(map, x + outX * step, y + outY * step) };
   }
   return edges;
 }

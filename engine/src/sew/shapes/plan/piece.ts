@@ -49,7 +49,7 @@ export function* cutPieces(artwork: ShapeArtwork, order: SewOrder): Task<Piece[]
   const { scale, fabric, centreMm } = order;
   const shapes = yield* shapesToSew(artwork, order);
   const place = (ring: Ring): Ring => transformRing(ring, scale, -scale * centreMm.x, -scale * centreMm.y);
-  const style = { fabric, source, letterHeightMm: capHeightMm && capHeightMm * scale, keepsWeight: source === 'logo' };
+  const style = { fabric, source, letterHeightMm: capHeightMm && capHeightMm * scale, isLogo: source === 'logo' };
   const pieces: Piece[] = [];
   for (const [shapeIndex, { rings, ...labels }] of shapes.entries()) {
     yield { step: 'Choosing stitches', fraction: shapeIndex / shapes.length };
