@@ -35,6 +35,7 @@ export function tidyPose({ xMm, yMm, angleDeg, scalePct }: Pose): Pose {
 
 /** The box around several, turned by `angleDeg` and counting as scaled to `scalePct`. */
 export function boxAround(boxes: Box[], angleDeg: number, scalePct: number): Box {
+  'worklet';
   const { cos, sin } = turnOf(angleDeg);
   let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { extent, pose } of boxes) {
@@ -60,6 +61,7 @@ export function groupBox(boxes: Box[]): Box {
 
 /** The Elements' boxes, and then that of the edge round them all, which is fitted like one more Element. */
 export function withEdgeBox(boxes: Box[], edge?: Edge): Box[] {
+  'worklet';
   if (!edge) return boxes;
   const { extent, pose } = boxAround(boxes, boxes[0].pose.angleDeg, boxes[0].pose.scalePct);
   return [...boxes, { extent: { ...extent, marginMm: EDGE_REACH_MM[edge.kind] }, pose }];

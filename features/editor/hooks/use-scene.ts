@@ -69,7 +69,7 @@ export function useScene({ mode, showsTravel, correcting, eyePoints }: Options):
   const composed = useEditor((state) => state.composed?.pattern);
   const all = useStitched();
   const selection = useSelection();
-  const { fabric, clothRgb: chosenRgb } = useEdit();
+  const { fabric, clothRgb: chosenRgb, edge } = useEdit();
   const firstPattern = all[0].sewn.pattern;
   const clothRgb = useMemo(
     () => chosenRgb ?? defaultClothColour(firstPattern, fabric),
@@ -110,8 +110,8 @@ export function useScene({ mode, showsTravel, correcting, eyePoints }: Options):
       isSelected: tool === 'pen' || (tool === 'place' && selection.includes(stitched)),
     }));
     const pen = tool === 'pen' ? { colour: Skia.Color(spool.rgb), widthMm } : undefined;
-    return { field, hoop, layers, boxes, overlays, pen, cloth, eyePoints, density: PixelRatio.get() };
-  }, [field, hoop, layers, all, selection, overlays, tool, spool.rgb, widthMm, cloth, eyePoints]);
+    return { field, hoop, layers, boxes, edge, overlays, pen, cloth, eyePoints, density: PixelRatio.get() };
+  }, [field, hoop, layers, all, selection, edge, overlays, tool, spool.rgb, widthMm, cloth, eyePoints]);
 
   const marks = useMemo(() => (hasTravel && composed ? travelMarks(composed) : undefined), [hasTravel, composed]);
   const isCurrent = drawn?.sources === sources && drawn.look === look;

@@ -1,4 +1,4 @@
-import { designSizeMm, fitsHoop, tidyPose } from '@embroidery/engine/design';
+import { designSizeMm, fitsHoop, tidyPose, withEdgeBox } from '@embroidery/engine/design';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { drawCloth } from '@/components/stitches/cloth';
 import { drawStitches, MOST_LIVE_HOLES } from '@/components/stitches/draw-stitches';
@@ -44,15 +44,18 @@ function drawLayers(canvas: SkCanvas, scene: Scene, { poses, camera, sewnShare }
 }
 
 /** The stitchable area and the Elements' boxes: quiet while they fit, red as soon as one does not. */
-function drawOutlines(canvas: SkCanvas, { hoop, boxes, field, cloth }: Scene, { poses, camera }: Frame): void {
+function drawOutlines(canvas: SkCanvas, { hoop, boxes, edge, field, cloth }: Scene, { poses, camera }: Frame): void {
   'worklet';
   const { mark, danger } = hoop.colours;
   const pointMm = 1 / camera.pointsPerMm;
   const isOneOfMany = boxes.some(({ isSelected }) => !isSelected);
   let allFit = true;
-  for (const { elementId, extent, isSelected } of boxes) {
-    const pose = poses[elementId];
-    if (!pose) continue;
+  const posed = boxes.filter(({ elementId }) => poses[elementId]);
+  const placed = posed.map(({ elementId, extent }) => ({ extent, pose: poses[elementId] }));
+  const all = withEdgeBox(placed, placed.length > 0 ? edge : undefined);
+  for (let index = 0; index < all.length; index++) {
+    const { extent, pose } = all[index];
+    const isSelected = posed[index]?.isSelected;
     const fits = fitsHoop(extent, tidyPose(pose), field);
     allFit = allFit && fits;
     if (fits && (cloth || !isSelected)) continue;

@@ -28,12 +28,13 @@ function bar() {
 }
 
 /** Draws as a phone's UI thread would, at two pixels a millimetre, and gives the colour at a point of the hoop. */
-function drawn(mode, pose, live = {}) {
+function drawn(mode, pose, { edge, ...live } = {}) {
   const marks = travelMarks(bar());
   const scene = {
     field: ROUND,
     hoop: makeHoopArt(ROUND, '#ffffff', palettes.light),
     boxes: [{ elementId: 'bar', extent: EXTENT, isSelected: true }],
+    edge,
     layers: [
       {
         elementId: 'bar',
@@ -71,6 +72,12 @@ test.each(['2D', '3D'])('%s draws the design where its pose says, and a red edge
   expect([inside(10, 8), inside(10, 13), inside(0, -5)].map(isBlue)).toEqual([true, false, false]);
   expect(isRed(inside(-30, 0))).toBe(false);
   expect(isRed(drawn(mode, { ...CENTRED, xMm: 21 })(-30, 0))).toBe(true);
+});
+
+test('the edge turns red too when only the patch round everything is outside', () => {
+  const pose = { ...CENTRED, xMm: 17 };
+  expect(isRed(drawn('2D', pose)(-30, 0))).toBe(false);
+  expect(isRed(drawn('2D', pose, { edge: { kind: 'patch' } })(-30, 0))).toBe(true);
 });
 
 test('corrections show what is not sewn, the handle and the pen’s line', () => {

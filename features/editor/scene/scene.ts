@@ -1,4 +1,4 @@
-import type { DesignExtent, HoopField } from '@embroidery/engine/design';
+import type { DesignExtent, Edge, HoopField } from '@embroidery/engine/design';
 import type { SkColor, SkPath } from '@shopify/react-native-skia';
 import type { Cloth } from '@/components/stitches/cloth';
 import type { StitchArt } from '@/components/stitches/draw-stitches';
@@ -33,6 +33,8 @@ export interface Scene {
   /** In sewing order. */
   layers: Layer[];
   boxes: { elementId: string; extent: DesignExtent; isSelected: boolean }[];
+  /** The one round everything. */
+  edge?: Edge;
   overlays: Overlay[];
   pen?: { colour: SkColor; widthMm: number };
   /** Present in 3D. */
