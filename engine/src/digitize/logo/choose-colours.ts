@@ -4,10 +4,10 @@ import type { PictureColour } from '../../lib/colour/picture-colour';
 import { sumOf } from '../../lib/sum';
 import { mapInTurns, type Task } from '../../lib/tasks/task';
 import { BARE } from '../trace/label-map';
+import { relabel, standing, type Patch, type Patchwork } from '../trace/patchwork';
 import { SAME_BLACK, SAME_FLAT_COLOUR } from './find-inks';
 import { joinAlike } from './join-colours';
 import { eachSoftSeam, findFades } from './merge-shades';
-import { relabel, standing, type Patch, type Patchwork } from './patchwork';
 
 /** Without a count from the user. Each is a change of thread by hand on most machines. */
 const MOST_COLOURS = 10;

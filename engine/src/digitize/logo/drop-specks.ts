@@ -5,7 +5,16 @@ import { rgbGap } from '../picture/pixels';
 import { componentAt } from '../subject/nesting';
 import type { Detail } from '../trace/detail';
 import { BARE } from '../trace/label-map';
-import { borderPx, hostOf, meanWidthPx, relabel, standing, type Patch, type Patchwork } from './patchwork';
+import {
+  bestNeighbour,
+  borderPx,
+  hostOf,
+  meanWidthPx,
+  relabel,
+  standing,
+  type Patch,
+  type Patchwork,
+} from '../trace/patchwork';
 
 /** The least area to sew, for a dot that stands out fully and for a patch that barely does. */
 const LEAST_BOLD_MM2 = 0.17;
@@ -54,14 +63,13 @@ export interface Speck {
 /** All by label. */
 type Colours = Pick<Detail, 'labs' | 'contrasts'> & { rgbs: Rgb[] };
 
-/** The neighbour that is most alike and shares most border. A hole opens to bare cloth only as a last resort. */
+/** The neighbour that is most alike, with the longest and softest seam. */
 function likeliestHost(patch: Patch, { contrasts }: Colours): Patch {
-  let [host, best] = [patch, -1];
-  patch.seams.forEach(({ lengthPx, steps }, other) => {
-    const affinity = lengthPx / (contrasts[patch.label][other.label] + 5) / (steps / lengthPx + 15);
-    if (affinity > best) [host, best] = [other, affinity];
-  });
-  return host;
+  const own = contrasts[patch.label];
+  return bestNeighbour(
+    patch,
+    ({ lengthPx, steps }, { label }) => lengthPx / (own[label] + 5) / (steps / lengthPx + 15),
+  );
 }
 
 function hasCompany(

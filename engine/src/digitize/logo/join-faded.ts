@@ -1,7 +1,7 @@
 import type { Rgb } from '../../lib/colour/lab';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { rgbGap } from '../picture/pixels';
-import { borderPx, meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from './patchwork';
+import { borderPx, meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from '../trace/patchwork';
 import { inkOfCrest, mixingSpace } from './unmix';
 
 /** Any wider, and a patch shows its true colour. */

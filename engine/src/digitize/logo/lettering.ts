@@ -7,7 +7,16 @@ import { quantile } from '../../lib/raster/quantile';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { medianColour, rgbGap, shareOf } from '../picture/pixels';
 import { BARE } from '../trace/label-map';
-import { borderPx, meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from './patchwork';
+import {
+  bestNeighbour,
+  borderPx,
+  meanColour,
+  meanWidthPx,
+  relabel,
+  standing,
+  type Patch,
+  type Patchwork,
+} from '../trace/patchwork';
 
 const SMALLEST_LETTER_MM = 0.9;
 const LARGEST_LETTER_MM = 16;
@@ -49,9 +58,8 @@ interface Letter {
 function letterOf(patch: Patch, pxPerMm: number): Letter[] {
   const sizePx = longestSide(patch.bounds);
   if (patch.label === BARE || sizePx < SMALLEST_LETTER_MM * pxPerMm || sizePx > LARGEST_LETTER_MM * pxPerMm) return [];
-  const [ground, { lengthPx }] = [...patch.seams].reduce((one, other) =>
-    other[1].lengthPx > one[1].lengthPx ? other : one,
-  );
+  const ground = bestNeighbour(patch, (seam) => seam.lengthPx);
+  const { lengthPx } = patch.seams.get(ground)!;
   const countersPx = [...patch.seams].reduce(
     (sum, [{ bounds }, seam]) => sum + (longestSide(bounds) < sizePx ? seam.lengthPx : 0),
     0,

@@ -2,7 +2,7 @@ import type { Rgb } from '../../lib/colour/lab';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { rgbGap } from '../picture/pixels';
 import { BARE } from '../trace/label-map';
-import { meanColour, relabel, standing, type Patch, type Patchwork } from './patchwork';
+import { meanColour, relabel, standing, type Patch, type Patchwork } from '../trace/patchwork';
 
 /** In RGB. A seam with a smaller step is no edge. */
 const FAINTEST_EDGE = 17;

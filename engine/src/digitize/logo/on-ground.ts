@@ -24,13 +24,6 @@ export function rgbOfWord(word: number): Rgb {
   return [word & 255, (word >> 8) & 255, (word >> 16) & 255];
 }
 
-export function wordGapSquared(one: number, other: number): number {
-  const red = (one & 255) - (other & 255);
-  const green = ((one >> 8) & 255) - ((other >> 8) & 255);
-  const blue = ((one >> 16) & 255) - ((other >> 16) & 255);
-  return red * red + green * green + blue * blue;
-}
-
 /** The corner of the colour cube that the subject stays farthest from. */
 function keyFor(picture: Picture): Rgb {
   const count = picture.width * picture.height;

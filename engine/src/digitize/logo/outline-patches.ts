@@ -7,10 +7,10 @@ import type { Task } from '../../lib/tasks/task';
 import { labelColours } from '../trace/detail';
 import { BARE } from '../trace/label-map';
 import { outlineRegions } from '../trace/outline-regions';
+import { paintPatches } from '../trace/patchwork';
 import type { Speck } from './drop-specks';
 import { enlargeLabels } from './enlarge-labels';
 import { stitchedLetters } from './lettering';
-import { paintPatches } from './patchwork';
 import type { TracedPatches } from './trace-patches';
 
 /** Edges are placed on a grid of about this pitch and at least this side, between the pixels if need be. */

@@ -2,7 +2,7 @@ import { rgbOfLab, type Rgb } from '../../lib/colour/lab';
 import type { PictureColour } from '../../lib/colour/picture-colour';
 import { rgbGap } from '../picture/pixels';
 import { BARE } from '../trace/label-map';
-import { meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from './patchwork';
+import { meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from '../trace/patchwork';
 
 /** In RGB. A patch that stays this far from the ground's colour was too thin for the cut-out to see. */
 const UNSEEN_GAP = 45;

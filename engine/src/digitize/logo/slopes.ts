@@ -1,5 +1,6 @@
 import { inBands, inChunks, type Task } from '../../lib/tasks/task';
-import { wordGapSquared, type GroundedPicture } from './on-ground';
+import { wordGapSquared } from '../picture/pixels';
+import type { GroundedPicture } from './on-ground';
 
 /** In RGB. A smaller step between neighbours is noise or shading, not an edge. */
 const EDGE_STEP = 14;

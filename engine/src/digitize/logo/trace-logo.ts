@@ -10,8 +10,8 @@ import type { Task } from '../../lib/tasks/task';
 import type { DigitizeOptions } from '../picture/digitize-options';
 import { BARE } from '../trace/label-map';
 import { letteringNotes } from '../trace/lettering-notes';
+import { standing } from '../trace/patchwork';
 import { outlinePatches } from './outline-patches';
-import { standing } from './patchwork';
 import { tracePatches, type TracedPatches } from './trace-patches';
 
 /** When dropping specks leaves less of the picture's length than this, its detail was judged at the wrong scale. */

@@ -8,6 +8,7 @@ import type { DigitizeOptions } from '../picture/digitize-options';
 import { rgbGap, subjectShare } from '../picture/pixels';
 import { labelColours } from '../trace/detail';
 import { MARGIN_PX, type LabelMap } from '../trace/label-map';
+import { findPatches, type Patch, type Patchwork } from '../trace/patchwork';
 import { workingPicture } from '../trace/working-picture';
 import { chooseColours, type LogoColour } from './choose-colours';
 import { doublePicture } from './double-picture';
@@ -18,7 +19,6 @@ import { labelInks } from './label-inks';
 import { findRows, unifyRows } from './lettering';
 import { mergeShades } from './merge-shades';
 import { onGround } from './on-ground';
-import { findPatches, type Patch, type Patchwork } from './patchwork';
 import { settleGround } from './settle-ground';
 import { findSlopes, type Slopes } from './slopes';
 
@@ -88,7 +88,10 @@ export function* tracePatches(
     slopes = yield* findSlopes(picture);
   }
   const labels = yield* labelInks(picture, slopes, labs);
-  const patchwork = yield* findPatches(labels, picture, slopes, (sourcePixelPx * sidePx) / sizeMm);
+  const patchwork = yield* findPatches(labels, (sourcePixelPx * sidePx) / sizeMm, {
+    words: picture.words,
+    near: slopes.near,
+  });
 
   yield { step: 'Simplifying', fraction: 0.55 };
   yield* mergeShades(patchwork, rgbs);

@@ -18,6 +18,14 @@ export function rgbGap(one: Rgb, other: Rgb): number {
   return Math.sqrt(red * red + green * green + blue * blue);
 }
 
+/** For pixels as words: red in the lowest byte, then green and blue. */
+export function wordGapSquared(one: number, other: number): number {
+  const red = (one & 255) - (other & 255);
+  const green = ((one >> 8) & 255) - ((other >> 8) & 255);
+  const blue = ((one >> 16) & 255) - ((other >> 16) & 255);
+  return red * red + green * green + blue * blue;
+}
+
 export function isNeutral([red, green, blue]: Rgb): boolean {
   return Math.max(red, green, blue) - Math.min(red, green, blue) <= 12;
 }

@@ -2,9 +2,8 @@ import type { Rgb } from '../../lib/colour/lab';
 import { joinBounds, type Bounds } from '../../lib/geometry/bounds';
 import { findComponents, paintComponents, type Components } from '../../lib/raster/components';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import type { LabelMap } from '../trace/label-map';
-import { wordGapSquared, type GroundedPicture } from './on-ground';
-import type { Slopes } from './slopes';
+import { wordGapSquared } from '../picture/pixels';
+import type { LabelMap } from './label-map';
 
 /** The border of two patches. Both hold the same object. */
 export interface Seam {
@@ -15,6 +14,8 @@ export interface Seam {
 
 /** A connected area of one ink. */
 export interface Patch {
+  /** Its place among the components. */
+  index: number;
   label: number;
   areaPx: number;
   bounds: Bounds;
@@ -37,6 +38,12 @@ export interface Patchwork {
   pxPerMm: number;
 }
 
+/** A picture's pixels as words, and for each the offset to the one that shows its colour unmixed. */
+export interface PureColours {
+  words: Int32Array;
+  near: Int16Array;
+}
+
 const ROWS_PER_CHUNK = 8;
 /** A slanting line's staircase of pixel sides is longer than the line. */
 const STAIRCASE = 1.2;
@@ -53,7 +60,18 @@ function addSeam(one: Patch, other: Patch, lengthPx: number, steps: number): voi
   other.seams.set(one, added);
 }
 
-function measureRow({ patches, found }: Patchwork, words: Int32Array, near: Int16Array, y: number): void {
+function stepBetween({ words, near }: PureColours, one: number, other: number): number {
+  return Math.sqrt(wordGapSquared(words[one + near[one]], words[other + near[other]]));
+}
+
+function addColour({ colours }: Patch, { words, near }: PureColours, pixel: number, areaPx: number): void {
+  const word = words[pixel + near[pixel]];
+  colours[0] += areaPx * (word & 255);
+  colours[1] += areaPx * ((word >> 8) & 255);
+  colours[2] += areaPx * ((word >> 16) & 255);
+}
+
+function measureRow({ patches, found }: Patchwork, y: number, pure?: PureColours): void {
   const { width } = found;
   const { starts, firstOfRow, owners } = found.runs;
   const first = firstOfRow[y];
@@ -63,26 +81,15 @@ function measureRow({ patches, found }: Patchwork, words: Int32Array, near: Int1
     const patch = patches[owner];
     const start = starts[run];
     const length = starts[run + 1] - start;
-    const middle = start + (length >> 1);
-    const word = words[middle + near[middle]];
-    const { colours } = patch;
-    colours[0] += length * (word & 255);
-    colours[1] += length * ((word >> 8) & 255);
-    colours[2] += length * ((word >> 16) & 255);
-    if (run > first)
-      addSeam(
-        patch,
-        patches[owners[run - 1]],
-        1,
-        Math.sqrt(wordGapSquared(words[start + near[start]], words[start - 1 + near[start - 1]])),
-      );
+    if (pure) addColour(patch, pure, start + (length >> 1), length);
+    if (run > first) addSeam(patch, patches[owners[run - 1]], 1, pure ? stepBetween(pure, start, start - 1) : 0);
     for (let at = start - width, last = at + length; at < last;) {
       const aboveEnd = starts[above + 1];
       const to = aboveEnd < last ? aboveEnd : last;
       if (owners[above] !== owner) {
         const sample = (at + to) >> 1;
-        const gap = wordGapSquared(words[sample + near[sample]], words[sample + width + near[sample + width]]);
-        addSeam(patch, patches[owners[above]], to - at, (to - at) * Math.sqrt(gap));
+        const step = pure ? stepBetween(pure, sample, sample + width) : 0;
+        addSeam(patch, patches[owners[above]], to - at, (to - at) * step);
       }
       if (to === aboveEnd) above++;
       at = to;
@@ -90,14 +97,11 @@ function measureRow({ patches, found }: Patchwork, words: Int32Array, near: Int1
   }
 }
 
-export function* findPatches(
-  labels: LabelMap,
-  { words }: GroundedPicture,
-  { near }: Slopes,
-  pxPerMm: number,
-): Task<Patchwork> {
+/** The connected areas of one label, and which ones touch. Colours and steps are measured only if `pure` is given. */
+export function* findPatches(labels: LabelMap, pxPerMm: number, pure?: PureColours): Task<Patchwork> {
   const found = yield* findComponents(labels);
-  const patches = found.components.map(({ value, areaPx, bounds }): Patch => ({
+  const patches = found.components.map(({ value, areaPx, bounds }, index): Patch => ({
+    index,
     label: value,
     firstLabel: value,
     areaPx,
@@ -109,7 +113,7 @@ export function* findPatches(
   }));
   const patchwork = { patches, lastStanding: patches.slice(1), found, pxPerMm };
   yield* inChunks(labels.height - 1, ROWS_PER_CHUNK, (top, bottom) => {
-    for (let y = top; y < bottom; y++) measureRow(patchwork, words, near, y + 1);
+    for (let y = top; y < bottom; y++) measureRow(patchwork, y + 1, pure);
   });
   return patchwork;
 }
@@ -138,6 +142,19 @@ export function borderPx({ seams }: Patch): number {
   let lengthPx = 0;
   seams.forEach((seam) => (lengthPx += seam.lengthPx));
   return lengthPx;
+}
+
+/** The neighbour that scores highest. */
+export function bestNeighbour(patch: Patch, scoreOf: (seam: Seam, other: Patch) => number): Patch {
+  let best = patch;
+  let bestScore = -Infinity;
+  patch.seams.forEach((seam, other) => {
+    const score = scoreOf(seam, other);
+    if (score <= bestScore) return;
+    best = other;
+    bestScore = score;
+  });
+  return best;
 }
 
 export function meanWidthPx(patch: Patch): number {
