@@ -10,12 +10,15 @@ import type { StrokeStyle } from './stroke-network';
  */
 const PICTURE_EASING = { leastGapMm: 0.7, leastShare: 0.4 };
 const LETTER_EASING = { leastGapMm: 0.8, leastShare: 0.1 };
+/** A logo keeps its drawn proportions: its gaps open again as the thread draws in. */
+const LOGO_EASING = { leastGapMm: 0.3, leastShare: 0.5 };
 /** An edge at least this share of its circle's diameter joins two facing walls. */
 const FACING_SHARE = 0.85;
 const SPREAD_VERTICES = 2;
 const ITEMS_PER_CHUNK = 4096;
 
-function easingOf({ source }: StrokeStyle): typeof LETTER_EASING {
+function easingOf({ source, isLogo }: StrokeStyle): typeof LETTER_EASING {
+  if (isLogo) return LOGO_EASING;
   return source === 'lettering' ? LETTER_EASING : PICTURE_EASING;
 }
 

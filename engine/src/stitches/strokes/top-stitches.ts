@@ -39,7 +39,9 @@ function reachMm(station: Station, side: number, style: StrokeStyle): number {
   const pullMm = side > 0 ? rightPullMm : leftPullMm;
   // The side with less pull faces a narrow gap, so the widening goes mostly the other way.
   const share = (pullMm * pullMm) / (leftPullMm * leftPullMm + rightPullMm * rightPullMm);
-  const fullMm = widthMm / 2 + pullMm + widening * share;
+  // A logo's hairline stays where it was drawn.
+  const isCentred = style.isLogo && widening > 0;
+  const fullMm = isCentred ? thinnestSatinMm(station, style) / 2 : widthMm / 2 + pullMm + widening * share;
   return side * (fullMm - (1 - fullness) * Math.max(0, fullMm - Math.max(widthMm, TAPERED_SATIN_MM) / 2));
 }
 
