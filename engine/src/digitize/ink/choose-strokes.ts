@@ -3,7 +3,7 @@ import { sumOf } from '../../lib/sum';
 import type { Task } from '../../lib/tasks/task';
 import { Mark } from '../paper/mark-codes';
 import type { InkField } from './ink-field';
-import { crayonColour, isGrey, toneGapSquared, toneOf } from './pen-colour';
+import { fullStrength, isGrey, toneGapSquared, toneOf, WHITE } from './pen-colour';
 import type { PenStroke, Stretch } from './pen-strokes';
 
 export interface ChosenStrokes {
@@ -22,8 +22,12 @@ interface Whole {
 
 /** In tone. A line over colouring stands out from it by this, and by more the shorter it is. */
 const LINE_OVER_COLOUR = { gap: 15, shortGap: 27, longMm: 7 };
+/** Its ground is measured at its palest, and is usually this much stronger. */
+const GROUND_GAIN = 1.3;
 /** A line with less than this share of its ground's hue is no streak of the same crayon, and counts for more. */
 const OTHER_PEN = { chromaShare: 0.6, factor: 1.7 };
+/** So does one along an area's edge, and one on pale colouring, whose own streaks are slight. */
+const PLAINER = { asOutline: 1.7, onPale: 1.45 };
 /** A mark by itself is meant when it is this share as dark as the drawing's lines: a dot must be nearly as dark. */
 const LEAST_STRENGTH = { dot: 0.55, long: 0.2, longMm: 7 };
 /** A dot is about as wide as the pen that made it, and larger than a camera's noise. */
@@ -33,6 +37,8 @@ const LEAST_DOT_SOURCE_PX = 8;
 
 /** More dots than this around colouring are mostly the crayon's crumbs, so each must be this much plainer. */
 const CRUMBS = { count: 12, lengthMm: 2, factor: 1.6 };
+/** On a page with more specks than this, a small dot that is further than this from any line is one of them. */
+const DIRTY = { count: 60, mostMm2: 1.5, nearMm: 2.5 };
 /** A slight mark this near a letter is its dot, comma or accent, and need be only this share as plain. */
 const IN_WRITING = { nearMm: 1.5, letterMm: 2.5, factor: 0.6 };
 /** Among lines alone, fainter grey than this may be a coloured pen that the camera drained. */
@@ -56,13 +62,14 @@ export function* chooseStrokes(strokes: PenStroke[], field: InkField, isColoured
   const wholes = yield* measureWholes(strokes);
   const dotCount = [...wholes.values()].filter((whole) => whole.lengthMm < CRUMBS.lengthMm && isPlain(whole, 1)).length;
   const crumbFactor = isColouredIn && dotCount > CRUMBS.count ? CRUMBS.factor : 1;
-  const isBesideLine = nearnessTo(isColouredIn ? [] : strokes, field.pxPerMm);
-  const factorFor = ({ longest, lengthMm }: Whole): number =>
-    lengthMm < IN_WRITING.letterMm && isBesideLine(longest)
-      ? IN_WRITING.factor
-      : lengthMm < CRUMBS.lengthMm
-        ? crumbFactor
-        : 1;
+  const isBesideLine = nearnessTo(isColouredIn ? [] : strokes, IN_WRITING.nearMm * field.pxPerMm);
+  const isDirty = [...wholes.values()].filter((whole) => whole.areaMm2 < leastDotMm2).length > DIRTY.count;
+  const isAmongLines = nearnessTo(isDirty ? strokes : [], DIRTY.nearMm * field.pxPerMm);
+  const factorFor = ({ longest, lengthMm, areaMm2 }: Whole): number => {
+    if (lengthMm < IN_WRITING.letterMm && isBesideLine(longest)) return IN_WRITING.factor;
+    if (isDirty && areaMm2 < DIRTY.mostMm2 && !isAmongLines(longest)) return Infinity;
+    return lengthMm < CRUMBS.lengthMm ? crumbFactor : 1;
+  };
   const chosen: ChosenStrokes = { sewn: [], specks: [] };
   for (const [index, stroke] of strokes.entries()) {
     if (index % STROKES_PER_PAUSE === 0) yield;
@@ -76,6 +83,9 @@ export function* chooseStrokes(strokes: PenStroke[], field: InkField, isColoured
     const overColour = stretches.filter(({ ground }) => ground);
     if (2 * overColour.length > stretches.length) {
       if (standsOut(stroke, overColour)) chosen.sewn.push(stroke);
+      // A line that runs into its own colour is still a line up to there.
+      else if (overColour.length < stretches.length)
+        chosen.sewn.push({ ...stroke, isFree: [false, false], stretches: stretches.filter((one) => one.touchesPaper) });
       continue;
     }
     const whole = wholes.get(stroke.group)!;
@@ -89,9 +99,8 @@ export function* chooseStrokes(strokes: PenStroke[], field: InkField, isColoured
   return chosen;
 }
 
-/** Asks whether a stroke starts within about `nearMm` of one of these that is long enough to be a letter. */
-function nearnessTo(strokes: PenStroke[], pxPerMm: number): (stroke: PenStroke) => boolean {
-  const cellPx = IN_WRITING.nearMm * pxPerMm;
+/** Asks whether a stroke starts within about `cellPx` of one of these that is long enough to be a letter. */
+function nearnessTo(strokes: PenStroke[], cellPx: number): (stroke: PenStroke) => boolean {
   const cellOf = ({ xs, ys }: PenStroke, i: number): number => ((ys[i] / cellPx) << 12) + ((xs[i] / cellPx) | 0);
   const taken = new Map<number, number>();
   for (const stroke of strokes) {
@@ -133,14 +142,17 @@ function usualLine(strokes: PenStroke[], { marked, density }: InkField): { densi
   return { density: usual, widthMm: quantile(widthsMm, 0.4) };
 }
 
-function standsOut({ lengthMm, usualWidthMm }: PenStroke, stretches: Stretch[]): boolean {
+function standsOut({ lengthMm, usualWidthMm, edgeShare }: PenStroke, stretches: Stretch[]): boolean {
   const { gap, shortGap, longMm } = LINE_OVER_COLOUR;
   const otherPenFactor = 1 + (OTHER_PEN.factor - 1) * Math.min(1, lengthMm / longMm) ** 2;
+  const asOutline = 1 + (PLAINER.asOutline - 1) * edgeShare * Math.min(1, lengthMm / longMm);
   const gaps = stretches.map(({ seen, tone, ground: under }) => {
-    const [line, ground] = [toneOf(seen), toneOf(crayonColour(under!))];
+    const [line, ground] = [toneOf(seen), toneOf(fullStrength(under!, WHITE, GROUND_GAIN))];
     const isOtherPen =
       tone[1] * ground[1] + tone[2] * ground[2] < OTHER_PEN.chromaShare * (ground[1] ** 2 + ground[2] ** 2);
-    return line[0] < ground[0] ? Math.sqrt(toneGapSquared(line, ground)) * (isOtherPen ? otherPenFactor : 1) : 0;
+    const onPale = 1 + (PLAINER.onPale - 1) * Math.max(0, Math.min(1, (Math.min(...under!) - 110) / 70));
+    const factor = Math.max(isOtherPen ? otherPenFactor : 1, onPale, asOutline);
+    return line[0] < ground[0] ? factor * Math.sqrt(toneGapSquared(line, ground)) : 0;
   });
   const size = Math.min(1, (lengthMm * Math.max(1, usualWidthMm / 0.5)) / longMm);
   return lengthMm * usualWidthMm > 0.4 && sumOf(gaps) / gaps.length >= shortGap + size * (gap - shortGap);

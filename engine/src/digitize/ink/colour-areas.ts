@@ -1,103 +1,151 @@
-import { boxBlur } from '../../lib/raster/blur';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { LISTED_PER_CHUNK } from '../trace/label-map';
-import { cellOf, type Areas } from './find-areas';
+import { cellOf, type Areas } from './area-cells';
+import { joinPatches, type CellLosses } from './crayon-patches';
 import { nearestPen, swatchOf, type Swatch } from './find-pens';
 import type { InkField } from './ink-field';
-import { crayonColour, toneGapSquared } from './pen-colour';
+import { crayonColour } from './pen-colour';
+import { emptyList, listed } from './pixel-list';
 
-/** The crayon in each cell of the areas, without the paper's grain or the lines over it. */
-export type Colouring = (Swatch | undefined)[];
+/** The areas in patches of one crayon each, without the paper's grain or the lines over it. */
+export interface Colouring {
+  cells: Int32Array;
+  /** For each of those cells, by its number. */
+  patchOf: Int32Array;
+  swatches: Map<number, Swatch>;
+  /** The broad patches that proved to be paper. A small one has no swatch, and goes with the colouring that it touches. */
+  blanks: number[];
+}
 
-/** A cell whose tone is this far from a neighbour's lies on a border, and may be a mix of two crayons. */
-const BORDER_GAP = 9;
-const BORDER_WEIGHT = 0.18;
+/** The colouring's pixels, and where the lines over it lie. */
+export interface ColouredPixels {
+  coloured: Int32Array;
+  /** 1 for the pixels on a line and in its blur. */
+  nearLines: Uint8Array;
+  /** 1 for the cells that a line's middle passes through. */
+  walls: Uint8Array;
+}
+
+/** A cell at a patch's border may be a mix of two crayons, and has this share of a say in finding the pens. */
+const BORDER_WEIGHT = 0.3;
+/** A patch this pale and this grey is paper in the blur of the marks around it. */
+const PAPER = { mostLoss: 55, hueLevels: 6, hueShare: 0.3 };
+const LEAST_BLANK_MM2 = 6;
+export const UNCOLOURED = 254;
 const DARKNESS_SAY = 0.6;
-const MOST_SWATCHES = 2500;
-/** In squared tone: what it costs a cell to differ from each of its eight neighbours. */
-const DISAGREEMENT = 32;
-const SETTLING_ROUNDS = 3;
+const BLURRED_SAY = 0.03;
+/** A cell with this many of its eight neighbours in one other pen goes over to it. */
+const OUTVOTED = 5;
 
-export function* measureColouring(field: InkField, areas: Areas, coloured: number[]): Task<Colouring> {
-  const { width, height, isArea, cellPx } = areas;
-  const sums = [0, 1, 2, 3].map(() => new Float32Array(width * height));
-  yield* inChunks(coloured.length, 2 * LISTED_PER_CHUNK, (start, end) => {
-    const { rgba, density } = field;
-    const [red, green, blue, total] = sums;
+export function* measureColouring(field: InkField, areas: Areas, pixels: ColouredPixels): Task<Colouring> {
+  const measured = yield* cellLosses(field, areas, pixels);
+  const { width, cells, sizes, losses, weights } = measured;
+  const own = losses.slice();
+  const sums = new Float32Array(4 * sizes.length);
+  const patchOf = yield* joinPatches(measured);
+  const inner = new Int32Array(sizes.length);
+  const swatches = new Map<number, Swatch>();
+  const blanks: number[] = [];
+  const cellMm2 = (areas.cellPx / field.pxPerMm) ** 2;
+  yield* inChunks(cells.length, 2 * LISTED_PER_CHUNK, (start, end) => {
     for (let i = start; i < end; i++) {
+      const cell = cells[i];
+      const patch = patchOf[cell];
+      for (let channel = 0; channel < 3; channel++)
+        sums[4 * patch + channel] += weights[cell] * own[3 * cell + channel];
+      sums[4 * patch + 3] += weights[cell];
+      if (patchOf[cell - 1] !== patch || patchOf[cell + 1] !== patch) continue;
+      if (patchOf[cell - width] === patch && patchOf[cell + width] === patch) inner[patch]++;
+    }
+  });
+  yield* inChunks(cells.length, LISTED_PER_CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const patch = cells[i];
+      if (patchOf[patch] !== patch) continue;
+      const seen = [0, 1, 2].map((channel) => 255 - losses[3 * patch + channel]);
+      const pressed = [0, 1, 2].map((channel) => 255 - sums[4 * patch + channel] / sums[4 * patch + 3]);
+      if (isPaper(seen)) {
+        if (inner[patch] * cellMm2 > LEAST_BLANK_MM2) blanks.push(patch);
+        continue;
+      }
+      const say = inner[patch] + BORDER_WEIGHT * (sizes[patch] - inner[patch]);
+      const doubt = Math.max(0, 1 - (2.5 * inner[patch]) / sizes[patch]);
+      swatches.set(patch, swatchOf(crayonColour(pressed, seen), say * cellMm2, doubt));
+    }
+  });
+  return { cells, patchOf, swatches, blanks };
+}
+
+function isPaper(seen: number[]): boolean {
+  const loss = 255 - Math.min(...seen);
+  return loss < PAPER.mostLoss && Math.max(...seen) - Math.min(...seen) < PAPER.hueLevels + PAPER.hueShare * loss;
+}
+
+function* cellLosses(
+  field: InkField,
+  areas: Areas,
+  { coloured, nearLines, walls }: ColouredPixels,
+): Task<CellLosses & { weights: Float32Array }> {
+  const losses = new Float32Array(3 * walls.length);
+  const totals = new Float32Array(walls.length);
+  const cells = emptyList(walls.length);
+  yield* inChunks(coloured.length, 4 * LISTED_PER_CHUNK, (start, end) => {
+    const { rgba, width } = field;
+    // Every other pixel is enough.
+    for (let i = start; i < end; i += 2) {
       const at = coloured[i];
-      const cell = cellOf(areas, at, field.width);
+      const cell = cellOf(areas, at, width);
+      if (walls[cell] || rgba[4 * at + 3] === 0) continue;
+      const red = 255 - rgba[4 * at];
+      const green = 255 - rgba[4 * at + 1];
+      const blue = 255 - rgba[4 * at + 2];
       // A crayon shows its true colour where it was pressed hard, and not where a dark line's blur dulls it.
-      const spread = Math.abs(rgba[4 * at] - rgba[4 * at + 1]) + Math.abs(rgba[4 * at + 1] - rgba[4 * at + 2]);
-      const strength = spread + DARKNESS_SAY * density[at];
-      const weight = strength * strength;
-      red[cell] += weight * rgba[4 * at];
-      green[cell] += weight * rgba[4 * at + 1];
-      blue[cell] += weight * rgba[4 * at + 2];
-      total[cell] += weight;
+      const spread = (red > green ? red - green : green - red) + (blue > green ? blue - green : green - blue);
+      const strength = 1 + spread + DARKNESS_SAY * green;
+      const weight = strength * strength * (nearLines[at] ? BLURRED_SAY : 1);
+      if (totals[cell] === 0) cells.items[cells.count++] = cell;
+      totals[cell] += weight;
+      losses[3 * cell] += weight * red;
+      losses[3 * cell + 1] += weight * green;
+      losses[3 * cell + 2] += weight * blue;
     }
   });
-  const colouring: Colouring = new Array(width * height);
-  if (coloured.length === 0) return colouring;
-  for (const sum of sums) sum.set((yield* boxBlur({ width, height, values: sum }, 0.8)).values);
-  const cellMm2 = (cellPx / field.pxPerMm) ** 2;
-  yield* inChunks(colouring.length, 1024, (start, end) => {
-    for (let cell = start; cell < end; cell++) {
-      const total = sums[3][cell];
-      if (!isArea[cell] || total < 10) continue;
-      const seen = [sums[0][cell] / total, sums[1][cell] / total, sums[2][cell] / total];
-      colouring[cell] = swatchOf(crayonColour(seen), cellMm2);
+  const sizes = new Int32Array(walls.length);
+  yield* inChunks(cells.count, 2 * LISTED_PER_CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const cell = cells.items[i];
+      for (let at = 3 * cell; at < 3 * cell + 3; at++) losses[at] /= totals[cell];
+      sizes[cell] = 1;
     }
   });
-  return colouring;
+  return { width: areas.width, cells: listed(cells), sizes, losses, weights: totals };
 }
 
-/** A sample of the colouring, for finding the pens. */
-export function areaSwatches(colouring: Colouring, { width }: Areas): Swatch[] {
-  const cells: number[] = [];
-  colouring.forEach((_, cell) => cells.push(cell));
-  const stride = Math.max(1, cells.length / MOST_SWATCHES);
-  return Array.from({ length: cells.length / stride }, (_, i) => {
-    const cell = cells[Math.floor(i * stride)];
-    const swatch = colouring[cell]!;
-    const isOnBorder = [-2, 2, -2 * width, 2 * width].some((step) => {
-      const other = colouring[cell + step];
-      return !other || toneGapSquared(other.tone, swatch.tone) > BORDER_GAP ** 2;
-    });
-    return { ...swatch, areaMm2: swatch.areaMm2 * stride * (isOnBorder ? BORDER_WEIGHT : 1) };
-  });
-}
-
-/** For each cell, its pen's number from 1 up. A cell between two pens goes with its neighbours. */
-export function* labelAreas(colouring: Colouring, { width }: Areas, pens: Swatch[]): Task<Uint8Array> {
-  const labels = new Uint8Array(colouring.length);
-  yield* inChunks(labels.length, 2048, (start, end) => {
-    for (let cell = start; cell < end; cell++) {
-      const swatch = colouring[cell];
-      if (swatch) labels[cell] = 1 + nearestPen(pens, swatch.tone);
+/** For each cell, its pen's number from 1 up, UNCOLOURED, or zero where it has no colour of its own. */
+export function* labelAreas(
+  { cells, patchOf, swatches, blanks }: Colouring,
+  { width }: Areas,
+  pens: Swatch[],
+): Task<Uint8Array> {
+  const labels = new Uint8Array(patchOf.length);
+  for (const [patch, { tone }] of swatches) labels[patch] = 1 + nearestPen(pens, tone);
+  for (const patch of blanks) labels[patch] = UNCOLOURED;
+  yield;
+  for (let i = 0; i < cells.length; i++) labels[cells[i]] = labels[patchOf[cells[i]]];
+  const steps = [-width, 1, width, -1, -width - 1, 1 - width, width - 1, width + 1];
+  yield* inChunks(cells.length, LISTED_PER_CHUNK, (start, end) => {
+    for (let i = start; i < end; i++) {
+      const cell = cells[i];
+      const own = labels[cell];
+      for (let side = 0; side < 4; side++) {
+        const rival = labels[cell + steps[side]];
+        if (rival === own || !rival) continue;
+        let votes = 0;
+        for (let other = 0; other < 8; other++) if (labels[cell + steps[other]] === rival) votes++;
+        if (votes >= OUTVOTED) labels[cell] = rival;
+        break;
+      }
     }
   });
-  const steps = [-width - 1, -width, 1 - width, -1, 1, width - 1, width, width + 1];
-  const settle = (cell: number): void => {
-    const own = labels[cell];
-    let isEven = true;
-    for (let side = 0; side < 8 && isEven; side++) isEven = labels[cell + steps[side]] === own;
-    if (isEven) return;
-    let least = Infinity;
-    for (let side = -1; side < 8; side++) {
-      const label = side < 0 ? own : labels[cell + steps[side]];
-      if (!label || (side >= 0 && label === own)) continue;
-      let cost = toneGapSquared(pens[label - 1].tone, colouring[cell]!.tone);
-      for (let other = 0; other < 8; other++) if (labels[cell + steps[other]] !== label) cost += DISAGREEMENT;
-      if (cost >= least) continue;
-      least = cost;
-      labels[cell] = label;
-    }
-  };
-  for (let round = 0; round < SETTLING_ROUNDS && pens.length > 1; round++) {
-    yield* inChunks(labels.length, 2048, (start, end) => {
-      for (let cell = start; cell < end; cell++) if (labels[cell]) settle(cell);
-    });
-  }
   return labels;
 }

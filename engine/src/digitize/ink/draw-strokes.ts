@@ -1,7 +1,10 @@
 import { quantile } from '../../lib/raster/quantile';
-import { inChunks, type Task } from '../../lib/tasks/task';
-import { BARE, type LabelMap } from '../trace/label-map';
+import type { Task } from '../../lib/tasks/task';
+import type { LabelMap } from '../trace/label-map';
 import type { Swatch } from './find-pens';
+import type { InkField } from './ink-field';
+import { mendEnds, type LooseEnd } from './mend-ends';
+import { drawLine } from './nib';
 import { toneGapSquared } from './pen-colour';
 import type { PenStroke } from './pen-strokes';
 
@@ -24,19 +27,6 @@ const THINNEST_SATIN_MM = 0.75;
 /** The least dot whose stitches hold. Any smaller is a knot that sinks into the cloth or pulls out. */
 const DOT_MM = 1;
 const LONGEST_DOT_MM = 2.1;
-/** A line that stops this short of another mark faded or was lifted too soon, and is carried on to it. */
-const JOINING_MM = { faded: 1.3, lifted: 0.4 };
-const STUBBY_WIDTHS = 3.5;
-const HEADING_PX = 6;
-
-interface LooseEnd {
-  stroke: PenStroke;
-  /** 0 for the stroke's first point and 1 for its last. */
-  side: number;
-  label: number;
-  radius: number;
-  mayFade: boolean;
-}
 
 /** The likeliest pen for each stretch of a stroke, given that a hand seldom changes pen in mid-line. */
 function pensAlong({ stretches }: PenStroke, pens: Swatch[]): number[] {
@@ -56,7 +46,14 @@ function pensAlong({ stretches }: PenStroke, pens: Swatch[]): number[] {
 }
 
 /** Draws the strokes again over the colouring, smooth and each in one stitch. */
-export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatch[], pxPerMm: number): Task<void> {
+export function* drawStrokes(
+  labels: LabelMap,
+  colouring: LabelMap,
+  strokes: PenStroke[],
+  pens: Swatch[],
+  field: InkField,
+): Task<void> {
+  const { pxPerMm } = field;
   const drawn: { stroke: PenStroke; along: number[] }[] = [];
   const widthsByPen: number[][] = pens.map(() => []);
   const crowding = pens.map(() => 0);
@@ -71,7 +68,6 @@ export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatc
   }
   const usualMm = widthsByPen.map((widths) => quantile(widths, 0.5));
   const looseEnds: LooseEnd[] = [];
-  const colouring = { ...labels, values: labels.values.slice() };
   // Short strokes first, so that the long one runs through a crossing.
   drawn.sort((one, other) => one.stroke.lengthMm - other.stroke.lengthMm);
   let points = 0;
@@ -99,27 +95,16 @@ export function* drawStrokes(labels: LabelMap, strokes: PenStroke[], pens: Swatc
     });
     for (const side of [0, 1]) {
       const end = side * (xs.length - 1);
-      const mayFade = isFine && !isWriting && lengthMm > SWELLING_MM;
       const label = along[side * (along.length - 1)] + 1;
-      if (isFree[side] && !isDot) looseEnds.push({ stroke, side, label, radius: radiusAt(end), mayFade });
+      if (isFree[side] && !isDot)
+        looseEnds.push({ stroke, side, label, radius: radiusAt(end), isFine, isLetter: isWriting && isFine });
     }
     points += xs.length;
     if (points < 1000) continue;
     points = 0;
     yield;
   }
-  yield* inChunks(looseEnds.length, 128, (start, end) => {
-    for (const loose of looseEnds.slice(start, end)) {
-      // Two eyes side by side are not one broken line.
-      const isStubby = loose.stroke.lengthMm < STUBBY_WIDTHS * loose.stroke.usualWidthMm;
-      const line = onwards(
-        isStubby ? colouring : labels,
-        loose,
-        JOINING_MM[loose.mayFade ? 'faded' : 'lifted'] * pxPerMm,
-      );
-      if (line) drawLine(labels, line, loose.radius, loose.label);
-    }
-  });
+  yield* mendEnds(labels, colouring, looseEnds, field);
 }
 
 /** Marks where the widths are over a limit for `count` in a row, or far over it as in a blot. */
@@ -133,41 +118,4 @@ function swellings(values: Float32Array, limit: number, count: number): Uint8Arr
     isBlot = false;
   }
   return marks;
-}
-
-/** The way from a stroke's end, about straight on, to a mark within reach of its cap. */
-function onwards(
-  { width, values }: LabelMap,
-  { stroke, side, radius }: LooseEnd,
-  reachPx: number,
-): number[] | undefined {
-  const { xs, ys } = stroke;
-  const end = side * (xs.length - 1);
-  const inner = side ? Math.max(0, end - HEADING_PX) : Math.min(xs.length - 1, HEADING_PX);
-  const heading = Math.atan2(ys[end] - ys[inner], xs[end] - xs[inner]);
-  for (let reach = radius + 1; reach <= 1.5 * radius + reachPx + 1; reach++) {
-    for (let turn = -1; turn <= 1; turn++) {
-      const x = xs[end] + reach * Math.cos(heading + 0.3 * turn);
-      const y = ys[end] + reach * Math.sin(heading + 0.3 * turn);
-      if ((values[(y | 0) * width + (x | 0)] ?? BARE) !== BARE) return [xs[end], ys[end], x, y];
-    }
-  }
-  return undefined;
-}
-
-function drawLine(labels: LabelMap, [fromX, fromY, toX, toY]: number[], radius: number, label: number): void {
-  const dabs = Math.max(1, Math.ceil(Math.hypot(toX - fromX, toY - fromY) / Math.max(0.75, radius / 3)));
-  for (let i = 0; i < dabs; i++)
-    dab(labels, fromX + ((toX - fromX) * i) / dabs, fromY + ((toY - fromY) * i) / dabs, radius, label);
-}
-
-/** Presses a round nib on the map. Its outermost pixels stay bare. */
-export function dab({ width, height, values }: LabelMap, x: number, y: number, radius: number, label: number): void {
-  const bottom = Math.min(height - 3, y + radius - 0.5);
-  for (let row = Math.max(2, Math.ceil(y - radius - 0.5)); row <= bottom; row++) {
-    const rise = row + 0.5 - y;
-    const half = Math.sqrt(Math.max(0, radius * radius - rise * rise));
-    const end = row * width + Math.min(width - 3, x + half - 0.5);
-    for (let at = row * width + Math.max(2, Math.ceil(x - half - 0.5)); at <= end; at++) values[at] = label;
-  }
 }

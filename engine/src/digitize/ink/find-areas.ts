@@ -5,22 +5,10 @@ import type { Grid } from '../../lib/raster/grid';
 import { maskAbove } from '../../lib/raster/threshold';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { LISTED_PER_CHUNK } from '../trace/label-map';
+import type { Areas } from './area-cells';
 import type { InkField } from './ink-field';
-
-/** The parts of a drawing that were coloured in, on a coarse grid. */
-export interface Areas {
-  width: number;
-  height: number;
-  cellPx: number;
-  /** 1 for the cells of an area and of the rim around it. */
-  isArea: Uint8Array;
-  /** Above 1, the gaps in a cell are the crayon's grain and were meant to be coloured. */
-  solidity: Float32Array;
-  /** 1 for the cells that are all colour. */
-  isFull: Uint8Array;
-  /** Each cell's mean colour, paper included, as three values. */
-  rgb: Float32Array;
-}
+import { keepWhites } from './keep-whites';
+import { addPaleWash } from './pale-wash';
 
 const CELL_MM = 0.5;
 /** Anything narrower is a line. */
@@ -33,15 +21,12 @@ const NEAR = { sigmaMm: 0.7, crayonCover: 0.6, darkCover: 0.76 };
 const WIDE = { sigmaMm: 1.8, crayonCover: 0.52, darkCover: 0.7, pittedCover: 0.68 };
 /** The least that the smallest area covers of its surroundings. */
 const LEAST_WIDE_COVER = 0.3;
+/** A tint with less than this share of plain marks in it may be only the light. */
+const LEAST_MARKED_SHARE = 0.12;
 const FULL_COVER = 0.85;
 /** A pale pixel beside a darker one counts for this much cover. */
 const FLANK_COVER = 0.3;
-/** Ink is dark from this loss in its lightest channel up. */
-const DARK_LOSS = 110;
-
-export function cellOf({ width, cellPx }: Areas, at: number, rowPx: number): number {
-  return ((at / rowPx / cellPx) | 0) * width + (((at % rowPx) / cellPx) | 0);
-}
+const DARK_DENSITY = 160;
 
 export function* findAreas(field: InkField): Task<Areas> {
   const cellPx = Math.max(2, Math.round(CELL_MM * field.pxPerMm));
@@ -58,9 +43,11 @@ export function* findAreas(field: InkField): Task<Areas> {
     [field.flanks, FLANK_COVER],
   ] as const) {
     yield* inChunks(pixels.length, 2 * LISTED_PER_CHUNK, (start, end) =>
-      addCover(field, areas, pixels.slice(start, end), { weight, cover: cover.values, dark: dark.values }),
+      addCover(field, areas, pixels.subarray(start, end), { weight, cover: cover.values, dark: dark.values }),
     );
   }
+  const marked = cover.values.slice();
+  yield* addPaleWash(field, areas, cover.values);
   const boxRadius = (sigmaMm: number): number => Math.max(0.5, Math.sqrt(3) * sigmaMm * cellsPerMm - 0.5);
   const near = (yield* boxBlur(cover, boxRadius(NEAR.sigmaMm))).values;
   const widePx = boxRadius(WIDE.sigmaMm);
@@ -77,7 +64,8 @@ export function* findAreas(field: InkField): Task<Areas> {
       if (cover.values[cell] > FULL_COVER) isFull[cell] = 1;
     }
   });
-  areas.isArea = yield* wideParts(solid, cellsPerMm);
+  areas.isArea = yield* wideParts(solid, marked, cellsPerMm);
+  yield* keepWhites(areas, cellsPerMm);
   return areas;
 }
 
@@ -90,9 +78,9 @@ function solidityOf(near: number, wide: number, darkShare: number): number {
 }
 
 function addCover(
-  { width, rgba }: InkField,
+  { width, rgba, density }: InkField,
   areas: Areas,
-  pixels: number[],
+  pixels: Int32Array,
   { weight, cover, dark }: { weight: number; cover: Float32Array; dark: Float32Array },
 ): void {
   const { rgb, cellPx, width: cellsAcross } = areas;
@@ -101,7 +89,7 @@ function addCover(
     const at = 4 * pixels[i];
     const cell = ((pixels[i] / width / cellPx) | 0) * cellsAcross + (((pixels[i] % width) / cellPx) | 0);
     cover[cell] += weight * share;
-    if (255 - Math.max(rgba[at], rgba[at + 1], rgba[at + 2]) > DARK_LOSS) dark[cell] += weight * share;
+    if (density[pixels[i]] > DARK_DENSITY) dark[cell] += weight * share;
     rgb[3 * cell] -= (255 - rgba[at]) * share;
     rgb[3 * cell + 1] -= (255 - rgba[at + 1]) * share;
     rgb[3 * cell + 2] -= (255 - rgba[at + 2]) * share;
@@ -109,19 +97,25 @@ function addCover(
 }
 
 /** Where a disc as wide as the narrowest area fits, and a rim around that. */
-function* wideParts(solid: Grid<Uint8Array>, cellsPerMm: number): Task<Uint8Array> {
+function* wideParts(solid: Grid<Uint8Array>, marked: Float32Array, cellsPerMm: number): Task<Uint8Array> {
   const { width, height } = solid;
   const radius = (NARROWEST_AREA_MM / 2) * cellsPerMm;
   const depths = yield* distanceTransform(solid);
   const { values: cores } = yield* maskAbove(depths, radius);
   const found = yield* findComponents({ width, height, values: cores }, { diagonals: true });
   const isBroad = new Uint8Array(found.components.length);
+  const markedCells = new Float32Array(isBroad.length);
   const { starts, owners } = found.runs;
   for (let run = 0; run < owners.length; run++) {
-    for (let cell = starts[run]; cores[cell] && cell < starts[run + 1] && !isBroad[owners[run]]; cell++)
+    for (let cell = starts[run]; cores[cell] && cell < starts[run + 1]; cell++) {
       if (depths.values[cell] > (LEAST_BREADTH_MM / 2) * cellsPerMm) isBroad[owners[run]] = 1;
+      markedCells[owners[run]] += marked[cell];
+    }
   }
-  yield* paintComponents(found, isBroad, cores);
+  const isDrawn = found.components.map(({ areaPx }, id) =>
+    markedCells[id] > LEAST_MARKED_SHARE * areaPx ? isBroad[id] : 0,
+  );
+  yield* paintComponents(found, isDrawn, cores);
   const reach = radius + RIM_MM * cellsPerMm;
   const isWide = cores.slice();
   const stamp = (cell: number): void => {

@@ -2,6 +2,7 @@ import { joinClosest } from '../../lib/colour/join-closest';
 import type { Rgb } from '../../lib/colour/lab';
 import { sumOf } from '../../lib/sum';
 import type { Task } from '../../lib/tasks/task';
+import { unlikeness } from './crayon-patches';
 import { greyLike, isGrey, toneGapSquared, toneOf, type PenTone } from './pen-colour';
 
 /** Some of a drawing in one colour, at full strength. As a pen, all that it drew. */
@@ -13,16 +14,22 @@ export interface Swatch {
   doubt: number;
 }
 
-const MOST_PENS = 9;
+const MOST_PENS = 10;
 /** Distances between tones: swatches this near start as one, and pens this near end as one. */
 const SHADE_GAP = 7;
 const SAME_PEN_GAP = 15.5;
 /** A pen that drew less than this share must differ more, the less it drew, to earn a change of thread. */
 const MINOR_SHARE = 0.025;
 const MOST_MINOR_FACTOR = 1.55;
+/** Areas need this share of the gap when they cannot be one crayon, as yellow and olive, and this when they can. */
+const AREA_FACTOR = { least: 0.55, most: 1.15, perUnlikeness: 0.5 };
+/** A pen with less doubt than this drew mostly areas. */
+const AREA_DOUBT = 0.3;
 const GAP_PER_DOUBT = 0.65;
 const LEAST_PEN_MM2 = 2.5;
 const LIGHTER_TOUCH = { areaFactor: 1.45, perDoubt: 2, mostShare: 0.25, leastCosine: 0.985 };
+/** Any length of line in proportions this alike is one pen that faded. */
+const FADED_COSINE = 0.995;
 const STRAY_SAY = 0.4;
 const MOST_SHADES = 60;
 
@@ -45,7 +52,7 @@ export function nearestPen(pens: Swatch[], tone: PenTone): number {
 /** The pens and crayons that a drawing was made with: no more than `count`, and fewer where it needs no more. */
 export function* findPens(swatches: Swatch[], count = MOST_PENS): Task<Swatch[]> {
   const pens: Swatch[] = [];
-  for (const [index, swatch] of swatches.entries()) {
+  for (const [index, swatch] of [...swatches].sort((one, other) => other.areaMm2 - one.areaMm2).entries()) {
     const nearest = pens.length > 0 ? nearestPen(pens, swatch.tone) : -1;
     const reach = SHADE_GAP * (1 + 3 * (pens.length / MOST_SHADES) ** 4);
     if (nearest < 0 || toneGapSquared(pens[nearest].tone, swatch.tone) > reach ** 2) pens.push(swatch);
@@ -72,19 +79,29 @@ function byArea(one: Swatch, other: Swatch): [major: Swatch, minor: Swatch] {
 
 /** Whether a few marks may be only the other pen, pressed less hard: they take less light, in the same proportions. */
 function isLighterTouch(major: Swatch, minor: Swatch): boolean {
-  if (minor.areaMm2 > LIGHTER_TOUCH.mostShare * major.areaMm2) return false;
   const [bold, light] = [major, minor].map(({ rgb }) => rgb.map((level) => 255 - level));
   const [boldLoss, lightLoss] = [Math.hypot(...bold), Math.hypot(...light)];
   const alike = sumOf(bold.map((loss, channel) => loss * light[channel])) / (boldLoss * lightLoss);
-  return lightLoss < boldLoss && alike > LIGHTER_TOUCH.leastCosine;
+  const isFew = minor.areaMm2 < LIGHTER_TOUCH.mostShare * major.areaMm2;
+  return (
+    lightLoss < boldLoss && alike > (isFew ? LIGHTER_TOUCH.leastCosine : minor.doubt > AREA_DOUBT ? FADED_COSINE : 1)
+  );
 }
 
 function neededGap(major: Swatch, minor: Swatch, totalMm2: number): number {
-  const { areaMm2, doubt } = minor;
+  const { areaMm2 } = minor;
+  const doubt = minor.doubt < AREA_DOUBT ? 0 : minor.doubt;
   if (areaMm2 < Math.min(LEAST_PEN_MM2, MINOR_SHARE * totalMm2)) return 100 * SAME_PEN_GAP;
   const touch = isLighterTouch(major, minor) ? LIGHTER_TOUCH.areaFactor + LIGHTER_TOUCH.perDoubt * doubt : 1;
   const rarity = Math.max(1, Math.min(MOST_MINOR_FACTOR, ((MINOR_SHARE * totalMm2) / areaMm2) ** 0.25));
-  return SAME_PEN_GAP * touch * (rarity + GAP_PER_DOUBT * doubt);
+  const losses = [...major.rgb, ...minor.rgb].map((level) => 255 - level);
+  const isPencil = isGrey(major.rgb) && isGrey(minor.rgb);
+  const { least, most, perUnlikeness } = AREA_FACTOR;
+  const asAreas = isPencil ? 1 : Math.max(least, Math.min(most, 1.5 - perUnlikeness * unlikeness(losses, 0, 1)));
+  // A camera may make a line paler than its pen, but never blacker.
+  const ownDoubt = isPencil && minor.tone[0] < major.tone[0] ? doubt / 3 : doubt;
+  const crayon = asAreas + Math.min(1, 2 * doubt) * (1 - asAreas);
+  return SAME_PEN_GAP * crayon * touch * (rarity + GAP_PER_DOUBT * ownDoubt);
 }
 
 function blend(one: Swatch, other: Swatch, say: number): Swatch {

@@ -81,8 +81,10 @@ function* findBranches({ values, around, pixels }: Skeleton): Task<Branch[]> {
   const forkOf = new Map<number, number>();
   const tips: number[] = [];
   yield* inChunks(pixels.length, 2048, (start, end) => {
-    for (const at of pixels.slice(start, end)) {
-      const count = neighbours(at).length;
+    for (let i = start; i < end; i++) {
+      const at = pixels[i];
+      let count = 0;
+      for (let side = 0; side < 8; side++) count += values[at + around[side]];
       if (count < 2) tips.push(at);
       if (count < 3 || forkOf.has(at)) continue;
       const queue = [at];
@@ -99,8 +101,10 @@ function* findBranches({ values, around, pixels }: Skeleton): Task<Branch[]> {
     for (let at = line[line.length - 1]; !forkOf.has(at);) {
       values[at] = WALKED;
       const before = line[line.length - 2];
-      const next = neighbours(at).find((other) => other !== before);
-      if (next === undefined) break;
+      let side = 0;
+      while (side < 8 && (!values[at + around[side]] || at + around[side] === before)) side++;
+      if (side === 8) break;
+      const next = at + around[side];
       line.push((at = next));
       if (values[next] === WALKED) break;
     }

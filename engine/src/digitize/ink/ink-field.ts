@@ -3,6 +3,7 @@ import { SUBJECT_ALPHA } from '../../lib/raster/subject-bounds';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { LISTED_PER_CHUNK, MARGIN_PX } from '../trace/label-map';
 import { workingPicture } from '../trace/working-picture';
+import { emptyList, listed, type PixelList } from './pixel-list';
 
 /** A drawing at the resolution that it is traced at, framed as a label map is. */
 export interface InkField extends Picture {
@@ -12,8 +13,9 @@ export interface InkField extends Picture {
   /** How much light each pixel has lost: mostly by lightness, which stays sharp where compression smears hue. */
   density: Uint8Array;
   /** The pixels within a mark, and those on the blurred flank of a darker one. */
-  marked: number[];
-  flanks: number[];
+  marked: Int32Array;
+  flanks: Int32Array;
+  isMarked: Uint8Array;
 }
 
 /** A picture is traced as it is while it has this many pixels a millimetre. Outside them it is resampled. */
@@ -36,37 +38,55 @@ export function* inkFieldOf(subject: Picture, sizeMm: number): Task<InkField> {
   const sidePx = Math.min(MOST_SIDE_PX, Math.round(wanted * sizeMm));
   const picture = yield* workingPicture(subject, sidePx);
   const density = new Uint8Array(picture.width * picture.height);
-  const inked: number[] = [];
+  const inked = emptyList(density.length);
   yield* inChunks(density.length, 8 * LISTED_PER_CHUNK, (start, end) =>
     measureDensity(picture.rgba, density, inked, start, end),
   );
   const sourcePixelPx = Math.max(1, sidePx / sourceSidePx);
-  const field: InkField = { ...picture, pxPerMm: sidePx / sizeMm, sourcePixelPx, density, marked: [], flanks: [] };
+  const isMarked = new Uint8Array(density.length);
+  const shades = { ...picture, density };
   const thirdPx = Math.min(MARGIN_PX / 4, Math.round((BLUR_PX * sourcePixelPx) / 3));
-  yield* inChunks(inked.length, LISTED_PER_CHUNK, (start, end) => {
-    for (let i = start; i < end; i++)
-      (isWithinMark(field, inked[i], thirdPx) ? field.marked : field.flanks).push(inked[i]);
+  const [marked, flanks] = [emptyList(inked.count), emptyList(inked.count)];
+  yield* inChunks(inked.count, LISTED_PER_CHUNK, (start, end) => {
+    for (let i = start, { items } = inked; i < end; i++) {
+      const at = items[i];
+      if (isWithinMark(shades, at, thirdPx)) isMarked[(marked.items[marked.count++] = at)] = 1;
+      else flanks.items[flanks.count++] = at;
+    }
   });
-  return field;
+  const pxPerMm = sidePx / sizeMm;
+  return { ...shades, pxPerMm, sourcePixelPx, isMarked, marked: listed(marked), flanks: listed(flanks) };
 }
 
-function measureDensity(rgba: Uint8Array, density: Uint8Array, inked: number[], start: number, end: number): void {
-  for (let pixel = start, at = 4 * start; pixel < end; pixel++, at += 4) {
-    if (rgba[at + 3] < SUBJECT_ALPHA) continue;
-    const red = rgba[at];
-    const green = rgba[at + 1];
-    const blue = rgba[at + 2];
-    density[pixel] = 255.9 - (0.25 * red + 0.49 * green + 0.09 * blue + 0.17 * Math.min(red, green, blue));
-    inked.push(pixel);
+function measureDensity(rgba: Uint8Array, density: Uint8Array, inked: PixelList, start: number, end: number): void {
+  const { items } = inked;
+  let { count } = inked;
+  for (let at = 4 * start + 3, last = 4 * end, leastAlpha = SUBJECT_ALPHA; at < last; at += 4) {
+    if (rgba[at] < leastAlpha) continue;
+    const red = rgba[at - 3];
+    const green = rgba[at - 2];
+    const blue = rgba[at - 1];
+    const least = red < green ? (red < blue ? red : blue) : green < blue ? green : blue;
+    density[(items[count++] = at >> 2)] = 255.9 - (0.25 * red + 0.49 * green + 0.09 * blue + 0.17 * least);
   }
+  inked.count = count;
 }
 
-function isWithinMark({ width, density, rgba }: InkField, at: number, across: number): boolean {
+function isWithinMark(
+  { width, density, rgba }: Picture & Pick<InkField, 'density'>,
+  at: number,
+  across: number,
+): boolean {
   const own = density[at];
   const most = own / EDGE_SHARE;
   if (most >= 255) return true;
   const down = across * width;
-  const isCrest = isCrestAcross(density, at, across) || isCrestAcross(density, at, down);
+  const sides = density[at - 2 * across] - density[at + 2 * across];
+  const ends = density[at - 2 * down] - density[at + 2 * down];
+  const around = density[at - 2 * across] + density[at - 2 * down];
+  // Most of a coloured area is level, and so neither flank nor halo.
+  const isLevel = around < 2.6 * own && 12 * (sides * sides + ends * ends) < own * own;
+  const isCrest = isLevel || isCrestAcross(density, at, across) || isCrestAcross(density, at, down);
   if (!isCrest && (isFlank(density, at, across, most) || isFlank(density, at, down, most))) return false;
   if (!isCrest && (isHalo(density, at, across) || isHalo(density, at, down))) return false;
   if (!isSmudge(rgba[4 * at], rgba[4 * at + 1], rgba[4 * at + 2])) return true;

@@ -4,8 +4,11 @@ import { labOfRgb, type Rgb } from '../../lib/colour/lab';
 export type PenTone = [lightness: number, a: number, b: number];
 
 /** A thin or waxy mark lets paper through, which thread does not, so it is deepened towards this loss of light. */
-const FULL_LOSS = 220;
-const MOST_CRAYON_GAIN = 1.35;
+const FULL_LOSS = 212;
+/** Ink that is this dark in every channel, or this dull, is stronger than it looks: it shines. */
+const SHEEN = { level: 130, hueShare: 0.35 };
+/** A camera alone makes an even mark this grainy. */
+const CRAYON_GAIN = { most: 1.3, perGraininess: 3, camera: 0.025 };
 /** Channels that differ by less than this share of the loss, plus a camera's cast, are pencil or black ink. */
 const NEUTRAL_SPREAD = { share: 0.12, levels: 7 };
 /** Less pressure makes a pen paler and never darker, so lightness says more among dark colours, down to black. */
@@ -28,8 +31,17 @@ export function fullStrength(seen: ArrayLike<number>, ground: ArrayLike<number>,
   return rgb as Rgb;
 }
 
-export function crayonColour(seen: ArrayLike<number>): Rgb {
-  return fullStrength(seen, WHITE, MOST_CRAYON_GAIN);
+/** The grainier a mark, the more paper shows in it. `graininess` is the share by which its strength varies. */
+export function crayonGain(seen: number[], graininess: number): number {
+  const { most, perGraininess, camera } = CRAYON_GAIN;
+  const [highest, lowest] = [Math.max(...seen), Math.min(...seen)];
+  if (highest < SHEEN.level || (!isGrey(seen) && highest - lowest < SHEEN.hueShare * (255 - lowest))) return most;
+  return Math.min(most, 1 + perGraininess * Math.max(0, graininess - camera));
+}
+
+export function crayonColour(boldest: number[], mean: number[]): Rgb {
+  const excess = (255 - Math.min(...boldest)) / (255 - Math.min(...mean)) - 1;
+  return fullStrength(boldest, WHITE, crayonGain(boldest, excess / 2));
 }
 
 export function isGrey(rgb: ArrayLike<number>): boolean {

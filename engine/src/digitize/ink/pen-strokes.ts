@@ -2,12 +2,13 @@ import type { Rgb } from '../../lib/colour/lab';
 import { quantile } from '../../lib/raster/quantile';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import type { LabelMap } from '../trace/label-map';
+import { cellOf, type Areas } from './area-cells';
 import { centreLines } from './centre-lines';
-import { cellOf, type Areas } from './find-areas';
 import { swatchOf, type Swatch } from './find-pens';
 import { followLines, type Path } from './follow-lines';
 import type { InkField } from './ink-field';
-import { fullStrength, greyLike, isGrey, toneOf, WHITE } from './pen-colour';
+import { crayonGain, fullStrength, greyLike, isGrey, toneOf, WHITE } from './pen-colour';
+import { listed } from './pixel-list';
 import { LINE, type Layers } from './split-layers';
 
 /** A few millimetres of a stroke, over which its colour is judged. */
@@ -21,6 +22,8 @@ export interface Stretch extends Swatch {
   certainty: number;
   /** The colouring that it lies on, unless it is on paper. */
   ground?: Rgb;
+  /** Some of it lies outside every coloured area. */
+  touchesPaper: boolean;
 }
 
 /** One movement of a pen, in pixels, with a point about every pixel. */
@@ -32,34 +35,41 @@ export interface PenStroke extends Path {
   lengthMm: number;
   /** The share of it that has another line so close beside it that two satins would meet. */
   crowdedShare: number;
+  /** The share of it that has bare paper just beyond one side. */
+  edgeShare: number;
   stretches: Stretch[];
 }
 
 const WIDEST_MM = 4;
-/** A dead end that reaches less than this past the edge of its line is the line's roughness. */
-const SPUR_MM = 0.45;
+/** A dead end that is shorter than this, from the middle of its line, is the line's roughness. */
+const SPUR = { halfWidths: 1.7, mm: 0.6, overColourMm: 1.2 };
 const BLOB_WIDTHS = 1.5;
+const HANGING_BLOB_WIDTHS = 2;
+const NECK_SHARE = 0.6;
 const HEADING_MM = 1.5;
 const SMOOTHING_MM = 0.35;
 /** Widths are evened over this length, so that a crossing makes no bulge and a swelling is still followed. */
 const EVENING_MM = 1.4;
 const STRETCH_MM = 2.5;
+const BESIDE_MM = 1;
 const CROWDED_GAP_MM = 0.75;
 /** How much a line may be deepened: a broad one shows nearly its true colour, and a fine one is mixed with paper. */
-const MOST_GAIN = { broad: 1.3, fine: 2.3, pencil: 6, overColour: 2.5 };
+const MOST_GAIN = { fine: 2.3, pencil: 6, overColour: 2.5 };
 const SHOW_THROUGH = { mostLevel: 95, leastCosine: 0.85, mostSpread: 0.75 };
+const GRAIN_MM = 0.6;
 const BROAD_MM = 1.4;
 const FINE_MM = 0.7;
 
 export function* findPenStrokes(field: InkField, areas: Areas, layers: Layers): Task<PenStroke[]> {
   const { width, height, pxPerMm } = field;
-  const skeleton = yield* centreLines(layers.lines, width, height);
+  const skeleton = yield* centreLines(listed(layers.lines), width, height);
   const isSpur = (fork: number, lengthPx: number): boolean => {
     const [x, y] = [(fork % width) + 0.5, Math.floor(fork / width) + 0.5];
     const reaches = [0, 1, 2, 3, 4, 5, 6, 7].map((eighth) =>
       reachPx(layers.map, x, y, Math.cos((eighth * Math.PI) / 4), Math.sin((eighth * Math.PI) / 4), lengthPx),
     );
-    return lengthPx < 1.3 * Math.min(...reaches) + SPUR_MM * pxPerMm + 1;
+    const leastMm = areas.isArea[cellOf(areas, fork, width)] ? SPUR.overColourMm : SPUR.mm;
+    return lengthPx < Math.max(SPUR.halfWidths * quantile(reaches, 0.4) + 1, leastMm * pxPerMm);
   };
   const paths = yield* followLines(skeleton, isSpur, Math.round(HEADING_MM * pxPerMm));
   const strokes: PenStroke[] = [];
@@ -107,6 +117,7 @@ function shapeOf(path: Path, map: LabelMap, pxPerMm: number): PenStroke {
   const most = (WIDEST_MM / 2) * pxPerMm;
   let lengthPx = 0;
   let crowded = 0;
+  let atEdge = 0;
   for (let i = 0; i <= last; i++) {
     const [before, after] = [Math.max(0, i - 2), Math.min(last, i + 2)];
     const apart = Math.hypot(xs[after] - xs[before], ys[after] - ys[before]);
@@ -122,18 +133,34 @@ function shapeOf(path: Path, map: LabelMap, pxPerMm: number): PenStroke {
     }
     const beyond = (i & 1 ? left + 1 : -right - 1) + (i & 1 ? 1 : -1) * ((i % 3) / 3 + 0.33) * CROWDED_GAP_MM * pxPerMm;
     if (map.values[((ys[i] + beyond * acrossY) | 0) * map.width + ((xs[i] + beyond * acrossX) | 0)] === LINE) crowded++;
+    const outside = i & 1 ? left + BESIDE_MM * pxPerMm : -right - BESIDE_MM * pxPerMm;
+    if (!map.values[((ys[i] + outside * acrossY) | 0) * map.width + ((xs[i] + outside * acrossX) | 0)]) atEdge += 2;
     lengthPx += after > before ? apart / (after - before) : 0;
   }
   // A blob such as an eye is as wide as its middle, where a line is as wide as most of it.
-  const widestPx = quantile(measured, 0.9);
-  const isBlob = path.isFree[0] && path.isFree[1] && lengthPx < BLOB_WIDTHS * widestPx;
+  const [from, to] = [path.isFree[0] ? 0 : last >> 1, path.isFree[1] ? last : last >> 1];
+  const widestPx = quantile(measured.subarray(from, to + 1), 0.9);
+  // One that touches a line, as a pupil may, hangs from it by a neck.
+  const hasNeck = quantile(from > 0 ? measured.subarray(0, from) : measured.subarray(to), 0.3) < NECK_SHARE * widestPx;
+  const mostWidths = to - from === last ? BLOB_WIDTHS : hasNeck && widestPx > pxPerMm ? HANGING_BLOB_WIDTHS : 0;
+  const isBlob = (path.isFree[0] || path.isFree[1]) && lengthPx < mostWidths * widestPx;
   const usualPx = isBlob ? widestPx : quantile(measured, 0.5);
   const usualWidthMm = usualPx / pxPerMm;
   const widthsPx = evened(measured, Math.round(EVENING_MM * pxPerMm));
-  if (isBlob) widthsPx.fill(widestPx);
+  if (isBlob) widthsPx.set(to - from === last ? measured.fill(widestPx) : measured.map((px) => Math.min(px, widestPx)));
   for (const values of [xs, ys]) straightenEnds(values, path.isFree, Math.round(0.8 * usualPx));
   const lengthMm = lengthPx / pxPerMm + usualWidthMm;
-  return { ...path, xs, ys, widthsPx, usualWidthMm, lengthMm, crowdedShare: crowded / pixels.length, stretches: [] };
+  return {
+    ...path,
+    xs,
+    ys,
+    widthsPx,
+    usualWidthMm,
+    lengthMm,
+    crowdedShare: crowded / pixels.length,
+    edgeShare: Math.min(1, atEdge / pixels.length),
+    stretches: [],
+  };
 }
 
 /** A centre line hooks into one corner of a blunt end. Its last `count` points go straight on instead, and stop short. */
@@ -166,6 +193,7 @@ function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundC
   const { rgba, density, pxPerMm } = field;
   const beside = [0, -3, 3, -3 * areas.width, 3 * areas.width];
   const count = Math.min(pixels.length, Math.max(1, Math.round(lengthMm / STRETCH_MM)));
+  const graininess = graininessAlong(pixels, density, Math.round(GRAIN_MM * pxPerMm));
   return Array.from({ length: count }, (_, index) => {
     const [start, end] = [index, index + 1].map((n) => Math.round((n * pixels.length) / count));
     const [sum, under]: Rgb[] = [
@@ -188,13 +216,21 @@ function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundC
     const ground =
       2 * overColour > end - start ? (under.map((value) => Math.round(value / overColour)) as Rgb) : undefined;
     const widthMm = widthsPx[(start + end) >> 1] / pxPerMm;
-    const rgb = ground ? colourOver(seen, ground) : colourOnPaper(seen, widthMm);
+    const rgb = ground ? colourOver(seen, ground) : colourOnPaper(seen, widthMm, graininess);
     const firstCell = cellOf(areas, pixels[start], field.width);
     const isDarkBesideColour =
       Math.max(...rgb) < SHOW_THROUGH.mostLevel && beside.some((step) => areas.isArea[firstCell + step]);
     const doubt = isDarkBesideColour ? 2 : widthMm < FINE_MM || ground ? 1 : 0.5;
     const areaMm2 = (lengthMm / count) * Math.max(widthMm, FINE_MM) * (ground ? 0.5 : 1);
-    return { ...swatchOf(rgb, areaMm2, doubt), start, end, seen, ground, certainty: 1 };
+    return {
+      ...swatchOf(rgb, areaMm2, doubt),
+      start,
+      end,
+      seen,
+      ground,
+      touchesPaper: overColour < end - start,
+      certainty: 1,
+    };
   });
 }
 
@@ -215,8 +251,19 @@ function hueCosine(one: Rgb, other: Rgb): number {
   return (a * otherA + b * otherB) / (Math.hypot(a, b) * Math.hypot(otherA, otherB));
 }
 
-function colourOnPaper(seen: Rgb, widthMm: number): Rgb {
+/** The share by which a line's darkness changes within a few pixels: next to none for a marker. */
+function graininessAlong(pixels: number[], density: Uint8Array, apart: number): number {
+  let change = 0;
+  let total = 1;
+  for (let i = apart; i < pixels.length; i += 2) {
+    change += Math.abs(density[pixels[i]] - density[pixels[i - apart]]);
+    total += density[pixels[i]];
+  }
+  return change / total;
+}
+
+function colourOnPaper(seen: Rgb, widthMm: number, graininess: number): Rgb {
   const breadth = Math.max(0, Math.min(1, (widthMm - FINE_MM) / (BROAD_MM - FINE_MM)));
   if (isGrey(seen)) return greyLike(fullStrength(seen, WHITE, breadth < 1 ? MOST_GAIN.pencil : MOST_GAIN.fine));
-  return fullStrength(seen, WHITE, MOST_GAIN.fine + breadth * (MOST_GAIN.broad - MOST_GAIN.fine));
+  return fullStrength(seen, WHITE, MOST_GAIN.fine + breadth * (crayonGain(seen, graininess) - MOST_GAIN.fine));
 }

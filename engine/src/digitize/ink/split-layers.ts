@@ -1,14 +1,15 @@
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { LISTED_PER_CHUNK, MARGIN_PX, type LabelMap } from '../trace/label-map';
-import { cellOf, type Areas } from './find-areas';
+import { cellOf, type Areas } from './area-cells';
 import type { InkField } from './ink-field';
+import { emptyList, type PixelList } from './pixel-list';
 
 /** A drawing as a child makes it: colouring, with lines beside it and over it. */
 export interface Layers {
   /** For each pixel: COLOURED, LINE or zero. */
   map: LabelMap;
-  coloured: number[];
-  lines: number[];
+  coloured: PixelList;
+  lines: PixelList;
   /** For each cell of an area, the cell whose colour a line there lies on. -1 on bare paper. */
   groundCells: Int32Array;
 }
@@ -18,8 +19,10 @@ export const [COLOURED, LINE] = [1, 2];
 /** A line over colouring is looked for between sides this far from it. */
 const SIDES_MM = [1, 1.8];
 /** It is darker than its ground by this share plus this many levels. */
-const LINE_DARKENING = 0.1;
-const LEAST_LINE_LEVELS = 16;
+const LINE_DARKENING = 0.06;
+const LEAST_LINE_LEVELS = 18;
+/** A line runs on to both sides at this share of its darkness, where a fleck of crayon does not. */
+const LEAST_ONWARD_SHARE = 0.5;
 const PINHOLE_MM2 = 0.2;
 
 /** Falls where black or a deeper hue is laid over a crayon, and hardly where the crayon is only pressed harder. */
@@ -35,16 +38,18 @@ export function* splitLayers(field: InkField, areas: Areas): Task<Layers> {
   const values = new Uint8Array(width * height);
   const levels = new Float32Array(areas.isArea.length).fill(255);
   const groundCells = new Int32Array(levels.length).fill(-1);
-  yield* inChunks(levels.length, 2 * LISTED_PER_CHUNK, (start, end) => {
-    for (let cell = start; cell < end; cell++) levels[cell] = brightness(areas.rgb, 3 * cell);
-  });
+  if (areas.isArea.includes(1))
+    yield* inChunks(levels.length, 2 * LISTED_PER_CHUNK, (start, end) => {
+      for (let cell = start; cell < end; cell++) levels[cell] = brightness(areas.rgb, 3 * cell);
+    });
   const reaches = SIDES_MM.map((mm) => Math.max(1, Math.round((mm * field.pxPerMm) / areas.cellPx)));
   yield* inChunks(levels.length, LISTED_PER_CHUNK / 2, (start, end) => {
     for (let cell = start; cell < end; cell++)
       if (areas.isArea[cell]) groundCells[cell] = groundOf(levels, areas, cell, reaches);
   });
 
-  const layers: Layers = { map: { width, height, values }, coloured: [], lines: [], groundCells };
+  const [coloured, lines] = [emptyList(values.length), emptyList(values.length)];
+  const layers: Layers = { map: { width, height, values }, coloured, lines, groundCells };
   const stepPx = Math.round(2 * Math.min(3, field.sourcePixelPx));
   yield* inChunks(marked.length, LISTED_PER_CHUNK, (start, end) => {
     for (let i = start; i < end; i++) {
@@ -52,7 +57,8 @@ export function* splitLayers(field: InkField, areas: Areas): Task<Layers> {
       const ground = groundCells[cellOf(areas, at, width)];
       const isLine = ground < 0 || isDarkerThan(levels[ground], rgba, at, stepPx, width);
       values[at] = isLine ? LINE : COLOURED;
-      (isLine ? layers.lines : layers.coloured).push(at);
+      const list = isLine ? lines : coloured;
+      list.items[list.count++] = at;
     }
   });
   yield* closePinholes(layers, PINHOLE_MM2 * field.pxPerMm ** 2);
@@ -63,8 +69,7 @@ export function* splitLayers(field: InkField, areas: Areas): Task<Layers> {
 }
 
 /** A line's centre would go round each pinhole in it as if that were a loop. */
-function* closePinholes(layers: Layers, mostPx: number): Task<void> {
-  const { width, values } = layers.map;
+function* closePinholes({ map: { width, values }, lines }: Layers, mostPx: number): Task<void> {
   const hole: number[] = [];
   const fillFrom = (seed: number): void => {
     hole.length = 0;
@@ -76,21 +81,19 @@ function* closePinholes(layers: Layers, mostPx: number): Task<void> {
         if (values[next] !== LINE && !hole.includes(next)) hole.push(next);
       }
     }
-    for (const at of hole) values[at] = LINE;
-    layers.lines.push(...hole);
+    for (const at of hole) values[(lines.items[lines.count++] = at)] = LINE;
   };
   const widest = Math.ceil(Math.sqrt(mostPx)) + 1;
-  yield* inChunks(layers.lines.length, LISTED_PER_CHUNK, (start, end) => {
+  yield* inChunks(lines.count, LISTED_PER_CHUNK, (start, end) => {
     for (let i = start; i < end; i++) {
       // Only a hole's top left corner is tried, and only with more line close by to its right.
-      const seed = layers.lines[i] + 1;
+      const seed = lines.items[i] + 1;
       if (values[seed] === LINE || values[seed - width] !== LINE) continue;
       let across = 1;
       while (across <= widest && values[seed + across] !== LINE) across++;
       if (across <= widest) fillFrom(seed);
     }
   });
-  layers.coloured = layers.coloured.filter((at) => values[at] === COLOURED);
 }
 
 /**
@@ -120,14 +123,19 @@ function groundOf(levels: Float32Array, { width, isFull }: Areas, cell: number, 
 /** Whether a pixel is on a dark line, and nearer to the line's darkest than to the ground. */
 function isDarkerThan(ground: number, rgba: Uint8Array, at: number, stepPx: number, width: number): boolean {
   const own = brightness(rgba, 4 * at);
-  if (ground - own < LEAST_LINE_LEVELS + LINE_DARKENING * ground) return false;
+  const darkening = LEAST_LINE_LEVELS + LINE_DARKENING * ground;
+  if (ground - own < darkening) return false;
   const least = 2.2 * own - 1.2 * ground;
-  if (least <= 0) return true;
-  for (let side = 0; side < 4; side++) {
-    const next = 4 * (at + (side & 1 ? stepPx : -stepPx) * (side & 2 ? width : 1));
-    if (rgba[next + 3] > 127 && brightness(rgba, next) < least) return false;
+  const most = ground - Math.max(0.7 * darkening, LEAST_ONWARD_SHARE * (ground - own));
+  let runsOn = false;
+  for (let way = 0; way < 4; way++) {
+    const step = 4 * stepPx * (way === 0 ? 1 : width + way - 2);
+    const ahead = rgba[4 * at + step + 3] > 127 ? brightness(rgba, 4 * at + step) : 255;
+    const behind = rgba[4 * at - step + 3] > 127 ? brightness(rgba, 4 * at - step) : 255;
+    if (way % 2 === 0 && (ahead < least || behind < least)) return false;
+    if (ahead + behind < 2 * most) runsOn = true;
   }
-  return true;
+  return runsOn;
 }
 
 /** Colours the bare pixels of a cell where the colouring around them is solid enough. */
@@ -144,7 +152,7 @@ function closeGrain({ width, cellPx, solidity }: Areas, cell: number, { map, col
     for (let x = Math.max(MARGIN_PX, left), at = y * map.width + x; x < right; x++, at++) {
       if (map.values[at] !== 0 || own + perX * (x - left - middle) + perY * (y - top - middle) <= 1) continue;
       map.values[at] = COLOURED;
-      coloured.push(at);
+      coloured.items[coloured.count++] = at;
     }
   }
 }

@@ -33,7 +33,7 @@ export function* traceDrawing(lifted: Picture, boxPx: Bounds, options: DigitizeO
   const subject = pictureWithin(lifted, boxPx);
   const field = yield* inkFieldOf(subject, sizeMm);
   const isClean = isCleanLineArt(subject);
-  const { labels, colours, specks, isColouredIn } = yield* isClean
+  const { labels, colours, backgroundLabel, specks, isColouredIn } = yield* isClean
     ? labelCleanLines(field)
     : labelDrawing(field, threadCount);
   const notes = isClean ? yield* fineDetailNotes(labels, field.pxPerMm, sizeMm) : [];
@@ -43,15 +43,19 @@ export function* traceDrawing(lifted: Picture, boxPx: Bounds, options: DigitizeO
 
   yield { step: 'Tracing outlines', fraction: 0.7 };
   const regions = (yield* outlineRegions(labels, detail)).sort((one, other) => other.areaPx - one.areaPx);
-  if (regions.length === 0) throw new InputError('Nothing to stitch: the subject is too fine to sew.');
-  const sewn = yield* mapInTurns(regions, (region): ShapePart => {
+  const drawn = regions.filter(({ label }) => label !== backgroundLabel);
+  if (drawn.length === 0) throw new InputError('Nothing to stitch: the subject is too fine to sew.');
+  const background = regions
+    .filter(({ label }) => label === backgroundLabel)
+    .map(({ label, rings }): ShapePart => ({ rgb: hexOfRgb(...colours[label - 1]), rings, leftOut: 'ground' }));
+  const sewn = yield* mapInTurns(drawn, (region): ShapePart => {
     const directionDeg = isClean ? undefined : scribbleDirectionDeg(region, labels, field);
     const part = { rgb: hexOfRgb(...colours[region.label - 1]), rings: region.rings };
     return directionDeg === undefined ? part : { ...part, directionDeg };
   });
   const dirt = specks.slice(0, MOST_SHOWN_SPECKS).map((speck) => speckPart(speck, field.pxPerMm));
 
-  const bounds = joinBounds(regions.map(({ rings }) => ringBounds(rings[0])));
+  const bounds = joinBounds(drawn.map(({ rings }) => ringBounds(rings[0])));
   const mmPerPx = outlineSizeMm(sizeMm) / longestSide(bounds);
   const centre = centreOf(bounds);
   const sourcePxPerMm = longestSide(boxPx) / sizeMm;
@@ -76,7 +80,11 @@ export function* traceDrawing(lifted: Picture, boxPx: Bounds, options: DigitizeO
     source: mayBeWriting ? 'writing' : 'drawing',
     frameMm: transformBounds(boxPx, sourceCentre, mmPerSourcePx),
     notes,
-    parts: [...sewnMm, ...inMm(dirt, centre, mmPerPx), ...inMm(leftOut, sourceCentre, mmPerSourcePx)],
+    parts: [
+      ...sewnMm,
+      ...inMm([...background, ...dirt], centre, mmPerPx),
+      ...inMm(leftOut, sourceCentre, mmPerSourcePx),
+    ],
   };
 }
 

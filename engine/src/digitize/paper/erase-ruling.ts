@@ -110,6 +110,14 @@ function eraseLine(line: StraightLine, depth: number, view: View, { onWhite, fai
     const before = values[middle - (SIDE_PX + 1) * step];
     const after = values[middle + (SIDE_PX + 1) * step];
     const under = Math.min(before, after);
+    if (under >= faintest && values[middle] <= under + mostDensity) {
+      // Under colouring, the line takes the colour beside it.
+      for (let offset = 1 - SIDE_PX; offset < SIDE_PX; offset++) {
+        const [at, side] = [middle + offset * step, middle + (offset < 0 ? -1 : 1) * (SIDE_PX + 1) * step];
+        if (values[at] > values[side]) onWhite.rgba.copyWithin(4 * at, 4 * side, 4 * side + 3);
+      }
+      continue;
+    }
     if (isCrossedAslant(view, middle, mostDensity / 2)) continue;
     for (let offset = -SIDE_PX; offset <= SIDE_PX; offset++) {
       const at = middle + offset * step;

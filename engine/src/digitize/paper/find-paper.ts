@@ -34,11 +34,13 @@ const ENCLOSED_TINT_GAP = 0.055;
 const LEAST_CARRYING_SHARE = 0.3;
 const ACROSS_LINE_CELLS = 3;
 const LEAST_SHADOW_CELLS = 50;
-const ROUNDS = 2;
 /** A shadow's rim falls off by up to this share a cell, while a pen's edge is steeper still. */
 const MOST_RIM_STEP = 0.16;
 const MOST_RIM_TINT_STEP = 0.06;
 const RIM_TINT_GAP = 0.04;
+/** A second lamp changes the tint by this much in all, in steps far gentler than a crayon's. */
+const OTHER_LAMP = { tintGap: 0.2, tintStep: 0.018 };
+const LIGHTEST_SHADOW = 0.85;
 const RIM = 2;
 
 /** Cells that run into each other with no step between them, as the light on a sheet does. */
@@ -71,13 +73,8 @@ export function* findPaper(picture: Picture, cellsPerSide: number): Task<Paper> 
   const isOnSheet = yield* findSheet(cells, { isBlank, mayBePaper }, litRgb);
   if (isOnSheet.includes(0)) isBlank = yield* paperWithin(isOnSheet);
   for (let cell = 0; cell < isBlank.length; cell++) isBlank[cell] &= isOnSheet[cell];
-  let rgb = yield* fillUnknown(cells, isBlank);
-  for (let round = 0; round < ROUNDS; round++) {
-    if (!addEnclosedPaper(cells, patches, rgb, { isBlank, isOnSheet })) break;
-    yield;
-    rgb = yield* fillUnknown(cells, isBlank);
-  }
-  if (!isBlank.includes(1)) rgb = rgb.map((_, at) => litRgb[at % 3]);
+  yield* addEnclosedPaper(cells, patches, { isBlank, isOnSheet });
+  const rgb = isBlank.includes(1) ? yield* fillUnknown(cells, isBlank) : cells.rgb.map((_, at) => litRgb[at % 3]);
   return { ...cells, rgb, litRgb, isBlank, isOnSheet };
 }
 
@@ -168,20 +165,35 @@ function* addShadows(
     const shade = Math.min(1, lightOf(rgb, cell) / lit);
     const step = Math.abs(lightOf(rgb, cell) / lightOf(rgb, from) - 1);
     if (shade < DEEPEST_SHADOW || step > MOST_RIM_STEP || roughness[cell] * shade > roughest + step / 4) return;
-    if (tintGap(rgb, 3 * cell, rgb, 3 * from) > MOST_RIM_TINT_STEP) return;
-    if (tintGap(rgb, 3 * cell, litRgb, 0) > RIM_TINT_GAP + SHADOW_TINT_GAP * (1 - shade)) return;
+    const tintStep = tintGap(rgb, 3 * cell, rgb, 3 * from);
+    if (tintStep > MOST_RIM_TINT_STEP) return;
+    const mostGap = tintStep * shade < OTHER_LAMP.tintStep ? OTHER_LAMP.tintGap : RIM_TINT_GAP;
+    if (tintGap(rgb, 3 * cell, litRgb, 0) > mostGap + SHADOW_TINT_GAP * (1 - shade)) return;
     isBlank[cell] = RIM;
     queue.push(cell);
+  };
+  // A shadow goes on unchanged beyond a line that is drawn across it.
+  const lines: number[] = [];
+  const reach = (from: number, step: number): void => {
+    follow(from, from + step);
+    const beyond = from + 2 * step;
+    if (isBlank[from + step] || isBlank[beyond] !== 0 || lightOf(rgb, from) > LIGHTEST_SHADOW * lit) return;
+    if (step === 1 ? beyond % width === 0 : step === -1 && from % width < 2) return;
+    if (Math.abs(lightOf(rgb, beyond) / lightOf(rgb, from) - 1) > 2 * MOST_LIGHT_STEP) return;
+    follow(from, beyond);
+    if (isBlank[beyond]) lines.push(from + step);
   };
   for (let head = 0; head < queue.length; yield) {
     for (const end = head + 4096; head < Math.min(end, queue.length); head++) {
       const cell = queue[head];
-      if (cell % width > 0 && isBlank[cell - 1] === 0) follow(cell, cell - 1);
-      if (cell % width < width - 1 && isBlank[cell + 1] === 0) follow(cell, cell + 1);
-      if (isBlank[cell - width] === 0) follow(cell, cell - width);
-      if (isBlank[cell + width] === 0) follow(cell, cell + width);
+      if (cell % width > 0 && isBlank[cell - 1] === 0) reach(cell, -1);
+      if (cell % width < width - 1 && isBlank[cell + 1] === 0) reach(cell, 1);
+      if (isBlank[cell - width] === 0) reach(cell, -width);
+      if (isBlank[cell + width] === 0) reach(cell, width);
     }
   }
+  const crossed = lines.filter((cell) => !isBlank[cell]);
+  for (const cell of crossed) isBlank[cell] = RIM;
   // Grey pencil shading has such rims too, but it does not come from outside.
   const found = yield* findComponents({ width, height, values: isBlank });
   const isPaper = found.components.map(({ value }) => Number(value === 1));
@@ -190,35 +202,47 @@ function* addShadows(
     if (isBlank[starts[run]] === RIM && isAtEdge.subarray(starts[run], starts[run + 1]).includes(1)) isPaper[id] = 1;
   });
   yield* paintComponents(found, isPaper, isBlank);
+  for (const cell of crossed) isBlank[cell] = 0;
 }
 
-/** Adds the patches that look like the paper nearest to them, or carry it on beyond a line. Returns whether any did. */
-function addEnclosedPaper(
-  { width, rgb }: Cells,
-  { patchOf, sizes }: Patches,
-  expected: Float32Array,
+/** Adds the patches that look like the paper nearest to them, and then those that carry it on beyond a line. */
+function* addEnclosedPaper(
+  cells: Cells,
+  { patchOf }: Patches,
   { isBlank, isOnSheet }: Pick<Paper, 'isBlank' | 'isOnSheet'>,
-): boolean {
-  const [alike, facing, carrying] = [0, 1, 2].map(() => new Int32Array(sizes.length));
-  const isOpen = (cell: number): boolean => patchOf[cell] >= 0 && !isBlank[cell] && isOnSheet[cell] === 1;
+): Task<void> {
+  const { width, rgb } = cells;
+  const enclosed = new Map<number, number[]>();
+  for (let cell = 0; cell < patchOf.length; cell++) {
+    if (patchOf[cell] < 0 || isBlank[cell] || !isOnSheet[cell]) continue;
+    if (!enclosed.get(patchOf[cell])?.push(cell)) enclosed.set(patchOf[cell], [cell]);
+  }
+  const isLike = (cell: number, paper: ArrayLike<number>, other: number): boolean =>
+    lightOf(rgb, cell) >= LEAST_ENCLOSED_LIGHT * lightOf(paper, other) &&
+    tintGap(rgb, 3 * cell, paper, 3 * other) < ENCLOSED_TINT_GAP;
   const steps = [1, -1, width, -width].map((step) => ACROSS_LINE_CELLS * step);
-  for (let cell = 0; cell < sizes.length; cell++) {
-    if (!isOpen(cell)) continue;
-    const isLike = (paper: ArrayLike<number>, other: number): boolean =>
-      lightOf(rgb, cell) >= LEAST_ENCLOSED_LIGHT * lightOf(paper, other) &&
-      tintGap(rgb, 3 * cell, paper, 3 * other) < ENCLOSED_TINT_GAP;
-    if (isLike(expected, cell)) alike[patchOf[cell]]++;
-    const beyond = steps.filter((step) => isBlank[cell + step]);
-    if (beyond.length > 0) facing[patchOf[cell]]++;
-    if (beyond.some((step) => isLike(rgb, cell + step))) carrying[patchOf[cell]]++;
+  const carriesOn = (patch: number[]): boolean => {
+    let facing = 0;
+    let carrying = 0;
+    for (let i = 0; i < 4 * patch.length; i++) {
+      const beyond = patch[i >> 2] + steps[i & 3];
+      if (!isBlank[beyond]) continue;
+      facing++;
+      if (isLike(patch[i >> 2], rgb, beyond)) carrying++;
+    }
+    return carrying > LEAST_CARRYING_SHARE * facing + 2;
+  };
+  function* addWhere(isPaper: (patch: number[]) => boolean): Task<boolean> {
+    const before = enclosed.size;
+    let seen = 0;
+    for (const [id, patch] of enclosed) {
+      if (isPaper(patch) && enclosed.delete(id)) for (const cell of patch) isBlank[cell] = 1;
+      if (++seen % 64 === 0) yield;
+    }
+    return enclosed.size < before;
   }
-  let hasAdded = false;
-  for (let cell = 0; cell < sizes.length; cell++) {
-    const patch = patchOf[cell];
-    if (!isOpen(cell)) continue;
-    if (2 * alike[patch] <= sizes[patch] && carrying[patch] <= LEAST_CARRYING_SHARE * facing[patch] + 2) continue;
-    isBlank[cell] = 1;
-    hasAdded = true;
-  }
-  return hasAdded;
+  const expected = yield* fillUnknown(cells, isBlank);
+  yield* addWhere((patch) => 2 * patch.filter((cell) => isLike(cell, expected, cell)).length > patch.length);
+  // Ruling cuts a shadow into strips, each of which carries on the last.
+  while (yield* addWhere(carriesOn));
 }

@@ -14,7 +14,7 @@ interface Patch {
   /** The sum of its densities, and the greatest. */
   mass: number;
   peak: number;
-  /** Its pixels at the sheet's very edge, those near it, and those in a colour that no table or shadow has. */
+  /** The length of the sheet's edge that it touches, its pixels near that edge, and those in a colour that no table or shadow has. */
   cutPx: number;
   rimPx: number;
   vividPx: number;
@@ -32,7 +32,7 @@ const CUT_SHARE = 0.004;
 const RIM_SHARE = 0.09;
 const LEAST_RIM_PART = 0.9;
 const VIVID_LEVELS = 50;
-const FIGURE = { mostSideShare: 0.15, leastPeakShare: 0.7, mostCover: 0.48 };
+const FIGURE = { mostSideShare: 0.15, leastPeakShare: 0.7, mostCover: 0.45, mostCutShare: 0.35 };
 /** A mark with this share of the ink, or as long as this share of the longest, is part of the drawing anywhere. */
 const BODY_MASS_SHARE = 0.01;
 const BODY_LENGTH_SHARE = 0.12;
@@ -109,12 +109,15 @@ function addRun(patch: Patch, from: number, to: number, { density, onWhite: { wi
   };
   const middle = (from + to) >> 1;
   const [red, green, blue] = [rgba[4 * middle], rgba[4 * middle + 1], rgba[4 * middle + 2]];
-  const isBrown = red >= green && green >= blue && (red < 200 || red - blue < 2 * VIVID_LEVELS);
+  const isBrown = green >= blue && red - green >= (red - blue) / 6 && (red < 200 || red - blue < 2 * VIVID_LEVELS);
   if (!isBrown && Math.max(red, green, blue) - Math.min(red, green, blue) > VIVID_LEVELS) patch.vividPx += to - from;
   const [left, right] = [from - y * width, to - 1 - y * width];
   const nearRim = [left, (left + right) >> 1, right].filter((x) => isNearEdge(x, RIM_SHARE)).length;
   patch.rimPx += (nearRim * (to - from)) / 3;
-  if (nearRim > 0 && (isNearEdge(left, CUT_SHARE) || isNearEdge(right, CUT_SHARE))) patch.cutPx++;
+  if (nearRim === 0) return;
+  const depthPx = Math.ceil(CUT_SHARE * Math.max(width, height));
+  if (isNearEdge(middle - y * width, CUT_SHARE)) patch.cutPx += (to - from) / depthPx;
+  else if (isNearEdge(left, CUT_SHARE) || isNearEdge(right, CUT_SHARE)) patch.cutPx++;
 }
 
 function hugsEdge({ areaPx, cutPx, rimPx }: Patch): boolean {
@@ -136,10 +139,11 @@ function leaveOutSurroundings(marks: Patch[], sidePx: number): void {
   const isAround = (mark: Patch): boolean => hugsEdge(mark) && mark.vividPx < mark.areaPx / 4;
   if (marks.every(isAround)) return;
   const boldPeak = FIGURE.leastPeakShare * usualPeak(marks.filter((mark) => !isAround(mark)));
-  const isFigure = ({ bounds, areaPx, peak }: Patch): boolean => {
+  const isFigure = ({ bounds, areaPx, peak, cutPx }: Patch): boolean => {
     const [across, down] = [bounds.maxX - bounds.minX, bounds.maxY - bounds.minY];
     const isCompact = Math.max(across, down) < Math.min(FIGURE.mostSideShare * sidePx, 3 * Math.min(across, down));
-    return isCompact && peak >= boldPeak && areaPx < FIGURE.mostCover * across * down;
+    const isOpen = areaPx < FIGURE.mostCover * across * down || cutPx < FIGURE.mostCutShare * Math.max(across, down);
+    return isCompact && peak >= boldPeak && isOpen;
   };
   for (const mark of marks) if (isAround(mark) && !isFigure(mark)) mark.code = Mark.Surroundings;
 }
