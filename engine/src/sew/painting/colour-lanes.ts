@@ -9,12 +9,13 @@ const MIXING_TOTAL = 3;
 /** Thread is wider than a lane, so it hides this share of a neighbour that was sewn before it. */
 const OVERHANG = 0.33;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
-const CHANGE_COST = 140;
+const CHANGE_COST = 100;
 /** It falls with this power of a shade's emphasis, and to this share in black, where a faint step is all that shows. */
-const EMPHASIS_POWER = 2.4;
+const EMPHASIS_POWER = 1.5;
+const SKIN_CHANGE = 2;
 const BLACK_SHARE = 0.25;
 /** Each end of a stroke needs a link to the next, which shows about as much as this many steps of its thread. */
-const LINK_STEPS = 3;
+const LINK_STEPS = 2;
 /** A stroke may start in any of this many plainest threads of its shade, if it streaks at most this much more than the best. */
 const CANDIDATES = 4;
 const HOPELESS_STREAK = 160;
@@ -182,7 +183,7 @@ export function* colourLanes(
   yield* inChunks(candidates.length, 1024, (start, end) => {
     for (let shade = start; shade < end; shade++) {
       candidates[shade] = candidatesFor(table, shade);
-      const share = Math.min(1, BLACK_SHARE + shadeTable[4 * shade] / 50);
+      const share = Math.min(1, BLACK_SHARE + shadeTable[4 * shade] / 50) * (table.isSkin[shade] ? SKIN_CHANGE : 1);
       changeCosts[shade] = (share * CHANGE_COST) / table.emphases[shade] ** EMPHASIS_POWER;
     }
   });

@@ -1,7 +1,7 @@
 import { PointGrid } from '../../lib/geometry/point-grid';
 
 /** A stroke is traced in steps of this length, and can change thread at each. */
-export const STEP_MM = 0.4;
+export const STEP_MM = 0.5;
 
 const SEARCHED_MM = 0.25;
 const HALF_STEP_MM = 0.52 * STEP_MM;

@@ -5,11 +5,11 @@ import { inBands, type Task } from '../../lib/tasks/task';
 import { LaneIndex, STEP_MM } from './lane-index';
 
 /** Lanes start this far apart in white, and closer towards black, through which the least gap glares. */
-const WHITE_PITCH_MM = 0.24;
-const BLACK_PITCH_MM = 0.19;
+const WHITE_PITCH_MM = 0.22;
+const BLACK_PITCH_MM = 0.165;
 /** In pitches: a lane ends when it comes this close to another, and a new one starts where there is this much room. */
-const CROWDED = 0.42;
-const ROOM = 0.5;
+const CROWDED = 0.58;
+const ROOM = 0.52;
 const LEAST_POINTS = 2;
 const MOST_POINTS = 250;
 /** The cosine of the sharpest turn in one step. */

@@ -7,15 +7,9 @@ import type { Strokes } from './strokes';
 const LONGEST_MM = 5;
 const SHORTEST_MM = 1.1;
 /** How far a stitch may cut inside a bend. More would open gaps between the lanes. */
-const SAG_MM = 0.08;
-/** Two ends closer than this always share one hole. */
+const SAG_MM = 0.055;
+/** Two ends closer than this share one hole. */
 const SHARED_HOLE_MM = 0.6;
-/** A hole may move this far and still cover its lane. */
-const LANE_SLACK_MM = 0.2;
-/** Where an earlier thread can fill in beneath, an end stitch may lean this far for each millimetre of its length. */
-const SLANT = 0.15;
-/** The share of a leaning stitch's lane that it no longer covers. */
-const VACATED_SHARE = 0.75;
 
 /** How much of one stitch the step from `point` uses up: more on a bend, where stitches must be short. */
 function stitchShare({ x, y }: Lanes, point: number): number {
@@ -46,9 +40,6 @@ function innerPoints(lanes: Lanes, first: number, last: number, stagger: number)
 export class StrokePath {
   /** As x0, y0, x1, y1, … in mm. */
   holes: number[] = [];
-  /** The end at which the needle stands, or -1 after travel; and the lane point of the hole before it. */
-  private lastEnd = -1;
-  private lastInner = -1;
 
   constructor(
     private readonly canvas: Canvas,
@@ -58,12 +49,10 @@ export class StrokePath {
   /** Goes on from the path's start instead of its end. */
   turnRound(): void {
     this.holes = reversePoints(this.holes);
-    this.lastEnd = -1;
   }
 
   addTravel(holes: number[]): void {
     appendPoints(this.holes, holes);
-    if (holes.length > 0) this.lastEnd = -1;
   }
 
   addStroke(entry: number, stagger: number): void {
@@ -73,47 +62,14 @@ export class StrokePath {
     const exit = entry ^ 1;
     const inner = innerPoints(lanes, points[entry & ~1], points[entry | 1], stagger);
     if (entry > exit) inner.reverse();
-    if (!this.shareHole(entry, inner.length > 0 ? inner[0] : points[exit])) holes.push(x[entry], y[entry]);
+    const at = holes.length - 2;
+    const dx = x[entry] - holes[at];
+    const dy = y[entry] - holes[at + 1];
+    if (dx * dx + dy * dy <= SHARED_HOLE_MM * SHARED_HOLE_MM) {
+      holes[at] += dx / 2;
+      holes[at + 1] += dy / 2;
+    } else holes.push(x[entry], y[entry]);
     for (let i = 0; i < inner.length; i++) holes.push(lanes.x[inner[i]], lanes.y[inner[i]]);
     holes.push(x[exit], y[exit]);
-    this.lastEnd = exit;
-    this.lastInner = inner.length > 0 ? inner[inner.length - 1] : points[entry];
-  }
-
-  /** Moves the last hole to serve as `entry`'s too, if both stitches can lean that far. */
-  private shareHole(entry: number, inner: number): boolean {
-    const { holes, strokes, lastEnd, lastInner } = this;
-    const at = holes.length - 2;
-    if (at < 0) return false;
-    const dx = strokes.x[entry] - holes[at];
-    const dy = strokes.y[entry] - holes[at + 1];
-    const gapMm = Math.sqrt(dx * dx + dy * dy);
-    const leavingMm = lastEnd < 0 ? LANE_SLACK_MM : this.playMm(lastEnd, lastInner);
-    const playMm = leavingMm + this.playMm(entry, inner);
-    if (gapMm > playMm && gapMm > SHARED_HOLE_MM) return false;
-    const share = leavingMm / playMm;
-    holes[at] += dx * share;
-    holes[at + 1] += dy * share;
-    if (lastEnd >= 0 && gapMm * share > LANE_SLACK_MM) this.vacate(lastEnd, lastInner);
-    if (gapMm * (1 - share) > LANE_SLACK_MM) this.vacate(entry, inner);
-    return true;
-  }
-
-  /** How far the hole at `end` may move, when its stitch comes from the lane point `inner`. */
-  private playMm(end: number, inner: number): number {
-    const { points, beyond, layer } = this.strokes;
-    return LANE_SLACK_MM + (beyond[end] < layer ? SLANT * STEP_MM * Math.abs(inner - points[end]) : 0);
-  }
-
-  /** Lets the earlier thread next along the lane run on under a stitch that has leant out of it. */
-  private vacate(end: number, inner: number): void {
-    const { points, beyond, layer } = this.strokes;
-    if (beyond[end] >= layer) return;
-    const { layers } = this.canvas;
-    const inwards = end & 1 ? -1 : 1;
-    const steps = Math.round(VACATED_SHARE * Math.abs(inner - points[end]));
-    for (let step = 0, point = points[end]; step < steps; step++, point += inwards) {
-      if (layers[point] === layer) layers[point] = beyond[end];
-    }
   }
 }

@@ -1,6 +1,6 @@
 import { depthMmAt } from '../../design/painting-outline';
 import type { Task } from '../../lib/tasks/task';
-import { lineCost } from '../../spools/blends/blend-table';
+import { swapCost } from '../../spools/blends/blend-table';
 import type { Canvas } from './canvas';
 import { STEP_MM } from './lane-index';
 import type { TravelMap } from './travel-map';
@@ -8,22 +8,18 @@ import type { TravelMap } from './travel-map';
 /** A stroke carries on under later threads for up to this many steps, rather than stop and start again. */
 const LONGEST_BRIDGE = 6;
 /** A stroke reaches this far under the later thread that follows it, so that no cloth opens between them. */
-const UNDERLAP_MM = 0.3;
+const UNDERLAP_MM = 0.2;
 /** And every end reaches this much further, to make up for the holes' rounding. */
 const OVERLAP_MM = 0.05;
-/** Even a stroke that only tints its neighbours is worth this much a step. */
-const LEAST_WORTH = 10;
 /** A stroke of fewer steps than this is left out where the thread already lies thick: it would be buried. */
 const SHORT_STROKE = 6;
-const POINTS_PER_CHUNK = 8192;
+const STROKES_PER_CHUNK = 256;
 
 /** One layer's stretches of lane. Stroke `i` has the ends `2 * i` and `2 * i + 1`. */
 export interface Strokes {
   layer: number;
   /** For each end: its lane point, and where its hole goes. */
   points: number[];
-  /** For each end, the layer next along its lane; its own where the lane ends. */
-  beyond: number[];
   x: number[];
   y: number[];
   /** For each stroke, how much worse the picture would be without it. */
@@ -35,8 +31,8 @@ export interface Strokes {
 /** The earlier layer that would best stand in at a point. */
 function understudy({ table, shades }: Canvas, point: number, layer: number): number {
   let best = 0;
-  for (let other = 1, least = lineCost(table, shades[point], 0); other < layer; other++) {
-    const cost = lineCost(table, shades[point], other);
+  for (let other = 0, least = Infinity; other < layer; other++) {
+    const cost = swapCost(table, shades[point], layer, other);
     if (cost >= least) continue;
     least = cost;
     best = other;
@@ -50,11 +46,8 @@ function worthOf(canvas: Canvas, first: number, last: number): number {
   if (layer === 0) return Infinity;
   const other = understudy(canvas, (first + last) >> 1, layer);
   let worth = 0;
-  for (let point = first; point <= last; point++) {
-    if (layers[point] !== layer) continue;
-    const gain = lineCost(table, shades[point], other) - lineCost(table, shades[point], layer);
-    worth += gain > LEAST_WORTH ? gain : LEAST_WORTH;
-  }
+  for (let point = first; point <= last; point++)
+    if (layers[point] === layer) worth += swapCost(table, shades[point], layer, other);
   return worth;
 }
 
@@ -77,40 +70,34 @@ function addEnd(strokes: Strokes, canvas: Canvas, point: number, way: number, la
       : STEP_MM / 2 + (canvas.layers[point + way] > strokes.layer ? UNDERLAP_MM : 0);
   const steps = (reachMm + OVERLAP_MM) / STEP_MM;
   strokes.points.push(point);
-  strokes.beyond.push(point === laneEnd ? strokes.layer : canvas.layers[point + way]);
   strokes.x.push(x[point] + steps * stepX);
   strokes.y.push(y[point] + steps * stepY);
 }
 
-function addLane(strokes: Strokes, canvas: Canvas, lane: number, map: TravelMap): void {
-  const { layers } = canvas;
-  const { layer } = strokes;
-  const start = canvas.lanes.starts[lane];
-  const end = canvas.lanes.starts[lane + 1];
-  for (let first = start; first < end; first++) {
-    if (layers[first] !== layer) continue;
-    let last = first;
-    for (let next = first; next < end && layers[next] >= layer && next - last <= LONGEST_BRIDGE + 1; next++) {
-      if (layers[next] === layer) strokes.shown.push((last = next));
-    }
-
-    if (last - first >= SHORT_STROKE || !map.isCrowded((first + last) >> 1)) {
-      addEnd(strokes, canvas, first, -1, start);
-      addEnd(strokes, canvas, last, 1, end - 1);
-      strokes.worth.push(worthOf(canvas, first, last));
-    }
-    first = last;
+/** Adds the stroke that starts at `first`. Returns its last point. */
+function addStroke(strokes: Strokes, canvas: Canvas, map: TravelMap, first: number, lane: number): number {
+  const { layers, lanes } = canvas;
+  const { layer, shown } = strokes;
+  const end = lanes.starts[lane + 1];
+  let last = first;
+  for (let next = first; next < end && layers[next] >= layer && next - last <= LONGEST_BRIDGE + 1; next++) {
+    if (layers[next] === layer) shown.push((last = next));
   }
+  if (last - first >= SHORT_STROKE || !map.isCrowded((first + last) >> 1)) {
+    addEnd(strokes, canvas, first, -1, lanes.starts[lane]);
+    addEnd(strokes, canvas, last, 1, end - 1);
+    strokes.worth.push(worthOf(canvas, first, last));
+  }
+  return last;
 }
 
 export function* findStrokes(canvas: Canvas, map: TravelMap, layer: number): Task<Strokes> {
-  const strokes: Strokes = { layer, points: [], beyond: [], x: [], y: [], worth: [], shown: [] };
-  const { starts } = canvas.lanes;
-  for (let lane = 0, pauseAt = POINTS_PER_CHUNK; lane < starts.length - 1; lane++) {
-    addLane(strokes, canvas, lane, map);
-    if (starts[lane] < pauseAt) continue;
-    pauseAt = starts[lane] + POINTS_PER_CHUNK;
-    yield;
+  const strokes: Strokes = { layer, points: [], x: [], y: [], worth: [], shown: [] };
+  const { layers, lanes } = canvas;
+  for (let first = layers.indexOf(layer), lane = 0, count = 1; first >= 0; count++) {
+    while (lanes.starts[lane + 1] <= first) lane++;
+    first = layers.indexOf(layer, addStroke(strokes, canvas, map, first, lane) + 1);
+    if (count % STROKES_PER_CHUNK === 0) yield;
   }
   return strokes;
 }

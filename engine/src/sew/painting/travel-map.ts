@@ -11,7 +11,7 @@ const HIDDEN_COST = 15;
 /** Thread across the grain is seen whatever its colour, and a wrong colour is seen this many times more. */
 const CROSSING_COST = 40;
 const CROSSING_FACTOR = 2;
-/** Among the features even a near colour draws a line that the photo does not have. */
+/** On skin and among the features even a near colour draws a line that the photo does not have. */
 const FACE_COST = 300;
 /** Hidden or not, travel keeps out of the features, which need room for their finishing. For each unit of emphasis. */
 const FEATURE_COST = 45;
@@ -179,7 +179,8 @@ export class TravelMap {
       const uncovered = 1 - later[cell] / points[cell];
       const overOthers = uncovered - own[cell] / points[cell];
       const colourCost = (table.emphases[shades[cell]] * lineCost(table, shades[cell], layer)) / STEP_MM;
-      const faceCost = table.emphases[shades[cell]] > 1 ? overOthers * FACE_COST : 0;
+      const isFace = table.emphases[shades[cell]] > 1 || table.isSkin[shades[cell]] !== 0;
+      const faceCost = isFace ? overOthers * FACE_COST : 0;
       const featureCost = FEATURE_COST * (table.emphases[shades[cell]] - 1);
       const crowding = loads[cell] / CROWDED_LOAD;
       alongCosts[cell] =

@@ -75,7 +75,7 @@ export function blendsOf(problem: BlendProblem, chosen: number[]): { blends: Ble
       best = chosen[i];
     }
     const at = 4 * (key * table.threadCount + best);
-    blends.set(table.values.subarray(at, at + 4), 4 * key);
+    for (let field = 0; field < 4; field++) blends[4 * key + field] = table.values[at + field];
   }
   let error = 0;
   for (let round = 0; round < BLEND_ROUNDS; round++) {

@@ -18,12 +18,15 @@ export interface BlendTable {
   isSkin: Uint8Array;
 }
 
-/** Skin is blended mostly by lightness. An even tint passes for a complexion, and streaks that correct it do not. */
-const SKIN_TINT_SHARE = 0.8;
+/** Avoiding streaks pulls a blend towards its greyest thread, so warm shades are aimed this many times richer. */
+const WARM_RICHNESS = 1.12;
 /** How much of its squared error is left of a single line once the eye has blurred it. */
 const LINE_SHARE = 0.2;
 /** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */
 const DEAREST_LINE = 1200;
+
+/** In a blend, the lanes on either side make up for about this share of a thread's error. */
+const MADE_UP_SHARE = 0.7;
 
 function linearOfCurve(curved: number): number {
   return curved > 0.2069 ? curved ** 3 : (curved - 16 / 116) / 7.787;
@@ -52,14 +55,15 @@ interface Threads extends StreakThreads {
 function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Threads): void {
   const { light, streaks } = threads;
   const { values, leastStreaks } = table;
-  const curves = curvesOf(lab[0], lab[1], lab[2]);
+  // Not so the green of a lawn or the blue of the sky on a pale coat.
+  const richness = lab[1] > 0 && lab[2] > 0 ? WARM_RICHNESS : 1;
+  const curves = curvesOf(lab[0], richness * lab[1], richness * lab[2]);
   const linear = curves.map(linearOfCurve);
   const slopes = curves.map(slopeOfCurve);
   const scales = shadeScales(lab);
   const { chroma, hueA, hueB, redScale } = scales;
   // As in CIEDE2000, the eye forgives more in a vivid colour.
-  const tint = table.isSkin[shade] === 0 ? 1 : SKIN_TINT_SHARE;
-  const [chromaScale, hueScale] = [tint / (1 + 0.045 * chroma), tint / (1 + 0.015 * chroma)];
+  const [chromaScale, hueScale] = [1 / (1 + 0.045 * chroma), 1 / (1 + 0.015 * chroma)];
   priceStreaks(lab, scales, table.isSkin[shade] !== 0, threads);
   for (let at = 0, to = 4 * shade * table.threadCount; at < light.length; at += 3, to += 4) {
     const curveY = (light[at + 1] - linear[1]) * slopes[1];
@@ -114,5 +118,16 @@ export function lineCost({ values, threadCount }: BlendTable, shade: number, thr
   const at = 4 * (shade * threadCount + thread);
   const error = values[at] * values[at] + values[at + 1] * values[at + 1] + values[at + 2] * values[at + 2];
   const cost = LINE_SHARE * error + values[at + 3];
+  return cost / (1 + cost / DEAREST_LINE);
+}
+
+/** What it costs to see one step of `other` on `shade`, where a blend was planned with `thread`. */
+export function swapCost({ values, threadCount }: BlendTable, shade: number, thread: number, other: number): number {
+  const planned = 4 * (shade * threadCount + thread);
+  const at = 4 * (shade * threadCount + other);
+  const x = values[at] - MADE_UP_SHARE * values[planned];
+  const y = values[at + 1] - MADE_UP_SHARE * values[planned + 1];
+  const z = values[at + 2] - MADE_UP_SHARE * values[planned + 2];
+  const cost = LINE_SHARE * (x * x + y * y + z * z) + values[at + 3];
   return cost / (1 + cost / DEAREST_LINE);
 }

@@ -3,9 +3,9 @@ import type { Lab } from '../../lib/colour/lab';
 // Threads do not melt into a blend: each is still seen as a streak. These rules price how wrong that streak looks.
 
 /** The shares of a thread's own squared error that are seen. Darker threads lie on top, where their links show too. */
-const LIGHTER_SHARE = 0.05;
-const DARKER_SHARE = 0.085;
-const COLOUR_SHARE = 0.08;
+const LIGHTER_SHARE = 0.035;
+const DARKER_SHARE = 0.11;
+const COLOUR_SHARE = 0.035;
 
 /** Past `room`, in CIELAB units and wider by `roomPerChroma` in a vivid shade, the excess squared costs `cost`. */
 const FOREIGN_HUE = { room: 10, roomPerChroma: 0.2, cost: 0.2 };
@@ -16,11 +16,11 @@ const LOUDER = { room: 30, roomPerChroma: 0.6, cost: 0.1 };
  * People notice a wrong complexion sooner than any other wrong colour, so skin has a ladder of its own: creams, tans and
  * browns, with pinks at the pale end. Any other thread, be it a suit's grey or a tie's red, costs this much on it.
  */
-const OFF_LADDER_COST = 260;
+const OFF_LADDER_COST = 30;
 const LADDER = { leastHueDeg: 28, mostHueDeg: 90, leastChroma: 9, mostChroma: 57, paleFrom: 75, blackUpTo: 15 };
 
 /** A thread this much lighter or darker than its shade reads as a stray line. Less so if the set has nothing nearer. */
-const STRAY = { room: 19, cost: 6, costIfNearest: 0.15 };
+const STRAY = { room: 19, cost: 2, costIfNearest: 0.15 };
 /** To count as nearer, a thread may be at most this far past the room for hue and loudness. */
 const KIN_SLACK = 8;
 /** A dark green or olive spoils a coat that is not itself plainly green, however well it would blend. */

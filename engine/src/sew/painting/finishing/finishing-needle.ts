@@ -8,7 +8,7 @@ const DIRECTIONS = 24;
 const SHORTEST_DOTS = 5;
 export const LONGEST_DOTS = 26;
 /** Short stitches to and fro spread wider than those of a fill. */
-const WIDTH_MM = 0.38;
+const WIDTH_MM = 0.42;
 /** In the view's units, which are squared colour error over one dot: what a hole costs, and each dot of thread. */
 const HOLE_COST = 500;
 const THREAD_COST = 12;

@@ -23,12 +23,12 @@ const FLATNESS = 0.3;
 /** Past this, an error's cost grows only in step with it, so that one glint does not outbid a whole eye. */
 const GLARING = 40;
 /** Light and dark draw a likeness, and a poor thread set cannot mend colour anyway, so that counts only this much. */
-const TINT_SHARE = 0.5;
+const TINT_SHARE = 0.6;
 /** A lone stitch of a thread that only blends to the right colour looks like a scribble, so its streak counts extra. */
 const SCRIBBLE = 6;
 /** Each thread on a dot beyond this many costs more than the last: about six would break a needle. */
 const EASY_PLIES = 3;
-const PLY_COST = 40;
+const PLY_COST = 20;
 
 // CIELAB's cube root as a table, for light from -1 to 2.
 const CURVE_STEPS = 2048;
