@@ -3,9 +3,10 @@ import type { Point } from '../../lib/geometry/point';
 import { pointBetween } from '../../lib/geometry/vectors';
 import { sumOf } from '../../lib/sum';
 import { evenlySpaced } from './curves';
-import { spread } from './ovals';
+import { spread } from '../eyes/ovals';
 import type { Sheet } from './sheet';
-import { valueAt, type Study } from './study';
+import { valueAt } from '../eyes/fine-study';
+import type { Study } from './study';
 
 /** Hair has far less colour than skin for its tone, which a shadow on skin has not. In shares of the cheeks'. */
 const MOST_COLOUR_SHARE = 0.72;

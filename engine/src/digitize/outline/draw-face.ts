@@ -5,9 +5,10 @@ import { heading, pointBetween } from '../../lib/geometry/vectors';
 import { sumOf } from '../../lib/sum';
 import { bandAlong, closed, flowing } from './curves';
 import { drawBeard } from './draw-beard';
-import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from './ovals';
+import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from '../eyes/ovals';
 import type { Sheet } from './sheet';
-import { toneAt, type Study } from './study';
+import { toneAt } from '../eyes/fine-study';
+import type { Study } from './study';
 
 /** A face with less than this between its eyes has room for only one line to each feature. */
 const LEAST_FULL_SPAN_MM = 11;

@@ -16,12 +16,13 @@ import { closed, evenlySpaced, pointsOfRing, smoothed } from './curves';
 import { drawFace } from './draw-face';
 import { drawPets } from './draw-pets';
 import { findEdges } from './edge-field';
-import { findPetEyes } from './find-pet-eyes';
+import { findPetEyes } from '../eyes/find-pet-eyes';
 import { followEdges } from './follow-edges';
 import { mapInterest } from './interest';
 import { Sheet } from './sheet';
 import { sheetParts } from './sheet-parts';
-import { MARGIN_PX, studySubject, type Study } from './study';
+import { MARGIN_PX } from '../eyes/fine-study';
+import { studySubject, type Study } from './study';
 
 const STEP = 'Drawing the outline';
 const NO_FACE = 'No face was found to draw. If this is a pet, mark its eyes.';
@@ -68,7 +69,8 @@ export function* drawOutline(
     yield;
   }
   const isKnown = markedEyes !== undefined || marks.faces.length > 0;
-  const pets = yield* drawPets(sheet, study, isKnown ? petEyes(marks) : yield* findPetEyes(study));
+  const found = isKnown ? undefined : yield* findPetEyes(subject);
+  const pets = yield* drawPets(sheet, study, found?.isSure ? found.eyes.map(toStudy) : petEyes(marks));
 
   yield { step: STEP, fraction: 0.5 };
   const edges = yield* findEdges(study, yield* mapInterest(study, marks.faces, pets));

@@ -1,10 +1,11 @@
 import type { Point } from '../../lib/geometry/point';
 import { quantile } from '../../lib/raster/quantile';
 import { bandAlong, closed, flowing } from './curves';
-import type { Fit } from './fit-pet-face';
-import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from './ovals';
+import type { Fit } from '../eyes/fit-pet-face';
+import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from '../eyes/ovals';
 import type { Sheet } from './sheet';
-import { toneAt, valueAt, type Study } from './study';
+import { toneAt, valueAt } from '../eyes/fine-study';
+import type { Study } from './study';
 
 /** Half widths. A smaller eye is enlarged, and has no room for a glint or, below the last, for an open iris. */
 const EYE_MM = { least: 1.1, glint: 1.7, iris: 1.9 };

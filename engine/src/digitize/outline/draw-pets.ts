@@ -2,8 +2,8 @@ import { pairEyes } from '../../design/face-marks';
 import type { Point } from '../../lib/geometry/point';
 import type { Task } from '../../lib/tasks/task';
 import { drawMuzzle, drawPetEyes, drawWhiskers, hasLightIris } from './draw-pet-face';
-import { faceFrame, fitEyes, fitNose } from './fit-pet-face';
-import type { Oval } from './ovals';
+import { faceFrame, fitEyes, fitNose } from '../eyes/fit-pet-face';
+import type { Oval } from '../eyes/ovals';
 import type { Sheet } from './sheet';
 import type { Study } from './study';
 
@@ -19,7 +19,7 @@ export function* drawPets(sheet: Sheet, study: Study, allEyes: Point[]): Task<Ov
     const fits = yield* fitEyes(study, eyes, faceFrame(eyes));
     const frame = faceFrame(fits.map(({ oval }) => oval.centre));
     const isCat = hasLightIris(study, fits);
-    const nose = yield* fitNose(study, frame, isCat);
+    const nose = yield* fitNose(study, frame, isCat ? 'cat' : 'dog');
     if (isCat) drawWhiskers(sheet, nose.oval, spanPx);
     drawMuzzle(sheet, study, nose.oval, spanPx);
     drawPetEyes(sheet, study, fits);

@@ -1,7 +1,8 @@
 import type { Point } from '../../lib/geometry/point';
 import { blur } from '../../lib/raster/blur';
 import { inBands, type Task } from '../../lib/tasks/task';
-import { MARGIN_PX, type Field, type Study } from './study';
+import { MARGIN_PX, type Field } from '../eyes/fine-study';
+import type { Study } from './study';
 
 /** Edges agree on their way over this distance, which is what makes the lines flow. */
 const FLOW_SIGMA_PX = 2.5;

@@ -1,6 +1,6 @@
 import { outlineBounds, TOO_THIN } from '../../design/painting-outline';
 import { reframed } from '../../design/source-place';
-import type { Bounds } from '../../lib/geometry/bounds';
+import { longestSide, type Bounds } from '../../lib/geometry/bounds';
 import { InputError } from '../../lib/input-error';
 import type { Grid } from '../../lib/raster/grid';
 import { boundsOfPicture, type Picture } from '../../lib/raster/picture';
@@ -29,12 +29,6 @@ export interface FramedSubject {
   pixelMm: number;
 }
 
-function longestSide({ minX, minY, maxX, maxY }: Bounds): number {
-  const side = Math.max(maxX - minX, maxY - minY);
-  if (side <= 0) throw new InputError(TOO_THIN);
-  return side;
-}
-
 function* frameBox(subject: Picture, box: Bounds, sidePx: number, sizeMm: number): Task<FramedSubject> {
   const cropped = pictureWithin(subject, box);
   const scaled = yield* resamplePicture(cropped, sizeWithLongestSide(cropped, sidePx));
@@ -42,6 +36,7 @@ function* frameBox(subject: Picture, box: Bounds, sidePx: number, sizeMm: number
   const picture = pictureWithin(scaled, { minX: -BORDER_PX, minY: -BORDER_PX, maxX, maxY });
   const outline = yield* findOutline(picture, SPECK_MM2 * (sidePx / sizeMm) ** 2);
   const bounds = yield* outlineBounds(outline);
+  if (longestSide(bounds) <= 0) throw new InputError(TOO_THIN);
   const subjectPx = reframed(boundsOfPicture(subject), box, { minX: BORDER_PX, minY: BORDER_PX, maxX, maxY });
   return { picture, outline, bounds, subjectPx, pixelMm: sizeMm / longestSide(bounds) };
 }

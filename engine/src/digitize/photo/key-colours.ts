@@ -5,7 +5,7 @@ import { inChunks, type Task } from '../../lib/tasks/task';
 import { colourBin, type Shades } from './shades';
 import { Zone } from './zones';
 
-const MOST_KEY_COLOURS = 180;
+const MOST_KEY_COLOURS = 140;
 const LIGHTNESS_STEP = 7;
 const COLOUR_STEP = 7;
 /** Under 1, so that a small patch of its own colour, such as a collar, counts for more than its area. */

@@ -10,7 +10,7 @@ import type { Task } from '../../lib/tasks/task';
 import type { DigitizeOptions } from '../picture/digitize-options';
 import { frameSubject } from './frame-subject';
 import { findGrain } from './grain';
-import { guessEyes } from './guess-eyes';
+import { findPetEyes } from '../eyes/find-pet-eyes';
 import { findKeyColours } from './key-colours';
 import { findPixelColours } from './pixel-colours';
 import { flatter, toTones } from './relight';
@@ -30,7 +30,7 @@ export function* paintPhoto(
   const { outline, bounds, pixelMm, subjectPx } = framed;
   const colours = yield* findPixelColours(framed);
   const known = mapMarks(marks, (point) => pointOfPlace(placeOfPoint(point, boundsOfPicture(subject)), subjectPx));
-  const guess = known.eyes.length > 0 ? { spots: [] } : yield* guessEyes(colours.lightness, outline);
+  const guess = known.eyes.length > 0 ? { spots: [] } : yield* findPetEyes(framed.picture);
   const zones = yield* findZones({ ...known, ...guess }, colours, outline);
   yield { step: 'Following the shapes', fraction: 0.45 };
   const grain = yield* findGrain(framed, colours.lab, zones.skin);

@@ -14,13 +14,11 @@ const SURROUND_MM = 1.6;
 export interface PixelColours {
   /** CIELAB, three numbers a pixel. */
   lab: Float32Array;
-  /** Zero outside the subject. */
-  lightness: Grid<Float32Array>;
   /** How much lighter each pixel is than its surroundings. */
   contrast: Float32Array;
 }
 
-function cleanRim(lab: Float32Array, outline: Grid<Uint8Array>, start: number, end: number): void {
+function tintRimFromInside(lab: Float32Array, outline: Grid<Uint8Array>, start: number, end: number): void {
   const { values } = outline;
   const cleanLevel = levelOfDepth(RIM_PX - 0.5);
   for (let i = start; i < end; i++) {
@@ -34,23 +32,28 @@ function cleanRim(lab: Float32Array, outline: Grid<Uint8Array>, start: number, e
 export function* findPixelColours({ picture, outline, pixelMm }: FramedSubject): Task<PixelColours> {
   const { width, height, values: levels } = outline;
   const lab = yield* labPixels(picture.rgba);
-  const inside = new Uint8Array(width * height);
-  const values = new Float32Array(width * height);
-  const lightness = { width, height, values };
+  // Surroundings vary slowly, so they are summed in cells of two pixels each way.
+  const cells = { width: (width + 1) >> 1, height: (height + 1) >> 1 };
+  const [sums, counts] = [0, 1].map(() => new Float32Array(cells.width * cells.height));
   yield* inBands(width, height, (top, bottom) => {
-    cleanRim(lab, outline, top * width, bottom * width);
-    for (let i = top * width, end = bottom * width; i < end; i++) {
-      if (levels[i] < EDGE_LEVEL) continue;
-      inside[i] = 1;
-      values[i] = lab[3 * i];
+    tintRimFromInside(lab, outline, top * width, bottom * width);
+    for (let y = top; y < bottom; y++) {
+      for (let x = 0, i = y * width, row = (y >> 1) * cells.width; x < width; x++, i++) {
+        if (levels[i] < EDGE_LEVEL) continue;
+        sums[row + (x >> 1)] += lab[3 * i];
+        counts[row + (x >> 1)]++;
+      }
     }
   });
-  const contrast = (yield* boxBlur(lightness, SURROUND_MM / pixelMm)).values;
-  const weight = (yield* boxBlur({ width, height, values: inside }, SURROUND_MM / pixelMm)).values;
+  const around = (yield* boxBlur({ ...cells, values: sums }, SURROUND_MM / pixelMm / 2)).values;
+  const weights = (yield* boxBlur({ ...cells, values: counts }, SURROUND_MM / pixelMm / 2)).values;
+  const contrast = new Float32Array(width * height);
   yield* inBands(width, height, (top, bottom) => {
-    for (let i = top * width, end = bottom * width; i < end; i++) {
-      contrast[i] = inside[i] === 0 ? 0 : values[i] - contrast[i] / weight[i];
+    for (let y = top; y < bottom; y++) {
+      for (let x = 0, i = y * width, row = (y >> 1) * cells.width; x < width; x++, i++) {
+        if (levels[i] >= EDGE_LEVEL) contrast[i] = lab[3 * i] - around[row + (x >> 1)] / weights[row + (x >> 1)];
+      }
     }
   });
-  return { lab, lightness, contrast };
+  return { lab, contrast };
 }

@@ -14,10 +14,10 @@ const BIN_COUNT = 2 * ZONE_COUNT * (100 / LIGHTNESS_STEP + 1) * COLOUR_BINS ** 2
 const MOST_SHADES = 0xffff;
 
 /** For each Zone, how many times an error counts there. */
-const EMPHASES = { body: 1, face: 1.2, detail: 1.6, feature: 2.5, eye: 6 };
+const EMPHASES = { body: 1, face: 1.2, detail: 1.6, feature: 2.8, eye: 7 };
 /** Thread blurs fine detail, so a pixel gains this share of its contrast, and in a black feature this much more. */
-const SHARPENING = 0.15;
-const DARK_FEATURE_SHARPENING = 0.8;
+const SHARPENING = 0.18;
+const DARK_FEATURE_SHARPENING = 0.6;
 /** In lightness. More would swell a glint. */
 const MOST_ADDED = 5;
 /** On skin, contrast well under this is pores and fine lines, and loses this share: a thread would make scars of them. */

@@ -6,7 +6,6 @@ import type { Mask } from '../../lib/raster/grid';
 import { quantile } from '../../lib/raster/quantile';
 import { paintRings, type FramedGrid } from '../../lib/raster/rasterize';
 import { inBands, type Task } from '../../lib/tasks/task';
-import type { Guess } from './guess-eyes';
 import type { PixelColours } from './pixel-colours';
 
 /** What a pixel is to a likeness. A Detail is any line or mark that stands out. A Feature is a nose, a mouth, a brow or the lids round an eye. */
@@ -160,7 +159,7 @@ function paintBelowEyes(
 
 /** An eye that is in no person's face is an animal's. */
 export function* findZones(
-  { faces, eyes, spots }: FaceMarks & Guess,
+  { faces, eyes, spots }: FaceMarks & { spots: Point[] },
   { lab, contrast }: PixelColours,
   { width, height }: Mask,
 ): Task<Zones> {

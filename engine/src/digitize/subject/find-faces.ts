@@ -19,6 +19,7 @@ const VALUES_PER_POINT = 3;
 
 /** Scores are log odds. The detector's is generous, since the mesh has the last word: people score over 20, dogs under 1. */
 const LEAST_DETECTOR_SCORE = -0.5;
+const LEAST_FIRST_MESH_SCORE = -2;
 const LEAST_MESH_SCORE = 8;
 /** The mesh was trained on upright faces with a quarter of their size free on each side. */
 const MESH_VIEW_FACES = 1.5;
@@ -69,11 +70,13 @@ function* fitMesh(photo: Picture, view: SquareView): Task<{ face: Face; score: n
 export function* findFaces(photo: Picture): Task<Face[]> {
   const faces: Face[] = [];
   for (const view of yield* detect(photo)) {
-    const rough = (yield* fitMesh(photo, view))?.face;
+    const first = yield* fitMesh(photo, view);
+    if (!first || first.score < LEAST_FIRST_MESH_SCORE) continue;
     // The first fit frames the face better than the detector did, so a second one lies closer on lids and lips.
-    const fit = rough && (yield* fitMesh(photo, viewOfFace(centreOf(rough.box), longestSide(rough.box), rough.eyes)));
+    const { box, eyes } = first.face;
+    const fit = yield* fitMesh(photo, viewOfFace(centreOf(box), longestSide(box), eyes));
     if (!fit || fit.score < LEAST_MESH_SCORE) continue;
-    if (faces.every(({ box }) => distanceToBounds(box, fit.face.nose) > 0)) faces.push(fit.face);
+    if (faces.every((face) => distanceToBounds(face.box, fit.face.nose) > 0)) faces.push(fit.face);
   }
   return faces.sort((a, b) => longestSide(b.box) - longestSide(a.box));
 }

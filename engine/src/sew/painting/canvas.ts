@@ -1,6 +1,7 @@
 import type { PaintingArtwork, ShadeList } from '../../design/artwork';
 import type { Lab } from '../../lib/colour/lab';
 import type { Grid } from '../../lib/raster/grid';
+import { rememberEach } from '../../lib/tasks/remember';
 import { inChunks, portion, type Task } from '../../lib/tasks/task';
 import { tabulateBlends, type BlendTable } from '../../spools/blends/blend-table';
 import { byLightness } from '../../spools/blends/tone-ladder';
@@ -41,6 +42,8 @@ function* shadesUnder({ x, y }: Lanes, { width, values }: Grid<Uint16Array>, pix
   return shades;
 }
 
+const lastLanes = rememberEach<Lanes>();
+
 export function* planCanvas(artwork: PaintingArtwork, scale: number, layerLabs: Lab[]): Task<Canvas> {
   const { outline, shades: picture, grain } = artwork;
   const pixelMm = artwork.pixelMm * scale;
@@ -48,7 +51,7 @@ export function* planCanvas(artwork: PaintingArtwork, scale: number, layerLabs: 
     ? byLightness(artwork, layerLabs)
     : { shades: artwork, threadLabs: layerLabs };
   const table = yield* tabulateBlends(shadeList, threadLabs);
-  const lanes = yield* portion(0, 0.45, traceLanes(artwork, pixelMm));
+  const lanes = yield* portion(0, 0.45, lastLanes(artwork, pixelMm, () => traceLanes(artwork, pixelMm)));
   const shades = yield* shadesUnder(lanes, picture, pixelMm);
   const layers = yield* portion(0.45, 1, colourLanes(lanes, shades, table, shadeList.shadeTable));
   return { outline, picture, grain, pixelMm, shadeList, threadLabs, table, lanes, shades, layers };

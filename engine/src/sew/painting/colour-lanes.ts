@@ -7,12 +7,12 @@ const MIXING = Float32Array.of(0.66, 0.3, 0.17, 0.08);
 /** The share of a lone lane's squared error that is seen, as one in this many. */
 const MIXING_TOTAL = 3;
 /** Thread is wider than a lane, so it hides this share of a neighbour that was sewn before it. */
-const OVERHANG = 0.33;
+const OVERHANG = 0.38;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
 const CHANGE_COST = 100;
 /** It falls with this power of a shade's emphasis, and to this share in black, where a faint step is all that shows. */
 const EMPHASIS_POWER = 1.5;
-const SKIN_CHANGE = 2;
+const SKIN_CHANGE = 3;
 const BLACK_SHARE = 0.25;
 /** Each end of a stroke needs a link to the next, which shows about as much as this many steps of its thread. */
 const LINK_STEPS = 2;

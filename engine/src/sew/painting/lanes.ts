@@ -8,8 +8,8 @@ import { LaneIndex, STEP_MM } from './lane-index';
 const WHITE_PITCH_MM = 0.22;
 const BLACK_PITCH_MM = 0.165;
 /** In pitches: a lane ends when it comes this close to another, and a new one starts where there is this much room. */
-const CROWDED = 0.58;
-const ROOM = 0.52;
+const CROWDED = 0.62;
+const ROOM = 0.56;
 const LEAST_POINTS = 2;
 const MOST_POINTS = 250;
 /** The cosine of the sharpest turn in one step. */

@@ -4,12 +4,12 @@ import { STEP_MM } from './lane-index';
 import type { Lanes } from './lanes';
 import type { Strokes } from './strokes';
 
-const LONGEST_MM = 5;
+const LONGEST_MM = 6;
 const SHORTEST_MM = 1.1;
 /** How far a stitch may cut inside a bend. More would open gaps between the lanes. */
 const SAG_MM = 0.055;
 /** Two ends closer than this share one hole. */
-const SHARED_HOLE_MM = 0.6;
+const SHARED_HOLE_MM = 0.5;
 
 /** How much of one stitch the step from `point` uses up: more on a bend, where stitches must be short. */
 function stitchShare({ x, y }: Lanes, point: number): number {

@@ -7,7 +7,7 @@ import { STEP_MM } from './lane-index';
 
 export const TRAVEL_CELL_MM = 1;
 /** Costs are per millimetre of travel, in the units of `lineCost`. Even hidden thread takes time and adds bulk. */
-const HIDDEN_COST = 15;
+export const HIDDEN_COST = 25;
 /** Thread across the grain is seen whatever its colour, and a wrong colour is seen this many times more. */
 const CROSSING_COST = 40;
 const CROSSING_FACTOR = 2;

@@ -1,6 +1,5 @@
-import FlatQueue from 'flatqueue';
 import type { Task } from '../../lib/tasks/task';
-import { TRAVEL_CELL_MM, type TravelMap } from './travel-map';
+import { HIDDEN_COST, TRAVEL_CELL_MM, type TravelMap } from './travel-map';
 
 const WAY_COLUMNS = Int8Array.of(1, -1, 0, 0, 1, 1, -1, -1);
 const WAY_ROWS = Int8Array.of(0, 0, 1, -1, 1, -1, 1, -1);
@@ -13,9 +12,16 @@ export interface Goal {
   budget: number;
 }
 
-/** Finds the least visible way over a TravelMap, by Dijkstra's method. */
+/**
+ * Finds the least visible way over a TravelMap, by Dial's method: Dijkstra's, with the cells waiting in buckets as wide
+ * as the cheapest move. On Hermes a heap took as long as the rest of the search.
+ */
 export class WayFinder {
-  private readonly queue = new FlatQueue<number>();
+  /** For each bucket its latest entry, or -1; and for each entry its cell, then the entry before it in its bucket. */
+  private latest = new Int32Array(0);
+  private readonly entries: number[] = [];
+  private entryCount = 0;
+  private bucket = 0;
   private readonly spent: Float32Array;
   private readonly cameFrom: Int32Array;
   /** Twice the number of the search that last reached each cell, plus one once its cost is final. */
@@ -33,12 +39,15 @@ export class WayFinder {
     this.states[from] = this.reached += 2;
     this.spent[from] = 0;
     this.cameFrom[from] = -1;
-    this.queue.clear();
-    this.queue.push(from, 0);
+    this.latest = new Int32Array(Math.floor(goal.budget / (HIDDEN_COST * TRAVEL_CELL_MM)) + 1).fill(-1);
+    this.latest[0] = this.bucket = 0;
+    this.entries[0] = from;
+    this.entries[1] = -1;
+    this.entryCount = 2;
     for (;;) {
       const found = this.searchOn(goal);
       yield;
-      if (found >= 0 || this.queue.length === 0) return found;
+      if (found >= 0 || this.bucket === this.latest.length) return found;
     }
   }
 
@@ -55,17 +64,20 @@ export class WayFinder {
   }
 
   private searchOn({ marks, accept, budget }: Goal): number {
-    const { queue, spent, cameFrom, states, reached } = this;
+    const { latest, entries, spent, cameFrom, states, reached } = this;
     const { alongCosts, acrossCosts, grainX, grainY, columns } = this.map;
-    const [wayColumns, wayRows, straightMm, diagonalMm] = [
-      WAY_COLUMNS,
-      WAY_ROWS,
-      TRAVEL_CELL_MM,
-      TRAVEL_CELL_MM * Math.SQRT2,
-    ];
+    const wayColumns = WAY_COLUMNS;
+    const wayRows = WAY_ROWS;
+    const straightMm = TRAVEL_CELL_MM;
+    const diagonalMm = TRAVEL_CELL_MM * Math.SQRT2;
+    const bucketCost = HIDDEN_COST * TRAVEL_CELL_MM;
     const settled = reached + 1;
-    for (let count = 0; count < CELLS_PER_CHUNK && queue.length > 0; count++) {
-      const cell = queue.pop()!;
+    let { bucket, entryCount } = this;
+    for (let count = 0; count < CELLS_PER_CHUNK; count++) {
+      while (latest[bucket] < 0) bucket++;
+      if (bucket === latest.length) break;
+      const cell = entries[latest[bucket]];
+      latest[bucket] = entries[latest[bucket] + 1];
       if (states[cell] === settled) continue;
       states[cell] = settled;
       const cost = spent[cell];
@@ -85,9 +97,15 @@ export class WayFinder {
         states[next] = reached;
         spent[next] = total;
         cameFrom[next] = cell;
-        queue.push(next, total);
+        const to = (total / bucketCost) | 0;
+        entries[entryCount] = next;
+        entries[entryCount + 1] = latest[to];
+        latest[to] = entryCount;
+        entryCount += 2;
       }
     }
+    this.bucket = bucket;
+    this.entryCount = entryCount;
     return -1;
   }
 }

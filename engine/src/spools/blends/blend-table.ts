@@ -19,7 +19,7 @@ export interface BlendTable {
 }
 
 /** Avoiding streaks pulls a blend towards its greyest thread, so warm shades are aimed this many times richer. */
-const WARM_RICHNESS = 1.12;
+const WARM_RICHNESS = 1.1;
 /** How much of its squared error is left of a single line once the eye has blurred it. */
 const LINE_SHARE = 0.2;
 /** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */

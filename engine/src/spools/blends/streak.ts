@@ -3,8 +3,8 @@ import type { Lab } from '../../lib/colour/lab';
 // Threads do not melt into a blend: each is still seen as a streak. These rules price how wrong that streak looks.
 
 /** The shares of a thread's own squared error that are seen. Darker threads lie on top, where their links show too. */
-const LIGHTER_SHARE = 0.035;
-const DARKER_SHARE = 0.11;
+const LIGHTER_SHARE = 0.03;
+const DARKER_SHARE = 0.13;
 const COLOUR_SHARE = 0.035;
 
 /** Past `room`, in CIELAB units and wider by `roomPerChroma` in a vivid shade, the excess squared costs `cost`. */

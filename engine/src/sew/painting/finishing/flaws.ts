@@ -36,11 +36,13 @@ function surveyRow(view: SewnView, y: number, layerCount: number, flaws: Flaw[])
     const dot = y * view.width + x;
     if (view.emphasisAt(dot) === 0) continue;
     view.lookAt(dot);
-    if (view.errorAt(dot) < LEAST_ERROR) continue;
+    const error = view.errorAt(dot);
+    if (error < LEAST_ERROR) continue;
+    const hopeful = view.hopefulLayers(dot, error);
     const gains: number[] = [];
     let most = 0;
     for (let layer = 0; layer < layerCount; layer++) {
-      const gain = view.gainAt(dot, layer, true);
+      const gain = (hopeful & (1 << layer)) === 0 ? 0 : view.gainAt(dot, layer, true);
       if (gain > most) most = gain;
       gains.push(gain > 0 ? gain * SAMPLE_DOTS * SAMPLE_DOTS : 0);
     }

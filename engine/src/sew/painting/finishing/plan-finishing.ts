@@ -9,7 +9,7 @@ const MOST_LAST_BLOCKS = 3;
 const LEAST_PATCH_GAIN = 20_000;
 const LEAST_BLOCK_GAIN = 120_000;
 /** Trims for each millimetre of the painting's side: in all, and at least for the finishing. */
-const TRIMS_PER_MM = 0.5;
+const TRIMS_PER_MM = 0.58;
 const LEAST_TRIMS_PER_MM = 0.15;
 /** A run is kept if it gains this share of what the poorest patch promised. */
 const KEPT_SHARE = 0.3;

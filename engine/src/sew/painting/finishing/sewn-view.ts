@@ -175,6 +175,17 @@ export class SewnView {
     return this.errorOf(this.wanted[dot], this.seenX, this.seenY, this.seenZ);
   }
 
+  /** A bit for each layer whose own streak would not outweigh the mending of all of `error`. */
+  hopefulLayers(dot: number, error: number): number {
+    const { values, threadCount, emphases } = this.canvas.table;
+    const shade = this.wanted[dot];
+    const mostStreak = (error * emphases[shade] * emphases[shade]) / (THREAD_SHARE * SCRIBBLE);
+    let bits = 0;
+    for (let layer = 0, at = 4 * shade * threadCount + 3; layer < threadCount; layer++, at += 4)
+      if (values[at] < mostStreak) bits |= 1 << layer;
+    return bits;
+  }
+
   /** How much better the painting would look if a stitch of `layer` passed over a dot. */
   gainAt(dot: number, layer: number, isLast: boolean): number {
     const shade = this.wanted[dot];

@@ -1,14 +1,16 @@
 import { distanceBetween } from '../../lib/geometry/point';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { stepAcrossRim, type Oval, type RimStep } from './ovals';
-import type { Study } from './study';
+import type { FineStudy } from './fine-study';
 
-/** As shares of the design's length: from an eye of a whole animal to one of a face that fills the photo. */
-const RADIUS_SHARES = [0.011, 0.015, 0.021, 0.029, 0.04, 0.056, 0.078];
+/** As shares of the subject's length: from a glint or a pupil, through an eye of a whole animal, to one that fills the photo. */
+const RADIUS_SHARES = [0.006, 0.01, 0.015, 0.021, 0.029, 0.04, 0.056, 0.078];
 const ROUNDNESS = 0.85;
 const STRIDE_RADII = 0.45;
-const LEAST_CONTRAST = 6;
-const MOST_OF_A_SIZE = 20;
+const LEAST_CONTRAST = 4.5;
+const MOST_OF_A_SIZE = 16;
+/** Eyes are seldom low, so a spot at the foot of the subject must be this many times as strong as one at the top. */
+const LOW_HANDICAP = 2.5;
 
 export interface RoundSpot extends RimStep {
   oval: Oval;
@@ -26,10 +28,10 @@ function standsOut(values: Float32Array, at: number, across: number, down: numbe
     : left < -least && right < -least && above < -least && below < -least;
 }
 
-function scanRow(study: Study, y: number, radiusPx: number, stride: number, spots: RoundSpot[]): void {
+function scanRow(study: FineStudy, y: number, radiusPx: number, stride: number, spots: RoundSpot[]): void {
   const { width } = study;
   const [tones, yellows, covers] = [study.fineTone.values, study.fineHues[1].values, study.cover.values];
-  const [reach, half] = [Math.round(1.35 * radiusPx), Math.round(0.6 * radiusPx)];
+  const [reach, half] = [Math.round(1.35 * radiusPx), Math.floor(0.6 * radiusPx)];
   for (let x = reach, at = y * width + x; x < width - reach; x += stride, at += stride) {
     if (covers[at] < 0.5) continue;
     // Beside the middle, which may be a pupil or a glint.
@@ -49,7 +51,7 @@ function scanRow(study: Study, y: number, radiusPx: number, stride: number, spot
 }
 
 /** The round places that stand out on every side. One place may be listed at two sizes. */
-export function* findRoundSpots(study: Study): Task<RoundSpot[]> {
+export function* findRoundSpots(study: FineStudy): Task<RoundSpot[]> {
   const kept: RoundSpot[] = [];
   for (const share of RADIUS_SHARES) {
     const radiusPx = share * Math.max(study.width, study.height);
@@ -59,7 +61,8 @@ export function* findRoundSpots(study: Study): Task<RoundSpot[]> {
       for (let row = start; row < end; row++) scanRow(study, row * stride, radiusPx, stride, spots);
     });
     const apart: RoundSpot[] = [];
-    for (const spot of spots.sort((a, b) => b.contrast - a.contrast)) {
+    const rank = ({ contrast, oval }: RoundSpot): number => contrast / LOW_HANDICAP ** (oval.centre.y / study.height);
+    for (const spot of spots.sort((a, b) => rank(b) - rank(a))) {
       const isApart = apart.every(({ oval }) => distanceBetween(oval.centre, spot.oval.centre) > 2 * radiusPx);
       if (isApart && apart.push(spot) >= MOST_OF_A_SIZE) break;
     }

@@ -1,5 +1,5 @@
 import type { Point } from '../../lib/geometry/point';
-import type { Study } from './study';
+import type { FineStudy } from './fine-study';
 
 /** An ellipse in a study's pixels. `way` is the unit vector along its width. */
 export interface Oval {
@@ -38,7 +38,7 @@ export interface RimStep {
   contrast: number;
 }
 
-export function stepAcrossRim({ width, height, cover, fineTone, fineHues }: Study, oval: Oval): RimStep {
+export function stepAcrossRim({ width, height, cover, fineTone, fineHues }: FineStudy, oval: Oval): RimStep {
   const { centre, way, halfWidthPx, halfHeightPx } = oval;
   const [tones, reds, yellows, covers] = [fineTone.values, fineHues[0].values, fineHues[1].values, cover.values];
   let tone = 0;

@@ -2,7 +2,7 @@ import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { heading, pointBetween } from '../../lib/geometry/vectors';
 import { mapInTurns, type Task } from '../../lib/tasks/task';
 import { bestOf, pointOfOval, spread, stepAcrossRim, type Oval } from './ovals';
-import type { Study } from './study';
+import type { FineStudy } from './fine-study';
 
 // Lengths here are in spans, the distance between the eyes.
 const EYE_HALF_WIDTHS = [0.12, 0.14, 0.16, 0.19, 0.22];
@@ -10,11 +10,14 @@ export const USUAL_EYE_HALF_WIDTH = 0.16;
 const EYE_ROUNDNESSES = [0.7, 0.9];
 /** A finger or a glint is this far off an eye's middle. */
 const EYE_SHIFTS = spread(-0.09, 0.09, 7);
-const NOSE_HALF_WIDTHS = [0.13, 0.17, 0.22, 0.27, 0.32];
-const CAT_NOSE_HALF_WIDTHS = [0.12, 0.15];
+const NOSE_SEARCHES = {
+  dog: { halfWidths: [0.13, 0.17, 0.22, 0.27, 0.32], steps: 17 },
+  cat: { halfWidths: [0.12, 0.15], steps: 17 },
+  rough: { halfWidths: [0.15, 0.26], steps: 9 },
+};
 const NOSE_ROUNDNESS = 0.8;
-const NOSE_ACROSS = spread(-0.56, 0.56, 17);
-const NOSE_DOWN = spread(0.25, 1.3, 16);
+const NOSE_ACROSS = 0.56;
+const NOSE_DOWN = { least: 0.25, most: 1.3 };
 const USUAL_NOSE_DOWN = 0.68;
 /** Added to every contrast, so that where the photo shows nothing the usual size and place win. */
 const FAINT_CONTRAST = 3;
@@ -38,7 +41,7 @@ export function faceFrame([left, right]: Point[]): Oval {
 }
 
 /** The outlines that best fit the eyes near some points. All have one size and shape. */
-export function* fitEyes(study: Study, points: Point[], frame: Oval): Task<Fit[]> {
+export function* fitEyes(study: FineStudy, points: Point[], frame: Oval): Task<Fit[]> {
   const spanPx = frame.halfWidthPx;
   const shapes = EYE_HALF_WIDTHS.flatMap((half) => EYE_ROUNDNESSES.map((roundness) => ({ half, roundness })));
   const tries = yield* mapInTurns(shapes, ({ half, roundness }) => {
@@ -59,10 +62,11 @@ export function* fitEyes(study: Study, points: Point[], frame: Oval): Task<Fit[]
 }
 
 /** The spot under a pair of eyes that is most plainly darker or pinker than the muzzle round it. */
-export function* fitNose(study: Study, frame: Oval, isCat = false): Task<Fit> {
-  const rows = yield* mapInTurns(NOSE_DOWN, (down) => {
-    const tries = NOSE_ACROSS.flatMap((along) =>
-      (isCat ? CAT_NOSE_HALF_WIDTHS : NOSE_HALF_WIDTHS).map((half) => {
+export function* fitNose(study: FineStudy, frame: Oval, search: keyof typeof NOSE_SEARCHES): Task<Fit> {
+  const { halfWidths, steps } = NOSE_SEARCHES[search];
+  const rows = yield* mapInTurns(spread(NOSE_DOWN.least, NOSE_DOWN.most, steps - 1), (down) => {
+    const tries = spread(-NOSE_ACROSS, NOSE_ACROSS, steps).flatMap((along) =>
+      halfWidths.map((half) => {
         const halfWidthPx = half * frame.halfWidthPx;
         const centre = pointOfOval(frame, along, down);
         const oval = { centre, way: frame.way, halfWidthPx, halfHeightPx: NOSE_ROUNDNESS * halfWidthPx };
