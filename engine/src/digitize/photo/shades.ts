@@ -22,7 +22,7 @@ const DARK_FEATURE_SHARPENING = 0.6;
 const MOST_ADDED = 5;
 /** On skin, contrast well under this is pores and fine lines, and loses this share: a thread would make scars of them. */
 const BLEMISH_CONTRAST = 7;
-const SMOOTHING = 0.5;
+const SMOOTHING = 0.35;
 
 /** A picture as a few thousand distinct colours, so that work for each colour is done once. */
 export interface Shades extends Required<ShadeList> {

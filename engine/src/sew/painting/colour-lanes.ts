@@ -6,14 +6,13 @@ import type { Lanes } from './lanes';
 const MIXING = Float32Array.of(0.66, 0.3, 0.17, 0.08);
 /** The share of a lone lane's squared error that is seen, as one in this many. */
 const MIXING_TOTAL = 3;
-/** Thread is wider than a lane, so it hides this share of a neighbour that was sewn before it. */
-const OVERHANG = 0.38;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
 const CHANGE_COST = 100;
 /** It falls with this power of a shade's emphasis, and to this share in black, where a faint step is all that shows. */
 const EMPHASIS_POWER = 1.5;
-const SKIN_CHANGE = 3;
 const BLACK_SHARE = 0.25;
+/** It is this many times as high on skin, where broken strokes read as blemishes. */
+const SKIN_FACTOR = 3;
 /** Each end of a stroke needs a link to the next, which shows about as much as this many steps of its thread. */
 const LINK_STEPS = 2;
 /** A stroke may start in any of this many plainest threads of its shade, if it streaks at most this much more than the best. */
@@ -77,11 +76,10 @@ class LanePainter {
 
   private sumNeighbours(first: number, count: number): void {
     const { layers, shades, around } = this;
-    const { sides } = this.lanes;
+    const { sides, overhangs } = this.lanes;
     const { values, threadCount } = this.table;
     const mixing = MIXING;
     const reach = mixing.length;
-    const overhang = OVERHANG;
     const unpainted = UNPAINTED;
     for (let step = 0; step < count; step++) {
       let x = 0;
@@ -93,7 +91,8 @@ class LanePainter {
         for (let rank = 0, width = 1; rank < reach && layer !== unpainted; rank++) {
           const next = sides[2 * point + side];
           const outer = next < 0 ? unpainted : layers[next];
-          const gained = outer === layer || outer === unpainted ? 0 : layer > outer ? overhang : -overhang;
+          const over = overhangs[2 * point + side];
+          const gained = outer === layer || outer === unpainted ? 0 : layer > outer ? over : -over;
           const from = 4 * (shades[point] * threadCount + layer);
           const weight = mixing[rank] * (width + gained);
           x += weight * values[from];
@@ -113,9 +112,8 @@ class LanePainter {
   /** Viterbi's method: for each layer, the cost of the cheapest way to paint the lane so far that ends in it. */
   private priceChoices(first: number, count: number): void {
     const { layers, shades, around, costs, cheapest, carriedOn, candidates, changeCosts } = this;
-    const { sides } = this.lanes;
+    const { sides, overhangs } = this.lanes;
     const { values, threadCount } = this.table;
-    const overhang = OVERHANG;
     const linkSteps = LINK_STEPS;
     const mixingTotal = MIXING_TOTAL;
     const unpainted = UNPAINTED;
@@ -127,6 +125,8 @@ class LanePainter {
       const aroundX = around[3 * step];
       const aroundY = around[3 * step + 1];
       const aroundZ = around[3 * step + 2];
+      const hangLeft = overhangs[2 * point];
+      const hangRight = overhangs[2 * point + 1];
       let least = Infinity;
       // A second pass only tries the threads that the first left here and on either side.
       const own = layers[point];
@@ -138,7 +138,7 @@ class LanePainter {
         const layer = (bits & 255) !== 0 ? lowestBit[bits & 255] : 8 + lowestBit[bits >> 8];
         const bit = 1 << layer;
         const from = row + 4 * layer;
-        const streak = values[from + 3];
+        let streak = values[from + 3];
         const link = linkSteps * streak;
         let cost = costs[layer];
         if ((priced & bit) !== 0 && cost <= costOfChange + link) carried |= bit;
@@ -149,8 +149,8 @@ class LanePainter {
         let y = values[from + 1];
         let z = values[from + 2];
         // The strip that it shares with a neighbour shows whichever of the two is sewn later.
-        const overLeft = left === layer || left === unpainted ? 0 : layer > left ? overhang : -overhang;
-        const overRight = right === layer || right === unpainted ? 0 : layer > right ? overhang : -overhang;
+        const overLeft = left === layer || left === unpainted ? 0 : layer > left ? hangLeft : -hangLeft;
+        const overRight = right === layer || right === unpainted ? 0 : layer > right ? hangRight : -hangRight;
         if (overLeft !== 0 || overRight !== 0) {
           const width = 1 + overLeft + overRight;
           const atLeft = overLeft === 0 ? from : row + 4 * left;
@@ -158,6 +158,7 @@ class LanePainter {
           x = width * x - overLeft * values[atLeft] - overRight * values[atRight];
           y = width * y - overLeft * values[atLeft + 1] - overRight * values[atRight + 1];
           z = width * z - overLeft * values[atLeft + 2] - overRight * values[atRight + 2];
+          streak = width * streak - overLeft * values[atLeft + 3] - overRight * values[atRight + 3];
         }
         cost += (x * (x + aroundX) + y * (y + aroundY) + z * (z + aroundZ)) / mixingTotal + streak;
         costs[layer] = cost;
@@ -183,7 +184,8 @@ export function* colourLanes(
   yield* inChunks(candidates.length, 1024, (start, end) => {
     for (let shade = start; shade < end; shade++) {
       candidates[shade] = candidatesFor(table, shade);
-      const share = Math.min(1, BLACK_SHARE + shadeTable[4 * shade] / 50) * (table.isSkin[shade] ? SKIN_CHANGE : 1);
+      const share =
+        Math.min(1, BLACK_SHARE + shadeTable[4 * shade] / 50) * (table.isSkin[shade] !== 0 ? SKIN_FACTOR : 1);
       changeCosts[shade] = (share * CHANGE_COST) / table.emphases[shade] ** EMPHASIS_POWER;
     }
   });

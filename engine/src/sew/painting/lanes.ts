@@ -6,9 +6,12 @@ import { LaneIndex, STEP_MM } from './lane-index';
 
 /** Lanes start this far apart in white, and closer towards black, through which the least gap glares. */
 const WHITE_PITCH_MM = 0.22;
-const BLACK_PITCH_MM = 0.165;
+const BLACK_PITCH_MM = 0.16;
+const USUAL_PITCH_MM = 0.2;
+/** As sewn, with a little for the links and ends that a later thread also lays over its neighbours. */
+const THREAD_WIDTH_MM = 0.34;
 /** In pitches: a lane ends when it comes this close to another, and a new one starts where there is this much room. */
-const CROWDED = 0.62;
+const CROWDED = 0.6;
 const ROOM = 0.56;
 const LEAST_POINTS = 2;
 const MOST_POINTS = 250;
@@ -24,6 +27,8 @@ export interface Lanes {
   y: Float32Array;
   /** For each point, the nearest point of the next lane on its one side and on its other, or -1. */
   sides: Int32Array;
+  /** And the share of a lane's width that the later of the two hides of the other. */
+  overhangs: Float32Array;
   areaMm2: number;
 }
 
@@ -31,6 +36,7 @@ class LaneTracer {
   readonly index: LaneIndex;
   readonly starts = [0];
   readonly sides: Int32Array;
+  readonly overhangs: Float32Array;
   private readonly outline: Grid<Uint8Array>;
   private readonly grain: Grid<Int8Array>;
   private readonly shades: Grid<Uint16Array>;
@@ -50,6 +56,7 @@ class LaneTracer {
     );
     this.index = new LaneIndex(outline.width * pixelMm, outline.height * pixelMm, capacity);
     this.sides = new Int32Array(2 * capacity).fill(-1);
+    this.overhangs = new Float32Array(2 * capacity);
   }
 
   /** The point of a lane through (x, y), tracing a new lane if none passes there. It is -1 if none can. */
@@ -90,7 +97,7 @@ class LaneTracer {
 
   /** Finds or makes the neighbours of each point of a lane. */
   flank(lane: number): void {
-    const { index, sides } = this;
+    const { index, sides, overhangs } = this;
     const { x, y } = index;
     const first = this.starts[lane];
     const last = this.starts[lane + 1] - 1;
@@ -108,9 +115,14 @@ class LaneTracer {
         const isLikely = likely > 0 && index.isBeside(likely, besideX, besideY, dx, dy, ROOM * pitchMm);
         const other = isLikely ? likely : this.laneAt(besideX, besideY, dx, dy, pitchMm);
         sides[2 * point + side] = other;
+        const acrossMm = other < 0 ? pitchMm : (x[other] - x[point]) * dy - (y[other] - y[point]) * dx;
+        const overhang = (THREAD_WIDTH_MM - (acrossMm < 0 ? -acrossMm : acrossMm)) / (2 * USUAL_PITCH_MM);
+        overhangs[2 * point + side] = overhang;
         // Where its lane runs the same way, this point is that one's neighbour too, which saves a search.
         const ahead = other > last ? (x[other + 1] - x[other]) * dx + (y[other + 1] - y[other]) * dy : 0;
-        if (ahead > 0.9 * STEP_MM && ahead < 1.01 * STEP_MM) sides[2 * other + 1 - side] = point;
+        if (ahead <= 0.9 * STEP_MM || ahead >= 1.01 * STEP_MM) continue;
+        sides[2 * other + 1 - side] = point;
+        overhangs[2 * other + 1 - side] = overhang;
       }
     }
   }
@@ -197,6 +209,7 @@ export function* traceLanes(artwork: PaintingArtwork, pixelMm: number): Task<Lan
     x: index.x.subarray(0, index.count),
     y: index.y.subarray(0, index.count),
     sides: tracer.sides,
+    overhangs: tracer.overhangs,
     areaMm2,
   };
 }

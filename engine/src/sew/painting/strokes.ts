@@ -11,8 +11,6 @@ const LONGEST_BRIDGE = 8;
 const UNDERLAP_MM = 0.2;
 /** And every end reaches this much further, to make up for the holes' rounding. */
 const OVERLAP_MM = 0.05;
-/** A lane that others crowded out goes on this far, to close the wedge between them. */
-const INTO_CROWD_MM = 0.5;
 /** A stroke of fewer steps than this is left out where the thread already lies thick: it would be buried. */
 const SHORT_STROKE = 6;
 const STROKES_PER_CHUNK = 256;
@@ -57,7 +55,7 @@ function worthOf(canvas: Canvas, first: number, last: number): number {
 function reachPastLaneMm(canvas: Canvas, x: number, y: number, stepX: number, stepY: number): number {
   const here = depthMmAt(canvas, x, y);
   const beyond = depthMmAt(canvas, x + stepX, y + stepY);
-  return beyond < 0 && here > beyond ? (STEP_MM * Math.max(0, here)) / (here - beyond) : beyond < STEP_MM ? STEP_MM : INTO_CROWD_MM;
+  return beyond < 0 && here > beyond ? (STEP_MM * Math.max(0, here)) / (here - beyond) : STEP_MM;
 }
 
 /** Adds the end at `point`, which faces up (`way` 1) or down (-1) its lane, whose last point that way is `laneEnd`. */

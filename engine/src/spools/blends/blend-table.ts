@@ -18,8 +18,11 @@ export interface BlendTable {
   isSkin: Uint8Array;
 }
 
-/** Avoiding streaks pulls a blend towards its greyest thread, so warm shades are aimed this many times richer. */
-const WARM_RICHNESS = 1.1;
+/**
+ * Avoiding streaks pulls a blend towards grey, so a warm shade that no thread is near is aimed richer by this share: by
+ * half of it where its plainest thread streaks this much. Not so a lawn's green or the sky's blue on a pale coat.
+ */
+const ENRICHING = { share: 0.17, halfAtStreak: 3.5 };
 /** How much of its squared error is left of a single line once the eye has blurred it. */
 const LINE_SHARE = 0.2;
 /** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */
@@ -55,16 +58,19 @@ interface Threads extends StreakThreads {
 function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Threads): void {
   const { light, streaks } = threads;
   const { values, leastStreaks } = table;
-  // Not so the green of a lawn or the blue of the sky on a pale coat.
-  const richness = lab[1] > 0 && lab[2] > 0 ? WARM_RICHNESS : 1;
+  const scales = shadeScales(lab);
+  priceStreaks(lab, scales, table.isSkin[shade] !== 0, threads);
+  let least = Infinity;
+  for (let thread = 0; thread < streaks.length; thread++) if (streaks[thread] < least) least = streaks[thread];
+  leastStreaks[shade] = least;
+  const need = lab[1] > 0 && lab[2] > 0 ? 1 / (1 + (ENRICHING.halfAtStreak / least) ** 2) : 0;
+  const richness = 1 + ENRICHING.share * need;
   const curves = curvesOf(lab[0], richness * lab[1], richness * lab[2]);
   const linear = curves.map(linearOfCurve);
   const slopes = curves.map(slopeOfCurve);
-  const scales = shadeScales(lab);
   const { chroma, hueA, hueB, redScale } = scales;
   // As in CIEDE2000, the eye forgives more in a vivid colour.
   const [chromaScale, hueScale] = [1 / (1 + 0.045 * chroma), 1 / (1 + 0.015 * chroma)];
-  priceStreaks(lab, scales, table.isSkin[shade] !== 0, threads);
   for (let at = 0, to = 4 * shade * table.threadCount; at < light.length; at += 3, to += 4) {
     const curveY = (light[at + 1] - linear[1]) * slopes[1];
     const errorA = 500 * redScale * ((light[at] - linear[0]) * slopes[0] - curveY);
@@ -75,7 +81,6 @@ function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Threads
     values[to + 1] = along * hueA - across * hueB;
     values[to + 2] = along * hueB + across * hueA;
     values[to + 3] = streaks[at / 3];
-    if (values[to + 3] < leastStreaks[shade]) leastStreaks[shade] = values[to + 3];
   }
 }
 
@@ -95,7 +100,7 @@ export function* tabulateBlends(shades: ShadeList, threadLabs: Lab[]): Task<Blen
   const table = {
     threadCount,
     values: new Float32Array(4 * shadeCount * threadCount),
-    leastStreaks: new Float32Array(shadeCount).fill(Infinity),
+    leastStreaks: new Float32Array(shadeCount),
     emphases: new Float32Array(shadeCount),
     isSkin: new Uint8Array(shadeCount),
   };

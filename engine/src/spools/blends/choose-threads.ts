@@ -9,10 +9,10 @@ import { blendProblem, blendsOf, errorWith, type BlendProblem } from './blend-er
 import { shadeLab } from './blend-table';
 
 /** Only spools that are among the best few for some key colour are tried. */
-const NEAREST_SPOOLS = 5;
+const NEAREST_SPOOLS = 4;
 const MOST_CANDIDATES = 44;
 /** A thread must lower the picture's mean error by this much to be worth a change of spool. */
-const LEAST_GAIN = 0.08;
+const LEAST_GAIN = 0.06;
 /** Free colours start from key colours, and are then moved by these steps along each axis of CIELAB. */
 const NUDGES = [4, 2];
 /** A key colour this near a spool, squared, is that spool. */

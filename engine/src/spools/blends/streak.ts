@@ -16,7 +16,7 @@ const LOUDER = { room: 30, roomPerChroma: 0.6, cost: 0.1 };
  * People notice a wrong complexion sooner than any other wrong colour, so skin has a ladder of its own: creams, tans and
  * browns, with pinks at the pale end. Any other thread, be it a suit's grey or a tie's red, costs this much on it.
  */
-const OFF_LADDER_COST = 30;
+const OFF_LADDER_COST = 22;
 const LADDER = { leastHueDeg: 28, mostHueDeg: 90, leastChroma: 9, mostChroma: 57, paleFrom: 75, blackUpTo: 15 };
 
 /** A thread this much lighter or darker than its shade reads as a stray line. Less so if the set has nothing nearer. */

@@ -25,7 +25,7 @@ const GLARING = 40;
 /** Light and dark draw a likeness, and a poor thread set cannot mend colour anyway, so that counts only this much. */
 const TINT_SHARE = 0.6;
 /** A lone stitch of a thread that only blends to the right colour looks like a scribble, so its streak counts extra. */
-const SCRIBBLE = 6;
+const SCRIBBLE = 7;
 /** Each thread on a dot beyond this many costs more than the last: about six would break a needle. */
 const EASY_PLIES = 3;
 const PLY_COST = 20;
