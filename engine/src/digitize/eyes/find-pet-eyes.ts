@@ -85,7 +85,10 @@ export function* findPetEyes(subject: Picture): Task<PetEyes> {
     faces.push({ ...head, score: head.score + weigh({ nose: Math.log(3 + Math.max(0, contrast)) }) });
   }
   const [best] = bestFirst(faces);
-  const inSubject = ({ x, y }: Point): Point => ({ x: (x - MARGIN_PX) / study.scale, y: (y - MARGIN_PX) / study.scale });
+  const inSubject = ({ x, y }: Point): Point => ({
+    x: (x - MARGIN_PX) / study.scale,
+    y: (y - MARGIN_PX) / study.scale,
+  });
   return {
     eyes: best?.score >= LIKELY_SCORE ? best.eyes.map(inSubject) : [],
     isSure: best?.score >= SURE_SCORE,

@@ -98,4 +98,3 @@ export function valueAt({ width, values }: Field, x: number, y: number): number 
 export function toneAt({ cover, fineTone }: FineStudy, { x, y }: Point): number {
   return valueAt(cover, x, y) > 0.5 ? valueAt(fineTone, x, y) : LIGHTEST_TONE;
 }
-

@@ -1,8 +1,8 @@
 import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { heading, pointBetween } from '../../lib/geometry/vectors';
 import { mapInTurns, type Task } from '../../lib/tasks/task';
-import { bestOf, pointOfOval, spread, stepAcrossRim, type Oval } from './ovals';
 import type { FineStudy } from './fine-study';
+import { bestOf, pointOfOval, spread, stepAcrossRim, type Oval } from './ovals';
 
 // Lengths here are in spans, the distance between the eyes.
 const EYE_HALF_WIDTHS = [0.12, 0.14, 0.16, 0.19, 0.22];

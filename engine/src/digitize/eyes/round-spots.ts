@@ -1,7 +1,7 @@
 import { distanceBetween } from '../../lib/geometry/point';
 import { inChunks, type Task } from '../../lib/tasks/task';
-import { stepAcrossRim, type Oval, type RimStep } from './ovals';
 import type { FineStudy } from './fine-study';
+import { stepAcrossRim, type Oval, type RimStep } from './ovals';
 
 /** As shares of the subject's length: from a glint or a pupil, through an eye of a whole animal, to one that fills the photo. */
 const RADIUS_SHARES = [0.006, 0.01, 0.015, 0.021, 0.029, 0.04, 0.056, 0.078];

@@ -2,10 +2,10 @@ import type { Face } from '../../design/face';
 import type { Point } from '../../lib/geometry/point';
 import { pointBetween } from '../../lib/geometry/vectors';
 import { sumOf } from '../../lib/sum';
-import { evenlySpaced } from './curves';
-import { spread } from '../eyes/ovals';
-import type { Sheet } from './sheet';
 import { valueAt } from '../eyes/fine-study';
+import { spread } from '../eyes/ovals';
+import { evenlySpaced } from './curves';
+import type { Sheet } from './sheet';
 import type { Study } from './study';
 
 /** Hair has far less colour than skin for its tone, which a shadow on skin has not. In shares of the cheeks'. */

@@ -3,11 +3,11 @@ import { longestSide } from '../../lib/geometry/bounds';
 import { distanceBetween, type Point } from '../../lib/geometry/point';
 import { heading, pointBetween } from '../../lib/geometry/vectors';
 import { sumOf } from '../../lib/sum';
+import { toneAt } from '../eyes/fine-study';
+import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from '../eyes/ovals';
 import { bandAlong, closed, flowing } from './curves';
 import { drawBeard } from './draw-beard';
-import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from '../eyes/ovals';
 import type { Sheet } from './sheet';
-import { toneAt } from '../eyes/fine-study';
 import type { Study } from './study';
 
 /** A face with less than this between its eyes has room for only one line to each feature. */

@@ -1,10 +1,10 @@
 import type { Point } from '../../lib/geometry/point';
 import { quantile } from '../../lib/raster/quantile';
-import { bandAlong, closed, flowing } from './curves';
+import { toneAt, valueAt } from '../eyes/fine-study';
 import type { Fit } from '../eyes/fit-pet-face';
 import { bestOf, pointOfOval, ringOfOval, spread, type Oval } from '../eyes/ovals';
+import { bandAlong, closed, flowing } from './curves';
 import type { Sheet } from './sheet';
-import { toneAt, valueAt } from '../eyes/fine-study';
 import type { Study } from './study';
 
 /** Half widths. A smaller eye is enlarged, and has no room for a glint or, below the last, for an open iris. */

@@ -1,9 +1,9 @@
 import { pairEyes } from '../../design/face-marks';
 import type { Point } from '../../lib/geometry/point';
 import type { Task } from '../../lib/tasks/task';
-import { drawMuzzle, drawPetEyes, drawWhiskers, hasLightIris } from './draw-pet-face';
 import { faceFrame, fitEyes, fitNose } from '../eyes/fit-pet-face';
 import type { Oval } from '../eyes/ovals';
+import { drawMuzzle, drawPetEyes, drawWhiskers, hasLightIris } from './draw-pet-face';
 import type { Sheet } from './sheet';
 import type { Study } from './study';
 

@@ -1,7 +1,7 @@
 import type { Point } from '../../lib/geometry/point';
 import { inBands, type Task } from '../../lib/tasks/task';
-import type { EdgeField } from './edge-field';
 import { MARGIN_PX, valueAt } from '../eyes/fine-study';
+import type { EdgeField } from './edge-field';
 
 /** In tone a pixel: where a line may start, and where it fades out. */
 const LEAST_SEED_STRENGTH = 0.55;

@@ -4,9 +4,9 @@ import type { Point } from '../../lib/geometry/point';
 import { pointBetween } from '../../lib/geometry/vectors';
 import { sumOf } from '../../lib/sum';
 import { inBands, type Task } from '../../lib/tasks/task';
-import { cheeksOf } from './draw-beard';
-import { ringOfOval, type Oval } from '../eyes/ovals';
 import { valueAt } from '../eyes/fine-study';
+import { ringOfOval, type Oval } from '../eyes/ovals';
+import { cheeksOf } from './draw-beard';
 import { paintRing, type Study } from './study';
 
 /** In hundredths of the usual. Hair, ears, a jaw and a collar tell who it is. */

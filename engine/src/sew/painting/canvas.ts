@@ -51,7 +51,11 @@ export function* planCanvas(artwork: PaintingArtwork, scale: number, layerLabs: 
     ? byLightness(artwork, layerLabs)
     : { shades: artwork, threadLabs: layerLabs };
   const table = yield* tabulateBlends(shadeList, threadLabs);
-  const lanes = yield* portion(0, 0.45, lastLanes(artwork, pixelMm, () => traceLanes(artwork, pixelMm)));
+  const lanes = yield* portion(
+    0,
+    0.45,
+    lastLanes(artwork, pixelMm, () => traceLanes(artwork, pixelMm)),
+  );
   const shades = yield* shadesUnder(lanes, picture, pixelMm);
   const layers = yield* portion(0.45, 1, colourLanes(lanes, shades, table, shadeList.shadeTable));
   return { outline, picture, grain, pixelMm, shadeList, threadLabs, table, lanes, shades, layers };

@@ -30,24 +30,43 @@ export interface Patch {
   flaws: Flaw[];
 }
 
+/** A slit of bare cloth is finer than the samples, and can be closed only on the very dot. It is -1 if there is none. */
+function bareDotNear(view: SewnView, sample: number): number {
+  const { top, width } = view;
+  for (let row = sample - 2 * width - 2, end = row + SAMPLE_DOTS * width; row < end; row += width) {
+    for (let dot = row; dot < row + SAMPLE_DOTS; dot++) if (top[dot] === 0 && view.emphasisAt(dot) > 0) return dot;
+  }
+  return -1;
+}
+
+/** Call once the view has looked at the dot. */
+function addFlaw(flaws: Flaw[], view: SewnView, dot: number, layerCount: number, isDetail: boolean): void {
+  const hopeful = view.hopefulLayers(dot);
+  const gains: number[] = [];
+  let most = 0;
+  for (let layer = 0; layer < layerCount; layer++) {
+    const gain = (hopeful & (1 << layer)) === 0 ? 0 : view.gainAt(dot, layer, true);
+    if (gain > most) most = gain;
+    gains.push(gain > 0 ? gain * SAMPLE_DOTS * SAMPLE_DOTS : 0);
+  }
+  if (most >= LEAST_MENDING)
+    flaws.push({ x: dot % view.width, y: (dot / view.width) | 0, dot, gains, shown: view.top[dot] - 1, isDetail });
+}
+
 function surveyRow(view: SewnView, y: number, layerCount: number, flaws: Flaw[]): void {
+  const { width } = view;
   // Rows are staggered, so that no upright line falls between all the samples.
-  for (let x = MARGIN_DOTS + ((y >> 1) & 2); x < view.width - MARGIN_DOTS; x += SAMPLE_DOTS) {
-    const dot = y * view.width + x;
-    if (view.emphasisAt(dot) === 0) continue;
+  for (let x = MARGIN_DOTS + ((y >> 1) & 2); x < width - MARGIN_DOTS; x += SAMPLE_DOTS) {
+    const dot = y * width + x;
+    const emphasis = view.emphasisAt(dot);
+    if (emphasis === 0) continue;
     view.lookAt(dot);
-    const error = view.errorAt(dot);
-    if (error < LEAST_ERROR) continue;
-    const hopeful = view.hopefulLayers(dot, error);
-    const gains: number[] = [];
-    let most = 0;
-    for (let layer = 0; layer < layerCount; layer++) {
-      const gain = (hopeful & (1 << layer)) === 0 ? 0 : view.gainAt(dot, layer, true);
-      if (gain > most) most = gain;
-      gains.push(gain > 0 ? gain * SAMPLE_DOTS * SAMPLE_DOTS : 0);
-    }
-    if (most >= LEAST_MENDING)
-      flaws.push({ x, y, dot, gains, shown: view.top[dot] - 1, isDetail: view.emphasisAt(dot) >= DETAIL_EMPHASIS });
+    if (view.errorAt(dot) < LEAST_ERROR) continue;
+    addFlaw(flaws, view, dot, layerCount, emphasis >= DETAIL_EMPHASIS);
+    const bare = view.top[dot] === 0 ? -1 : bareDotNear(view, dot);
+    if (bare < 0) continue;
+    view.lookAt(bare);
+    addFlaw(flaws, view, bare, layerCount, false);
   }
 }
 

@@ -7,7 +7,7 @@ import type { Block, Canvas } from '../canvas';
 export const DOT_MM = 0.125;
 /** Clear dots on each side, so that a stitch may be tried from anywhere unchecked. */
 export const MARGIN_DOTS = 32;
-const THREAD_MM = 0.3;
+const THREAD_MM = 0.25;
 /** The share of a cell's mixed colour that one thread through it makes. */
 const THREAD_SHARE = 0.42;
 /** The cloth's colour is not known here. A pale one is the worst case, since it glares through dark thread. */
@@ -175,11 +175,11 @@ export class SewnView {
     return this.errorOf(this.wanted[dot], this.seenX, this.seenY, this.seenZ);
   }
 
-  /** A bit for each layer whose own streak would not outweigh the mending of all of `error`. */
-  hopefulLayers(dot: number, error: number): number {
+  /** A bit for each layer whose own streak would not outweigh the mending of a dot's whole error. */
+  hopefulLayers(dot: number): number {
     const { values, threadCount, emphases } = this.canvas.table;
     const shade = this.wanted[dot];
-    const mostStreak = (error * emphases[shade] * emphases[shade]) / (THREAD_SHARE * SCRIBBLE);
+    const mostStreak = (this.errorAt(dot) * emphases[shade] * emphases[shade]) / (THREAD_SHARE * SCRIBBLE);
     let bits = 0;
     for (let layer = 0, at = 4 * shade * threadCount + 3; layer < threadCount; layer++, at += 4)
       if (values[at] < mostStreak) bits |= 1 << layer;

@@ -6,9 +6,9 @@ import type { Flaw } from './flaws';
 import { DOT_MM, MARGIN_DOTS, mmOfDots, type SewnView } from './sewn-view';
 
 /** A spur starts at one of this many nearest holes, at most this far from its flaw, and ends this far past it. */
-const TRIED_HOLES = 3;
+const TRIED_HOLES = 6;
 const REACH_DOTS = 2.5 / DOT_MM;
-const PAST_DOTS = 2;
+const PAST_DOTS = 4;
 const NEAREST_DOTS = 3;
 /** In the view's units: what a flaw must still promise, and what a spur must gain to pay for its way back. */
 const LEAST_PROMISE = 100;
