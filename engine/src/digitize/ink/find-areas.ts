@@ -53,7 +53,7 @@ export function* findAreas(field: InkField): Task<Areas> {
   const widePx = boxRadius(WIDE.sigmaMm);
   const wide = (yield* boxBlur({ width, height, values: near }, widePx)).values;
   // Most line drawings end here.
-  if (!wide.some((share) => share > LEAST_WIDE_COVER)) return areas;
+  if (!(yield* maskAbove({ width, height, values: wide }, LEAST_WIDE_COVER)).values.includes(1)) return areas;
   const wideDark = (yield* boxBlur(dark, widePx)).values;
   const solid = { width, height, values: new Uint8Array(count) };
   yield* inChunks(count, 2 * LISTED_PER_CHUNK, (start, end) => {
@@ -85,14 +85,29 @@ function addCover(
 ): void {
   const { rgb, cellPx, width: cellsAcross } = areas;
   const share = 1 / cellPx ** 2;
-  for (let i = 0; i < pixels.length; i++) {
-    const at = 4 * pixels[i];
-    const cell = ((pixels[i] / width / cellPx) | 0) * cellsAcross + (((pixels[i] % width) / cellPx) | 0);
-    cover[cell] += weight * share;
-    if (density[pixels[i]] > DARK_DENSITY) dark[cell] += weight * share;
-    rgb[3 * cell] -= (255 - rgba[at]) * share;
-    rgb[3 * cell + 1] -= (255 - rgba[at + 1]) * share;
-    rgb[3 * cell + 2] -= (255 - rgba[at + 2]) * share;
+  const darkDensity = DARK_DENSITY;
+  // Neighbours in the list mostly share a cell, and are summed first.
+  for (let i = 0, count = pixels.length; i < count;) {
+    const first = pixels[i];
+    const x = first % width;
+    const cell = ((first / width / cellPx) | 0) * cellsAcross + ((x / cellPx) | 0);
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    let darkCount = 0;
+    const from = i;
+    for (const end = first + cellPx - (x % cellPx); i < count && pixels[i] < end; i++) {
+      const at = 4 * pixels[i];
+      red += 255 - rgba[at];
+      green += 255 - rgba[at + 1];
+      blue += 255 - rgba[at + 2];
+      if (density[at >> 2] > darkDensity) darkCount++;
+    }
+    cover[cell] += (i - from) * weight * share;
+    dark[cell] += darkCount * weight * share;
+    rgb[3 * cell] -= red * share;
+    rgb[3 * cell + 1] -= green * share;
+    rgb[3 * cell + 2] -= blue * share;
   }
 }
 

@@ -48,9 +48,10 @@ export function* inkFieldOf(subject: Picture, sizeMm: number): Task<InkField> {
   const thirdPx = Math.min(MARGIN_PX / 4, Math.round((BLUR_PX * sourcePixelPx) / 3));
   const [marked, flanks] = [emptyList(inked.count), emptyList(inked.count)];
   yield* inChunks(inked.count, LISTED_PER_CHUNK, (start, end) => {
-    for (let i = start, { items } = inked; i < end; i++) {
+    for (let i = start, { items } = inked, boldDensity = 255 * EDGE_SHARE; i < end; i++) {
       const at = items[i];
-      if (isWithinMark(shades, at, thirdPx)) isMarked[(marked.items[marked.count++] = at)] = 1;
+      if (density[at] >= boldDensity || isWithinMark(shades, at, thirdPx))
+        isMarked[(marked.items[marked.count++] = at)] = 1;
       else flanks.items[flanks.count++] = at;
     }
   });
@@ -79,7 +80,6 @@ function isWithinMark(
 ): boolean {
   const own = density[at];
   const most = own / EDGE_SHARE;
-  if (most >= 255) return true;
   const down = across * width;
   const sides = density[at - 2 * across] - density[at + 2 * across];
   const ends = density[at - 2 * down] - density[at + 2 * down];
@@ -89,7 +89,7 @@ function isWithinMark(
   const isCrest = isLevel || isCrestAcross(density, at, across) || isCrestAcross(density, at, down);
   if (!isCrest && (isFlank(density, at, across, most) || isFlank(density, at, down, most))) return false;
   if (!isCrest && (isHalo(density, at, across) || isHalo(density, at, down))) return false;
-  if (!isSmudge(rgba[4 * at], rgba[4 * at + 1], rgba[4 * at + 2])) return true;
+  if (own >= SMUDGE_DENSITY || !isSmudge(rgba[4 * at], rgba[4 * at + 1], rgba[4 * at + 2])) return true;
   const paper = SMUDGE_SIDE_SHARE * own;
   return (
     (density[at + 4 * across] < paper && density[at - 4 * across] < paper) ||
@@ -128,9 +128,9 @@ function isHalo(density: Uint8Array, at: number, step: number): boolean {
 
 /** Whether the ink falls away past this pixel from something darker than `most`. Pale crayon beside a line does not. */
 function isFlank(density: Uint8Array, at: number, step: number, most: number): boolean {
-  const ahead = Math.max(density[at + step], density[at + 2 * step], density[at + 3 * step]);
-  const behind = Math.max(density[at - step], density[at - 2 * step], density[at - 3 * step]);
-  if (ahead > most && behind > most) return true;
-  const lighter = ahead > most ? at - 2 * step : at + 2 * step;
-  return (ahead > most || behind > most) && density[lighter] < STILL_FALLING * density[at];
+  const isAhead = density[at + step] > most || density[at + 2 * step] > most || density[at + 3 * step] > most;
+  const isBehind = density[at - step] > most || density[at - 2 * step] > most || density[at - 3 * step] > most;
+  if (isAhead === isBehind) return isAhead;
+  const lighter = isAhead ? at - 2 * step : at + 2 * step;
+  return density[lighter] < STILL_FALLING * density[at];
 }

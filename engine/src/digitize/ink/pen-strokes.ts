@@ -43,6 +43,8 @@ export interface PenStroke extends Path {
 const WIDEST_MM = 4;
 /** A dead end that is shorter than this, from the middle of its line, is the line's roughness. */
 const SPUR = { halfWidths: 1.7, mm: 0.6, overColourMm: 1.2 };
+/** Colouring has hundreds of marks this short and this little darker than it, and none is worth measuring. */
+const FLECK = { longestMm: 1.5, leastLightShare: 0.72 };
 const BLOB_WIDTHS = 1.5;
 const HANGING_BLOB_WIDTHS = 2;
 const NECK_SHARE = 0.6;
@@ -72,9 +74,16 @@ export function* findPenStrokes(field: InkField, areas: Areas, layers: Layers): 
     return lengthPx < Math.max(SPUR.halfWidths * quantile(reaches, 0.4) + 1, leastMm * pxPerMm);
   };
   const paths = yield* followLines(skeleton, isSpur, Math.round(HEADING_MM * pxPerMm));
+  const isFleck = ({ pixels }: Path): boolean => {
+    const ground = layers.groundCells[cellOf(areas, pixels[0], width)];
+    if (ground < 0 || pixels.length > FLECK.longestMm * pxPerMm) return false;
+    const green = field.rgba[4 * pixels[pixels.length >> 1] + 1];
+    return green > FLECK.leastLightShare * areas.rgb[3 * ground + 1];
+  };
   const strokes: PenStroke[] = [];
   for (let next = 0; next < paths.length; yield) {
     for (let points = 0; next < paths.length && points < 600; next++) {
+      if (isFleck(paths[next])) continue;
       const stroke = shapeOf(paths[next], layers.map, pxPerMm);
       points += stroke.xs.length + 10;
       strokes.push(stroke);
@@ -94,24 +103,27 @@ function reachPx({ width, values }: LabelMap, x: number, y: number, wayX: number
 }
 
 /** A running mean that narrows towards the ends, so that they stay where they are. */
-function smoothed(values: Float32Array, radius: number): Float32Array {
+function smooth(values: Float32Array, radius: number): void {
   const sums = new Float64Array(values.length + 1);
   for (let i = 0; i < values.length; i++) sums[i + 1] = sums[i] + values[i];
-  const means = new Float32Array(values.length);
   for (let i = 0; i < values.length; i++) {
-    const reach = Math.min(radius, i, values.length - 1 - i);
-    means[i] = (sums[i + reach + 1] - sums[i - reach]) / (2 * reach + 1);
+    const room = 2 * i < values.length ? i : values.length - 1 - i;
+    const reach = room < radius ? room : radius;
+    values[i] = (sums[i + reach + 1] - sums[i - reach]) / (2 * reach + 1);
   }
-  return means;
 }
 
 function shapeOf(path: Path, map: LabelMap, pxPerMm: number): PenStroke {
   const { pixels } = path;
   const radius = Math.max(1, Math.round(SMOOTHING_MM * pxPerMm));
-  const places = (placeOf: (at: number) => number): Float32Array =>
-    smoothed(new Float32Array(pixels.map(placeOf)), radius);
-  const xs = places((at) => (at % map.width) + 0.5);
-  const ys = places((at) => Math.floor(at / map.width) + 0.5);
+  const xs = new Float32Array(pixels.length);
+  const ys = new Float32Array(pixels.length);
+  for (let i = 0; i < pixels.length; i++) {
+    xs[i] = (pixels[i] % map.width) + 0.5;
+    ys[i] = ((pixels[i] / map.width) | 0) + 0.5;
+  }
+  smooth(xs, radius);
+  smooth(ys, radius);
   const last = pixels.length - 1;
   const measured = new Float32Array(pixels.length);
   const most = (WIDEST_MM / 2) * pxPerMm;
@@ -119,17 +131,20 @@ function shapeOf(path: Path, map: LabelMap, pxPerMm: number): PenStroke {
   let crowded = 0;
   let atEdge = 0;
   for (let i = 0; i <= last; i++) {
-    const [before, after] = [Math.max(0, i - 2), Math.min(last, i + 2)];
-    const apart = Math.hypot(xs[after] - xs[before], ys[after] - ys[before]);
-    const acrossX = apart ? (ys[after] - ys[before]) / apart : 1;
-    const acrossY = apart ? (xs[before] - xs[after]) / apart : 0;
+    const before = i < 2 ? 0 : i - 2;
+    const after = i + 2 > last ? last : i + 2;
+    const alongX = xs[after] - xs[before];
+    const alongY = ys[after] - ys[before];
+    const apart = Math.sqrt(alongX * alongX + alongY * alongY);
+    const acrossX = apart ? alongY / apart : 1;
+    const acrossY = apart ? -alongX / apart : 0;
     const left = reachPx(map, xs[i], ys[i], acrossX, acrossY, most);
     const right = reachPx(map, xs[i], ys[i], -acrossX, -acrossY, Math.min(most, left + 2));
     measured[i] = Math.min(left + right, 2 * right + 1.5);
     // A short path may lie across a thick line, not along it.
     if (last < 2 * most) {
-      const [ahead, behind] = [1, -1].map((way) => reachPx(map, xs[i], ys[i], way * acrossY, -way * acrossX, most));
-      measured[i] = Math.min(measured[i], ahead + behind);
+      const ahead = reachPx(map, xs[i], ys[i], acrossY, -acrossX, measured[i]);
+      measured[i] = Math.min(measured[i], ahead + reachPx(map, xs[i], ys[i], -acrossY, acrossX, measured[i] - ahead));
     }
     const beyond = (i & 1 ? left + 1 : -right - 1) + (i & 1 ? 1 : -1) * ((i % 3) / 3 + 0.33) * CROWDED_GAP_MM * pxPerMm;
     if (map.values[((ys[i] + beyond * acrossY) | 0) * map.width + ((xs[i] + beyond * acrossX) | 0)] === LINE) crowded++;
@@ -195,11 +210,10 @@ function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundC
   const count = Math.min(pixels.length, Math.max(1, Math.round(lengthMm / STRETCH_MM)));
   const graininess = graininessAlong(pixels, density, Math.round(GRAIN_MM * pxPerMm));
   return Array.from({ length: count }, (_, index) => {
-    const [start, end] = [index, index + 1].map((n) => Math.round((n * pixels.length) / count));
-    const [sum, under]: Rgb[] = [
-      [0, 0, 0],
-      [0, 0, 0],
-    ];
+    const start = Math.round((index * pixels.length) / count);
+    const end = Math.round(((index + 1) * pixels.length) / count);
+    const sum = [0, 0, 0];
+    const under = [0, 0, 0];
     let overColour = 0;
     let total = 0;
     for (let i = start; i < end; i++) {

@@ -30,7 +30,12 @@ function brightness(rgb: ArrayLike<number>, at: number): number {
   const red = rgb[at];
   const green = rgb[at + 1];
   const blue = rgb[at + 2];
-  return 0.6 * Math.max(red, green, blue) + 0.12 * red + 0.24 * green + 0.04 * blue;
+  return (
+    0.6 * (red > green ? (red > blue ? red : blue) : green > blue ? green : blue) +
+    0.12 * red +
+    0.24 * green +
+    0.04 * blue
+  );
 }
 
 export function* splitLayers(field: InkField, areas: Areas): Task<Layers> {
@@ -42,23 +47,27 @@ export function* splitLayers(field: InkField, areas: Areas): Task<Layers> {
     yield* inChunks(levels.length, 2 * LISTED_PER_CHUNK, (start, end) => {
       for (let cell = start; cell < end; cell++) levels[cell] = brightness(areas.rgb, 3 * cell);
     });
-  const reaches = SIDES_MM.map((mm) => Math.max(1, Math.round((mm * field.pxPerMm) / areas.cellPx)));
+  const steps = [1, areas.width - 1, areas.width, areas.width + 1].flatMap((step, way) =>
+    SIDES_MM.map((mm) => step * Math.max(1, Math.round(((way & 1 ? 0.72 : 1) * mm * field.pxPerMm) / areas.cellPx))),
+  );
   yield* inChunks(levels.length, LISTED_PER_CHUNK / 2, (start, end) => {
     for (let cell = start; cell < end; cell++)
-      if (areas.isArea[cell]) groundCells[cell] = groundOf(levels, areas, cell, reaches);
+      if (areas.isArea[cell]) groundCells[cell] = groundOf(levels, areas, cell, steps);
   });
 
   const [coloured, lines] = [emptyList(values.length), emptyList(values.length)];
   const layers: Layers = { map: { width, height, values }, coloured, lines, groundCells };
   const stepPx = Math.round(2 * Math.min(3, field.sourcePixelPx));
   yield* inChunks(marked.length, LISTED_PER_CHUNK, (start, end) => {
-    for (let i = start; i < end; i++) {
+    for (let i = start, ground = -1, cellEnd = 0, { cellPx } = areas; i < end; i++) {
       const at = marked[i];
-      const ground = groundCells[cellOf(areas, at, width)];
-      const isLine = ground < 0 || isDarkerThan(levels[ground], rgba, at, stepPx, width);
-      values[at] = isLine ? LINE : COLOURED;
-      const list = isLine ? lines : coloured;
-      list.items[list.count++] = at;
+      if (at >= cellEnd) {
+        ground = groundCells[cellOf(areas, at, width)];
+        cellEnd = at + cellPx - ((at % width) % cellPx);
+      }
+      if (ground < 0 || isDarkerThan(levels[ground], rgba, at, stepPx, width))
+        values[(lines.items[lines.count++] = at)] = LINE;
+      else values[(coloured.items[coloured.count++] = at)] = COLOURED;
     }
   });
   yield* closePinholes(layers, PINHOLE_MM2 * field.pxPerMm ** 2);
@@ -100,20 +109,18 @@ function* closePinholes({ map: { width, values }, lines }: Layers, mostPx: numbe
  * The darker of a cell's two sides, in the direction in which that is lightest. Where both are paper, it is the
  * lightest colouring in reach, so that the edge of a plain area is no line.
  */
-function groundOf(levels: Float32Array, { width, isFull }: Areas, cell: number, [near, far]: number[]): number {
+function groundOf(levels: Float32Array, { isFull }: Areas, cell: number, steps: number[]): number {
   let ground = cell;
   let lightestFull = isFull[cell] ? cell : -1;
-  for (let way = 0; way < 4; way++) {
-    const step = way === 0 ? 1 : width + way - 2;
-    const shortened = way & 1 ? 0.72 : 1;
+  for (let way = 0; way < 8; way += 2) {
     let darkerSide = -1;
     for (let side = -1; side <= 1; side += 2) {
-      const nearCell = cell + side * step * Math.round(near * shortened);
-      const farCell = cell + side * step * Math.round(far * shortened);
-      if (isFull[nearCell] && !(levels[nearCell] <= levels[lightestFull])) lightestFull = nearCell;
-      if (isFull[farCell] && !(levels[farCell] <= levels[lightestFull])) lightestFull = farCell;
+      const nearCell = cell + side * steps[way];
+      const farCell = cell + side * steps[way + 1];
+      if (isFull[nearCell] && (lightestFull < 0 || levels[nearCell] > levels[lightestFull])) lightestFull = nearCell;
+      if (isFull[farCell] && (lightestFull < 0 || levels[farCell] > levels[lightestFull])) lightestFull = farCell;
       const lighter = levels[farCell] > levels[nearCell] ? farCell : nearCell;
-      if (levels[lighter] < (levels[darkerSide] ?? Infinity)) darkerSide = lighter;
+      if (side < 0 || levels[lighter] < levels[darkerSide]) darkerSide = lighter;
     }
     if (levels[darkerSide] > levels[ground]) ground = darkerSide;
   }

@@ -1,6 +1,7 @@
 import type { Mask } from '../../lib/raster/grid';
 import type { Picture } from '../../lib/raster/picture';
 import { inChunks, type Task } from '../../lib/tasks/task';
+import { fillUnknown } from '../paper/cells';
 import { findPaper, type Paper } from '../paper/find-paper';
 
 /** How well a picture reads as marks on a sheet. Each runs from 0 to 1; rare things are given as square roots. */
@@ -47,7 +48,8 @@ type Counts = Omit<InkEvidence, 'paperBetween' | 'outlined'> & { marks: number; 
 
 export function* readAsInk(thumbnail: Picture): Task<InkReading> {
   const { width, height } = thumbnail;
-  const paper = yield* findPaper(thumbnail, CELLS_PER_SIDE);
+  const found = yield* findPaper(thumbnail, CELLS_PER_SIDE);
+  const paper = { ...found, rgb: yield* fillUnknown(found, found.isBlank) };
   const kinds = { width, height, values: new Uint8Array(width * height) };
   const losses = new Float32Array(width * height);
   const ofMarks = { marks: 0, thin: 0, translucent: 0, cool: 0, black: 0 };

@@ -7,7 +7,7 @@ import { fillUnknown, lightCells, type Cells } from './cells';
 import { findSheet } from './find-sheet';
 import { litPaperColour, TINT_TOLERANCE, tintGap } from './paper-tint';
 
-/** What the paper would look like in each cell if nothing were drawn on it. */
+/** The paper in each cell. Its colour is known only in the blank ones, until `withTrueSurface` fills in the rest. */
 export interface Paper extends Cells {
   /** Its colour where it is well lit. */
   litRgb: Rgb;
@@ -74,7 +74,7 @@ export function* findPaper(picture: Picture, cellsPerSide: number): Task<Paper> 
   if (isOnSheet.includes(0)) isBlank = yield* paperWithin(isOnSheet);
   for (let cell = 0; cell < isBlank.length; cell++) isBlank[cell] &= isOnSheet[cell];
   yield* addEnclosedPaper(cells, patches, { isBlank, isOnSheet });
-  const rgb = isBlank.includes(1) ? yield* fillUnknown(cells, isBlank) : cells.rgb.map((_, at) => litRgb[at % 3]);
+  const rgb = isBlank.includes(1) ? cells.rgb : cells.rgb.map((_, at) => litRgb[at % 3]);
   return { ...cells, rgb, litRgb, isBlank, isOnSheet };
 }
 

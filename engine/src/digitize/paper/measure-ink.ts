@@ -29,12 +29,20 @@ const GRAINS_TO_INK = 3.5;
 const BLURRED_FROM_GRAIN = 5;
 const GRAIN_SAMPLES = 2000;
 
+/** For the codes up to Mark.Shadow, a white pixel as four bytes at once. */
+const WHITE_WORDS = new Int32Array(Uint8Array.from([0, 1, 2].flatMap((code) => [255, 255, 255, code])).buffer);
+
 export function* measureInk(picture: Picture, paper: Paper): Task<Ink> {
   const { width, height } = picture;
   const density = { width, height, values: new Uint8Array(width * height) };
   const onWhite = { width, height, rgba: new Uint8Array(4 * width * height) };
-  const out = { rgba: onWhite.rgba, words: new Int32Array(onWhite.rgba.buffer), density: density.values };
-  out.words.fill(wordOf(Mark.Paper));
+  const out = {
+    rgba: onWhite.rgba,
+    words: new Int32Array(onWhite.rgba.buffer),
+    density: density.values,
+    colour: new Float32Array(3),
+  };
+  out.words.fill(WHITE_WORDS[Mark.Paper]);
   let bare = bareDensity(paper, picture, (pixel, cell) => roughDensity(picture.rgba, 4 * pixel, paper.rgb, 3 * cell));
   const isGrainy = bare.grain > BLURRED_FROM_GRAIN;
   // Most pixels are plainly paper, and need no dividing.
@@ -49,11 +57,6 @@ export function* measureInk(picture: Picture, paper: Paper): Task<Ink> {
   }
   const faintest = Math.max(FAINTEST_DENSITY, bare.usual + GRAINS_TO_INK * bare.grain);
   return { density, onWhite, grain: bare.grain, faintest };
-}
-
-/** A white pixel with this code, as four bytes at once. */
-function wordOf(code: number): number {
-  return new Int32Array(Uint8Array.of(255, 255, 255, code).buffer)[0];
 }
 
 function roughDensity(rgba: Uint8Array, at: number, paperRgb: Float32Array, cell: number): number {
@@ -95,33 +98,42 @@ function bareDensity(
 }
 
 /**
- * The paper's colour around a cell. At a shadow's edge it is the darkest, or the rim would pass for a line, and
- * `headroom` says how many times lighter the paper may be.
+ * Sets `colour` to the paper's around a cell. At a shadow's edge it is the darkest, or the rim would pass for a line.
+ * Returns how many times lighter the paper may be.
  */
-function paperAround({ width, height, rgb }: Paper, cell: number): { colour: number[]; headroom: number } {
-  const [column, row] = [cell % width, Math.floor(cell / width)];
-  const mean = [0, 0, 0];
+function paperAround({ width, height, rgb }: Paper, cell: number, colour: Float32Array): number {
+  const column = cell % width;
+  const left = column > 0 ? -3 : 0;
+  const right = column < width - 1 ? 3 : 0;
+  const above = cell >= width ? -3 * width : 0;
+  const below = cell < (height - 1) * width ? 3 * width : 0;
+  let red = 0;
+  let green = 0;
+  let blue = 0;
   let darkest = 3 * cell;
-  let lightest = 0;
-  for (let y = row - 1; y <= row + 1; y++) {
-    for (let x = column - 1; x <= column + 1; x++) {
-      const at = x < 0 || y < 0 || x >= width || y >= height ? 3 * cell : 3 * (y * width + x);
-      mean[0] += rgb[at] / 9;
-      mean[1] += rgb[at + 1] / 9;
-      mean[2] += rgb[at + 2] / 9;
-      if (rgb[at + 1] < rgb[darkest + 1]) darkest = at;
-      if (rgb[at + 1] > lightest) lightest = rgb[at + 1];
-    }
+  let lightest = rgb[darkest + 1];
+  for (let corner = 0; corner < 4; corner++) {
+    const at = 3 * cell + (corner & 1 ? left : right) + (corner & 2 ? above : below);
+    red += rgb[at];
+    green += rgb[at + 1];
+    blue += rgb[at + 2];
+    if (rgb[at + 1] < rgb[darkest + 1]) darkest = at;
+    if (rgb[at + 1] > lightest) lightest = rgb[at + 1];
   }
   const headroom = lightest / rgb[darkest + 1];
-  if (headroom < SHADOW_EDGE_RATIO) return { colour: mean, headroom: 1 };
-  return { colour: [rgb[darkest], rgb[darkest + 1], rgb[darkest + 2]], headroom };
+  const isEven = headroom < SHADOW_EDGE_RATIO;
+  colour[0] = isEven ? (red + rgb[3 * cell]) / 5 : rgb[darkest];
+  colour[1] = isEven ? (green + rgb[3 * cell + 1]) / 5 : rgb[darkest + 1];
+  colour[2] = isEven ? (blue + rgb[3 * cell + 2]) / 5 : rgb[darkest + 2];
+  return isEven ? 1 : headroom;
 }
 
 interface Output {
   rgba: Uint8Array;
   words: Int32Array;
   density: Uint8Array;
+  /** Room for one cell's paper. */
+  colour: Float32Array;
 }
 
 function divideCell(
@@ -129,10 +141,10 @@ function divideCell(
   paper: Paper,
   cell: number,
   ignored: number,
-  { rgba: out, words, density }: Output,
+  { rgba: out, words, density, colour }: Output,
 ): void {
   const { width, height, rgba } = picture;
-  const { colour, headroom } = paperAround(paper, cell);
+  const headroom = paperAround(paper, cell, colour);
   const perRed = 255 / colour[0];
   const perGreen = 255 / colour[1];
   const perBlue = 255 / colour[2];
@@ -144,13 +156,13 @@ function divideCell(
   const count = Math.min(paper.sidePx, width - left);
   const bottom = Math.min(height, top + paper.sidePx);
   if (code !== Mark.Paper) {
-    for (let y = top, word = wordOf(code); y < bottom; y++)
+    for (let y = top, word = WHITE_WORDS[code]; y < bottom; y++)
       words.fill(word, y * width + left, y * width + left + count);
     if (code === Mark.Nothing) return;
   }
-  const leastRed = Math.ceil((headroom * (255 - ignored)) / perRed);
-  const leastGreen = Math.ceil((headroom * (255 - ignored)) / perGreen);
-  const leastBlue = Math.ceil((headroom * (255 - ignored)) / perBlue);
+  const leastRed = (headroom * (255 - ignored)) / perRed;
+  const leastGreen = (headroom * (255 - ignored)) / perGreen;
+  const leastBlue = (headroom * (255 - ignored)) / perBlue;
   for (let y = top; y < bottom; y++) {
     for (let at = 4 * (y * width + left), end = at + 4 * count; at < end; at += 4) {
       if (rgba[at + 1] >= leastGreen && rgba[at] >= leastRed && rgba[at + 2] >= leastBlue) continue;

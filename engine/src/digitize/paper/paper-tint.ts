@@ -14,7 +14,9 @@ export function tintGap(one: ArrayLike<number>, i: number, other: ArrayLike<numb
   const red = one[i] / other[j];
   const green = one[i + 1] / other[j + 1];
   const blue = one[i + 2] / other[j + 2];
-  return 1 - Math.min(red, green, blue) / (Math.max(red, green, blue) || 1);
+  const least = red < green ? (red < blue ? red : blue) : green < blue ? green : blue;
+  const most = red > green ? (red > blue ? red : blue) : green > blue ? green : blue;
+  return 1 - least / (most || 1);
 }
 
 /** The commonest tint among the lighter cells, favouring white over a large area of crayon. */

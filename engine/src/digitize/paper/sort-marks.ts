@@ -1,6 +1,7 @@
 import { joinBounds, longestSide, type Bounds } from '../../lib/geometry/bounds';
 import { findComponents, type Components } from '../../lib/raster/components';
 import type { Mask } from '../../lib/raster/grid';
+import type { Picture } from '../../lib/raster/picture';
 import { quantile } from '../../lib/raster/quantile';
 import { sumOf } from '../../lib/sum';
 import { inChunks, type Task } from '../../lib/tasks/task';
@@ -31,6 +32,7 @@ const GRAIN_PX = 4;
 const CUT_SHARE = 0.004;
 const RIM_SHARE = 0.09;
 const LEAST_RIM_PART = 0.9;
+const SHORT_RUN_PX = 8;
 const VIVID_LEVELS = 50;
 const FIGURE = { mostSideShare: 0.15, leastPeakShare: 0.7, mostCover: 0.45, mostCutShare: 0.35 };
 /** A mark with this share of the ink, or as long as this share of the longest, is part of the drawing anywhere. */
@@ -91,7 +93,8 @@ function* measurePatches({ components, runs: { starts, owners } }: Components, i
   return patches;
 }
 
-function addRun(patch: Patch, from: number, to: number, { density, onWhite: { width, height, rgba } }: Ink): void {
+function addRun(patch: Patch, from: number, to: number, { density, onWhite }: Ink): void {
+  const { width, height, rgba } = onWhite;
   const { values } = density;
   let { mass, peak } = patch;
   for (let at = from; at < to; at++) {
@@ -100,24 +103,39 @@ function addRun(patch: Patch, from: number, to: number, { density, onWhite: { wi
   }
   patch.mass = mass;
   patch.peak = peak;
-  const y = Math.floor(from / width);
-  const isOff = (x: number, row: number): boolean =>
-    x < 0 || x >= width || row < 0 || row >= height || rgba[4 * (row * width + x) + 3] === Mark.Nothing;
-  const isNearEdge = (x: number, share: number): boolean => {
-    const px = Math.ceil(share * Math.max(width, height));
-    return isOff(x - px, y) || isOff(x + px, y) || isOff(x, y - px) || isOff(x, y + px);
-  };
   const middle = (from + to) >> 1;
-  const [red, green, blue] = [rgba[4 * middle], rgba[4 * middle + 1], rgba[4 * middle + 2]];
-  const isBrown = green >= blue && red - green >= (red - blue) / 6 && (red < 200 || red - blue < 2 * VIVID_LEVELS);
-  if (!isBrown && Math.max(red, green, blue) - Math.min(red, green, blue) > VIVID_LEVELS) patch.vividPx += to - from;
-  const [left, right] = [from - y * width, to - 1 - y * width];
-  const nearRim = [left, (left + right) >> 1, right].filter((x) => isNearEdge(x, RIM_SHARE)).length;
-  patch.rimPx += (nearRim * (to - from)) / 3;
+  const y = (from / width) | 0;
+  const left = from - y * width;
+  const right = to - 1 - y * width;
+  const sidePx = width > height ? width : height;
+  const rimPx = (RIM_SHARE * sidePx + 1) | 0;
+  const isMiddleNear = isNearEdge(onWhite, middle - y * width, y, rimPx);
+  const isShort = to - from < SHORT_RUN_PX;
+  const nearRim = isShort
+    ? 3 * +isMiddleNear
+    : +isMiddleNear + +isNearEdge(onWhite, left, y, rimPx) + +isNearEdge(onWhite, right, y, rimPx);
   if (nearRim === 0) return;
-  const depthPx = Math.ceil(CUT_SHARE * Math.max(width, height));
-  if (isNearEdge(middle - y * width, CUT_SHARE)) patch.cutPx += (to - from) / depthPx;
-  else if (isNearEdge(left, CUT_SHARE) || isNearEdge(right, CUT_SHARE)) patch.cutPx++;
+  patch.rimPx += (nearRim * (to - from)) / 3;
+  if (isVivid(rgba[4 * middle], rgba[4 * middle + 1], rgba[4 * middle + 2])) patch.vividPx += to - from;
+  const depthPx = Math.ceil(CUT_SHARE * sidePx);
+  if (isNearEdge(onWhite, middle - y * width, y, depthPx)) patch.cutPx += (to - from) / depthPx;
+  else if (isNearEdge(onWhite, left, y, depthPx) || isNearEdge(onWhite, right, y, depthPx)) patch.cutPx++;
+}
+
+function isNearEdge({ width, height, rgba }: Picture, x: number, y: number, px: number): boolean {
+  if (x < px || y < px || x + px >= width || y + px >= height) return true;
+  const alpha = 4 * (y * width + x) + 3;
+  return !(
+    rgba[alpha - 4 * px] &&
+    rgba[alpha + 4 * px] &&
+    rgba[alpha - 4 * px * width] &&
+    rgba[alpha + 4 * px * width]
+  );
+}
+
+function isVivid(red: number, green: number, blue: number): boolean {
+  const isBrown = green >= blue && red - green >= (red - blue) / 6 && (red < 200 || red - blue < 2 * VIVID_LEVELS);
+  return !isBrown && Math.max(red, green, blue) - Math.min(red, green, blue) > VIVID_LEVELS;
 }
 
 function hugsEdge({ areaPx, cutPx, rimPx }: Patch): boolean {
