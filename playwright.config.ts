@@ -12,6 +12,8 @@ export default defineConfig({
   expect: { timeout: 60_000 },
   fullyParallel: true,
   workers: 2,
+  // A test that passes only the second time is listed as flaky.
+  retries: process.env.APP_BENCH ? 0 : 1,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${webPort}`,
