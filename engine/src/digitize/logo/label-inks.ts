@@ -24,24 +24,30 @@ interface Labelling {
   values: Uint8Array;
 }
 
+function binOfWord(word: number): number {
+  return ((word << 7) & 0x7c00) | ((word >> 6) & 0x3e0) | ((word >> 19) & 0x1f);
+}
+
 /** Labels pixels from `start` for a few milliseconds, and returns where it stopped. */
 function labelStretch({ pixels, labelOfBin, inks, values }: Labelling, start: number): number {
   let end = Math.min(pixels.length, start + PIXELS_PER_STRETCH);
   let at = start;
+  // The top bit of alpha, and the top five of each colour.
+  const sameBinBits = 0x80f8f8f8 | 0;
   while (at < end) {
     const pixel = pixels[at];
     if (pixel >= 0) {
       at++;
       continue;
     }
-    const bin = ((pixel << 7) & 0x7c00) | ((pixel >> 6) & 0x3e0) | ((pixel >> 19) & 0x1f);
+    const bin = binOfWord(pixel);
     let label = labelOfBin[bin];
     if (label === 0) {
       label = labelOfBin[bin] = 1 + nearestIndex(labOfRgb(...rgbOfWord(pixel)), inks);
       end -= NEW_BIN_COST_PIXELS;
     }
     do values[at++] = label;
-    while (pixels[at] === pixel);
+    while (((pixels[at] ^ pixel) & sameBinBits) === 0);
   }
   return at;
 }
@@ -51,12 +57,19 @@ function* unmixCrests(values: Uint8Array, picture: GroundedPicture, slopes: Slop
   const { crestPixels, crestSides } = slopes;
   const inks: (Rgb | undefined)[] = [undefined, ...labs.map((lab) => mixingSpace(rgbOfLab(lab)))];
   const bare = mixingSpace(ground);
+  // Along a line, crests and their sides keep coming in the same few colours.
+  const known = new Map<number, number>();
   yield* inChunks(crestPixels.length, 256, (start, end) => {
     for (let i = start; i < end; i++) {
       const at = crestPixels[i];
-      const alpha = rgba[4 * at + 3];
-      inks[BARE] = alpha < (isKeyed ? MOST_GAP_ALPHA : SUBJECT_ALPHA) ? bare : undefined;
-      const label = inkOfCrest(mixingSpace(rgbOfWord(words[at])), mixingSpace(rgbOfWord(crestSides[i])), inks, LINE);
+      const mayBeBare = rgba[4 * at + 3] < (isKeyed ? MOST_GAP_ALPHA : SUBJECT_ALPHA);
+      const key = (mayBeBare ? -1 : 1) * (1 + binOfWord(words[at]) * COLOUR_BIN_COUNT + binOfWord(crestSides[i]));
+      let label = known.get(key);
+      if (label === undefined) {
+        inks[BARE] = mayBeBare ? bare : undefined;
+        label = inkOfCrest(mixingSpace(rgbOfWord(words[at])), mixingSpace(rgbOfWord(crestSides[i])), inks, LINE);
+        known.set(key, label);
+      }
       if (label >= 0) values[at] = label;
     }
   });

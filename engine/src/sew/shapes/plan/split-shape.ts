@@ -13,7 +13,7 @@ const OUTLINE_BAND_MM = 0.5;
 /** Two outlines with less cloth than this between them would run together, so there is one, along the middle. */
 const LEAST_OPENING_MM = 0.6;
 const SMALLEST_OUTLINED_MM2 = 8;
-const SMALL_ENLARGEMENT = 2.5;
+const SMALL_ENLARGEMENT = 2;
 /** Rows across a thinner line would be shorter than a stitch. */
 const THINNEST_TURNED_MM = 1;
 /** From this width a ground or a band of a gradient is filled: satin would split under lettering, and cannot blend. */
