@@ -48,6 +48,7 @@ const LOST_CONTRAST_COST = 40;
 const FAINTEST_CONTRAST = 8;
 /** Even black thread is this light. */
 const SHEEN_LIGHTNESS = 10;
+const NEARLY_BLACK = 15;
 
 /**
  * A spool for each colour, commonest first. Each keeps its hue family, and within that, colours that meet and differ
@@ -120,8 +121,9 @@ function inFamily(choice: RankedSpool, [best]: RankedSpool[]): RankedSpool {
 
 /** Where a chart has a gap, a broad area is better a little too light than nearly black. */
 function toneCost({ rgb, share, edgeShare }: DesignColour, { lab }: RankedSpool): number {
-  if (edgeShare === undefined) return 0;
-  return LOST_CONTRAST_COST * share * mismatch(labOfHex(rgb)[0] + SHEEN_LIGHTNESS, lab[0] + SHEEN_LIGHTNESS);
+  const [lightness] = labOfHex(rgb);
+  if (edgeShare === undefined || lightness < NEARLY_BLACK) return 0;
+  return LOST_CONTRAST_COST * share * mismatch(lightness + SHEEN_LIGHTNESS, lab[0] + SHEEN_LIGHTNESS);
 }
 
 /** From 0 where two steps in lightness are equal, through 1 where one is nothing, to 2 where they are opposed. */

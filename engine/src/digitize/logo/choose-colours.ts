@@ -1,11 +1,10 @@
-import { isBlack } from '../../lib/colour/family';
 import { labOfRgb, rgbOfLab, type Lab, type Rgb } from '../../lib/colour/lab';
 import type { PictureColour } from '../../lib/colour/picture-colour';
 import { sumOf } from '../../lib/sum';
 import { mapInTurns, type Task } from '../../lib/tasks/task';
 import { BARE } from '../trace/label-map';
 import { relabel, standing, type Patch, type Patchwork } from '../trace/patchwork';
-import { SAME_BLACK, SAME_FLAT_COLOUR } from './find-inks';
+import { areBlacks, SAME_BLACK, SAME_FLAT_COLOUR } from './find-inks';
 import { joinAlike } from './join-colours';
 import { eachSoftSeam, findFades } from './merge-shades';
 
@@ -96,7 +95,7 @@ export function* chooseColours(
   const neededGap = (minor: UsedInk, major: UsedInk): number => {
     const areaMm2 = minor.share * totalMm2;
     if (areaMm2 < LEAST_COLOUR_MM2 && minor.share < MOST_TRACE_SHARE) return Number.MAX_SAFE_INTEGER;
-    if (isBlack(minor.lab) && isBlack(major.lab)) return SAME_BLACK;
+    if (areBlacks(minor, major)) return SAME_BLACK;
     // A lossy file tints thin lines, so their own shade counts only where it sets them off from the other.
     const isTrue = minor.isFlat && (minor.groundsOfLines?.includes(major.label) ?? true);
     const gap = isTrue

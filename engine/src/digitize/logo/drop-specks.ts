@@ -63,12 +63,12 @@ export interface Speck {
 /** All by label. */
 type Colours = Pick<Detail, 'labs' | 'contrasts'> & { rgbs: Rgb[] };
 
-/** The neighbour that is most alike, with the longest and softest seam. */
+/** The neighbour that is most alike, with the longest and softest seam. Likeness leads, so a stroke keeps its shaded tip. */
 function likeliestHost(patch: Patch, { contrasts }: Colours): Patch {
   const own = contrasts[patch.label];
   return bestNeighbour(
     patch,
-    ({ lengthPx, steps }, { label }) => lengthPx / (own[label] + 5) / (steps / lengthPx + 15),
+    ({ lengthPx, steps }, { label }) => lengthPx / (own[label] + 5) ** 2.5 / (steps / lengthPx + 15),
   );
 }
 

@@ -1,5 +1,4 @@
 import { chroma, quickDifferenceSquared } from '../../lib/colour/difference';
-import { isBlack } from '../../lib/colour/family';
 import { labOfRgb, rgbOfLab, type Lab, type Rgb } from '../../lib/colour/lab';
 import { groupShades, type PictureColour } from '../../lib/colour/picture-colour';
 import { quantile } from '../../lib/raster/quantile';
@@ -21,6 +20,8 @@ const SAME_TINT = 20;
 const TINTED_WHITE = { lightness: 86, chroma: 17 };
 /** Thread shows no difference between blacks. */
 export const SAME_BLACK = 20;
+/** In CIELAB. A lossy file tints black this far. */
+const TINTED_BLACK = { lightness: 15, chroma: 15 };
 /** A shade with this part and this much of it in even areas is really there. Any other may be a faded line. */
 const PROOFS = [
   { evenPart: 0.3, evenMm2: 0.5 },
@@ -115,8 +116,12 @@ function untinted(ink: PictureColour): PictureColour {
   return isTinted ? { ...ink, lab: [ink.lab[0], 0, 0] } : ink;
 }
 
+export function areBlacks(one: PictureColour, other: PictureColour): boolean {
+  return [one, other].every(({ lab }) => lab[0] < TINTED_BLACK.lightness && chroma(lab) < TINTED_BLACK.chroma);
+}
+
 function neededGap(minor: PictureColour, major: PictureColour): number {
-  if (isBlack(minor.lab) && isBlack(major.lab)) return SAME_BLACK;
+  if (areBlacks(minor, major)) return SAME_BLACK;
   // Lossy files smear the colour of thin lines, so there a difference must be more than a tint.
   const isTint =
     minor.evenShare < PROOFS[0].evenPart * minor.share && Math.abs(minor.lab[0] - major.lab[0]) < SAME_SHADE;

@@ -1,8 +1,9 @@
-import type { Rgb } from '../../lib/colour/lab';
+import { labOfRgb, type Rgb } from '../../lib/colour/lab';
 import { inChunks, type Task } from '../../lib/tasks/task';
 import { rgbGap } from '../picture/pixels';
 import { BARE } from '../trace/label-map';
-import { meanColour, relabel, standing, type Patch, type Patchwork } from '../trace/patchwork';
+import { meanColour, meanWidthPx, relabel, standing, type Patch, type Patchwork } from '../trace/patchwork';
+import { nearestIndex } from './find-inks';
 
 /** In RGB. A seam with a smaller step is no edge. */
 const FAINTEST_EDGE = 17;
@@ -12,6 +13,8 @@ const SOFT_SHARE_OF_BORDER = 0.6;
 /** A shade is sewn apart from the rest of its shape only from this area, and this depth from its soft seams. */
 const LEAST_SHADE_MM2 = 16;
 const LEAST_SHADE_DEPTH_MM = 0.9;
+/** A merged patch this wide shows its true colour, with the noise averaged out, and takes the ink nearest to that. */
+const TRUE_COLOUR_WIDTH_PX = 5;
 const FADING_SOFT_SHARE = 0.6;
 /** The tiniest go first, so that the flecks of one shade can join up before it is judged. */
 const ROUNDS = [0.02, 0.1, 0.3, 0.6, 1, 1];
@@ -82,6 +85,16 @@ export function* mergeShades(patchwork: Patchwork, inks: Rgb[]): Task<void> {
       for (let i = start; i < end; i++) if (!patches[i].host) mergeIfShade(patchwork, patches[i], inks, strictness);
     });
   }
+  const labs = inks.slice(1).map((rgb) => labOfRgb(...rgb));
+  const patches = standing(patchwork);
+  yield* inChunks(patches.length, 128, (start, end) => {
+    for (const patch of patches.slice(start, end)) {
+      if (patch.host || patch.label === BARE || !patch.inkAreasPx || meanWidthPx(patch) < TRUE_COLOUR_WIDTH_PX)
+        continue;
+      const [red, green, blue] = meanColour(patch).map(Math.round);
+      relabel(patchwork, patch, 1 + nearestIndex(labOfRgb(red, green, blue), labs));
+    }
+  });
 }
 
 /** By label: the other labels that it mostly meets with no edge at all. */

@@ -95,3 +95,8 @@ test('gold lettering on cream takes the spool that keeps it readable', () => {
   const picture = paint(420, (x, y) => rgbOfHex(y > 120 && y < 300 && x % 20 < 7 ? '#bd945b' : '#e5dcd3'), 1);
   expect(threadNames(trace(picture))).toContain('Light Brown');
 });
+
+test('the black that a lossy file tinted beside orange shares the thread of the rest', () => {
+  const picture = paint(420, (x) => rgbOfHex(x < 100 ? '#ed8b37' : x < 130 ? '#0b1a13' : '#222122'), 1);
+  expect(threadNames(trace(picture))).toEqual(['Black', 'Tangerine']);
+});
