@@ -15,9 +15,9 @@ const LEAST_SPAN_PX = 8;
 const MOST_TILT = 0.6;
 /** Each round looks more closely at fewer pairs. */
 const MOST_PAIRS = { compared: 120, searchedForNose: 6 };
-/** A face drawn on a car or a house is worse than none, so this errs towards none. */
-const SURE_SCORE = 17.9;
 const LIKELY_SCORE = 13.5;
+/** A face drawn on a car or a house is worse than none, so to be sure, strong and like spots count this much again. */
+const SURE = { score: 28.2, plainWeight: 3 };
 /** Places nearer than this share of a span are one. */
 const SAME_PLACE = 0.2;
 
@@ -34,6 +34,8 @@ interface Pair {
   eyes: Point[];
   frame: Oval;
   score: number;
+  /** How strong and how alike its two spots are. */
+  plainness: number;
 }
 
 function pairsFrom(study: FineStudy, left: RoundSpot, spots: RoundSpot[]): Pair[] {
@@ -49,7 +51,8 @@ function pairsFrom(study: FineStudy, left: RoundSpot, spots: RoundSpot[]): Pair[
     if (Math.abs(other.centre.y - one.centre.y) > MOST_TILT * spanPx) continue;
     const eyes = [one.centre, other.centre];
     const frame = faceFrame(eyes);
-    pairs.push({ eyes, frame, score: weigh(spotSigns(study, left, spots[i], frame)) });
+    const signs = spotSigns(study, left, spots[i], frame);
+    pairs.push({ eyes, frame, score: weigh(signs), plainness: signs.contrast! + signs.alike! });
   }
   return pairs;
 }
@@ -91,7 +94,7 @@ export function* findPetEyes(subject: Picture): Task<PetEyes> {
   });
   return {
     eyes: best?.score >= LIKELY_SCORE ? best.eyes.map(inSubject) : [],
-    isSure: best?.score >= SURE_SCORE,
+    isSure: best?.score + SURE.plainWeight * best?.plainness >= SURE.score,
     spots: faces.flatMap(({ eyes }) => eyes.map(inSubject)),
   };
 }

@@ -29,7 +29,7 @@ const WIDEST_PAIR = 0.5;
 const LONE_EYE_SPAN = 0.17;
 
 /** The radius round a place that may be an eye, as a share of the picture's side. */
-const SPOT_RADIUS = 0.032;
+const SPOT_RADIUS = 0.04;
 
 /** A person's features are grown by these shares of the distance between the eyes, to take in lashes and creases. */
 const EYE_MARGIN = 0.05;

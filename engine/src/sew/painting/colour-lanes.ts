@@ -9,7 +9,7 @@ const MIXING_TOTAL = 3;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
 const CHANGE_COST = 100;
 /** It falls with this power of a shade's emphasis, and to this share in black, where a faint step is all that shows. */
-const EMPHASIS_POWER = 1.5;
+const EMPHASIS_POWER = 1;
 const BLACK_SHARE = 0.25;
 /** It is this many times as high on skin, where broken strokes read as blemishes. */
 const SKIN_FACTOR = 3;

@@ -9,7 +9,7 @@ import { TravelMap } from './travel-map';
 import { WayFinder } from './way-finder';
 
 /** In the units of `lineCost`: a link that would show more than this is cut instead. */
-const TRIM_COST = 4600;
+const TRIM_COST = 5000;
 /** A chain is reached only by travel that costs at most this many times its worth. */
 const COST_PER_WORTH = 3;
 /** A run of thread must be worth this much to earn its trim. */

@@ -12,9 +12,9 @@ export const HIDDEN_COST = 25;
 const CROSSING_COST = 40;
 const CROSSING_FACTOR = 2;
 /** On skin and among the features even a near colour draws a line that the photo does not have. */
-const FACE_COST = 300;
+const FACE_COST = 350;
 /** Hidden or not, travel keeps out of the features, which need room for their finishing. For each unit of emphasis. */
-const FEATURE_COST = 45;
+const FEATURE_COST = 20;
 /** A little of any thread shows between the stitches over it. */
 const PEEPING_SHARE = 0.02;
 /** Near the silhouette a link could stick out. */

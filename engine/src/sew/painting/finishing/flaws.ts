@@ -5,7 +5,7 @@ import { DOT_MM, MARGIN_DOTS, type SewnView } from './sewn-view';
 /** The view is sampled every half millimetre, so each sample stands for this many dots each way. */
 const SAMPLE_DOTS = 4;
 /** A squared, weighted error under this is not worth a stitch, and neither is this gain. */
-const LEAST_ERROR = 110;
+const LEAST_ERROR = 100;
 const LEAST_MENDING = 60;
 /** Lines, marks and features have at least this emphasis. */
 const DETAIL_EMPHASIS = 1.5;

@@ -7,9 +7,9 @@ import type { Block, Canvas } from '../canvas';
 export const DOT_MM = 0.125;
 /** Clear dots on each side, so that a stitch may be tried from anywhere unchecked. */
 export const MARGIN_DOTS = 32;
-const THREAD_MM = 0.25;
+const THREAD_MM = 0.23;
 /** The share of a cell's mixed colour that one thread through it makes. */
-const THREAD_SHARE = 0.42;
+const THREAD_SHARE = 0.45;
 /** The cloth's colour is not known here. A pale one is the worst case, since it glares through dark thread. */
 const CLOTH_LIGHTNESS = 75;
 /** What a bare dot costs over and above its colour, in squared colour error. */
@@ -23,7 +23,7 @@ const FLATNESS = 0.3;
 /** Past this, an error's cost grows only in step with it, so that one glint does not outbid a whole eye. */
 const GLARING = 40;
 /** Light and dark draw a likeness, and a poor thread set cannot mend colour anyway, so that counts only this much. */
-const TINT_SHARE = 0.6;
+const TINT_SHARE = 0.7;
 /** A lone stitch of a thread that only blends to the right colour looks like a scribble, so its streak counts extra. */
 const SCRIBBLE = 7;
 /** Each thread on a dot beyond this many costs more than the last: about six would break a needle. */

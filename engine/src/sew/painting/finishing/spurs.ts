@@ -12,7 +12,7 @@ const PAST_DOTS = 4;
 const NEAREST_DOTS = 3;
 /** In the view's units: what a flaw must still promise, and what a spur must gain to pay for its way back. */
 const LEAST_PROMISE = 100;
-const LEAST_SPUR_GAIN = 600;
+const LEAST_SPUR_GAIN = 400;
 
 function* indexHoles(runs: number[][], { width, height }: SewnView): Task<PointGrid> {
   const count = runs.reduce((sum, holes) => sum + holes.length / 2, 0);
