@@ -16,7 +16,7 @@ const SILHOUETTE_STEP = 40;
  * Stitches slant, as in an engraving, unless the picture's own grain is stronger than this. On skin only the clearest
  * edges turn them, because stitches that follow faint shading read as wrinkles.
  */
-const SLANT = 0.3;
+const SLANT = 0.22;
 const SKIN_SLANT = 5;
 const SKIN_FEATHER_MM = 1;
 

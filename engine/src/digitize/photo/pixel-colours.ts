@@ -6,7 +6,7 @@ import { inBands, type Task } from '../../lib/tasks/task';
 import type { FramedSubject } from './frame-subject';
 
 /** A cut-out's rim is tinted by the background, so it takes the colour from this far in. */
-const RIM_PX = 2;
+const RIM_PX = 1;
 /** A pixel's surroundings reach this far each way. */
 const SURROUND_MM = 1.6;
 

@@ -16,7 +16,7 @@ const MOST_SHADES = 0xffff;
 /** For each Zone, how many times an error counts there. */
 const EMPHASES = { body: 1, face: 1.2, detail: 1.6, feature: 2.8, eye: 7 };
 /** Thread blurs fine detail, so a pixel gains this share of its contrast, and in a black feature this much more. */
-const SHARPENING = 0.18;
+const SHARPENING = 0.16;
 const DARK_FEATURE_SHARPENING = 0.6;
 /** In lightness. More would swell a glint. */
 const MOST_ADDED = 5;

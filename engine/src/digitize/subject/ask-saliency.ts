@@ -14,7 +14,7 @@ const SQUARE = { width: SIDE_PX, height: SIDE_PX };
 const WHOLE_SQUARE = boundsOfPicture(SQUARE);
 
 /** A second look is worth its time when this much of the subject is in doubt, or when it fills so little of the photo. */
-const MOST_DOUBT_SHARE = 0.1;
+const MOST_DOUBT_SHARE = 0.13;
 const LEAST_FILLED_SHARE = 0.4;
 /** The second look takes in all that scored this, out of 255, and so much of its size again on each side. */
 const MAYBE_LEVEL = 50;

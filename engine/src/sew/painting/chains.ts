@@ -8,7 +8,7 @@ import type { TravelMap } from './travel-map';
 const LONGEST_LINK_MM = 2.5;
 /** Added for each millimetre of a link, so that even a hidden one goes to the nearest end. */
 const LINK_COST = 40;
-const DEAREST_LINK = 600;
+const DEAREST_LINK = 900;
 /** Links are taken cheapest first, from this many classes of cost. */
 const COST_CLASSES = 48;
 

@@ -9,7 +9,7 @@ const WHITE_PITCH_MM = 0.22;
 const BLACK_PITCH_MM = 0.16;
 const USUAL_PITCH_MM = 0.2;
 /** As sewn, with a little for the links and ends that a later thread also lays over its neighbours. */
-const THREAD_WIDTH_MM = 0.34;
+const THREAD_WIDTH_MM = 0.345;
 /** In pitches: a lane ends when it comes this close to another, and a new one starts where there is this much room. */
 const CROWDED = 0.6;
 const ROOM = 0.56;

@@ -9,8 +9,6 @@ import type { TravelMap } from './travel-map';
 const LONGEST_BRIDGE = 8;
 /** A stroke reaches this far under the later thread that follows it, so that no cloth opens between them. */
 const UNDERLAP_MM = 0.2;
-/** And every end reaches this much further, to make up for the holes' rounding. */
-const OVERLAP_MM = 0.05;
 /** A stroke of fewer steps than this is left out where the thread already lies thick: it would be buried. */
 const SHORT_STROKE = 6;
 const STROKES_PER_CHUNK = 256;
@@ -68,7 +66,7 @@ function addEnd(strokes: Strokes, canvas: Canvas, point: number, way: number, la
     point === laneEnd
       ? reachPastLaneMm(canvas, x[point], y[point], stepX, stepY)
       : STEP_MM / 2 + (canvas.layers[point + way] > strokes.layer ? UNDERLAP_MM : 0);
-  const steps = (reachMm + OVERLAP_MM) / STEP_MM;
+  const steps = reachMm / STEP_MM;
   strokes.points.push(point);
   strokes.x.push(x[point] + steps * stepX);
   strokes.y.push(y[point] + steps * stepY);

@@ -9,7 +9,7 @@ export const TRAVEL_CELL_MM = 1;
 /** Costs are per millimetre of travel, in the units of `lineCost`. Even hidden thread takes time and adds bulk. */
 export const HIDDEN_COST = 25;
 /** Thread across the grain is seen whatever its colour, and a wrong colour is seen this many times more. */
-const CROSSING_COST = 40;
+const CROSSING_COST = 100;
 const CROSSING_FACTOR = 2;
 /** On skin and among the features even a near colour draws a line that the photo does not have. */
 const FACE_COST = 350;

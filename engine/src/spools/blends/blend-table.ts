@@ -22,7 +22,7 @@ export interface BlendTable {
  * Avoiding streaks pulls a blend towards grey, so a warm shade that no thread is near is aimed richer by this share: by
  * half of it where its plainest thread streaks this much. Not so a lawn's green or the sky's blue on a pale coat.
  */
-const ENRICHING = { share: 0.17, halfAtStreak: 3.5 };
+const ENRICHING = { share: 0.2, halfAtStreak: 3.5 };
 /** How much of its squared error is left of a single line once the eye has blurred it. */
 const LINE_SHARE = 0.2;
 /** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */
@@ -70,7 +70,7 @@ function writeShade(table: BlendTable, shade: number, lab: Lab, threads: Threads
   const slopes = curves.map(slopeOfCurve);
   const { chroma, hueA, hueB, redScale } = scales;
   // As in CIEDE2000, the eye forgives more in a vivid colour.
-  const [chromaScale, hueScale] = [1 / (1 + 0.045 * chroma), 1 / (1 + 0.015 * chroma)];
+  const [chromaScale, hueScale] = [1 / (1 + 0.05 * chroma), 1 / (1 + 0.01 * chroma)];
   for (let at = 0, to = 4 * shade * table.threadCount; at < light.length; at += 3, to += 4) {
     const curveY = (light[at + 1] - linear[1]) * slopes[1];
     const errorA = 500 * redScale * ((light[at] - linear[0]) * slopes[0] - curveY);

@@ -4,8 +4,8 @@ import type { Lab } from '../../lib/colour/lab';
 
 /** The shares of a thread's own squared error that are seen. Darker threads lie on top, where their links show too. */
 const LIGHTER_SHARE = 0.03;
-const DARKER_SHARE = 0.13;
-const COLOUR_SHARE = 0.035;
+const DARKER_SHARE = 0.12;
+const COLOUR_SHARE = 0.05;
 
 /** Past `room`, in CIELAB units and wider by `roomPerChroma` in a vivid shade, the excess squared costs `cost`. */
 const FOREIGN_HUE = { room: 10, roomPerChroma: 0.2, cost: 0.2 };
@@ -20,7 +20,7 @@ const OFF_LADDER_COST = 22;
 const LADDER = { leastHueDeg: 28, mostHueDeg: 90, leastChroma: 9, mostChroma: 57, paleFrom: 75, blackUpTo: 15 };
 
 /** A thread this much lighter or darker than its shade reads as a stray line. Less so if the set has nothing nearer. */
-const STRAY = { room: 19, cost: 2, costIfNearest: 0.15 };
+const STRAY = { room: 23.5, cost: 13, costIfNearest: 0.1 };
 /** To count as nearer, a thread may be at most this far past the room for hue and loudness. */
 const KIN_SLACK = 8;
 /** A dark green or olive spoils a coat that is not itself plainly green, however well it would blend. */

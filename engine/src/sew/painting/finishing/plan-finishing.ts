@@ -12,7 +12,7 @@ const LEAST_BLOCK_GAIN = 80_000;
 const TRIMS_PER_MM = 0.58;
 const LEAST_TRIMS_PER_MM = 0.15;
 /** A run is kept if it gains this share of what the poorest patch promised. */
-const KEPT_SHARE = 0.2;
+const KEPT_SHARE = 0.17;
 const FLAWS_PER_CHUNK = 2048;
 
 /** Which thread mends which flaws. The lists by layer share the flaws out, each to the thread that mends it best. */

@@ -23,7 +23,7 @@ const FLATNESS = 0.3;
 /** Past this, an error's cost grows only in step with it, so that one glint does not outbid a whole eye. */
 const GLARING = 40;
 /** Light and dark draw a likeness, and a poor thread set cannot mend colour anyway, so that counts only this much. */
-const TINT_SHARE = 0.7;
+const TINT_SHARE = 0.85;
 /** A lone stitch of a thread that only blends to the right colour looks like a scribble, so its streak counts extra. */
 const SCRIBBLE = 7;
 /** Each thread on a dot beyond this many costs more than the last: about six would break a needle. */
