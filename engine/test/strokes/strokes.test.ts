@@ -268,3 +268,9 @@ it("keeps a logo's thin satin near its own weight", () => {
   const heights = holes.filter(({ x }) => x > 2 && x < 18).map(({ y }) => Math.abs(y));
   expect(2 * Math.max(...heights)).toBeCloseTo(0.8, 1);
 });
+
+it("sews a hairline serif as a line in a logo's letter, and as satin in a typed one", () => {
+  const [letter] = mergeRings([...penLine([0, 0, 0, 6], 0.9), ...penLine([-2, 6.3, 2, 6.3], 0.25)]);
+  expect(kindsOf(letter, { ...LOGO, source: 'lettering', isLogo: true }).sort()).toEqual(['bean', 'satin']);
+  expect(kindsOf(letter, { ...LOGO, source: 'lettering' })).toEqual(['satin']);
+});

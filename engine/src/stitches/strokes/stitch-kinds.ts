@@ -1,5 +1,6 @@
 import { distanceBetween } from '../../lib/geometry/point';
 import { heading } from '../../lib/geometry/vectors';
+import { quantile } from '../../lib/raster/quantile';
 import type { Task } from '../../lib/tasks/task';
 import type { Station, Stroke, StrokeStyle } from './stroke-network';
 
@@ -7,7 +8,7 @@ type Kind = Station['kind'];
 
 const BLOT_MM = 1.25;
 /**
- * The usual widths from which a network is sewn as bean stitch and as satin. Letters are always satin. A line that keeps
+ * The usual widths from which a network is sewn as bean stitch and as satin. Typed letters are always satin. A line that keeps
  * changing its stitch looks patched, so a stretch differs from its network only as a hairline among satins, or as a
  * swelling among lines.
  */
@@ -25,6 +26,8 @@ const MOST_BLOT_SHARE = 0.08;
 const STRETCH_STATIONS = 12;
 /** Anything shorter has no room for a run, and is sewn as a dot. */
 const SPECK_MM = 0.8;
+/** A logo's letter of thick and thin strokes has lines where it is under this width and this share of its stems'. */
+const SERIF = { widthMm: 0.4, stemShare: 0.65, stretchStations: 6 };
 const MOST_SAMPLED_STATIONS = 2000;
 const LINE_END_MM = 0.15;
 /** A swelling stays satin down to this width, and gives up its extra width over this many stations. */
@@ -37,8 +40,8 @@ function medianWidthMm(stations: Station[]): number {
   return Float32Array.from(stations, ({ widthMm }) => widthMm).sort()[stations.length >> 1];
 }
 
-function stretchesOf({ stations }: Stroke): Station[][] {
-  const count = Math.max(1, Math.round(stations.length / STRETCH_STATIONS));
+function stretchesOf({ stations }: Stroke, stationCount: number): Station[][] {
+  const count = Math.max(1, Math.round(stations.length / stationCount));
   const start = (n: number): number => Math.round((n * stations.length) / count);
   return Array.from({ length: count }, (_, n) => stations.slice(start(n), start(n + 1)));
 }
@@ -66,9 +69,10 @@ function taperSwellings(stations: Station[]): void {
 }
 
 /** Turns satin into run or bean stitch where a network's strokes are thin lines. */
-export function* chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle): Task<void> {
+export function* chooseKinds(strokes: Stroke[], { source, fabric, isLogo }: StrokeStyle): Task<void> {
   const limits = LIMITS_MM[source];
-  if (limits.satin === 0) return;
+  const isLetter = source === 'lettering';
+  if (isLetter && !isLogo) return;
   const everyStation = strokes.flatMap(({ stations }) => stations);
   if (everyStation.every((station) => distanceBetween(station, everyStation[0]) < SPECK_MM)) return;
   const stride = Math.ceil(everyStation.length / MOST_SAMPLED_STATIONS);
@@ -76,16 +80,25 @@ export function* chooseKinds(strokes: Stroke[], { source, fabric }: StrokeStyle)
   const usualMm = medianWidthMm(sampled);
   const blotShare = sampled.filter(({ widthMm }) => widthMm >= BLOT_MM).length / sampled.length;
   const isSatin = usualMm >= limits.satin || (usualMm >= BLOTTED_LINE_MM && blotShare > MOST_BLOT_SHARE);
-  const satinFromMm = isSatin ? limits.hairline : limits.swelling;
+  const serifMm = (): number =>
+    Math.min(
+      SERIF.widthMm,
+      SERIF.stemShare *
+        quantile(
+          sampled.map(({ widthMm }) => widthMm),
+          0.8,
+        ),
+    );
+  const satinFromMm = isLetter ? serifMm() : isSatin ? limits.hairline : limits.swelling;
   const lineKind: Kind = usualMm >= limits.bean || fabric === 'towel' ? 'bean' : 'run';
   for (const [index, stroke] of strokes.entries()) {
     if (index % 64 === 0) yield;
-    const stretches = stretchesOf(stroke);
+    const stretches = stretchesOf(stroke, isLetter ? SERIF.stretchStations : STRETCH_STATIONS);
     const isLine = stretches.map(
       (stretch) => medianWidthMm(stretch) < satinFromMm && stretch.every(({ widthMm }) => widthMm < WIDEST_LINE_MM),
     );
     stretches.forEach((stretch, n) => {
-      const isBriefNeck = isSatin && !isLine[n - 1] && !isLine[n + 1];
+      const isBriefNeck = isSatin && !isLetter && !isLine[n - 1] && !isLine[n + 1];
       if (isLine[n] && !isBriefNeck) for (const station of stretch) station.kind = lineKind;
     });
     const { stations } = stroke;
