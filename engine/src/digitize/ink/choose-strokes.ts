@@ -26,8 +26,8 @@ const LINE_OVER_COLOUR = { gap: 15, shortGap: 27, longMm: 7 };
 const GROUND_GAIN = 1.3;
 /** A line with less than this share of its ground's hue is no streak of the same crayon, and counts for more. */
 const OTHER_PEN = { chromaShare: 0.6, factor: 1.7 };
-/** So does one along an area's edge, and one on pale colouring, whose own streaks are slight. */
-const PLAINER = { asOutline: 1.7, onPale: 1.45 };
+/** So does one along the edge of an area that is not dark, and one on pale colouring, whose own streaks are slight. */
+const PLAINER = { asOutline: 1.7, onPale: 1.45, leastGroundTone: 0 };
 /** A mark by itself is meant when it is this share as dark as the drawing's lines: a dot must be nearly as dark. */
 const LEAST_STRENGTH = { dot: 0.55, long: 0.2, longMm: 7 };
 /** A dot is about as wide as the pen that made it, and larger than a camera's noise. */
@@ -151,7 +151,11 @@ function standsOut({ lengthMm, usualWidthMm, edgeShare }: PenStroke, stretches: 
     const isOtherPen =
       tone[1] * ground[1] + tone[2] * ground[2] < OTHER_PEN.chromaShare * (ground[1] ** 2 + ground[2] ** 2);
     const onPale = 1 + (PLAINER.onPale - 1) * Math.max(0, Math.min(1, (Math.min(...under!) - 110) / 70));
-    const factor = Math.max(isOtherPen ? otherPenFactor : 1, onPale, asOutline);
+    const factor = Math.max(
+      isOtherPen ? otherPenFactor : 1,
+      onPale,
+      ground[0] > PLAINER.leastGroundTone ? asOutline : 1,
+    );
     return line[0] < ground[0] ? factor * Math.sqrt(toneGapSquared(line, ground)) : 0;
   });
   const size = Math.min(1, (lengthMm * Math.max(1, usualWidthMm / 0.5)) / longMm);

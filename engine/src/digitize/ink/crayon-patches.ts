@@ -24,7 +24,12 @@ const STEP_COUNT = 40;
 const PER_CHUNK = 2048;
 
 /** How unlike two colours in `losses` are: 1 at the limit for one crayon. */
-export function unlikeness(losses: ArrayLike<number>, one: number, other: number): number {
+export function unlikeness(
+  losses: ArrayLike<number>,
+  one: number,
+  other: number,
+  lightness = ONE_CRAYON.lightness,
+): number {
   const red = losses[3 * one];
   const green = losses[3 * one + 1];
   const blue = losses[3 * one + 2];
@@ -36,8 +41,7 @@ export function unlikeness(losses: ArrayLike<number>, one: number, other: number
   const shared = red * otherRed + green * otherGreen + blue * otherBlue;
   const paler = own < theirs ? own : theirs;
   const offSquared = paler - (shared * shared) / (own + theirs - paler);
-  const lighter =
-    (0.3 * (red - otherRed) + 0.6 * (green - otherGreen) + 0.1 * (blue - otherBlue)) / ONE_CRAYON.lightness;
+  const lighter = (0.3 * (red - otherRed) + 0.6 * (green - otherGreen) + 0.1 * (blue - otherBlue)) / lightness;
   const allowedSquared = ONE_CRAYON.levels * ONE_CRAYON.levels + ONE_CRAYON.share * ONE_CRAYON.share * paler;
   return Math.sqrt(offSquared / allowedSquared + lighter * lighter);
 }

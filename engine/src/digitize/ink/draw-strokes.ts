@@ -5,15 +5,17 @@ import type { Swatch } from './find-pens';
 import type { InkField } from './ink-field';
 import { mendEnds, type LooseEnd } from './mend-ends';
 import { drawLine } from './nib';
-import { toneGapSquared } from './pen-colour';
+import { crayonColour, toneGapSquared, toneOf } from './pen-colour';
 import type { PenStroke } from './pen-strokes';
 
 /** In squared tone: what it costs to change pen in the middle of a stroke. */
 const PEN_CHANGE_COST = 450;
 /** No stretch may cost more than this, so that a line keeps its pen where it crosses another. */
 const MOST_STRETCH_COST = 600;
+/** A line over colouring would vanish in a pen that is not this much darker, which costs this. */
+const UNSEEN = { lightness: 9, cost: 900 };
 /** Lines that measure less than this become a bean stitch, and are drawn this wide to say so. */
-const FINE_PEN_MM = 0.78;
+const FINE_PEN_MM = 0.72;
 /** A pen with this share of its lines close together is writing, whose loops a satin would close. */
 const CROWDED = { share: 0.045, fineMm: 0.92 };
 const FINE_LINE_MM = 0.42;
@@ -31,11 +33,14 @@ const LONGEST_DOT_MM = 2.1;
 /** The likeliest pen for each stretch of a stroke, given that a hand seldom changes pen in mid-line. */
 function pensAlong({ stretches }: PenStroke, pens: Swatch[]): number[] {
   let costs = pens.map(() => 0);
-  const cameFrom = stretches.map(({ tone, certainty }) => {
+  const cameFrom = stretches.map(({ tone, certainty, ground }) => {
     const least = Math.min(...costs);
     const best = costs.indexOf(least);
     const from = costs.map((cost, pen) => (cost <= least + PEN_CHANGE_COST ? pen : best));
-    const gaps = pens.map((pen) => certainty * toneGapSquared(pen.tone, tone));
+    const lightest = ground ? toneOf(crayonColour(ground, ground))[0] - UNSEEN.lightness : Infinity;
+    const gaps = pens.map(
+      (pen) => certainty * toneGapSquared(pen.tone, tone) + (pen.tone[0] > lightest ? UNSEEN.cost : 0),
+    );
     const most = Math.min(...gaps) + MOST_STRETCH_COST;
     costs = costs.map((cost, pen) => Math.min(cost, least + PEN_CHANGE_COST) + Math.min(most, gaps[pen]));
     return from;

@@ -21,8 +21,8 @@ const NEAR = { sigmaMm: 0.7, crayonCover: 0.6, darkCover: 0.76 };
 const WIDE = { sigmaMm: 1.8, crayonCover: 0.52, darkCover: 0.7, pittedCover: 0.68 };
 /** The least that the smallest area covers of its surroundings. */
 const LEAST_WIDE_COVER = 0.3;
-/** A tint with less than this share of plain marks in it may be only the light. */
-const LEAST_MARKED_SHARE = 0.12;
+/** With less than this share of plain marks in its core, a tint may be only the light, or the blur inside a loop. */
+const LEAST_MARKED = { share: 0.12, smallShare: 0.6, largeMm2: 12 };
 const FULL_COVER = 0.85;
 /** A pale pixel beside a darker one counts for this much cover. */
 const FLANK_COVER = 0.3;
@@ -127,9 +127,10 @@ function* wideParts(solid: Grid<Uint8Array>, marked: Float32Array, cellsPerMm: n
       markedCells[owners[run]] += marked[cell];
     }
   }
-  const isDrawn = found.components.map(({ areaPx }, id) =>
-    markedCells[id] > LEAST_MARKED_SHARE * areaPx ? isBroad[id] : 0,
-  );
+  const isDrawn = found.components.map(({ areaPx }, id) => {
+    const isLarge = areaPx > LEAST_MARKED.largeMm2 * cellsPerMm ** 2;
+    return markedCells[id] > LEAST_MARKED[isLarge ? 'share' : 'smallShare'] * areaPx ? isBroad[id] : 0;
+  });
   yield* paintComponents(found, isDrawn, cores);
   const reach = radius + RIM_MM * cellsPerMm;
   const isWide = cores.slice();

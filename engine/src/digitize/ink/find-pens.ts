@@ -22,14 +22,17 @@ const SAME_PEN_GAP = 15.5;
 const MINOR_SHARE = 0.025;
 const MOST_MINOR_FACTOR = 1.55;
 /** Areas need this share of the gap when they cannot be one crayon, as yellow and olive, and this when they can. */
-const AREA_FACTOR = { least: 0.55, most: 1.15, perUnlikeness: 0.5 };
+const AREA_FACTOR = { least: 0.55, most: 1.15, perUnlikeness: 0.5, lightness: 56 };
 /** A pen with less doubt than this drew mostly areas. */
 const AREA_DOUBT = 0.3;
+/** The least share applies in full only to a pen that drew this share of everything. */
+const BULK_SHARE = 0.16;
 const GAP_PER_DOUBT = 0.65;
-const LEAST_PEN_MM2 = 2.5;
+const LEAST_PEN_MM2 = 3.5;
 const LIGHTER_TOUCH = { areaFactor: 1.45, perDoubt: 2, mostShare: 0.25, leastCosine: 0.985 };
 /** Any length of line in proportions this alike is one pen that faded. */
 const FADED_COSINE = 0.995;
+const DOUBTFUL_SAY = 0.15;
 const STRAY_SAY = 0.4;
 const MOST_SHADES = 60;
 
@@ -96,18 +99,28 @@ function neededGap(major: Swatch, minor: Swatch, totalMm2: number): number {
   const rarity = Math.max(1, Math.min(MOST_MINOR_FACTOR, ((MINOR_SHARE * totalMm2) / areaMm2) ** 0.25));
   const losses = [...major.rgb, ...minor.rgb].map((level) => 255 - level);
   const isPencil = isGrey(major.rgb) && isGrey(minor.rgb);
-  const { least, most, perUnlikeness } = AREA_FACTOR;
-  const asAreas = isPencil ? 1 : Math.max(least, Math.min(most, 1.5 - perUnlikeness * unlikeness(losses, 0, 1)));
+  const { least, most, perUnlikeness, lightness } = AREA_FACTOR;
+  const bulk = Math.min(1, areaMm2 / totalMm2 / BULK_SHARE);
+  const asAreas = isPencil
+    ? 1
+    : Math.max(1 + bulk * (least - 1), Math.min(most, 1.5 - perUnlikeness * unlikeness(losses, 0, 1, lightness)));
   // A camera may make a line paler than its pen, but never blacker.
   const ownDoubt = isPencil && minor.tone[0] < major.tone[0] ? doubt / 3 : doubt;
   const crayon = asAreas + Math.min(1, 2 * doubt) * (1 - asAreas);
   return SAME_PEN_GAP * crayon * touch * (rarity + GAP_PER_DOUBT * ownDoubt);
 }
 
+/** An area shows its crayon truly and a pencil shows itself where it is darkest, so other marks must not drag them off. */
+function weightOf(own: Swatch, partner: Swatch): number {
+  if (own.doubt <= AREA_DOUBT || partner.areaMm2 < own.areaMm2 / 4) return own.areaMm2;
+  const isPalerPencil = isGrey(own.rgb) && isGrey(partner.rgb) && own.tone[0] > partner.tone[0] + SHADE_GAP;
+  return own.areaMm2 * (partner.doubt <= AREA_DOUBT || isPalerPencil ? DOUBTFUL_SAY : 1);
+}
+
 function blend(one: Swatch, other: Swatch, say: number): Swatch {
   const areaMm2 = one.areaMm2 + other.areaMm2;
-  const doubt = (one.doubt * one.areaMm2 + other.doubt * other.areaMm2) / areaMm2;
-  const share = (say * other.areaMm2) / (one.areaMm2 + say * other.areaMm2);
+  const share = (say * weightOf(other, one)) / (weightOf(one, other) + say * weightOf(other, one));
+  const doubt = one.doubt + share * (other.doubt - one.doubt);
   const mix = (from: number[], to: number[]): Rgb => from.map((value, i) => value + share * (to[i] - value)) as Rgb;
   return { rgb: mix(one.rgb, other.rgb), tone: mix(one.tone, other.tone), areaMm2, doubt };
 }

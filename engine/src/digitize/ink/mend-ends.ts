@@ -20,6 +20,7 @@ export interface LooseEnd {
 const JOINING_MM = { faded: 1.3, lifted: 0.4 };
 /** A stroke this long has a heading to follow, and one this long is surely a line. */
 const LEAST_MM = { followed: 2.5, sure: 6 };
+const WIDEST_FADING_MM = 1.1;
 const LEAST_GAP_INK_SHARE = 0.35;
 const STUBBY_WIDTHS = 3.5;
 const HEADING_PX = 6;
@@ -30,7 +31,7 @@ export function* mendEnds(labels: LabelMap, colouring: LabelMap, looseEnds: Loos
   yield* inChunks(looseEnds.length, 24, (start, end) => {
     for (const loose of looseEnds.slice(start, end)) {
       const { stroke, radius, label, isFine, isLetter } = loose;
-      const mayFade = isFine && stroke.lengthMm > LEAST_MM.followed;
+      const mayFade = stroke.usualWidthMm < WIDEST_FADING_MM && stroke.lengthMm > LEAST_MM.followed;
       const isLong = stroke.lengthMm > LEAST_MM.sure;
       const tip = bearingOf(loose);
       const under = colouring.values[(tip.y | 0) * labels.width + (tip.x | 0)];

@@ -9,7 +9,7 @@ import { followLines, type Path } from './follow-lines';
 import type { InkField } from './ink-field';
 import { crayonGain, fullStrength, greyLike, isGrey, toneOf, WHITE } from './pen-colour';
 import { listed } from './pixel-list';
-import { LINE, type Layers } from './split-layers';
+import { brightness, LINE, type Layers } from './split-layers';
 
 /** A few millimetres of a stroke, over which its colour is judged. */
 export interface Stretch extends Swatch {
@@ -40,13 +40,19 @@ export interface PenStroke extends Path {
   stretches: Stretch[];
 }
 
+const EIGHT_WAYS = [0, 1, 2, 3, 4, 5, 6, 7].map((way) => ({
+  x: Math.cos((way * Math.PI) / 4),
+  y: Math.sin((way * Math.PI) / 4),
+}));
 const WIDEST_MM = 4;
 /** A dead end that is shorter than this, from the middle of its line, is the line's roughness. */
 const SPUR = { halfWidths: 1.7, mm: 0.6, overColourMm: 1.2 };
 /** Colouring has hundreds of marks this short and this little darker than it, and none is worth measuring. */
-const FLECK = { longestMm: 1.5, leastLightShare: 0.72 };
+const FLECK = { longestMm: 1.5, leastLightShare: 0.76 };
 const BLOB_WIDTHS = 1.5;
 const HANGING_BLOB_WIDTHS = 2;
+/** It reaches this share of its width in every direction, which a crossing of two lines does not. */
+const ROUND_SHARE = 0.28;
 const NECK_SHARE = 0.6;
 const HEADING_MM = 1.5;
 const SMOOTHING_MM = 0.35;
@@ -66,10 +72,7 @@ export function* findPenStrokes(field: InkField, areas: Areas, layers: Layers): 
   const { width, height, pxPerMm } = field;
   const skeleton = yield* centreLines(listed(layers.lines), width, height);
   const isSpur = (fork: number, lengthPx: number): boolean => {
-    const [x, y] = [(fork % width) + 0.5, Math.floor(fork / width) + 0.5];
-    const reaches = [0, 1, 2, 3, 4, 5, 6, 7].map((eighth) =>
-      reachPx(layers.map, x, y, Math.cos((eighth * Math.PI) / 4), Math.sin((eighth * Math.PI) / 4), lengthPx),
-    );
+    const reaches = reachesAround(layers.map, (fork % width) + 0.5, Math.floor(fork / width) + 0.5, lengthPx);
     const leastMm = areas.isArea[cellOf(areas, fork, width)] ? SPUR.overColourMm : SPUR.mm;
     return lengthPx < Math.max(SPUR.halfWidths * quantile(reaches, 0.4) + 1, leastMm * pxPerMm);
   };
@@ -77,8 +80,9 @@ export function* findPenStrokes(field: InkField, areas: Areas, layers: Layers): 
   const isFleck = ({ pixels }: Path): boolean => {
     const ground = layers.groundCells[cellOf(areas, pixels[0], width)];
     if (ground < 0 || pixels.length > FLECK.longestMm * pxPerMm) return false;
-    const green = field.rgba[4 * pixels[pixels.length >> 1] + 1];
-    return green > FLECK.leastLightShare * areas.rgb[3 * ground + 1];
+    return (
+      brightness(field.rgba, 4 * pixels[pixels.length >> 1]) > FLECK.leastLightShare * brightness(areas.rgb, 3 * ground)
+    );
   };
   const strokes: PenStroke[] = [];
   for (let next = 0; next < paths.length; yield) {
@@ -100,6 +104,10 @@ function reachPx({ width, values }: LabelMap, x: number, y: number, wayX: number
   let reach = 0.5;
   while (reach < most && values[((y + reach * wayY) | 0) * width + ((x + reach * wayX) | 0)] === LINE) reach += 0.5;
   return reach - 0.25;
+}
+
+function reachesAround(map: LabelMap, x: number, y: number, most: number): number[] {
+  return EIGHT_WAYS.map((way) => reachPx(map, x, y, way.x, way.y, most));
 }
 
 /** A running mean that narrows towards the ends, so that they stay where they are. */
@@ -157,8 +165,14 @@ function shapeOf(path: Path, map: LabelMap, pxPerMm: number): PenStroke {
   const widestPx = quantile(measured.subarray(from, to + 1), 0.9);
   // One that touches a line, as a pupil may, hangs from it by a neck.
   const hasNeck = quantile(from > 0 ? measured.subarray(0, from) : measured.subarray(to), 0.3) < NECK_SHARE * widestPx;
-  const mostWidths = to - from === last ? BLOB_WIDTHS : hasNeck && widestPx > pxPerMm ? HANGING_BLOB_WIDTHS : 0;
-  const isBlob = (path.isFree[0] || path.isFree[1]) && lengthPx < mostWidths * widestPx;
+  const isRound = (): boolean => {
+    const middle = measured.indexOf(widestPx, from);
+    return Math.min(...reachesAround(map, xs[middle], ys[middle], most)) > ROUND_SHARE * widestPx;
+  };
+  const isBlob =
+    path.isFree[0] && path.isFree[1]
+      ? lengthPx < BLOB_WIDTHS * widestPx
+      : to > from && hasNeck && widestPx > pxPerMm && lengthPx < HANGING_BLOB_WIDTHS * widestPx && isRound();
   const usualPx = isBlob ? widestPx : quantile(measured, 0.5);
   const usualWidthMm = usualPx / pxPerMm;
   const widthsPx = evened(measured, Math.round(EVENING_MM * pxPerMm));

@@ -26,7 +26,7 @@ const LEAST_ONWARD_SHARE = 0.5;
 const PINHOLE_MM2 = 0.2;
 
 /** Falls where black or a deeper hue is laid over a crayon, and hardly where the crayon is only pressed harder. */
-function brightness(rgb: ArrayLike<number>, at: number): number {
+export function brightness(rgb: ArrayLike<number>, at: number): number {
   const red = rgb[at];
   const green = rgb[at + 1];
   const blue = rgb[at + 2];

@@ -4,7 +4,7 @@ import type { Swatch } from './find-pens';
 import type { InkField } from './ink-field';
 
 /** Colouring ends where it has faded to this share of its pen, but no further in than this. */
-const FRINGE = { share: 0.42, deepestMm: 1.2 };
+const FRINGE = { share: 0.52, deepestMm: 1.8 };
 /** Unless the pen shows this boldly close by, the place is light colouring and no fringe. */
 const BOLD = { share: 0.75, withinMm: 1 };
 const EVENING_MM = 0.3;

@@ -23,10 +23,18 @@ const SHADOW_LIGHT = 0.72;
 /** A line at a shadow's edge is measured against the paper this share of a cell to each side. */
 const BESIDE_CELLS = 0.6;
 const BESIDE_TRUST = 0.97;
+/** Paper whose blue and red differ by this share tints the lines on it that are within this many pixels of their edges. */
+const LEAST_CAST = 0.08;
+const FINE_PX = 3;
+const MOST_CAST_SHARE = 1.15;
+/** A darker line in the paper's hue is more often brown ink. */
+const DARKEST_PENCIL_LEVEL = 120;
 const FAINTEST_DENSITY = 20;
 const IGNORED_DENSITY = 5;
 const GRAINS_TO_INK = 3.5;
 const BLURRED_FROM_GRAIN = 5;
+/** Taken for a page that shows no bare paper. */
+const UNSEEN_GRAIN = 3;
 const GRAIN_SAMPLES = 2000;
 
 /** For the codes up to Mark.Shadow, a white pixel as four bytes at once. */
@@ -93,6 +101,7 @@ function bareDensity(
     const cell = Math.floor(y / paper.sidePx) * paper.width + Math.floor(x / paper.sidePx);
     if (paper.isBlank[cell]) samples.push(densityAt(y * width + x, cell));
   }
+  if (samples.length === 0) return { usual: 0, grain: UNSEEN_GRAIN };
   // The middle of the spread, which lines and ruling do not reach.
   return { usual: quantile(samples, 0.5), grain: 1.25 * (quantile(samples, 0.75) - quantile(samples, 0.45)) };
 }
@@ -148,6 +157,8 @@ function divideCell(
   const perRed = 255 / colour[0];
   const perGreen = 255 / colour[1];
   const perBlue = 255 / colour[2];
+  const warmth = (perBlue - perRed) / perGreen;
+  const cast = warmth > LEAST_CAST || warmth < -LEAST_CAST ? -warmth : 0;
   const isInShadow = colour[1] < SHADOW_LIGHT * paper.litRgb[1];
   const code = !paper.isOnSheet[cell] ? Mark.Nothing : isInShadow ? Mark.Shadow : Mark.Paper;
   const besidePx = Math.ceil(BESIDE_CELLS * paper.sidePx);
@@ -176,6 +187,12 @@ function divideCell(
         green /= light;
         blue /= light;
       }
+      if (
+        cast !== 0 &&
+        isCastOnly(blue - red, (255 - green) * cast, green, red + blue) &&
+        greenBeside(picture, at, FINE_PX)
+      )
+        red = blue = green;
       if (rgba[at + 3] < 255) {
         const opacity = rgba[at + 3] / 255;
         red = 255 - opacity * (255 - red);
@@ -189,6 +206,16 @@ function divideCell(
       out[at + 2] = blue < 255 ? blue : 255;
     }
   }
+}
+
+/**
+ * Compression keeps the paper's own hue across a fine grey line, so dividing tints the line, by up to `mostTint`
+ * between blue and red. Says whether that is all the colour there is.
+ */
+function isCastOnly(tint: number, mostTint: number, green: number, redAndBlue: number): boolean {
+  const share = tint / mostTint;
+  const offGreen = (redAndBlue / 2 - green) / (255 - green);
+  return green > DARKEST_PENCIL_LEVEL && share > 0 && share < MOST_CAST_SHARE && offGreen < 0.1 && offGreen > -0.15;
 }
 
 /** The level of the paper on both sides of a line, or zero off one. */

@@ -69,6 +69,6 @@ function* paperUnderColouring(paper: Paper): Task<Paper> {
     const light = Math.max(rgb[3 * cell] / white[0], rgb[3 * cell + 1] / white[1], rgb[3 * cell + 2] / white[2]);
     for (let channel = 0; channel < 3; channel++) lit[3 * cell + channel] = light * white[channel];
   }
-  const isBare = isBlank.map((one, cell) => one && Number(tintGap(rgb, 3 * cell, white, 0) < SCRAP.tintGap));
+  const isBare = new Uint8Array(isBlank.length);
   return { ...paper, isBlank: isBare, rgb: yield* interpolateCells({ width, height, rgb: lit, weights: isBlank }) };
 }

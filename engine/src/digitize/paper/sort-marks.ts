@@ -32,6 +32,8 @@ const GRAIN_PX = 4;
 const CUT_SHARE = 0.004;
 const RIM_SHARE = 0.09;
 const LEAST_RIM_PART = 0.9;
+/** A band of table lies along this share of the side, and may reach further in. */
+const BAND = { leastCutShare: 0.5, leastRimPart: 0.6 };
 const SHORT_RUN_PX = 8;
 const VIVID_LEVELS = 50;
 const FIGURE = { mostSideShare: 0.15, leastPeakShare: 0.7, mostCover: 0.45, mostCutShare: 0.35 };
@@ -154,7 +156,9 @@ function usualPeak(marks: Patch[]): number {
  * figure in bold lines.
  */
 function leaveOutSurroundings(marks: Patch[], sidePx: number): void {
-  const isAround = (mark: Patch): boolean => hugsEdge(mark) && mark.vividPx < mark.areaPx / 4;
+  const isBand = ({ cutPx, rimPx, areaPx }: Patch): boolean =>
+    cutPx > BAND.leastCutShare * sidePx && rimPx > BAND.leastRimPart * areaPx;
+  const isAround = (mark: Patch): boolean => (hugsEdge(mark) || isBand(mark)) && mark.vividPx < mark.areaPx / 4;
   if (marks.every(isAround)) return;
   const boldPeak = FIGURE.leastPeakShare * usualPeak(marks.filter((mark) => !isAround(mark)));
   const isFigure = ({ bounds, areaPx, peak, cutPx }: Patch): boolean => {

@@ -16,6 +16,7 @@ import {
   RED,
   sewnParts,
   WHITE,
+  withNoise,
   YELLOW,
 } from '../../support/pictures';
 import { sew } from '../../support/sew';
@@ -42,6 +43,14 @@ describe('pens', () => {
       const fading = (x, y) => circle(x, y) && mix(WHITE, pen, 0.6 + 0.4 * Math.sin(x / 20));
       expect(ringCounts(draw(photograph(fading)))).toEqual([2]);
     }
+  });
+
+  test('a stretch too faint to be a mark is followed, and a clean gap is left', () => {
+    const withGap = (strength) => (x, y) =>
+      circle(x, y) &&
+      mix(WHITE, PENCIL, y < 300 ? Math.max(strength, Math.min(0.4, (Math.abs(x - 453) - 15) / 60)) : 0.4);
+    expect(ringCounts(draw(photograph(withGap(0.07))))).toEqual([2]);
+    expect(ringCounts(draw(photograph(withGap(0))))).toEqual([1]);
   });
 
   test('one keeps one weight of line, though it pressed harder in places', () => {
@@ -82,6 +91,41 @@ describe('colouring', () => {
     expect(Math.abs(((area.directionDeg - degrees + 270) % 180) - 90)).toBeLessThan(10);
   });
 
+  test.each([
+    ['orange', [245, 165, 40]],
+    ['olive', [175, 170, 60]],
+  ])('yellow beside %s stays two crayons', (_, other) => {
+    const artwork = draw(photograph((x, y) => radius(x, y) < 160 && (y < 300 ? [250, 215, 40] : other)));
+    expect(coloursOf(artwork)).toHaveLength(2);
+    expect(sewnAt(artwork, 340, 220).rgb).not.toBe(sewnAt(artwork, 340, 380).rgb);
+  });
+
+  test('a crayon that is pressed ever more lightly fills its whole outline in one thread', () => {
+    const fading = (x, y) =>
+      radius(x, y) < 160 && mix(WHITE, RED, (0.09 + (460 - y) / 1200) * (1 + 0.3 * Math.sin(x + y / 3)));
+    const artwork = draw(withNoise(paint(600, multiply(circle, fading), 1), 3));
+    expect(coloursOf(artwork)).toHaveLength(2);
+    expect(areaOf(sewnParts(artwork)[0]) / (Math.PI * 49 ** 2)).toBeGreaterThan(0.95);
+  });
+
+  test('a number left white on a dark shirt stays bare, and so does an eye around its pupil', () => {
+    const isWhite = (x, y) => (Math.abs(x - 280) < 2.5 && Math.abs(y - 300) < 20) || Math.hypot(x - 400, y - 300) < 8;
+    const shirt = (x, y) =>
+      (Math.hypot(x - 400, y - 300) < 3 && BLACK) || (radius(x, y) < 160 && !isWhite(x, y) && [30, 45, 150]);
+    const { parts } = draw(photograph(shirt));
+    const [area, pupil] = sewnParts({ parts });
+    expect(area.rings).toHaveLength(3);
+    expect(areaOf(pupil)).toBeLessThan(6);
+  });
+
+  test('a pale, patchy scribble behind everything is left out as ground', () => {
+    const isScribbled = (x, y) => x > 70 && x < 570 && y > 50 && y < 330 && y % 60 < 24 && radius(x, y) > 162;
+    const behind = (x, y) => isScribbled(x, y) && mix(WHITE, YELLOW, 0.22 + 0.06 * Math.sin(y + x / 9));
+    const artwork = draw(photograph(multiply(circle, behind)));
+    expect(ringCounts(artwork)).toEqual([2]);
+    expect(artwork.parts.some(({ leftOut }) => leftOut === 'ground')).toBe(true);
+  });
+
   test('a pencil smile on yellow stays a dark line on yellow', () => {
     const face = (x, y) => radius(x, y) < 160 && YELLOW;
     const artwork = draw(photograph(multiply(face, stroke([280, 240, 400, 240], [120, 120, 120]))));
@@ -108,6 +152,7 @@ describe('writing', () => {
       expect([isSewnAt(artwork, x, 200), isSewnAt(artwork, x - 6, 200)]).toEqual([false, true]);
       expect(longestSide(ringBounds(sewnAt(artwork, x + 16, 184).rings[0]))).toBeLessThan(2);
     }
+    expect(ringCounts(artwork)).toHaveLength(3 * LEFTS.length);
     expect(artwork.source).toBe('writing');
   });
 

@@ -4,7 +4,7 @@ import { findSubject } from '../../../src/digitize/subject/subject';
 import { subjectBounds } from '../../../src/lib/raster/subject-bounds';
 import { finish } from '../../../src/lib/tasks/task';
 import { circle, draw, isSewnAt, multiply, partsAt, PENCIL, ruling, stroke } from '../../support/drawings';
-import { areaOf, BLUE, paint, photograph, RECIPE, sewnParts, WHITE, withNoise } from '../../support/pictures';
+import { areaOf, BLUE, mix, paint, photograph, RECIPE, sewnParts, WHITE, withNoise } from '../../support/pictures';
 import { isSubject } from '../../support/scenes';
 import { sew } from '../../support/sew';
 
@@ -50,6 +50,21 @@ test('a shadow that comes onto the sheet from the table is no colouring', () => 
     1,
   );
   expect(sewnParts(draw(withNoise(picture, 3))).map(({ rings }) => rings.length)).toEqual([2]);
+});
+
+test('a page coloured from edge to edge keeps its palest crayon', () => {
+  const picture = paint(
+    400,
+    (x, y) => {
+      const pressure = 0.3 + 0.2 * Math.sin(x / 2.3 + Math.sin(y / 9)) * Math.sin(y / 2.9);
+      return mix(WHITE, x > 160 && x < 240 ? [90, 180, 240] : [240, 215, 60], pressure).map((level) => 0.8 * level);
+    },
+    1,
+  );
+  const lifted = finish(liftInk(withNoise(picture, 2)));
+  const markedShare = (x) =>
+    Array.from({ length: 400 }, (_, y) => y).filter((y) => isSubject(lifted, x, y)).length / 400;
+  expect(Math.min(markedShare(80), markedShare(200), markedShare(320))).toBeGreaterThan(0.6);
 });
 
 test('a crayon sky that runs off the top of the picture is no table', () => {
