@@ -7,6 +7,7 @@ import { faceFrame, fitNose } from './fit-pet-face';
 import type { Oval } from './ovals';
 import { findRoundSpots, type RoundSpot } from './round-spots';
 
+/** An eye of a whole animal is then about five pixels across, and single hairs are gone. */
 const SEARCH = { sidePx: 230, sigmaPx: 0.8 };
 /** In spans, the distance between the eyes. */
 const HALF_WIDTHS = { least: 0.025, most: 0.3, mostRatio: 2.2 };
@@ -15,6 +16,7 @@ const LEAST_SPAN_PX = 8;
 const MOST_TILT = 0.6;
 /** Each round looks more closely at fewer pairs. */
 const MOST_PAIRS = { compared: 120, searchedForNose: 6 };
+/** A wrong guess costs a painting little: it only draws threads and finishing to a place that has some detail. */
 const LIKELY_SCORE = 13.5;
 /** A face drawn on a car or a house is worse than none, so to be sure, strong and like spots count this much again. */
 const SURE = { score: 28.2, plainWeight: 3 };

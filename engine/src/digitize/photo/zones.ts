@@ -1,6 +1,6 @@
 import type { Face } from '../../design/face';
-import type { FaceMarks } from '../../design/face-marks';
-import { centreOf, distanceToBounds, longestSide } from '../../lib/geometry/bounds';
+import { petEyes, type FaceMarks } from '../../design/face-marks';
+import { centreOf, longestSide } from '../../lib/geometry/bounds';
 import { distanceBetween, type Point } from '../../lib/geometry/point';
 import type { Mask } from '../../lib/raster/grid';
 import { quantile } from '../../lib/raster/quantile';
@@ -168,10 +168,7 @@ export function* findZones(
   const skin = { ...sheet, values: new Uint8Array(width * height) };
   for (const face of faces) yield* paintSkin(skin.values, sheet, face, lab);
   for (const { lines } of faces) for (const ring of [...lines.eyes, lines.lips]) paintGrown(skin, ring, 0, 0);
-  const heads = petHeads(
-    sheet,
-    eyes.filter((eye) => faces.every(({ box }) => distanceToBounds(box, eye) > 0)),
-  );
+  const heads = petHeads(sheet, petEyes({ faces, eyes }));
   for (const head of heads) paintBelowEyes(sheet, head, PET_FACE, Zone.Face);
   yield* paintDetails(sheet, lab, contrast);
   for (const spot of spots) paintDisc(sheet, spot, SPOT_RADIUS * Math.max(width, height), Zone.Feature);

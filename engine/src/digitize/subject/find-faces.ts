@@ -19,8 +19,9 @@ const VALUES_PER_POINT = 3;
 
 /** Scores are log odds. The detector's is generous, since the mesh has the last word: people score over 20, dogs under 1. */
 const LEAST_DETECTOR_SCORE = -0.5;
-const LEAST_FIRST_MESH_SCORE = -2;
 const LEAST_MESH_SCORE = 8;
+/** A first fit that scores under this is no person's, and not worth a second. */
+const LEAST_FIRST_MESH_SCORE = -2;
 /** The mesh was trained on upright faces with a quarter of their size free on each side. */
 const MESH_VIEW_FACES = 1.5;
 /** More than this many are a crowd, whose faces are too small to sew. */

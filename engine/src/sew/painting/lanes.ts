@@ -7,6 +7,7 @@ import { LaneIndex, STEP_MM } from './lane-index';
 /** Lanes start this far apart in white, and closer towards black, through which the least gap glares. */
 const WHITE_PITCH_MM = 0.22;
 const BLACK_PITCH_MM = 0.16;
+/** The lane's width in which an overhang is counted. */
 const USUAL_PITCH_MM = 0.2;
 /** As sewn, with a little for the links and ends that a later thread also lays over its neighbours. */
 const THREAD_WIDTH_MM = 0.345;

@@ -15,7 +15,7 @@ const COST_PER_WORTH = 3;
 /** A run of thread must be worth this much to earn its trim. */
 const LEAST_RUN_WORTH = 7000;
 /** That price has doubled once a layer has this many runs for each millimetre of the painting's side. */
-const RUNS_PER_MM = 0.08;
+const RUNS_PER_MM = 0.11;
 const TRAVEL = { stitchMm: 3.5, toleranceMm: 0.6 };
 const STROKES_PER_CHUNK = 200;
 

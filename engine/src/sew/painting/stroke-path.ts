@@ -7,7 +7,7 @@ import type { Strokes } from './strokes';
 const LONGEST_MM = 6;
 const SHORTEST_MM = 1.35;
 /** How far a stitch may cut inside a bend. More would open gaps between the lanes. */
-const SAG_MM = 0.058;
+const SAG_MM = 0.056;
 /** Two ends closer than this share one hole. */
 const SHARED_HOLE_MM = 0.5;
 

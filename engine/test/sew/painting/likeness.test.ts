@@ -37,6 +37,11 @@ describe('eyes', () => {
   });
 });
 
+it('leaves next to no bare cloth in black fur that curls', () => {
+  const curls = (x, y) => [14, 14, 14].map((value) => value + 12 * Math.sin(30 * Math.hypot(x, y)));
+  expect(lookAt(stitch(paint(photoOf(curls), { sizeMm: 30 })), 0, 0, 12).coverPct).toBeGreaterThan(99);
+});
+
 it('keeps a thread for a small red patch where no face was found', () => {
   const coat = (x, y) => [190, 150, 110].map((value) => value * (0.75 + 0.4 * x) + 14 * Math.sin(4 * y));
   const patched = (x, y) =>
@@ -103,6 +108,13 @@ describe.each([
     for (const place of [FOREHEAD, [-10, 0, 7], [10, 0, 7]]) {
       const labs = [...lookAt(painted, ...place).threads].map((thread) => labOfHex(painted.threads[thread].rgb));
       expect(labs.filter(([lightness, a]) => a > 55 || lightness < 5)).toEqual([]);
+    }
+  });
+
+  it('keeps its complexion in a chart that has no skin tones', () => {
+    for (const x of [-10, 10]) {
+      const wanted = labOfRgb(...skin.map((value) => Math.round(value * (0.97 + (0.1 * x) / HALF_MM))));
+      expect(colourDifference(lookAt(painted, x, 0, 6).lab, wanted)).toBeLessThan(8);
     }
   });
 

@@ -131,17 +131,22 @@ export class FinishingNeedle {
 
   /** What a straight way between two places would gain, in as many stitches as it needs. */
   gainBetween(from: Point, to: Point): number {
+    const { gains } = this;
     const { width } = this.view;
-    const [dx, dy] = [to.x - from.x, to.y - from.y];
+    const dx = to.x - from.x;
+    const dy = to.y - from.y;
     const length = Math.sqrt(dx * dx + dy * dy);
     if (length < SHORTEST_DOTS) return -Infinity;
-    const [cos, sin] = [dx / length, dy / length];
+    const cos = dx / length;
+    const sin = dy / length;
     let total = -HOLE_COST * Math.ceil(length / LONGEST_DOTS) - length * costOfStep(this.grainAt(from), cos, sin);
     for (let along = 0.5; along < length; along++) {
       const x = from.x + 0.5 + along * cos;
       const y = from.y + 0.5 + along * sin;
-      for (let across = -1; across <= 1; across++)
-        total += this.gainAt(((y + across * cos) | 0) * width + ((x - across * sin) | 0));
+      for (let across = -1; across <= 1; across++) {
+        const dot = ((y + across * cos) | 0) * width + ((x - across * sin) | 0);
+        total += gains[dot] || this.gainAt(dot);
+      }
     }
     return total;
   }

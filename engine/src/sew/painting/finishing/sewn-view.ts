@@ -7,6 +7,7 @@ import type { Block, Canvas } from '../canvas';
 export const DOT_MM = 0.125;
 /** Clear dots on each side, so that a stitch may be tried from anywhere unchecked. */
 export const MARGIN_DOTS = 32;
+/** Narrower than thread lies, so that the view shows the slits that rounding and the cloth's pull may open. */
 const THREAD_MM = 0.23;
 /** The share of a cell's mixed colour that one thread through it makes. */
 const THREAD_SHARE = 0.45;

@@ -6,8 +6,8 @@ import type { Flaw } from './flaws';
 import { DOT_MM, MARGIN_DOTS, mmOfDots, type SewnView } from './sewn-view';
 
 /** A spur starts at one of this many nearest holes, at most this far from its flaw, and ends this far past it. */
-const TRIED_HOLES = 6;
-const REACH_DOTS = 2.5 / DOT_MM;
+const TRIED_HOLES = 4;
+const REACH_DOTS = 1.75 / DOT_MM;
 const PAST_DOTS = 4;
 const NEAREST_DOTS = 3;
 /** In the view's units: what a flaw must still promise, and what a spur must gain to pay for its way back. */
@@ -33,11 +33,13 @@ function bestSpur(
   tips: Map<number, Point>,
 ): { hole: number; tip: Point } | undefined {
   const { x, y, near } = grid;
+  const { x: flawX, y: flawY } = flaw;
   const tried: { hole: number; distance: number }[] = [];
-  for (let i = 0, count = grid.gather(flaw.x, flaw.y); i < count; i++) {
+  for (let i = 0, count = grid.gather(flawX, flawY), reach = REACH_DOTS * REACH_DOTS; i < count; i++) {
     const hole = near[i];
-    const distance = Math.sqrt((x[hole] - flaw.x) * (x[hole] - flaw.x) + (y[hole] - flaw.y) * (y[hole] - flaw.y));
-    if (distance >= NEAREST_DOTS && distance <= REACH_DOTS && !tips.has(hole)) tried.push({ hole, distance });
+    const squared = (x[hole] - flawX) * (x[hole] - flawX) + (y[hole] - flawY) * (y[hole] - flawY);
+    if (squared <= reach && squared >= NEAREST_DOTS * NEAREST_DOTS && !tips.has(hole))
+      tried.push({ hole, distance: Math.sqrt(squared) });
   }
   let best: { hole: number; tip: Point } | undefined;
   let most = LEAST_SPUR_GAIN;
