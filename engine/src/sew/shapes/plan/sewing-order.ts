@@ -16,7 +16,7 @@ const SMALL_FILL_UNDER_LARGE = 0.1;
 /** In the same units: a thread is sewn a second time only to save more than this. */
 const COLOUR_CHANGE_COST = 90;
 /** In the same units: a piece with nothing later around it cannot be reached without a trim. */
-const TRIM_COST = 6;
+const TRIM_COST = 13;
 /** A stroke this thin would be buried by a neighbour's compensation. */
 const LINE_WIDTH_MM = 0.6;
 /** Between two strokes, one this much darker is the outline, whatever their widths. */
