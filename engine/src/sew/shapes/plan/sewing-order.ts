@@ -15,8 +15,8 @@ const STROKE_UNDER_STROKE = 0.3;
 const SMALL_FILL_UNDER_LARGE = 0.1;
 /** In the same units: a thread is sewn a second time only to save more than this. */
 const COLOUR_CHANGE_COST = 90;
-/** In the same units: a piece with nothing later around it cannot be reached without a trim. */
-const TRIM_COST = 13;
+/** In the same units: a piece with nothing later around it cannot be reached without a trim. Much more would bury dots. */
+const TRIM_COST = 8;
 /** A stroke this thin would be buried by a neighbour's compensation. */
 const LINE_WIDTH_MM = 0.6;
 /** Between two strokes, one this much darker is the outline, whatever their widths. */
