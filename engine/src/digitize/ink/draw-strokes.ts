@@ -24,6 +24,7 @@ const FINEST_LINE_PX = 2.3;
 const SAME_WEIGHT = 1.45;
 /** A fine line that is wide for less than this was only gone over twice. */
 const SWELLING_MM = 6;
+const STUB = { leastPenMm: 1.5, widths: 1 };
 const BLOT_FACTOR = 1.35;
 const THINNEST_SATIN_MM = 0.75;
 /** The least dot whose stitches hold. Any smaller is a knot that sinks into the cloth or pulls out. */
@@ -81,6 +82,8 @@ export function* drawStrokes(
     const pen = along[along.length >> 1];
     const penMm = usualMm[pen];
     const isUsual = usualWidthMm < SAME_WEIGHT * penMm && penMm < SAME_WEIGHT * usualWidthMm;
+    // A short stub on a broad pen's line is only its rough edge.
+    if (isFree[0] !== isFree[1] && penMm > STUB.leastPenMm && xs.length < STUB.widths * penMm * pxPerMm) continue;
     const isWriting = crowding[pen] > CROWDED.share * widthsByPen[pen].length;
     const fineMm = isWriting ? CROWDED.fineMm : FINE_PEN_MM;
     const isFine = (isUsual ? penMm : usualWidthMm) < fineMm;

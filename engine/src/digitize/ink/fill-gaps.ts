@@ -12,7 +12,7 @@ const LEAST_CRAYON_LIGHTNESS = 42;
 /** An area this large, and this wide on average, was coloured in, where a tangle of lines was not. */
 const LEAST_AREA = { mm2: 12, widthMm: 1.4 };
 /** A streak is no wider than this on average, and has this share of its border on one area of this size. */
-const STREAK = { widestMm: 1.7, leastBorderShare: 0.6, leastHostMm2: 60, leastHostWidthMm: 3 };
+const STREAK = { widestMm: 1.1, leastBorderShare: 0.6, leastHostMm2: 60, leastHostWidthMm: 3 };
 /** The square of the border over the area. A round eye has about 20, and a streak that the crayon missed far more. */
 const LEAST_RAGGEDNESS = 30;
 const PINHOLE_MM2 = 3;

@@ -26,7 +26,7 @@ const LEAST_MARKED = { share: 0.12, smallShare: 0.6, largeMm2: 12 };
 const FULL_COVER = 0.85;
 /** A pale pixel beside a darker one counts for this much cover. */
 const FLANK_COVER = 0.3;
-const DARK_DENSITY = 160;
+const DARK_DENSITY = 140;
 
 export function* findAreas(field: InkField): Task<Areas> {
   const cellPx = Math.max(2, Math.round(CELL_MM * field.pxPerMm));

@@ -7,7 +7,7 @@ import { centreLines } from './centre-lines';
 import { swatchOf, type Swatch } from './find-pens';
 import { followLines, type Path } from './follow-lines';
 import type { InkField } from './ink-field';
-import { crayonGain, fullStrength, greyLike, isGrey, toneOf, WHITE } from './pen-colour';
+import { colourOnPaper, colourOver, FINE_MM, graininessAlong, SHOW_THROUGH } from './line-colour';
 import { listed } from './pixel-list';
 import { brightness, LINE, type Layers } from './split-layers';
 
@@ -58,15 +58,12 @@ const HEADING_MM = 1.5;
 const SMOOTHING_MM = 0.35;
 /** Widths are evened over this length, so that a crossing makes no bulge and a swelling is still followed. */
 const EVENING_MM = 1.4;
+/** A broad nib cannot turn or swell within less than about its own width. */
+const BROAD_NIB = { smoothingWidths: 0.5, eveningWidths: 1.3 };
 const STRETCH_MM = 2.5;
 const BESIDE_MM = 1;
 const CROWDED_GAP_MM = 0.75;
-/** How much a line may be deepened: a broad one shows nearly its true colour, and a fine one is mixed with paper. */
-const MOST_GAIN = { fine: 2.3, pencil: 6, overColour: 2.5 };
-const SHOW_THROUGH = { mostLevel: 95, leastCosine: 0.85, mostSpread: 0.75 };
 const GRAIN_MM = 0.6;
-const BROAD_MM = 1.4;
-const FINE_MM = 0.7;
 
 export function* findPenStrokes(field: InkField, areas: Areas, layers: Layers): Task<PenStroke[]> {
   const { width, height, pxPerMm } = field;
@@ -175,7 +172,9 @@ function shapeOf(path: Path, map: LabelMap, pxPerMm: number): PenStroke {
       : to > from && hasNeck && widestPx > pxPerMm && lengthPx < HANGING_BLOB_WIDTHS * widestPx && isRound();
   const usualPx = isBlob ? widestPx : quantile(measured, 0.5);
   const usualWidthMm = usualPx / pxPerMm;
-  const widthsPx = evened(measured, Math.round(EVENING_MM * pxPerMm));
+  const widthsPx = evened(measured, Math.round(Math.max(EVENING_MM * pxPerMm, BROAD_NIB.eveningWidths * usualPx)));
+  if (BROAD_NIB.smoothingWidths * usualPx > radius)
+    for (const values of [xs, ys]) smooth(values, Math.round(BROAD_NIB.smoothingWidths * usualPx));
   if (isBlob) widthsPx.set(to - from === last ? measured.fill(widestPx) : measured.map((px) => Math.min(px, widestPx)));
   for (const values of [xs, ys]) straightenEnds(values, path.isFree, Math.round(0.8 * usualPx));
   const lengthMm = lengthPx / pxPerMm + usualWidthMm;
@@ -260,38 +259,4 @@ function stretchesOf(stroke: PenStroke, field: InkField, areas: Areas, { groundC
       certainty: 1,
     };
   });
-}
-
-/** A dark line that has only the hue of the colouring under it is pencil or black ink, which the colouring shows through. */
-function colourOver(seen: Rgb, ground: Rgb): Rgb {
-  const rgb = fullStrength(seen, ground, MOST_GAIN.overColour);
-  const spreadOf = (colour: Rgb): number => Math.max(...colour) - Math.min(...colour);
-  const isDuller = spreadOf(seen) < SHOW_THROUGH.mostSpread * spreadOf(ground);
-  const showsThrough =
-    isDuller && Math.max(...rgb) < SHOW_THROUGH.mostLevel && hueCosine(rgb, ground) > SHOW_THROUGH.leastCosine;
-  // Taking the colouring's hue out of a grey line can overshoot into the opposite one.
-  const overshoots = hueCosine(rgb, ground) < 0 && hueCosine(seen, ground) > 0;
-  return showsThrough || overshoots ? greyLike(rgb) : rgb;
-}
-
-function hueCosine(one: Rgb, other: Rgb): number {
-  const [[, a, b], [, otherA, otherB]] = [one, other].map(toneOf);
-  return (a * otherA + b * otherB) / (Math.hypot(a, b) * Math.hypot(otherA, otherB));
-}
-
-/** The share by which a line's darkness changes within a few pixels: next to none for a marker. */
-function graininessAlong(pixels: number[], density: Uint8Array, apart: number): number {
-  let change = 0;
-  let total = 1;
-  for (let i = apart; i < pixels.length; i += 2) {
-    change += Math.abs(density[pixels[i]] - density[pixels[i - apart]]);
-    total += density[pixels[i]];
-  }
-  return change / total;
-}
-
-function colourOnPaper(seen: Rgb, widthMm: number, graininess: number): Rgb {
-  const breadth = Math.max(0, Math.min(1, (widthMm - FINE_MM) / (BROAD_MM - FINE_MM)));
-  if (isGrey(seen)) return greyLike(fullStrength(seen, WHITE, breadth < 1 ? MOST_GAIN.pencil : MOST_GAIN.fine));
-  return fullStrength(seen, WHITE, MOST_GAIN.fine + breadth * (crayonGain(seen, graininess) - MOST_GAIN.fine));
 }
