@@ -81,6 +81,7 @@ function mergeIfShade(patchwork: Patchwork, patch: Patch, inks: Rgb[], strictnes
 export function* mergeShades(patchwork: Patchwork, inks: Rgb[]): Task<void> {
   for (const strictness of ROUNDS) {
     const patches = standing(patchwork);
+    yield;
     yield* inChunks(patches.length, 128, (start, end) => {
       for (let i = start; i < end; i++) if (!patches[i].host) mergeIfShade(patchwork, patches[i], inks, strictness);
     });
