@@ -5,7 +5,7 @@ import { inBands, type Task } from '../../lib/tasks/task';
 import { LaneIndex, STEP_MM } from './lane-index';
 
 /** Lanes start this far apart in white, and closer towards black, through which the least gap glares. */
-const WHITE_PITCH_MM = 0.22;
+const WHITE_PITCH_MM = 0.215;
 const BLACK_PITCH_MM = 0.16;
 /** The lane's width in which an overhang is counted. */
 const USUAL_PITCH_MM = 0.2;

@@ -6,11 +6,11 @@ import { tabulateBlends, type BlendTable } from './blend-table';
 
 /** An error this large counts double, so that a small accent is not given up for a finer gradient. */
 const GLARING_ERROR = 10;
-/** Streaks count for more here than in the table, because a real blend also shows its links. */
-const STREAK_WEIGHT = 1.2;
-const BLEND_ROUNDS = 2;
+/** Streaks count for less here than in the table, since lanes that alternate evenly hide much of each other. */
+const STREAK_WEIGHT = 0.7;
+const BLEND_ROUNDS = 3;
 /** Less of a thread than this would be a few lone strokes, which are not worth their links. */
-const LEAST_BLEND_SHARE = 0.1;
+const LEAST_BLEND_SHARE = 0.15;
 
 /** A picture's key colours against some threads, which are named by their place in the table. */
 export interface BlendProblem {

@@ -9,7 +9,7 @@ import { blendProblem, blendsOf, errorWith, type BlendProblem } from './blend-er
 import { shadeLab } from './blend-table';
 
 /** Only spools that are among the best few for some key colour are tried. */
-const NEAREST_SPOOLS = 4;
+const NEAREST_SPOOLS = 6;
 const MOST_CANDIDATES = 44;
 /** A thread must lower the picture's mean error by this much to be worth a change of spool. */
 const LEAST_GAIN = 0.025;

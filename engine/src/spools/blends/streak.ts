@@ -20,7 +20,7 @@ const OFF_LADDER_COST = 18;
 const LADDER = { leastHueDeg: 28, mostHueDeg: 90, leastChroma: 9, mostChroma: 57, paleFrom: 75, blackUpTo: 15 };
 
 /** A thread this much lighter or darker than its shade reads as a stray line. Less so if the set has nothing nearer. */
-const STRAY = { room: 24, cost: 13, costIfNearest: 0.1 };
+const STRAY = { room: 23.8, cost: 13, costIfNearest: 0.1 };
 /** To count as nearer, a thread may be at most this far past the room for hue and loudness. */
 const KIN_SLACK = 8;
 /** A dark green or olive spoils a coat that is not itself plainly green, however well it would blend. */
