@@ -13,15 +13,13 @@ const THINNEST_LETTER_MM = 1.15;
 const SMALL_LETTER_MM = 10;
 /** Towel loops swallow anything thinner. */
 const THINNEST_ON_TOWEL_MM = 1.5;
-/** What is left of a logo's thinnest satin once the cloth has drawn in. Its weight is part of its design. */
-const THINNEST_DRAWN_IN_MM = 0.4;
 /** The narrowest that a satin can be and still have two holes. */
 const TAPERED_SATIN_MM = 0.65;
 
 function thinnestSatinMm({ leftPullMm, rightPullMm }: Station, style: StrokeStyle): number {
   const { fabric, source, letterHeightMm = 0, isLogo } = style;
-  if (isLogo && fabric !== 'towel') return THINNEST_DRAWN_IN_MM + 2 * FABRIC_TRAITS[fabric].pullMm;
-  const usualMm = letterHeightMm >= SMALL_LETTER_MM ? THINNEST_LETTER_MM : THINNEST_SATIN_MM;
+  // A logo's weight is part of its design.
+  const usualMm = letterHeightMm >= SMALL_LETTER_MM && !isLogo ? THINNEST_LETTER_MM : THINNEST_SATIN_MM;
   const wantedMm = fabric === 'towel' ? THINNEST_ON_TOWEL_MM : usualMm;
   if (source !== 'lettering') return wantedMm;
   // Beside a narrow counter a letter gives up its extra width along with its compensation.
