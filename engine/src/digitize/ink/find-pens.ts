@@ -28,6 +28,8 @@ const AREA_DOUBT = 0.3;
 /** The least share applies in full only to a pen that drew this share of everything. */
 const BULK_SHARE = 0.16;
 const GAP_PER_DOUBT = 0.65;
+/** A line that is still this vivid, as a tone's chroma, has not been blurred into the paper, and its doubt is gone. */
+const VIVID = { from: 40, fully: 48 };
 const LEAST_PEN_MM2 = 3.5;
 const LIGHTER_TOUCH = { areaFactor: 1.45, perDoubt: 2, mostShare: 0.25, leastCosine: 0.985 };
 /** Any length of line in proportions this alike is one pen that faded. */
@@ -106,8 +108,10 @@ function neededGap(major: Swatch, minor: Swatch, totalMm2: number): number {
     : Math.max(1 + bulk * (least - 1), Math.min(most, 1.5 - perUnlikeness * unlikeness(losses, 0, 1, lightness)));
   // A camera may make a line paler than its pen, but never blacker.
   const ownDoubt = isPencil && minor.tone[0] < major.tone[0] ? doubt / 3 : doubt;
+  const chroma = Math.min(...[major, minor].map(({ tone: [, a, b] }) => Math.hypot(a, b)));
+  const dullness = Math.max(0, Math.min(1, (VIVID.fully - chroma) / (VIVID.fully - VIVID.from)));
   const crayon = asAreas + Math.min(1, 2 * doubt) * (1 - asAreas);
-  return SAME_PEN_GAP * crayon * touch * (rarity + GAP_PER_DOUBT * ownDoubt);
+  return SAME_PEN_GAP * crayon * touch * (rarity + GAP_PER_DOUBT * ownDoubt * dullness);
 }
 
 /** An area shows its crayon truly and a pencil shows itself where it is darkest, so other marks must not drag them off. */

@@ -100,6 +100,13 @@ describe('colouring', () => {
     expect(sewnAt(artwork, 340, 220).rgb).not.toBe(sewnAt(artwork, 340, 380).rgb);
   });
 
+  test('orange rays round a yellow sun stay orange', () => {
+    const isRay = (x, y) =>
+      radius(x, y) > 170 && radius(x, y) < 240 && Math.min(Math.abs(x - 300), Math.abs(y - 300)) < 5;
+    const artwork = draw(photograph((x, y) => (radius(x, y) < 110 ? [255, 212, 36] : isRay(x, y) && [253, 170, 32])));
+    expect(coloursOf(artwork)).toHaveLength(2);
+  });
+
   test('a crayon that is pressed ever more lightly fills its whole outline in one thread', () => {
     const fading = (x, y) =>
       radius(x, y) < 160 && mix(WHITE, RED, (0.09 + (460 - y) / 1200) * (1 + 0.3 * Math.sin(x + y / 3)));
