@@ -4,7 +4,7 @@ import { cellOf, type Areas } from './area-cells';
 import { joinPatches, type CellLosses } from './crayon-patches';
 import { nearestPen, swatchOf, type Swatch } from './find-pens';
 import type { InkField } from './ink-field';
-import { crayonColour } from './pen-colour';
+import { crayonColour, hueLevels } from './pen-colour';
 import { emptyList, listed } from './pixel-list';
 
 /** The areas in patches of one crayon each, without the paper's grain or the lines over it. */
@@ -78,7 +78,7 @@ export function* measureColouring(field: InkField, areas: Areas, pixels: Coloure
 
 function isPaper(seen: number[]): boolean {
   const loss = 255 - Math.min(...seen);
-  return loss < PAPER.mostLoss && Math.max(...seen) - Math.min(...seen) < PAPER.hueLevels + PAPER.hueShare * loss;
+  return loss < PAPER.mostLoss && hueLevels(seen) < PAPER.hueLevels + PAPER.hueShare * loss;
 }
 
 function* cellLosses(

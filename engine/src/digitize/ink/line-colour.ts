@@ -1,5 +1,5 @@
 import type { Rgb } from '../../lib/colour/lab';
-import { crayonGain, fullStrength, greyLike, isGrey, toneOf, WHITE } from './pen-colour';
+import { crayonGain, fullStrength, greyLike, hueLevels, isGrey, toneOf, WHITE } from './pen-colour';
 
 /** How much a line may be deepened: a broad one shows nearly its true colour, and a fine one is mixed with paper. */
 const MOST_GAIN = { fine: 2.3, pencil: 6, overColour: 2.5 };
@@ -10,8 +10,7 @@ export const FINE_MM = 0.7;
 /** A dark line that has only the hue of the colouring under it is pencil or black ink, which the colouring shows through. */
 export function colourOver(seen: Rgb, ground: Rgb): Rgb {
   const rgb = fullStrength(seen, ground, MOST_GAIN.overColour);
-  const spreadOf = (colour: Rgb): number => Math.max(...colour) - Math.min(...colour);
-  const isDuller = spreadOf(seen) < SHOW_THROUGH.mostSpread * spreadOf(ground);
+  const isDuller = hueLevels(seen) < SHOW_THROUGH.mostSpread * hueLevels(ground);
   const showsThrough =
     isDuller && Math.max(...rgb) < SHOW_THROUGH.mostLevel && hueCosine(rgb, ground) > SHOW_THROUGH.leastCosine;
   // Taking the colouring's hue out of a grey line can overshoot into the opposite one.

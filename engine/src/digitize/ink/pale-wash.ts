@@ -6,9 +6,10 @@ import { Mark } from '../paper/mark-codes';
 import { MARGIN_PX } from '../trace/label-map';
 import { cellOf, type Areas } from './area-cells';
 import type { InkField } from './ink-field';
+import { hueLevels } from './pen-colour';
 import { emptyList } from './pixel-list';
 
-/** Hue is the levels between the highest and the lowest channel. Paper has less, and a shadow less than this share of its darkness. */
+/** In levels of hue. Paper has less, and a shadow less than this share of its darkness. */
 const LEAST_HUE = { lit: 9, shadow: 18, share: 0.5 };
 /** Compression smears a mark over this many of the source's pixels, at up to this share of its strength. */
 const SMEAR = { px: 3, share: 0.24 };
@@ -17,12 +18,9 @@ const CRAYON_SHARE = { even: 0.55, broad: 0.2 };
 const BROAD = { radiusMm: 4.5, leastCover: 0.86 };
 const CELLS_PER_CHUNK = 2048;
 
-const hueAt = (rgb: ArrayLike<number>, at: number): number =>
-  Math.max(rgb[at], rgb[at + 1], rgb[at + 2]) - Math.min(rgb[at], rgb[at + 1], rgb[at + 2]);
-
 /** The light lost to crayon, as against pencil: compression smears hue far more than darkness. */
 const crayonAt = (rgb: ArrayLike<number>, at: number): number =>
-  Math.min(255 - Math.min(rgb[at], rgb[at + 1], rgb[at + 2]), 2 * hueAt(rgb, at));
+  Math.min(255 - Math.min(rgb[at], rgb[at + 1], rgb[at + 2]), 2 * hueLevels(rgb, at));
 
 /** Crayon that is too pale to be a mark still tints a whole area. Adds the tinted share of each cell to its `cover`. */
 export function* addPaleWash(field: InkField, areas: Areas, cover: Float32Array): Task<void> {
@@ -78,7 +76,7 @@ function isTinted({ width, rgba, isMarked, sourcePixelPx }: InkField, pixel: num
   const at = 4 * pixel;
   const code = rgba[at + 3];
   if (isMarked[pixel] || !code || code === Mark.Ruling || code === Mark.Surroundings) return false;
-  const hue = hueAt(rgba, at);
+  const hue = hueLevels(rgba, at);
   const loss = lossAt(rgba, at);
   if (hue < (code === Mark.Shadow ? LEAST_HUE.shadow : LEAST_HUE.lit) || hue < LEAST_HUE.share * loss) return false;
   const across = 4 * Math.min(MARGIN_PX, Math.round(SMEAR.px * sourcePixelPx));

@@ -44,9 +44,14 @@ export function crayonColour(boldest: number[], mean: number[]): Rgb {
   return fullStrength(boldest, WHITE, crayonGain(boldest, excess / 2));
 }
 
+/** The levels between the highest and the lowest channel of the colour that starts at `at`. */
+export function hueLevels(rgb: ArrayLike<number>, at = 0): number {
+  return Math.max(rgb[at], rgb[at + 1], rgb[at + 2]) - Math.min(rgb[at], rgb[at + 1], rgb[at + 2]);
+}
+
 export function isGrey(rgb: ArrayLike<number>): boolean {
   const least = Math.min(rgb[0], rgb[1], rgb[2]);
-  return Math.max(rgb[0], rgb[1], rgb[2]) - least < NEUTRAL_SPREAD.share * (255 - least) + NEUTRAL_SPREAD.levels;
+  return hueLevels(rgb) < NEUTRAL_SPREAD.share * (255 - least) + NEUTRAL_SPREAD.levels;
 }
 
 export function greyLike(rgb: Rgb): Rgb {

@@ -1,7 +1,7 @@
 import type { ShapePart } from '../../design/artwork';
 import type { StitchType } from '../../design/choices';
 import { hexOfRgb } from '../../lib/colour/lab';
-import type { Bounds } from '../../lib/geometry/bounds';
+import { ovalIn, type Bounds } from '../../lib/geometry/bounds';
 import { ringBounds, signedRingArea, type Ring } from '../../lib/geometry/rings';
 import type { Task } from '../../lib/tasks/task';
 import { labelColours } from '../trace/detail';
@@ -28,15 +28,6 @@ const SAME_BOX_PX = 2.5;
 /** The ground reaches this far round the design. */
 const GROUND_MARGIN_MM = 3;
 
-function ovalIn({ minX, minY, maxX, maxY }: Bounds): Ring {
-  return Float32Array.from({ length: 2 * SPECK_CORNERS }, (_, i) => {
-    const angle = (2 * Math.PI * (i >> 1)) / SPECK_CORNERS;
-    return i % 2
-      ? minY + ((maxY - minY) * (1 + Math.sin(angle))) / 2
-      : minX + ((maxX - minX) * (1 + Math.cos(angle))) / 2;
-  });
-}
-
 function speckParts(specks: Speck[], pxPerMm: number): ShapePart[] {
   return specks
     .filter(({ areaPx }) => areaPx >= LEAST_SPECK_MM2 * pxPerMm ** 2)
@@ -44,7 +35,7 @@ function speckParts(specks: Speck[], pxPerMm: number): ShapePart[] {
     .slice(0, MOST_LEFT_OUT)
     .map(({ rgb, bounds, isLone }) => ({
       rgb: hexOfRgb(...rgb),
-      rings: [ovalIn(bounds)],
+      rings: [Float32Array.from(ovalIn(bounds, SPECK_CORNERS).flatMap(({ x, y }) => [x, y]))],
       leftOut: isLone ? 'speck' : 'too-small',
     }));
 }

@@ -39,3 +39,11 @@ export function distanceToBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: P
 export function boundsOverlap(one: Bounds, other: Bounds): boolean {
   return one.minX <= other.maxX && other.minX <= one.maxX && one.minY <= other.maxY && other.minY <= one.maxY;
 }
+
+/** The corners of the oval that fills a box. */
+export function ovalIn({ minX, minY, maxX, maxY }: Bounds, cornerCount: number): Point[] {
+  return Array.from({ length: cornerCount }, (_, i) => ({
+    x: (minX + maxX + (maxX - minX) * Math.cos((2 * Math.PI * i) / cornerCount)) / 2,
+    y: (minY + maxY + (maxY - minY) * Math.sin((2 * Math.PI * i) / cornerCount)) / 2,
+  }));
+}

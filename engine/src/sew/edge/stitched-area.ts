@@ -1,5 +1,5 @@
 import { Command, UNITS_PER_MM, type Pattern } from '../../design/pattern';
-import { longestSide, type Bounds } from '../../lib/geometry/bounds';
+import { longestSide, ovalIn } from '../../lib/geometry/bounds';
 import { convexHull } from '../../lib/geometry/convex-hull';
 import type { Point } from '../../lib/geometry/point';
 import { ringBounds, signedRingArea, type Ring } from '../../lib/geometry/rings';
@@ -61,13 +61,6 @@ function rowEnds({ width, height, values }: BareCloth): Point[] {
   return ends;
 }
 
-function ovalIn({ minX, minY, maxX, maxY }: Bounds): Point[] {
-  return Array.from({ length: OVAL_POINTS }, (_, i) => ({
-    x: (minX + maxX + (maxX - minX) * Math.cos((2 * Math.PI * i) / OVAL_POINTS)) / 2,
-    y: (minY + maxY + (maxY - minY) * Math.sin((2 * Math.PI * i) / OVAL_POINTS)) / 2,
-  }));
-}
-
 /** The stitches' hull, made an oval where they about fill one. Nothing, if they reach into the corners of their box. */
 function roundShape(ends: Point[], hull: Ring, slackPx: number): Ring | undefined {
   const box = ringBounds(hull);
@@ -77,7 +70,7 @@ function roundShape(ends: Point[], hull: Ring, slackPx: number): Ring | undefine
   const reach = ends.reduce((most, end) => Math.max(most, reachOf(end)), 0);
   if (reach > ROUND_REACH) return undefined;
   const isWithinSlack = ((reach - 1) * longestSide(box)) / 2 < slackPx;
-  const oval = convexHull([...ovalIn(box), ...(isWithinSlack ? [] : ends)]);
+  const oval = convexHull([...ovalIn(box, OVAL_POINTS), ...(isWithinSlack ? [] : ends)]);
   return signedRingArea(hull) > OVAL_SHARE * signedRingArea(oval) ? oval : hull;
 }
 
