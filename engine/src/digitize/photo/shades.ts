@@ -15,9 +15,12 @@ const MOST_SHADES = 0xffff;
 
 /** For each Zone, how many times an error counts there. */
 const EMPHASES = { body: 1, face: 1.2, detail: 1.6, feature: 2.8, eye: 7 };
+/** An eye matters however small it is. So where all the eyes have less area than this, they and the features count more. */
+const USUAL_EYES_PX = 800;
+const MOST_SMALL_FACE_FACTOR = 3;
 /** Thread blurs fine detail, so a pixel gains this share of its contrast, and in a black feature this much more. */
 const SHARPENING = 0.16;
-const DARK_FEATURE_SHARPENING = 0.6;
+const DARK_FEATURE_SHARPENING = 0.4;
 /** In lightness. More would swell a glint. */
 const MOST_ADDED = 5;
 /** On skin, contrast well under this is pores and fine lines, and loses this share: a thread would make scars of them. */
@@ -80,6 +83,13 @@ function tallyPixels({ lab, contrast }: PixelColours, tally: Tally, start: numbe
   }
 }
 
+function emphasesFor(sums: number[]): number[] {
+  let eyesPx = 0;
+  for (let at = 0; at < sums.length; at += SUM_FIELDS) if (sums[at + 5] === Zone.Eye) eyesPx += sums[at + 4];
+  const factor = Math.min(MOST_SMALL_FACE_FACTOR, Math.sqrt(Math.max(1, USUAL_EYES_PX / (eyesPx || Infinity))));
+  return Object.values(EMPHASES).map((emphasis, zone) => (zone >= Zone.Feature ? factor * emphasis : emphasis));
+}
+
 /** Retouches each pixel for thread, and sorts it into a shade. */
 export function* findShades(colours: PixelColours, outline: Grid<Uint8Array>, maps: Zones): Task<Shades> {
   const { width, height, values: levels } = outline;
@@ -97,7 +107,7 @@ export function* findShades(colours: PixelColours, outline: Grid<Uint8Array>, ma
   const count = sums.length / SUM_FIELDS;
   const [shadeTable, areasPx, zones] = [new Float32Array(4 * count), new Float32Array(count), new Uint8Array(count)];
   const skinShades = new Uint8Array(count);
-  const emphases = Object.values(EMPHASES);
+  const emphases = emphasesFor(sums);
   yield* inChunks(count, 4096, (start, end) => {
     for (let shade = start, at = SUM_FIELDS * start; shade < end; shade++, at += SUM_FIELDS) {
       for (let axis = 0; axis < 3; axis++) shadeTable[4 * shade + axis] = sums[at + axis] / sums[at + 3];

@@ -42,6 +42,8 @@ const SKIN_RANGE = { darker: 48, lighter: 30, tintInFace: 13, tintOutside: 7 };
 
 /** A pixel stands out if it differs this much in lightness from its surroundings. A step tells more on a dark coat. */
 const DETAIL_CONTRAST = { least: 6, perLightness: 0.1 };
+/** On a face, skin apart, this share of that makes a Feature. It may be spectacles, or an eye that was not found. */
+const FACE_CONTRAST_SHARE = 0.5;
 
 type Sheet = FramedGrid<Uint8Array>;
 
@@ -110,12 +112,14 @@ function paintSkin(skin: Uint8Array, sheet: Sheet, face: Face, lab: Float32Array
   });
 }
 
-function paintDetails({ width, height, values }: Sheet, lab: Float32Array, contrast: Float32Array): Task<void> {
+function paintDetails({ width, height, values }: Sheet, { lab, contrast }: PixelColours, skin: Uint8Array): Task<void> {
   return inBands(width, height, (top, bottom) => {
     const { least, perLightness } = DETAIL_CONTRAST;
     for (let i = top * width, end = bottom * width; i < end; i++) {
       const enough = least + perLightness * (lab[3 * i] - contrast[i]);
-      if (contrast[i] > enough || contrast[i] < -enough) values[i] = Zone.Detail;
+      const isOnFace = values[i] === Zone.Face && skin[i] === 0;
+      const step = isOnFace ? enough * FACE_CONTRAST_SHARE : enough;
+      if (contrast[i] > step || contrast[i] < -step) values[i] = isOnFace ? Zone.Feature : Zone.Detail;
     }
   });
 }
@@ -160,17 +164,17 @@ function paintBelowEyes(
 /** An eye that is in no person's face is an animal's. */
 export function* findZones(
   { faces, eyes, spots }: FaceMarks & { spots: Point[] },
-  { lab, contrast }: PixelColours,
+  colours: PixelColours,
   { width, height }: Mask,
 ): Task<Zones> {
   const sheet = { width, height, values: new Uint8Array(width * height), originX: 0, originY: 0, pixelSize: 1 };
   for (const face of faces) paintGrown(sheet, face.lines.oval, 0, Zone.Face);
   const skin = { ...sheet, values: new Uint8Array(width * height) };
-  for (const face of faces) yield* paintSkin(skin.values, sheet, face, lab);
+  for (const face of faces) yield* paintSkin(skin.values, sheet, face, colours.lab);
   for (const { lines } of faces) for (const ring of [...lines.eyes, lines.lips]) paintGrown(skin, ring, 0, 0);
   const heads = petHeads(sheet, petEyes({ faces, eyes }));
   for (const head of heads) paintBelowEyes(sheet, head, PET_FACE, Zone.Face);
-  yield* paintDetails(sheet, lab, contrast);
+  yield* paintDetails(sheet, colours, skin.values);
   for (const spot of spots) paintDisc(sheet, spot, SPOT_RADIUS * Math.max(width, height), Zone.Feature);
   for (const head of heads) paintBelowEyes(sheet, head, PET_MUZZLE, Zone.Feature);
   for (const { eye, spanPx } of heads) paintDisc(sheet, eye, PET_LID_RADIUS * spanPx, Zone.Feature);

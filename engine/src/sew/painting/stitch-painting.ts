@@ -14,7 +14,7 @@ import { Needle } from '../../stitches/needle';
 import type { SewOrder } from '../sewing';
 import { planCanvas, type Block } from './canvas';
 import { finishPainting } from './finishing/finish-painting';
-import { MOST_BLOCKS } from './finishing/plan-finishing';
+import { MOST_BLOCKS } from './finishing/thread-stacks';
 import { allowForPull } from './pull';
 import { routeLayers } from './route-layers';
 import { quietestLayer, sewUnderlay } from './underlay';

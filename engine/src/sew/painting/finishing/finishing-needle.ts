@@ -1,19 +1,14 @@
-import { GRAIN_CELL_PX } from '../../../design/painting-outline';
 import type { Point } from '../../../lib/geometry/point';
 import type { Canvas } from '../canvas';
-import { DOT_MM, MARGIN_DOTS, type Pass, type SewnView } from './sewn-view';
+import { DOT_MM } from './dots';
+import { SPREAD_MM } from './sewn-runs';
+import type { SewnView } from './sewn-view';
+import { costOfStep, grainIndexAt, HOLE_COST } from './stitch-cost';
 
 const DIRECTIONS = 24;
 /** With the pull allowed for, even the shortest stays clear of the length that the needle merges. */
 const SHORTEST_DOTS = 5;
 export const LONGEST_DOTS = 26;
-/** Short stitches to and fro spread wider than those of a fill. */
-const WIDTH_MM = 0.42;
-/** In the view's units, which are squared colour error over one dot: what a hole costs, and each dot of thread. */
-const HOLE_COST = 500;
-const THREAD_COST = 12;
-/** Added for each dot of thread that lies straight across the grain. */
-const CROSSING_COST = 25;
 /** Added for each of its own holes already in the same half millimetre, since crowded holes cut the cloth. */
 const CROWDING_COST = 500;
 /** A stitch is given up once it has lost this much, for each unit of emphasis, since its best length. */
@@ -38,7 +33,7 @@ function rayAt(angleRad: number, rowDots: number): Ray {
   const [endX, endY] = [Math.round(LONGEST_DOTS * cos), Math.round(LONGEST_DOTS * sin)];
   for (let y = Math.min(0, endY) - 2; y <= Math.max(0, endY) + 2; y++) {
     for (let x = Math.min(0, endX) - 2; x <= Math.max(0, endX) + 2; x++) {
-      if (Math.abs(x * sin - y * cos) <= WIDTH_MM / DOT_MM / 2)
+      if (Math.abs(x * sin - y * cos) <= SPREAD_MM / DOT_MM / 2)
         steps[Math.round(x * cos + y * sin)]?.push(y * rowDots + x);
     }
   }
@@ -51,50 +46,46 @@ function rayAt(angleRad: number, rowDots: number): Ray {
   };
 }
 
-/** What one dot of thread costs in a direction. `grain` is the cosine and sine of twice the grain's angle. */
-function costOfStep(grain: number[], cos: number, sin: number): number {
-  return THREAD_COST + (CROSSING_COST * (1 - grain[0] * (cos * cos - sin * sin) - grain[1] * 2 * cos * sin)) / 2;
-}
-
 /** Tries stitches of one thread against the view, lays them, and can take them out again. Places are whole dots. */
 export class FinishingNeedle {
-  private pass: Pass = { layer: 0, isLast: false, widthMm: WIDTH_MM };
+  private layer = 0;
+  private block = 0;
   private readonly rays: Ray[];
   /** What this thread gains at each dot, where that has been worked out since the view last changed there. */
   private readonly gains: Float32Array;
   private readonly holeCounts = new Map<number, number>();
-  /** Pairs of a dot and what it showed before, for every stitch that can still be taken out. */
-  private readonly covered: number[] = [];
+  /** The ends of every stitch that can still be taken out. */
+  private readonly basted: [Point, Point][] = [];
 
   constructor(
     private readonly view: SewnView,
     private readonly canvas: Canvas,
   ) {
     this.rays = Array.from({ length: DIRECTIONS }, (_, i) => rayAt((2 * Math.PI * i) / DIRECTIONS, view.width));
-    this.gains = new Float32Array(view.top.length);
+    this.gains = new Float32Array(view.width * view.height);
   }
 
   /** Hand this to `unpick` to come back to the present state. */
   get mark(): number {
-    return this.covered.length;
+    return this.basted.length;
   }
 
-  /** Changes to a layer's thread, sewn last of all or in the layer's own block. */
-  thread(layer: number, isLast: boolean): void {
-    this.pass = { layer, isLast, widthMm: WIDTH_MM };
+  /** Changes to a layer's thread, sewn in one of the view's blocks. */
+  thread(layer: number, block: number): void {
+    this.layer = layer;
+    this.block = block;
     this.gains.fill(UNKNOWN);
-    this.covered.length = 0;
   }
 
   gainAt(dot: number): number {
-    const { gains, view, pass } = this;
+    const { gains, view, layer, block } = this;
     if (gains[dot] !== UNKNOWN) return gains[dot];
     const { width } = view;
     const corner = view.cornerOf(dot);
     view.lookAt(corner);
     for (let quarter = 0; quarter < 4; quarter++) {
       const each = corner + (quarter >> 1) * width + (quarter & 1);
-      gains[each] = view.gainAt(each, pass.layer, pass.isLast) || 1e-6;
+      gains[each] = view.gainAt(each, layer, block) || 1e-6;
     }
     return gains[dot];
   }
@@ -103,13 +94,13 @@ export class FinishingNeedle {
   bestMove(from: Point): Move {
     const { gains, rays } = this;
     const start = from.y * this.view.width + from.x;
-    const grain = this.grainAt(from);
+    const grain = grainIndexAt(this.canvas, from.x, from.y);
     const emphasis = this.view.emphasisAt(start) || 1;
     const hopeless = HOPELESS_LOSS * emphasis;
     const best = { x: from.x, y: from.y, gain: -Infinity };
     for (let way = 0; way < rays.length; way++) {
       const { cos, sin, offsets, stops } = rays[way];
-      const stepCost = costOfStep(grain, cos, sin);
+      const stepCost = costOfStep(this.canvas, grain, cos, sin);
       for (let step = 0, i = 0, total = -HOLE_COST, peak = total; step < stops.length; step++) {
         for (const stop = stops[step]; i < stop; i++)
           total += gains[start + offsets[i]] || this.gainAt(start + offsets[i]);
@@ -139,7 +130,8 @@ export class FinishingNeedle {
     if (length < SHORTEST_DOTS) return -Infinity;
     const cos = dx / length;
     const sin = dy / length;
-    let total = -HOLE_COST * Math.ceil(length / LONGEST_DOTS) - length * costOfStep(this.grainAt(from), cos, sin);
+    const stepCost = costOfStep(this.canvas, grainIndexAt(this.canvas, from.x, from.y), cos, sin);
+    let total = -HOLE_COST * Math.ceil(length / LONGEST_DOTS) - length * stepCost;
     for (let along = 0.5; along < length; along++) {
       const x = from.x + 0.5 + along * cos;
       const y = from.y + 0.5 + along * sin;
@@ -151,44 +143,45 @@ export class FinishingNeedle {
     return total;
   }
 
+  /** Lays a stitch for a trial. */
   stitch(from: Point, to: Point): void {
-    const { covered, holeCounts } = this;
-    const first = covered.length;
-    this.view.lay(from.x + 0.5, from.y + 0.5, to.x + 0.5, to.y + 0.5, this.pass, covered);
-    for (let i = first; i < covered.length; i += 2) this.forget(covered[i]);
+    this.basted.push([from, to]);
+    this.lay(from, to, 1);
     const key = this.holeKey(to.x, to.y);
-    holeCounts.set(key, (holeCounts.get(key) ?? 0) + 1);
+    this.holeCounts.set(key, (this.holeCounts.get(key) ?? 0) + 1);
   }
 
   /** Takes out every stitch since `mark`. Their holes still count as crowding, which keeps a second try off them. */
   unpick(mark: number): void {
-    const { covered, view } = this;
-    for (let i = covered.length - 2; i >= mark; i -= 2) {
-      view.top[covered[i]] = covered[i + 1];
-      view.plies[covered[i]]--;
-      this.forget(covered[i]);
-    }
-    covered.length = mark;
+    for (const [from, to] of this.basted.splice(mark)) this.lay(from, to, -1);
   }
 
-  private forget(dot: number): void {
+  /** Call whenever the view's stacks have changed. */
+  lookAgain(): void {
     const { gains, view } = this;
-    if (!view.touch(dot)) return;
-    const { width } = view;
-    const corner = view.cornerOf(dot);
-    for (let row = corner - 2 * width - 2, end = row + 6 * width; row < end; row += width) {
-      for (let each = row; each < row + 6; each++) gains[each] = UNKNOWN;
+    const { width, stacks } = view;
+    view.mixIn(1);
+    for (let i = 0, last = -1; i < stacks.changesLength; i += 3) {
+      const corner = view.cornerOf(stacks.changes[i]);
+      if (corner === last) continue;
+      last = corner;
+      // A cell's gains are worked out together, so its corner speaks for all four.
+      for (let row = corner - 2 * width - 2, end = row + 6 * width; row < end; row += 2 * width) {
+        for (let each = row; each < row + 6; each += 2) {
+          if (gains[each] !== UNKNOWN)
+            gains[each] = gains[each + 1] = gains[each + width] = gains[each + width + 1] = UNKNOWN;
+        }
+      }
     }
+    stacks.forgetChanges();
+  }
+
+  private lay(from: Point, to: Point, way: 1 | -1): void {
+    this.view.stacks.lay(from.x + 0.5, from.y + 0.5, to.x + 0.5, to.y + 0.5, SPREAD_MM, this.block, way);
+    this.lookAgain();
   }
 
   private holeKey(x: number, y: number): number {
     return (y >> 2) * this.view.width + (x >> 2);
-  }
-
-  private grainAt({ x, y }: Point): number[] {
-    const { grain, pixelMm } = this.canvas;
-    const cellsPerDot = DOT_MM / pixelMm / GRAIN_CELL_PX;
-    const at = 2 * ((((y - MARGIN_DOTS) * cellsPerDot) | 0) * grain.width + (((x - MARGIN_DOTS) * cellsPerDot) | 0));
-    return [(grain.values[at] ?? 0) / 127, (grain.values[at + 1] ?? 0) / 127];
   }
 }

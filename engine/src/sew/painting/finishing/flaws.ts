@@ -1,6 +1,8 @@
 import type { Point } from '../../../lib/geometry/point';
 import { inChunks, type Task } from '../../../lib/tasks/task';
-import { DOT_MM, MARGIN_DOTS, type SewnView } from './sewn-view';
+import { DOT_MM, MARGIN_DOTS } from './dots';
+import type { SewnView } from './sewn-view';
+import { MOST_BLOCKS } from './thread-stacks';
 
 /** The view is sampled every half millimetre, so each sample stands for this many dots each way. */
 const SAMPLE_DOTS = 4;
@@ -8,7 +10,7 @@ const SAMPLE_DOTS = 4;
 const LEAST_ERROR = 100;
 const LEAST_MENDING = 60;
 /** Lines, marks and features have at least this emphasis. */
-const DETAIL_EMPHASIS = 1.5;
+export const DETAIL_EMPHASIS = 1.5;
 /** A patch is the flaws in a square of three tiles each way. */
 const TILE_DOTS = 2.5 / DOT_MM;
 
@@ -32,25 +34,33 @@ export interface Patch {
 
 /** A slit of bare cloth is finer than the samples, and can be closed only on the very dot. It is -1 if there is none. */
 function bareDotNear(view: SewnView, sample: number): number {
-  const { top, width } = view;
+  const { width } = view;
+  const { top } = view.stacks;
   for (let row = sample - 2 * width - 2, end = row + SAMPLE_DOTS * width; row < end; row += width) {
     for (let dot = row; dot < row + SAMPLE_DOTS; dot++) if (top[dot] === 0 && view.emphasisAt(dot) > 0) return dot;
   }
   return -1;
 }
 
-/** Call once the view has looked at the dot. */
-function addFlaw(flaws: Flaw[], view: SewnView, dot: number, layerCount: number, isDetail: boolean): void {
-  const hopeful = view.hopefulLayers(dot);
+/** `error` is the dot's, and the last that the view worked out. */
+function addFlaw(
+  flaws: Flaw[],
+  view: SewnView,
+  dot: number,
+  error: number,
+  layerCount: number,
+  isDetail: boolean,
+): void {
+  const hopeful = view.hopefulLayers(dot, error);
   const gains: number[] = [];
   let most = 0;
   for (let layer = 0; layer < layerCount; layer++) {
-    const gain = (hopeful & (1 << layer)) === 0 ? 0 : view.gainAt(dot, layer, true);
+    const gain = (hopeful & (1 << layer)) === 0 ? 0 : view.gainAt(dot, layer, MOST_BLOCKS);
     if (gain > most) most = gain;
     gains.push(gain > 0 ? gain * SAMPLE_DOTS * SAMPLE_DOTS : 0);
   }
   if (most >= LEAST_MENDING)
-    flaws.push({ x: dot % view.width, y: (dot / view.width) | 0, dot, gains, shown: view.top[dot] - 1, isDetail });
+    flaws.push({ x: dot % view.width, y: (dot / view.width) | 0, dot, gains, shown: view.layerAt(dot), isDetail });
 }
 
 function surveyRow(view: SewnView, y: number, layerCount: number, flaws: Flaw[]): void {
@@ -60,13 +70,11 @@ function surveyRow(view: SewnView, y: number, layerCount: number, flaws: Flaw[])
     const dot = y * width + x;
     const emphasis = view.emphasisAt(dot);
     if (emphasis === 0) continue;
-    view.lookAt(dot);
-    if (view.errorAt(dot) < LEAST_ERROR) continue;
-    addFlaw(flaws, view, dot, layerCount, emphasis >= DETAIL_EMPHASIS);
-    const bare = view.top[dot] === 0 ? -1 : bareDotNear(view, dot);
-    if (bare < 0) continue;
-    view.lookAt(bare);
-    addFlaw(flaws, view, bare, layerCount, false);
+    const error = view.errorAt(dot);
+    if (error < LEAST_ERROR) continue;
+    addFlaw(flaws, view, dot, error, layerCount, emphasis >= DETAIL_EMPHASIS);
+    const bare = view.layerAt(dot) < 0 ? -1 : bareDotNear(view, dot);
+    if (bare >= 0) addFlaw(flaws, view, bare, view.errorAt(bare), layerCount, false);
   }
 }
 

@@ -2,7 +2,7 @@ import { distanceBetween, type Point } from '../../../lib/geometry/point';
 import type { Task } from '../../../lib/tasks/task';
 import { LONGEST_DOTS, type FinishingNeedle } from './finishing-needle';
 import type { Flaw } from './flaws';
-import { DOT_MM } from './sewn-view';
+import { DOT_MM } from './dots';
 
 /** With nothing to gain at hand, the needle goes on to a flaw this near, and gives up after this many vain tries. */
 const HOP_DOTS = 6 / DOT_MM;
@@ -26,13 +26,12 @@ export class Mender {
     return this.open.has(flaw) ? Math.max(0, FLAW_DOTS * this.needle.gainAt(flaw.dot)) : 0;
   }
 
-  /** A run that grows both ways from a flaw, or nothing if it gains less than `leastGain`. */
+  /** A run that grows both ways from a flaw, or nothing if it gains less than `leastGain`. It is not left in the view. */
   *runFrom(flaw: Flaw, leastGain: number): Task<Point[] | undefined> {
-    const { mark } = this.needle;
     const holes: Point[] = [flaw];
     const gain = (yield* this.walkOn(holes)) + (yield* this.walkOn(holes.reverse()));
-    if (gain >= leastGain) return holes;
-    this.needle.unpick(mark);
+    this.needle.unpick(0);
+    return gain >= leastGain ? holes : undefined;
   }
 
   /** Adds holes while they help, then goes back to where the gain was greatest, and returns that. */

@@ -2,14 +2,14 @@ import { sumOf } from '../../../lib/sum';
 import { inChunks, type Task } from '../../../lib/tasks/task';
 import type { Block } from '../canvas';
 import { patchesOf, type Flaw, type Patch } from './flaws';
+import { MOST_BLOCKS } from './thread-stacks';
 
-export const MOST_BLOCKS = 16;
 const MOST_LAST_BLOCKS = 3;
 /** In the view's units: the least that a patch must promise to earn a trim, and a thread to earn a change of spool. */
 const LEAST_PATCH_GAIN = 20_000;
 const LEAST_BLOCK_GAIN = 80_000;
 /** Trims for each millimetre of the painting's side: in all, and at least for the finishing. */
-const TRIMS_PER_MM = 0.58;
+const TRIMS_PER_MM = 0.54;
 const LEAST_TRIMS_PER_MM = 0.15;
 /** A run is kept if it gains this share of what the poorest patch promised. */
 const KEPT_SHARE = 0.17;

@@ -1,9 +1,11 @@
 import type { Point } from '../../../lib/geometry/point';
 import { PointGrid } from '../../../lib/geometry/point-grid';
 import { inChunks, type Task } from '../../../lib/tasks/task';
+import { DOT_MM } from './dots';
 import type { FinishingNeedle } from './finishing-needle';
 import type { Flaw } from './flaws';
-import { DOT_MM, MARGIN_DOTS, mmOfDots, type SewnView } from './sewn-view';
+import type { SewnRuns } from './sewn-runs';
+import type { SewnView } from './sewn-view';
 
 /** A spur starts at one of this many nearest holes, at most this far from its flaw, and ends this far past it. */
 const TRIED_HOLES = 4;
@@ -14,15 +16,11 @@ const NEAREST_DOTS = 3;
 const LEAST_PROMISE = 100;
 const LEAST_SPUR_GAIN = 400;
 
-function* indexHoles(runs: number[][], { width, height }: SewnView): Task<PointGrid> {
-  const count = runs.reduce((sum, holes) => sum + holes.length / 2, 0);
-  const grid = new PointGrid({ minX: 0, minY: 0, maxX: width, maxY: height }, REACH_DOTS, count);
-  for (const holes of runs) {
-    yield* inChunks(holes.length, 8192, (start, end) => {
-      for (let i = start; i < end; i += 2)
-        grid.add((holes[i] / DOT_MM + MARGIN_DOTS) | 0, (holes[i + 1] / DOT_MM + MARGIN_DOTS) | 0);
-    });
-  }
+function* indexHoles({ x, y }: SewnRuns, holes: number[], { width, height }: SewnView): Task<PointGrid> {
+  const grid = new PointGrid({ minX: 0, minY: 0, maxX: width, maxY: height }, REACH_DOTS, holes.length);
+  yield* inChunks(holes.length, 4096, (start, end) => {
+    for (let i = start; i < end; i++) grid.add(x[holes[i]] | 0, y[holes[i]] | 0);
+  });
   return grid;
 }
 
@@ -30,7 +28,7 @@ function bestSpur(
   needle: FinishingNeedle,
   grid: PointGrid,
   flaw: Flaw,
-  tips: Map<number, Point>,
+  used: Set<number>,
 ): { hole: number; tip: Point } | undefined {
   const { x, y, near } = grid;
   const { x: flawX, y: flawY } = flaw;
@@ -38,7 +36,7 @@ function bestSpur(
   for (let i = 0, count = grid.gather(flawX, flawY), reach = REACH_DOTS * REACH_DOTS; i < count; i++) {
     const hole = near[i];
     const squared = (x[hole] - flawX) * (x[hole] - flawX) + (y[hole] - flawY) * (y[hole] - flawY);
-    if (squared <= reach && squared >= NEAREST_DOTS * NEAREST_DOTS && !tips.has(hole))
+    if (squared <= reach && squared >= NEAREST_DOTS * NEAREST_DOTS && !used.has(hole))
       tried.push({ hole, distance: Math.sqrt(squared) });
   }
   let best: { hole: number; tip: Point } | undefined;
@@ -56,31 +54,29 @@ function bestSpur(
 }
 
 /**
- * A layer's runs, with a stitch out and back from the nearest hole to each flaw that is worth two stitches. It costs no
- * trim, so it can close a slit of bare cloth or hide a stray link anywhere.
+ * Adds to a block's runs a stitch out and back from the nearest hole to each flaw that is worth two stitches. It costs
+ * no trim, so it can close a slit of bare cloth or hide a stray link anywhere.
  */
-export function* addSpurs(needle: FinishingNeedle, runs: number[][], flaws: Flaw[], view: SewnView): Task<number[][]> {
-  if (flaws.length === 0) return runs;
-  const grid = yield* indexHoles(runs, view);
-  const tips = new Map<number, Point>();
+export function* addSpurs(
+  needle: FinishingNeedle,
+  sewn: SewnRuns,
+  runs: number[],
+  flaws: Flaw[],
+  view: SewnView,
+): Task<void> {
+  if (flaws.length === 0) return;
+  const holes = runs.flatMap((run) => sewn.holesOf(run));
+  const grid = yield* indexHoles(sewn, holes, view);
+  const used = new Set<number>();
   yield* inChunks(flaws.length, 32, (start, end) => {
     for (const flaw of flaws.slice(start, end)) {
-      const spur = needle.gainAt(flaw.dot) >= LEAST_PROMISE ? bestSpur(needle, grid, flaw, tips) : undefined;
+      const spur = needle.gainAt(flaw.dot) >= LEAST_PROMISE ? bestSpur(needle, grid, flaw, used) : undefined;
       if (!spur) continue;
-      const root = { x: grid.x[spur.hole], y: grid.y[spur.hole] };
-      needle.stitch(root, spur.tip);
-      needle.stitch(spur.tip, root);
-      tips.set(spur.hole, spur.tip);
+      used.add(spur.hole);
+      const root = holes[spur.hole];
+      const tip = sewn.addHole(spur.tip.x + 0.5, spur.tip.y + 0.5, sewn.blocks[root]);
+      sewn.reroute(root, sewn.next[root], [tip, sewn.addHole(sewn.x[root], sewn.y[root], sewn.blocks[root])]);
+      needle.lookAgain();
     }
-  });
-  let hole = 0;
-  return runs.map((holes) => {
-    const spurred: number[] = [];
-    for (let i = 0; i < holes.length; i += 2) {
-      const tip = tips.get(hole++);
-      spurred.push(holes[i], holes[i + 1]);
-      if (tip) spurred.push(mmOfDots(tip.x), mmOfDots(tip.y), holes[i], holes[i + 1]);
-    }
-    return spurred;
   });
 }
