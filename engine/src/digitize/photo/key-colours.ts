@@ -9,7 +9,7 @@ const MOST_KEY_COLOURS = 130;
 const LIGHTNESS_STEP = 7;
 const COLOUR_STEP = 7;
 /** Under 1, so that a small patch of its own colour, such as a collar, counts for more than its area. */
-const AREA_EXPONENT = 0.65;
+const AREA_EXPONENT = 0.75;
 /** However small they are, these zones have at least this say in the choice of threads, against 1 for the whole. */
 const RESERVED = { skin: 0.3, feature: 0.15, eye: 0.2 };
 /** A colour counts for more the further it lies from the picture's mean, in steps of this size: an iris, a tongue. */

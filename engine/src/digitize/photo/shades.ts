@@ -3,6 +3,7 @@ import { CLEAR_LEVEL, EDGE_LEVEL } from '../../design/painting-outline';
 import type { Grid } from '../../lib/raster/grid';
 import { inBands, inChunks, type Task } from '../../lib/tasks/task';
 import type { PixelColours } from './pixel-colours';
+import { retouch } from './retouch';
 import { Zone, ZONE_COUNT, type Zones } from './zones';
 
 const LIGHTNESS_STEP = 2.5;
@@ -18,14 +19,6 @@ const EMPHASES = { body: 1, face: 1.2, detail: 1.6, feature: 2.8, eye: 7 };
 /** An eye matters however small it is. So where all the eyes have less area than this, they and the features count more. */
 const USUAL_EYES_PX = 800;
 const MOST_SMALL_FACE_FACTOR = 3;
-/** Thread blurs fine detail, so a pixel gains this share of its contrast, and in a black feature this much more. */
-const SHARPENING = 0.16;
-const DARK_FEATURE_SHARPENING = 0.4;
-/** In lightness. More would swell a glint. */
-const MOST_ADDED = 5;
-/** On skin, contrast well under this is pores and fine lines, and loses this share: a thread would make scars of them. */
-const BLEMISH_CONTRAST = 7;
-const SMOOTHING = 0.35;
 
 /** A picture as a few thousand distinct colours, so that work for each colour is done once. */
 export interface Shades extends Required<ShadeList> {
@@ -46,6 +39,8 @@ interface Tally {
   levels: Uint8Array;
   zones: Uint8Array;
   skin: Uint8Array;
+  /** The eyes' area as a share of the usual, up to 1. */
+  eyeSize: number;
   shadeOfBin: Uint16Array;
   /** For each shade: the sums of L, a and b, its pixel count, the count inside the silhouette, its zone, and whether it is skin. */
   sums: number[];
@@ -53,19 +48,11 @@ interface Tally {
 }
 
 function tallyPixels({ lab, contrast }: PixelColours, tally: Tally, start: number, end: number): void {
-  const { levels, zones, skin, shadeOfBin, sums, values } = tally;
-  const [binOf, bins, blemish] = [BIN_OF_COLOUR, COLOUR_BINS, BLEMISH_CONTRAST ** 2];
-  const { Detail: detail, Feature: feature } = Zone;
+  const { levels, zones, skin, shadeOfBin, sums, values, eyeSize } = tally;
+  const [binOf, bins] = [BIN_OF_COLOUR, COLOUR_BINS];
   for (let i = start; i < end; i++) {
     if (levels[i] <= CLEAR_LEVEL) continue;
-    const step = contrast[i];
-    let sharpening = SHARPENING;
-    if (skin[i] !== 0 && zones[i] < detail) sharpening = (-SMOOTHING * blemish) / (blemish + step * step);
-    else if (zones[i] >= feature && lab[3 * i] - step < 50)
-      sharpening += DARK_FEATURE_SHARPENING * (1 - (lab[3 * i] - step) / 50);
-    const added = sharpening * step;
-    const retouched = lab[3 * i] + (added > MOST_ADDED ? MOST_ADDED : added < -MOST_ADDED ? -MOST_ADDED : added);
-    const lightness = retouched < 0 ? 0 : retouched > 100 ? 100 : retouched;
+    const lightness = retouch(lab[3 * i], contrast[i], zones[i], skin[i] !== 0, eyeSize);
     const a = lab[3 * i + 1];
     const b = lab[3 * i + 2];
     const colour = (((lightness / LIGHTNESS_STEP) | 0) * bins + binOf[(a + 128) | 0]) * bins + binOf[(b + 128) | 0];
@@ -83,10 +70,15 @@ function tallyPixels({ lab, contrast }: PixelColours, tally: Tally, start: numbe
   }
 }
 
-function emphasesFor(sums: number[]): number[] {
+function sizeOfEyes({ zones: { values } }: Zones): number {
   let eyesPx = 0;
-  for (let at = 0; at < sums.length; at += SUM_FIELDS) if (sums[at + 5] === Zone.Eye) eyesPx += sums[at + 4];
-  const factor = Math.min(MOST_SMALL_FACE_FACTOR, Math.sqrt(Math.max(1, USUAL_EYES_PX / (eyesPx || Infinity))));
+  for (let at = values.indexOf(Zone.Eye); at >= 0 && eyesPx < USUAL_EYES_PX; at = values.indexOf(Zone.Eye, at + 1))
+    eyesPx++;
+  return eyesPx / USUAL_EYES_PX || 1;
+}
+
+function emphasesFor(eyeSize: number): number[] {
+  const factor = Math.min(MOST_SMALL_FACE_FACTOR, 1 / Math.sqrt(eyeSize));
   return Object.values(EMPHASES).map((emphasis, zone) => (zone >= Zone.Feature ? factor * emphasis : emphasis));
 }
 
@@ -99,6 +91,7 @@ export function* findShades(colours: PixelColours, outline: Grid<Uint8Array>, ma
     levels,
     zones: maps.zones.values,
     skin: maps.skin.values,
+    eyeSize: sizeOfEyes(maps),
     shadeOfBin: new Uint16Array(BIN_COUNT),
     sums,
     values,
@@ -107,7 +100,7 @@ export function* findShades(colours: PixelColours, outline: Grid<Uint8Array>, ma
   const count = sums.length / SUM_FIELDS;
   const [shadeTable, areasPx, zones] = [new Float32Array(4 * count), new Float32Array(count), new Uint8Array(count)];
   const skinShades = new Uint8Array(count);
-  const emphases = emphasesFor(sums);
+  const emphases = emphasesFor(tally.eyeSize);
   yield* inChunks(count, 4096, (start, end) => {
     for (let shade = start, at = SUM_FIELDS * start; shade < end; shade++, at += SUM_FIELDS) {
       for (let axis = 0; axis < 3; axis++) shadeTable[4 * shade + axis] = sums[at + axis] / sums[at + 3];

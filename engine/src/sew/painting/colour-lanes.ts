@@ -7,7 +7,7 @@ const MIXING = Float32Array.of(0.66, 0.3, 0.17, 0.08);
 /** The share of a lone lane's squared error that is seen, as one in this many. */
 const MIXING_TOTAL = 3;
 /** What it costs to change thread along a lane, in squared colour error over one step. It keeps strokes long. */
-const CHANGE_COST = 90;
+const CHANGE_COST = 75;
 /** It falls in step with a shade's emphasis, and to this share in black, where a faint step is all that shows. */
 const BLACK_SHARE = 0.25;
 /** It is this many times as high on skin, where broken strokes read as blemishes. */
@@ -15,8 +15,8 @@ const SKIN_FACTOR = 3;
 /** Each end of a stroke needs a link to the next, which shows about as much as this many steps of its thread. */
 const LINK_STEPS = 2.5;
 /** A stroke may start in any of this many plainest threads of its shade, if it streaks at most this much more than the best. */
-const CANDIDATES = 6;
-const HOPELESS_STREAK = 160;
+const CANDIDATES = 7;
+const HOPELESS_STREAK = 200;
 const PASSES = 2;
 const POINTS_PER_CHUNK = 800;
 const UNPAINTED = 255;

@@ -10,10 +10,10 @@ const BLACK_PITCH_MM = 0.16;
 /** The lane's width in which an overhang is counted. */
 const USUAL_PITCH_MM = 0.2;
 /** As sewn, with a little for the links and ends that a later thread also lays over its neighbours. */
-const THREAD_WIDTH_MM = 0.345;
+const THREAD_WIDTH_MM = 0.34;
 /** In pitches: a lane ends when it comes this close to another, and a new one starts where there is this much room. */
-const CROWDED = 0.6;
-const ROOM = 0.56;
+const CROWDED = 0.62;
+const ROOM = 0.58;
 const LEAST_POINTS = 2;
 const MOST_POINTS = 250;
 /** The cosine of the sharpest turn in one step. */

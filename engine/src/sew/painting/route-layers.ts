@@ -11,7 +11,7 @@ import { WayFinder } from './way-finder';
 /** In the units of `lineCost`: a link that would show more than this is cut instead. */
 const TRIM_COST = 5000;
 /** A chain is reached only by travel that costs at most this many times its worth. */
-const COST_PER_WORTH = 3;
+const COST_PER_WORTH = 4;
 /** A run of thread must be worth this much to earn its trim. */
 const LEAST_RUN_WORTH = 7000;
 /** That price has doubled once a layer has this many runs for each millimetre of the painting's side. */

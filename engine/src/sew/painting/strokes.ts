@@ -6,7 +6,7 @@ import { STEP_MM } from './lane-index';
 import type { TravelMap } from './travel-map';
 
 /** A stroke carries on under later threads for up to this many steps, rather than stop and start again. */
-const LONGEST_BRIDGE = 8;
+const LONGEST_BRIDGE = 13;
 /** A stroke reaches this far under the later thread that follows it, so that no cloth opens between them. */
 const UNDERLAP_MM = 0.2;
 /** A stroke of fewer steps than this is left out where the thread already lies thick: it would be buried. */

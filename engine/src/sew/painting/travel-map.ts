@@ -10,7 +10,7 @@ export const TRAVEL_CELL_MM = 1;
 export const HIDDEN_COST = 25;
 /** Thread across the grain is seen whatever its colour, and a wrong colour is seen this many times more. */
 const CROSSING_COST = 100;
-const CROSSING_FACTOR = 2;
+const CROSSING_FACTOR = 1.6;
 /** On skin and among the features even a near colour draws a line that the photo does not have. */
 const FACE_COST = 350;
 /** Hidden or not, travel keeps out of the features, which need room for their finishing. For each unit of emphasis. */

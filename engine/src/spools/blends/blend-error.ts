@@ -6,11 +6,9 @@ import { tabulateBlends, type BlendTable } from './blend-table';
 
 /** An error this large counts double, so that a small accent is not given up for a finer gradient. */
 const GLARING_ERROR = 10;
-/** Streaks count for less here than in the table, since lanes that alternate evenly hide much of each other. */
-const STREAK_WEIGHT = 0.7;
 const BLEND_ROUNDS = 3;
 /** Less of a thread than this would be a few lone strokes, which are not worth their links. */
-const LEAST_BLEND_SHARE = 0.15;
+const LEAST_BLEND_SHARE = 0.2;
 
 /** A picture's key colours against some threads, which are named by their place in the table. */
 export interface BlendProblem {
@@ -25,7 +23,7 @@ export function* blendProblem(keys: KeyColours, threadLabs: Lab[]): Task<BlendPr
   const table = yield* tabulateBlends(keys, threadLabs);
   const { values, emphases } = table;
   for (let entry = 0; entry < values.length / 4; entry++)
-    values[4 * entry + 3] *= STREAK_WEIGHT * emphases[(entry / threadLabs.length) | 0];
+    values[4 * entry + 3] *= emphases[(entry / threadLabs.length) | 0];
   return { table, weights: keys.weights };
 }
 

@@ -22,9 +22,9 @@ export interface BlendTable {
  * Avoiding streaks pulls a blend towards grey, so a warm shade that no thread is near is aimed richer by this share: by
  * half of it where its plainest thread streaks this much. Not so a lawn's green or the sky's blue on a pale coat.
  */
-const ENRICHING = { share: 0.22, halfAtStreak: 3.5 };
+const ENRICHING = { share: 0.25, halfAtStreak: 3.5 };
 /** How much of its squared error is left of a single line once the eye has blurred it. */
-const LINE_SHARE = 0.2;
+const LINE_SHARE = 0.21;
 /** Errors that are linear in light overstate a pale line on black, so a line's cost levels off here. */
 const DEAREST_LINE = 1200;
 /** In a blend, the lanes on either side make up for about this share of a thread's error. */

@@ -4,8 +4,8 @@ import type { Lab } from '../../lib/colour/lab';
 
 /** The shares of a thread's own squared error that are seen. Darker threads lie on top, where their links show too. */
 const LIGHTER_SHARE = 0.03;
-const DARKER_SHARE = 0.12;
-const COLOUR_SHARE = 0.05;
+const DARKER_SHARE = 0.16;
+const COLOUR_SHARE = 0.055;
 
 /** Past `room`, in CIELAB units and wider by `roomPerChroma` in a vivid shade, the excess squared costs `cost`. */
 const FOREIGN_HUE = { room: 10, roomPerChroma: 0.2, cost: 0.2 };

@@ -10,11 +10,10 @@ import { Trial } from './trial';
 /** Twice as many gain the eyes little, and would take Hermes another second. */
 const MOST_TURNS = 3200;
 const TURNS_PER_CHUNK = 12;
-/** A hole's turn comes by the error round it, times its emphasis to this power, and this share of that under a later thread. */
-const FOCUS_EXPONENT = 1.5;
+/** A hole's turn comes by the error round it, times its emphasis again. Under a later thread it counts this much. */
 const HIDDEN_SHARE = 0.4;
 /** The share of its urgency that a hole keeps after a turn that failed, and that a new hole inherits. */
-const AFTER_FAILURE = 0.8;
+const AFTER_FAILURE = 0.75;
 const AFTER_SUCCESS = 0.9;
 /** The shares of turns in which a hole is skipped, a stitch is bent, and a hole leaps. In the rest it is nudged. */
 const SHARES = { skip: 0.2, bend: 0.15, leap: 0.16 };
@@ -66,7 +65,7 @@ class Polisher {
     const emphasis = view.emphasisAt(dot);
     if (emphasis < DETAIL_EMPHASIS) return 0;
     const share = view.stacks.top[dot] > runs.blocks[hole] + 1 ? HIDDEN_SHARE : 1;
-    return share * emphasis ** FOCUS_EXPONENT * view.errorAt(dot);
+    return share * emphasis * view.errorAt(dot);
   }
 
   /** Leaves out a hole, or it and the next, which takes out a stitch and its way back. A run keeps at least one stitch. */

@@ -7,13 +7,13 @@ import { describeShades, errorOf, SHADE_FIELDS } from './shade-errors';
 import { costOfPly, MOST_BLOCKS, ThreadStacks } from './thread-stacks';
 
 /** The eye mixes a cell, which is two dots each way, with those around it. Each way, a neighbour has this share. */
-const BESIDE_SHARE = 0.285;
+const BESIDE_SHARE = 0.26;
 /** The share of a cell's mixed colour that one thread through it makes. */
-const THREAD_SHARE = 0.45;
+const THREAD_SHARE = 0.47;
 /** The cloth's colour is not known here. A pale one is the worst case, since it glares through dark thread. */
 const CLOTH_LIGHTNESS = 75;
 /** What a bare dot costs over and above its colour, in squared colour error. */
-const BARE_COST = 100;
+const BARE_COST = 50;
 /** The silhouette is the lanes' work: later stitches stay this far inside it, and pay this much for each dot beyond. */
 const RIM_MM = 0.15;
 const OUTSIDE_COST = 30_000;

@@ -4,8 +4,6 @@ import type { Canvas } from '../canvas';
 
 /** Past this, an error's cost grows only in step with it, so that one glint does not outbid a whole eye. */
 const GLARING = 40;
-/** Light and dark draw a likeness, and a poor thread set cannot mend colour anyway, so that counts only this much. */
-const TINT_SHARE = 0.85;
 
 // CIELAB's cube root as a table, for light from -1 to 2.
 const CURVE_STEPS = 2048;
@@ -29,7 +27,7 @@ export function* describeShades({ shadeList, table: { emphases } }: Canvas): Tas
       // As in CIEDE2000, the eye forgives more in a vivid colour.
       const forgiveness = 1 + 0.03 * Math.sqrt(lab[1] * lab[1] + lab[2] * lab[2]);
       facts[at + 6] = emphases[shade];
-      facts[at + 7] = TINT_SHARE / (forgiveness * forgiveness);
+      facts[at + 7] = 1 / (forgiveness * forgiveness);
     }
   });
   return facts;

@@ -4,7 +4,7 @@ import { DOT_MM } from './dots';
 const MOST_COUNTED = 3;
 export const MOST_BLOCKS = 16;
 /** Each thread on a dot beyond this many costs more than the last: about six would break a needle. */
-const EASY_PLIES = 3;
+const EASY_PLIES = 4;
 const PLY_COST = 20;
 
 /** What it costs to lay one more thread on a dot that has this many. */
