@@ -7,6 +7,8 @@ import { LaneIndex, STEP_MM } from './lane-index';
 /** Lanes start this far apart in white, and closer towards black, through which the least gap glares. */
 const WHITE_PITCH_MM = 0.215;
 const BLACK_PITCH_MM = 0.16;
+/** They lie closer still in a dark eye, where any speck of cloth reads as a glint. */
+const DARK_EYE = { leastEmphasis: 5, belowLightness: 35, pitchShare: 0.72 };
 /** The lane's width in which an overhang is counted. */
 const USUAL_PITCH_MM = 0.2;
 /** As sewn, with a little for the links and ends that a later thread also lays over its neighbours. */
@@ -33,6 +35,13 @@ export interface Lanes {
   areaMm2: number;
 }
 
+function pitchMmOf(lightness: number, emphasis: number): number {
+  const isDarkEye = emphasis >= DARK_EYE.leastEmphasis && lightness < DARK_EYE.belowLightness;
+  return (
+    (isDarkEye ? DARK_EYE.pitchShare : 1) * (BLACK_PITCH_MM + ((WHITE_PITCH_MM - BLACK_PITCH_MM) * lightness) / 100)
+  );
+}
+
 class LaneTracer {
   readonly index: LaneIndex;
   readonly starts = [0];
@@ -52,8 +61,8 @@ class LaneTracer {
     capacity: number,
   ) {
     [this.outline, this.grain, this.shades] = [outline, grain, shades];
-    this.pitchesMm = new Float32Array(shadeTable.length / 4).map(
-      (_, shade) => BLACK_PITCH_MM + ((WHITE_PITCH_MM - BLACK_PITCH_MM) * shadeTable[4 * shade]) / 100,
+    this.pitchesMm = new Float32Array(shadeTable.length / 4).map((_, shade) =>
+      pitchMmOf(shadeTable[4 * shade], shadeTable[4 * shade + 3]),
     );
     this.index = new LaneIndex(outline.width * pixelMm, outline.height * pixelMm, capacity);
     this.sides = new Int32Array(2 * capacity).fill(-1);

@@ -7,9 +7,9 @@ import type { Strokes } from './strokes';
 const LONGEST_MM = 6;
 const SHORTEST_MM = 1.35;
 /** How far a stitch may cut inside a bend. More would open gaps between the lanes. */
-const SAG_MM = 0.054;
+const SAG_MM = 0.056;
 /** Two ends closer than this share one hole. */
-const SHARED_HOLE_MM = 0.47;
+const SHARED_HOLE_MM = 0.5;
 
 /** How much of one stitch the step from `point` uses up: more on a bend, where stitches must be short. */
 function stitchShare({ x, y }: Lanes, point: number): number {

@@ -12,7 +12,7 @@ import { shadeLab } from './blend-table';
 const NEAREST_SPOOLS = 6;
 const MOST_CANDIDATES = 44;
 /** A thread must lower the picture's mean error by this much to be worth a change of spool. */
-const LEAST_GAIN = 0.025;
+const LEAST_GAIN = 0.04;
 /** Free colours start from key colours, and are then moved by these steps along each axis of CIELAB. */
 const NUDGES = [4, 2];
 /** A key colour this near a spool, squared, is that spool. */

@@ -26,6 +26,34 @@ describe('eyes', () => {
       expect(lookAt(painted, side * 29.8 * (EYE.x + 0.075), 29.8 * EYE.y, 1).lab[1]).toBeLessThan(-10);
   });
 
+  const tapped = { marks: { faces: [], eyes: eyesAt(240) } };
+  /** A pet whose eyes are rings of colour, each given with its outer radius. */
+  const withRings = (...rings) =>
+    photoOf(
+      (x, y) => rings.find(([radius]) => Math.hypot(Math.abs(x) - EYE.x, y - EYE.y) < radius)?.[1] ?? petAt(x, y),
+    );
+
+  it('have a dark pupil in an unbroken iris, though they are only 3 mm across', () => {
+    const photo = withRings([0.045, [10, 10, 10]], [EYE.radius, [215, 200, 80]], [0.13, [20, 15, 10]]);
+    const painted = stitch(paint(photo, { sizeMm: 30, ...tapped }));
+    for (const [x, y] of [-1, 1].map((side) => [side * EYE.x * 14.8, EYE.y * 14.8])) {
+      expect(lookAt(painted, x, y, 0.7).lab[0]).toBeLessThan(38);
+      for (const angleRad of [0, 1, 2, 3].map((quarter) => (quarter * Math.PI) / 2))
+        expect(
+          lookAt(painted, x + 1.1 * Math.cos(angleRad), y + 1.1 * Math.sin(angleRad), 0.45).lab[0],
+        ).toBeGreaterThan(62);
+    }
+  });
+
+  it('have a faint pupil sewn darker than the photo has it', () => {
+    const pupil = [95, 85, 50];
+    const painted = stitch(paint(withRings([0.035, pupil], [EYE.radius, [175, 160, 90]]), tapped), TRUE_COLOURS);
+    for (const side of [-1, 1])
+      expect(lookAt(painted, side * EYE.x * HALF_MM, EYE.y * HALF_MM, 1).lab[0]).toBeLessThan(
+        labOfRgb(...pupil)[0] - 2,
+      );
+  });
+
   it('keep their glints, and a plain coat gets none', () => {
     const glinting = (x, y) => (Math.hypot(Math.abs(x) - EYE.x, y - EYE.y) < 0.022 ? [245, 245, 245] : petAt(x, y));
     const painted = stitch(paint(photoOf(glinting)), TRUE_COLOURS);

@@ -7,7 +7,7 @@ import { MOST_BLOCKS } from './thread-stacks';
 const MOST_LAST_BLOCKS = 3;
 /** In the view's units: the least that a patch must promise to earn a trim, and a thread to earn a change of spool. */
 const LEAST_PATCH_GAIN = 20_000;
-const LEAST_BLOCK_GAIN = 80_000;
+const LEAST_BLOCK_GAIN = 140_000;
 /** Trims for each millimetre of the painting's side: in all, and at least for the finishing. */
 const TRIMS_PER_MM = 0.54;
 const LEAST_TRIMS_PER_MM = 0.15;

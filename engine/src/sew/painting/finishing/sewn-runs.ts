@@ -3,7 +3,7 @@ import { dotsOfMm, mmOfDots } from './dots';
 import type { ThreadStacks } from './thread-stacks';
 
 /** Narrower than thread lies, so that the view shows the slits that rounding and the cloth's pull may open. */
-const THREAD_MM = 0.24;
+const THREAD_MM = 0.23;
 /** A stitch that turns back at both ends, as satin does, floats and spreads to this width. */
 export const SPREAD_MM = 0.45;
 /** The cosine of the least turn that counts as turning back. */

@@ -14,7 +14,7 @@ const PAST_DOTS = 4;
 const NEAREST_DOTS = 3;
 /** In the view's units: what a flaw must still promise, and what a spur must gain to pay for its way back. */
 const LEAST_PROMISE = 100;
-const LEAST_SPUR_GAIN = 550;
+const LEAST_SPUR_GAIN = 900;
 
 function* indexHoles({ x, y }: SewnRuns, holes: number[], { width, height }: SewnView): Task<PointGrid> {
   const grid = new PointGrid({ minX: 0, minY: 0, maxX: width, maxY: height }, REACH_DOTS, holes.length);
