@@ -22,18 +22,6 @@ const UNSURE_REACH_PX = 10;
 /** A gap in which the model nowhere falls to this level is a white collar or a dark patch of fur. */
 const SURE_BACKGROUND_LEVEL = 0.08;
 
-/** A subject that fills this much of the photo is a close-up. It has no legs, so a narrow bay in it is a pale ruff. */
-const CLOSE_UP_SHARE = 0.6;
-const BAY = { reachPx: 20, leastSubjectShare: 0.56 };
-
-function* fillBays(mask: Mask): Task<void> {
-  const { width, height, values } = mask;
-  const around = (yield* boxBlur(mask, BAY.reachPx)).values;
-  yield* inBands(width, height, (top, bottom) => {
-    for (let i = top * width; i < bottom * width; i++) if (around[i] > BAY.leastSubjectShare) values[i] = 1;
-  });
-}
-
 function* fillDoubtfulGaps(mask: Mask, saliency: Uint8Array, sureLevel: number): Task<void> {
   const found = yield* findComponents(mask);
   const { starts, owners } = found.runs;
@@ -73,7 +61,6 @@ export function* cutBySaliency(photo: Picture, { partPx, square, map }: Saliency
   const share = (shareOfPart * part.rgba.length) / photo.rgba.length;
   if (share < LEAST_SUBJECT_SHARE) return undefined;
   yield* trimHalo(square, mask);
-  if (share > CLOSE_UP_SHARE) yield* fillBays(mask);
   const refined = yield* refineEdges(part, square, mask);
   roundCutEdges(refined);
   if ((yield* keepMainPieces(refined)) === 0) return undefined;
