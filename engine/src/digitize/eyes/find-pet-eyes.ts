@@ -18,8 +18,11 @@ const MOST_TILT = 0.6;
 const MOST_PAIRS = { compared: 120, searchedForNose: 6 };
 /** A wrong guess costs a painting little: it only draws threads and finishing to a place that has some detail. */
 const LIKELY_SCORE = 13.5;
-/** A face drawn on a car or a house is worse than none, so to be sure, strong and like spots count this much again. */
-const SURE = { score: 28.2, plainWeight: 3 };
+/**
+ * A face drawn on a car or a butterfly is worse than none. So to be sure, strong and like spots count this much again,
+ * and the head's colours may be only this far from fur's, however well the rest fits.
+ */
+const SURE = { score: 29, plainWeight: 3, mostNotFur: 2 };
 /** Places nearer than this share of a span are one. */
 const SAME_PLACE = 0.2;
 
@@ -38,6 +41,7 @@ interface Pair {
   score: number;
   /** How strong and how alike its two spots are. */
   plainness: number;
+  isFur?: boolean;
 }
 
 function pairsFrom(study: FineStudy, left: RoundSpot, spots: RoundSpot[]): Pair[] {
@@ -80,10 +84,10 @@ export function* findPetEyes(subject: Picture): Task<PetEyes> {
   const study = yield* studyFinely(subject, SEARCH.sidePx, SEARCH.sigmaPx);
   const spots = yield* findRoundSpots(study);
   const pairs = yield* mapInTurns(spots, (left) => pairsFrom(study, left, spots));
-  const heads = yield* mapInTurns(bestFirst(pairs.flat()).slice(0, MOST_PAIRS.compared), (pair) => ({
-    ...pair,
-    score: pair.score + weigh(headSigns(study, pair.frame)),
-  }));
+  const heads = yield* mapInTurns(bestFirst(pairs.flat()).slice(0, MOST_PAIRS.compared), (pair) => {
+    const signs = headSigns(study, pair.frame);
+    return { ...pair, score: pair.score + weigh(signs), isFur: signs.notFur! <= SURE.mostNotFur };
+  });
   const faces: Pair[] = [];
   for (const head of bestApart(heads, MOST_PAIRS.searchedForNose)) {
     const { contrast } = yield* fitNose(study, head.frame, 'rough');
@@ -96,7 +100,7 @@ export function* findPetEyes(subject: Picture): Task<PetEyes> {
   });
   return {
     eyes: best?.score >= LIKELY_SCORE ? best.eyes.map(inSubject) : [],
-    isSure: best?.score + SURE.plainWeight * best?.plainness >= SURE.score,
+    isSure: !!best?.isFur && best.score + SURE.plainWeight * best.plainness >= SURE.score,
     spots: faces.flatMap(({ eyes }) => eyes.map(inSubject)),
   };
 }

@@ -18,8 +18,8 @@ const IRIS_PLACES = [
   [0.45, 0.35],
   [0.55, 0],
 ];
-/** Tone and CIELAB's b together: a deep amber. */
-const LIGHT_IRIS_LEVEL = 80;
+/** Tone and CIELAB's b together: an amber, and more than the fur round a dog's small eye. */
+const LIGHT_IRIS_LEVEL = 95;
 /** In half widths of the eye or nose: how far other lines keep off. */
 const HALO_SHARE = 0.9;
 

@@ -39,6 +39,17 @@ it('finds black eyes in a black coat by their glints', () => {
   expect(worstMissPx(petOf([25, 22, 20], glint))).toBeLessThan(5);
 });
 
+it('is sure of a brown head’s eyes, and not of the same spots on any paint that no fur has', () => {
+  const dark = (distance) => (distance < 0.07 ? [15, 12, 10] : undefined);
+  expect(finish(findPetEyes(petOf([170, 136, 102], dark).photo)).isSure).toBe(true);
+  for (const paint of [
+    [190, 90, 95],
+    [150, 170, 100],
+    [130, 150, 195],
+  ])
+    expect(finish(findPetEyes(petOf(paint, dark).photo)).isSure).toBe(false);
+});
+
 it('is sure of no eyes on a blue thing with two round windows, and finds none on a plain one', () => {
   const windows = (distance) => (distance < 0.07 ? [10, 10, 30] : undefined);
   expect(finish(findPetEyes(petOf([30, 70, 190], windows).photo)).isSure).toBe(false);
