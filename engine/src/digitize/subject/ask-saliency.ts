@@ -19,6 +19,10 @@ const LEAST_FILLED_SHARE = 0.4;
 /** The second look takes in all that scored this, out of 255, and so much of its size again on each side. */
 const MAYBE_LEVEL = 50;
 const MARGIN_SHARE = 0.15;
+/** With this much in doubt the subject may fill the frame, and the model has taken only its eyes. */
+const LOST_DOUBT_SHARE = 0.3;
+/** It then sees the photo with this margin, and is believed if it doubts at most this share as much. */
+const STEP_BACK = { marginPx: 32, mostDoubtRatio: 0.5 };
 
 /** What stands out in a part of a photo. Nothing does outside it. */
 export interface Saliency {
@@ -88,6 +92,30 @@ function* lookAgain(photo: Picture, first: Saliency, box: Bounds): Task<Saliency
   return { partPx, square, map: { ...SQUARE, values } };
 }
 
+/** Asks about the photo from further off, with its rim drawn out into a margin, so that a close-up has an outside. */
+function* stepBack(first: Saliency, firstDoubtShare: number): Task<Saliency | undefined> {
+  const { marginPx, mostDoubtRatio } = STEP_BACK;
+  const innerPx = SIDE_PX - 2 * marginPx;
+  const { rgba } = yield* resamplePicture(first.square, { width: innerPx, height: innerPx });
+  const [inner, framed] = [new Uint32Array(rgba.buffer), new Uint32Array(SIDE_PX * SIDE_PX)];
+  for (let y = 0; y < SIDE_PX; y++) {
+    const from = innerPx * Math.max(0, Math.min(innerPx - 1, y - marginPx));
+    const row = framed.subarray(y * SIDE_PX, (y + 1) * SIDE_PX);
+    row.fill(inner[from], 0, marginPx).fill(inner[from + innerPx - 1], marginPx + innerPx);
+    row.set(inner.subarray(from, from + innerPx), marginPx);
+  }
+  const reply = yield* askModel('saliency', new Uint8Array(framed.buffer));
+  if ('failure' in reply) return undefined;
+  const photoPx = { minX: marginPx, minY: marginPx, maxX: marginPx + innerPx, maxY: marginPx + innerPx };
+  const values = Uint8Array.from(yield* enlarged(reply.answer, photoPx));
+  if ((yield* survey(values)).doubtShare > mostDoubtRatio * firstDoubtShare) return undefined;
+  const before = first.map.values;
+  yield* inBands(SIDE_PX, SIDE_PX, (top, bottom) => {
+    for (let at = top * SIDE_PX; at < bottom * SIDE_PX; at++) if (before[at] > values[at]) values[at] = before[at];
+  });
+  return { ...first, map: { ...SQUARE, values } };
+}
+
 export function* askSaliency(photo: Picture, step: string): Task<Saliency> {
   yield { step, fraction: 0.4 };
   const square = yield* resamplePicture(photo, SQUARE);
@@ -97,6 +125,8 @@ export function* askSaliency(photo: Picture, step: string): Task<Saliency> {
   const first = { partPx: boundsOfPicture(photo), square, map: { ...SQUARE, values } };
   if ('failure' in reply) return { ...first, failure: reply.failure };
   const { doubtShare, box } = yield* survey(values);
+  const closeUp = doubtShare > LOST_DOUBT_SHARE ? yield* stepBack(first, doubtShare) : undefined;
+  if (closeUp) return closeUp;
   const filledShare = ((box.maxX - box.minX) * (box.maxY - box.minY)) / SIDE_PX ** 2;
   const isSettled = doubtShare <= MOST_DOUBT_SHARE && filledShare >= LEAST_FILLED_SHARE;
   return isSettled ? first : yield* lookAgain(photo, first, box);

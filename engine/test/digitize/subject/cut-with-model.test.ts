@@ -116,3 +116,22 @@ test('the backdrop is left out of a narrow bay, be it beside a close-up’s neck
   expect(await isFilled(box(10, 10, 230, 190))).toBe(false);
   expect(await isFilled(box(60, 40, 180, 180))).toBe(false);
 });
+
+describe('when the model sees only two faint eyes', () => {
+  const eyes = (x, y) => disc(85, 90, 14)(x, y) || disc(155, 90, 14)(x, y);
+  const face = scene(() => RED, [[eyes, BLACK]]);
+  const cutWith = (fromFurtherOff) =>
+    cut(face, (pixel) => (pixel.look === 1 ? (eyes(pixel.x, pixel.y) ? 170 : 0) : fromFurtherOff(pixel)));
+
+  test('it is shown the photo inside a margin of its rim’s colours, and then takes the whole face', async () => {
+    const { picture, shown } = await cutWith(seeing(box(30, 25, 210, 175)));
+    expect([...shown[1].subarray(0, 3)]).toEqual([...shown[0].subarray(0, 3)]);
+    expect(shown).toHaveLength(2);
+    expect(overlap(picture, () => true)).toBeGreaterThan(0.85);
+  });
+
+  test('an answer from further off that is no surer is not taken', async () => {
+    const { picture } = await cutWith(({ look, rgb }) => (look === 2 ? 150 : rgb[0] < 60 ? 255 : 0));
+    expect(overlap(picture, eyes)).toBeGreaterThan(0.7);
+  });
+});

@@ -8,13 +8,13 @@ import type { SewnView } from './sewn-view';
 import { Trial } from './trial';
 
 /** Twice as many gain the eyes little, and would take Hermes another second. */
-const MOST_TURNS = 3200;
+const MOST_TURNS = 2400;
 const TURNS_PER_CHUNK = 12;
 /** A hole's turn comes by the error round it, times its emphasis again. Under a later thread it counts this much. */
 const HIDDEN_SHARE = 0.4;
 /** The share of its urgency that a hole keeps after a turn that failed, and that a new hole inherits. */
-const AFTER_FAILURE = 0.75;
-const AFTER_SUCCESS = 0.9;
+const AFTER_FAILURE = 0.7;
+const AFTER_SUCCESS = 0.85;
 /** The shares of turns in which a hole is skipped, a stitch is bent, and a hole leaps. In the rest it is nudged. */
 const SHARES = { skip: 0.2, bend: 0.15, leap: 0.16 };
 /** How far each of those may go, each way. */
