@@ -68,7 +68,10 @@ export const imageCommand = new Command('image')
   .addOption(new Option('--style <style>', 'what kind of picture it is').choices(STYLE_CHOICES).default('auto'))
   .option('--colours <count>', 'the most threads to use', threadCountOf)
   .addOption(new Option('--tones <family>', 'the spools of --style tones (default: sepia)').choices(TONE_FAMILIES))
-  .option('--flatter', "correct a photo's light, so that a white coat is white and a black one shows its features")
+  .option(
+    '--flatter',
+    "correct a photo's light, so that it is not dim, a white coat is white and a black one shows its features",
+  )
   .addOption(fabricOption())
   .addOption(clothOption())
   .addOption(chartOption('the threads to sew from (default: brother)'))

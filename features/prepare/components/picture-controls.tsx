@@ -127,7 +127,7 @@ export function PictureControls({ source, recipe, preview, onChange, onFrame, on
           <SwitchRow
             icon={Sun}
             label="Correct the light"
-            detail="White coats in whites, black ones with their features"
+            detail="Brightens dim photos, white coats and black fur"
             isOn={flatters}
             onChange={(isOn) => onChange({ flatters: isOn || undefined })}
           />

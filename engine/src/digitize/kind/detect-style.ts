@@ -10,27 +10,27 @@ type Evidence = InkEvidence & FlatEvidence;
 
 /**
  * How much each piece of evidence speaks for a logo, a drawing and a photo, in log odds. They are a regularized
- * logistic regression over pictures of known kind, each also dimmed, brightened, cropped and saved again.
+ * logistic regression over pictures of known kind, each also dimmed, faded, greyed, cropped and saved again.
  */
 const WEIGHTS: Record<keyof Evidence | 'prior', [logo: number, drawing: number, photo: number]> = {
-  offSheet: [0.2, -0.3, 0.1],
-  bare: [-5.6, 2.4, 3.2],
-  glare: [-1.8, -7.2, 9],
-  thin: [2.8, 3.1, -5.9],
-  translucent: [0.5, 0.7, -1.2],
-  cool: [-1.1, 2.9, -1.7],
-  black: [-0.5, -3, 3.5],
-  sudden: [4.8, -3.6, -1.2],
-  paperBetween: [-1.4, 2.5, -1.1],
-  outlined: [0.4, 4.9, -5.3],
-  exactRim: [2.7, -4, 1.3],
-  plainRim: [1.3, 1.1, -2.4],
-  clear: [-0.8, -1.8, 2.6],
-  flat: [5, 0.2, -5.2],
-  shaded: [-3, 1.3, 1.7],
-  contrasting: [5.1, 0.5, -5.6],
-  lopsided: [-3.4, 0.7, 2.6],
-  prior: [-0.8, -5.1, 5.9],
+  offSheet: [-0.3, -1.1, 1.4],
+  bare: [-5.8, 3, 2.8],
+  glare: [-2.4, -10, 12.4],
+  thin: [2.1, 1.4, -3.5],
+  translucent: [0.6, 0.8, -1.4],
+  cool: [-1.1, 1.9, -0.8],
+  black: [-1.1, -2.1, 3.2],
+  sudden: [6.3, -3.3, -3],
+  paperBetween: [-1.3, 2.1, -0.8],
+  outlined: [1.1, 4.7, -5.8],
+  exactRim: [2.7, -3.8, 1],
+  plainRim: [1.4, 0.2, -1.6],
+  clear: [-1.1, -1.9, 3.1],
+  flat: [5.9, 1.6, -7.4],
+  shaded: [-3.1, 0.2, 2.9],
+  contrasting: [5.1, 0.7, -5.9],
+  lopsided: [-3, 1.5, 1.5],
+  prior: [-1.8, -4, 5.8],
 };
 
 /** Fewer pixels across than this show no photograph. */

@@ -37,7 +37,7 @@ export function* paintPhoto(
   yield { step: 'Finding the shades', fraction: 0.7 };
   const shades = yield* findShades(colours, outline, zones);
   const toneFamily = recipe.style === 'tones' ? (recipe.toneFamily ?? DEFAULT_TONE_FAMILY) : undefined;
-  if (recipe.flatters) flatter(shades);
+  if (recipe.flatters) flatter(shades, subject);
   yield;
   if (toneFamily) toTones(shades, toneFamily);
   return {

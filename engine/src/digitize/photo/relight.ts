@@ -1,7 +1,12 @@
 import type { ToneFamily } from '../../design/choices';
+import { labOfRgb } from '../../lib/colour/lab';
+import type { Picture } from '../../lib/raster/picture';
+import { quantile } from '../../lib/raster/quantile';
 import { toneAt } from '../../spools/blends/tone-ladder';
 import type { Shades } from './shades';
 
+/** A photo is underexposed if all but its brightest specks are under this lightness, to which they are then lifted. */
+const EXPOSURE = { lightness: 80, brightestShare: 0.995, mostGain: 1.6, samples: 4000 };
 /** A coat is taken for white if its lit half is at least this light and at most this coloured; fully so by the second. */
 const WHITE_COAT = { lightness: [52, 64], chroma: [24, 16] };
 /** Where its brightest part ends up, which is about the whitest thread. */
@@ -46,12 +51,31 @@ function meanAbove({ shadeTable, areasPx }: Shades, lightness: number): number[]
   return sums.map((sum) => sum / total);
 }
 
+/** The background has its say too, so that a dark coat or complexion in good light is not taken for a dim photo. */
+function expose({ shadeTable }: Shades, { rgba }: Picture): void {
+  const stride = 4 * Math.ceil(rgba.length / 4 / EXPOSURE.samples);
+  const levels: number[] = [];
+  for (let at = 0; at < rgba.length; at += stride) levels.push(Math.max(rgba[at], rgba[at + 1], rgba[at + 2]));
+  const brightest = Math.round(quantile(levels, EXPOSURE.brightestShare));
+  // More light multiplies a, b and lightness from -16 alike, except that black stays black.
+  const gain = Math.min(
+    EXPOSURE.mostGain,
+    (EXPOSURE.lightness + 16) / (labOfRgb(brightest, brightest, brightest)[0] + 16),
+  );
+  for (let at = 0; gain > 1 && at < shadeTable.length; at += 4) {
+    shadeTable[at] = Math.min(100, gain * shadeTable[at] + (gain - 1) * Math.min(16, shadeTable[at]));
+    shadeTable[at + 1] *= gain;
+    shadeTable[at + 2] *= gain;
+  }
+}
+
 /**
- * Corrects the light, in place, as a person would before digitizing: a white coat loses the room's tint and dimness,
- * and a black one has its shadows opened. A person's skin is left as it is.
+ * Corrects the light, in place, as a person would before digitizing. A dim photo is brightened. Then a white coat loses
+ * the room's tint, and a black one has its shadows opened.
  */
-export function flatter(shades: Shades): void {
+export function flatter(shades: Shades, photo: Picture): void {
   const { shadeTable, skinShades } = shades;
+  expose(shades, photo);
   const shares = sharesBelow(shades);
   const [litLightness, castA, castB] = meanAbove(shades, lightnessAt(shares, 0.6));
   const isPerson = skinShades.includes(1);

@@ -179,6 +179,19 @@ describe('flattering', () => {
     expect(contrast(true)).toBeGreaterThan(1.5 * contrast(false));
   });
 
+  it('brings back a ginger coat that was underexposed', () => {
+    const ginger = [190, 124, 62];
+    const dim = coatOf(ginger.map((value) => 0.6 * value));
+    expect(colourDifference(look(dim, false), look(coatOf(ginger), false))).toBeGreaterThan(15);
+    expect(colourDifference(look(dim, true), look(coatOf(ginger), false))).toBeLessThan(6);
+  });
+
+  it('does not lighten a brown coat that stands before a bright wall', () => {
+    const brown = coatOf([130, 85, 45]);
+    for (let at = 0; at < brown.rgba.length; at += 4) if (brown.rgba[at + 3] === 0) brown.rgba.fill(230, at, at + 3);
+    expect(colourDifference(look(brown, true), look(brown, false))).toBeLessThan(1);
+  });
+
   it('leaves a ginger coat ginger', () => {
     const ginger = coatOf([215, 140, 70]);
     expect(colourDifference(look(ginger, true), look(ginger, false))).toBeLessThan(3);
