@@ -5,7 +5,7 @@ import type { Picture } from '../../lib/raster/picture';
 import { framedLike, pictureWithin } from '../../lib/raster/subject-bounds';
 import { maskAbove } from '../../lib/raster/threshold';
 import { inBands, type Task } from '../../lib/tasks/task';
-import type { Saliency } from './ask-saliency';
+import type { Saliency } from './saliency-map';
 import { keepMainPieces } from './main-pieces';
 import { cutAlong, refineEdges } from './refine-edges';
 import { roundCutEdges } from './round-cut-edges';

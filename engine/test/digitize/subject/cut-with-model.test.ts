@@ -130,8 +130,15 @@ describe('when the model sees only two faint eyes', () => {
     expect(overlap(picture, () => true)).toBeGreaterThan(0.85);
   });
 
-  test('an answer from further off that is no surer is not taken', async () => {
-    const { picture } = await cutWith(({ look, rgb }) => (look === 2 ? 150 : rgb[0] < 60 ? 255 : 0));
-    expect(overlap(picture, eyes)).toBeGreaterThan(0.7);
+  test('the whole photo is kept if it is still unsure', async () => {
+    const { picture } = await cutWith(({ x }) => (x < 120 ? 150 : 40));
+    expect(overlap(picture, () => true)).toBeGreaterThan(0.9);
   });
+});
+
+test('one small, faint subject is looked at more closely, and never from further off', async () => {
+  const pup = (x, y) => box(105, 85, 155, 100)(x, y) || box(105, 85, 117, 120)(x, y) || box(143, 85, 155, 120)(x, y);
+  const { picture, shown } = await cut(scene(grass, [[pup, RED]]), (pixel) => (170 * seeingRed(pixel)) / 255);
+  expect(shown).toHaveLength(2);
+  expect(overlap(picture, pup)).toBeGreaterThan(0.85);
 });

@@ -7,7 +7,7 @@ import type { SewnRuns } from './sewn-runs';
 import type { SewnView } from './sewn-view';
 import { Trial } from './trial';
 
-/** Twice as many gain the eyes little, and would take Hermes another second. */
+/** Twice as many gain the eyes little, and would take Hermes another half second. */
 const MOST_TURNS = 2400;
 const TURNS_PER_CHUNK = 12;
 /** A hole's turn comes by the error round it, times its emphasis again. Under a later thread it counts this much. */
