@@ -9,12 +9,14 @@ const MOST_KEY_COLOURS = 130;
 const LIGHTNESS_STEP = 7;
 const COLOUR_STEP = 7;
 /** Under 1, so that a small patch of its own colour, such as a collar, counts for more than its area. */
-const AREA_EXPONENT = 0.75;
+const AREA_EXPONENT = 0.65;
 /** However small they are, these zones have at least this say in the choice of threads, against 1 for the whole. */
-const RESERVED = { skin: 0.3, feature: 0.15, eye: 0.2 };
+const RESERVED = { skin: 0.3, feature: 0.35, eye: 0.25 };
 /** A colour counts for more the further it lies from the picture's mean, in steps of this size: an iris, a tongue. */
 const ACCENT_STEP = 10;
 const MOST_ACCENT = 2.5;
+/** Lightness varies more than colour, so it counts this much: enough for a black dog's teeth and glints. */
+const LIGHTNESS_ACCENT_SHARE = 0.3;
 /** The finishing stitches of an eye or a mouth blend little, so streaks count this many times there. */
 const FEATURE_EMPHASIS = 2.5;
 
@@ -48,9 +50,13 @@ function addShade(groups: Map<number, Group>, shades: Shades, shade: number): vo
 /** Each group's weight: by its area, then raised for a kind that would have less than its reserved say. */
 function weigh(groups: Group[]): number[] {
   const totalPx = sumOf(groups.map(({ areaPx }) => areaPx));
-  const [meanA, meanB] = [1, 2].map((axis) => sumOf(groups.map(({ sums }) => sums[axis])) / totalPx);
+  const [meanL, meanA, meanB] = [0, 1, 2].map((axis) => sumOf(groups.map(({ sums }) => sums[axis])) / totalPx);
   const weights = groups.map(({ areaPx, sums }) => {
-    const gap = Math.hypot(sums[1] / areaPx - meanA, sums[2] / areaPx - meanB);
+    const gap = Math.hypot(
+      LIGHTNESS_ACCENT_SHARE * (sums[0] / areaPx - meanL),
+      sums[1] / areaPx - meanA,
+      sums[2] / areaPx - meanB,
+    );
     const accent = Math.min(MOST_ACCENT, gap / ACCENT_STEP);
     return areaPx ** AREA_EXPONENT * (1 + accent * accent);
   });

@@ -78,6 +78,13 @@ it('keeps a thread for a small red patch where no face was found', () => {
   expect(Math.max(...threads.map(({ rgb }) => labOfHex(rgb)[1]))).toBeGreaterThan(25);
 });
 
+it('keeps a white thread for the teeth of a black dog', () => {
+  const coat = (x, y) => [70, 45, 30].map((value, i) => value * (0.9 + 0.8 * x) + 12 * Math.sin(5 * y + i));
+  const grinning = (x, y) => (Math.abs(x) < 0.12 && Math.abs(y - 0.5) < 0.025 ? [235, 232, 225] : coat(x, y));
+  const painted = stitch(paint(photoOf(grinning)), { ...TRUE_COLOURS, threadCount: 5 });
+  expect(lookAt(painted, 0, 0.5 * HALF_MM, 0.8).lab[0]).toBeGreaterThan(80);
+});
+
 it('finishes a thin line that runs across strong fur', () => {
   const striped = (x, y) =>
     Math.abs(y) < 0.011 && Math.abs(x) < 0.4
