@@ -1,5 +1,5 @@
 import { blur } from '../lib/raster/blur';
-import { findComponents, paintComponents } from '../lib/raster/components';
+import { findComponents, largestPiecePx, paintComponents } from '../lib/raster/components';
 import { distanceTransform } from '../lib/raster/distance-transform';
 import type { Grid, Mask } from '../lib/raster/grid';
 import { inBands, type Task } from '../lib/tasks/task';
@@ -9,7 +9,7 @@ const SMOOTHING_PX = 0.8;
 
 function* clearSpecks(mask: Mask, smallestPx: number): Task<void> {
   const found = yield* findComponents(mask, { diagonals: true });
-  const largestPx = found.components.reduce((most, { value, areaPx }) => Math.max(most, value * areaPx), 0);
+  const largestPx = largestPiecePx(found.components);
   const isSpeck = (areaPx: number): boolean => areaPx < Math.min(smallestPx, largestPx);
   const cleaned = found.components.map(({ value, areaPx }) => (isSpeck(areaPx) ? 1 - value : value));
   yield* paintComponents(found, cleaned, mask.values);

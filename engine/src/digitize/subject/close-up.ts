@@ -1,4 +1,4 @@
-import { findComponents, type Component } from '../../lib/raster/components';
+import { findComponents, largestPiecePx, type Component } from '../../lib/raster/components';
 import { resamplePicture } from '../../lib/raster/resample';
 import { maskAbove } from '../../lib/raster/threshold';
 import { askModel } from '../../lib/tasks/ask-model';
@@ -17,7 +17,7 @@ const INNER_PX = SIDE_PX - 2 * MARGIN_PX;
 /** How many pieces the model took, if they may be eyes and nothing else. Otherwise zero. */
 function* countEyes({ map }: Saliency): Task<number> {
   const { components } = yield* findComponents(yield* maskAbove(map, EYE.level));
-  const largestPx = components.reduce((most, { value, areaPx }) => Math.max(most, value * areaPx), 0);
+  const largestPx = largestPiecePx(components);
   const pieces = components.filter(({ value, areaPx }) => value && areaPx >= EYE.speckShare * largestPx);
   const isRound = ({ areaPx, bounds }: Component): boolean =>
     areaPx >= EYE.leastFill * (bounds.maxX - bounds.minX) * (bounds.maxY - bounds.minY);
@@ -49,10 +49,13 @@ export function* closeUpSaliency(first: Saliency, { doubtShare, maybeShare }: Su
   const closeUp = { ...first, map: { ...SQUARE, values } };
   const second = yield* survey(values);
   const isLarge = second.maybeShare >= LOST.leastMaybeShare;
-  if (!isLarge || second.doubtShare > (eyeCount > 0 ? LOST.doubtShare : doubtShare / 2)) {
-    // The whole photo is a better design than its eyes.
+  const isSure = second.doubtShare <= (eyeCount > 0 ? LOST.doubtShare : doubtShare / 2);
+  if (!isLarge || !isSure) {
+    // The whole photo is a better design than its eyes. But one round spot with nothing large round it is a small subject.
+    const isOnlyEyes = eyeCount > 1 || (eyeCount === 1 && isLarge);
+    if (!isOnlyEyes) return undefined;
     values.fill(255);
-    return eyeCount > (isLarge ? 0 : 1) ? closeUp : undefined;
+    return closeUp;
   }
   const before = first.map.values;
   yield* inBands(SIDE_PX, SIDE_PX, (top, bottom) => {

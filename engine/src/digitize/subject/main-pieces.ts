@@ -1,4 +1,4 @@
-import { findComponents, paintComponents } from '../../lib/raster/components';
+import { findComponents, largestPiecePx, paintComponents } from '../../lib/raster/components';
 import type { Mask } from '../../lib/raster/grid';
 import type { Task } from '../../lib/tasks/task';
 import { touchesBorder } from './nesting';
@@ -10,7 +10,7 @@ const LEAST_HOLE_SHARE = 0.006;
 /** Clears a photo's mask of specks and pinholes, in place. Returns the area of its largest piece. */
 export function* keepMainPieces(mask: Mask): Task<number> {
   const found = yield* findComponents(mask);
-  const largestPx = found.components.reduce((most, { value, areaPx }) => Math.max(most, value * areaPx), 0);
+  const largestPx = largestPiecePx(found.components);
   const isKept = found.components.map((component) =>
     component.value
       ? component.areaPx >= LEAST_PIECE_SHARE * largestPx

@@ -143,3 +143,8 @@ function gather({ grid, parents }: Scan, { width, components, runs }: Components
     if (x + length > bounds.maxX) bounds.maxX = x + length;
   }
 }
+
+/** The area of a mask's largest piece, or zero if it is empty. */
+export function largestPiecePx(components: Component[]): number {
+  return components.reduce((most, { value, areaPx }) => Math.max(most, value * areaPx), 0);
+}

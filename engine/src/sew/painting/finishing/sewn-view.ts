@@ -59,8 +59,10 @@ export class SewnView {
   /** The number of the next block, which lies over all before it. It is the last one's if that has the same thread. */
   addBlock(layer: number): number {
     const { topLayers } = this;
-    if (topLayers[topLayers.length - 1] !== layer)
-      this.topLight.set(this.layerLight.subarray(3 * layer, 3 * layer + 3), 3 * topLayers.push(layer) - 3);
+    if (topLayers[topLayers.length - 1] !== layer) {
+      this.topLight.set(this.layerLight.subarray(3 * layer, 3 * layer + 3), 3 * topLayers.length);
+      topLayers.push(layer);
+    }
     return topLayers.length - 2;
   }
 
@@ -79,7 +81,7 @@ export class SewnView {
 
   /** Mixes the stacks' noted changes into what the eye sees, or with a `way` of -1 takes them out again. */
   mixIn(way: 1 | -1): void {
-    const { wanted, excess, topLight, width } = this;
+    const { wanted, excess, topLight } = this;
     const { changes, changesLength } = this.stacks;
     const share = way / 4;
     for (let i = 0; i < changesLength; i += 3) {
@@ -87,8 +89,7 @@ export class SewnView {
       const before = 3 * changes[i + 1];
       const after = 3 * changes[i + 2];
       if (before === after || wanted[dot] === OUTSIDE) continue;
-      const row = (dot / width) | 0;
-      const at = 3 * (((row >> 1) * width + dot - row * width) >> 1);
+      const at = 3 * this.cellOf(dot);
       excess[at] += share * (topLight[after] - topLight[before]);
       excess[at + 1] += share * (topLight[after + 1] - topLight[before + 1]);
       excess[at + 2] += share * (topLight[after + 2] - topLight[before + 2]);
@@ -135,10 +136,9 @@ export class SewnView {
   lookAt(dot: number): void {
     const { excess, width } = this;
     const down = 1.5 * width;
-    const row = (dot / width) | 0;
     const beside = BESIDE_SHARE;
     const own = 1 - 2 * beside;
-    const centre = 3 * (((row >> 1) * width + dot - row * width) >> 1);
+    const centre = 3 * this.cellOf(dot);
     let x = 0;
     let y = 0;
     let z = 0;
@@ -194,6 +194,11 @@ export class SewnView {
     return (dot & ~1) - ((dot / this.width) & 1) * this.width;
   }
 
+  private cellOf(dot: number): number {
+    const row = (dot / this.width) | 0;
+    return ((row >> 1) * this.width + dot - row * this.width) >> 1;
+  }
+
   /** How much worse one dot of a shade looks by itself in one layer than in another. Either may be -1, the cloth. */
   private costOfStreaks(shade: number, before: number, after: number): number {
     const { values, threadCount, leastStreaks, emphases } = this.canvas.table;
@@ -209,7 +214,8 @@ export class SewnView {
     const { outline, picture, pixelMm } = this.canvas;
     const [levels, shades, from] = [outline.values, picture.values, pixelRow * outline.width];
     const leastLevel = levelOfDepth(RIM_MM / pixelMm);
-    const [firstDot, firstCell] = [y * width + MARGIN_DOTS, ((y >> 1) * width + MARGIN_DOTS) >> 1];
+    const firstDot = y * width + MARGIN_DOTS;
+    const firstCell = this.cellOf(firstDot);
     const fields = SHADE_FIELDS;
     for (let x = 0, count = columns.length; x < count; x++) {
       const pixel = from + columns[x];
